@@ -1,0 +1,35 @@
+export const GRAMS_PER_WEIGHT_UNIT = { g: 1, kg: 1000, oz: 28.35, lb: 453.6 };
+export const ML_PER_VOLUME_UNIT = { ml: 1, cl: 10, dl: 100, l: 1000, floz: 29.57 };
+
+export const WEIGHT_UNITS = Object.keys(GRAMS_PER_WEIGHT_UNIT);
+export const VOLUME_UNITS = Object.keys(ML_PER_VOLUME_UNIT);
+export const MEASURE_UNITS = [...WEIGHT_UNITS, ...VOLUME_UNITS];
+
+/** Sizes of the counted piece. */
+export const SIZE_UNITS = ['mini', 'small', 'large'];
+
+/** The amount of a food that goes on or in another one. */
+export const ADDITION_UNITS = ['splash', 'spread', 'topping'];
+
+export const HOUSEHOLD_UNITS = [
+  ...['piece', 'slice', 'serving', 'cup', 'glass', 'mug', 'bowl', 'plate', 'can', 'bottle', 'pint', 'shot'],
+  ...['tbsp', 'tsp', 'pinch', 'handful', 'scoop', 'bar', 'packet', 'pot', 'square', 'stick', 'clove', 'leaf'],
+  ...['fillet', 'wedge', 'whole', 'sprig', 'bunch', 'sip', 'bite'],
+  ...SIZE_UNITS,
+  ...ADDITION_UNITS,
+];
+
+export const UNITS = [...MEASURE_UNITS, ...HOUSEHOLD_UNITS];
+
+const UNCHANGED_IN_PLURAL = new Set([...MEASURE_UNITS, ...SIZE_UNITS, 'tbsp', 'tsp', 'whole']);
+const IRREGULAR_PLURALS = { glass: 'glasses', pinch: 'pinches', splash: 'splashes', bunch: 'bunches', leaf: 'leaves' };
+
+/** True for weights and volumes, whose size does not depend on the food. */
+export const isMeasure = (unit) => MEASURE_UNITS.includes(unit);
+
+export const unitLabel = (unit, quantity = 1) => {
+  if (!unit) return '';
+  if (unit === 'floz') return 'fl oz';
+  if (!(quantity > 1) || UNCHANGED_IN_PLURAL.has(unit) || !HOUSEHOLD_UNITS.includes(unit)) return unit;
+  return IRREGULAR_PLURALS[unit] ?? `${unit}s`;
+};
