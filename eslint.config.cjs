@@ -1,0 +1,70 @@
+const expo = require('eslint-config-expo/flat');
+const prettier = require('eslint-plugin-prettier/recommended');
+const globals = require('globals');
+
+// A layer imports only from the layers after it (docs/architecture.md).
+const LAYERS = [
+  ['./server', './tools', './tests'],
+  ['./index.js', './App.js', './RootTabs.jsx'],
+  ['./components'],
+  ['./styles'],
+  ['./viewmodel'],
+  ['./model/storage', './model/network', './model/device'],
+  ['./model/parsing'],
+  ['./model/meals', './model/diary'],
+  ['./model/foods', './model/nutrition'],
+];
+const upwardImports = LAYERS.slice(1).map((target, index) => ({
+  target,
+  from: LAYERS.slice(0, index + 1).flat(),
+  message: 'Imports point down the layers only.',
+}));
+const screensToDevice = {
+  target: ['./components', './App.js', './RootTabs.jsx'],
+  from: ['./model/storage', './model/network', './model/device'],
+  message: 'Screens reach storage, the network and the device through a view-model.',
+};
+
+const APP_CODE = ['*.{js,jsx}', '{components,styles,viewmodel,model}/**/*.{js,jsx}'];
+const banImports = (group, message) => ({ 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] });
+const missingOnHermes = (name) => ({ ...name, message: 'The phones’ JavaScript engine lacks this.' });
+
+module.exports = [
+  { ignores: ['build/', 'data/', '.expo/', 'test-results/', 'ios/', 'android/', '**/node_modules/'] },
+  ...expo,
+  prettier,
+  {
+    languageOptions: { ecmaVersion: 'latest' },
+    settings: { 'import/ignore': ['node_modules', '\\.json$'] },
+    rules: {
+      'import/named': 'error',
+      'import/no-restricted-paths': ['error', { zones: [...upwardImports, screensToDevice] }],
+      'no-empty': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: APP_CODE,
+    rules: {
+      ...banImports(['expo-sqlite', 'node:*'], 'Only model/device opens the database, and phones have no Node.'),
+      'no-restricted-properties': [
+        'error',
+        missingOnHermes({ property: 'toSorted' }),
+        missingOnHermes({ object: 'Object', property: 'groupBy' }),
+        missingOnHermes({ object: 'Map', property: 'groupBy' }),
+        ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter'].map((property) =>
+          missingOnHermes({ object: 'Intl', property }),
+        ),
+      ],
+      'no-restricted-globals': ['error', missingOnHermes({ name: 'Iterator' })],
+    },
+  },
+  { files: ['model/device/**'], rules: banImports(['node:*'], 'Phones have no Node.') },
+  {
+    files: ['model/{storage,parsing,meals,diary,foods,nutrition}/**'],
+    rules: banImports(['react', 'react-*', '@react-*', 'expo', 'expo-*', 'node:*'], 'This code also runs in Node.'),
+  },
+  { files: ['*.cjs', '{server,tools,tests}/**'], languageOptions: { globals: globals.node } },
+  { files: ['tests/screens/**'], languageOptions: { globals: globals.jest } },
+];
