@@ -1,0 +1,34 @@
+import { createHash } from 'node:crypto';
+import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { packFood } from '../../model/foods/catalogue.js';
+import { FOOD_GROUPS } from '../../model/foods/groups.js';
+import { median } from './numbers.js';
+import { buildSearchIndex } from './searchIndex.js';
+
+const medianSodiumByGroup = (foods) =>
+  Object.fromEntries(
+    Object.keys(FOOD_GROUPS).flatMap((group) => {
+      const known = foods.filter((food) => food.group === group && food.sodiumMg100 !== null);
+      return known.length > 0 ? [[group, Math.round(median(known.map((food) => food.sodiumMg100)))]] : [];
+    }),
+  );
+
+/** One food a line, so that a correction shows as a small diff. */
+const catalogueJson = (foods) => {
+  const rows = foods.map((food) => JSON.stringify(packFood(food))).join(',\n');
+  const content = `"medianSodiumMg":${JSON.stringify(medianSodiumByGroup(foods))},\n"rows":[\n${rows}\n]`;
+  const version = createHash('sha256').update(content).digest('hex').slice(0, 12);
+  return `{"version":"${version}",\n${content}}\n`;
+};
+
+/** Writes foods.json and index.json. Both are made first and then moved into place, since they only work as a pair. */
+export const writeAssets = (foods, folder) => {
+  const files = [
+    [join(folder, 'foods.json'), catalogueJson(foods)],
+    [join(folder, 'index.json'), `${JSON.stringify(buildSearchIndex(foods))}\n`],
+  ];
+  mkdirSync(folder, { recursive: true });
+  files.forEach(([path, text]) => writeFileSync(`${path}.new`, text));
+  files.forEach(([path]) => renameSync(`${path}.new`, path));
+};

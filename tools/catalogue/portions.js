@@ -1,0 +1,78 @@
+import { isLiquid } from '../../model/foods/portions.js';
+import { readMeasures } from './measures.js';
+import { roundTo } from './numbers.js';
+
+const MILLILITRES = { cup: 240, floz: 30, tbsp: 15, tsp: 5 };
+const COUNTED_UNITS = ['piece', 'slice', 'fillet', 'bar', 'stick', 'wedge'];
+const NOT_OFFERED = ['floz', 'usual'];
+
+// How a size may compare with the food's ordinary one, and still be called that size.
+const SIZE_RANGES = { small: [0.35, 0.95], large: [1.05, 2.6], mini: [0.05, 0.7] };
+
+const tidy = (grams) => roundTo(grams, grams < 10 ? 1 : 0);
+
+/** The weight of an ordinary one of this unit: medium where the table says so, else its first of no stated size. */
+const ordinaryGrams = (measures, unit) => {
+  const ofUnit = measures.filter((measure) => measure.unit === unit);
+  return (ofUnit.find(({ size }) => size === 'medium') ?? ofUnit.find(({ size }) => size === null))?.grams ?? null;
+};
+
+const tablePortions = (entry, measures) => {
+  const usual = entry.portions[0];
+  // "Two pizza" means two slices, and nobody counts a drink in pieces.
+  const takesPieces = !isLiquid(entry) && usual.unit !== 'slice';
+  const portions = [...new Set(measures.map(({ unit }) => unit))]
+    .filter((unit) => !NOT_OFFERED.includes(unit) && (takesPieces || unit !== 'piece'))
+    .map((unit) => ({ unit, grams: ordinaryGrams(measures, unit) }));
+
+  // A serving of what is eaten by the several (olives, nuggets) is more than the one that is its default.
+  const usualGrams = ordinaryGrams(measures, 'usual');
+  if (COUNTED_UNITS.includes(usual.unit) && usualGrams >= 1.8 * usual.grams) {
+    portions.push({ unit: 'serving', grams: usualGrams });
+  }
+  return portions.filter(({ grams }) => grams !== null);
+};
+
+/**
+ * Small, large and mini, as sizes of the counted piece, or of the default portion where nothing is counted.
+ * USDA's sizes run large: one that does not fit around our own weight keeps only its ratio to the table's medium.
+ */
+const sizePortions = (portions, measures) => {
+  const base = portions.find(({ unit }) => COUNTED_UNITS.includes(unit)) ?? portions[0];
+  const hasSizes = (unit) => measures.some((measure) => measure.unit === unit && SIZE_RANGES[measure.size]);
+  const sizedUnit = [base.unit, 'piece', 'glass'].find(hasSizes);
+  const medium = ordinaryGrams(measures, sizedUnit);
+
+  return Object.entries(SIZE_RANGES).flatMap(([size, [least, most]]) => {
+    const stated = measures.find((measure) => measure.unit === sizedUnit && measure.size === size)?.grams;
+    if (!stated) return [];
+    const candidates = medium ? [stated, (stated / medium) * base.grams] : [stated];
+    const grams = candidates.find((weight) => weight >= least * base.grams && weight <= most * base.grams);
+    return grams ? [{ unit: size, grams }] : [];
+  });
+};
+
+const withNewUnits = (portions, more) =>
+  more.reduce(
+    (all, { unit, grams }) =>
+      all.some((portion) => portion.unit === unit) || tidy(grams) === 0 ? all : [...all, { unit, grams: tidy(grams) }],
+    portions,
+  );
+
+const densityOf = (entry, row, measures) => {
+  const stated = entry.density ?? row.density;
+  if (stated !== null) return stated;
+  const volume = Object.keys(MILLILITRES).find((unit) => ordinaryGrams(measures, unit) !== null);
+  if (volume) return roundTo(ordinaryGrams(measures, volume) / MILLILITRES[volume], 2);
+  return isLiquid(entry) ? 1 : null;
+};
+
+/** The curated portions, then the table's household measures for units that they lack; and grams per ml. */
+export const portionsAndDensity = (entry, row) => {
+  const measures = readMeasures(row);
+  const portions = withNewUnits(entry.portions, tablePortions(entry, measures));
+  return {
+    portions: withNewUnits(portions, sizePortions(portions, measures)),
+    density: densityOf(entry, row, measures),
+  };
+};
