@@ -1,0 +1,39 @@
+// Takes run-together words apart: "almondmilk", "kipfilet", "tomatensoep".
+
+const SHORTEST_PART = 3;
+const SHORT_PARTS = new Set(['ei', 'ui']);
+const LONGEST_WORD = 40;
+const MOST_PARTS = 3;
+// Dutch joins the parts with these letters: kipp-en-soep is handled as a plural, varken-s-haas too, but not rijst-e-pap.
+const JOINTS = ['', 's', 'e', 'en', 'n'];
+
+const bestSplit = (word, weightOf, partsLeft) => {
+  let best = null;
+  for (let cut = 2; cut <= word.length - 2; cut++) {
+    const head = word.slice(0, cut);
+    const headWeight = weightOf(head);
+    if (headWeight === 0) continue;
+    for (const joint of JOINTS) {
+      if (!word.startsWith(joint, cut)) continue;
+      const tail = word.slice(cut + joint.length);
+      const tailWeight = weightOf(tail);
+      let rest = tailWeight > 0 ? { parts: [tail], weight: tailWeight } : null;
+      if (!rest && partsLeft > 2) rest = bestSplit(tail, weightOf, partsLeft - 1);
+      if (!rest) continue;
+      const split = { parts: [head, ...rest.parts], weight: (headWeight * rest.weight) / (joint ? 4 : 1) };
+      const fewer = best ? best.parts.length - split.parts.length : 1;
+      if (fewer > 0 || (fewer === 0 && split.weight > best.weight)) best = split;
+    }
+  }
+  return best;
+};
+
+/**
+ * The two or three known words that make up this one, or null. `foodCount(word)` says how many foods use a word; the
+ * split into the fewest and then the commonest words wins.
+ */
+export const splitCompound = (word, foodCount) => {
+  if (word.length > LONGEST_WORD) return null;
+  const weightOf = (part) => (part.length >= SHORTEST_PART || SHORT_PARTS.has(part) ? foodCount(part) : 0);
+  return bestSplit(word, weightOf, MOST_PARTS)?.parts ?? null;
+};

@@ -1,0 +1,118 @@
+// Reads what buildIndex wrote. Words and entries are known by number; everything but the vocabulary unpacks on use.
+import { LANGUAGES } from '../names.js';
+import { words } from '../text.js';
+import { baseForms } from './grammar.js';
+import { ENTRY_LANGUAGES, HALF_ALPHABET, languageBit } from './layout.js';
+import { numberAt, openLists } from './packing.js';
+
+const LAST_CHARACTER = '\uffff';
+
+const firstNotBefore = (sorted, text) => {
+  let low = 0;
+  let high = sorted.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (sorted[middle] < text) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+};
+
+const once = (make) => {
+  let value = null;
+  return () => (value ??= make());
+};
+
+/** `foodAt(position)` gives the indexed foods; `own` says that they are the person's. */
+export const openIndex = (asset, { foodAt, own }) => {
+  const vocabulary = asset.vocabulary === '' ? [] : asset.vocabulary.split(' ');
+  const otherForms = openLists(asset.wordForms);
+  const anchoredAt = openLists(asset.wordAnchors);
+  const positionOfEntry = (id) => numberAt(asset.entryFoods, id);
+  const entry = openLists(asset.entries, (numbers, id) => ({
+    id,
+    position: positionOfEntry(id),
+    lang: ENTRY_LANGUAGES[numbers[0] % ENTRY_LANGUAGES.length],
+    place: Math.floor(numbers[0] / ENTRY_LANGUAGES.length),
+    size: numbers[1],
+    wordIds: numbers.slice(2),
+  }));
+
+  const wordId = (word) => {
+    const id = firstNotBefore(vocabulary, word);
+    return vocabulary[id] === word ? id : -1;
+  };
+  const isUsedIn = (id, lang) => (numberAt(asset.wordLanguages, id) & languageBit(lang)) !== 0;
+
+  const formIds = (word) => {
+    const id = wordId(word);
+    if (id >= 0) return [id, ...otherForms(id)];
+    const ids = new Set();
+    for (const lang of LANGUAGES) {
+      for (const base of baseForms(word, lang)) {
+        const baseId = wordId(base);
+        if (baseId < 0 || !(isUsedIn(baseId, lang) || word === `${base}s`)) continue;
+        ids.add(baseId);
+        otherForms(baseId).forEach((form) => ids.add(form));
+      }
+    }
+    return [...ids];
+  };
+
+  const positionOf = (foodId, food) => {
+    const anchored = words(food.nameEn).flatMap((word) => (wordId(word) < 0 ? [] : anchoredAt(wordId(word))));
+    return anchored.map(positionOfEntry).find((position) => foodAt(position).id === foodId);
+  };
+
+  const index = {
+    own,
+    foodAt,
+    vocabulary,
+    foodCount: asset.foodPopularity.length,
+    /** Entries from this number on hold hidden words. */
+    nameCount: asset.nameCount,
+    entry,
+    positionOfEntry,
+    wordId,
+    isUsedIn,
+    /** The word itself and its plurals, singulars and other forms, as far as the index has them. */
+    formIds,
+    otherForms,
+    /** The words that start with this text are those from `from` up to, but without, `to`. */
+    prefixRange: (text) => ({
+      from: firstNotBefore(vocabulary, text),
+      to: firstNotBefore(vocabulary, text + LAST_CHARACTER),
+    }),
+    /** The entries that hold a word, best first. */
+    entriesWith: openLists(asset.wordEntries),
+    /** The names whose rarest word this is. */
+    anchoredAt,
+    entriesOf: openLists(asset.foodEntries),
+    bestEntryWith: (id) => numberAt(asset.wordBestEntries, id),
+    foodCountWith: (id) => numberAt(asset.wordFoodCounts, id),
+    popularity: (position) => numberAt(asset.foodPopularity, position),
+    letterSets: once(() => {
+      const sets = [];
+      for (let place = 0; place < asset.wordLetters.length; place += 2) {
+        sets.push(numberAt(asset.wordLetters, place) | (numberAt(asset.wordLetters, place + 1) << HALF_ALPHABET));
+      }
+      return sets;
+    }),
+  };
+
+  /** The same index with `timesLogged()`, a Map from position to count, for those of the foods that it holds. */
+  const withUsage = (usage, byId) => ({
+    ...index,
+    timesLogged: once(() => {
+      const counts = new Map();
+      usage.forEach((times, foodId) => {
+        const food = byId(foodId);
+        const position = food ? positionOf(foodId, food) : undefined;
+        if (position !== undefined) counts.set(position, times);
+      });
+      return counts;
+    }),
+  });
+
+  return { withUsage };
+};

@@ -1,0 +1,46 @@
+// The index keeps each whole number as one character. A JavaScript engine loads a long string without work, where
+// arrays of numbers would have to be parsed and allocated at every start.
+
+const SEPARATOR = ' ';
+const FIRST_CODE = 33;
+const FIRST_SURROGATE = 0xd800;
+const LISTS_PER_BLOCK = 32;
+
+export const packNumbers = (numbers) =>
+  numbers
+    .map((number) => {
+      if (!(number >= 0 && number + FIRST_CODE < FIRST_SURROGATE)) {
+        throw new RangeError(`The search index cannot hold the number ${number}`);
+      }
+      return String.fromCharCode(number + FIRST_CODE);
+    })
+    .join('');
+
+export const numberAt = (packed, place) => packed.charCodeAt(place) - FIRST_CODE;
+
+const unpackNumbers = (packed) => {
+  const numbers = [];
+  for (let place = 0; place < packed.length; place++) numbers.push(packed.charCodeAt(place) - FIRST_CODE);
+  return numbers;
+};
+
+export const packLists = (lists) => {
+  const blocks = [];
+  for (let start = 0; start < lists.length; start += LISTS_PER_BLOCK) {
+    const block = lists.slice(start, start + LISTS_PER_BLOCK);
+    blocks.push(block.map(packNumbers).join(SEPARATOR));
+  }
+  return blocks;
+};
+
+/** A function from a list's place to `shape(its numbers, its place)`. A list is unpacked on first use and kept. */
+export const openLists = (blocks, shape = (numbers) => numbers) => {
+  const opened = blocks.map(() => null);
+  return (place) => {
+    const inBlock = place % LISTS_PER_BLOCK;
+    const blockPlace = (place - inBlock) / LISTS_PER_BLOCK;
+    const block = (opened[blockPlace] ??= blocks[blockPlace].split(SEPARATOR));
+    if (typeof block[inBlock] === 'string') block[inBlock] = shape(unpackNumbers(block[inBlock]), place);
+    return block[inBlock];
+  };
+};

@@ -1,0 +1,36 @@
+// A term is one typed word together with the indexed words that it can stand for.
+import { isLinkingWord } from './grammar.js';
+import { corrections } from './spelling.js';
+
+/** How a term fits an indexed word, best first. A typo's fit is TYPO plus its cost. */
+export const FIT = { same: 0, form: 1, prefix: 2, typo: 3, none: Infinity };
+
+const termFor = (index, text, optional) => {
+  const fits = new Map();
+  for (const id of index.formIds(text)) fits.set(id, index.vocabulary[id] === text ? FIT.same : FIT.form);
+  const { from, to } = optional ? { from: 0, to: 0 } : index.prefixRange(text);
+  return { text, optional, fits, from, to };
+};
+
+/** Linking words need not match, except a last one: it may be the start of the next word. */
+export const termsFor = (index, queryWords) =>
+  queryWords.map((word, place) => termFor(index, word, place < queryWords.length - 1 && isLinkingWord(word)));
+
+/** The term without its prefix matches. */
+export const wholeWordTerm = (term) => ({ ...term, from: 0, to: 0 });
+
+export const withCorrections = (index, term, options) => {
+  const fits = new Map(term.fits);
+  for (const { id, cost } of corrections(index, term.text, options)) {
+    if (!fits.has(id)) fits.set(id, FIT.typo + cost);
+    for (const form of index.otherForms(id)) if (!fits.has(form)) fits.set(form, FIT.typo + cost + 0.1);
+  }
+  return { ...term, fits };
+};
+
+export const isKnown = (term) => term.optional || term.fits.size > 0 || term.to > term.from;
+
+export const fitOf = (term, wordId) => {
+  const fit = term.fits.get(wordId) ?? FIT.none;
+  return fit > FIT.prefix && wordId >= term.from && wordId < term.to ? FIT.prefix : fit;
+};
