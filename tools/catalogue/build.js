@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
+import { writeAssets } from './assets.js';
 import { compileCatalogue } from './compile.js';
 import { readTables } from './tables/index.js';
 
@@ -23,7 +24,7 @@ const summary = (foods) => {
   return `${foods.length} foods (${perTable}), ${rated} rated, ${count((food) => food.ingredients)} with ingredients`;
 };
 
-const build = async ({ sources, check, curation, out }) => {
+const build = ({ sources, check, curation, out }) => {
   if (!sources || !existsSync(sources)) {
     console.error(`${USAGE}\nDIR is the folder of source tables that docs/food-data.md describes.`);
     return 1;
@@ -33,9 +34,9 @@ const build = async ({ sources, check, curation, out }) => {
     console.error(`${errors.join('\n')}\nErrors: ${errors.length}. Nothing was written.`);
     return 1;
   }
-  if (!check) (await import('./assets.js')).writeAssets(foods, out);
+  if (!check) writeAssets(foods, out);
   console.log(`${check ? 'Checked' : 'Wrote'} ${summary(foods)}.`);
   return 0;
 };
 
-process.exitCode = await build(parseArgs({ options: OPTIONS }).values);
+process.exitCode = build(parseArgs({ options: OPTIONS }).values);

@@ -5,6 +5,7 @@ import { roundTo } from './numbers.js';
 const MILLILITRES = { cup: 240, floz: 30, tbsp: 15, tsp: 5 };
 const COUNTED_UNITS = ['piece', 'slice', 'fillet', 'bar', 'stick', 'wedge'];
 const NOT_OFFERED = ['floz', 'usual'];
+const SMALL_PIECE_GRAMS = 30;
 
 // How a size may compare with the food's ordinary one, and still be called that size.
 const SIZE_RANGES = { small: [0.35, 0.95], large: [1.05, 2.6], mini: [0.05, 0.7] };
@@ -27,10 +28,11 @@ const tablePortions = (entry, measures) => {
 
   // A serving of what is eaten by the several (olives, nuggets) is more than the one that is its default.
   const usualGrams = ordinaryGrams(measures, 'usual');
-  if (COUNTED_UNITS.includes(usual.unit) && usualGrams >= 1.8 * usual.grams) {
+  if (COUNTED_UNITS.includes(usual.unit) && usual.grams <= SMALL_PIECE_GRAMS && usualGrams >= 1.8 * usual.grams) {
     portions.push({ unit: 'serving', grams: usualGrams });
   }
-  return portions.filter(({ grams }) => grams !== null);
+  // USDA also lists toy loaves and cakes, which are no "whole" to something that is eaten by the slice.
+  return portions.filter(({ unit, grams }) => grams !== null && (unit !== 'whole' || grams >= 2 * usual.grams));
 };
 
 /**
