@@ -4,6 +4,7 @@ import { words } from '../text.js';
 import { baseForms, isLinkingWord, singulars } from './grammar.js';
 import { ENTRY_LANGUAGES, EXTRA_WORD_COST, HALF_ALPHABET, HIDDEN, languageBit, letterSet } from './layout.js';
 import { packLists, packNumbers } from './packing.js';
+import { soundCode, soundOf } from './sounds.js';
 
 const popularityOf = (food) => Math.round(food.popularity ?? 0);
 
@@ -106,6 +107,7 @@ export const buildIndex = (foods, hiddenTexts = () => []) => {
     wordLetters: packNumbers(
       vocabulary.map(letterSet).flatMap((letters) => [letters & lowLetters, letters >> HALF_ALPHABET]),
     ),
+    wordSounds: packNumbers(vocabulary.map((word) => soundCode(soundOf(word)))),
     wordForms: packLists(perWord((record) => idsOf(record.forms))),
     wordEntries: packLists(perWord((record) => record.entries)),
     wordAnchors: packLists(perWord((record) => record.anchored)),

@@ -1,17 +1,19 @@
 // Takes run-together words apart: "almondmilk", "kipfilet", "tomatensoep".
+import { isLinkingWord } from './grammar.js';
 
 const SHORTEST_PART = 3;
+const SHORTEST_SURE_PART = 4;
 const SHORT_PARTS = new Set(['ei', 'ui']);
 const LONGEST_WORD = 40;
 const MOST_PARTS = 3;
-// Dutch joins the parts with these letters: kipp-en-soep is handled as a plural, varken-s-haas too, but not rijst-e-pap.
+// Dutch may put these letters between the parts: varken-s-haas, rijst-e-pap.
 const JOINTS = ['', 's', 'e', 'en', 'n'];
 
 const bestSplit = (word, weightOf, partsLeft) => {
   let best = null;
   for (let cut = 2; cut <= word.length - 2; cut++) {
     const head = word.slice(0, cut);
-    const headWeight = weightOf(head);
+    const headWeight = partsLeft < MOST_PARTS && isLinkingWord(head) ? 1 : weightOf(head);
     if (headWeight === 0) continue;
     for (const joint of JOINTS) {
       if (!word.startsWith(joint, cut)) continue;
@@ -36,4 +38,20 @@ export const splitCompound = (word, foodCount) => {
   if (word.length > LONGEST_WORD) return null;
   const weightOf = (part) => (part.length >= SHORTEST_PART || SHORT_PARTS.has(part) ? foodCount(part) : 0);
   return bestSplit(word, weightOf, MOST_PARTS)?.parts ?? null;
+};
+
+/** Up to two ways to read the word as a long known word next to a rest that may be misspelt: "peanu" and "butter". */
+export const looseSplits = (word, foodCount) => {
+  if (word.length > LONGEST_WORD) return [];
+  const longestKnown = (partsAt, known) => {
+    for (let length = word.length - SHORTEST_SURE_PART; length >= SHORTEST_SURE_PART; length--) {
+      const parts = partsAt(length);
+      if (foodCount(parts[known]) > 1) return [parts];
+    }
+    return [];
+  };
+  return [
+    ...longestKnown((length) => [word.slice(0, length), word.slice(length)], 0),
+    ...longestKnown((length) => [word.slice(0, -length), word.slice(-length)], 1),
+  ];
 };

@@ -3,7 +3,7 @@ import { LANGUAGES } from '../names.js';
 import { words } from '../text.js';
 import { baseForms } from './grammar.js';
 import { ENTRY_LANGUAGES, HALF_ALPHABET, languageBit } from './layout.js';
-import { numberAt, openLists } from './packing.js';
+import { numberAt, openLists, placesOf } from './packing.js';
 
 const LAST_CHARACTER = '\uffff';
 
@@ -74,6 +74,8 @@ export const openIndex = (asset, { foodAt, own }) => {
     entry,
     positionOfEntry,
     wordId,
+    /** Whether a name or a hidden text has this very word. */
+    holds: (word) => wordId(word) >= 0 && numberAt(asset.wordFoodCounts, wordId(word)) > 0,
     isUsedIn,
     /** The word itself and its plurals, singulars and other forms, as far as the index has them. */
     formIds,
@@ -91,6 +93,7 @@ export const openIndex = (asset, { foodAt, own }) => {
     bestEntryWith: (id) => numberAt(asset.wordBestEntries, id),
     foodCountWith: (id) => numberAt(asset.wordFoodCounts, id),
     popularity: (position) => numberAt(asset.foodPopularity, position),
+    wordsWithSound: (code) => placesOf(asset.wordSounds, code),
     letterSets: once(() => {
       const sets = [];
       for (let place = 0; place < asset.wordLetters.length; place += 2) {

@@ -18,6 +18,15 @@ export const packNumbers = (numbers) =>
 
 export const numberAt = (packed, place) => packed.charCodeAt(place) - FIRST_CODE;
 
+/** Every place that holds this number. */
+export const placesOf = (packed, number) => {
+  const character = packNumbers([number]);
+  const places = [];
+  for (let place = packed.indexOf(character); place >= 0; place = packed.indexOf(character, place + 1))
+    places.push(place);
+  return places;
+};
+
 const unpackNumbers = (packed) => {
   const numbers = [];
   for (let place = 0; place < packed.length; place++) numbers.push(packed.charCodeAt(place) - FIRST_CODE);

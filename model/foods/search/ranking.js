@@ -22,6 +22,7 @@ export const BANDS = {
 const MERIT = {
   own: 2000,
   language: 30,
+  languageOfTypo: 65,
   shownName: 4,
   sameStart: 10,
   wholeName: 25,
@@ -29,7 +30,7 @@ const MERIT = {
   mostForUse: 125,
   perTypo: -110,
   perMissingLetter: -1.5,
-  unfinishedWord: -40,
+  unfinishedWord: -60,
   perExplainedWord: 150,
 };
 const MERIT_SCALE = 300;
@@ -63,18 +64,21 @@ const align = (index, entry, terms) => {
     if (fit === FIT.prefix) pairing.missingLetters += word.length - term.text.length;
     if (at < previous) pairing.inOrder = false;
     if (at === 0 && place === 0) pairing.startsAlike = true;
+    pairing.lastFit = fit;
     previous = at;
   }
   pairing.extraWords = pairing.paired === wordIds.length ? 0 : entry.size - content;
   return pairing;
 };
 
-const bandOf = ({ worst, extraWords, inOrder, paired }, entry, terms, { isNative, respacing }) => {
+const bandOf = ({ worst, lastFit, extraWords, inOrder, paired }, entry, terms, { isNative, respacing }) => {
   const isWholeName = worst <= FIT.form && extraWords === 0;
   // Splitting a word is a guess, which counts in full only if the parts spell a whole name.
   if (worst >= FIT.typo || (respacing === 'split' && !isWholeName)) return BANDS.typo;
-  if (worst === FIT.prefix) return BANDS.prefix;
-  if (!isWholeName) return BANDS.wholeWord;
+  // Before the last word, a prefix is a finished abbreviation: "choc milk", "mash potato".
+  if (worst === FIT.prefix) return extraWords === 0 && lastFit < FIT.prefix ? BANDS.wholeWord : BANDS.prefix;
+  // Another language's ending may be chance: "parmes" is more likely on its way to parmesan than a plural of Parme.
+  if (!isWholeName) return lastFit === FIT.form && !isNative ? BANDS.prefix : BANDS.wholeWord;
   if (!inOrder) return BANDS.reordered;
   const isLiteral = !respacing && worst === FIT.same && paired === terms.length && paired === entry.wordIds.length;
   if (isNative) return isLiteral ? BANDS.exact : BANDS.plural;
@@ -87,9 +91,10 @@ export const rankName = (index, entry, terms, { lang, respacing }) => {
   if (!pairing) return null;
   const isNative = entry.lang === lang || index.own;
   const band = bandOf(pairing, entry, terms, { isNative, respacing });
+  const language = band === BANDS.typo ? MERIT.languageOfTypo : MERIT.language;
   const merit =
     foodMerit(index, entry.position) +
-    (isNative ? MERIT.language : 0) +
+    (isNative ? language : 0) +
     (entry.place === 0 ? MERIT.shownName : 0) +
     (pairing.startsAlike ? MERIT.sameStart : 0) +
     (pairing.extraWords === 0 ? MERIT.wholeName : -EXTRA_WORD_COST * pairing.extraWords) +
@@ -124,13 +129,15 @@ export const rankFood = (index, { position, entries }, terms, { lang, respacing 
   if (!shown) return null;
   const typos = fits.reduce((sum, fit) => sum + Math.max(0, fit - FIT.typo), respacing === 'split' ? 0.8 : 0);
   const unfinished = fits.filter((fit) => fit === FIT.prefix).length;
+  // The mere start of a hidden word says less than a typo of a name.
+  const isGuess = typos > 0 || unfinished === fits.length;
   const merit =
     foodMerit(index, position) +
     shownMerit -
     2 * EXTRA_WORD_COST * (required.length + 1) +
     MERIT.perTypo * typos +
     MERIT.unfinishedWord * unfinished;
-  return { index, entry: shown, score: scoreIn(typos > 0 ? BANDS.typo : BANDS.scattered, merit) };
+  return { index, entry: shown, score: scoreIn(isGuess ? BANDS.typo : BANDS.scattered, merit) };
 };
 
 /** The same for a name that explains only some of the terms: "ice cream" for "keto ice cream". */

@@ -1,6 +1,7 @@
 // Finds the indexed words that a misspelt word may stand for.
 import { distance } from 'fastest-levenshtein';
 import { letterSet } from './layout.js';
+import { skeletonOf, soundCode, soundOf } from './sounds.js';
 
 const SHORTEST_WORD = 3;
 const LONGEST_WORD = 30;
@@ -9,20 +10,14 @@ const UNFINISHED_COST = 0.6;
 const MOST_CORRECTIONS = 12;
 const DIGIT = /\d/;
 
-// Spellings that sound alike in at least one of the four languages.
-const SOUNDS = { ph: 'f', ck: 'k', qu: 'k', ij: 'ei', ou: 'u', oo: 'u', ee: 'i', ce: 'se', ci: 'si' };
-Object.assign(SOUNDS, { c: 'k', q: 'k', z: 's', y: 'i', v: 'b', h: '' });
-const SOUND_PATTERN = new RegExp(Object.keys(SOUNDS).join('|'), 'g');
-const soundOf = (word) => word.replace(SOUND_PATTERN, (letters) => SOUNDS[letters]).replace(/(.)\1+/g, '$1');
-const consonantsOf = (sound) => sound.replace(/[aeiou]+/g, 'a');
-
 /** Edit distance in which two swapped letters are one typo. */
 export const typoCount = (typed, word) => {
   const edits = distance(typed, word);
   if (edits < 2) return edits;
   for (let place = 0; place + 1 < typed.length; place++) {
     const [first, second] = [typed[place], typed[place + 1]];
-    if (first === second || !word.includes(second + first) || word.includes(first + second)) continue;
+    const at = word.indexOf(second + first, place - edits + 1);
+    if (first === second || at < 0 || at >= place + edits) continue;
     const swapped = typed.slice(0, place) + second + first + typed.slice(place + 2);
     if (distance(swapped, word) + 1 < edits) return edits - 1;
   }
@@ -36,18 +31,23 @@ const isWithin = (short, long) => {
 };
 
 // Not all slips are as likely: spelling by ear, dropping a letter and swapping two are the common ones.
-const slipCost = (typed, typedSound, word, typos) => {
+const slipCost = (typed, word, typos) => {
   const sound = soundOf(word);
-  if (sound === typedSound) return 0.3 + 0.2 * typos;
-  const start = sound[0] === typedSound[0] ? 0 : 0.4;
-  if (isWithin(typed, word)) return 0.75 * typos + start;
-  if (typed.length === word.length && letterSet(typed) === letterSet(word)) return 0.8 * typos + start / 2;
-  if (consonantsOf(sound) === consonantsOf(typedSound)) return 0.3 + 0.6 * typos;
-  return Math.min(typos, 0.5 + distance(sound, typedSound)) + start;
+  if (sound === typed.sound) return 0.4 + 0.15 * typos;
+  const isDropped = isWithin(typed.text, word);
+  const start = word[0] === typed.text[0] || sound[0] === typed.sound[0] ? 0 : 0.35;
+  const costs = [typos + start, 0.5 + distance(sound, typed.sound) + start];
+  if (isDropped) costs.push(0.7 * typos + start);
+  if (typed.text.length === word.length && letterSet(typed.text) === letterSet(word))
+    costs.push(0.75 * typos + start / 2);
+  if (skeletonOf(sound) === typed.skeleton) {
+    costs.push(isDropped ? 0.5 + 0.15 * typos : 0.45 + 0.3 * typos + 0.15 * distance(sound, typed.sound));
+  }
+  return Math.min(...costs);
 };
 
 const greatestCost = (length) => {
-  if (length <= 3) return 0.8;
+  if (length <= 3) return 0.85;
   if (length <= 4) return 1;
   if (length <= 6) return 1.55;
   return length <= 8 ? 2 : 2.5;
@@ -100,14 +100,16 @@ const unfinishedWords = (index, typed) => {
 export const corrections = (index, typed, { unfinished = false } = {}) => {
   if (typed.length < SHORTEST_WORD || typed.length > LONGEST_WORD || DIGIT.test(typed)) return [];
   const mostTypos = typed.length <= 4 ? 1 : typed.length <= 7 ? 2 : 3;
-  const typedSound = soundOf(typed);
+  const sound = soundOf(typed);
+  const heard = { text: typed, sound, skeleton: skeletonOf(sound) };
+  const soundAlikes = new Set(index.wordsWithSound(soundCode(sound)));
   const found = [];
-  for (const id of similarWords(index, typed, mostTypos)) {
+  for (const id of new Set([...soundAlikes, ...similarWords(index, typed, mostTypos)])) {
     const word = index.vocabulary[id];
-    if (word === typed || word.length < SHORTEST_WORD || distance(typed, word) > mostTypos + 1) continue;
+    const allowed = soundAlikes.has(id) ? Math.ceil(word.length / 2) : mostTypos;
+    if (word === typed || word.length < SHORTEST_WORD || distance(typed, word) > allowed + 1) continue;
     const typos = typoCount(typed, word);
-    if (typos > mostTypos) continue;
-    const cost = slipCost(typed, typedSound, word, typos);
+    const cost = typos > allowed ? Infinity : slipCost(heard, word, typos);
     if (cost <= greatestCost(typed.length)) found.push({ id, cost });
   }
   if (unfinished && typed.length >= SHORTEST_UNFINISHED_WORD) {
