@@ -1,0 +1,75 @@
+// Milk in coffee is a splash and butter on toast a spread: finds the unit for a food that goes on or in another.
+import { defaultPortion, isLiquid, listedGrams } from '../foods/portions.js';
+
+/** The most of a solid that is stirred into a drink. */
+const STIRRED_IN_GRAMS = 15;
+const MOST_SLICES = 6;
+const TIED = ['with', 'madeOf', 'of'];
+
+const firstListed = (food, units) => units.find((unit) => listedGrams(food, unit) !== null) ?? null;
+const isHotDrink = (food) => isLiquid(food) && ['cup', 'mug'].includes(defaultPortion(food)?.unit);
+const isMilk = (food) => isLiquid(food) && (food.group === 'dairy' || listedGrams(food, 'topping') !== null);
+
+const unitInDrink = (food, host) => {
+  if (isMilk(food)) return isHotDrink(host) || host.category === 'alcohol' ? 'splash' : null;
+  if (isLiquid(food)) return isHotDrink(host) ? firstListed(food, ['splash']) : null;
+  const unit = firstListed(food, ['splash', 'topping']);
+  return unit &&
+    (unit === 'splash' || listedGrams(food, unit) <= STIRRED_IN_GRAMS || food.group === 'sweets') &&
+    food.group !== 'fats'
+    ? unit
+    : null;
+};
+
+/** The unit in which `food` goes on or in `host`, or null if it is eaten beside it. */
+const additionUnit = (food, host) => {
+  if (!food || !host) return null;
+  if (isLiquid(host)) return unitInDrink(food, host);
+  if (isLiquid(food)) return host.group === 'starches' && isMilk(food) ? firstListed(food, ['topping']) : null;
+  return firstListed(food, host.group === 'bread' ? ['spread', 'topping', 'splash'] : ['topping', 'splash', 'spread']);
+};
+
+/** Whether the food is hardly ever eaten by itself beside this host, so that no "with" is needed to tie them. */
+export const isCondimentFor = (food, host) => {
+  const unit = additionUnit(food, host);
+  if (!unit) return false;
+  if (isLiquid(host))
+    return (
+      isHotDrink(host) &&
+      (unit === 'splash' || (food.group !== 'nuts' && defaultPortion(food).grams <= STIRRED_IN_GRAMS * 1.5))
+    );
+  return isLiquid(food) || ['fats', 'sauces'].includes(food.group) || (host.group === 'bread' && unit === 'spread');
+};
+
+/** Each slice gets its own butter. */
+const timesFor = (host) =>
+  host.food.group === 'bread' && ['slice', 'piece'].includes(host.unit) && host.quantity > 1
+    ? Math.min(Math.round(host.quantity), MOST_SLICES)
+    : 1;
+
+/**
+ * For each entry {food, quantity, unit, joiner, isStated}, its {quantity, unit} as an addition, or null.
+ * An addition follows its host ("toast with butter and jam") or comes before "on" or "in".
+ */
+export const findAdditions = (entries) => {
+  let host = null;
+  let isTied = false;
+  return entries.map((entry, index) => {
+    isTied = TIED.includes(entry.joiner) || (isTied && entry.joiner !== 'break' && entry.joiner !== 'on');
+    const next = entries[index + 1];
+    const under =
+      next?.joiner === 'on'
+        ? next
+        : next?.joiner === 'and' && entries[index + 2]?.joiner === 'on' && entries[index + 2];
+    const isOnNext =
+      under && additionUnit(entry.food, under.food) && (under === next || isCondimentFor(entry.food, under.food));
+    const base = isOnNext ? under : host;
+    const fits = isOnNext || (host && (isTied || isCondimentFor(entry.food, host.food)));
+    const unit = fits ? additionUnit(entry.food, base.food) : null;
+    if (!unit && entry.food && !(isTied && host && !isLiquid(entry.food) && entry.food.group !== 'bread')) {
+      host = entry;
+      isTied = false;
+    }
+    return unit && !entry.isStated ? { quantity: timesFor(base), unit } : null;
+  });
+};

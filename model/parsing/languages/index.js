@@ -1,0 +1,6 @@
+import { en } from './en.js';
+import { es } from './es.js';
+import { fr } from './fr.js';
+import { nl } from './nl.js';
+
+export const LANGUAGES = { en, nl, es, fr };

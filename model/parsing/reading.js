@@ -1,0 +1,30 @@
+// The stages from text to items, which parseMeal and linkLabel share.
+import { readAmounts } from './amounts.js';
+import { joinDishes } from './dishes.js';
+import { markFixedNames } from './fixedNames.js';
+import { readItems } from './items.js';
+import { detectLanguage } from './language.js';
+import { applyNegations } from './negation.js';
+import { readPieces } from './pieces.js';
+import { readTerms } from './terms.js';
+import { tokenize } from './tokens.js';
+
+const SURE_TYPO_COST = 0.8;
+
+export const readText = (typed, { foods, lang }) => {
+  const text = typed.normalize('NFC');
+  const { lexicon } = foods;
+  const tokens = tokenize(text);
+  const foodOf = ({ match }) => (match ? lexicon.foodAt(match.name.position) : null);
+  const context = { text, foods, lexicon, foodOf, lang: detectLanguage(tokens, lexicon, lang) };
+  const terms = readTerms(markFixedNames(tokens, context), context);
+  const { items, loneAmount } = readItems(readPieces(readAmounts(terms), context));
+  return { context, terms, loneAmount, items: joinDishes(applyNegations(items, context), context) };
+};
+
+/** Whether a link rests on a guess: part of the name, a far typo, or words that the food does not account for. */
+export const isUnsure = ({ match }) =>
+  Boolean(match) &&
+  (!match.isComplete ||
+    match.leftOver.some((term) => term.kind === 'word' || term.is.alteration) ||
+    match.named.some(({ typoCost }) => typoCost > SURE_TYPO_COST));

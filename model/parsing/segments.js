@@ -1,0 +1,71 @@
+// Cuts a run of words into foods. Every way to cut is weighed, so the longest known name wins without swallowing
+// the start of the next: "peanut butter toast" is two foods, and so is "strawberries and cream cheese".
+import { isFoodTerm, matchTerms, namesWithin } from './matching.js';
+
+const LONGEST_SEGMENT = 9;
+const LONGEST_RUN = 18;
+const SEGMENT_COST = 0.5;
+const UNLINKED_COST = 1.4;
+
+const isWord = (term) => term.kind === 'word';
+
+const weighSpan = (terms, names, context, hasWords) => {
+  if (!isFoodTerm(terms[0]) || !isFoodTerm(terms[terms.length - 1])) return null;
+  // "Sweet" and "roast" are foods only where no other word is.
+  if (hasWords && !terms.some(isWord)) return null;
+  const match = matchTerms(terms, names, context);
+  if (match) return { terms, match, worth: match.score - SEGMENT_COST };
+  const isUnknown = terms.every((term) => term.kind !== 'joiner' && !(isWord(term) && term.facts.isFood));
+  return isUnknown ? { terms, match: null, worth: -UNLINKED_COST } : null;
+};
+
+const cutRun = (terms, context) => {
+  const names = namesWithin(terms, context);
+  const hasWords = terms.some(isWord);
+  const best = [{ worth: 0, from: -1, segment: null }];
+  for (let end = 1; end <= terms.length; end += 1) {
+    const last = terms[end - 1];
+    // Links and joiners may fall between segments; a word never may, and a soft word only as a last resort.
+    const skipCost = isFoodTerm(last) ? (isWord(last) ? Infinity : UNLINKED_COST * 2) : 0;
+    best[end] = { worth: best[end - 1].worth - skipCost, from: end - 1, segment: null };
+    for (let start = Math.max(0, end - LONGEST_SEGMENT); start < end; start += 1) {
+      const segment = weighSpan(terms.slice(start, end), names, context, hasWords);
+      // On a tie the later start wins, which gives "fresh" to the food after it.
+      const worth = segment ? best[start].worth + segment.worth : -Infinity;
+      if (worth > best[end].worth + 1e-9) best[end] = { worth, from: start, segment };
+    }
+    if (best[end].worth === -Infinity) {
+      best[end] = {
+        worth: best[end - 1].worth - UNLINKED_COST,
+        from: end - 1,
+        segment: { terms: [last], match: null },
+      };
+    }
+  }
+  const pieces = [];
+  for (let end = terms.length; end > 0; end = best[end].from) {
+    const { segment } = best[end];
+    pieces.unshift(segment ? { kind: 'food', is: {}, terms: segment.terms, match: segment.match } : terms[end - 1]);
+  }
+  return pieces;
+};
+
+/** Long runs are cut in parts first, at a joiner where there is one, which keeps the time linear. */
+const endOfPart = (terms, start) => {
+  if (terms.length - start <= LONGEST_RUN) return terms.length;
+  for (let end = start + LONGEST_RUN; end > start + LONGEST_RUN / 2; end -= 1) {
+    if (terms[end].kind === 'joiner') return end;
+  }
+  return start + LONGEST_RUN;
+};
+
+/** The run as pieces of the kind 'food', {terms, match}, with the links and joiners that stand between them. */
+export const segmentRun = (terms, context) => {
+  const pieces = [];
+  for (let start = 0; start < terms.length;) {
+    const end = endOfPart(terms, start);
+    pieces.push(...cutRun(terms.slice(start, end), context));
+    start = end;
+  }
+  return pieces;
+};

@@ -1,0 +1,85 @@
+// From a stated amount and a food to {quantity, unit, grams}.
+import { defaultPortion, gramsPerUnit, isLiquid, listedGrams, sizeFactor } from '../foods/portions.js';
+
+const MOST_QUANTITY = 1e6;
+const BULK_UNITS = ['serving', 'handful', 'bowl', 'plate', 'cup', 'tbsp', 'tsp', 'packet', 'topping', 'spread'];
+const COUNTED_UNITS = ['piece', 'slice', 'fillet', 'bar', 'stick', 'square', 'wedge', 'scoop', 'clove', 'leaf'];
+
+/** "A chips" is a serving, not one chip; "an almond" is one almond. */
+const LEAST_SHARE_FOR_ARTICLE = 0.1;
+
+const round = (value, digits) => Number(value.toFixed(digits));
+const has = (food, unit) => listedGrams(food, unit) !== null;
+
+/** What is counted in "3 eggs", "half a pizza" or "2 coffees". */
+const countedUnit = (food, count, isPluralArticle) => {
+  const usual = defaultPortion(food);
+  if (!usual || isLiquid(food) || food.source?.table === 'saved') return usual?.unit ?? 'piece';
+  const isWhole =
+    has(food, 'whole') &&
+    (count < 1
+      ? !has(food, 'piece') || usual.unit !== 'piece'
+      : food.group === 'dishes' && usual.unit !== 'piece' && !has(food, 'piece') && listedGrams(food, 'whole') <= 700);
+  if (isWhole) return 'whole';
+  const unit = has(food, 'piece')
+    ? 'piece'
+    : BULK_UNITS.includes(usual.unit) && COUNTED_UNITS.find((counted) => has(food, counted));
+  if (!unit) return usual.unit;
+  const isCrumb = listedGrams(food, unit) < LEAST_SHARE_FOR_ARTICLE * usual.grams;
+  return isCrumb && isPluralArticle ? usual.unit : unit;
+};
+
+export const portionOf = (food, quantity, unit, factor = 1) => {
+  const each = gramsPerUnit(food, unit);
+  const capped = Math.min(quantity, MOST_QUANTITY);
+  return { quantity: round(capped, 3), unit, grams: each === null ? null : round(capped * each * factor, 1) };
+};
+
+const weighMeasure = (food, { count, isArticle, unit, measure, isEach }) => {
+  const times = isEach ? (count ?? 1) : 1;
+  const measureUnit = measure.unit === 'oz' && isLiquid(food) ? 'floz' : measure.unit;
+  const total = portionOf(food, measure.quantity * times, measureUnit);
+  if (count === null || isArticle || count === 1 || (isEach && !unit && count < 1)) return total;
+  return {
+    quantity: round(Math.min(count, MOST_QUANTITY), 3),
+    unit: unit ?? countedUnit(food, count),
+    grams: total.grams,
+  };
+};
+
+/** A unit that the food's own words hold: "ham slices", "a whole pizza". */
+const unitInName = (food, terms) => {
+  const unit = terms
+    .map(({ is }) => is.namedUnit ?? (is.whole ? 'whole' : null))
+    .find((named) => named && has(food, named));
+  return unit ?? null;
+};
+
+/** Null when the text states no amount. */
+export const weigh = (food, amount, terms) => {
+  const namedUnit = unitInName(food, terms);
+  if (!amount) return namedUnit === 'whole' ? portionOf(food, 1, 'whole') : null;
+  if (amount.measure) return weighMeasure(food, amount);
+  const count = amount.count ?? 1;
+  const size = amount.size === 'medium' ? null : amount.size;
+  const unit = amount.unit ?? namedUnit;
+  if (unit) return portionOf(food, count, unit, sizeFactor(size));
+  const isPlural = terms.some(({ text }) => text.endsWith('s'));
+  const counted = countedUnit(food, count, count <= 1 && isPlural);
+  if (!size) return portionOf(food, count, counted);
+  return counted === 'piece' || (!has(food, 'piece') && counted !== 'whole')
+    ? portionOf(food, count, size)
+    : portionOf(food, count, counted, sizeFactor(size));
+};
+
+/** One default portion, or one of the unit that the food's words hold. */
+export const assume = (food, terms) => {
+  const unit =
+    food &&
+    (unitInName(
+      food,
+      terms.filter(({ kind }) => kind === 'soft'),
+    ) ??
+      defaultPortion(food)?.unit);
+  return unit ? portionOf(food, 1, unit) : { quantity: null, unit: null, grams: null };
+};

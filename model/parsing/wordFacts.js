@@ -1,0 +1,32 @@
+// What the catalogue knows about one typed word. Facts are kept for as long as the `foods` object lives.
+import { LANGUAGES } from '../foods/names.js';
+
+const MOST_REMEMBERED = 5000;
+const factsByLexicon = new WeakMap();
+
+const lookUp = (lexicon, word) => {
+  const forms = lexicon.forms(word);
+  const isName = forms.length > 0 && lexicon.isNameWord(word);
+  const ownNames = isName ? lexicon.namesWithin([word]).filter((name) => name.words.length === 1) : [];
+  return {
+    /** The indexed words that it can stand for. Empty for a word that no food uses. */
+    forms,
+    /** Part of some food's name, not only of a table's description. */
+    isName,
+    /** A whole name by itself, like "egg" and unlike "greek". */
+    isFood: ownNames.length > 0,
+    isOwnFood: ownNames.some((name) => lexicon.isOwn(name.position)),
+    languages: isName ? LANGUAGES.filter((lang) => lexicon.isNameWord(word, lang)) : [],
+    rarity: lexicon.rarity(word),
+  };
+};
+
+export const wordFacts = (lexicon, word) => {
+  if (!factsByLexicon.has(lexicon)) factsByLexicon.set(lexicon, new Map());
+  const known = factsByLexicon.get(lexicon);
+  if (!known.has(word)) {
+    if (known.size >= MOST_REMEMBERED) known.clear();
+    known.set(word, lookUp(lexicon, word));
+  }
+  return known.get(word);
+};
