@@ -2,6 +2,7 @@ import { namesIn } from '../../model/foods/names.js';
 import { buildIndex } from '../../model/foods/search/buildIndex.js';
 import { splitCompound } from '../../model/foods/search/compounds.js';
 import { words } from '../../model/foods/text.js';
+import { SAME_WORDS } from './sameWords.js';
 
 const SHORTEST_COMPOUND = 7;
 
@@ -25,5 +26,6 @@ const compoundPartsFinder = (foods) => {
 /** The search index of the catalogue's foods, in asset order, each with its table's `description`. */
 export const buildSearchIndex = (foods) => {
   const compoundParts = compoundPartsFinder(foods);
-  return buildIndex(foods, (food) => [food.description ?? '', compoundParts(food).join(' ')]);
+  const hiddenTexts = (food) => [food.description ?? '', compoundParts(food).join(' ')];
+  return buildIndex(foods, { hiddenTexts, sameWords: SAME_WORDS });
 };

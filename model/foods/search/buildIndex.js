@@ -58,7 +58,7 @@ const anchorNames = (names, records) =>
   });
 
 // Words with one base in one language become forms of each other. A singular that no name uses joins the vocabulary.
-const linkForms = (records) => {
+const linkForms = (records, sameWords) => {
   const isUsedIn = (word, lang) => {
     const used = records.get(word)?.languages ?? 0;
     return (used & languageBit(lang)) !== 0 || (lang === 'en' && used === languageBit(HIDDEN));
@@ -76,6 +76,10 @@ const linkForms = (records) => {
       }
     }
   }
+  for (const { lang, words: alike } of sameWords) {
+    const family = new Set(alike.flatMap((word) => [word, ...(families.get(`${lang} ${word}`) ?? [])]));
+    if ([...family].some((word) => records.has(word))) families.set(`${lang} ${alike[0]}`, family);
+  }
   for (const family of families.values()) {
     for (const word of family) if (!records.has(word)) records.set(word, newRecord());
     const used = [...family].filter((word) => records.get(word).entries.length > 0);
@@ -83,12 +87,15 @@ const linkForms = (records) => {
   }
 };
 
-/** The JSON-able index of these foods. `hiddenTexts(food)` gives texts that find a food but are never shown. */
-export const buildIndex = (foods, hiddenTexts = () => []) => {
+/**
+ * The JSON-able index of these foods. `hiddenTexts(food)` gives texts that find a food but are never shown, and
+ * `sameWords` lists groups of interchangeable words as [{lang, words}].
+ */
+export const buildIndex = (foods, { hiddenTexts = () => [], sameWords = [] } = {}) => {
   const { entries, nameCount } = listEntries(foods, hiddenTexts);
   const records = collectWords(entries);
   anchorNames(entries.slice(0, nameCount), records);
-  linkForms(records);
+  linkForms(records, sameWords);
 
   const vocabulary = [...records.keys()].sort();
   const wordIds = new Map(vocabulary.map((word, id) => [word, id]));

@@ -12,6 +12,12 @@ const LINKING_WORDS = new Set(
 /** Words such as "of" and "de", which people leave out or add freely. "The" is none: it is French for tea. */
 export const isLinkingWord = (word) => LINKING_WORDS.has(word);
 
+const WITHOUT = new Set(['no', 'without', 'zonder', 'sin', 'sans']);
+
+/** Whether the words around another deny it: "sin azúcar", "sugar-free". */
+export const deniesNext = (word) => WITHOUT.has(word);
+export const deniesPrevious = (word) => word === 'free';
+
 const SHORTEST_BASE = 3;
 const VOICELESS = { v: 'f', z: 's' };
 

@@ -71,7 +71,7 @@ export const createLexicon = (indexes) => {
     isOwn: (position) => position >= catalogueIndex.foodCount,
     isLinkingWord,
 
-    /** The indexed words that are this word, its plural, singular, diminutive or other gender. Empty if unknown. */
+    /** The indexed words that are this word, its plural, diminutive, gender or regional twin. Empty if unknown. */
     forms,
     /** Whether a name (not just a hidden description) uses a form of this word; with `lang`, a name in that language. */
     isNameWord: (word, lang = null) =>

@@ -51,7 +51,9 @@ export const openIndex = (asset, { foodAt, own }) => {
     for (const lang of LANGUAGES) {
       for (const base of baseForms(word, lang)) {
         const baseId = wordId(base);
-        if (baseId < 0 || !(isUsedIn(baseId, lang) || word === `${base}s`)) continue;
+        if (baseId < 0) continue;
+        const isPlausible = word === `${base}s` || [baseId, ...otherForms(baseId)].some((id) => isUsedIn(id, lang));
+        if (!isPlausible) continue;
         ids.add(baseId);
         otherForms(baseId).forEach((form) => ids.add(form));
       }

@@ -1,6 +1,6 @@
 // Turns a match into a score. The kind of match sets a band, and merit only orders results inside that band.
 import { bestFit } from './candidates.js';
-import { isLinkingWord } from './grammar.js';
+import { deniesNext, deniesPrevious, isLinkingWord } from './grammar.js';
 import { EXTRA_WORD_COST, HIDDEN } from './layout.js';
 import { FIT } from './terms.js';
 
@@ -34,6 +34,10 @@ const MERIT = {
   perExplainedWord: 150,
 };
 const MERIT_SCALE = 300;
+const SPLIT_COST = 0.8;
+const MOST_WORDS_PER_EXPLAINED = 3;
+const MOST_TYPO_COST_OF_FOREIGN = 1;
+const MOST_TYPO_COST_OF_PART = 0.8;
 
 const scoreIn = ({ floor, width }, merit) => floor + width * (0.5 + merit / (2 * (MERIT_SCALE + Math.abs(merit))));
 
@@ -41,6 +45,16 @@ const foodMerit = (index, position) => {
   const times = index.timesLogged().get(position) ?? 0;
   const use = times > 0 ? Math.min(MERIT.mostForUse, MERIT.perDoublingOfUse * Math.log2(1 + times)) : 0;
   return index.popularity(position) + use + (index.own ? MERIT.own : 0);
+};
+
+// "Sugar" is no good match for "sugar-free gum", unless the denial was typed too.
+const deniesPairedWord = (index, wordIds, taken) => {
+  for (let place = 0; place < wordIds.length; place++) {
+    if (taken & (1 << place)) continue;
+    const word = index.vocabulary[wordIds[place]];
+    if (deniesNext(word) ? taken & (2 << place) : deniesPrevious(word) && taken & ((1 << place) >> 1)) return true;
+  }
+  return false;
 };
 
 // Pairs each term with a word of its own in the entry. Null if a term that must match has none.
@@ -68,11 +82,13 @@ const align = (index, entry, terms) => {
     previous = at;
   }
   pairing.extraWords = pairing.paired === wordIds.length ? 0 : entry.size - content;
+  pairing.isDenied = pairing.extraWords > 0 && deniesPairedWord(index, wordIds, taken);
   return pairing;
 };
 
-const bandOf = ({ worst, lastFit, extraWords, inOrder, paired }, entry, terms, { isNative, respacing }) => {
+const bandOf = ({ worst, lastFit, isDenied, extraWords, inOrder, paired }, entry, terms, { isNative, respacing }) => {
   const isWholeName = worst <= FIT.form && extraWords === 0;
+  if (isDenied) return BANDS.partial;
   // Splitting a word is a guess, which counts in full only if the parts spell a whole name.
   if (worst >= FIT.typo || (respacing === 'split' && !isWholeName)) return BANDS.typo;
   // Before the last word, a prefix is a finished abbreviation: "choc milk", "mash potato".
@@ -90,6 +106,8 @@ export const rankName = (index, entry, terms, { lang, respacing }) => {
   const pairing = align(index, entry, terms);
   if (!pairing) return null;
   const isNative = entry.lang === lang || index.own;
+  // Four languages hold so many words that a far-fetched correction nearly always fits one of the other three.
+  if (!isNative && pairing.worst > FIT.typo + MOST_TYPO_COST_OF_FOREIGN) return null;
   const band = bandOf(pairing, entry, terms, { isNative, respacing });
   const language = band === BANDS.typo ? MERIT.languageOfTypo : MERIT.language;
   const merit =
@@ -98,7 +116,7 @@ export const rankName = (index, entry, terms, { lang, respacing }) => {
     (entry.place === 0 ? MERIT.shownName : 0) +
     (pairing.startsAlike ? MERIT.sameStart : 0) +
     (pairing.extraWords === 0 ? MERIT.wholeName : -EXTRA_WORD_COST * pairing.extraWords) +
-    MERIT.perTypo * (pairing.typos + (respacing && band === BANDS.typo ? 0.8 : 0)) +
+    MERIT.perTypo * (pairing.typos + (respacing && band === BANDS.typo ? SPLIT_COST : 0)) +
     MERIT.perMissingLetter * pairing.missingLetters;
   return { index, entry, band, score: scoreIn(band, merit) };
 };
@@ -109,6 +127,7 @@ export const rankFood = (index, { position, entries }, terms, { lang, respacing 
   const fits = required.map(() => FIT.none);
   let shown = null;
   let shownMerit = -Infinity;
+  let isNamed = false;
   for (const entry of entries) {
     let held = 0;
     required.forEach((term, place) => {
@@ -117,6 +136,7 @@ export const rankFood = (index, { position, entries }, terms, { lang, respacing 
       if (fit < fits[place]) fits[place] = fit;
     });
     if (entry.lang === HIDDEN) continue;
+    isNamed ||= held > 0;
     const merit =
       EXTRA_WORD_COST * (held > 0 ? 2 * held - (entry.size - held) / 2 : 0) +
       (entry.lang === lang ? MERIT.language : 0) +
@@ -126,8 +146,8 @@ export const rankFood = (index, { position, entries }, terms, { lang, respacing 
       shownMerit = merit;
     }
   }
-  if (!shown) return null;
-  const typos = fits.reduce((sum, fit) => sum + Math.max(0, fit - FIT.typo), respacing === 'split' ? 0.8 : 0);
+  if (!shown || fits.some((fit) => fit > FIT.typo + MOST_TYPO_COST_OF_PART)) return null;
+  const typos = fits.reduce((sum, fit) => sum + Math.max(0, fit - FIT.typo), respacing === 'split' ? SPLIT_COST : 0);
   const unfinished = fits.filter((fit) => fit === FIT.prefix).length;
   // The mere start of a hidden word says less than a typo of a name.
   const isGuess = typos > 0 || unfinished === fits.length;
@@ -137,7 +157,9 @@ export const rankFood = (index, { position, entries }, terms, { lang, respacing 
     2 * EXTRA_WORD_COST * (required.length + 1) +
     MERIT.perTypo * typos +
     MERIT.unfinishedWord * unfinished;
-  return { index, entry: shown, score: scoreIn(isGuess ? BANDS.typo : BANDS.scattered, merit) };
+  // Several words that are all hidden tend to be a dish's ingredients: "sour milk" is not mashed potato.
+  const band = !isNamed && required.length > 1 ? BANDS.partial : isGuess ? BANDS.typo : BANDS.scattered;
+  return { index, entry: shown, score: scoreIn(band, merit) };
 };
 
 /** The same for a name that explains only some of the terms: "ice cream" for "keto ice cream". */
@@ -145,7 +167,8 @@ export const rankPart = (index, entry, terms, { lang }) => {
   const required = terms.filter((term) => !term.optional);
   const fits = required.map((term) => bestFit(term, entry.wordIds).fit);
   const explained = fits.filter((fit) => fit < FIT.none);
-  if (explained.length === 0 || explained.length * 3 < required.length) return null;
+  if (explained.length === 0 || explained.length * MOST_WORDS_PER_EXPLAINED < required.length) return null;
+  if (explained.some((fit) => fit > FIT.typo + MOST_TYPO_COST_OF_PART)) return null;
   // English and Dutch put the food last ("almond cake"); Spanish and French, and any phrase with a link, put it first.
   const isHeadFirst = entry.lang === 'es' || entry.lang === 'fr' || required.length < terms.length;
   const holdsHead = fits[isHeadFirst ? 0 : fits.length - 1] < FIT.none;

@@ -8,7 +8,7 @@ import { isKnown, termsFor, withCorrections } from './terms.js';
 
 const MOST_QUERY_WORDS = 16;
 const LONGEST_CHANCE_PREFIX = 5;
-const FEW_RESULTS = 4;
+const FEW_RESULTS = 3;
 
 const read = (indexes, queryWords) => indexes.map((index) => ({ index, terms: termsFor(index, queryWords) }));
 
@@ -60,10 +60,9 @@ const addGuesses = (results, indexes, queryWords, asTyped) => {
       results.addMatches(corrected(reading, doubtfulPlaces(reading)), 'split');
     }
   }
-  if (results.count() > 0) return;
 
-  results.addParts(respelt);
-  if (split && doubtful.length > 0) results.addParts(split);
+  if (split && doubtful.length > 0 && results.count() === 0) results.addParts(split);
+  if (queryWords.length > 1) results.addParts(respelt);
 };
 
 // A short typo is often the start of some rare name by chance ("mik", mikado), so its corrections are listed below.

@@ -45,6 +45,8 @@ findsFirst('typos are forgiven, also in an unfinished word', [
   ['kinoa', 'es', 'Quinoa'],
   ['peanut buter', 'en', 'Peanut butter'],
   ['strwabe', 'en', 'Strawberries'],
+  ['peanubutter', 'en', 'Peanut butter'],
+  ['chckn', 'en', 'Chicken'],
 ]);
 
 findsFirst("the phone's language decides between equal names", [
@@ -111,4 +113,16 @@ test('often logged foods move up among equal matches', () => {
   const foods = sampleFoods.withPersonal({ usage });
   assert.deepEqual(found('bee', 'en', foods), ['Beer', 'Beef']);
   assert.deepEqual(found('beef', 'en', foods), ['Beef']);
+});
+
+test('a name that denies the word comes last, unless the denial is typed too', () => {
+  assert.deepEqual(found('sugar'), ['Brown sugar', 'Sugar-free gum']);
+  assert.deepEqual(found('azucar', 'es'), ['Brown sugar', 'Sugar-free gum']);
+  assert.deepEqual(found('sin azucar', 'es'), ['Sugar-free gum']);
+});
+
+test('a regional word counts like a plural', () => {
+  const [first] = sampleFoods.search('crema de maní', { lang: 'es' });
+  assert.equal(first.food.nameEn, 'Peanut butter');
+  assert.ok(first.score > 0.95);
 });

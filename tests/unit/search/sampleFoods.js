@@ -32,6 +32,8 @@ const ROWS = [
   [10, 'Goat', 'Geit', 'Cabrito', 'Chevreau'],
   [10, 'Prune', 'Gedroogde pruim', 'Ciruela pasa', 'Pruneau'],
   [5, 'Toffee', 'Toffee', 'Tofe', 'Caramel'],
+  [90, 'Sugar-free gum', 'Suikervrije kauwgom', 'Chicle sin azúcar', 'Gomme sans sucre'],
+  [5, 'Brown sugar', 'Bruine suiker', 'Azúcar moreno', 'Sucre roux'],
 ];
 
 const foods = ROWS.map(([popularity, en, nl, es, fr, description = '']) => {
