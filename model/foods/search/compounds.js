@@ -46,7 +46,7 @@ export const looseSplits = (word, foodCount) => {
   const longestKnown = (partsAt, known) => {
     for (let length = word.length - SHORTEST_SURE_PART; length >= SHORTEST_SURE_PART; length--) {
       const parts = partsAt(length);
-      if (foodCount(parts[known]) > 1) return [parts];
+      if (foodCount(parts[known]) > 0) return [parts];
     }
     return [];
   };
