@@ -1,6 +1,6 @@
 // Picks the few entries that are worth ranking. Entries are numbered best first, so every scan here stops early.
 import { isLinkingWord } from './grammar.js';
-import { FIT, fitOf } from './terms.js';
+import { FIT } from './terms.js';
 
 const WIDE_PREFIX = 150;
 
@@ -119,17 +119,4 @@ export const foodsMatching = (index, terms, most) => {
   return positions
     .map((position) => ({ position, entries: index.entriesOf(position).map(index.entry) }))
     .filter(({ entries }) => others.every((term) => entries.some((entry) => holds(entry.wordIds, term))));
-};
-
-/** The best fit of a term among some words, and the place of that word. */
-export const bestFit = (term, wordIds, taken = 0) => {
-  let fit = FIT.none;
-  let at = -1;
-  for (let place = 0; place < wordIds.length; place++) {
-    const candidate = place < 31 && taken & (1 << place) ? FIT.none : fitOf(term, wordIds[place]);
-    if (candidate >= fit) continue;
-    fit = candidate;
-    at = place;
-  }
-  return { fit, at };
 };

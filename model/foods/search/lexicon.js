@@ -5,7 +5,7 @@ import { namesWithin } from './candidates.js';
 import { splitCompound } from './compounds.js';
 import { isLinkingWord } from './grammar.js';
 import { HIDDEN } from './layout.js';
-import { rankName } from './ranking.js';
+import { rankName } from './rankName.js';
 import { corrections } from './spelling.js';
 import { termsFor, wholeWordTerm } from './terms.js';
 

@@ -1,7 +1,8 @@
 // Gathers the matches of one search, keeping the best for each food.
 import { namesIn } from '../names.js';
 import { foodsMatching, namesMatching, namesWithin } from './candidates.js';
-import { rankFood, rankName, rankPart } from './ranking.js';
+import { rankFood, rankPart } from './rankLoose.js';
+import { rankName } from './rankName.js';
 import { isKnown } from './terms.js';
 
 const FEWEST_CANDIDATES = 30;

@@ -2,7 +2,7 @@
 import { words } from '../text.js';
 import { looseSplits, splitCompound } from './compounds.js';
 import { foodCountWith } from './lexicon.js';
-import { BANDS } from './ranking.js';
+import { BANDS } from './scores.js';
 import { createResults } from './results.js';
 import { isKnown, termsFor, withCorrections } from './terms.js';
 

@@ -30,7 +30,20 @@ export const withCorrections = (index, term, options) => {
 
 export const isKnown = (term) => term.optional || term.fits.size > 0 || term.to > term.from;
 
-export const fitOf = (term, wordId) => {
+const fitOf = (term, wordId) => {
   const fit = term.fits.get(wordId) ?? FIT.none;
   return fit > FIT.prefix && wordId >= term.from && wordId < term.to ? FIT.prefix : fit;
+};
+
+/** The best fit of a term among some words, and the place of that word. `taken` has a bit for each used place. */
+export const bestFit = (term, wordIds, taken = 0) => {
+  let fit = FIT.none;
+  let at = -1;
+  for (let place = 0; place < wordIds.length; place++) {
+    const candidate = place < 31 && taken & (1 << place) ? FIT.none : fitOf(term, wordIds[place]);
+    if (candidate >= fit) continue;
+    fit = candidate;
+    at = place;
+  }
+  return { fit, at };
 };
