@@ -1,7 +1,7 @@
 // Reads USDA's household measures ("1 large or thick slice", "3 crackers") into the catalogue's units.
 
 const NOT_A_PORTION =
-  /guideline|(?<!\()yields|cubic inch|surface inch|linear inch|not eaten|100 calorie|with ice|extra.large|extra small|school|cracker-size|sharing|child|kids|nlea|recipe|amount to make|in shell|with shell|whipped|melted/;
+  /guideline|(?<!\()yields|cubic inch|surface inch|linear inch|not eaten|100 calorie|with ice|extra.large|extra small|school|individual loaf|cracker-size|sharing|child|kids|nlea|recipe|amount to make|in shell|with shell|whipped|melted/;
 
 const SIZES = [
   ['medium', /\b(medium|regular)\b/],
@@ -26,11 +26,11 @@ const UNITS = [
   [/\b(drink|glass)\b/, 'glass'],
   [/\b(shot|jigger)\b/, 'shot'],
   [/^whole fish|\b(pizza|loaf|baguette|head|melon)$|^(cake|pie|quiche|lasagna)$/, 'whole'],
-  ...['bar', 'stick', 'scoop', 'fillet', 'wedge', 'leaf', 'clove', 'square', 'bowl'].map((unit) => [
+  ...['bar', 'stick', 'scoop', 'fillet', 'wedge', 'leaf', 'clove', 'bowl'].map((unit) => [
     new RegExp(`\\b${unit}s?\\b`),
     unit,
   ]),
-  [/\b(cups?|jar|pot|tray|half|quarter|roast|drop|kernel|unit)\b/, null],
+  [/\b(cups?|jar|pot|tray|half|quarter|square|roast|drop|kernel|unit)\b/, null],
 ];
 
 const PIECE_WORDS = new Set(

@@ -7,6 +7,9 @@ const COUNTED_UNITS = ['piece', 'slice', 'fillet', 'bar', 'stick', 'wedge'];
 const NOT_OFFERED = ['floz', 'usual'];
 const SMALL_PIECE_GRAMS = 30;
 
+// Elsewhere USDA's piece is a morsel of the dish, and "a sweet and sour chicken" would weigh 18 g.
+const GROUPS_WITH_TABLE_PIECES = ['fruit', 'vegetables', 'nuts', 'snacks', 'bread'];
+
 // How a size may compare with the food's ordinary one, and still be called that size.
 const SIZE_RANGES = { small: [0.35, 0.95], large: [1.05, 2.6], mini: [0.05, 0.7] };
 
@@ -20,8 +23,7 @@ const ordinaryGrams = (measures, unit) => {
 
 const tablePortions = (entry, measures) => {
   const usual = entry.portions[0];
-  // "Two pizza" means two slices, and nobody counts a drink in pieces.
-  const takesPieces = !isLiquid(entry) && usual.unit !== 'slice';
+  const takesPieces = GROUPS_WITH_TABLE_PIECES.includes(entry.group) && usual.unit !== 'slice';
   const portions = [...new Set(measures.map(({ unit }) => unit))]
     .filter((unit) => !NOT_OFFERED.includes(unit) && (takesPieces || unit !== 'piece'))
     .map((unit) => ({ unit, grams: ordinaryGrams(measures, unit) }));
@@ -45,13 +47,15 @@ const sizePortions = (portions, measures) => {
   const sizedUnit = [base.unit, 'piece', 'glass'].find(hasSizes);
   const medium = ordinaryGrams(measures, sizedUnit);
 
-  return Object.entries(SIZE_RANGES).flatMap(([size, [least, most]]) => {
+  const sizes = Object.entries(SIZE_RANGES).flatMap(([size, [least, most]]) => {
     const stated = measures.find((measure) => measure.unit === sizedUnit && measure.size === size)?.grams;
     if (!stated) return [];
     const candidates = medium ? [stated, (stated / medium) * base.grams] : [stated];
     const grams = candidates.find((weight) => weight >= least * base.grams && weight <= most * base.grams);
     return grams ? [{ unit: size, grams }] : [];
   });
+  const gramsOf = (size) => [...portions, ...sizes].find(({ unit }) => unit === size)?.grams;
+  return gramsOf('mini') >= gramsOf('small') ? sizes.filter(({ unit }) => unit === 'large') : sizes;
 };
 
 const withNewUnits = (portions, more) =>

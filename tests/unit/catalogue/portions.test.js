@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { splitWeights } from '../../../tools/catalogue/curationFiles.js';
 import { portionsAndDensity } from '../../../tools/catalogue/portions.js';
 
-const portionsOf = (description, curated, measures, group = 'dishes') => {
+const portionsOf = (description, curated, measures, group = 'fruit') => {
   const entry = {
     group,
     density: null,
@@ -21,8 +21,17 @@ const portionsOf = (description, curated, measures, group = 'dishes') => {
 
 test('a medium one, or one named after the food, is a piece', () => {
   assert.equal(portionsOf('Fig', 'serving:90', { '1 small': 40, '1 medium': 50 }), 'serving:90;piece:50;small:40');
-  assert.equal(portionsOf('Meatballs', 'serving:90', { '1 meatball with sauce': 30 }), 'serving:90;piece:30');
-  assert.equal(portionsOf('Chicken curry', 'plate:300', { '1 chicken thigh with sauce': 90 }), 'plate:300');
+  assert.equal(portionsOf('Prunes, stewed', 'serving:90', { '1 prune with juice': 30 }), 'serving:90;piece:30');
+  assert.equal(portionsOf('Fruit salad', 'bowl:200', { '1 grape': 5 }), 'bowl:200');
+});
+
+test('a morsel of a dish is not a piece of it', () => {
+  assert.equal(portionsOf('Sweet and sour chicken', 'plate:300', { '1 piece': 18 }, 'dishes'), 'plate:300');
+});
+
+test('a small one is never lighter than a mini one', () => {
+  const measures = { '1 small pita': 28, '1 medium pita': 57, '1 large pita': 85 };
+  assert.equal(portionsOf('Bread, pita', 'piece:60;mini:30', measures, 'bread'), 'piece:60;mini:30;large:85');
 });
 
 test('a measure of several, or of part of a cup, gives the weight of one', () => {
