@@ -4,4 +4,7 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite's web build loads SQLite as WebAssembly.
 config.resolver.assetExts.push('wasm');
 
+// Metro would otherwise keep the server address of an earlier build in its cache.
+config.cacheVersion = `api:${process.env.EXPO_PUBLIC_API_URL ?? ''}`;
+
 module.exports = config;

@@ -1,0 +1,123 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Icon from './components/common/Icon.jsx';
+import ScreenBoundary from './components/common/ScreenBoundary.jsx';
+import DayScreen from './components/day/DayScreen.jsx';
+import FeedbackHost from './components/feedback/FeedbackHost.jsx';
+import HomeScreen from './components/home/HomeScreen.jsx';
+import InsightsScreen from './components/insights/InsightsScreen.jsx';
+import JournalScreen from './components/journal/JournalScreen.jsx';
+import ArticleScreen from './components/library/ArticleScreen.jsx';
+import BrowserScreen from './components/library/BrowserScreen.jsx';
+import LibraryScreen from './components/library/LibraryScreen.jsx';
+import ActivityScreen from './components/loggers/ActivityScreen.jsx';
+import SleepScreen from './components/loggers/SleepScreen.jsx';
+import StepsScreen from './components/loggers/StepsScreen.jsx';
+import WaterScreen from './components/loggers/WaterScreen.jsx';
+import MealItemScreen from './components/meal/MealItemScreen.jsx';
+import MealLoggerScreen from './components/meal/MealLoggerScreen.jsx';
+import OwnFoodScreen from './components/meal/OwnFoodScreen.jsx';
+import OwnFoodsScreen from './components/meal/OwnFoodsScreen.jsx';
+import RememberedLinksScreen from './components/meal/RememberedLinksScreen.jsx';
+import MonthScreen from './components/month/MonthScreen.jsx';
+import MoodScreen from './components/mood/MoodScreen.jsx';
+import PastMealsScreen from './components/recipes/PastMealsScreen.jsx';
+import RecipeScreen from './components/recipes/RecipeScreen.jsx';
+import BackupScreen from './components/settings/BackupScreen.jsx';
+import CreditsScreen from './components/settings/CreditsScreen.jsx';
+import SettingsScreen from './components/settings/SettingsScreen.jsx';
+import { colors } from './styles/tokens.js';
+
+const DAY_SCREENS = { Day: DayScreen, Month: MonthScreen };
+
+/** A tab opens on its first screen. */
+export const TABS = {
+  Home: { icon: 'home', screens: { Home: HomeScreen, ...DAY_SCREENS } },
+  Insights: { icon: 'stats-chart', screens: { Insights: InsightsScreen, ...DAY_SCREENS } },
+  Journal: { icon: 'book', screens: { Journal: JournalScreen, ...DAY_SCREENS } },
+  Library: { icon: 'library', screens: { Library: LibraryScreen, Article: ArticleScreen } },
+  Settings: {
+    icon: 'settings',
+    screens: {
+      Settings: SettingsScreen,
+      Backup: BackupScreen,
+      Credits: CreditsScreen,
+      OwnFoods: OwnFoodsScreen,
+      RememberedLinks: RememberedLinksScreen,
+    },
+  },
+};
+
+/** These open over the tabs. */
+export const OVER_TABS = {
+  MealLogger: MealLoggerScreen,
+  MealItem: MealItemScreen,
+  OwnFood: OwnFoodScreen,
+  PastMeals: PastMealsScreen,
+  Recipe: RecipeScreen,
+  Water: WaterScreen,
+  Activity: ActivityScreen,
+  Sleep: SleepScreen,
+  Steps: StepsScreen,
+  Mood: MoodScreen,
+  Browser: BrowserScreen,
+};
+
+const Tab = createBottomTabNavigator();
+const Stack = createNativeStackNavigator();
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page, border: colors.line } };
+const TAB_BAR_HEIGHT = 56;
+
+const guarded = ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>;
+
+const stackOf = (screens, id) => (
+  <Stack.Navigator id={id} screenOptions={{ headerShown: false }} screenLayout={guarded}>
+    {Object.entries(screens).map(([name, component]) => (
+      <Stack.Screen key={name} name={name} component={component} />
+    ))}
+  </Stack.Navigator>
+);
+
+const Tabs = () => {
+  const insets = useSafeAreaInsets();
+  const options = {
+    headerShown: false,
+    tabBarHideOnKeyboard: true,
+    tabBarAllowFontScaling: false,
+    tabBarActiveTintColor: colors.active,
+    tabBarInactiveTintColor: colors.muted,
+    tabBarLabelStyle: { fontSize: 12 },
+    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+  };
+  return (
+    <Tab.Navigator screenOptions={options}>
+      {Object.entries(TABS).map(([title, { icon, screens }]) => (
+        <Tab.Screen
+          key={title}
+          name={`${title}Tab`}
+          options={{
+            title,
+            tabBarAccessibilityLabel: title,
+            tabBarIcon: ({ focused, color }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
+            ),
+          }}
+        >
+          {() => stackOf(screens)}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+};
+
+const RootTabs = () => (
+  <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+    {stackOf({ Tabs, ...OVER_TABS }, 'Root')}
+    <FeedbackHost />
+  </NavigationContainer>
+);
+
+export default RootTabs;

@@ -1,0 +1,38 @@
+import { StyleSheet, Text } from 'react-native';
+import { TARGET, colors, fontSize, radius, space } from '../../styles/tokens.js';
+import Icon from './Icon.jsx';
+import Touch from './Touch.jsx';
+
+const Chip = ({ title, icon, iconColor, endIcon, selected, style, ...props }) => {
+  const ink = selected ? colors.onDark : colors.text;
+  return (
+    <Touch selected={selected} style={[styles.chip, selected && styles.selected, style]} {...props}>
+      {icon && <Icon name={icon} size={16} color={selected ? ink : (iconColor ?? ink)} />}
+      <Text style={[styles.title, { color: ink }]} numberOfLines={2}>
+        {title}
+      </Text>
+      {endIcon && <Icon name={endIcon} size={16} color={ink} />}
+    </Touch>
+  );
+};
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: TARGET,
+    minWidth: TARGET,
+    maxWidth: '100%',
+    paddingHorizontal: space.m,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  selected: { backgroundColor: colors.active, borderColor: colors.active },
+  title: { fontSize: fontSize(15), flexShrink: 1 },
+});
+
+export default Chip;

@@ -1,0 +1,24 @@
+import { StyleSheet, TextInput } from 'react-native';
+import { colors } from '../../styles/tokens.js';
+import FieldFrame, { INPUT_BOX } from './FieldFrame.jsx';
+
+/** `label` is always spoken; `caption` is what is shown above, or null for nothing. Use `inputMode` for numbers. */
+const Field = ({ label, caption = label, problem, hint, style, inputStyle, ...props }) => (
+  <FieldFrame label={caption} problem={problem} hint={hint} style={style}>
+    <TextInput
+      aria-label={label}
+      autoComplete="off"
+      placeholderTextColor={colors.muted}
+      style={[styles.input, props.multiline && styles.multiline, problem && styles.invalid, inputStyle]}
+      {...props}
+    />
+  </FieldFrame>
+);
+
+const styles = StyleSheet.create({
+  input: INPUT_BOX,
+  multiline: { minHeight: 76, maxHeight: 180, textAlignVertical: 'top' },
+  invalid: { borderColor: colors.danger },
+});
+
+export default Field;

@@ -1,0 +1,65 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { useState } from 'react';
+import { Platform, StyleSheet, Text } from 'react-native';
+import { dateOf, noonOf } from '../../model/diary/dates.js';
+import { formatDate } from '../../model/diary/format.js';
+import { type } from '../../styles/shared.js';
+import Button from './Button.jsx';
+import { INPUT_BOX } from './FieldFrame.jsx';
+import Sheet from './Sheet.jsx';
+import Touch from './Touch.jsx';
+
+// A clock is picked on a day without a clock change, so that every hour exists.
+const MODES = {
+  date: { toMoment: noonOf, fromMoment: dateOf, show: (date) => formatDate(date, 'EEE d MMM yyyy') },
+  time: {
+    toMoment: (clock) => parseISO(`2001-01-15T${clock}`),
+    fromMoment: (moment) => lightFormat(moment, 'HH:mm'),
+    show: (clock) => clock,
+  },
+};
+
+/** The phone's own picker for a 'YYYY-MM-DD' date or an 'HH:mm' time. With no value it opens on `usual`. */
+const MomentInput = ({ mode, label, value, usual = '12:00', latest, onChange }) => {
+  const { toMoment, fromMoment, show } = MODES[mode];
+  const [picking, setPicking] = useState(null);
+  const handleClose = () => setPicking(null);
+  const handlePick = (moment) => {
+    handleClose();
+    onChange(fromMoment(moment));
+  };
+  const picker = {
+    mode,
+    value: picking,
+    maximumDate: latest && parseISO(`${latest}T23:59`),
+    testID: `${label} picker`,
+  };
+  const shown = value ? show(value) : 'Not set';
+  return (
+    <>
+      <Touch label={`${label}, ${shown}`} onPress={() => setPicking(toMoment(value ?? usual))} style={styles.box}>
+        <Text style={value ? type.body : type.muted}>{shown}</Text>
+      </Touch>
+      {picking && Platform.OS === 'android' && (
+        <DateTimePicker {...picker} onValueChange={(_, moment) => handlePick(moment)} onDismiss={handleClose} />
+      )}
+      {picking && Platform.OS === 'ios' && (
+        <Sheet title={label} onClose={handleClose} footer={<Button title="Set" onPress={() => handlePick(picking)} />}>
+          <DateTimePicker
+            {...picker}
+            display="spinner"
+            themeVariant="light"
+            onValueChange={(_, moment) => setPicking(moment)}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+};
+
+const { color: _ink, fontSize: _size, ...box } = INPUT_BOX;
+const styles = StyleSheet.create({ box: { ...box, justifyContent: 'center' } });
+
+export default MomentInput;

@@ -1,0 +1,70 @@
+import { useEffect } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout, type } from '../../styles/shared.js';
+import { colors, space } from '../../styles/tokens.js';
+import { countSheet } from '../../viewmodel/notice.js';
+import IconButton from './IconButton.jsx';
+import NoticeBar from './NoticeBar.jsx';
+
+/** Open while it is mounted. The content scrolls, and `footer` stays above the keyboard. */
+const Sheet = ({ title, subtitle, onClose, footer, children }) => {
+  const insets = useSafeAreaInsets();
+  useEffect(() => {
+    countSheet(1);
+    return () => countSheet(-1);
+  }, []);
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[styles.outside, { minHeight: insets.top + space.xl }]}
+        />
+        <View style={[styles.sheet, { paddingBottom: insets.bottom + space.l }]}>
+          <View style={styles.header}>
+            <View style={layout.fill}>
+              <Text role="heading" aria-level={2} style={type.title}>
+                {title}
+              </Text>
+              {subtitle ? <Text style={type.muted}>{subtitle}</Text> : null}
+            </View>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          <ScrollView
+            tabIndex={0}
+            style={styles.scroll}
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+          >
+            {children}
+          </ScrollView>
+          <View style={styles.footer}>
+            <NoticeBar />
+            {footer}
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  outside: { flexGrow: 1 },
+  sheet: { flexShrink: 1, borderTopLeftRadius: 20, borderTopRightRadius: 20, backgroundColor: colors.card },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.l,
+    paddingRight: space.xs,
+    paddingTop: space.m,
+  },
+  scroll: { flexGrow: 0, outlineWidth: 0 },
+  content: { paddingHorizontal: space.l, paddingVertical: space.s, gap: space.m },
+  footer: { paddingHorizontal: space.l, paddingTop: space.xs, gap: space.s },
+});
+
+export default Sheet;

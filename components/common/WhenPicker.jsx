@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { isSmallHours, shiftDate } from '../../model/diary/dates.js';
+import { dayName, details } from '../../model/diary/format.js';
+import { layout } from '../../styles/shared.js';
+import { useToday } from '../../viewmodel/today.js';
+import Chip from './Chip.jsx';
+import FieldFrame from './FieldFrame.jsx';
+import MomentInput from './MomentInput';
+import TimeField from './TimeField.jsx';
+
+/**
+ * Names the day that a logger logs to, and opens to change it. Without `clock` (null is "no time") there is no time field.
+ * `onChange` gets `{ date, clock }`.
+ */
+const WhenPicker = ({ date, clock, onChange, dateLabel = 'Date' }) => {
+  const today = useToday();
+  const [open, setOpen] = useState(false);
+  const [smallHours] = useState(() => isSmallHours(new Date()));
+  const when = details(dayName(date, today), clock);
+  const timed = clock !== undefined;
+  return (
+    <View style={layout.stack}>
+      <View style={layout.wrap}>
+        <Chip
+          icon="calendar-outline"
+          endIcon={open ? 'chevron-up' : 'chevron-down'}
+          title={when}
+          label={`${when}, change ${timed ? 'date or time' : 'date'}`}
+          aria-expanded={open}
+          onPress={() => setOpen(!open)}
+        />
+        {smallHours && date === today && (
+          <Chip
+            title="Yesterday"
+            onPress={() => onChange({ date: shiftDate(today, -1), clock: timed ? null : clock })}
+          />
+        )}
+      </View>
+      {open && (
+        <View style={layout.wrap}>
+          <FieldFrame label={dateLabel} style={{ flexGrow: 1 }}>
+            <MomentInput
+              mode="date"
+              label={dateLabel}
+              value={date}
+              latest={today}
+              onChange={(picked) => onChange({ date: picked, clock })}
+            />
+          </FieldFrame>
+          {timed && <TimeField label="Time" value={clock} onChange={(picked) => onChange({ date, clock: picked })} />}
+        </View>
+      )}
+    </View>
+  );
+};
+
+export default WhenPicker;

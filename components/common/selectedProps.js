@@ -1,0 +1,1 @@
+export const selectedProps = (selected) => ({ 'aria-selected': selected });

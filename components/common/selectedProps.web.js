@@ -1,0 +1,2 @@
+/** In a browser a button is pressed, never selected. */
+export const selectedProps = (selected) => ({ 'aria-pressed': selected });

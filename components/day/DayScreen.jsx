@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+import { layout } from '../../styles/shared.js';
+import { useDayStep, useDayView } from '../../viewmodel/day.js';
+import { useSettings } from '../../viewmodel/settings.js';
+import EmptyState from '../common/EmptyState.jsx';
+import Page from '../common/Page.jsx';
+import Swipe from '../common/Swipe.jsx';
+import LogAgainChips from '../recipes/LogAgainChips.jsx';
+import DayHeader from './DayHeader.jsx';
+import DayTiles from './DayTiles.jsx';
+import EntryCard from './EntryCard.jsx';
+import StatusChip from './StatusChip.jsx';
+import { EMPTY_DAY, tileFaces } from './tileFaces.js';
+import UnfinishedList from './UnfinishedList.jsx';
+
+const DayScreen = ({ navigation, route }) => {
+  const { date } = route.params;
+  const view = useDayView(date);
+  const settings = useSettings();
+  const handleStep = useDayStep(date, (next) => navigation.setParams({ date: next }));
+  const onDate = (draft) => draft.date === date;
+  return (
+    <Page title="Day">
+      <Swipe testID="day-swipe" onStep={handleStep} style={layout.stack}>
+        <DayHeader date={date} onStep={handleStep} />
+        {view && (
+          <>
+            <DayTiles faces={tileFaces(view, settings)} date={date} />
+            <UnfinishedList mealDrafts={view.mealDrafts.filter(onDate)} formDrafts={view.formDrafts.filter(onDate)} />
+            {view.timeline.length === 0 && <EmptyState icon="sunny-outline" text={EMPTY_DAY} />}
+            {view.timeline.map(({ key, kind, entry }) => (
+              <EntryCard key={key} kind={kind} entry={entry} />
+            ))}
+          </>
+        )}
+      </Swipe>
+      {view && (
+        <>
+          <LogAgainChips date={date} />
+          <View style={layout.wrap}>
+            <StatusChip date={date} status={view.day.status} spelledOut />
+          </View>
+        </>
+      )}
+    </Page>
+  );
+};
+
+export default DayScreen;

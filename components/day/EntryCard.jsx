@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { openEntry } from '../../viewmodel/routes.js';
+import { useSettings } from '../../viewmodel/settings.js';
+import Card from '../common/Card.jsx';
+import IconCircle from '../common/IconCircle.jsx';
+import ListRow from '../common/ListRow.jsx';
+import LogAgainButton from '../recipes/LogAgainButton.jsx';
+import { entryWords } from './entryWords.js';
+import MealCard from './MealCard.jsx';
+
+const REPEATABLE = ['water', 'activity'];
+
+/** One entry of a timeline, which opens its logger. With `brief`, a meal names its items instead of listing them. */
+const EntryCard = ({ kind, entry, brief = false }) => {
+  const navigation = useNavigation();
+  const waterUnit = useSettings((settings) => settings.waterUnit);
+  if (kind === 'meal') return <MealCard meal={entry} brief={brief} />;
+  const { category, title, detail } = entryWords(kind, entry, { waterUnit });
+  return (
+    <Card list>
+      <ListRow
+        start={<IconCircle category={category} />}
+        title={title}
+        detail={detail}
+        onPress={() => openEntry(navigation, kind, entry)}
+        action={REPEATABLE.includes(kind) && <LogAgainButton kind={kind} entry={entry} />}
+      />
+    </Card>
+  );
+};
+
+export default memo(EntryCard);

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { clockOf } from '../../model/diary/dates.js';
+import { details, formatKcal } from '../../model/diary/format.js';
+import { SLOTS } from '../../model/diary/vocabulary.js';
+import { mealTitle, summariseItems } from '../../model/meals/figures.js';
+import { gradeLabel } from '../../model/nutrition/mealGrade.js';
+import { openEntry } from '../../viewmodel/routes.js';
+import Card from '../common/Card.jsx';
+import GradeBadge from '../common/GradeBadge.jsx';
+import IconCircle from '../common/IconCircle.jsx';
+import ListRow from '../common/ListRow.jsx';
+import ItemList from '../meal/ItemList.jsx';
+import LogAgainButton from '../recipes/LogAgainButton.jsx';
+
+const MealCard = ({ meal, brief }) => {
+  const navigation = useNavigation();
+  const { kcal, grade, partial } = summariseItems(meal.items);
+  const facts = details(clockOf(meal.time), meal.recipeName, gradeLabel(grade), partial && 'Partial');
+  const names = brief || meal.items.length === 0 ? mealTitle(meal.items) || meal.sourceText : null;
+  const handleOpenItem = (item) => navigation.navigate('MealItem', { entryId: meal.id, itemId: item.id });
+  return (
+    <Card list>
+      <ListRow
+        start={<IconCircle category="meals" />}
+        title={`${SLOTS[meal.slot]}, ${formatKcal(kcal)}`}
+        detail={[names, facts].filter(Boolean).join('\n')}
+        end={<GradeBadge grade={grade} />}
+        onPress={() => openEntry(navigation, 'meal', meal)}
+        action={<LogAgainButton kind="meal" entry={meal} />}
+      />
+      {!brief && <ItemList items={meal.items} onOpen={handleOpenItem} dividedFirst />}
+    </Card>
+  );
+};
+
+export default MealCard;

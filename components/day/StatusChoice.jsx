@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+import { DAY_STATUSES } from '../../model/diary/vocabulary.js';
+import { layout } from '../../styles/shared.js';
+import { statusIcons } from '../../styles/tokens.js';
+import { markDay } from '../../viewmodel/day.js';
+import Chip from '../common/Chip.jsx';
+
+const StatusChoice = ({ date, status, onChosen }) => {
+  const handleChoose = async (chosen) => {
+    if (await markDay(date, chosen)) onChosen?.();
+  };
+  return (
+    <View style={layout.wrap}>
+      {Object.entries(DAY_STATUSES).map(([option, title]) => (
+        <Chip
+          key={option}
+          title={title}
+          icon={statusIcons[option]}
+          selected={option === status}
+          onPress={() => handleChoose(option)}
+        />
+      ))}
+    </View>
+  );
+};
+
+export default StatusChoice;

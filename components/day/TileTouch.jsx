@@ -1,0 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+import { addGlass } from '../../viewmodel/day.js';
+import Touch from '../common/Touch.jsx';
+
+/** Opens a tile's logger for the date; holding the water tile adds a glass. */
+const TileTouch = ({ face, date, ...props }) => {
+  const navigation = useNavigation();
+  const holding = face.category === 'water' && {
+    onLongPress: () => addGlass(date),
+    accessibilityHint: 'Hold to add a glass',
+  };
+  return <Touch label={face.label} onPress={() => navigation.navigate(face.route, { date })} {...holding} {...props} />;
+};
+
+export default TileTouch;

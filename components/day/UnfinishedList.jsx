@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { dayName, details } from '../../model/diary/format.js';
+import { SLOTS } from '../../model/diary/vocabulary.js';
+import { mealTitle } from '../../model/meals/figures.js';
+import { colors } from '../../styles/tokens.js';
+import { discardFormDraft } from '../../viewmodel/day.js';
+import { discardMealDraft } from '../../viewmodel/mealDraft.js';
+import { useToday } from '../../viewmodel/today.js';
+import Card from '../common/Card.jsx';
+import IconButton from '../common/IconButton.jsx';
+import ListRow from '../common/ListRow.jsx';
+
+const PREVIEW_LENGTH = 80;
+
+const mealRow = (draft) => ({
+  id: draft.id,
+  date: draft.date,
+  title: draft.editsMealId ? `Changes to ${SLOTS[draft.slot].toLowerCase()}` : SLOTS[draft.slot],
+  preview: (mealTitle(draft.items) || draft.sourceText || '').slice(0, PREVIEW_LENGTH),
+  route: 'MealLogger',
+  params: { date: draft.date, draftId: draft.id },
+  discard: discardMealDraft,
+});
+
+const formRow = ({ id, date, form, entryId }) => ({
+  id,
+  date,
+  title: form === 'Mood' ? 'Mood and energy' : form,
+  route: form,
+  params: { date, entryId: entryId ?? undefined },
+  discard: discardFormDraft,
+});
+
+/** Drafts to resume or discard. They count in no total. */
+const UnfinishedList = ({ mealDrafts, formDrafts = [], onResume }) => {
+  const navigation = useNavigation();
+  const today = useToday();
+  const rows = [...mealDrafts.map(mealRow), ...formDrafts.map(formRow)];
+  if (rows.length === 0) return null;
+  const handleResume = onResume ?? navigation.navigate;
+  return (
+    <Card title="Unfinished" list>
+      {rows.map((row) => (
+        <ListRow
+          key={row.id}
+          divided
+          title={`Resume: ${row.title}`}
+          detail={details(dayName(row.date, today), row.preview)}
+          onPress={() => handleResume(row.route, row.params)}
+          action={
+            <IconButton
+              icon="trash-outline"
+              size={20}
+              color={colors.muted}
+              label={`Discard unfinished ${row.title.toLowerCase()}`}
+              onPress={() => row.discard(row.id)}
+            />
+          }
+        />
+      ))}
+    </Card>
+  );
+};
+
+export default UnfinishedList;

@@ -1,0 +1,45 @@
+import { clockOf } from '../../model/diary/dates.js';
+import { isPartial } from '../../model/diary/days.js';
+import { countOf, details, formatDuration, formatKcal, formatWater } from '../../model/diary/format.js';
+import { INTENSITIES, PARTS_OF_DAY, ratingWord } from '../../model/diary/vocabulary.js';
+
+const sleepWindow = ({ bedtime, wakeTime }) =>
+  bedtime && wakeTime
+    ? `${clockOf(bedtime)} to ${clockOf(wakeTime)}`
+    : (bedtime && `From ${clockOf(bedtime)}`) || (wakeTime && `Until ${clockOf(wakeTime)}`);
+
+const WORDS = {
+  water: (entry, { waterUnit }) => ({
+    category: 'water',
+    title: `Water, ${formatWater(entry.ml, waterUnit)}`,
+    facts: [],
+  }),
+  activity: (entry) => ({
+    category: 'activity',
+    title: [entry.type ?? 'Activity', entry.minutes && `${entry.minutes} min`].filter(Boolean).join(', '),
+    facts: [
+      INTENSITIES[entry.intensity] ?? (entry.kcalOut != null && 'Counted as moderate'),
+      `${formatKcal(entry.kcalOut)} out`,
+    ],
+  }),
+  sleep: (entry) => ({
+    category: 'sleep',
+    title: entry.minutes == null ? 'Sleep' : `Sleep, ${formatDuration(entry.minutes)}`,
+    facts: [sleepWindow(entry), entry.quality && `Quality ${entry.quality} of 5`],
+  }),
+  mood: ({ mood, energy, partOfDay }) => ({
+    category: mood == null && energy != null ? 'energy' : 'mood',
+    title:
+      details(mood && `Mood: ${ratingWord('mood', mood)}`, energy && `Energy: ${ratingWord('energy', energy)}`) ||
+      'Mood and energy',
+    facts: [PARTS_OF_DAY[partOfDay], mood && !energy && 'energy not recorded', energy && !mood && 'mood not recorded'],
+  }),
+  steps: (entry) => ({ category: 'steps', title: countOf(entry.steps, 'step'), facts: [] }),
+};
+
+/** How any entry but a meal reads in a list. */
+export const entryWords = (kind, entry, settings) => {
+  const { category, title, facts } = WORDS[kind](entry, settings);
+  const summary = details(clockOf(entry.time), ...facts, isPartial(kind, entry) && 'Partial');
+  return { category, title, detail: [summary, entry.note].filter(Boolean).join('\n') };
+};

@@ -1,0 +1,76 @@
+import {
+  UNKNOWN,
+  countOf,
+  details,
+  formatDuration,
+  formatNumber,
+  listOf,
+  waterParts,
+} from '../../model/diary/format.js';
+import { CATEGORIES, ratingWord } from '../../model/diary/vocabulary.js';
+import { LOGGER_ROUTES } from '../../viewmodel/routes.js';
+
+export const EMPTY_DAY = 'Nothing logged yet—tap a tile.';
+
+const ratingFace = (track, ratings) => ({
+  route: LOGGER_ROUTES.mood,
+  value: ratings && ratingWord(track, ratings.latest),
+  rating: ratings?.latest,
+});
+
+const activityNames = (activities) => {
+  const types = [...new Set(activities.map((activity) => activity.type).filter(Boolean))];
+  return types.length > 2 ? countOf(activities.length, 'activity', 'activities') : listOf(types);
+};
+
+/** What each tile says about a day, on Home and in Day view. */
+export const tileFaces = ({ day, summary, mealDrafts }, { waterUnit, stepGoal }) => {
+  const { meals, water, activity, sleep } = summary;
+  const [waterAmount, waterLabel] = waterParts(water.ml, waterUnit);
+  const faces = {
+    meals: {
+      route: LOGGER_ROUTES.meal,
+      value: meals.total.kcal != null && formatNumber(meals.total.kcal),
+      unit: 'kcal',
+      detail: details(
+        meals.count > 0 && countOf(meals.count, 'meal'),
+        meals.partialCount > 0 && `${meals.partialCount} partial`,
+        mealDrafts.length > 0 && `${mealDrafts.length} unfinished`,
+      ),
+    },
+    water: {
+      route: LOGGER_ROUTES.water,
+      value: water.ml != null && waterAmount,
+      unit: waterLabel,
+      tip: 'Hold: +1 glass',
+    },
+    activity: {
+      route: LOGGER_ROUTES.activity,
+      value: activity.minutes != null && formatNumber(activity.minutes),
+      unit: 'min',
+      detail: activityNames(day.activities) || (activity.count > 0 && countOf(activity.count, 'entry', 'entries')),
+    },
+    sleep: {
+      route: LOGGER_ROUTES.sleep,
+      value: sleep.minutes != null && formatDuration(sleep.minutes),
+      detail:
+        sleep.quality != null
+          ? `Quality ${formatNumber(sleep.quality, 1)}`
+          : sleep.count > 0 && sleep.minutes == null && 'Partial',
+    },
+    mood: ratingFace('mood', summary.mood),
+    energy: ratingFace('energy', summary.energy),
+    steps: {
+      route: LOGGER_ROUTES.steps,
+      value: summary.steps != null && formatNumber(summary.steps),
+      detail: summary.steps != null && stepGoal != null && `of ${formatNumber(stepGoal)}`,
+    },
+  };
+  const completed = Object.entries(faces).map(([category, face]) => {
+    const said = [face.value && [face.value, face.unit].join(' ').trim(), face.detail].filter(Boolean);
+    const label = [CATEGORIES[category], ...(said.length > 0 ? said : ['nothing logged'])].join(', ');
+    const shown = face.value ? {} : { value: UNKNOWN, unit: null, empty: true };
+    return [category, { ...face, ...shown, category, title: CATEGORIES[category], label }];
+  });
+  return Object.fromEntries(completed);
+};

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const FeedbackHost = () => null;
+
+export default FeedbackHost;

@@ -1,0 +1,52 @@
+import { Text, View } from 'react-native';
+import { countOf } from '../../model/diary/format.js';
+import { layout, type } from '../../styles/shared.js';
+import { useDayStep, useDayView } from '../../viewmodel/day.js';
+import { useSettings } from '../../viewmodel/settings.js';
+import { showOnHome, useHomeDate, useToday } from '../../viewmodel/today.js';
+import Chip from '../common/Chip.jsx';
+import Page from '../common/Page.jsx';
+import Swipe from '../common/Swipe.jsx';
+import DayHeader from '../day/DayHeader.jsx';
+import StatusChip from '../day/StatusChip.jsx';
+import { EMPTY_DAY, tileFaces } from '../day/tileFaces.js';
+import UnfinishedList from '../day/UnfinishedList.jsx';
+import LogAgainChips from '../recipes/LogAgainChips.jsx';
+import Quadrants from './Quadrants.jsx';
+import StepsTile from './StepsTile.jsx';
+
+const HomeScreen = ({ navigation }) => {
+  const date = useHomeDate();
+  const today = useToday();
+  const view = useDayView(date);
+  const settings = useSettings();
+  const handleStep = useDayStep(date, showOnHome);
+  if (!view) return <Page />;
+  const faces = tileFaces(view, settings);
+  const entryCount = view.timeline.length;
+  return (
+    <Page>
+      <Swipe testID="home-swipe" onStep={handleStep} style={layout.stack}>
+        <DayHeader date={date} onStep={handleStep} />
+        <Quadrants faces={faces} date={date} />
+        <StepsTile face={faces.steps} date={date} steps={view.summary.steps} goal={settings.stepGoal} />
+        {entryCount === 0 && <Text style={[type.muted, type.centred]}>{EMPTY_DAY}</Text>}
+      </Swipe>
+      <UnfinishedList mealDrafts={view.mealDrafts} formDrafts={view.formDrafts} />
+      <LogAgainChips date={date} />
+      <View style={layout.wrap}>
+        <StatusChip date={date} status={view.day.status} />
+        <Chip
+          title={countOf(entryCount, 'entry', 'entries')}
+          label={`${countOf(entryCount, 'entry', 'entries')}, open Day view`}
+          icon="list"
+          endIcon="chevron-forward"
+          onPress={() => navigation.navigate('Day', { date })}
+        />
+        {date !== today && <Chip title="Back to today" onPress={() => showOnHome(today)} />}
+      </View>
+    </Page>
+  );
+};
+
+export default HomeScreen;

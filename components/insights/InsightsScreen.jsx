@@ -1,0 +1,6 @@
+import Page from '../common/Page.jsx';
+
+// PLACEHOLDER
+const InsightsScreen = () => <Page title="Insights" />;
+
+export default InsightsScreen;

@@ -1,0 +1,6 @@
+import Page from '../common/Page.jsx';
+
+// PLACEHOLDER
+const BrowserScreen = () => <Page title="Browser" />;
+
+export default BrowserScreen;

@@ -1,0 +1,6 @@
+import Page from '../common/Page.jsx';
+
+// PLACEHOLDER
+const StepsScreen = () => <Page title="Steps" />;
+
+export default StepsScreen;

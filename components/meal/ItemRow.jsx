@@ -1,0 +1,117 @@
+import { memo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { countOf, details, formatKcal } from '../../model/diary/format.js';
+import { amountText } from '../../model/meals/amounts.js';
+import { summariseItems } from '../../model/meals/figures.js';
+import { isParent } from '../../model/meals/tree.js';
+import { itemFigures } from '../../model/nutrition/itemFigures.js';
+import { gradeLabel } from '../../model/nutrition/mealGrade.js';
+import { layout, type } from '../../styles/shared.js';
+import { colors, fontSize, largeText, space } from '../../styles/tokens.js';
+import GradeBadge from '../common/GradeBadge.jsx';
+import Touch from '../common/Touch.jsx';
+
+const DEEPEST_INDENT = 3;
+
+const foodWords = (item) => {
+  if (isParent(item)) return countOf(item.children.length, 'part');
+  if (item.food) return item.linkUnsure ? `${item.food.name}? Unsure link` : item.food.name;
+  return Object.keys(item.overrides).length > 0 ? 'Typed in' : null;
+};
+
+/** A tap opens the item. With `onRelink`, a tap on the food's name goes straight to choosing another. */
+const ItemRow = ({ item, depth, divided, onOpen, onRelink }) => {
+  const { kcal, grade, overridden } = isParent(item) ? summariseItems([item]) : itemFigures(item);
+  const food = foodWords(item);
+  const amount = amountText(item);
+  const result = details(formatKcal(kcal), gradeLabel(grade));
+  const edited = overridden && item.food != null;
+  const spoken = [
+    item.label,
+    food ?? 'no food linked',
+    item.amountAssumed ? `${amount?.replace('?', '')}, assumed` : (amount ?? 'no amount'),
+    result,
+    edited && 'overridden',
+  ];
+  const name = (
+    <>
+      <Text style={[type.strong, depth > 0 && styles.partLabel]}>{item.label}</Text>
+      {food !== item.label && <Text style={[type.muted, !food && styles.choose]}>{food ?? 'Choose a food'}</Text>}
+    </>
+  );
+  const relinks = onRelink && !isParent(item);
+  return (
+    <View
+      style={[
+        styles.row,
+        divided && layout.divided,
+        depth > 0 && styles.part,
+        { marginLeft: Math.min(depth, DEEPEST_INDENT) * space.s },
+      ]}
+    >
+      {relinks && (
+        <Touch
+          label={`${food ? 'Relink' : 'Choose a food for'} ${item.label}`}
+          onPress={() => onRelink(item)}
+          style={styles.name}
+        >
+          {name}
+        </Touch>
+      )}
+      <Touch
+        label={spoken.filter(Boolean).join(', ')}
+        onPress={() => onOpen(item)}
+        style={relinks ? styles.figuresTouch : styles.whole}
+      >
+        {!relinks && <View style={styles.name}>{name}</View>}
+        <View style={styles.figures}>
+          <View style={styles.numbers}>
+            <Text style={[styles.amount, item.amountAssumed && styles.assumed]}>{amount ?? 'Amount'}</Text>
+            <Text style={[type.muted, styles.result]}>{result}</Text>
+            {edited && <Text style={[type.muted, styles.result, styles.choose]}>overridden</Text>}
+          </View>
+          <GradeBadge grade={grade} />
+        </View>
+      </Touch>
+    </View>
+  );
+};
+
+const side = largeText ? {} : { flexDirection: 'row', gap: space.xs };
+const styles = StyleSheet.create({
+  row: side,
+  whole: { ...side, flexGrow: 1, flexShrink: 1 },
+  part: { paddingLeft: space.m, borderLeftWidth: 2, borderLeftColor: colors.line },
+  partLabel: { fontWeight: '400' },
+  name: {
+    flex: largeText ? undefined : 1,
+    minWidth: 84,
+    minHeight: 44,
+    justifyContent: 'center',
+    paddingVertical: space.s,
+  },
+  choose: { color: colors.action },
+  figuresTouch: { flexShrink: 1, justifyContent: 'center' },
+  figures: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.s,
+    flexShrink: 1,
+    paddingVertical: space.s,
+  },
+  numbers: { alignItems: largeText ? 'flex-start' : 'flex-end', gap: 2, flexShrink: 1 },
+  amount: {
+    fontSize: fontSize(14),
+    color: colors.text,
+    paddingVertical: space.xs,
+    paddingHorizontal: space.s,
+    borderRadius: 6,
+    overflow: 'hidden',
+    backgroundColor: colors.well,
+  },
+  assumed: { fontStyle: 'italic' },
+  result: { fontSize: fontSize(13), textAlign: largeText ? 'left' : 'right' },
+});
+
+export default memo(ItemRow);

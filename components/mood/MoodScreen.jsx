@@ -1,0 +1,6 @@
+import Page from '../common/Page.jsx';
+
+// PLACEHOLDER
+const MoodScreen = () => <Page title="Mood" />;
+
+export default MoodScreen;

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const LogAgainButton = () => null;
+
+export default LogAgainButton;

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const LogAgainChips = () => null;
+
+export default LogAgainChips;

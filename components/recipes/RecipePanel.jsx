@@ -1,0 +1,4 @@
+// PLACEHOLDER
+const RecipePanel = () => null;
+
+export default RecipePanel;

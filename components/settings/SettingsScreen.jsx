@@ -1,0 +1,6 @@
+import Page from '../common/Page.jsx';
+
+// PLACEHOLDER
+const SettingsScreen = () => <Page title="Settings" />;
+
+export default SettingsScreen;

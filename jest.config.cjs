@@ -1,0 +1,14 @@
+// Otherwise fetch is a stub that reaches no server.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+module.exports = {
+  testTimeout: 90000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ['<rootDir>/tests/screens'],
+    testMatch: ['**/*.test.jsx'],
+    setupFiles: ['./tests/screens/support/natives.js'],
+    setupFilesAfterEnv: ['./tests/screens/support/eachTest.js'],
+  })),
+};

@@ -1,0 +1,3 @@
+import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
+
+export const tapHaptic = () => impactAsync(ImpactFeedbackStyle.Light);

@@ -1,0 +1,3 @@
+export const explainStartFailure = (error) => error.message;
+
+export const retryStart = (start) => start();

@@ -1,0 +1,58 @@
+import { format } from 'date-fns/format';
+import { sodiumMg } from '../nutrition/salt.js';
+import { noonOf, shiftDate } from './dates.js';
+
+export const UNKNOWN = '—';
+
+export const ML_PER_FL_OZ = 29.5735295625;
+
+export const formatNumber = (value, decimals = 0) => {
+  if (value == null) return UNKNOWN;
+  const [whole, fraction] = String(Number(value.toFixed(decimals))).split('.');
+  const grouped = whole.replace(/\B(?=(\d{3})+$)/g, ',');
+  return fraction ? `${grouped}.${fraction}` : grouped;
+};
+
+export const countOf = (count, one, many = `${one}s`) => `${formatNumber(count)} ${count === 1 ? one : many}`;
+
+export const capitalise = (text) => text.replace(/^./u, (first) => first.toUpperCase());
+
+/** "meals, water and mood" */
+export const listOf = (parts) =>
+  parts.length < 2 ? parts.join('') : `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}`;
+
+/** Joins the details that are known. */
+export const details = (...parts) => parts.filter(Boolean).join(' · ');
+
+export const formatKcal = (kcal) => `${formatNumber(kcal)} kcal`;
+
+export const formatGrams = (grams) => `${formatNumber(grams, grams < 10 ? 1 : 0)} g`;
+
+export const formatDuration = (minutes) => {
+  if (minutes == null) return UNKNOWN;
+  const rounded = Math.round(minutes);
+  return `${Math.floor(rounded / 60)} h ${rounded % 60} m`;
+};
+
+export const waterParts = (ml, waterUnit) =>
+  waterUnit === 'oz' ? [formatNumber(ml == null ? null : ml / ML_PER_FL_OZ, 1), 'fl oz'] : [formatNumber(ml), 'ml'];
+
+export const formatWater = (ml, waterUnit) => waterParts(ml, waterUnit).join(' ');
+
+/** Takes an item's or a total's `saltG` and `saltEstimated`. */
+export const formatSalt = ({ saltG, saltEstimated }, saltUnit) => {
+  const amount =
+    saltUnit === 'sodium' ? `${formatNumber(sodiumMg(saltG))} mg` : `${formatNumber(saltG, saltG < 10 ? 2 : 1)} g`;
+  return saltEstimated ? `≈ ${amount}` : amount;
+};
+
+export const formatDate = (date, pattern) => format(noonOf(date), pattern);
+
+/** "Wed 6 January", with the year unless it is this one. */
+export const formatDay = (date, today) =>
+  formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'EEE d MMMM' : 'EEE d MMMM yyyy');
+
+export const nearDayName = (date, today) =>
+  date === today ? 'Today' : date === shiftDate(today, -1) ? 'Yesterday' : null;
+
+export const dayName = (date, today) => nearDayName(date, today) ?? formatDay(date, today);

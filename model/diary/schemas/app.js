@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { LIMITS } from '../vocabulary.js';
+import { amount, date, flag, id, optional, rating, stamp, text } from './fields.js';
+
+export const Settings = z.object({
+  id: z.literal(1).default(1),
+  weightKg: optional(amount.positive()),
+  weightUnit: z.enum(['kg', 'lb']).default('kg'),
+  stepGoal: z.int().min(1).max(LIMITS.steps).nullable().default(8000),
+  waterUnit: z.enum(['ml', 'oz']).default('ml'),
+  glassMl: z.int().min(1).max(LIMITS.waterMl).default(250),
+  saltUnit: z.enum(['salt', 'sodium']).default('salt'),
+  // Counted from Sunday; null follows the phone's region.
+  weekStart: optional(z.int().min(0).max(6)),
+  parseOnDeviceOnly: flag,
+  monthLens: z.enum(['logged', 'mood', 'energy', 'sleep', 'grades']).default('logged'),
+  lastExportAt: optional(stamp),
+});
+
+export const DEFAULT_SETTINGS = Settings.parse({});
+
+export const FeedbackOutbox = z.object({
+  id,
+  text,
+  mood: optional(rating),
+  screen: text,
+  appVersion: text,
+  createdAt: stamp,
+  state: z.enum(['queued', 'sent', 'failed']),
+});
+
+/** A half-written form, with its fields as they were typed. */
+export const FormDraft = z.object({
+  id,
+  form: text,
+  date,
+  entryId: optional(id),
+  fields: z.record(text, z.union([text, z.number(), z.boolean(), z.null()])),
+  updatedAt: stamp,
+});

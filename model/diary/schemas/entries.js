@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { DAY_STATUSES, INTENSITIES, LIMITS, PARTS_OF_DAY } from '../vocabulary.js';
+import { amount, date, id, oneOf, optional, rating, stamp, text } from './fields.js';
+
+const activity = {
+  type: optional(text),
+  intensity: optional(oneOf(INTENSITIES)),
+  minutes: optional(z.int().min(1).max(LIMITS.activityMinutes)),
+};
+
+export const ActivityEntry = z.object({
+  id,
+  date,
+  time: optional(stamp),
+  ...activity,
+  kcalOut: optional(amount),
+  weightKg: optional(amount),
+  note: optional(text),
+  savedActivityId: optional(id),
+  createdAt: stamp,
+});
+
+export const SavedActivity = z.object({ id, ...activity, useCount: z.int().min(0) });
+
+export const WaterEntry = z.object({
+  id,
+  date,
+  time: optional(stamp),
+  ml: z.int().min(1).max(LIMITS.waterMl),
+  createdAt: stamp,
+});
+
+export const SleepEntry = z.object({
+  id,
+  date,
+  minutes: optional(z.int().min(1).max(LIMITS.sleepMinutes)),
+  quality: optional(rating),
+  bedtime: optional(stamp),
+  wakeTime: optional(stamp),
+  createdAt: stamp,
+});
+
+export const MoodEntry = z.object({
+  id,
+  date,
+  time: optional(stamp),
+  mood: optional(rating),
+  energy: optional(rating),
+  partOfDay: optional(oneOf(PARTS_OF_DAY)),
+  note: optional(text),
+  createdAt: stamp,
+});
+
+export const StepsEntry = z.object({ date, steps: z.int().min(0).max(LIMITS.steps) });
+
+export const DayStatus = z.object({ date, status: oneOf(DAY_STATUSES) });

@@ -1,0 +1,103 @@
+import { z } from 'zod';
+import { SLOTS } from '../vocabulary.js';
+import { amount, date, flag, id, oneOf, optional, stamp, text } from './fields.js';
+
+const known = optional(amount);
+
+const foodValues = {
+  nameEn: text,
+  group: optional(text),
+  category: text,
+  sweetener: flag,
+  fruitVegPct: optional(amount.max(100)),
+  kcal100: known,
+  kj100: known,
+  protein100: known,
+  carbs100: known,
+  sugar100: known,
+  fat100: known,
+  satFat100: known,
+  fibre100: known,
+  sodiumMg100: known,
+  estimatedSodiumMg100: known,
+  density: known,
+  portions: z.array(z.object({ unit: text, grams: amount })),
+};
+
+/** What an item keeps of its food, so that no later catalogue rewrites history. */
+export const FoodSnapshot = z.object({ ...foodValues, name: text, table: text });
+
+export const OwnFood = z.object({ id, ...foodValues, updatedAt: stamp });
+
+export const FoodLink = z.object({ words: text.min(1), foodId: id, foodName: text, updatedAt: stamp });
+
+/** A typed value, with the amount that it was typed for. */
+const override = z.object({ value: amount, grams: known, quantity: known }).optional();
+
+const Item = z.object({
+  id,
+  parentItemId: optional(id),
+  position: z.int().min(0),
+  kind: z.enum(['food', 'split', 'combined']),
+  label: text,
+  foodId: optional(id),
+  food: optional(FoodSnapshot),
+  quantity: known,
+  unit: optional(text),
+  grams: known,
+  overrides: z.object({
+    kcal: override,
+    protein: override,
+    carbs: override,
+    fat: override,
+    saltG: override,
+    sugar: override,
+    satFat: override,
+    fibre: override,
+  }),
+  amountAssumed: flag,
+  linkUnsure: flag,
+  phraseKey: optional(text),
+  touched: flag,
+  kcal: known,
+  protein: known,
+  carbs: known,
+  fat: known,
+  saltG: known,
+  saltEstimated: flag,
+  overridden: flag,
+  grade: optional(z.enum(['A', 'B', 'C', 'D', 'E'])),
+});
+
+export const MealItem = Item.extend({ mealId: id });
+
+export const Meal = z.object({
+  id,
+  date,
+  slot: oneOf(SLOTS),
+  time: optional(stamp),
+  sourceText: optional(text),
+  parsedText: optional(text),
+  phraseKeys: z.array(text).default([]),
+  recipeId: optional(id),
+  recipeName: optional(text),
+  recipeShare: known,
+  status: z.enum(['draft', 'saved']),
+  editsMealId: optional(id),
+  editsRecipeId: optional(id),
+  signature: optional(text),
+  searchText: optional(text),
+  createdAt: stamp,
+  updatedAt: stamp,
+});
+
+export const Recipe = z.object({
+  id,
+  name: text.min(1),
+  items: z.array(Item),
+  variantOfId: optional(id),
+  servings: optional(amount.positive()),
+  cookedGrams: optional(amount.positive()),
+  lastUsed: optional(stamp),
+  createdAt: stamp,
+});

@@ -1,0 +1,35 @@
+export const SLOTS = { breakfast: 'Breakfast', lunch: 'Lunch', dinner: 'Dinner', snack: 'Snack' };
+
+export const INTENSITIES = { light: 'Light', moderate: 'Moderate', vigorous: 'Vigorous' };
+
+export const PARTS_OF_DAY = { morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening', night: 'Night' };
+
+export const PART_OF_DAY_STARTS = { morning: '05:00', afternoon: '12:00', evening: '18:00', night: '22:00' };
+
+export const DAY_STATUSES = { open: 'Day open', done: 'Day done', rest: 'Rest day' };
+
+export const CATEGORIES = {
+  meals: 'Meals',
+  water: 'Water',
+  activity: 'Activity',
+  sleep: 'Sleep',
+  mood: 'Mood',
+  energy: 'Energy',
+  steps: 'Steps',
+};
+
+const RATING_WORDS = {
+  mood: ['Very low', 'Low', 'Okay', 'Good', 'Great'],
+  energy: ['Drained', 'Low', 'Steady', 'Lively', 'Full'],
+};
+
+export const ratingWord = (track, rating) => RATING_WORDS[track][rating - 1];
+
+export const LIMITS = {
+  waterMl: 3000,
+  steps: 100000,
+  activityMinutes: 1440,
+  sleepMinutes: 20 * 60,
+  note: 2000,
+  name: 120,
+};

@@ -1,0 +1,109 @@
+import { formatGrams, formatNumber } from '../diary/format.js';
+import { gramsPerUnit, isLiquid } from '../foods/portions.js';
+import { VOLUME_UNITS, isMeasure, unitLabel } from '../foods/units.js';
+import { overrideValue } from '../nutrition/itemFigures.js';
+import { sumKnown, tidy } from '../nutrition/totals.js';
+import { isParent, leavesOf } from './tree.js';
+
+export const MAX_ITEM_GRAMS = 20000;
+
+const times = (value, factor) => (value == null ? null : tidy(value * factor));
+
+export const gramsOf = (item) => sumKnown(leavesOf([item]).map((leaf) => leaf.grams));
+
+/** Grams in one of `unit`. The unit in use keeps its weight, which may be a stated size or a server's estimate. */
+export const unitGrams = (item, unit) => {
+  const grams = gramsOf(item);
+  if (unit === item.unit && grams > 0 && item.quantity > 0) return grams / item.quantity;
+  // With no food to give a density, a millilitre weighs a gram.
+  return gramsPerUnit(item.food ?? (isMeasure(unit) ? { density: 1 } : null), unit);
+};
+
+/** A parent's parts may have changed since, so its weight is theirs. */
+export const quantityOf = (item) =>
+  isParent(item) && isMeasure(item.unit) && gramsOf(item) != null
+    ? tidy(gramsOf(item) / unitGrams({ ...item, unit: null }, item.unit))
+    : item.quantity;
+
+/** Gives the item another amount while its typed values stay what they are now. */
+export const withAmountOnly = (item, amount) => {
+  const { grams, quantity } = { ...item, ...amount };
+  const overrides = Object.keys(item.overrides).map((key) => [
+    key,
+    { value: overrideValue(item, key), grams, quantity },
+  ]);
+  return { ...item, ...amount, overrides: Object.fromEntries(overrides) };
+};
+
+export const scaleItem = (item, factor) => {
+  const countable = item.quantity == null ? withAmountOnly(item, { quantity: 1, unit: item.unit ?? 'serving' }) : item;
+  return {
+    ...countable,
+    quantity: times(countable.quantity, factor),
+    grams: times(countable.grams, factor),
+    amountAssumed: false,
+    children: item.children.map((child) => scaleItem(child, factor)),
+  };
+};
+
+export const setQuantity = (item, quantity) => {
+  const present = quantityOf(item);
+  if (present > 0) return { ...scaleItem(item, quantity / present), quantity };
+  const unit = item.unit ?? 'serving';
+  return withAmountOnly(item, { quantity, unit, grams: times(unitGrams(item, unit), quantity), amountAssumed: false });
+};
+
+const scaleToGrams = (item, grams, amount) => ({ ...scaleItem(item, grams / gramsOf(item)), ...amount });
+
+/**
+ * To or from a weight or volume, the amount eaten stays and is counted anew: 2 pieces become 100 g, never 2 g.
+ * Between portions the count stays: 2 slices become 2 cups.
+ */
+export const setUnit = (item, unit) => {
+  if (unit === item.unit) return item;
+  const grams = gramsOf(item);
+  const perUnit = unitGrams(item, unit);
+  if (perUnit == null) return withAmountOnly(item, { quantity: 1, unit });
+  if (!(grams > 0)) {
+    const quantity = isMeasure(unit) ? Math.max(1, Math.round(100 / perUnit)) : (item.quantity ?? 1);
+    return withAmountOnly(item, { quantity, unit, grams: times(perUnit, quantity), amountAssumed: true });
+  }
+  if (isMeasure(unit) || isMeasure(item.unit)) return { ...item, quantity: tidy(grams / perUnit), unit };
+  return scaleToGrams(item, perUnit * item.quantity, { quantity: item.quantity, unit });
+};
+
+/** The units that the editor offers: the food's own portions, then g, ml and oz. */
+export const unitsFor = (item) => {
+  const portions = item.food?.portions.map((portion) => portion.unit) ?? [];
+  const pourable = !item.food || isLiquid(item.food) || item.food.density != null;
+  const weighable = !isParent(item) || gramsOf(item) > 0;
+  const measures = weighable ? ['g', ...(pourable ? ['ml'] : []), 'oz'] : [];
+  const own = portions.length > 0 ? portions : ['serving'];
+  const units = [...new Set([...own, ...measures])];
+  return item.unit == null || units.includes(item.unit) ? units : [item.unit, ...units];
+};
+
+/** The next quantity up (+1) or down (-1), always above zero. */
+export const stepQuantity = (item, direction) => {
+  const quantity = quantityOf(item) ?? 0;
+  const fine = direction < 0 ? quantity <= 1 : quantity > 0 && quantity < 1;
+  const small = direction < 0 ? quantity <= 20 : quantity < 20;
+  const step = ['g', 'ml'].includes(item.unit) ? (small ? 1 : 10) : fine ? 0.25 : 1;
+  const steps = tidy(quantity / step);
+  const next = (direction > 0 ? Math.floor(steps) + 1 : Math.ceil(steps) - 1) * step;
+  return next > 0 ? next : quantity || 1;
+};
+
+const weightText = (item, grams) =>
+  isLiquid(item.food) && !isParent(item) ? `${formatNumber(grams / unitGrams(item, 'ml'))} ml` : formatGrams(grams);
+
+/** "2 pieces · 100 g", with "?" after an assumed amount; null when there is no amount. */
+export const amountText = (item) => {
+  const quantity = quantityOf(item);
+  const grams = gramsOf(item);
+  if (quantity == null) return grams == null ? null : formatGrams(grams);
+  const count = `${formatNumber(quantity, quantity < 10 ? 2 : 0)} ${unitLabel(item.unit, quantity)}`.trim();
+  const stated = item.amountAssumed ? `${count}?` : count;
+  const saysItself = grams == null || item.unit === 'g' || VOLUME_UNITS.includes(item.unit);
+  return saysItself ? stated : `${stated} · ${weightText(item, grams)}`;
+};

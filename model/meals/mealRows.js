@@ -1,0 +1,76 @@
+import { words } from '../foods/text.js';
+import { itemFigures } from '../nutrition/itemFigures.js';
+import { allItems, isParent } from './tree.js';
+
+const NO_NUTRIENTS = {
+  kcal: null,
+  protein: null,
+  carbs: null,
+  fat: null,
+  saltG: null,
+  saltEstimated: false,
+  overridden: false,
+  grade: null,
+};
+const DERIVED_COLUMNS = Object.keys(NO_NUTRIENTS);
+const ROW_ONLY_COLUMNS = new Set([...DERIVED_COLUMNS, 'mealId', 'parentItemId', 'position']);
+
+/** A tree of items as flat rows, parents first, with the columns that follow from each item. */
+export const itemRows = (items, parentItemId = null) =>
+  items.flatMap((item, position) => {
+    const { children, ...row } = item;
+    const figures = isParent(item) ? NO_NUTRIENTS : itemFigures(item);
+    for (const column of DERIVED_COLUMNS) row[column] = figures[column];
+    return [{ ...row, parentItemId, position }, ...itemRows(children, item.id)];
+  });
+
+export const itemsFromRows = (rows) => {
+  const items = new Map();
+  for (const row of rows) {
+    const item = { children: [] };
+    for (const column in row) if (!ROW_ONLY_COLUMNS.has(column)) item[column] = row[column];
+    items.set(row.id, item);
+  }
+  const roots = [];
+  for (const row of [...rows].sort((one, other) => one.position - other.position)) {
+    (row.parentItemId == null ? roots : items.get(row.parentItemId).children).push(items.get(row.id));
+  }
+  return roots;
+};
+
+const itemSignature = (item) =>
+  isParent(item)
+    ? `${words(item.label).join(' ')}(${signatureOf(item.children)})`
+    : [
+        item.foodId ?? (words(item.label).join(' ') || item.label),
+        item.grams ?? `${item.quantity}${item.unit}`,
+        ...Object.keys(item.overrides)
+          .sort()
+          .map((key) => `${key}=${itemFigures(item)[key]}`),
+      ].join('~');
+
+/** Equal for meals with the same foods, amounts and typed values, in any order. */
+export const signatureOf = (items) => items.map(itemSignature).sort().join('|');
+
+const searchTextOf = (meal) => {
+  const names = allItems(meal.items).flatMap((item) => [item.label, item.food?.name, item.food?.nameEn]);
+  return ` ${[...new Set(words([meal.sourceText, meal.recipeName, ...names].join(' ')))].join(' ')}`;
+};
+
+export const mealRows = (meal) => {
+  const { items, ...row } = meal;
+  const saved = meal.status === 'saved';
+  return {
+    meal: { ...row, signature: saved ? signatureOf(items) : null, searchText: saved ? searchTextOf(meal) : null },
+    items: itemRows(items).map((item) => ({ ...item, mealId: meal.id })),
+  };
+};
+
+export const mealsFromRows = (meals, items) => {
+  const rowsByMeal = new Map(meals.map((meal) => [meal.id, []]));
+  for (const row of items) rowsByMeal.get(row.mealId).push(row);
+  return meals.map(({ signature, searchText, ...meal }) => ({
+    ...meal,
+    items: itemsFromRows(rowsByMeal.get(meal.id)),
+  }));
+};

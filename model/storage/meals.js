@@ -1,0 +1,38 @@
+import { mealRows, mealsFromRows } from '../meals/mealRows.js';
+import { among } from './rowSql.js';
+
+/** The meals that `clause` selects, each with its tree of items. */
+export const loadMeals = async (session, clause, parameters) => {
+  const { meals, items } = await session.selectMany({
+    meals: ['Meal', clause, parameters],
+    items: ['MealItem', `WHERE mealId IN (SELECT id FROM Meal ${clause})`, parameters],
+  });
+  return mealsFromRows(meals, items);
+};
+
+export const loadMeal = async (session, id) => (await loadMeals(session, 'WHERE id = ?', [id]))[0] ?? null;
+
+export const loadMealDrafts = (session) => loadMeals(session, "WHERE status = 'draft' ORDER BY updatedAt DESC", []);
+
+/** Stores the meal as it is, draft or saved, in place of any with its id. */
+export const putMeal = async (session, meal) => {
+  const rows = mealRows(meal);
+  await session.removeWhere('MealItem', 'WHERE mealId = ?', [meal.id]);
+  await session.put('Meal', [rows.meal]);
+  await session.put('MealItem', rows.items);
+};
+
+/** Removes the meal with its items, and any unfinished edit of it. */
+export const removeMeal = async (session, id) => {
+  const edits = await session.query("SELECT id FROM Meal WHERE status = 'draft' AND editsMealId = ?", [id]);
+  const ids = [id, ...edits.map((edit) => edit.id)];
+  // The cascade would remove the items too, but unseen by Undo.
+  await session.removeWhere('MealItem', ...among('mealId', ids));
+  await session.remove('Meal', ids);
+};
+
+/** The draft becomes a saved meal, or replaces the contents of the one that it edits. */
+export const saveDraft = async (session, draft) => {
+  await removeMeal(session, draft.id);
+  await putMeal(session, { ...draft, id: draft.editsMealId ?? draft.id, editsMealId: null, status: 'saved' });
+};

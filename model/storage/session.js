@@ -1,0 +1,57 @@
+import { among, rowsAsJson, upsertParameter, upsertSql } from './rowSql.js';
+import { TABLES } from './tables.js';
+
+/** What a queued job is handed. `put` and `remove` note in `changes` what they did, for Undo. */
+export const createSession = (db) => {
+  const changes = [];
+  const query = (sql, parameters = []) => db.getAllAsync(sql, parameters);
+  const run = (sql, parameters = []) => db.runAsync(sql, parameters);
+
+  /** Several `[table, clause, parameters]` selections by name, in one statement. */
+  const selectMany = async (selections) => {
+    const named = Object.entries(selections);
+    const [row] = await query(
+      `SELECT ${named.map(([name, [table, clause]]) => `${rowsAsJson(table, clause)} AS "${name}"`).join(', ')}`,
+      named.flatMap(([, [, , parameters = []]]) => parameters),
+    );
+    return Object.fromEntries(named.map(([name]) => [name, JSON.parse(row[name])]));
+  };
+
+  const select = async (...selection) => (await selectMany({ rows: selection })).rows;
+
+  const byKey = (table, keys) => among(TABLES[table].key, keys);
+
+  const get = async (table, key) => (await select(table, ...byKey(table, [key])))[0] ?? null;
+
+  /** Checked by the schema that restore uses, so that whatever is stored can also be restored. */
+  const put = async (table, rows) => {
+    if (rows.length === 0) return;
+    const { schema, key } = TABLES[table];
+    const added = rows.map((row) => schema.parse(row));
+    const keys = added.map((row) => row[key]);
+    const removed = await select(table, ...byKey(table, keys));
+    await run(upsertSql(table), [upsertParameter(table, added)]);
+    changes.push({ table, added, removed });
+  };
+
+  const removeWhere = async (table, clause, parameters) => {
+    const removed = await select(table, clause, parameters);
+    if (removed.length === 0) return;
+    await run(`DELETE FROM ${table} ${clause}`, parameters);
+    changes.push({ table, added: [], removed });
+  };
+
+  const remove = (table, keys) => removeWhere(table, ...byKey(table, keys));
+
+  return { changes, query, run, select, selectMany, get, put, remove, removeWhere };
+};
+
+export const reverseChanges = async (session, changes) => {
+  for (const { table, added, removed } of changes.toReversed()) {
+    const { key } = TABLES[table];
+    const returning = new Set(removed.map((row) => row[key]));
+    const leaving = added.map((row) => row[key]).filter((value) => !returning.has(value));
+    if (leaving.length > 0) await session.remove(table, leaving);
+    await session.put(table, removed);
+  }
+};

@@ -1,0 +1,52 @@
+import { MIGRATIONS } from './migrations.js';
+import { createSession } from './session.js';
+
+export const SCHEMA_VERSION = MIGRATIONS.length;
+
+const inTransaction = async (db, work) => {
+  await db.execAsync('BEGIN IMMEDIATE');
+  try {
+    await work();
+    await db.execAsync('COMMIT');
+  } catch (error) {
+    // On a full disk SQLite has rolled back already and refuses to again; the first error stays the one to tell.
+    await db.execAsync('ROLLBACK').catch((rollbackError) => Object.assign(error, { rollbackError }));
+    throw error;
+  }
+};
+
+const migrate = async (db) => {
+  const [{ user_version: stored }] = await db.getAllAsync('PRAGMA user_version', []);
+  if (stored > SCHEMA_VERSION) {
+    throw new Error('This diary was saved by a newer version of the app. Update the app to open it.');
+  }
+  await db.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON');
+  for (let version = stored + 1; version <= SCHEMA_VERSION; version++) {
+    await inTransaction(db, () => db.execAsync(`${MIGRATIONS[version - 1]}; PRAGMA user_version = ${version}`));
+  }
+};
+
+/**
+ * Takes an open database with expo-sqlite's `execAsync`, `runAsync` and `getAllAsync`.
+ * Its transactions do not isolate, so every job waits in one queue. A job must never queue another.
+ */
+export const openStore = async (db) => {
+  await migrate(db);
+  let tail = Promise.resolve();
+  const enqueue = (job) => {
+    const outcome = tail.then(() => job(createSession(db)));
+    // The caller gets the failure through `outcome`; the queue only waits for it.
+    tail = Promise.allSettled([outcome]);
+    return outcome;
+  };
+  return {
+    /** Runs `job(session)` outside a transaction, and resolves to its result. */
+    read: enqueue,
+    /** Runs `job(session)` as one transaction, and resolves to the rows that it added and removed. */
+    write: (job) =>
+      enqueue(async (session) => {
+        await inTransaction(db, () => job(session));
+        return session.changes;
+      }),
+  };
+};

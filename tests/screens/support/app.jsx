@@ -1,0 +1,91 @@
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { openDatabase } from '../../../model/device/database.js';
+import { dateOf, shiftDate } from '../../../model/diary/dates.js';
+import { openStore } from '../../../model/storage/store.js';
+import { flushAutosaves } from '../../../viewmodel/autosave.js';
+import { diaryStore } from '../../../viewmodel/diary.js';
+import { dismissNotice } from '../../../viewmodel/notice.js';
+
+export const today = () => dateOf(new Date());
+
+export const daysAgo = (days) => shiftDate(today(), -days);
+
+/** Lets queued reads and writes, and the screens that wait for them, finish. */
+export const settle = async () => {
+  for (let round = 0; round < 2; round++) {
+    await act(async () => {
+      await diaryStore()?.read(() => {});
+      await new Promise((resolve) => setTimeout(resolve));
+    });
+  }
+};
+
+export const renderApp = () => {
+  // Required here, so that a test file's own mocks are in place first.
+  const App = require('../../../App.js').default;
+  render(<App />);
+};
+
+/** Starts the whole app on Home. `seed(session)` fills the diary first. */
+export const launchApp = async (seed) => {
+  if (seed) await (await openStore(await openDatabase())).write(seed);
+  renderApp();
+  await screen.findByRole('button', { name: /^Meals, / });
+  await settle();
+};
+
+export const closeApp = async () => {
+  await act(flushAutosaves);
+  await settle();
+  cleanup();
+  dismissNotice();
+};
+
+export const restartApp = async () => {
+  await closeApp();
+  await launchApp();
+};
+
+export const tap = async (name, role = 'button') => {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => {
+    fireEvent.press(control);
+  });
+  await settle();
+};
+
+export const hold = async (name) => {
+  fireEvent(await screen.findByRole('button', { name }), 'longPress');
+  await settle();
+};
+
+export const openTab = async (title) => {
+  fireEvent.press(screen.getByLabelText(title));
+  await settle();
+};
+
+export const typeInto = async (label, text) => {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await settle();
+};
+
+/** Picks `moment`, a Date, in the phone's picker behind a date or time field. */
+export const pickMoment = async (label, moment) => {
+  await tap(new RegExp(`^${label}, `));
+  fireEvent(screen.getByTestId(`${label} picker`), 'valueChange', {}, moment);
+  if (screen.queryByRole('button', { name: 'Set' })) await tap('Set');
+  await settle();
+};
+
+export const storedRows = async (table) => {
+  await settle();
+  return diaryStore().read((session) => session.select(table));
+};
+
+/** From Home: types a meal, parses and saves it, and lands in Day view. */
+export const logMeal = async (text) => {
+  await tap(/^Meals, /);
+  await typeInto('Describe your meal', text);
+  await tap('Parse');
+  await tap('Save meal');
+};

@@ -1,0 +1,10 @@
+import { configure } from '@testing-library/react-native';
+import { closeApp } from './app.jsx';
+import { disk } from './nativeSqlite.js';
+
+configure({ asyncUtilTimeout: 10000 });
+
+afterEach(async () => {
+  await closeApp();
+  Object.assign(disk, { database: null, failure: null });
+});

@@ -1,0 +1,10 @@
+// Stand-ins for the native halves of libraries. Their JavaScript, and all of ours, is the real thing.
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('../../../node_modules/expo-sqlite/build/ExpoSQLite', () => ({ ...require('./nativeSqlite.js') }));
+jest.mock('../../../node_modules/expo-sqlite/build/SQLiteDevToolsClient');
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));

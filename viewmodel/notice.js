@@ -1,0 +1,28 @@
+import { create } from 'zustand';
+
+/** The one line at the foot of the screen: `{ text, failure, action: { label, run } }`. */
+export const useNotice = create(() => ({ notice: null, openSheets: 0 }));
+
+const SHOWN_MS = 8000;
+let timer;
+
+export const dismissNotice = () => {
+  clearTimeout(timer);
+  useNotice.setState({ notice: null });
+};
+
+export const showNotice = (text, action = null) => {
+  clearTimeout(timer);
+  useNotice.setState({ notice: { text, action, failure: false } });
+  timer = setTimeout(dismissNotice, SHOWN_MS);
+};
+
+/** A failure stays until it is dismissed, and names its cause. */
+export const showFailure = (text, error, retry = null) => {
+  clearTimeout(timer);
+  const action = retry && { label: 'Retry', run: retry };
+  useNotice.setState({ notice: { text: `${text} ${error.message}`, action, failure: true } });
+};
+
+/** Sheets cover the page, so they show the notice themselves while they are open. */
+export const countSheet = (step) => useNotice.setState(({ openSheets }) => ({ openSheets: openSheets + step }));

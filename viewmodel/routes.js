@@ -1,0 +1,19 @@
+// Every logger takes `{ date, entryId? }`; without an id it starts a new entry.
+export const LOGGER_ROUTES = {
+  meal: 'MealLogger',
+  water: 'Water',
+  activity: 'Activity',
+  sleep: 'Sleep',
+  mood: 'Mood',
+  steps: 'Steps',
+};
+
+export const openEntry = (navigation, kind, entry) =>
+  navigation.navigate(LOGGER_ROUTES[kind], { date: entry.date, entryId: entry.id });
+
+/** Closes every logger and shows a date's Day view in the Home tab. */
+export const leaveToDay = (navigation, date) =>
+  navigation.popTo('Tabs', {
+    screen: 'HomeTab',
+    params: { screen: 'Day', params: { date }, initial: false, pop: true },
+  });

@@ -1,0 +1,20 @@
+import { create } from 'zustand';
+import { regionWeekStart } from '../model/device/weekStart';
+import { DEFAULT_SETTINGS } from '../model/diary/schemas/app.js';
+import { changeSettings, loadSettings } from '../model/storage/settings.js';
+import { onDiaryChange, perform, readDiary } from './diary.js';
+import { showFailure } from './notice.js';
+
+/** The Settings row. */
+export const useSettings = create(() => DEFAULT_SETTINGS);
+
+export const useWeekStart = () => useSettings((settings) => settings.weekStart) ?? regionWeekStart();
+
+export const saveSettings = (changed) => perform((session) => changeSettings(session, changed));
+
+const reload = () =>
+  readDiary(loadSettings).then(useSettings.setState, (error) =>
+    showFailure('The settings could not be read.', error, reload),
+  );
+
+onDiaryChange((tables) => tables.has('Settings') && reload());
