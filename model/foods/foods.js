@@ -2,15 +2,16 @@ import { buildIndex } from './search/buildIndex.js';
 import { createLexicon } from './search/lexicon.js';
 import { openIndex } from './search/openIndex.js';
 import { searchIndexes } from './search/search.js';
+import { withUsage } from './search/usage.js';
 
 const NO_USAGE = new Map();
 
 const assemble = (catalogue, catalogueIndex, { ownFoods = [], usage = NO_USAGE }) => {
   const ownById = new Map(ownFoods.map((food) => [food.id, food]));
-  const indexes = [catalogueIndex.withUsage(usage, catalogue.byId)];
+  const indexes = [withUsage(catalogueIndex, usage, catalogue.byId)];
   if (ownFoods.length > 0) {
     const ownIndex = openIndex(buildIndex(ownFoods), { foodAt: (position) => ownFoods[position], own: true });
-    indexes.push(ownIndex.withUsage(usage, (id) => ownById.get(id)));
+    indexes.push(withUsage(ownIndex, usage, (id) => ownById.get(id)));
   }
   return {
     catalogue,

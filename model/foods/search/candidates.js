@@ -80,7 +80,7 @@ export const namesWithin = (index, terms) => {
   return [...found];
 };
 
-/** Names that match every term: those that the terms spell out, the best `most` others, and those of logged foods. */
+/** Names that match every term: those that the terms spell out, the best `most` others, and those of favourite foods. */
 export const namesMatching = (index, terms, most) => {
   const { driver, others } = plan(index, terms);
   const required = [driver, ...others];
@@ -93,9 +93,7 @@ export const namesMatching = (index, terms, most) => {
   // With fewer than `most` matches, the scans above have seen them all.
   if (ids.length < most) return [...found];
   namesWithin(index, terms).forEach(addIfMatching);
-  index.timesLogged().forEach((_, position) => {
-    for (const id of index.entriesOf(position)) if (id < index.nameCount) addIfMatching(index.entry(id));
-  });
+  index.favouriteNames().forEach(addIfMatching);
   return [...found];
 };
 

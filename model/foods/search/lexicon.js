@@ -5,11 +5,10 @@ import { namesWithin } from './candidates.js';
 import { splitCompound } from './compounds.js';
 import { isLinkingWord } from './grammar.js';
 import { HIDDEN } from './layout.js';
+import { remembering } from './memo.js';
 import { rankName } from './rankName.js';
 import { corrections } from './spelling.js';
 import { termsFor, wholeWordTerm } from './terms.js';
-
-const MOST_REMEMBERED = 5000;
 
 /** How many foods use this very word, in a name or among their hidden words. */
 export const foodCountWith = (indexes, word) => {
@@ -19,17 +18,6 @@ export const foodCountWith = (indexes, word) => {
     if (id >= 0) count += Math.max(1, index.foodCountWith(id));
   }
   return count;
-};
-
-const remembering = (compute) => {
-  const known = new Map();
-  return (key) => {
-    if (!known.has(key)) {
-      if (known.size >= MOST_REMEMBERED) known.clear();
-      known.set(key, compute(key));
-    }
-    return known.get(key);
-  };
 };
 
 export const createLexicon = (indexes) => {

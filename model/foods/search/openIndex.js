@@ -1,8 +1,8 @@
 // Reads what buildIndex wrote. Words and entries are known by number; everything but the vocabulary unpacks on use.
 import { LANGUAGES } from '../names.js';
-import { words } from '../text.js';
 import { baseForms } from './grammar.js';
 import { ENTRY_LANGUAGES, HALF_ALPHABET, languageBit } from './layout.js';
+import { once } from './memo.js';
 import { numberAt, openLists, placesOf } from './packing.js';
 
 const LAST_CHARACTER = '\uffff';
@@ -16,11 +16,6 @@ const firstNotBefore = (sorted, text) => {
     else high = middle;
   }
   return low;
-};
-
-const once = (make) => {
-  let value = null;
-  return () => (value ??= make());
 };
 
 /** `foodAt(position)` gives the indexed foods; `own` says that they are the person's. */
@@ -61,12 +56,7 @@ export const openIndex = (asset, { foodAt, own }) => {
     return [...ids];
   };
 
-  const positionOf = (foodId, food) => {
-    const anchored = words(food.nameEn).flatMap((word) => (wordId(word) < 0 ? [] : anchoredAt(wordId(word))));
-    return anchored.map(positionOfEntry).find((position) => foodAt(position).id === foodId);
-  };
-
-  const index = {
+  return {
     own,
     foodAt,
     vocabulary,
@@ -104,20 +94,4 @@ export const openIndex = (asset, { foodAt, own }) => {
       return sets;
     }),
   };
-
-  /** The same index with `timesLogged()`, a Map from position to count, for those of the foods that it holds. */
-  const withUsage = (usage, byId) => ({
-    ...index,
-    timesLogged: once(() => {
-      const counts = new Map();
-      usage.forEach((times, foodId) => {
-        const food = byId(foodId);
-        const position = food ? positionOf(foodId, food) : undefined;
-        if (position !== undefined) counts.set(position, times);
-      });
-      return counts;
-    }),
-  });
-
-  return { withUsage };
 };
