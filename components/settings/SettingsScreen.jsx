@@ -1,6 +1,10 @@
 import Page from '../common/Page.jsx';
+import SettingsLinks from './SettingsLinks.jsx';
 
-// PLACEHOLDER
-const SettingsScreen = () => <Page title="Settings" />;
+const SettingsScreen = () => (
+  <Page title="Settings">
+    <SettingsLinks />
+  </Page>
+);
 
 export default SettingsScreen;
