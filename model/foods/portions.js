@@ -31,6 +31,7 @@ const GENERAL_GRAMS = { pinch: 0.4, sprig: 1, leaf: 2, clove: 3, square: 8, bite
 const ADDITION_GRAMS = { splash: 5, spread: 15, topping: 30 };
 
 const SLICE_GRAMS_BY_GROUP = { fruit: 20, vegetables: 10, eggs: 8, bread: 35, dairy: 20, meat: 25, fish: 25 };
+const CAN_GRAMS_BY_GROUP = { fruit: 240, vegetables: 240, pulses: 240, dishes: 400 };
 const SIZE_FACTORS = { mini: 0.4, small: 0.7, large: 1.4 };
 
 /** Units that stand in for each other, best first, when a food has only one of them. */
@@ -82,6 +83,8 @@ const estimatedGrams = (food, unit) => {
   if (Object.hasOwn(SIZE_FACTORS, unit)) return (listedGrams(food, 'piece') ?? usual) * SIZE_FACTORS[unit];
   if (Object.hasOwn(ADDITION_GRAMS, unit)) return Math.min(usual, ADDITION_GRAMS[unit]);
   if (unit === 'slice') return Math.min(usual, SLICE_GRAMS_BY_GROUP[food.group] ?? usual);
+  if (unit === 'can') return Math.max(usual, CAN_GRAMS_BY_GROUP[food.group] ?? 0);
+  if (unit === 'wedge') return Math.min(usual, (listedGrams(food, 'piece') ?? usual * 8) / 8);
   if (unit === 'scoop') return Math.min(usual, 60);
   if (unit === 'glass' || unit === 'mug') return ML_PER_CONTAINER[unit] * densityOf(food);
   if (unit === 'bowl' || unit === 'plate') return Math.max(usual, Math.min(usual * 1.5, 300 * densityOf(food)));

@@ -97,7 +97,12 @@ const takePart = (amount, terms, index) => {
   return is.size || is.times ? index + 1 : -1;
 };
 
-const isPassedOver = (term) => term.kind === 'soft' || term.kind === 'link' || term.text === '(';
+/** Describing words may stand inside an amount, and so may any word but a food before "piece of". */
+const isPassedOver = (terms, index) => {
+  const { kind, text, facts } = terms[index];
+  if (kind === 'word') return !facts.isFood && Boolean(terms[index + 1]?.is.unit && terms[index + 2]?.is.of);
+  return kind === 'soft' || kind === 'link' || text === '(';
+};
 
 const readAmount = (terms, start) => {
   const amount = { kind: 'amount', is: {}, start: terms[start].start, softs: [], isEach: false };
@@ -106,11 +111,16 @@ const readAmount = (terms, start) => {
   for (let index = start; index < Math.min(terms.length, start + LONGEST_AMOUNT);) {
     const next = takePart(amount, terms, index);
     if (next > 0) {
-      amount.softs.push(...terms.slice(end, index).filter(({ kind }) => kind === 'soft'));
+      amount.softs.push(
+        ...terms
+          .slice(end, index)
+          .filter(({ facts }) => facts)
+          .map((term) => ({ ...term, kind: 'soft' })),
+      );
       end = index = next;
       // "Toast x2" is complete, whatever follows.
       if (terms[start].is.times && amount.count !== null && !terms[end]?.is.unit) break;
-    } else if (index > start && isPassedOver(terms[index])) index += 1;
+    } else if (index > start && isPassedOver(terms, index)) index += 1;
     else break;
   }
   if (end === start || (end === start + 1 && terms[start].is.times)) return null;

@@ -26,14 +26,17 @@ const itemsOfClause = (clause) => {
   const items = [];
   let waiting = null;
   let joiner = null;
+  let isDefinite = false;
   for (const piece of clause) {
     const previous = items[items.length - 1];
     if (piece.kind === 'food') {
-      items.push({ terms: piece.terms, match: piece.match, amount: waiting, joiner, isNegated: false });
+      items.push({ terms: piece.terms, match: piece.match, amount: waiting, joiner, isDefinite, isNegated: false });
+      isDefinite = false;
       waiting = null;
       joiner = null;
     } else if (piece.kind === 'link') {
       if (piece.is.of && !waiting) joiner = 'of';
+      isDefinite ||= Boolean(piece.is.definite);
     } else if (
       previous &&
       !waiting &&
@@ -51,8 +54,8 @@ const itemsOfClause = (clause) => {
 };
 
 const separatorOf = (piece) => {
-  if (piece.kind === 'joiner') return joinerOf(piece.is);
   if (piece.is.nor) return 'nor';
+  if (piece.kind === 'joiner') return joinerOf(piece.is);
   return piece.text === ',' ? 'comma' : 'break';
 };
 

@@ -1,6 +1,7 @@
 import { findAdditions } from './additions.js';
 import { linkKey, rememberedFood } from './linking.js';
 import { isUnsure, readText } from './reading.js';
+import { isFoodTerm } from './terms.js';
 import { assume, portionOf, weigh } from './weights.js';
 import { readWhen } from './when.js';
 
@@ -13,7 +14,8 @@ const typedText = (text, start, end) => {
 
 /** Words that stood inside the amount ("a hot cup of tea") are no part of the label. */
 const labelOf = ({ terms, amount }, { text }) => {
-  const own = terms.filter((term) => !amount || term.start < amount.start || term.start >= amount.end);
+  const isOutside = (term) => !amount || term.start < amount.start || term.start >= amount.end;
+  const own = terms.filter((term) => isFoodTerm(term) && isOutside(term));
   const shown = own.length > 0 ? own : terms;
   return typedText(text, shown[0].start, shown[shown.length - 1].end);
 };
@@ -33,8 +35,8 @@ const draftEntry = (item, context, { links, raw }) => {
   const asRaw =
     raw && item.amount?.measure && found?.rawId && !saysCooked(item) ? context.foods.byId(found.rawId) : null;
   const food = remembered ?? asRaw ?? found;
-  const stated = weigh(food, item.amount, item.terms);
-  const portion = stated ?? assume(food, item.terms);
+  const stated = item.amount && weigh(food, item.amount, item.terms);
+  const portion = stated ?? assume(food);
   return {
     item,
     label,

@@ -8,6 +8,7 @@ const FLAG_LISTS = {
   ...{
     of: 'of',
     the: 'the',
+    definite: 'definite',
     descriptors: 'descriptor',
     alterations: 'alteration',
     cooked: 'cooked',
@@ -103,3 +104,6 @@ export const headKind = (word, lang) => {
   );
   return heads[lang]?.get(word) ?? null;
 };
+
+/** Endings of verbs, adverbs and abstract nouns. Only asked of words that are no known food. */
+export const hasNonFoodEnding = (word, lang) => LANGUAGES[lang].nonFoodEnding.test(word);

@@ -1,10 +1,10 @@
 // Turns terms into pieces: each run of food words becomes pieces of the kind 'food', and the rest passes through.
-import { isFoodTerm } from './matching.js';
+import { headKind } from './phrasebook.js';
 import { segmentRun } from './segments.js';
-import { foodTerm } from './terms.js';
+import { foodTerm, isFoodTerm, isWord } from './terms.js';
 
 const isSoft = (term) => term?.kind === 'soft';
-const isWord = (term) => term?.kind === 'word';
+
 const isComma = (term) => term?.text === ',';
 const isBracket = (term) => term.text === '(' || term.text === ')';
 
@@ -16,40 +16,58 @@ const beyondSofts = (terms, index, step) => {
 };
 
 /** A unit with no food after it is itself a food word: "ham slices", "a date bar", "2 bolletjes". */
-const withUnitsAsWords = (terms, context) =>
+const unitAsWord = (amount, before, next, context) => {
+  const { unitTerm } = amount;
+  const isBare = amount.count === null && amount.size === null;
+  const word = foodTerm('word', unitTerm, context, { namedUnit: amount.unit });
+  const isFood = word.facts.foodLanguages.includes(context.lang);
+  const isSort = word.facts.forms.some((form) => headKind(form, context.lang));
+  if (
+    isFoodTerm(before) &&
+    isBare &&
+    next?.kind !== 'link' &&
+    (!isFoodTerm(next) || isFood || unitTerm.text.endsWith('s'))
+  ) {
+    return [{ ...word, kind: isFood || isSort ? 'word' : 'soft' }];
+  }
+  const standsAlone = !isFoodTerm(before) && !isFoodTerm(next) && next?.kind !== 'link' && next?.kind !== 'amount';
+  if (!standsAlone || !isFood) return [amount];
+  return isBare ? [word] : [{ ...amount, unit: null, end: unitTerm.start }, word];
+};
+
+const expandAmounts = (terms, context) =>
   terms.flatMap((term, index) => {
-    if (term.kind !== 'amount' || !term.unitTerm || term.measure) return [term];
-    const next = terms[index + 1];
-    if (next && (isFoodTerm(next) || next.kind === 'link' || next.kind === 'amount')) return [term];
-    const { unitTerm } = term;
-    const followsFood = index > 0 && isFoodTerm(terms[index - 1]);
-    const word = foodTerm('word', unitTerm, context, { namedUnit: term.unit });
-    const isBare = term.count === null && term.size === null;
-    if (followsFood) return isBare ? [{ ...word, kind: word.facts.isFood ? 'word' : 'soft' }] : [term];
-    const isFood = word.facts.isFood && word.facts.languages.includes(context.lang);
-    return isFood ? [...(isBare ? [] : [{ ...term, unit: null, end: unitTerm.start }]), word] : [term];
+    if (term.kind !== 'amount') return [term];
+    const parts =
+      term.unitTerm && !term.measure ? unitAsWord(term, terms[index - 1], terms[index + 1], context) : [term];
+    return [...parts, ...term.softs];
   });
 
-/** Commas and "and" between describing words part no foods: "coffee, black", "a hot and spicy soup". */
-const partsNothing = (terms, index) => {
-  const term = terms[index];
-  if (!isComma(term) && !term.is.and) return false;
-  if (!isSoft(terms[index + 1]) && !isSoft(terms[index - 1])) return false;
+const shareAFood = (a, b, { lexicon }) => {
+  const positions = lexicon.foodsWith(a.word);
+  return [...lexicon.foodsWith(b.word)].some((position) => positions.has(position));
+};
+
+/** Commas and "and" beside describing words part no foods: "coffee, black", "a hot and spicy soup". */
+const partsNothing = (terms, index, context) => {
+  const [previous, term, next] = [terms[index - 1], terms[index], terms[index + 1]];
+  if ((!isComma(term) && !term.is.and) || (!isSoft(previous) && !isSoft(next))) return false;
   const before = beyondSofts(terms, index - 1, -1);
   const after = beyondSofts(terms, index + 1, 1);
-  const isLoneFood = (soft) => isSoft(soft) && soft.facts.isFood;
-  if (isWord(before))
-    return isSoft(terms[index + 1]) && !isWord(after) && after?.kind !== 'amount' && !isLoneFood(terms[index + 1]);
-  const leadsOn = isSoft(terms[index - 1]) && (isSoft(terms[index + 1]) || !isLoneFood(terms[index - 1]));
-  return leadsOn && !isComma(before) && (isWord(after) || isSoft(terms[index + 1]));
+  if (isWord(before)) {
+    const describesBefore = isSoft(next) && !isWord(after) && after?.kind !== 'amount';
+    return describesBefore && (!next.facts.isFood || shareAFood(before, next, context));
+  }
+  const leadsOn = isSoft(previous) && (isSoft(next) || !previous.facts.isFood || before?.kind === 'amount');
+  return leadsOn && !isComma(before) && (isWord(after) || isSoft(next));
 };
 
 const tidied = (allTerms, context) => {
-  const terms = withUnitsAsWords(
+  const terms = expandAmounts(
     allTerms.filter((term) => !isBracket(term)),
     context,
-  ).flatMap((term) => (term.kind === 'amount' ? [term, ...term.softs.filter(({ is }) => !is.praise)] : [term]));
-  return terms.filter((term, index) => !partsNothing(terms, index) && !term.is.praise);
+  );
+  return terms.filter((term, index) => !term.is.praise && !partsNothing(terms, index, context));
 };
 
 /** The words of "a sweet treat" or "a light lunch" describe nothing that is eaten. */

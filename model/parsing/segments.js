@@ -1,19 +1,19 @@
 // Cuts a run of words into foods. Every way to cut is weighed, so the longest known name wins without swallowing
 // the start of the next: "peanut butter toast" is two foods, and so is "strawberries and cream cheese".
-import { isFoodTerm, matchTerms, namesWithin } from './matching.js';
+import { matchTerms, namesWithin } from './matching.js';
+import { isFoodTerm, isWord } from './terms.js';
 
 const LONGEST_SEGMENT = 9;
 const LONGEST_RUN = 18;
-const SEGMENT_COST = 0.5;
-const UNLINKED_COST = 1.4;
-
-const isWord = (term) => term.kind === 'word';
+const SEGMENT_COST = 0.65;
+const UNLINKED_COST = 1.6;
 
 const weighSpan = (terms, names, context, hasWords) => {
   if (!isFoodTerm(terms[0]) || !isFoodTerm(terms[terms.length - 1])) return null;
   // "Sweet" and "roast" are foods only where no other word is.
   if (hasWords && !terms.some(isWord)) return null;
   const match = matchTerms(terms, names, context);
+
   if (match) return { terms, match, worth: match.score - SEGMENT_COST };
   const isUnknown = terms.every((term) => term.kind !== 'joiner' && !(isWord(term) && term.facts.isFood));
   return isUnknown ? { terms, match: null, worth: -UNLINKED_COST } : null;

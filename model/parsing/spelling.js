@@ -1,5 +1,5 @@
 // Reads a word that no food name has: as a typo, or as several words run together.
-import { headKind, rolesOfWord } from './phrasebook.js';
+import { hasNonFoodEnding, headKind, rolesOfWord } from './phrasebook.js';
 import { wordFacts } from './wordFacts.js';
 
 const SHORTEST_TYPO = 4;
@@ -15,7 +15,7 @@ const greatestCost = (word) => {
 };
 
 const bestCorrection = (word, { lexicon, lang }) => {
-  if (word.length < SHORTEST_TYPO) return null;
+  if (word.length < SHORTEST_TYPO || hasNonFoodEnding(word, lang)) return null;
   const ranked = lexicon
     .corrections(word)
     .filter(({ cost }) => cost <= greatestCost(word))
@@ -68,7 +68,8 @@ const splitOffHead = (word, { lang }) => {
 export const respell = (word, context) => {
   const isDescribed = wordFacts(context.lexicon, word).forms.length > 0;
   const correction = bestCorrection(word, context);
-  if (correction && correction.cost <= (isDescribed ? 0.6 : CLOSE_TYPO)) return { correction };
+  const closest = isDescribed && !correction?.facts.isFood ? 0.6 : CLOSE_TYPO;
+  if (correction && correction.cost <= closest) return { correction };
   const parts = splitRun(word, context);
   if (parts) return { parts };
   if (isDescribed) return null;

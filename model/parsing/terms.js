@@ -4,7 +4,7 @@
 //   without  a negation                 grammar  a number, unit or size
 //   chatter  says nothing about food    mark     punctuation
 // Words and soft words also have `word` (the spelling to look up) and its `facts`.
-import { phrasesAt, rolesOfWord } from './phrasebook.js';
+import { hasNonFoodEnding, phrasesAt, rolesOfWord } from './phrasebook.js';
 import { respell } from './spelling.js';
 import { wordFacts } from './wordFacts.js';
 
@@ -12,6 +12,9 @@ const NO_ROLES = {};
 const NON_ASCII = /[\u00c0-\uffff]/;
 const JOINERS = ['and', 'with', 'madeOf', 'on'];
 const AMOUNT_ROLES = ['number', 'multiplier', 'fraction', 'one', 'unit', 'size', 'times'];
+
+export const isWord = (term) => term?.kind === 'word';
+export const isFoodTerm = (term) => term?.facts !== undefined;
 
 export const joinerOf = (is) => JOINERS.find((role) => is[role]) ?? null;
 
@@ -69,6 +72,9 @@ const partTerms = (token, parts, context) => {
 
 const wordTerms = (token, context) => {
   const term = foodTerm('word', token, context);
+  // "Whipped" and "enriched" describe a food without being listed, as long as some food is described so.
+  const isDescription = !term.facts.isFood && term.facts.forms.length > 0 && hasNonFoodEnding(token.text, context.lang);
+  if (isDescription && !token.text.endsWith('ing')) return [{ ...term, kind: 'soft' }];
   const respelt = term.facts.isName ? null : respell(token.text, context);
   if (!respelt) return [term];
   if (respelt.parts) return partTerms(token, respelt.parts, context);

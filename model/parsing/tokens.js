@@ -70,6 +70,24 @@ const isJoiningHyphen = (text, token, before, next) =>
   !isSpace(text[token.start - 1]) &&
   !isSpace(text[token.end]);
 
+/** The "&" of "M&M's" and "PB&J" is part of a name, unlike that of "100 g & ei". */
+const isInitials = (found, index) => {
+  const [before, after] = [found[index - 1], found[index + 1]];
+  const isInitial = (token) => token?.type === 'word' && token.text.length <= 2;
+  return (
+    isInitial(before) &&
+    isInitial(after) &&
+    before.text.length + after.text.length < 4 &&
+    found[index - 2]?.type !== 'number'
+  );
+};
+
+const isSilent = (text, found, index) => {
+  const token = found[index];
+  if (token.text === '-') return isJoiningHyphen(text, token, found[index - 1], found[index + 1]);
+  return token.text === '' || (token.text === '&' && isInitials(found, index));
+};
+
 const tidy = (text, found) => {
   const tokens = [];
   for (let index = 0; index < found.length; index += 1) {
@@ -86,7 +104,7 @@ const tidy = (text, found) => {
       index += 1;
     } else if (token.type === 'number' && isListNumber(text, token, next)) {
       index += 1;
-    } else if (token.text !== '' && !(token.text === '-' && isJoiningHyphen(text, token, found[index - 1], next))) {
+    } else if (!isSilent(text, found, index)) {
       tokens.push(token);
     }
   }

@@ -47,39 +47,24 @@ const weighMeasure = (food, { count, isArticle, unit, measure, isEach }) => {
   };
 };
 
-/** A unit that the food's own words hold: "ham slices", "a whole pizza". */
-const unitInName = (food, terms) => {
-  const unit = terms
-    .map(({ is }) => is.namedUnit ?? (is.whole ? 'whole' : null))
-    .find((named) => named && has(food, named));
-  return unit ?? null;
+/** "Medium" drinks come between the small and the large one, not in the cup of home. */
+const mediumFactor = (food, unit) => {
+  const [small, large] = ['small', 'large'].map((size) => listedGrams(food, size));
+  return isLiquid(food) && small && large ? (small + large) / 2 / gramsPerUnit(food, unit) : 1;
 };
 
-/** Null when the text states no amount. */
 export const weigh = (food, amount, terms) => {
-  const namedUnit = unitInName(food, terms);
-  if (!amount) return namedUnit === 'whole' ? portionOf(food, 1, 'whole') : null;
   if (amount.measure) return weighMeasure(food, amount);
+  const { size, unit } = amount;
   const count = amount.count ?? 1;
-  const size = amount.size === 'medium' ? null : amount.size;
-  const unit = amount.unit ?? namedUnit;
   if (unit) return portionOf(food, count, unit, sizeFactor(size));
-  const isPlural = terms.some(({ text }) => text.endsWith('s'));
-  const counted = countedUnit(food, count, count <= 1 && isPlural);
-  if (!size) return portionOf(food, count, counted);
-  return counted === 'piece' || (!has(food, 'piece') && counted !== 'whole')
-    ? portionOf(food, count, size)
-    : portionOf(food, count, counted, sizeFactor(size));
+  const counted = countedUnit(food, count, count <= 1 && terms.some(({ text }) => text.endsWith('s')));
+  if (!size || size === 'medium') return portionOf(food, count, counted, size ? mediumFactor(food, counted) : 1);
+  const isSizeOfCounted = counted === 'piece' || (!has(food, 'piece') && counted !== 'whole');
+  return isSizeOfCounted ? portionOf(food, count, size) : portionOf(food, count, counted, sizeFactor(size));
 };
 
-/** One default portion, or one of the unit that the food's words hold. */
-export const assume = (food, terms) => {
-  const unit =
-    food &&
-    (unitInName(
-      food,
-      terms.filter(({ kind }) => kind === 'soft'),
-    ) ??
-      defaultPortion(food)?.unit);
+export const assume = (food) => {
+  const unit = defaultPortion(food)?.unit;
   return unit ? portionOf(food, 1, unit) : { quantity: null, unit: null, grams: null };
 };

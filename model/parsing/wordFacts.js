@@ -1,11 +1,12 @@
 // What the catalogue knows about one typed word. Facts are kept for as long as the `foods` object lives.
-import { LANGUAGES } from '../foods/names.js';
+import { LANGUAGES, namesIn } from '../foods/names.js';
+import { words } from '../foods/text.js';
 
 const MOST_REMEMBERED = 5000;
 const factsByLexicon = new WeakMap();
 
 const lookUp = (lexicon, word) => {
-  const forms = lexicon.forms(word);
+  const forms = [...new Set(lexicon.forms(word).flatMap(lexicon.forms))];
   const isName = forms.length > 0 && lexicon.isNameWord(word);
   const ownNames = isName ? lexicon.namesWithin([word]).filter((name) => name.words.length === 1) : [];
   return {
@@ -15,6 +16,7 @@ const lookUp = (lexicon, word) => {
     isName,
     /** A whole name by itself, like "egg" and unlike "greek". */
     isFood: ownNames.length > 0,
+    foodLanguages: ownNames.map(({ lang }) => lang),
     isOwnFood: ownNames.some((name) => lexicon.isOwn(name.position)),
     languages: isName ? LANGUAGES.filter((lang) => lexicon.isNameWord(word, lang)) : [],
     rarity: lexicon.rarity(word),
@@ -29,4 +31,16 @@ export const wordFacts = (lexicon, word) => {
     known.set(word, lookUp(lexicon, word));
   }
   return known.get(word);
+};
+
+const ingredientWordsByFood = new WeakMap();
+
+/** The words in the shown names of a dish's ingredients. */
+export const ingredientWords = (food, foods) => {
+  if (!ingredientWordsByFood.has(food)) {
+    const parts = (food.ingredients ?? []).map(({ foodId }) => foods.byId(foodId)).filter(Boolean);
+    const names = parts.flatMap((part) => LANGUAGES.map((lang) => namesIn(part, lang)[0] ?? ''));
+    ingredientWordsByFood.set(food, new Set(names.flatMap(words)));
+  }
+  return ingredientWordsByFood.get(food);
 };

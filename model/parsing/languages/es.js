@@ -74,6 +74,7 @@ export const es = {
   of: 'de, del, al, a la, a las, a lo',
   the: `el, la, los, las, mi, mis, unos, unas, algo de, poco de, poquito de, algunos, algunas, esta, este, mucho,
     mucha`,
+  definite: 'mi, mis',
   slots: {
     breakfast: 'desayuno, desayuné, desayunado, desayunar, desayunamos',
     lunch: 'almuerzo, almorcé, almorzado, almorzar, comida, para comer, de comer',
@@ -86,6 +87,7 @@ export const es = {
     croqueta, tarta, pastel, tortilla, paella, hamburguesa, lasaña, batido, licuado`,
   flavoured: `zumo, jugo, té, infusión, refresco, agua, bebida, licor, bizcocho, galleta, magdalena, barrita, pan,
     yogur, helado, flan, mermelada, salsa, aceite, vinagre, harina, puré, queso, leche, salchicha`,
+  nonFoodEnding: /..(mente|ando|iendo|cion|dad)$/,
   headFirst: true,
   descriptors: `fresco, fresca, frescos, frescas, crudo, cruda, crudos, crudas, cocido, cocida, cocidos, cocidas,
     hervido, hervida, hervidos, hervidas, asado, asada, asados, asadas, plancha, horno, vapor, parrilla, brasa,

@@ -69,6 +69,7 @@ export const fr = {
   nor: 'ni',
   of: 'de, d, du, des, de la, de l, au, aux, à la, à l, à',
   the: 'le, la, les, l, mon, ma, mes, ce, cet, cette, peu de, peu d, beaucoup de, autre',
+  definite: 'mon, ma, mes',
   slots: {
     breakfast: 'petit déjeuner, petit déj, ptit déj, p tit déj',
     lunch: 'déjeuner, déj',
@@ -80,6 +81,7 @@ export const fr = {
   dishes: 'soupe, velouté, potage, bouillon, gratin, ragoût, tarte, tourte, tajine, galette',
   flavoured: `jus, thé, tisane, infusion, sirop, boisson, eau, gâteau, biscuit, barre, yaourt, glace, compote,
     confiture, crème, huile, vinaigre, farine, purée, fromage, lait, saucisse, terrine`,
+  nonFoodEnding: /..(ment|tion|ait|aient)$/,
   headFirst: true,
   descriptors: `frais, fraîche, fraîches, cru, crue, crus, crues, cuit, cuite, cuits, cuites, bouilli, grillé, grillée,
     grillés, grillées, rôti, rôtie, rôtis, rôties, frite, poêlé, poêlée, poêlés, poêlées, sauté, sautée, sautés,

@@ -85,6 +85,7 @@ export const nl = {
   nor: 'of, noch',
   of: 'van',
   the: 'de, het, mijn, m n, wat, beetje, deze, die, dat, veel, weinig, nog',
+  definite: 'de, het, mijn',
   slots: {
     breakfast: 'ontbijt, ontbeten, ontbijtje',
     lunch: 'lunch, geluncht, middageten, middagmaal, tussen de middag',
@@ -105,6 +106,7 @@ export const nl = {
   dishes: 'tosti, soep, stamppot, stoofpot, ovenschotel, schotel, taart, vlaai',
   flavoured: `sap, sapje, thee, limonade, siroop, koek, koekje, gebak, reep, brood, vla, kwark, ijs, ijsje, saus, olie,
     azijn, poeder, meel, worst, pap, puree, moes`,
+  nonFoodEnding: /..(lijk|lijke|heid|ing|end|ende)$/,
   headFirst: false,
   descriptors: `vers, verse, rauw, rauwe, gekookt, gekookte, ongekookt, ongekookte, gebakken, gegrild, gegrilde,
     gestoomd, gestoomde, geroosterd, geroosterde, gerookt, gerookte, gestoofd, gestoofde, gewokte, gebraden, droog,

@@ -1,0 +1,47 @@
+// Sentences hold words that are no foods and that no list can name in full. This sets the certain ones aside, and
+// unlinks the doubtful ones, which stay in sight.
+import { isUnweighed, wordsOf } from './compounds.js';
+import { hasNonFoodEnding } from './phrasebook.js';
+
+const FEWEST_CHATTER_TERMS = 2;
+const FEWEST_GRAMMAR_TERMS = 2;
+
+/** Whether the text is written out, as against a note such as "lunch: steak egg mushroom". */
+export const isSentence = (terms) => {
+  const count = (test) => terms.filter(test).length;
+  const endsWithStop = /^[.;]$/.test(terms[terms.length - 1]?.text ?? '');
+  const signs = count(({ is }) => is.one || is.of || is.the || is.praise) + (endsWithStop ? FEWEST_GRAMMAR_TERMS : 0);
+  return count(({ kind }) => kind === 'chatter') >= FEWEST_CHATTER_TERMS && signs >= FEWEST_GRAMMAR_TERMS;
+};
+
+const isGuess = ({ match }) => match && !match.isComplete && !match.named.some(({ facts }) => facts.isFood);
+
+/** "Beautifully presented", "from frozen": only describing words, or words whose ending no food has. */
+const namesNothing = (item, { lang }) =>
+  !item.match && isUnweighed(item) && wordsOf(item).every(({ text }) => hasNonFoodEnding(text, lang));
+
+/** "Coffee, and a biscuit with my coffee" holds one coffee. */
+const refersBack = (item, earlier, { foodOf }) =>
+  item.match &&
+  !item.amount &&
+  (item.isDefinite || ['with', 'on'].includes(item.joiner)) &&
+  earlier.some(
+    (other) =>
+      foodOf(other) === foodOf(item) &&
+      (item.isDefinite || (other.joiner !== 'with' && other.joiner !== 'on' && other.joiner !== 'and')),
+  );
+
+export const setAside = (allItems, context) => {
+  const items = allItems.map((item) =>
+    context.isSentence && isGuess(item) && isUnweighed(item) ? { ...item, match: null } : item,
+  );
+  const kept = [];
+  for (const item of items) {
+    const isAside = context.isSentence
+      ? namesNothing(item, context)
+      : !item.match && !item.amount && wordsOf(item).length === 0;
+    if (!isAside && !refersBack(item, kept, context)) kept.push(item);
+    else kept[kept.length - 1]?.denied.push(...item.denied);
+  }
+  return kept.length > 0 ? kept : items;
+};

@@ -1,0 +1,74 @@
+// What it takes to make one item of several, when the catalogue has no name for the whole. The words stay in the label.
+import { isBareArticle } from './items.js';
+import { LANGUAGES } from './languages/index.js';
+import { bestOfNames, namesOfFoods, namesWithin } from './matching.js';
+import { headKind } from './phrasebook.js';
+import { isFoodTerm, isWord } from './terms.js';
+
+const FOODS_TRIED = 16;
+const FLAVOUR_GROUPS = ['fruit', 'vegetables', 'nuts', 'sauces', 'sweets', 'pulses', 'starches'];
+const NO_FILLING_GROUPS = ['drinks', 'dishes', 'snacks'];
+
+export const wordsOf = (item) => item.terms.filter(isWord);
+export const isUnweighed = (item) => !item.amount || isBareArticle(item.amount);
+
+/**
+ * The word that says what sort of food an item is: {term, kind, isBare}. `kind` is 'dishes' or 'flavoured' for sorts
+ * that are named after their contents, and `isBare` says that the item does not name its contents yet.
+ */
+export const headOf = (item, { foodOf, lang: textLang }) => {
+  const named = item.match?.named.filter(isWord) ?? [];
+  const words = named.length > 0 ? named : wordsOf(item);
+  const lang = item.match?.name.lang ?? textLang;
+  const term = (LANGUAGES[lang].headFirst ? words[0] : words[words.length - 1]) ?? item.terms[0];
+  const wholeKind = headKind(words.map(({ word }) => word).join(' '), lang);
+  const kind = wholeKind ?? term.facts.forms.map((form) => headKind(form, lang)).find(Boolean) ?? null;
+  // A bare "wrap" links to the tortilla, which cannot stand for its filling.
+  const isShell = kind === 'dishes' && foodOf(item)?.group === 'bread';
+  return { term, kind, isShell, isBare: words.length === 1 || wholeKind !== null };
+};
+
+/** Whether a food of this sort could be named after the part. */
+export const mayContain = (head, part, context) => {
+  const group = context.foodOf(part)?.group;
+  if (!group) return true;
+  const partKind = headOf(part, context).kind;
+  if (head.kind === 'dishes') return partKind !== 'dishes' && !NO_FILLING_GROUPS.includes(group);
+  return FLAVOUR_GROUPS.includes(group) && partKind === null;
+};
+
+/** The foods that share the most, and the rarest, words with the terms. */
+const likelyFoods = (terms, required, lexicon) => {
+  const allowed = required && lexicon.foodsWith(required.word);
+  const shares = new Map();
+  for (const { word, facts } of terms) {
+    for (const position of facts.forms.length > 0 ? lexicon.foodsWith(word) : []) {
+      if (allowed && !allowed.has(position)) continue;
+      shares.set(position, (shares.get(position) ?? lexicon.popularity(position) / 40) + facts.rarity);
+    }
+  }
+  return [...shares.keys()].sort((a, b) => shares.get(b) - shares.get(a)).slice(0, FOODS_TRIED);
+};
+
+/** The best one food for all of the items' words. With `keepsHead`, only foods of the head's sort compete. */
+export const linkAsOne = (items, head, context, { keepsHead }) => {
+  const { lexicon } = context;
+  const terms = items.flatMap((item) => item.terms).filter(isFoodTerm);
+  const names = [
+    ...namesWithin(terms, context),
+    ...namesOfFoods(likelyFoods(terms, keepsHead && head.term, lexicon), lexicon),
+  ];
+  const hasHead = ({ words }) => words.some((word) => head.term.facts.forms.includes(word));
+  return bestOfNames(keepsHead ? names.filter(hasHead) : names, terms, context, head.term);
+};
+
+export const explainsEveryFood = (match) =>
+  Boolean(match) && !match.leftOver.some((term) => isWord(term) && term.facts.isFood);
+
+export const joinItems = (items, match) => ({
+  ...items[0],
+  terms: items.flatMap((item) => item.terms),
+  match,
+  amount: items.find((item) => !isUnweighed(item))?.amount ?? items[0].amount,
+  denied: items.flatMap((item) => item.denied),
+});

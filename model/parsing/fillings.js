@@ -1,0 +1,99 @@
+// What follows "of", "with" or "on" is a food of its own, unless it says what the food before it is made of:
+// "zumo de kiwi", "a sandwich filled with tuna, on rye bread". Counting it again would double the dish.
+import { defaultPortion } from '../foods/portions.js';
+import { explainsEveryFood, headOf, isUnweighed, joinItems, linkAsOne, mayContain, wordsOf } from './compounds.js';
+import { ingredientWords } from './wordFacts.js';
+
+const MOST_PARTS = 5;
+const TIES = ['with', 'madeOf', 'of', 'on'];
+
+/** "100 g of sausage on a bun" is the weight of the whole only if it is near that of a whole one. */
+const LEAST_SHARE_OF_WHOLE = 0.7;
+
+const isDish = (food) => food?.group === 'dishes';
+const isHandHeld = (food) => isDish(food) && defaultPortion(food)?.unit === 'piece';
+const gramsOf = ({ amount }) => (amount?.measure?.unit === 'g' ? amount.measure.quantity : 0);
+
+/** Whether the food's names, description or ingredients already hold the part. */
+const holds = (match, part, { lexicon, foods, foodOf }) => {
+  const food = foodOf({ match });
+  if (part.joiner === 'on' && foodOf(part)?.group === 'bread' && isHandHeld(food)) return true;
+  const inside = ingredientWords(food, foods);
+  const isInside = ({ word, facts }) =>
+    lexicon.foodsWith(word).has(match.name.position) || facts.forms.some((form) => inside.has(form));
+  const foodWords = wordsOf(part).filter(({ facts }) => facts.isFood);
+  return foodWords.length > 0 && isInside(foodWords[foodWords.length - 1]);
+};
+
+/** "Zumo de kiwi" and "soupe aux orties" are one food even where the catalogue has only the plain sort. */
+const matchForSort = (host, parts, head, context) => {
+  const isNamedAfter =
+    parts.every((part) => mayContain(head, part, context)) || (head.kind === 'flavoured' && parts.length === 1);
+  if (!head.kind || !head.isBare || !isNamedAfter || context.foodOf(host).group === 'bread') return null;
+  return linkAsOne([host, ...parts], head, context, { keepsHead: true });
+};
+
+const matchForContents = (host, parts, head, context) => {
+  const { foodOf, isSentence } = context;
+  const tie = parts[0].joiner;
+  const isFillable = head.kind === 'dishes' && head.isBare && parts.every((part) => mayContain(head, part, context));
+  const isDescribedWhole = isSentence && host.amount && ['dishes', 'sweets', 'snacks'].includes(foodOf(host).group);
+  const isOnItsBread = parts.length === 1 && tie === 'on' && foodOf(parts[0])?.group === 'bread';
+  if (tie !== 'madeOf' && !isFillable && !isDescribedWhole && !(isOnItsBread && isDish(foodOf(host)))) return null;
+
+  const relinked = linkAsOne([host, ...parts], head, context, { keepsHead: true });
+  const isSameSort =
+    relinked && (foodOf({ match: relinked }).group === foodOf(host).group || isDish(foodOf({ match: relinked })));
+  const matches = isSameSort ? [relinked, host.match] : [host.match];
+  const holding = matches.find((match) => parts.every((part) => holds(match, part, context)));
+  // A weight takes in the filling, also where the catalogue's dish has another.
+  const isWeighedWhole = tie === 'madeOf' && host.amount?.measure && parts.every((part) => part.joiner !== 'with');
+  return holding ?? (isWeighedWhole ? matches[0] : null);
+};
+
+const matchForSandwich = (host, parts, context) => {
+  const all = [host, ...parts];
+  const bread = all.find((item) => context.foodOf(item)?.group === 'bread');
+  if (!context.isSentence || !bread || gramsOf(host) === 0) return null;
+  const match = linkAsOne(all, headOf(bread, context), context, { keepsHead: false });
+  const food = context.foodOf({ match });
+  const isWhole = isHandHeld(food) && gramsOf(host) >= LEAST_SHARE_OF_WHOLE * defaultPortion(food).grams;
+  return isWhole && explainsEveryFood(match) ? match : null;
+};
+
+const matchForWhole = (host, parts, context) => {
+  const head = headOf(host, context);
+  const tie = parts[0].joiner;
+  return (
+    (tie === 'of' ? matchForSort(host, parts, head, context) : null) ??
+    (TIES.includes(tie) ? matchForContents(host, parts, head, context) : null) ??
+    matchForSandwich(host, parts, context)
+  );
+};
+
+/** The items after a host that have no amount of their own and stand in the same sentence. */
+const followers = (items, start) => {
+  const parts = [];
+  for (const item of items.slice(start, start + MOST_PARTS)) {
+    const isTied = TIES.includes(item.joiner);
+    if (!(isTied ? isUnweighed(item) : ['and', 'comma', 'nor'].includes(item.joiner) && !item.amount)) break;
+    parts.push(item);
+  }
+  return parts;
+};
+
+export const joinFillings = (items, context) => {
+  const result = [];
+  for (let index = 0; index < items.length;) {
+    const host = items[index];
+    const mayHaveParts = host.match && !context.lexicon.isOwn(host.match.name.position);
+    const parts = mayHaveParts ? followers(items, index + 1) : [];
+    let match = null;
+    while (parts.length > 0 && !(match = matchForWhole(host, parts, context))) parts.pop();
+    result.push(match ? joinItems([host, ...parts], match) : host);
+    index += 1 + parts.length;
+    // What is left of "filled with ham and cheese" is still a filling.
+    if (match && items[index]?.joiner === 'and' && !items[index].amount) items[index].joiner = 'with';
+  }
+  return result;
+};

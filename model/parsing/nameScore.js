@@ -1,0 +1,141 @@
+// How well one food name fits a stretch of terms. Scores are in matched words, so that stretches can be compared.
+import { headKind, rolesOfWord } from './phrasebook.js';
+import { isDescribing, isFoodTerm, isWord, joinerOf } from './terms.js';
+import { ingredientWords, wordFacts } from './wordFacts.js';
+
+const WORTH = {
+  inName: { word: 1, soft: 0.6 },
+  elsewhereInFood: { word: 0.7, soft: 0.35 },
+  inIngredients: 0.45,
+  missing: { food: -0.95, word: -0.6, soft: -0.3, alteration: -0.45 },
+  unexplainedAlteration: -0.1,
+  otherForm: -0.04,
+  reordered: -0.15,
+  // "Rice beans" and "egg tomato" are lists before they are "rice and beans" or "tomato egg".
+  readsAsList: -0.8,
+  otherLanguage: -0.3,
+  unpopular: -0.27,
+  ownFood: 0.3,
+  perDoublingOfUse: 0.03,
+  timesForHead: 1.6,
+};
+
+/** The least share of a name's words, weighted by rarity, that must have been typed. */
+const LEAST_COVERAGE = 0.5;
+
+/** The joiners in a name that a typed one can stand for: "toast and egg" is not "toast with egg". */
+const NAME_JOINERS = { and: ['and'], with: ['with', 'and', 'on'], madeOf: ['with'], on: ['on', 'with'] };
+
+export const isDishName = (name) => name.words.some((word) => headKind(word, name.lang) === 'dishes');
+
+const placeIn = (nameWords, term, taken) => {
+  for (let place = 0; place < nameWords.length; place += 1) {
+    if (!(taken & (1 << place)) && term.facts.forms.includes(nameWords[place])) return place;
+  }
+  return -1;
+};
+
+/** The name's words that were not typed: their cost, their summed rarity, and the joiners among them. */
+const weighMissing = (name, taken, { lexicon }) => {
+  const missing = { worth: 0, rarity: 0, joiners: [] };
+  name.words.forEach((word, place) => {
+    if (taken & (1 << place)) return;
+    const is = rolesOfWord(word, name.lang);
+    if (joinerOf(is)) missing.joiners.push(joinerOf(is));
+    else if (isDescribing(is)) missing.worth += WORTH.missing[is.alteration ? 'alteration' : 'soft'];
+    else if (!lexicon.isLinkingWord(word) && !is.the) {
+      const facts = wordFacts(lexicon, word);
+      missing.worth += WORTH.missing[facts.isFood ? 'food' : 'word'];
+      missing.rarity += facts.rarity;
+    }
+  });
+  return missing;
+};
+
+const standing = (name, { lexicon, lang }) => {
+  const use = WORTH.perDoublingOfUse * Math.min(4, Math.log2(1 + lexicon.timesLogged(name.position)));
+  if (lexicon.isOwn(name.position)) return WORTH.ownFood + use;
+  const language = name.lang === lang ? 0 : WORTH.otherLanguage;
+  return language + use + WORTH.unpopular * (1 - lexicon.popularity(name.position) / 100);
+};
+
+/** A name spans "and" or "with" only if it is typed in full, with some of it on either side. */
+const maySpanJoiners = (terms, match, missing, isReordered, { lexicon }) => {
+  const isLoose = (term) => term.is.the || (isWord(term) && !match.named.includes(term));
+  const first = terms.indexOf(match.named[0]);
+  const last = terms.indexOf(match.named[match.named.length - 1]);
+  const joiners = terms.filter(({ kind }) => kind === 'joiner');
+  const isInside = (joiner) => terms.indexOf(joiner) > first && terms.indexOf(joiner) < last;
+  if (missing.rarity > 0 || terms.slice(first).some(isLoose) || !joiners.every(isInside)) return false;
+  if (lexicon.isOwn(match.name.position)) return true;
+  if (isDishName(match.name) && match.named.filter(isWord).length > 2) return true;
+  const isInName = ({ is }) => NAME_JOINERS[joinerOf(is)].some((joiner) => missing.joiners.includes(joiner));
+  return !isReordered && joiners.length <= missing.joiners.length && joiners.every(isInName);
+};
+
+const orderWorth = (match, isReordered, leavesOutJoiner, { lexicon }) => {
+  if (!isReordered && !leavesOutJoiner) return 0;
+  const isFreelyWorded = isDishName(match.name) || lexicon.isOwn(match.name.position);
+  const isList = !isFreelyWorded && match.named.every((term) => isWord(term) && term.facts.isFood);
+  return isList ? WORTH.readsAsList : WORTH.reordered;
+};
+
+/** With a head, rare words count for more, and the head most. */
+const weightOf = (term, head) =>
+  head ? (isWord(term) ? 0.55 + term.facts.rarity / 11 : 1) * (term === head ? WORTH.timesForHead : 1) : 1;
+
+/** What a typed word that is not in the name is worth: null if the food knows nothing of it. */
+const worthOutsideName = (term, { position }, { lexicon, foods }, head) => {
+  if (term.facts.forms.length === 0) return null;
+  if (lexicon.foodsWith(term.word).has(position)) return WORTH.elsewhereInFood[term.kind];
+  if (!head || !isWord(term)) return null;
+  const inside = ingredientWords(lexicon.foodAt(position), foods);
+  return term.facts.forms.some((form) => inside.has(form)) ? WORTH.inIngredients : null;
+};
+
+/**
+ * {name, score, named, leftOver, isComplete}: the terms found in the name, those that the food does not account for,
+ * and whether the whole name was typed. Null if the name leaves out a typed food. Given the `head` of terms that are
+ * known to mean one food, it may leave foods out.
+ */
+export const scoreName = (name, terms, context, head) => {
+  const match = { name, score: 0, named: [], leftOver: [], isComplete: true };
+  let taken = 0;
+  let previous = -1;
+  let rarity = 0;
+  let isReordered = false;
+  let hasJoiner = false;
+  for (const term of terms) {
+    hasJoiner ||= term.kind === 'joiner';
+    if (!isFoodTerm(term)) continue;
+    // An English "bar" is never the French sea bass.
+    const place =
+      term.is.namedUnit && name.words.length === 1 && name.lang !== context.lang
+        ? -1
+        : placeIn(name.words, term, taken);
+    if (place >= 0) {
+      taken |= 1 << place;
+      isReordered ||= isWord(term) && place < previous;
+      if (isWord(term)) previous = place;
+      rarity += term.facts.rarity;
+      match.score +=
+        WORTH.inName[term.kind] * weightOf(term, head) + (name.words[place] === term.word ? 0 : WORTH.otherForm);
+      match.named.push(term);
+      continue;
+    }
+    if (!head && isWord(term) && term.facts.isFood) return null;
+    const worth = worthOutsideName(term, name, context, head);
+    if (worth === null) match.leftOver.push(term);
+    match.score +=
+      worth === null ? (term.is.alteration ? WORTH.unexplainedAlteration : 0) : worth * weightOf(term, head);
+  }
+  if (match.named.length === 0) return null;
+
+  const missing = weighMissing(name, taken, context);
+  if (rarity < LEAST_COVERAGE * (rarity + missing.rarity)) return null;
+  if (hasJoiner && !head && !maySpanJoiners(terms, match, missing, isReordered, context)) return null;
+  if (!head) match.score += orderWorth(match, isReordered, missing.joiners.length > 0 && !hasJoiner, context);
+  match.isComplete = missing.rarity === 0;
+  match.score += missing.worth + standing(name, context);
+  return match;
+};

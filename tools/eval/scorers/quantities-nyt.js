@@ -1,0 +1,1 @@
+export { scoreQuantities as default } from '../quantityScoring.js';
