@@ -3,7 +3,7 @@ import { LANGUAGES, namesIn } from '../names.js';
 import { words } from '../text.js';
 import { baseForms, isLinkingWord, singulars } from './grammar.js';
 import { ENTRY_LANGUAGES, EXTRA_WORD_COST, HALF_ALPHABET, HIDDEN, languageBit, letterSet } from './layout.js';
-import { packLists, packNumbers } from './packing.js';
+import { hashOf, packLists, packNumbers } from './packing.js';
 import { soundCode, soundOf } from './sounds.js';
 
 const popularityOf = (food) => Math.round(food.popularity ?? 0);
@@ -125,6 +125,7 @@ export const buildIndex = (foods, { hiddenTexts = () => [], sameWords = [] } = {
         ...idsOf(entryWords),
       ]),
     ),
+    nameHashes: packNumbers(entries.slice(0, nameCount).map((entry) => hashOf(entry.words.join('')))),
     entryFoods: packNumbers(entries.map((entry) => entry.position)),
     foodPopularity: packNumbers(foods.map(popularityOf)),
     foodEntries: packLists(foodEntries),

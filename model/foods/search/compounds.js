@@ -3,6 +3,7 @@ import { isLinkingWord } from './grammar.js';
 
 const SHORTEST_PART = 3;
 const SHORTEST_SURE_PART = 4;
+const SHORTEST_REST = 2;
 const SHORT_PARTS = new Set(['ei', 'ui']);
 const LONGEST_WORD = 40;
 const MOST_PARTS = 3;
@@ -44,7 +45,7 @@ export const splitCompound = (word, foodCount) => {
 export const looseSplits = (word, foodCount) => {
   if (word.length > LONGEST_WORD) return [];
   const longestKnown = (partsAt, known) => {
-    for (let length = word.length - SHORTEST_SURE_PART; length >= SHORTEST_SURE_PART; length--) {
+    for (let length = word.length - SHORTEST_REST; length >= SHORTEST_SURE_PART; length--) {
       const parts = partsAt(length);
       if (foodCount(parts[known]) > 0) return [parts];
     }

@@ -3,7 +3,7 @@ import { LANGUAGES } from '../names.js';
 import { baseForms } from './grammar.js';
 import { ENTRY_LANGUAGES, HALF_ALPHABET, languageBit } from './layout.js';
 import { once } from './memo.js';
-import { numberAt, openLists, placesOf } from './packing.js';
+import { hashOf, numberAt, openLists, placesOf } from './packing.js';
 
 const LAST_CHARACTER = '\uffff';
 
@@ -47,8 +47,7 @@ export const openIndex = (asset, { foodAt, own }) => {
       for (const base of baseForms(word, lang)) {
         const baseId = wordId(base);
         if (baseId < 0) continue;
-        const isPlausible = word === `${base}s` || [baseId, ...otherForms(baseId)].some((id) => isUsedIn(id, lang));
-        if (!isPlausible) continue;
+        if (!isUsedIn(baseId, lang) && word !== `${base}s`) continue;
         ids.add(baseId);
         otherForms(baseId).forEach((form) => ids.add(form));
       }
@@ -85,6 +84,11 @@ export const openIndex = (asset, { foodAt, own }) => {
     bestEntryWith: (id) => numberAt(asset.wordBestEntries, id),
     foodCountWith: (id) => numberAt(asset.wordFoodCounts, id),
     popularity: (position) => numberAt(asset.foodPopularity, position),
+    /** The words of each name that has just these letters, wherever its spaces fall. */
+    spacingsOf: (letters) =>
+      placesOf(asset.nameHashes, hashOf(letters))
+        .map((id) => entry(id).wordIds.map((word) => vocabulary[word]))
+        .filter((nameWords) => nameWords.join('') === letters),
     wordsWithSound: (code) => placesOf(asset.wordSounds, code),
     letterSets: once(() => {
       const sets = [];

@@ -4,6 +4,7 @@
 const SEPARATOR = ' ';
 const FIRST_CODE = 33;
 const FIRST_SURROGATE = 0xd800;
+const HASHES = 50021;
 const LISTS_PER_BLOCK = 32;
 
 export const packNumbers = (numbers) =>
@@ -17,6 +18,9 @@ export const packNumbers = (numbers) =>
     .join('');
 
 export const numberAt = (packed, place) => packed.charCodeAt(place) - FIRST_CODE;
+
+/** A number that fits in one character, and that few texts share. */
+export const hashOf = (text) => [...text].reduce((hash, letter) => (hash * 31 + letter.charCodeAt(0)) % HASHES, 0);
 
 /** Every place that holds this number. */
 export const placesOf = (packed, number) => {

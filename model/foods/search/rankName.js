@@ -72,7 +72,7 @@ const bandOf = ({ worst, lastFit, isDenied, extraWords, inOrder, paired }, entry
   return isLiteral ? BANDS.foreignExact : BANDS.foreignPlural;
 };
 
-/** {index, entry, band, score} for a name that matches every term, else null. `respacing`: 'split', 'joined', null. */
+/** {index, entry, band, score} for a name that matches every term, else null. `respacing`: 'split', 'respaced', null. */
 export const rankName = (index, entry, terms, { lang, respacing }) => {
   const pairing = align(index, entry, terms);
   if (!pairing) return null;
@@ -88,6 +88,8 @@ export const rankName = (index, entry, terms, { lang, respacing }) => {
     (pairing.startsAlike ? MERIT.sameStart : 0) +
     (pairing.extraWords === 0 ? MERIT.wholeName : -EXTRA_WORD_COST * pairing.extraWords) +
     MERIT.perTypo * (pairing.typos + (respacing && band === BANDS.typo ? SPLIT_COST : 0)) +
+    (pairing.inOrder ? 0 : MERIT.otherOrder) +
+    (pairing.paired === entry.wordIds.length && pairing.missingLetters === 0 ? MERIT.sameWords : 0) +
     MERIT.distantForm * pairing.distantForms +
     MERIT.perMissingLetter * pairing.missingLetters;
   return { index, entry, band, score: scoreIn(band, merit) };

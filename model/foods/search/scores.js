@@ -24,6 +24,8 @@ export const MERIT = {
   mostForEarlierNames: -28,
   distantForm: -60,
   sameStart: 10,
+  sameWords: 35,
+  otherOrder: -45,
   wholeName: 25,
   perDoublingOfUse: 25,
   mostForUse: 125,

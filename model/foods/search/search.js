@@ -4,10 +4,12 @@ import { looseSplits, splitCompound } from './compounds.js';
 import { foodCountWith } from './lexicon.js';
 import { BANDS } from './scores.js';
 import { createResults } from './results.js';
-import { isKnown, termsFor, withCorrections } from './terms.js';
+import { FIT, termsFor, withCorrections } from './terms.js';
 
 const MOST_QUERY_WORDS = 16;
 const LONGEST_CHANCE_PREFIX = 5;
+const LIKELY_TYPO_COST = 1;
+const SHORTEST_TELLING_PART = 5;
 const FEW_RESULTS = 3;
 
 const read = (indexes, queryWords) => indexes.map((index) => ({ index, terms: termsFor(index, queryWords) }));
@@ -28,18 +30,26 @@ const corrected = (reading, places) =>
   reading.map(({ index, terms }) => ({
     index,
     terms: terms.map((term, place) =>
-      places.includes(place) ? withCorrections(index, term, { unfinished: place === terms.length - 1 }) : term,
+      places.includes(place)
+        ? withCorrections(index, term, { unfinished: place === terms.length - 1, inContext: terms.length > 1 })
+        : term,
     ),
   }));
 
-// "Kip filet" is one word in the catalogue.
-const addJoined = (results, indexes, queryWords) => {
+// "Drpepper" is two words in the catalogue, and "kip filet" is one.
+const addRespaced = (results, indexes, queryWords) => {
+  const spacings = indexes.flatMap((index) => index.spacingsOf(queryWords.join('')));
   for (let place = 0; place + 1 < queryWords.length; place++) {
     const joined = queryWords[place] + queryWords[place + 1];
-    if (!indexes.some((index) => index.wordId(joined) >= 0)) continue;
-    results.addMatches(read(indexes, replaced(queryWords, place, 2, [joined])), 'joined');
+    if (indexes.some((index) => index.wordId(joined) >= 0)) spacings.push(replaced(queryWords, place, 2, [joined]));
   }
+  const others = new Set(spacings.map((spacing) => spacing.join(' ')));
+  others.delete(queryWords.join(' '));
+  others.forEach((spacing) => results.addMatches(read(indexes, spacing.split(' ')), 'respaced'));
 };
+
+const hasLikelyCorrection = (reading, place) =>
+  reading.some(({ terms }) => [...terms[place].fits.values()].some((fit) => fit <= FIT.typo + LIKELY_TYPO_COST));
 
 const addGuesses = (results, indexes, queryWords, asTyped) => {
   const foodCount = (word) => foodCountWith(indexes, word);
@@ -47,21 +57,20 @@ const addGuesses = (results, indexes, queryWords, asTyped) => {
   const parts = queryWords.flatMap(
     (word, place) => ((doubtful.length === 0 || doubtful.includes(place)) && splitCompound(word, foodCount)) || [word],
   );
-  const split = parts.length > queryWords.length ? read(indexes, parts) : null;
-  if (split) results.addMatches(split, 'split');
+  const splits = parts.length > queryWords.length ? [read(indexes, parts)] : [];
+  splits.forEach((split) => results.addMatches(split, 'split'));
   if (results.reaches(BANDS.prefix)) return;
 
   const respelt = corrected(asTyped, doubtful);
   if (doubtful.length > 0) results.addMatches(respelt);
-  const unknown = doubtful.find((place) => !respelt.some(({ terms }) => isKnown(terms[place])));
-  if (unknown !== undefined && results.count() === 0) {
-    for (const halves of looseSplits(queryWords[unknown], foodCount)) {
-      const reading = read(indexes, replaced(queryWords, unknown, 1, halves));
-      results.addMatches(corrected(reading, doubtfulPlaces(reading)), 'split');
-    }
+  const puzzling = doubtful.find((place) => !hasLikelyCorrection(respelt, place));
+  for (const halves of puzzling === undefined ? [] : looseSplits(queryWords[puzzling], foodCount)) {
+    const split = read(indexes, replaced(queryWords, puzzling, 1, halves));
+    results.addMatches(corrected(split, doubtfulPlaces(split)), 'split');
+    if (halves.some((half) => half.length >= SHORTEST_TELLING_PART && foodCount(half) > 0)) splits.push(split);
   }
 
-  if (split && doubtful.length > 0 && results.count() === 0) results.addParts(split);
+  if (doubtful.length > 0 && results.count() === 0) splits.forEach(results.addParts);
   if (queryWords.length > 1) results.addParts(respelt);
 };
 
@@ -79,7 +88,7 @@ export const searchIndexes = (indexes, query, options) => {
   const results = createResults(options);
   const asTyped = read(indexes, queryWords);
   results.addMatches(asTyped);
-  if (!results.reaches(BANDS.exact)) addJoined(results, indexes, queryWords);
+  if (!results.reaches(BANDS.exact)) addRespaced(results, indexes, queryWords);
   if (!results.reaches(BANDS.prefix)) addGuesses(results, indexes, queryWords, asTyped);
   else if (mayBeSlip(results, queryWords)) results.addMatches(corrected(asTyped, doubtfulPlaces(asTyped)));
   return results.best();

@@ -1,4 +1,5 @@
 // How a word sounds, roughly, so that spelling by ear ("kinoa", "youghurt") still finds it.
+import { hashOf } from './packing.js';
 
 // Spellings that sound alike in at least one of the four languages. Longer ones come first.
 const SOUNDS = [
@@ -25,7 +26,6 @@ const SOUND_OF = new Map(SOUNDS);
 const SPELLINGS = new RegExp([...SOUND_OF.keys()].join('|'), 'g');
 const REPEATS = /(.)\1+/g;
 const LATER_VOWELS = /\B[aeiou]+/g;
-const SOUND_CODES = 50021;
 
 export const soundOf = (word) => word.replace(SPELLINGS, (letters) => SOUND_OF.get(letters)).replace(REPEATS, '$1');
 
@@ -33,5 +33,4 @@ export const soundOf = (word) => word.replace(SPELLINGS, (letters) => SOUND_OF.g
 export const skeletonOf = (sound) => sound.replace(LATER_VOWELS, '').replace(REPEATS, '$1');
 
 /** A small number that words with one skeleton share. The index stores it for each word. */
-export const soundCode = (sound) =>
-  [...skeletonOf(sound)].reduce((code, letter) => (code * 31 + letter.charCodeAt(0)) % SOUND_CODES, 0);
+export const soundCode = (sound) => hashOf(skeletonOf(sound));

@@ -1,5 +1,6 @@
 // Finds the indexed words that a misspelt word may stand for.
 import { distance } from 'fastest-levenshtein';
+import { isNeighbourSlip } from './keyboard.js';
 import { letterSet } from './layout.js';
 import { skeletonOf, soundCode, soundOf } from './sounds.js';
 
@@ -7,6 +8,7 @@ const SHORTEST_WORD = 3;
 const LONGEST_WORD = 30;
 const SHORTEST_UNFINISHED_WORD = 5;
 const UNFINISHED_COST = 0.6;
+const CONTEXT_ALLOWANCE = 0.35;
 const MOST_CORRECTIONS = 12;
 const DIGIT = /\d/;
 
@@ -37,6 +39,7 @@ const slipCost = (typed, word, typos) => {
   const isDropped = isWithin(typed.text, word);
   const start = word[0] === typed.text[0] || sound[0] === typed.sound[0] ? 0 : 0.35;
   const costs = [typos + start, 0.5 + distance(sound, typed.sound) + start];
+  if (typos === 1 && isNeighbourSlip(typed.text, word)) costs.push(0.85 + start / 3);
   if (isDropped) costs.push(0.7 * typos + start);
   if (typed.text.length === word.length && letterSet(typed.text) === letterSet(word))
     costs.push(0.75 * typos + start / 2);
@@ -48,7 +51,7 @@ const slipCost = (typed, word, typos) => {
 
 const greatestCost = (length) => {
   if (length <= 3) return 0.85;
-  if (length <= 4) return 1;
+  if (length <= 4) return 1.05;
   if (length <= 6) return 1.55;
   return length <= 8 ? 2 : 2.5;
 };
@@ -95,9 +98,9 @@ const unfinishedWords = (index, typed) => {
 
 /**
  * [{id, cost}], cheapest first; an ordinary typo costs 1. With `unfinished`, the word may also be the misspelt start
- * of a longer one.
+ * of a longer one. With `inContext`, other words will confirm the choice, so less likely slips are offered too.
  */
-export const corrections = (index, typed, { unfinished = false } = {}) => {
+export const corrections = (index, typed, { unfinished = false, inContext = false } = {}) => {
   if (typed.length < SHORTEST_WORD || typed.length > LONGEST_WORD || DIGIT.test(typed)) return [];
   const mostTypos = typed.length <= 4 ? 1 : typed.length <= 7 ? 2 : 3;
   const sound = soundOf(typed);
@@ -110,7 +113,7 @@ export const corrections = (index, typed, { unfinished = false } = {}) => {
     if (word === typed || word.length < SHORTEST_WORD || distance(typed, word) > allowed + 1) continue;
     const typos = typoCount(typed, word);
     const cost = typos > allowed ? Infinity : slipCost(heard, word, typos);
-    if (cost <= greatestCost(typed.length)) found.push({ id, cost });
+    if (cost <= greatestCost(typed.length) + (inContext ? CONTEXT_ALLOWANCE : 0)) found.push({ id, cost });
   }
   if (unfinished && typed.length >= SHORTEST_UNFINISHED_WORD) {
     const whole = new Set(found.map(({ id }) => id));

@@ -37,6 +37,8 @@ findsFirst('words may be run together or written apart', [
   ['almondmilk', 'en', 'Almond milk'],
   ['peanutbutter', 'en', 'Peanut butter'],
   ['kip filet', 'nl', 'Chicken breast'],
+  ['almondm ilk', 'en', 'Almond milk'],
+  ['almondmi', 'en', 'Almond milk'],
 ]);
 
 findsFirst('typos are forgiven, also in an unfinished word', [
@@ -47,6 +49,8 @@ findsFirst('typos are forgiven, also in an unfinished word', [
   ['strwabe', 'en', 'Strawberries'],
   ['peanubutter', 'en', 'Peanut butter'],
   ['chckn', 'en', 'Chicken'],
+  ['nilk', 'en', 'Milk'],
+  ['chcoolate milk', 'en', 'Chocolate milk'],
 ]);
 
 findsFirst("the phone's language decides between equal names", [
