@@ -3,21 +3,25 @@ import { isEmptyDraft } from '../model/meals/draft.js';
 import { putMeal, removeMeal } from '../model/storage/meals.js';
 import { autosave, cancelAutosave, flushAutosave } from './autosave.js';
 import { onDiaryReset, perform } from './diary.js';
+import { withdrawUndo } from './notice.js';
 
 const UNDO_DEPTH = 100;
-const NO_DRAFT = { draft: null, original: null, history: [], closed: false };
+const NO_DRAFT = { draft: null, original: null, history: [], typing: null, revision: 0, closed: false };
 
 /**
  * The meal being written. `original` is the draft as it was opened, `history` holds the drafts before each edit,
- * and `closed` is set once it is saved or deleted, after which nothing changes or stores it.
+ * `revision` counts the edits that were not keystrokes, and `closed` is set once it is saved or deleted,
+ * after which nothing changes or stores it.
  */
 export const useMealDraft = create(() => NO_DRAFT);
 
 export const currentDraft = () => useMealDraft.getState().draft;
 
 /** `stored` says that the draft is an unfinished one, which is kept even when nothing more changes. */
-export const openDraft = (draft, { stored = false } = {}) =>
+export const openDraft = (draft, { stored = false } = {}) => {
   useMealDraft.setState({ ...NO_DRAFT, draft, original: stored ? null : draft });
+  withdrawUndo();
+};
 
 const storeSoon = (draft) => {
   const nothingToKeep = draft === useMealDraft.getState().original || isEmptyDraft(draft);
@@ -26,28 +30,30 @@ const storeSoon = (draft) => {
   );
 };
 
-let lastStep = null;
+const show = (draft, history, typing) => {
+  useMealDraft.setState((state) => ({ draft, history, typing, revision: state.revision + (typing ? 0 : 1) }));
+  storeSoon(draft);
+  withdrawUndo();
+};
 
 /**
- * Applies `edit(draft)`. Edits that follow each other with the same `step`, such as the keystrokes of one number,
- * are undone together.
+ * Applies `edit(draft)`. Keystrokes name their field in `typing`: each then starts again from the draft before the
+ * first, so that one Undo takes back the whole value and rounding never builds up.
  */
-export const editDraft = (edit, step = null) => {
-  const { draft, history, closed } = useMealDraft.getState();
-  const next = draft && !closed ? edit(draft) : draft;
-  if (next === draft) return;
-  const continues = step != null && step === lastStep && history.length > 0;
-  lastStep = step;
-  useMealDraft.setState({ draft: next, history: continues ? history : [...history.slice(-UNDO_DEPTH), draft] });
-  storeSoon(next);
+export const editDraft = (edit, typing = null) => {
+  const state = useMealDraft.getState();
+  if (!state.draft || state.closed) return;
+  const continues = typing != null && typing === state.typing;
+  const before = continues ? state.history.at(-1) : state.draft;
+  const earlier = continues ? state.history.slice(0, -1) : state.history;
+  const next = edit(before);
+  if (next !== before) show(next, [...earlier.slice(-UNDO_DEPTH), before], typing);
+  else if (continues) show(before, [...earlier, before], typing);
 };
 
 export const undoEdit = () => {
   const { history, closed } = useMealDraft.getState();
-  if (closed || history.length === 0) return;
-  lastStep = null;
-  useMealDraft.setState({ draft: history.at(-1), history: history.slice(0, -1) });
-  storeSoon(history.at(-1));
+  if (!closed && history.length > 0) show(history.at(-1), history.slice(0, -1), null);
 };
 
 /** Ends the draft with `job(session)`. If that fails, the draft stays open as it was. */

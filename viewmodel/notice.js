@@ -17,6 +17,11 @@ export const showNotice = (text, action = null) => {
   timer = setTimeout(dismissNotice, SHOWN_MS);
 };
 
+/** For when something has changed since, so that the offered Undo would take back the wrong thing. */
+export const withdrawUndo = () => {
+  if (useNotice.getState().notice?.failure === false) dismissNotice();
+};
+
 /** A failure stays until it is dismissed, and names its cause. */
 export const showFailure = (text, error, retry = null) => {
   clearTimeout(timer);

@@ -10,6 +10,7 @@ import GradeBadge from '../common/GradeBadge.jsx';
 import IconCircle from '../common/IconCircle.jsx';
 import ListRow from '../common/ListRow.jsx';
 import ItemList from '../meal/ItemList.jsx';
+import NutrientLine from '../meal/NutrientLine.jsx';
 import LogAgainButton from '../recipes/LogAgainButton.jsx';
 
 const MealCard = ({ meal, brief }) => {
@@ -29,6 +30,7 @@ const MealCard = ({ meal, brief }) => {
         action={<LogAgainButton kind="meal" entry={meal} />}
       />
       {!brief && <ItemList items={meal.items} onOpen={handleOpenItem} dividedFirst />}
+      {!brief && <NutrientLine items={meal.items} />}
     </Card>
   );
 };

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { countOf, details, formatKcal } from '../../model/diary/format.js';
+import { countOf, details, formatKcal, formatSalt } from '../../model/diary/format.js';
 import { amountText } from '../../model/meals/amounts.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { isParent } from '../../model/meals/tree.js';
@@ -8,6 +8,7 @@ import { itemFigures } from '../../model/nutrition/itemFigures.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
 import { layout, type } from '../../styles/shared.js';
 import { colors, fontSize, largeText, space } from '../../styles/tokens.js';
+import { useSettings } from '../../viewmodel/settings.js';
 import GradeBadge from '../common/GradeBadge.jsx';
 import Touch from '../common/Touch.jsx';
 
@@ -21,7 +22,10 @@ const foodWords = (item) => {
 
 /** A tap opens the item. With `onRelink`, a tap on the food's name goes straight to choosing another. */
 const ItemRow = ({ item, depth, divided, onOpen, onRelink }) => {
-  const { kcal, grade, overridden } = isParent(item) ? summariseItems([item]) : itemFigures(item);
+  const figures = isParent(item) ? summariseItems([item]) : itemFigures(item);
+  const { kcal, grade, overridden, saltEstimated } = figures;
+  const saltUnit = useSettings((settings) => settings.saltUnit);
+  const estimate = saltEstimated && `${saltUnit} ${formatSalt(figures, saltUnit)}`;
   const food = foodWords(item);
   const amount = amountText(item);
   const result = details(formatKcal(kcal), gradeLabel(grade));
@@ -31,6 +35,7 @@ const ItemRow = ({ item, depth, divided, onOpen, onRelink }) => {
     food ?? 'no food linked',
     item.amountAssumed ? `${amount?.replace('?', '')}, assumed` : (amount ?? 'no amount'),
     result,
+    estimate,
     edited && 'overridden',
   ];
   const name = (
@@ -68,6 +73,7 @@ const ItemRow = ({ item, depth, divided, onOpen, onRelink }) => {
           <View style={styles.numbers}>
             <Text style={[styles.amount, item.amountAssumed && styles.assumed]}>{amount ?? 'Amount'}</Text>
             <Text style={[type.muted, styles.result]}>{result}</Text>
+            {estimate && <Text style={[type.muted, styles.result]}>{estimate}</Text>}
             {edited && <Text style={[type.muted, styles.result, styles.choose]}>overridden</Text>}
           </View>
           <GradeBadge grade={grade} />

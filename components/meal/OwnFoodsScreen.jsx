@@ -1,6 +1,52 @@
+import { FlatList } from 'react-native';
+import { details, formatKcal } from '../../model/diary/format.js';
+import { gradeFood } from '../../model/nutrition/foodGrade.js';
+import { gradeLabel } from '../../model/nutrition/mealGrade.js';
+import { layout } from '../../styles/shared.js';
+import { useOwnFoods } from '../../viewmodel/ownFoods.js';
+import Button from '../common/Button.jsx';
+import Card from '../common/Card.jsx';
+import EmptyState from '../common/EmptyState.jsx';
+import GradeBadge from '../common/GradeBadge.jsx';
+import ListRow from '../common/ListRow.jsx';
 import Page from '../common/Page.jsx';
 
-// PLACEHOLDER
-const OwnFoodsScreen = () => <Page title="OwnFoods" />;
+const OwnFoodsScreen = ({ navigation }) => {
+  const foods = useOwnFoods();
+  const renderFood = ({ item: food }) => {
+    const { grade } = gradeFood(food);
+    return (
+      <Card list>
+        <ListRow
+          start={<GradeBadge grade={grade} />}
+          title={food.nameEn}
+          detail={details(`${formatKcal(food.kcal100)} per 100 g`, gradeLabel(grade))}
+          onPress={() => navigation.navigate('OwnFood', { entryId: food.id })}
+        />
+      </Card>
+    );
+  };
+  return (
+    <Page
+      title="My foods"
+      scroll={false}
+      action={<Button kind="link" title="New food" onPress={() => navigation.navigate('OwnFood', {})} />}
+    >
+      <FlatList
+        data={foods}
+        renderItem={renderFood}
+        contentContainerStyle={layout.content}
+        ListEmptyComponent={
+          foods && (
+            <EmptyState
+              icon="pricetag-outline"
+              text="Foods that you type in from a label are kept here. Add one with New food, or from Quick add."
+            />
+          )
+        }
+      />
+    </Page>
+  );
+};
 
 export default OwnFoodsScreen;

@@ -1,6 +1,51 @@
+import { FlatList } from 'react-native';
+import { layout } from '../../styles/shared.js';
+import { colors } from '../../styles/tokens.js';
+import { forgetLink, useRememberedLinks } from '../../viewmodel/ownFoods.js';
+import Card from '../common/Card.jsx';
+import EmptyState from '../common/EmptyState.jsx';
+import IconButton from '../common/IconButton.jsx';
+import ListRow from '../common/ListRow.jsx';
 import Page from '../common/Page.jsx';
 
-// PLACEHOLDER
-const RememberedLinksScreen = () => <Page title="RememberedLinks" />;
+const renderLink = ({ item: link }) => (
+  <Card list>
+    <ListRow
+      title={`“${link.words}”`}
+      detail={`Links to ${link.foodName}`}
+      action={
+        <IconButton
+          icon="trash-outline"
+          size={20}
+          color={colors.muted}
+          label={`Remove the link for ${link.words}`}
+          onPress={() => forgetLink(link)}
+        />
+      }
+    />
+  </Card>
+);
+
+const RememberedLinksScreen = () => {
+  const links = useRememberedLinks();
+  return (
+    <Page title="Remembered links" scroll={false}>
+      <FlatList
+        data={links}
+        keyExtractor={(link) => link.words}
+        renderItem={renderLink}
+        contentContainerStyle={layout.content}
+        ListEmptyComponent={
+          links && (
+            <EmptyState
+              icon="link-outline"
+              text="When you relink an item and save the meal, the same words link that way next time. Those choices are listed here."
+            />
+          )
+        }
+      />
+    </Page>
+  );
+};
 
 export default RememberedLinksScreen;

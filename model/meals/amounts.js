@@ -7,6 +7,10 @@ import { isParent, leavesOf } from './tree.js';
 
 export const MAX_ITEM_GRAMS = 20000;
 
+export const MIN_QUANTITY = 0.01;
+
+const MAX_UNWEIGHED_QUANTITY = 100;
+
 const times = (value, factor) => (value == null ? null : tidy(value * factor));
 
 export const gramsOf = (item) => sumKnown(leavesOf([item]).map((leaf) => leaf.grams));
@@ -17,6 +21,11 @@ export const unitGrams = (item, unit) => {
   if (unit === item.unit && grams > 0 && item.quantity > 0) return grams / item.quantity;
   // With no food to give a density, a millilitre weighs a gram.
   return gramsPerUnit(item.food ?? (isMeasure(unit) ? { density: 1 } : null), unit);
+};
+
+export const maxQuantity = (item) => {
+  const perUnit = unitGrams(item, item.unit);
+  return perUnit > 0 ? Math.max(1, Math.floor(MAX_ITEM_GRAMS / perUnit)) : MAX_UNWEIGHED_QUANTITY;
 };
 
 /** A parent's parts may have changed since, so its weight is theirs. */
@@ -48,7 +57,9 @@ export const scaleItem = (item, factor) => {
 
 export const setQuantity = (item, quantity) => {
   const present = quantityOf(item);
-  if (present > 0) return { ...scaleItem(item, quantity / present), quantity };
+  // A parent or typed values with no amount yet count as one serving.
+  const scalable = present > 0 || isParent(item) || Object.keys(item.overrides).length > 0;
+  if (scalable) return { ...scaleItem(item, quantity / (present || 1)), quantity: tidy(quantity) };
   const unit = item.unit ?? 'serving';
   return withAmountOnly(item, { quantity, unit, grams: times(unitGrams(item, unit), quantity), amountAssumed: false });
 };

@@ -22,6 +22,7 @@ export const newDraft = ({ id, date, now, loggedSlots = [] }) => ({
   sourceText: null,
   parsedText: null,
   phraseKeys: [],
+  quickAdd: null,
   recipeId: null,
   recipeName: null,
   recipeShare: null,
@@ -42,7 +43,7 @@ export const draftToEdit = (meal, newId) => ({
   items: copyItems(meal.items, newId),
 });
 
-export const isEmptyDraft = (draft) => draft.items.length === 0 && !draft.sourceText?.trim();
+export const isEmptyDraft = (draft) => draft.items.length === 0 && !draft.sourceText?.trim() && !draft.quickAdd;
 
 export const moveDraft = (draft, date, clock = clockOf(draft.time)) => ({
   ...draft,

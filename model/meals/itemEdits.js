@@ -24,13 +24,17 @@ const amountFor = (item, food) => {
 };
 
 /** A stated amount is kept, an assumed one becomes the new food's default, and typed values stay as typed. */
-export const relinkItem = (item, food, lang) => ({
-  ...withAmountOnly(item, amountFor(item, food)),
-  ...linkTo(food, lang),
-  // A label that was only the old food's name would now mislead; the person's own words stay.
-  label: item.phraseKey == null && item.label === item.food?.name ? shownName(food, lang) : item.label,
-  linkUnsure: false,
-});
+export const relinkItem = (item, food, lang) => {
+  // A label that was only the old food's name would now mislead; the person's own words stay, and are remembered.
+  const ownWords = item.phraseKey != null || item.label !== item.food?.name;
+  return {
+    ...withAmountOnly(item, amountFor(item, food)),
+    ...linkTo(food, lang),
+    label: ownWords ? item.label : shownName(food, lang),
+    linkUnsure: false,
+    linkChosen: ownWords,
+  };
+};
 
 /** The dish's ingredients as parts, scaled to the item's weight; none when the catalogue lists none. */
 export const ingredientParts = (item, foods, context) => {

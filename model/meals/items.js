@@ -18,6 +18,7 @@ export const blankItem = (id, label) => ({
   overrides: {},
   amountAssumed: false,
   linkUnsure: false,
+  linkChosen: false,
   phraseKey: null,
   touched: false,
   children: [],

@@ -3,15 +3,14 @@ import { words } from '../foods/text.js';
 import { gramsOf, scaleItem, setQuantity, setUnit } from './amounts.js';
 import { moveDraft } from './draft.js';
 import { itemFromPhrase, phraseAmount } from './items.js';
-import { allItems, isParent, replaceItems } from './tree.js';
+import { allItems, isParent, mapItems, replaceItems } from './tree.js';
 
 /** Gives each phrase a key of its own, so that "toast, toast" stays two. */
 export const keyedPhrases = (phrases) => {
   const seen = new Map();
   return phrases.map((phrase) => {
-    const said = [phrase.key, ...phrase.without].join(' -');
-    seen.set(said, (seen.get(said) ?? 0) + 1);
-    return { ...phrase, key: `${said}#${seen.get(said)}` };
+    seen.set(phrase.key, (seen.get(phrase.key) ?? 0) + 1);
+    return { ...phrase, key: `${phrase.key}#${seen.get(phrase.key)}` };
   });
 };
 
@@ -86,10 +85,13 @@ export const applyParsedText = (draft, parsed, before, context) => {
   return next;
 };
 
-/** Emptying the box starts a new text; the items of the old one stay, as if they were added by hand. */
-export const releaseItems = (draft) => {
-  const release = (item) => ({ ...item, phraseKey: null, children: item.children.map(release) });
-  return { ...draft, parsedText: null, phraseKeys: [], items: draft.items.map(release) };
-};
+/** Cuts the items loose from the text that they came from, as if they were added by hand. */
+export const releaseItems = (draft) => ({
+  ...draft,
+  sourceText: null,
+  parsedText: null,
+  phraseKeys: [],
+  items: mapItems(draft.items, () => ({ phraseKey: null })),
+});
 
 export const hasUnparsedText = (draft) => (draft.sourceText ?? '').trim() !== (draft.parsedText ?? '').trim();

@@ -8,8 +8,9 @@ export const leavesOf = (items) => allItems(items).filter((item) => !isParent(it
 
 export const findItem = (items, id) => allItems(items).find((item) => item.id === id) ?? null;
 
-export const parentOf = (items, id) =>
-  allItems(items).find((item) => item.children.some((child) => child.id === id)) ?? null;
+/** The list that holds the item: its parent's parts, or the meal's own items. */
+export const siblingsOf = (items, id) =>
+  allItems(items).find((item) => item.children.some((child) => child.id === id))?.children ?? items;
 
 /**
  * Puts `replace(item)`, a list, in the place of each item that `matches`. A parent goes with its last part.
@@ -25,6 +26,9 @@ export const replaceItems = (items, matches, replace) =>
     return [same ? item : { ...item, children, touched: true }];
   });
 
+/** Applies `change` to every item, parents and parts alike. */
+export const mapItems = (items, change) =>
+  items.map((item) => ({ ...item, ...change(item), children: mapItems(item.children, change) }));
+
 /** The same items under new ids, for another meal or a recipe. */
-export const copyItems = (items, newId) =>
-  items.map((item) => ({ ...item, id: newId(), children: copyItems(item.children, newId) }));
+export const copyItems = (items, newId) => mapItems(items, () => ({ id: newId() }));

@@ -9,7 +9,7 @@ export const describeGradeMix = (mix) =>
     .join(', ') || 'no foods logged';
 
 const TOWARDS_E = { energy: 'energy', sugar: 'sugars', satFat: 'saturated fat', salt: 'salt', sweetener: 'sweetener' };
-const TOWARDS_A = { fibre: 'fibre', protein: 'protein', fruitVeg: 'fruit, vegetables and pulses' };
+const TOWARDS_A = { fibre: 'fibre', protein: 'protein', fruitVeg: 'fruit or vegetable share' };
 
 const movers = (names, points) =>
   Object.entries(names)
@@ -22,6 +22,13 @@ export const nutrientMovers = ({ points }) => ({
   towardsE: movers(TOWARDS_E, points),
   towardsA: movers(TOWARDS_A, points),
 });
+
+/** "Mostly saturated fat and salt": what weighed most in a food's grade, on the side where it ended up. */
+export const mainReason = (rating) => {
+  const { towardsA, towardsE } = nutrientMovers(rating);
+  const names = (rating.grade <= 'B' ? towardsA : towardsE).slice(0, 2).map((mover) => mover.name);
+  return names.length > 0 ? `Mostly ${names.join(' and ')}` : null;
+};
 
 /** The counted items on each side of a meal's mean, those that pull hardest first. */
 export const itemMovers = ({ counted, mean }) => {

@@ -36,3 +36,6 @@ export const saveDraft = async (session, draft) => {
   await removeMeal(session, draft.id);
   await putMeal(session, { ...draft, id: draft.editsMealId ?? draft.id, editsMealId: null, status: 'saved' });
 };
+
+export const loadLoggedSlots = async (session, date) =>
+  (await session.query("SELECT slot FROM Meal WHERE status = 'saved' AND date = ?", [date])).map((meal) => meal.slot);

@@ -10,7 +10,7 @@ CREATE TABLE Catalogue (version TEXT NOT NULL);
 
 CREATE TABLE Meal (
   id TEXT PRIMARY KEY, date TEXT NOT NULL, slot TEXT NOT NULL, time TEXT, sourceText TEXT, parsedText TEXT,
-  phraseKeys TEXT NOT NULL, recipeId TEXT, recipeName TEXT, recipeShare REAL, status TEXT NOT NULL,
+  phraseKeys TEXT NOT NULL, quickAdd TEXT, recipeId TEXT, recipeName TEXT, recipeShare REAL, status TEXT NOT NULL,
   editsMealId TEXT, editsRecipeId TEXT, signature TEXT, searchText TEXT,
   createdAt TEXT NOT NULL, updatedAt TEXT NOT NULL
 );
@@ -22,7 +22,8 @@ CREATE TABLE MealItem (
   parentItemId TEXT REFERENCES MealItem (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
   position INTEGER NOT NULL, kind TEXT NOT NULL, label TEXT NOT NULL, foodId TEXT, food TEXT,
   quantity REAL, unit TEXT, grams REAL, overrides TEXT NOT NULL,
-  amountAssumed INTEGER NOT NULL, linkUnsure INTEGER NOT NULL, phraseKey TEXT, touched INTEGER NOT NULL,
+  amountAssumed INTEGER NOT NULL, linkUnsure INTEGER NOT NULL, linkChosen INTEGER NOT NULL,
+  phraseKey TEXT, touched INTEGER NOT NULL,
   kcal REAL, protein REAL, carbs REAL, fat REAL, saltG REAL,
   saltEstimated INTEGER NOT NULL, overridden INTEGER NOT NULL, grade TEXT
 );

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../vocabulary.js';
-import { amount, date, flag, id, optional, rating, stamp, text } from './fields.js';
+import { amount, date, flag, id, optional, rating, stamp, text, typedFields } from './fields.js';
 
 export const Settings = z.object({
   id: z.literal(1).default(1),
@@ -29,12 +29,11 @@ export const FeedbackOutbox = z.object({
   state: z.enum(['queued', 'sent', 'failed']),
 });
 
-/** A half-written form, with its fields as they were typed. */
 export const FormDraft = z.object({
   id,
   form: text,
   date,
   entryId: optional(id),
-  fields: z.record(text, z.union([text, z.number(), z.boolean(), z.null()])),
+  fields: typedFields,
   updatedAt: stamp,
 });

@@ -18,3 +18,6 @@ export const rating = z.int().min(1).max(5);
 export const flag = z.boolean().default(false);
 
 export const text = z.string();
+
+/** A half-written form's fields, as they were typed. */
+export const typedFields = z.record(text, z.union([text, z.number(), z.boolean(), z.null()]));

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { SLOTS } from '../vocabulary.js';
-import { amount, date, flag, id, oneOf, optional, stamp, text } from './fields.js';
+import { amount, date, flag, id, oneOf, optional, stamp, text, typedFields } from './fields.js';
 
 const known = optional(amount);
 
@@ -57,6 +57,7 @@ const Item = z.object({
   }),
   amountAssumed: flag,
   linkUnsure: flag,
+  linkChosen: flag,
   phraseKey: optional(text),
   touched: flag,
   kcal: known,
@@ -79,6 +80,7 @@ export const Meal = z.object({
   sourceText: optional(text),
   parsedText: optional(text),
   phraseKeys: z.array(text).default([]),
+  quickAdd: optional(typedFields),
   recipeId: optional(id),
   recipeName: optional(text),
   recipeShare: known,

@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { openDatabase } from '../../../model/device/database.js';
 import { dateOf, shiftDate } from '../../../model/diary/dates.js';
 import { openStore } from '../../../model/storage/store.js';
@@ -37,7 +37,7 @@ export const launchApp = async (seed) => {
 export const closeApp = async () => {
   await act(flushAutosaves);
   await settle();
-  cleanup();
+  await cleanupAsync();
   dismissNotice();
 };
 

@@ -1,0 +1,83 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { formatGrams } from '../../model/diary/format.js';
+import { numberField } from '../../model/diary/numbers.js';
+import { isMeasure, unitLabel } from '../../model/foods/units.js';
+import {
+  MIN_QUANTITY,
+  amountText,
+  maxQuantity,
+  quantityOf,
+  setQuantity,
+  setUnit,
+  stepQuantity,
+  unitGrams,
+  unitsFor,
+} from '../../model/meals/amounts.js';
+import { layout, type } from '../../styles/shared.js';
+import { colors, radius } from '../../styles/tokens.js';
+import { changeItem } from '../../viewmodel/itemActions.js';
+import Card from '../common/Card.jsx';
+import Chip from '../common/Chip.jsx';
+import IconButton from '../common/IconButton.jsx';
+import LiveNumber from './LiveNumber.jsx';
+
+const unitTitle = (item, unit) => {
+  const grams = isMeasure(unit) ? null : unitGrams(item, unit);
+  return grams == null ? unitLabel(unit) : `${unitLabel(unit)} · ${formatGrams(grams)}`;
+};
+
+const AmountCard = ({ item }) => {
+  const quantity = quantityOf(item);
+  const max = maxQuantity(item);
+  const changeTo = (next) => ({
+    disabled: next < MIN_QUANTITY || next > max,
+    onPress: () => changeItem(item.id, (present) => setQuantity(present, next)),
+  });
+  // With no amount yet, half and double count from one.
+  const scaleBy = (factor) => changeTo((quantity || 1) * factor);
+  const handleType = (typed) => changeItem(item.id, typed && ((present) => setQuantity(present, typed)), 'amount');
+  return (
+    <Card title="Amount" action={<Text style={[type.muted, layout.shrink]}>{amountText(item)}</Text>}>
+      <View style={[layout.wrap, styles.top]}>
+        <IconButton
+          icon="remove"
+          label="Decrease amount"
+          style={styles.stepper}
+          {...changeTo(stepQuantity(item, -1))}
+        />
+        <LiveNumber
+          label="Amount"
+          caption={null}
+          value={quantity}
+          schema={numberField({ min: MIN_QUANTITY, max, unit: unitLabel(item.unit, 2) })}
+          onValue={handleType}
+          style={styles.number}
+          inputStyle={type.centred}
+        />
+        <IconButton icon="add" label="Increase amount" style={styles.stepper} {...changeTo(stepQuantity(item, 1))} />
+        <View style={layout.row}>
+          <Chip title="½×" label="Halve" {...scaleBy(0.5)} />
+          <Chip title="2×" label="Double" {...scaleBy(2)} />
+        </View>
+      </View>
+      <View role="group" aria-label="Unit" style={layout.wrap}>
+        {unitsFor(item).map((unit) => (
+          <Chip
+            key={unit}
+            title={unitTitle(item, unit)}
+            selected={unit === item.unit}
+            onPress={() => changeItem(item.id, (present) => setUnit(present, unit))}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  top: { alignItems: 'flex-start' },
+  stepper: { borderRadius: radius.control, backgroundColor: colors.well },
+  number: { flexGrow: 1, flexBasis: 76 },
+});
+
+export default AmountCard;

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { LIMITS } from '../../model/diary/vocabulary.js';
+import { amountText } from '../../model/meals/amounts.js';
+import { mealTitle } from '../../model/meals/figures.js';
+import { combine } from '../../viewmodel/itemActions.js';
+import Button from '../common/Button.jsx';
+import Field from '../common/Field.jsx';
+import Sheet from '../common/Sheet.jsx';
+import ToggleRow from '../common/ToggleRow.jsx';
+
+const CombineSheet = ({ item, siblings, onClose, onCombined }) => {
+  const [ids, setIds] = useState([item.id]);
+  const [name, setName] = useState('');
+  const suggested = mealTitle(siblings.filter((sibling) => ids.includes(sibling.id)));
+  const handleToggle = (id, picked) => setIds(picked ? [...ids, id] : ids.filter((other) => other !== id));
+  const handleCombine = () => {
+    combine(ids, name.trim() || suggested);
+    onClose();
+    onCombined();
+  };
+  const footer = (
+    <>
+      <Field
+        label="Name of the combination"
+        placeholder={suggested}
+        maxLength={LIMITS.name}
+        value={name}
+        onChangeText={setName}
+      />
+      <Button title="Combine these" disabled={ids.length < 2} onPress={handleCombine} />
+    </>
+  );
+  return (
+    <Sheet
+      title="Combine"
+      subtitle="Pick two or more. Totals and grade stay the same."
+      onClose={onClose}
+      footer={footer}
+    >
+      <View>
+        {siblings.map((sibling, index) => (
+          <ToggleRow
+            key={sibling.id}
+            divided={index > 0}
+            title={sibling.label}
+            detail={amountText(sibling)}
+            value={ids.includes(sibling.id)}
+            onChange={(picked) => handleToggle(sibling.id, picked)}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+};
+
+export default CombineSheet;

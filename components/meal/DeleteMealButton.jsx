@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { isEmptyDraft } from '../../model/meals/draft.js';
+import { deleteMeal } from '../../viewmodel/mealActions.js';
+import { useMealDraft } from '../../viewmodel/mealDraft.js';
+import Button from '../common/Button.jsx';
+
+const DeleteMealButton = () => {
+  const navigation = useNavigation();
+  const title = useMealDraft(({ draft }) => (draft.editsMealId ? 'Delete meal' : !isEmptyDraft(draft) && 'Discard'));
+  const handlePress = async () => {
+    if (await deleteMeal()) navigation.goBack();
+  };
+  return title && <Button kind="danger" title={title} onPress={handlePress} />;
+};
+
+export default DeleteMealButton;

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { isEmptyDraft } from '../../model/meals/draft.js';
+import { hasUnparsedText } from '../../model/meals/parsedText.js';
+import { parseMealText, textProblem, typeMealText } from '../../viewmodel/mealActions.js';
+import { currentDraft, useMealDraft } from '../../viewmodel/mealDraft.js';
+import { useSendsMealText } from '../../viewmodel/onlineParse.js';
+import Button from '../common/Button.jsx';
+import Field from '../common/Field.jsx';
+
+const DescribeTab = () => {
+  const text = useMealDraft((state) => state.draft.sourceText) ?? '';
+  const noFoodFound = useMealDraft(
+    ({ draft }) => text.trim() !== '' && !hasUnparsedText(draft) && draft.phraseKeys.length === 0,
+  );
+  const [startsEmpty] = useState(() => isEmptyDraft(currentDraft()));
+  const sendsText = useSendsMealText();
+  const problem = textProblem(text);
+  const handleParse = () => {
+    Keyboard.dismiss();
+    parseMealText();
+  };
+  return (
+    <>
+      <Field
+        label="Describe your meal"
+        caption={null}
+        placeholder="2 eggs, toast and coffee"
+        multiline
+        autoFocus={startsEmpty}
+        value={text}
+        onChangeText={typeMealText}
+        problem={problem ?? (noFoodFound ? 'This names no food. Add one, or save it as it is.' : null)}
+        hint={
+          sendsText
+            ? 'When you are online, Parse also sends this text, and nothing else, to our server.'
+            : 'Parsed on this device. Nothing is sent.'
+        }
+      />
+      <Button kind="secondary" title="Parse" disabled={text.trim() === '' || problem != null} onPress={handleParse} />
+    </>
+  );
+};
+
+export default DescribeTab;

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { Text } from 'react-native';
+import { allItems } from '../../model/meals/tree.js';
+import { type } from '../../styles/shared.js';
+import { useMealDraft } from '../../viewmodel/mealDraft.js';
+import Card from '../common/Card.jsx';
+import ItemList from './ItemList.jsx';
+import NutrientLine from './NutrientLine.jsx';
+import RelinkSheet from './RelinkSheet.jsx';
+
+const DraftItems = () => {
+  const navigation = useNavigation();
+  const items = useMealDraft((state) => state.draft.items);
+  const [relinking, setRelinking] = useState(null);
+  const handleOpen = useCallback(
+    (item) => navigation.navigate('MealItem', { itemId: item.id, keepDraft: true }),
+    [navigation],
+  );
+  if (items.length === 0) return null;
+  return (
+    <>
+      <Card list>
+        <ItemList items={items} onOpen={handleOpen} onRelink={setRelinking} />
+        <NutrientLine items={items} />
+      </Card>
+      <Text style={type.muted}>
+        Tap a name to change the food, or an amount to edit.
+        {allItems(items).some((item) => item.amountAssumed || item.linkUnsure) && ' A “?” marks what was assumed.'}
+      </Text>
+      {relinking && <RelinkSheet item={relinking} onClose={() => setRelinking(null)} />}
+    </>
+  );
+};
+
+export default DraftItems;

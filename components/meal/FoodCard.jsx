@@ -1,0 +1,65 @@
+import { useMemo, useState } from 'react';
+import { Text, View } from 'react-native';
+import { details, formatKcal } from '../../model/diary/format.js';
+import { LIMITS } from '../../model/diary/vocabulary.js';
+import { shownName } from '../../model/foods/names.js';
+import { SOURCE_NAMES } from '../../model/foods/sources.js';
+import { isParent } from '../../model/meals/tree.js';
+import { layout, type } from '../../styles/shared.js';
+import { useFoodContext } from '../../viewmodel/foods.js';
+import { changeItem, relink, runnersUp } from '../../viewmodel/itemActions.js';
+import Button from '../common/Button.jsx';
+import Card from '../common/Card.jsx';
+import Chip from '../common/Chip.jsx';
+import ChipScroller from '../common/ChipScroller.jsx';
+import Field from '../common/Field.jsx';
+import RelinkSheet from './RelinkSheet.jsx';
+
+const RunnersUp = ({ item: { id, label, foodId } }) => {
+  const context = useFoodContext();
+  const foods = useMemo(() => runnersUp({ label, foodId }, context), [label, foodId, context]);
+  if (foods.length === 0) return null;
+  return (
+    <ChipScroller>
+      {foods.map((food) => {
+        const name = shownName(food, context.lang);
+        return (
+          <Chip
+            key={food.id}
+            icon="swap-horizontal"
+            title={name}
+            label={`Link to ${name}`}
+            onPress={() => relink(id, food)}
+          />
+        );
+      })}
+    </ChipScroller>
+  );
+};
+
+/** What the item is: its food with the likely others, or a name to edit where it has none. */
+const FoodCard = ({ item }) => {
+  const [relinking, setRelinking] = useState(false);
+  const { food } = item;
+  const handleRename = (label) => changeItem(item.id, (present) => ({ ...present, label }), 'name');
+  const nameField = <Field label="Name" value={item.label} maxLength={LIMITS.name} onChangeText={handleRename} />;
+  if (isParent(item)) return <Card>{nameField}</Card>;
+  return (
+    <Card>
+      {!food && nameField}
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <Text style={food ? type.strong : type.muted}>{food?.name ?? 'Not linked to a food'}</Text>
+          {food && (
+            <Text style={type.muted}>{details(SOURCE_NAMES[food.table], `${formatKcal(food.kcal100)} per 100 g`)}</Text>
+          )}
+        </View>
+        <Button kind="link" title={food ? 'Relink' : 'Choose a food'} onPress={() => setRelinking(true)} />
+      </View>
+      <RunnersUp item={item} />
+      {relinking && <RelinkSheet item={item} onClose={() => setRelinking(false)} />}
+    </Card>
+  );
+};
+
+export default FoodCard;

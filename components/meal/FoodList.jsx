@@ -1,0 +1,23 @@
+import { memo } from 'react';
+import { useFoodContext } from '../../viewmodel/foods.js';
+import FoodRow from './FoodRow.jsx';
+
+/** Search hits or suggestions. With `items`, each row says whether that meal holds its food. */
+const FoodList = ({ hits, items, verb, onPick }) => {
+  const { lang } = useFoodContext();
+  // Keyed by place: redrawing a row's words costs less than making a new row at each keystroke.
+  return hits.map(({ food, matchedName }, index) => (
+    <FoodRow
+      key={index}
+      food={food}
+      matchedName={matchedName}
+      lang={lang}
+      divided={index > 0}
+      verb={verb}
+      added={items?.filter((item) => item.foodId === food.id).length}
+      onPick={onPick}
+    />
+  ));
+};
+
+export default memo(FoodList);

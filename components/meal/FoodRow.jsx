@@ -1,0 +1,45 @@
+import { memo } from 'react';
+import { capitalise, details, formatKcal } from '../../model/diary/format.js';
+import { shownName } from '../../model/foods/names.js';
+import { amountText } from '../../model/meals/amounts.js';
+import { blankItem, defaultAmount } from '../../model/meals/items.js';
+import { itemFigures } from '../../model/nutrition/itemFigures.js';
+import { gradeLabel } from '../../model/nutrition/mealGrade.js';
+import { colors } from '../../styles/tokens.js';
+import GradeBadge from '../common/GradeBadge.jsx';
+import Icon from '../common/Icon.jsx';
+import ListRow from '../common/ListRow.jsx';
+
+const ORIGINS = { own: 'My food', saved: 'My recipe', recipe: 'Estimate' };
+
+/** A food under the name that matched, with its default portion. `added` counts how often the meal holds it. */
+const FoodRow = ({ food, matchedName, lang, divided, verb, added, onPick }) => {
+  const portion = { ...blankItem(food.id, ''), food, ...defaultAmount(food), amountAssumed: false };
+  const { kcal, grade } = itemFigures(portion);
+  const name = shownName(food, lang);
+  const title = capitalise(matchedName);
+  const facts = details(ORIGINS[food.source.table], amountText(portion), formatKcal(kcal), gradeLabel(grade));
+  const detail = [
+    title !== capitalise(name) && name,
+    facts,
+    added > 0 && `In this meal${added > 1 ? ` ${added} times` : ''}`,
+  ].filter(Boolean);
+  return (
+    <ListRow
+      once
+      divided={divided}
+      label={`${verb} ${[title, ...detail].join(', ')}`}
+      title={title}
+      detail={detail.join('\n')}
+      start={<GradeBadge grade={grade} />}
+      end={
+        added != null && (
+          <Icon name={added > 0 ? 'checkmark-circle' : 'add-circle-outline'} size={26} color={colors.action} />
+        )
+      }
+      onPress={() => onPick(food)}
+    />
+  );
+};
+
+export default memo(FoodRow);

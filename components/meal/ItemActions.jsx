@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { unsplitItem } from '../../model/meals/itemEdits.js';
+import { siblingsOf } from '../../model/meals/tree.js';
+import { layout, type } from '../../styles/shared.js';
+import { colors, largeText, space } from '../../styles/tokens.js';
+import { changeItem, separate } from '../../viewmodel/itemActions.js';
+import { useMealDraft } from '../../viewmodel/mealDraft.js';
+import Icon from '../common/Icon.jsx';
+import Touch from '../common/Touch.jsx';
+import CombineSheet from './CombineSheet.jsx';
+import SplitSheet from './SplitSheet.jsx';
+
+const Action = ({ icon, title, ...props }) => (
+  <Touch style={[layout.card, styles.action]} {...props}>
+    <Icon name={icon} />
+    <Text style={[type.muted, type.centred, styles.title]}>{title}</Text>
+  </Touch>
+);
+
+const ItemActions = ({ item, onRemove, onCombined }) => {
+  const [sheet, setSheet] = useState(null);
+  const siblings = useMealDraft((state) => siblingsOf(state.draft.items, item.id));
+  const handleClose = () => setSheet(null);
+  return (
+    <View style={styles.actions}>
+      {item.kind === 'food' && <Action icon="git-branch-outline" title="Split" onPress={() => setSheet('split')} />}
+      {item.kind === 'split' && (
+        <Action icon="return-up-back-outline" title="Undo split" onPress={() => changeItem(item.id, unsplitItem)} />
+      )}
+      {item.kind === 'combined' && (
+        <Action icon="git-branch-outline" title="Take apart" onPress={() => separate(item.id)} />
+      )}
+      {siblings.length > 1 && <Action icon="git-merge-outline" title="Combine" onPress={() => setSheet('combine')} />}
+      <Action icon="trash-outline" title="Remove" onPress={onRemove} />
+      {sheet === 'split' && <SplitSheet item={item} onClose={handleClose} />}
+      {sheet === 'combine' && (
+        <CombineSheet item={item} siblings={siblings} onClose={handleClose} onCombined={onCombined} />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: largeText ? 'column' : 'row', gap: space.s },
+  action: { flex: largeText ? undefined : 1, alignItems: 'center', gap: space.xs, paddingVertical: space.m },
+  title: { color: colors.text },
+});
+
+export default ItemActions;

@@ -1,0 +1,35 @@
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { LABEL_CATEGORIES } from '../../model/meals/label.js';
+import Choice from '../common/Choice.jsx';
+import FormField from '../common/FormField.jsx';
+import ToggleRow from '../common/ToggleRow.jsx';
+import { grid, nutrientLabel } from './fieldGrid.js';
+
+// The parts of a nutrition label's form that Quick add and an own food share.
+
+export const NumberFields = ({ control, fields }) => (
+  <View style={grid.fields}>
+    {Object.entries(fields).map(([name, label]) => (
+      <FormField key={name} control={control} name={name} label={label} inputMode="decimal" style={grid.cell} />
+    ))}
+  </View>
+);
+
+export const NutrientFields = ({ control, nutrients }) => (
+  <NumberFields control={control} fields={Object.fromEntries(nutrients.map((key) => [key, nutrientLabel(key)]))} />
+);
+
+export const GradeFields = ({ control }) => {
+  const category = useController({ control, name: 'category' }).field;
+  const sweetener = useController({ control, name: 'sweetener' }).field;
+  return (
+    <>
+      <Choice label="Graded as" options={LABEL_CATEGORIES} value={category.value} onChange={category.onChange} />
+      {category.value === 'beverage' && (
+        <ToggleRow title="Contains sweeteners" value={sweetener.value} onChange={sweetener.onChange} />
+      )}
+      <FormField control={control} name="fruitVegPct" label="Fruit, vegetables and pulses, %" inputMode="decimal" />
+    </>
+  );
+};

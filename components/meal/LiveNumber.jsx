@@ -1,0 +1,42 @@
+import { createContext, use, useEffect, useState } from 'react';
+import { fieldText } from '../../model/diary/numbers.js';
+import { useMealDraft } from '../../viewmodel/mealDraft.js';
+import Field from '../common/Field.jsx';
+
+/** The set of labels of the fields that show a problem, for the screen to hold back Done. */
+export const FieldsInError = createContext(null);
+
+/**
+ * A number that changes the draft as it is typed. `onValue` gets the number, null for blank,
+ * or undefined while the text has a problem. Any other edit, Undo included, shows the draft's value again.
+ */
+const LiveNumber = ({ value, schema, onValue, ...props }) => {
+  const revision = useMealDraft((state) => state.revision);
+  const [lastTyped, setTyped] = useState(null);
+  const typed = lastTyped?.revision === revision ? lastTyped : null;
+  const problem = typed?.problem;
+  const fieldsInError = use(FieldsInError);
+  useEffect(() => {
+    if (!problem) return undefined;
+    fieldsInError.add(props.label);
+    return () => fieldsInError.delete(props.label);
+  }, [fieldsInError, problem, props.label]);
+  const handleChange = (text) => {
+    const { data, error } = schema.safeParse(text);
+    setTyped({ text, revision, problem: error?.issues[0].message });
+    onValue(data);
+  };
+  return (
+    <Field
+      inputMode="decimal"
+      selectTextOnFocus
+      value={typed?.text ?? fieldText(value)}
+      onChangeText={handleChange}
+      onBlur={() => !problem && setTyped(null)}
+      problem={problem}
+      {...props}
+    />
+  );
+};
+
+export default LiveNumber;

@@ -1,0 +1,27 @@
+import { Text } from 'react-native';
+import { capitalise, details, formatGrams, formatSalt } from '../../model/diary/format.js';
+import { summariseItems } from '../../model/meals/figures.js';
+import { NUTRIENTS } from '../../model/nutrition/totals.js';
+import { layout, type } from '../../styles/shared.js';
+import { space } from '../../styles/tokens.js';
+import { useSettings } from '../../viewmodel/settings.js';
+
+const SHOWN = ['protein', 'carbs', 'fat', 'saltG'];
+
+/** The items' totals, under their rows. A total that lacks an item's value says "at least". */
+const NutrientLine = ({ items }) => {
+  const saltUnit = useSettings((settings) => settings.saltUnit);
+  const total = summariseItems(items);
+  const parts = SHOWN.filter((key) => total[key] != null).map((key) => {
+    const [name, amount] =
+      key === 'saltG'
+        ? [capitalise(saltUnit), formatSalt(total, saltUnit)]
+        : [NUTRIENTS[key].name, formatGrams(total[key])];
+    // No-break spaces keep a name with its figure.
+    return `${name} ${total.unknown[key] > 0 ? 'at least ' : ''}${amount}`.replaceAll(' ', '\u00A0');
+  });
+  if (parts.length === 0) return null;
+  return <Text style={[type.muted, layout.divided, { paddingVertical: space.m }]}>{details(...parts)}</Text>;
+};
+
+export default NutrientLine;

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { Text, View } from 'react-native';
+import { fieldText, numberField } from '../../model/diary/numbers.js';
+import { overrideNutrient, resetNutrients } from '../../model/meals/itemEdits.js';
+import { nutrientField, nutrientLimit } from '../../model/meals/label.js';
+import { itemFigures } from '../../model/nutrition/itemFigures.js';
+import { saltGrams, sodiumMg } from '../../model/nutrition/salt.js';
+import { type } from '../../styles/shared.js';
+import { colors } from '../../styles/tokens.js';
+import { changeItem } from '../../viewmodel/itemActions.js';
+import { useSettings } from '../../viewmodel/settings.js';
+import Button from '../common/Button.jsx';
+import Card from '../common/Card.jsx';
+import { MAIN_NUTRIENTS, MORE_NUTRIENTS, grid, nutrientLabel } from './fieldGrid.js';
+import LiveNumber from './LiveNumber.jsx';
+
+const asShown = (item, key, saltUnit) => {
+  // An assumed weight is no reason to refuse what a label says.
+  const grams = item.amountAssumed ? null : item.grams;
+  const value = itemFigures(item)[key];
+  if (key !== 'saltG' || saltUnit === 'salt')
+    return { label: nutrientLabel(key), value, schema: nutrientField(key, grams) };
+  const schema = numberField({ max: sodiumMg(nutrientLimit(key, grams)), unit: 'mg' }).transform(saltGrams);
+  return { label: 'Sodium mg', value: sodiumMg(value), schema };
+};
+
+const NutrientsCard = ({ item }) => {
+  const saltUnit = useSettings((settings) => settings.saltUnit);
+  const [more, setMore] = useState(() => MORE_NUTRIENTS.some((key) => item.overrides[key]));
+  const { overridden, saltEstimated } = itemFigures(item);
+  const reset = overridden && item.food && (
+    <Button kind="link" title="Reset" onPress={() => changeItem(item.id, resetNutrients)} />
+  );
+  return (
+    <Card title="Nutrients" action={reset}>
+      <View style={grid.fields}>
+        {[...MAIN_NUTRIENTS, ...(more ? MORE_NUTRIENTS : [])].map((key) => {
+          const { label, value, schema } = asShown(item, key, saltUnit);
+          const estimated = key === 'saltG' && saltEstimated;
+          const typedOver = item.food && item.overrides[key];
+          const handleValue = (typed) =>
+            changeItem(item.id, typed !== undefined && ((present) => overrideNutrient(present, key, typed)), key);
+          return (
+            <LiveNumber
+              key={key}
+              label={label}
+              hint={typedOver ? 'overridden' : null}
+              value={estimated ? null : value}
+              placeholder={value == null ? '—' : `${estimated ? '≈ ' : ''}${fieldText(value)}`}
+              schema={schema}
+              onValue={handleValue}
+              style={grid.cell}
+              inputStyle={typedOver && { borderColor: colors.action }}
+            />
+          );
+        })}
+        {!more && (
+          <Button
+            kind="link"
+            title="More"
+            style={[grid.cell, { alignSelf: 'flex-end' }]}
+            onPress={() => setMore(true)}
+          />
+        )}
+      </View>
+      {saltEstimated && (
+        <Text style={type.muted}>
+          ≈ The table has no sodium for this food, so salt is estimated from its food group.
+        </Text>
+      )}
+    </Card>
+  );
+};
+
+export default NutrientsCard;

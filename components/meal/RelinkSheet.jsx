@@ -1,0 +1,35 @@
+import { useMemo, useState } from 'react';
+import { Text, View } from 'react-native';
+import { type } from '../../styles/shared.js';
+import { useFoodContext } from '../../viewmodel/foods.js';
+import { asHits, useFoodSearch } from '../../viewmodel/foodSearch.js';
+import { isLinkable, relink, runnersUp } from '../../viewmodel/itemActions.js';
+import Sheet from '../common/Sheet.jsx';
+import FoodList from './FoodList.jsx';
+import FoodSearchField from './FoodSearchField.jsx';
+
+const RelinkSheet = ({ item, onClose }) => {
+  const context = useFoodContext();
+  const [query, setQuery] = useState('');
+  const likely = useMemo(() => asHits(runnersUp(item, context), context.lang), [item, context]);
+  const hits = useFoodSearch(query)?.filter(({ food }) => isLinkable(food)) ?? likely;
+  const handlePick = (food) => {
+    relink(item.id, food);
+    onClose();
+  };
+  return (
+    <Sheet
+      title={`Which food is “${item.label}”?`}
+      subtitle={item.food && `Now: ${item.food.name}`}
+      onClose={onClose}
+      footer={<FoodSearchField value={query} onChangeText={setQuery} placeholder="Search for another food" />}
+    >
+      <View>
+        <FoodList hits={hits} verb="Link to" onPick={handlePick} />
+      </View>
+      {hits.length === 0 && <Text style={type.muted}>No food has that name. Search with another word.</Text>}
+    </Sheet>
+  );
+};
+
+export default RelinkSheet;

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { isEmptyDraft } from '../../model/meals/draft.js';
+import { useMealDraft } from '../../viewmodel/mealDraft.js';
+import { useUnfinishedMeals } from '../../viewmodel/useOpenMeal.js';
+import UnfinishedList from '../day/UnfinishedList.jsx';
+
+const Offer = ({ openId }) => {
+  const navigation = useNavigation();
+  const drafts = useUnfinishedMeals().filter((draft) => draft.id !== openId);
+  return <UnfinishedList mealDrafts={drafts} onResume={(_, params) => navigation.replaceParams(params)} />;
+};
+
+/** Earlier unfinished meals are offered until the new one is begun, and never merged into it. */
+const ResumeOffer = () => {
+  const openId = useMealDraft(({ draft }) => (isEmptyDraft(draft) && !draft.editsMealId ? draft.id : null));
+  return openId && <Offer openId={openId} />;
+};
+
+export default ResumeOffer;

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { useFoodSearch } from '../../viewmodel/foodSearch.js';
+import { addFood } from '../../viewmodel/mealActions.js';
+import { useMealDraft } from '../../viewmodel/mealDraft.js';
+import Card from '../common/Card.jsx';
+import EmptyState from '../common/EmptyState.jsx';
+import FoodList from './FoodList.jsx';
+import FoodSearchField from './FoodSearchField.jsx';
+import FoodSuggestions from './FoodSuggestions.jsx';
+
+const SearchTab = () => {
+  const [query, setQuery] = useState('');
+  const hits = useFoodSearch(query);
+  const items = useMealDraft((state) => state.draft.items);
+  return (
+    <>
+      <FoodSearchField value={query} onChangeText={setQuery} />
+      {!hits && <FoodSuggestions items={items} />}
+      {hits?.length === 0 && <EmptyState icon="search" text="No food has that name. Try another word, or Quick add." />}
+      {hits?.length > 0 && (
+        <Card list>
+          <FoodList hits={hits} items={items} verb="Add" onPick={addFood} />
+        </Card>
+      )}
+    </>
+  );
+};
+
+export default SearchTab;

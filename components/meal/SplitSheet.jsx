@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { Text, View } from 'react-native';
+import { amountText } from '../../model/meals/amounts.js';
+import { layout, type } from '../../styles/shared.js';
+import { ingredientsOf, split, typedParts } from '../../viewmodel/itemActions.js';
+import { textProblem } from '../../viewmodel/mealActions.js';
+import Button from '../common/Button.jsx';
+import Field from '../common/Field.jsx';
+import Sheet from '../common/Sheet.jsx';
+
+const SplitSheet = ({ item, onClose }) => {
+  const [ingredients] = useState(() => ingredientsOf(item));
+  const [text, setText] = useState('');
+  const problem = textProblem(text);
+  const typed = text.trim() !== '';
+  const parts = problem ? [] : typed ? typedParts(item, text) : ingredients;
+  const handleSplit = () => {
+    split(item.id, parts);
+    onClose();
+  };
+  const footer = (
+    <>
+      <Field
+        label="Type the parts"
+        caption={ingredients.length > 0 ? 'Or type the parts' : 'Type the parts'}
+        placeholder="bread and cheese"
+        autoFocus={ingredients.length === 0}
+        value={text}
+        onChangeText={setText}
+        problem={problem}
+      />
+      <Button title="Split into these" disabled={parts.length === 0} onPress={handleSplit} />
+    </>
+  );
+  return (
+    <Sheet
+      title={`Split ${item.label}`}
+      subtitle={!typed && ingredients.length > 0 ? 'Its usual ingredients' : 'Parts with no amount share its weight'}
+      onClose={onClose}
+      footer={footer}
+    >
+      {parts.map((part, index) => (
+        <View key={index} style={layout.spread}>
+          <Text style={[type.body, layout.shrink]}>{part.food?.name ?? `${part.label} (no food found)`}</Text>
+          <Text style={type.muted}>{amountText(part)}</Text>
+        </View>
+      ))}
+    </Sheet>
+  );
+};
+
+export default SplitSheet;

@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+import { NUTRIENTS } from '../../model/nutrition/totals.js';
+import { largeText, space } from '../../styles/tokens.js';
+
+export const MAIN_NUTRIENTS = ['kcal', 'protein', 'carbs', 'fat', 'saltG'];
+
+export const MORE_NUTRIENTS = ['sugar', 'satFat', 'fibre'];
+
+export const nutrientLabel = (key) => (key === 'kcal' ? 'kcal' : `${NUTRIENTS[key].name} g`);
+
+export const grid = StyleSheet.create({
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  cell: { flexBasis: largeText ? '100%' : '30%', flexGrow: 1, maxWidth: largeText ? '100%' : '49%', minWidth: 100 },
+  more: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,42 @@
+import { useCallback, useDeferredValue, useMemo } from 'react';
+import { shownName } from '../model/foods/names.js';
+import { loadCuisines, loadPopularFoodIds } from '../model/storage/foods.js';
+import { useFoodContext } from './foods.js';
+import { useStored } from './useStored.js';
+
+const RESULTS = 12;
+const RECENT = 6;
+const POPULAR = 15;
+
+// A hit is `{ food, matchedName }`.
+
+export const asHits = (foods, lang) =>
+  foods.filter(Boolean).map((food) => ({ food, matchedName: shownName(food, lang) }));
+
+/** Null while the query is blank. The list may trail a keystroke, so that typing never waits for it. */
+export const useFoodSearch = (typed) => {
+  const { foods, lang } = useFoodContext();
+  const query = useDeferredValue(typed.trim());
+  return useMemo(() => (query ? foods.search(query, { lang, limit: RESULTS }) : null), [foods, lang, query]);
+};
+
+export const useFoodSuggestions = (cuisine) => {
+  const { foods, lang } = useFoodContext();
+  const stored = useStored(
+    useCallback(
+      async (session) => ({
+        cuisines: await loadCuisines(session),
+        popularIds: await loadPopularFoodIds(session, cuisine, POPULAR),
+      }),
+      [cuisine],
+    ),
+  );
+  return useMemo(
+    () => ({
+      cuisines: stored?.cuisines ?? [],
+      recent: asHits([...foods.usage.keys()].map(foods.byId), lang).slice(0, RECENT),
+      popular: asHits((stored?.popularIds ?? []).map(foods.byId), lang),
+    }),
+    [foods, lang, stored],
+  );
+};

@@ -1,0 +1,102 @@
+import { newId } from '../model/device/ids.js';
+import { dateOf } from '../model/diary/dates.js';
+import { formatNumber } from '../model/diary/format.js';
+import { SLOTS } from '../model/diary/vocabulary.js';
+import { addItems, isEmptyDraft } from '../model/meals/draft.js';
+import { itemFromFood } from '../model/meals/items.js';
+import { LabelForm } from '../model/meals/label.js';
+import { applyParsedText, hasUnparsedText, releaseItems } from '../model/meals/parsedText.js';
+import { quickAddItem } from '../model/meals/quickAdd.js';
+import { allItems, mapItems } from '../model/meals/tree.js';
+import { linkKey } from '../model/parsing/linking.js';
+import { MAX_MEAL_TEXT, parseMeal } from '../model/parsing/parseMeal.js';
+import { removeMeal, saveDraft } from '../model/storage/meals.js';
+import { perform } from './diary.js';
+import { foodContext } from './foods.js';
+import { closeDraft, currentDraft, editDraft } from './mealDraft.js';
+import { refineOnline } from './onlineParse.js';
+
+/** All that the meal rules need from outside. */
+export const mealContext = () => ({ ...foodContext(), newId, now: new Date(), today: dateOf(new Date()) });
+
+export const textProblem = (text) =>
+  text?.length > MAX_MEAL_TEXT
+    ? `Use at most ${formatNumber(MAX_MEAL_TEXT)} characters; this is ${formatNumber(text.length)}.`
+    : null;
+
+export const typeMealText = (text) => editDraft((draft) => ({ ...draft, sourceText: text || null }), 'text');
+
+const parseOnDevice = () => {
+  const context = mealContext();
+  const { sourceText, parsedText } = currentDraft();
+  const parsed = parseMeal(sourceText, context);
+  const before = parseMeal(parsedText ?? '', context);
+  editDraft((draft) => applyParsedText(draft, parsed, before, context));
+  return parsed.phrases;
+};
+
+export const parseMealText = () => {
+  // The device's draft shows at once, and nothing waits for the server.
+  refineOnline(parseOnDevice());
+};
+
+export const addFood = (food) => editDraft((draft) => addItems(draft, [itemFromFood(food, mealContext())]));
+
+export const typeQuickAdd = (fields) => editDraft((draft) => ({ ...draft, quickAdd: fields }), 'quickAdd');
+
+const withQuickAdd = (draft, item) => addItems({ ...draft, quickAdd: null }, [item]);
+
+export const addLabel = async (label) => {
+  const { item, ownFood } = quickAddItem(label, mealContext());
+  if (ownFood && !(await perform((session) => session.put('OwnFood', [ownFood])))) return;
+  editDraft((draft) => withQuickAdd(draft, item));
+};
+
+const chosenLinks = (items, now) => {
+  const chosen = allItems(items).filter((item) => item.linkChosen && linkKey(item.label));
+  return chosen.map((item) => ({
+    words: linkKey(item.label),
+    foodId: item.foodId,
+    foodName: item.food.name,
+    updatedAt: now.toISOString(),
+  }));
+};
+
+/** What stands in the way of Save: 'empty', 'describe' or 'quickAdd'; null when nothing does. */
+export const saveObstacle = (draft) => {
+  if (isEmptyDraft(draft)) return 'empty';
+  if (textProblem(draft.sourceText)) return 'describe';
+  return draft.quickAdd && !LabelForm.safeParse(draft.quickAdd).success ? 'quickAdd' : null;
+};
+
+/** The open draft with its unparsed text and its unadded Quick add taken in, and the own food that this makes. */
+export const completedDraft = () => {
+  if (currentDraft().sourceText?.trim() && hasUnparsedText(currentDraft())) parseOnDevice();
+  const draft = currentDraft().sourceText?.trim() ? currentDraft() : releaseItems(currentDraft());
+  if (!draft.quickAdd) return { draft, ownFoods: [] };
+  const { item, ownFood } = quickAddItem(LabelForm.parse(draft.quickAdd), mealContext());
+  return { draft: withQuickAdd(draft, item), ownFoods: ownFood ? [ownFood] : [] };
+};
+
+/** Links are learnt here and not when they are chosen, so that Undo and Discard teach nothing. */
+export const saveMeal = () => {
+  const now = new Date();
+  const { draft, ownFoods } = completedDraft();
+  const items = mapItems(draft.items, () => ({ linkChosen: false }));
+  return closeDraft(
+    async (session) => {
+      await session.put('OwnFood', ownFoods);
+      await session.put('FoodLink', chosenLinks(draft.items, now));
+      await saveDraft(session, { ...draft, items, updatedAt: now.toISOString() });
+    },
+    { done: `${SLOTS[draft.slot]} saved`, failed: 'The meal was not saved.' },
+  );
+};
+
+export const deleteMeal = () => {
+  const { id, editsMealId } = currentDraft();
+  return closeDraft((session) => removeMeal(session, editsMealId ?? id), {
+    done: editsMealId ? 'Meal deleted' : 'Unfinished meal discarded',
+    failed: 'The meal was not deleted.',
+  });
+};
