@@ -1,6 +1,77 @@
+import { useCallback, useRef, useState } from 'react';
+import { monthOf, shiftMonth } from '../../model/diary/calendar.js';
+import { layout } from '../../styles/shared.js';
+import { chooseLens, useMonthLens, useMonthView } from '../../viewmodel/month.js';
+import { useToday } from '../../viewmodel/today.js';
+import Button from '../common/Button.jsx';
 import Page from '../common/Page.jsx';
+import Swipe from '../common/Swipe.jsx';
+import DaySummarySheet from './DaySummarySheet.jsx';
+import LensChips from './LensChips.jsx';
+import MonthGrid from './MonthGrid.jsx';
+import MonthHeader from './MonthHeader.jsx';
+import MonthKey from './MonthKey.jsx';
+import RhythmCard from './RhythmCard.jsx';
+import WeekdayCard from './WeekdayCard.jsx';
 
-// PLACEHOLDER
-const MonthScreen = () => <Page title="Month" />;
+/** `date` is the day being viewed. `month` is set by browsing, so that arriving with a date shows that date again. */
+const MonthScreen = ({ navigation, route }) => {
+  const today = useToday();
+  const { date = today, month = monthOf(date) } = route.params ?? {};
+  const view = useMonthView(month);
+  const lens = useMonthLens();
+  const [alone, setAlone] = useState(null);
+  const [heldDate, setHeldDate] = useState(null);
+  const scrollRef = useRef(null);
+  const held = view.days.find((day) => day.date === heldDate);
+
+  const handleShow = (next) => navigation.setParams({ month: next });
+  const handleStep = (months) => handleShow(shiftMonth(month, months));
+  const handleToday = () => navigation.setParams({ date: today, month: monthOf(today) });
+  const handleLens = (chosen) => {
+    setAlone(null);
+    chooseLens(chosen);
+  };
+  const handleOpen = useCallback(
+    (opened) => {
+      setHeldDate(null);
+      navigation.setParams({ date: opened, month: monthOf(opened) });
+      navigation.push('Day', { date: opened });
+    },
+    [navigation],
+  );
+  const handleAlone = useCallback((category) => {
+    setAlone(category);
+    // The grid is what changes, and on most phones it has scrolled out of sight.
+    if (category) scrollRef.current.scrollTo({ y: 0 });
+  }, []);
+
+  return (
+    <Page title="Month" scrollRef={scrollRef} action={<Button kind="link" title="Today" onPress={handleToday} />}>
+      <Swipe testID="month-swipe" onStep={handleStep} style={layout.stack}>
+        <MonthHeader month={view.month} onStep={handleStep} onShow={handleShow}>
+          <LensChips lens={alone ? null : lens} onChange={handleLens} />
+        </MonthHeader>
+        <MonthGrid
+          view={view}
+          lens={alone ? 'logged' : lens}
+          alone={alone}
+          viewedDate={date}
+          onOpen={handleOpen}
+          onHold={setHeldDate}
+        >
+          <MonthKey view={view} lens={lens} alone={alone} onShowAll={() => setAlone(null)} />
+        </MonthGrid>
+      </Swipe>
+      {view.rhythm && (
+        <>
+          <RhythmCard rhythm={view.rhythm} length={view.days.length} alone={alone} onAlone={handleAlone} />
+          <WeekdayCard rhythm={view.rhythm} alone={alone} />
+        </>
+      )}
+      {held && <DaySummarySheet monthDay={held} onOpen={handleOpen} onClose={() => setHeldDate(null)} />}
+    </Page>
+  );
+};
 
 export default MonthScreen;

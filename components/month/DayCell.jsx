@@ -1,0 +1,72 @@
+import { memo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { speakDay } from '../../model/diary/monthDays.js';
+import { colors, fontSize, radius, statusIcons } from '../../styles/tokens.js';
+import Icon from '../common/Icon.jsx';
+import Touch from '../common/Touch.jsx';
+import LensMark from './LensMark.jsx';
+import { SMALL_SCALE } from './smallType.js';
+
+const HOLD_ACTION = [{ name: 'longpress', label: 'Summary and status' }];
+
+const DayCell = ({ monthDay, lens, alone, today, viewed, onOpen, onHold }) => {
+  const { date, number, summary } = monthDay;
+  const handleHold = () => onHold(date);
+  return (
+    <Touch
+      once
+      label={speakDay(monthDay, lens, today)}
+      selected={viewed}
+      disabled={date > today}
+      onPress={() => onOpen(date)}
+      onLongPress={handleHold}
+      accessibilityActions={date > today ? undefined : HOLD_ACTION}
+      onAccessibilityAction={handleHold}
+      style={[styles.cell, viewed && styles.viewed]}
+    >
+      <View style={styles.top}>
+        <Text maxFontSizeMultiplier={SMALL_SCALE} style={[styles.number, date === today && styles.today]}>
+          {number}
+        </Text>
+        {summary.status !== 'open' && (
+          <View testID={`${summary.status}-icon`}>
+            <Icon name={statusIcons[summary.status]} size={13} color={colors.active} />
+          </View>
+        )}
+      </View>
+      <View style={styles.mark}>
+        <LensMark summary={summary} lens={lens} alone={alone} />
+      </View>
+    </Touch>
+  );
+};
+
+const NUMBER_HEIGHT = 22;
+
+const styles = StyleSheet.create({
+  cell: {
+    width: `${100 / 7}%`,
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    userSelect: 'none',
+  },
+  viewed: { borderColor: colors.active },
+  top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 1, height: NUMBER_HEIGHT },
+  number: { fontSize: fontSize(15, SMALL_SCALE), color: colors.text, textAlign: 'center' },
+  today: {
+    minWidth: NUMBER_HEIGHT,
+    paddingVertical: 1,
+    paddingHorizontal: 2,
+    borderRadius: NUMBER_HEIGHT / 2,
+    overflow: 'hidden',
+    backgroundColor: colors.active,
+    color: colors.onDark,
+    fontWeight: '600',
+  },
+  mark: { height: 22, alignItems: 'center', justifyContent: 'center' },
+});
+
+export default memo(DayCell);
