@@ -13,21 +13,33 @@ export const rowsAsJson = (table, clause = '') => {
   return `(SELECT json_group_array(json_object(${pairs})) FROM (SELECT * FROM ${table} ${clause}))`;
 };
 
-/** Adds or changes the rows in its one parameter, which `upsertParameter` makes. */
-export const upsertSql = (table) => {
-  const { columns, key } = TABLES[table];
-  const names = columns.map(({ name }) => `"${name}"`);
-  // REPLACE would delete first, and take a meal's items with it.
+const SURROGATE_ESCAPES = /\\\\|\\ud[89ab]\w\w\\ud[c-f]\w\w|(\\ud[89a-f]\w\w)/gi;
+
+/** Half an emoji, as a text cut short leaves it, becomes U+FFFD. SQLite would store bytes that are not UTF-8. */
+export const wellFormedJson = (json) => json.replace(SURROGATE_ESCAPES, (escape, lone) => (lone ? '\\ufffd' : escape));
+
+const jsonParameter = (value) => wellFormedJson(JSON.stringify(value));
+
+const columnNames = (table) => TABLES[table].columns.map(({ name }) => `"${name}"`);
+
+/** Adds the rows in its one parameter, which `rowsParameter` makes. */
+export const insertSql = (table) => {
+  const names = columnNames(table);
   return `INSERT INTO ${table} (${names.join(', ')})
-    SELECT ${columns.map((_, index) => `value->>${index}`).join(', ')} FROM json_each(?) WHERE true
-    ON CONFLICT (${key}) DO UPDATE SET ${names.map((name) => `${name} = excluded.${name}`).join(', ')}`;
+    SELECT ${names.map((_, index) => `value->>${index}`).join(', ')} FROM json_each(?)`;
 };
 
-export const upsertParameter = (table, rows) =>
-  JSON.stringify(rows.map((row) => TABLES[table].columns.map(({ name }) => row[name])));
+/** Also changes the rows that are there already. REPLACE would delete first, and take a meal's items with it. */
+export const upsertSql = (table) => {
+  const changes = columnNames(table).map((name) => `${name} = excluded.${name}`);
+  return `${insertSql(table)} WHERE true ON CONFLICT (${TABLES[table].key}) DO UPDATE SET ${changes.join(', ')}`;
+};
+
+export const rowsParameter = (table, rows) =>
+  jsonParameter(rows.map((row) => TABLES[table].columns.map(({ name }) => row[name])));
 
 /** A clause and its parameters for the rows whose `column` is one of `values`. */
 export const among = (column, values) => [
   `WHERE ${column} IN (SELECT value FROM json_each(?))`,
-  [JSON.stringify(values)],
+  [jsonParameter(values)],
 ];

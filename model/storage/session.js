@@ -1,5 +1,13 @@
-import { among, rowsAsJson, upsertParameter, upsertSql } from './rowSql.js';
+import { findTreeProblem } from '../meals/itemRowRules.js';
+import { among, rowsAsJson, rowsParameter, upsertSql } from './rowSql.js';
 import { TABLES } from './tables.js';
+
+/** Items are always stored a whole meal or recipe at a time. */
+const checkItemTrees = (table, rows) => {
+  const trees = table === 'MealItem' ? [rows] : table === 'Recipe' ? rows.map((recipe) => recipe.items) : [];
+  const found = trees.map(findTreeProblem).find(Boolean);
+  if (found) throw new RangeError(`An item ${found.problem}.`);
+};
 
 /** What a queued job is handed. `put` and `remove` note in `changes` what they did, for Undo. */
 export const createSession = (db) => {
@@ -23,14 +31,15 @@ export const createSession = (db) => {
 
   const get = async (table, key) => (await select(table, ...byKey(table, [key])))[0] ?? null;
 
-  /** Checked by the schema that restore uses, so that whatever is stored can also be restored. */
+  /** Checked by the rules that restore uses, so that whatever is stored can also be restored. */
   const put = async (table, rows) => {
     if (rows.length === 0) return;
     const { schema, key } = TABLES[table];
     const added = rows.map((row) => schema.parse(row));
+    checkItemTrees(table, added);
     const keys = added.map((row) => row[key]);
     const removed = await select(table, ...byKey(table, keys));
-    await run(upsertSql(table), [upsertParameter(table, added)]);
+    await run(upsertSql(table), [rowsParameter(table, added)]);
     changes.push({ table, added, removed });
   };
 

@@ -1,0 +1,20 @@
+import Button from '../common/Button.jsx';
+import Sheet from '../common/Sheet.jsx';
+import BackupProgress from './BackupProgress.jsx';
+
+/** Asks before the whole diary is replaced or deleted. It covers the app, and stays until the work is done. */
+const BackupQuestion = ({ confirm, onConfirm, backup: { working, exportBackup, cancel }, ...sheet }) => (
+  <Sheet
+    {...sheet}
+    onClose={cancel}
+    footer={
+      <>
+        {working && <BackupProgress step={working} />}
+        <Button title="Export my diary first" kind="secondary" disabled={working != null} onPress={exportBackup} />
+        <Button title={confirm} kind="danger" disabled={working != null} onPress={onConfirm} />
+      </>
+    }
+  />
+);
+
+export default BackupQuestion;

@@ -1,0 +1,23 @@
+import { countOf, formatDate } from '../../model/diary/format.js';
+
+/** Takes a date or a stamp. */
+export const shortDate = (moment) => formatDate(moment.slice(0, 10), 'd MMM yyyy');
+
+const entriesText = (entries) => countOf(entries, 'entry', 'entries');
+
+/** "412 entries, 7 Dec 2026 to 6 Jan 2027" */
+export const contentsText = ({ entries, first, last }) =>
+  entries === 0 ? 'no entries' : `${entriesText(entries)}, ${[...new Set([first, last])].map(shortDate).join(' to ')}`;
+
+/** What a restore would plainly lose, so that an empty or old file cannot pass unnoticed; otherwise null. */
+export const lossText = (file, present) => {
+  if (present.entries === 0) return null;
+  if (file.entries === 0) {
+    return `This backup has no entries. Restoring it deletes the ${entriesText(present.entries)} in your diary.`;
+  }
+  if (file.last < present.last) {
+    return `This backup ends on ${shortDate(file.last)}. Restoring it deletes what you logged since.`;
+  }
+  const fewer = present.entries - file.entries;
+  return fewer > 0 ? `This backup has ${countOf(fewer, 'entry', 'entries')} fewer than your diary.` : null;
+};

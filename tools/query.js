@@ -1,0 +1,77 @@
+import { readFile, stat } from 'node:fs/promises';
+import { createInterface } from 'node:readline';
+import { stampOf } from '../model/diary/dates.js';
+import { bundledFoods } from '../model/foods/bundled.js';
+import { summariseItems } from '../model/meals/figures.js';
+import { itemFigures } from '../model/nutrition/itemFigures.js';
+import { nutriScore } from '../model/nutrition/nutriScore.js';
+import { exportBackup, restoreBackup } from '../model/storage/backup.js';
+import { readBackupFile } from '../model/storage/backupFile.js';
+import { openStore } from '../model/storage/store.js';
+import { print, runCommand } from './lib/command.js';
+import { draftOfText } from './lib/draftOfText.js';
+import { openSqlite } from './lib/sqlite.js';
+
+// Asks the app's own rules: one JSON line in, one JSON line out.
+
+const USAGE = 'Usage: node tools/query.js foods | search | parse | score | backup FILE';
+
+const printLine = (value) => print(`${JSON.stringify(value)}\n`);
+
+/** A line that cannot be answered gets `{ error }`, so that answers stay in step with their questions. */
+const answerLines = (answer) => async () => {
+  for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
+    if (line.trim() === '') continue;
+    try {
+      await printLine(answer(JSON.parse(line.trim())));
+    } catch (error) {
+      await printLine({ error: error.message });
+      process.exitCode = 1;
+    }
+  }
+};
+
+const foods = async () => {
+  for (const { ingredients, ...food } of bundledFoods().catalogue.all()) {
+    await printLine(ingredients ? { ...food, ingredients } : food);
+  }
+};
+
+const search = ({ query, lang }) => ({
+  foods: bundledFoods()
+    .search(query, { lang: lang ?? 'en' })
+    .map(({ food: { id, nameEn } }) => ({ id, nameEn })),
+});
+
+const itemAnswer = (item) => {
+  const { label, foodId, food, quantity, unit, grams } = item;
+  const { kcal, protein, carbs, fibre, fat, saltG, saltEstimated, grade } = itemFigures(item);
+  const figures = { kcal, protein, carbs, fibre, fat, saltG, saltEstimated, grade };
+  return { label, foodId, nameEn: food?.nameEn ?? null, quantity, unit, grams, ...figures };
+};
+
+const parse = ({ text, lang }) => {
+  const { items } = draftOfText(text, lang ?? 'en');
+  return { items: items.map(itemAnswer), grade: summariseItems(items).grade };
+};
+
+const score = ({ category, per100 }) => {
+  const { points, ...rating } = nutriScore(category, per100);
+  return rating;
+};
+
+const backup = async (path) => {
+  if (!path) throw new Error(USAGE);
+  const file = await readBackupFile({ size: (await stat(path)).size, readBytes: () => readFile(path) });
+  const store = await openStore(openSqlite());
+  await restoreBackup(store, file);
+  for (const piece of await exportBackup(store, stampOf(new Date()))) await print(piece);
+};
+
+const VERBS = { foods, search: answerLines(search), parse: answerLines(parse), score: answerLines(score), backup };
+
+await runCommand(() => {
+  const [verb, path] = process.argv.slice(2);
+  if (!Object.hasOwn(VERBS, verb)) throw new Error(USAGE);
+  return VERBS[verb](path);
+});

@@ -1,0 +1,59 @@
+import { bundledFoods } from '../../model/foods/bundled.js';
+import { itemRows } from '../../model/meals/mealRows.js';
+import { releaseItems } from '../../model/meals/parsedText.js';
+import { linkKey } from '../../model/parsing/linking.js';
+import { typedMeal } from './meals.js';
+import { RECIPES } from './menu.js';
+
+const REGULARS = [
+  { type: 'Walking', intensity: 'moderate', minutes: 30 },
+  { type: 'Cycling', intensity: 'light', minutes: 40 },
+  { type: 'Running', intensity: 'vigorous', minutes: 25 },
+];
+
+const OWN_FOOD = {
+  nameEn: 'Gran’s flapjack',
+  category: 'general',
+  kcal100: 452,
+  protein100: 6.1,
+  carbs100: 58,
+  sugar100: 29,
+  fat100: 21,
+  satFat100: 11,
+  fibre100: 4.8,
+  sodiumMg100: 160,
+  portions: [{ unit: 'piece', grams: 55 }],
+};
+
+/** What the diarist keeps coming back to. */
+export const makeHabits = (chance, since) => ({
+  weightKg: 72,
+  regulars: REGULARS.map((regular) => ({ ...regular, id: chance.newId() })),
+  recipes: RECIPES.map(({ text, ...recipe }) => ({
+    ...recipe,
+    id: chance.newId(),
+    items: releaseItems(typedMeal(text, chance)).items,
+    createdAt: since,
+  })),
+  ownFood: { ...OWN_FOOD, id: chance.newId(), updatedAt: since },
+});
+
+/** The habits as rows, with the use that the days' `tables` made of them. */
+export const habitRows = ({ weightKg, regulars, recipes, ownFood }, tables, since) => {
+  const [{ food: tea }] = bundledFoods().search('tea with milk');
+  return {
+    Recipe: recipes.map((recipe) => ({
+      ...recipe,
+      items: itemRows(recipe.items),
+      variantOfId: recipes.find((other) => other.name === recipe.variantOf)?.id,
+      lastUsed: tables.Meal.findLast((meal) => meal.recipeId === recipe.id)?.createdAt,
+    })),
+    SavedActivity: regulars.map((regular) => ({
+      ...regular,
+      useCount: tables.ActivityEntry.filter((entry) => entry.savedActivityId === regular.id).length,
+    })),
+    OwnFood: [ownFood],
+    FoodLink: [{ words: linkKey('brew'), foodId: tea.id, foodName: tea.nameEn, updatedAt: since }],
+    Settings: [{ weightKg }],
+  };
+};
