@@ -10,6 +10,7 @@ const LAYERS = [
   ['./styles'],
   ['./viewmodel'],
   ['./model/storage', './model/network', './model/device'],
+  ['./model/replies'],
   ['./model/parsing'],
   ['./model/meals', './model/diary'],
   ['./model/foods', './model/nutrition'],
@@ -62,7 +63,7 @@ module.exports = [
   },
   { files: ['model/device/**'], rules: banImports(['node:*'], 'Phones have no Node.') },
   {
-    files: ['model/{storage,parsing,meals,diary,foods,nutrition}/**'],
+    files: ['model/{storage,replies,parsing,meals,diary,foods,nutrition}/**'],
     rules: banImports(['react', 'react-*', '@react-*', 'expo', 'expo-*', 'node:*'], 'This code also runs in Node.'),
   },
   { files: ['*.cjs', '{server,tools,tests}/**'], languageOptions: { globals: globals.node } },

@@ -1,11 +1,20 @@
 import { test as base, expect } from '@playwright/test';
 import { serveWebBuild } from '../../../tools/lib/webBuild.js';
+import { startServer } from '../../support/server.js';
 
-/** Every test gets an empty diary, the web build at `baseURL`, and fails on an error or warning in the console. */
+/**
+ * Every test gets an empty diary, the web build at `baseURL` and a real `server` of its own behind it, and fails on
+ * an error or warning in the console.
+ */
 export const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads the fixtures that are needed from this pattern.
-  baseURL: async ({}, provide) => {
-    const site = await serveWebBuild();
+  server: async ({}, provide) => {
+    const server = await startServer();
+    await provide(server);
+    await server.stop();
+  },
+  baseURL: async ({ server }, provide) => {
+    const site = await serveWebBuild(server.url);
     await provide(site.url);
     site.stop();
   },
