@@ -3,12 +3,19 @@ import { defaultPortion, isLiquid, listedGrams } from '../foods/portions.js';
 
 /** The most of a solid that is stirred into a drink. */
 const STIRRED_IN_GRAMS = 15;
+const SIDE_GROUPS = ['vegetables', 'pulses', 'meat', 'fish', 'eggs', 'dishes'];
+const LEAST_SIDE_GRAMS = 45;
 const MOST_SLICES = 6;
 const TIED = ['with', 'madeOf', 'of'];
 
 const firstListed = (food, units) => units.find((unit) => listedGrams(food, unit) !== null) ?? null;
 const isHotDrink = (food) => isLiquid(food) && ['cup', 'mug'].includes(defaultPortion(food)?.unit);
 const isMilk = (food) => isLiquid(food) && (food.group === 'dairy' || listedGrams(food, 'topping') !== null);
+
+/** Salad is a leaf in a sandwich, but a helping beside a steak. */
+const isSideDish = (food) => SIDE_GROUPS.includes(food.group) && defaultPortion(food)?.grams >= LEAST_SIDE_GRAMS;
+const carriesFillings = (host) =>
+  host.group === 'bread' || (['dishes', 'eggs'].includes(host.group) && defaultPortion(host)?.unit === 'piece');
 
 const unitInDrink = (food, host) => {
   if (isMilk(food)) return isHotDrink(host) || host.category === 'alcohol' ? 'splash' : null;
@@ -26,6 +33,7 @@ const additionUnit = (food, host) => {
   if (!food || !host) return null;
   if (isLiquid(host)) return unitInDrink(food, host);
   if (isLiquid(food)) return host.group === 'starches' && isMilk(food) ? firstListed(food, ['topping']) : null;
+  if (isSideDish(food) && !carriesFillings(host)) return null;
   return firstListed(food, host.group === 'bread' ? ['spread', 'topping', 'splash'] : ['topping', 'splash', 'spread']);
 };
 

@@ -24,11 +24,11 @@ const namesNothing = (item, { lang }) =>
 const refersBack = (item, earlier, { foodOf }) =>
   item.match &&
   !item.amount &&
-  (item.isDefinite || ['with', 'on'].includes(item.joiner)) &&
+  (item.article.definite || ['with', 'on'].includes(item.joiner)) &&
   earlier.some(
     (other) =>
       foodOf(other) === foodOf(item) &&
-      (item.isDefinite || (other.joiner !== 'with' && other.joiner !== 'on' && other.joiner !== 'and')),
+      (item.article.definite || (other.joiner !== 'with' && other.joiner !== 'on' && other.joiner !== 'and')),
   );
 
 export const setAside = (allItems, context) => {

@@ -10,6 +10,14 @@ const FLAVOUR_GROUPS = ['fruit', 'vegetables', 'nuts', 'sauces', 'sweets', 'puls
 const NO_FILLING_GROUPS = ['drinks', 'dishes', 'snacks'];
 
 export const wordsOf = (item) => item.terms.filter(isWord);
+export const isPlural = (item, { lang }) => {
+  const { headFirst, pluralEnding } = LANGUAGES[lang];
+  const term = headFirst ? wordsOf(item)[0] : wordsOf(item).pop();
+  return (
+    Boolean(term) && pluralEnding.test(term.text) && term.facts.forms.some((form) => form.length < term.text.length)
+  );
+};
+
 export const isUnweighed = (item) => !item.amount || isBareArticle(item.amount);
 
 /**
@@ -56,7 +64,7 @@ export const linkAsOne = (items, head, context, { keepsHead }) => {
   const terms = items.flatMap((item) => item.terms).filter(isFoodTerm);
   const names = [
     ...namesWithin(terms, context),
-    ...namesOfFoods(likelyFoods(terms, keepsHead && head.term, lexicon), lexicon),
+    ...namesOfFoods(likelyFoods(terms, keepsHead && head.term, lexicon), terms, lexicon),
   ];
   const hasHead = ({ words }) => words.some((word) => head.term.facts.forms.includes(word));
   return bestOfNames(keepsHead ? names.filter(hasHead) : names, terms, context, head.term);

@@ -5,6 +5,7 @@ import { explainsEveryFood, headOf, isUnweighed, joinItems, linkAsOne, mayContai
 import { ingredientWords } from './wordFacts.js';
 
 const MOST_PARTS = 5;
+const MADE_GROUPS = ['dishes', 'sweets', 'snacks'];
 const TIES = ['with', 'madeOf', 'of', 'on'];
 
 /** "100 g of sausage on a bun" is the weight of the whole only if it is near that of a whole one. */
@@ -21,6 +22,7 @@ const holds = (match, part, { lexicon, foods, foodOf }) => {
   const inside = ingredientWords(food, foods);
   const isInside = ({ word, facts }) =>
     lexicon.foodsWith(word).has(match.name.position) || facts.forms.some((form) => inside.has(form));
+  if (wordsOf(part).pop()?.is.part) return true;
   const foodWords = wordsOf(part).filter(({ facts }) => facts.isFood);
   return foodWords.length > 0 && isInside(foodWords[foodWords.length - 1]);
 };
@@ -37,7 +39,9 @@ const matchForContents = (host, parts, head, context) => {
   const { foodOf, isSentence } = context;
   const tie = parts[0].joiner;
   const isFillable = head.kind === 'dishes' && head.isBare && parts.every((part) => mayContain(head, part, context));
-  const isDescribedWhole = isSentence && host.amount && ['dishes', 'sweets', 'snacks'].includes(foodOf(host).group);
+  const isInSauce = foodOf(parts[0])?.group === 'sauces' && foodOf(host).group === 'starches' && !parts[0].article.some;
+  const isDescribedWhole = isSentence && host.amount && (isInSauce || MADE_GROUPS.includes(foodOf(host).group));
+  if (parts.length === 1 && wordsOf(parts[0]).pop()?.is.part && !isDescribedWhole) return host.match;
   const isOnItsBread = parts.length === 1 && tie === 'on' && foodOf(parts[0])?.group === 'bread';
   if (tie !== 'madeOf' && !isFillable && !isDescribedWhole && !(isOnItsBread && isDish(foodOf(host)))) return null;
 
@@ -93,7 +97,8 @@ export const joinFillings = (items, context) => {
     result.push(match ? joinItems([host, ...parts], match) : host);
     index += 1 + parts.length;
     // What is left of "filled with ham and cheese" is still a filling.
-    if (match && items[index]?.joiner === 'and' && !items[index].amount) items[index].joiner = 'with';
+    if (match && ['and', 'comma'].includes(items[index]?.joiner) && parts[0].joiner !== 'of' && !items[index].amount)
+      items[index].joiner = 'with';
   }
   return result;
 };

@@ -1,7 +1,7 @@
 // Finds food names that hold a number, a unit or other grammar ("7up", "pizza 4 fromages", "half and half",
 // "cerveza sin alcohol"), and marks their tokens `isName`, so that nothing reads an amount or a negation into them.
 import { isMeasure } from '../foods/units.js';
-import { phrasesAt, rolesOfWord } from './phrasebook.js';
+import { numberSpellings, phrasesAt, rolesOfWord } from './phrasebook.js';
 import { wordFacts } from './wordFacts.js';
 
 const WINDOW = 16;
@@ -40,6 +40,8 @@ const joinSplitWords = (tokens, { lexicon, lang }) => {
   return joined;
 };
 
+const spellingsOf = ({ text }, lexicon) => [text, ...wordFacts(lexicon, text).forms, ...numberSpellings(text)];
+
 /** Where the name ends if it starts at this token, else -1. "&" stands for "and", or for nothing. */
 const endOfName = (tokens, start, name, { lexicon, lang }) => {
   let index = start;
@@ -50,7 +52,7 @@ const endOfName = (tokens, start, name, { lexicon, lang }) => {
       if (word === 'n' || rolesOfWord(word, lang).and) continue;
     }
     const token = tokens[index];
-    if (!token || (token.text !== word && !wordFacts(lexicon, token.text).forms.includes(word))) return -1;
+    if (!token || !spellingsOf(token, lexicon).includes(word)) return -1;
     index += 1;
   }
   return index;
@@ -59,7 +61,9 @@ const endOfName = (tokens, start, name, { lexicon, lang }) => {
 /** "Glass of wine", "1 cup noodles" and "2 milk" (against "2% milk") are amounts, whatever names there are. */
 const readsAsAmount = (tokens, start, end, { lexicon, lang }) => {
   const first = tokens[start];
-  if (first.type === 'number') return end - start === 2 && wordFacts(lexicon, tokens[start + 1].text).isFood;
+  if (numberSpellings(first.text).length > 0 || first.type === 'number') {
+    return end - start === 2 && wordFacts(lexicon, tokens[start + 1].text).isFood;
+  }
   const unit = rolesOfWord(first.text, lang).unit?.unit;
   if (!CONTAINERS.has(unit) && !isMeasure(unit)) return false;
   return tokens[start - 1]?.type === 'number' || Boolean(rolesOfWord(tokens[start + 1].text, lang).of);
@@ -68,13 +72,20 @@ const readsAsAmount = (tokens, start, end, { lexicon, lang }) => {
 const markNames = (tokens, context) => {
   const grammar = tokens.map((_, index) => isGrammar(tokens, index));
   if (tokens.length < 2 || !grammar.includes(true)) return;
-  const names = context.lexicon.namesWithin(tokens.map(({ text }) => text)).filter(({ words }) => words.length > 1);
+  const names = context.lexicon
+    .namesWithin(tokens.flatMap(({ text }, index) => (index > 0 ? [text, ...numberSpellings(text)] : [text])))
+    .filter(({ words }) => words.length > 1);
   for (let start = 0; start < tokens.length; start += 1) {
-    const end = names.reduce((longest, name) => Math.max(longest, endOfName(tokens, start, name, context)), -1);
+    const ends = names.map((name) => endOfName(tokens, start, name, context));
+    const end = Math.max(-1, ...ends);
     if (end < 0 || !grammar.slice(start, end).includes(true) || readsAsAmount(tokens, start, end, context)) continue;
     // A longer piece of grammar keeps its words: the "café" of "cuillère à café de sucre" starts no name.
     if (phrasesAt(tokens, start)[0]?.end > end) continue;
-    for (let index = start; index < end; index += 1) tokens[index].isName ||= grammar[index];
+    const { words } = names[ends.indexOf(end)];
+    tokens.slice(start, end).forEach((token, place) => {
+      token.isName ||= grammar[start + place];
+      token.text = numberSpellings(token.text).find((spelling) => words.includes(spelling)) ?? token.text;
+    });
   }
 };
 

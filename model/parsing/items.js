@@ -22,21 +22,23 @@ export const isBareArticle = (amount) => amount.isArticle && !amount.unit && !am
 /** Within one clause, amounts all stand before their foods or all after: "rice 150 g chicken 100 g". */
 const itemsOfClause = (clause) => {
   const last = clause[clause.length - 1];
-  const amountsFollow = clause[0].kind === 'food' && last.kind === 'amount' && !isBareArticle(last);
+  const endsInAmount = last.kind === 'amount' && !isBareArticle(last);
+  const amountsFollow =
+    clause[0].kind === 'food' && (endsInAmount || clause.filter(({ measure }) => measure).length > 1);
   const items = [];
   let waiting = null;
   let joiner = null;
-  let isDefinite = false;
+  let article = {};
   for (const piece of clause) {
     const previous = items[items.length - 1];
     if (piece.kind === 'food') {
-      items.push({ terms: piece.terms, match: piece.match, amount: waiting, joiner, isDefinite, isNegated: false });
-      isDefinite = false;
+      items.push({ terms: piece.terms, match: piece.match, amount: waiting, joiner, article, isNegated: false });
+      article = {};
       waiting = null;
       joiner = null;
     } else if (piece.kind === 'link') {
       if (piece.is.of && !waiting) joiner = 'of';
-      isDefinite ||= Boolean(piece.is.definite);
+      if (piece.is.the) article = piece.is;
     } else if (
       previous &&
       !waiting &&

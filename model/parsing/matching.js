@@ -17,8 +17,21 @@ const foodsWithAll = (terms, lexicon) => {
   return found;
 };
 
-export const namesOfFoods = (positions, lexicon) =>
-  positions.flatMap((position) => lexicon.entriesOf(position).filter(({ lang }) => lang !== 'hidden'));
+/** A table's description starts with what the food is, so the part of that start which was typed serves as a name. */
+const typedStart = (description, terms, lexicon) => {
+  const isTyped = (word) => terms.some((term) => term.facts?.forms.includes(word));
+  const end = description.words.findIndex((word) => !isTyped(word) && !lexicon.isLinkingWord(word));
+  const words = description.words.slice(0, end < 0 ? undefined : end).filter(isTyped);
+  return words.length > 1 ? [{ position: description.position, lang: 'en', words, isDescription: true }] : [];
+};
+
+export const namesOfFoods = (positions, terms, lexicon) =>
+  positions.flatMap((position) => {
+    const entries = lexicon.entriesOf(position);
+    const description = entries.find(({ lang }) => lang === 'hidden');
+    const names = entries.filter(({ lang }) => lang !== 'hidden');
+    return description ? [...names, ...typedStart(description, terms, lexicon)] : names;
+  });
 
 /** The names that are made of these terms' words alone. */
 export const namesWithin = (terms, { lexicon }) =>
@@ -56,7 +69,7 @@ export const matchTerms = (terms, within, context) => {
   const groups = known.filter((term) => !isWord(term)).map((soft) => [...hard, soft]);
   if (!best || hard.length > 1) groups.push(hard);
   const positions = new Set(groups.flatMap((group) => foodsWithAll(group, context.lexicon)));
-  const longer = bestOfNames(namesOfFoods([...positions], context.lexicon), terms, context);
+  const longer = bestOfNames(namesOfFoods([...positions], terms, context.lexicon), terms, context);
   if (longer && (!best || longer.score > best.score)) return longer;
   return best ?? matchByDescription(terms, hard, context);
 };

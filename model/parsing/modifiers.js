@@ -1,6 +1,15 @@
 // Foods side by side are a list ("steak egg mushroom") unless the first ones describe the last: "parsnip and leek
 // soup", "stout beer", or any "marshmallow cookie" in a written-out sentence.
-import { explainsEveryFood, headOf, joinItems, linkAsOne, mayContain, wordsOf } from './compounds.js';
+import {
+  explainsEveryFood,
+  headOf,
+  isPlural,
+  isUnweighed,
+  joinItems,
+  linkAsOne,
+  mayContain,
+  wordsOf,
+} from './compounds.js';
 import { LANGUAGES } from './languages/index.js';
 
 const MOST_MODIFIERS = 4;
@@ -8,12 +17,6 @@ const MOST_TERMS = 14;
 const PLANT_GROUPS = ['vegetables', 'pulses', 'sauces'];
 
 const follows = (item) => item.joiner === null && !item.amount;
-
-/** A plural is eaten, not a flavour: "eggs soup" is a list. */
-const isPlural = (item) => {
-  const last = wordsOf(item).pop();
-  return Boolean(last?.word.endsWith('s') && last.facts.forms.some((form) => form.length < last.word.length));
-};
 
 const areAlike = (a, b, { foodOf }) => {
   const groups = [foodOf(a)?.group, foodOf(b)?.group];
@@ -48,7 +51,8 @@ const countInNote = (before, main, next, head, context) => {
     const part = before[before.length - 1 - count];
     const isPaired = after.joiner === 'and' && count === 1 && head.kind === 'dishes';
     if (after.joiner !== null && !(isPaired && areAlike(part, after, context))) break;
-    if (!mayContain(head, part, context) || isPlural(part)) return after.joiner === null ? 0 : count;
+    // A plural is eaten, not a flavour: "eggs soup" is a list.
+    if (!mayContain(head, part, context) || isPlural(part, context)) return after.joiner === null ? 0 : count;
     after = part;
   }
   return count;
@@ -60,11 +64,12 @@ const countInSentence = (before, main, head, context) => {
   const isDish = context.foodOf(main)?.group === 'dishes';
   const first = before.findLastIndex((item) => item.amount || !['and', 'comma', 'nor', null].includes(item.joiner));
   const parts = before.slice(Math.max(0, first));
-  const isOneName = parts.length <= MOST_MODIFIERS && parts[0]?.amount && !parts.some(isPlural);
+  const isOneName =
+    parts.length <= MOST_MODIFIERS && parts[0]?.amount && !parts.some((part) => isPlural(part, context));
   const fillsDish = isDish && parts.every((part) => mayContain({ kind: 'dishes' }, part, context));
   if (isOneName && fillsDish) return parts.length;
   const last = before[before.length - 1];
-  return last && last.terms.length < MOST_TERMS && (last.amount || !isPlural(last)) ? 1 : 0;
+  return last && last.terms.length < MOST_TERMS && (last.amount || !isPlural(last, context)) ? 1 : 0;
 };
 
 const joinInNote = (parts, head, context) => {
@@ -77,12 +82,23 @@ const joinInNote = (parts, head, context) => {
 const joinInSentence = (parts, head, context) =>
   joinItems(parts, linkAsOne(parts, head, context, { keepsHead: false }));
 
+/** "A cereal or granola bar" and "a layer of icing" are one food, named by their last words. */
+const isOneWithPrevious = (previous, item, { isSentence, lang }) =>
+  !LANGUAGES[lang].headFirst &&
+  isUnweighed(item) &&
+  previous.terms.length < MOST_TERMS &&
+  (item.joiner === 'of' || (item.joiner === 'nor' && isSentence && Boolean(previous.amount)));
+
 export const joinModifiers = (items, context) => {
   const result = [];
   items.forEach((item, index) => {
     const previous = result[result.length - 1];
     if (saysItAgain(previous, item, context)) {
       result[result.length - 1] = joinItems([previous, item], previous.match);
+      return;
+    }
+    if (previous && isOneWithPrevious(previous, item, context)) {
+      result[result.length - 1] = joinInSentence([previous, item], headOf(item, context), context);
       return;
     }
     const head = follows(item) && previous ? headOf(item, context) : null;

@@ -10,10 +10,13 @@ const WORTH = {
   missing: { food: -0.95, word: -0.6, soft: -0.3, alteration: -0.45 },
   unexplainedAlteration: -0.1,
   otherForm: -0.04,
+  // "Pâté" is not pâtes, however popular pasta is.
+  onlyWordInOtherForm: -0.25,
   reordered: -0.15,
   // "Rice beans" and "egg tomato" are lists before they are "rice and beans" or "tomato egg".
   readsAsList: -0.8,
   otherLanguage: -0.3,
+  description: -0.25,
   unpopular: -0.27,
   ownFood: 0.3,
   perDoublingOfUse: 0.03,
@@ -22,6 +25,7 @@ const WORTH = {
 
 /** The least share of a name's words, weighted by rarity, that must have been typed. */
 const LEAST_COVERAGE = 0.5;
+const MOST_FOODS_FOR_ONE_WORD = 25;
 
 /** The joiners in a name that a typed one can stand for: "toast and egg" is not "toast with egg". */
 const NAME_JOINERS = { and: ['and'], with: ['with', 'and', 'on'], madeOf: ['with'], on: ['on', 'with'] };
@@ -56,7 +60,12 @@ const standing = (name, { lexicon, lang }) => {
   const use = WORTH.perDoublingOfUse * Math.min(4, Math.log2(1 + lexicon.timesLogged(name.position)));
   if (lexicon.isOwn(name.position)) return WORTH.ownFood + use;
   const language = name.lang === lang ? 0 : WORTH.otherLanguage;
-  return language + use + WORTH.unpopular * (1 - lexicon.popularity(name.position) / 100);
+  return (
+    language +
+    use +
+    (name.isDescription ? WORTH.description : 0) +
+    WORTH.unpopular * (1 - lexicon.popularity(name.position) / 100)
+  );
 };
 
 /** A name spans "and" or "with" only if it is typed in full, with some of it on either side. */
@@ -73,11 +82,36 @@ const maySpanJoiners = (terms, match, missing, isReordered, { lexicon }) => {
   return !isReordered && joiners.length <= missing.joiners.length && joiners.every(isInName);
 };
 
+/** One word stands for a longer name only if all foods with that word are alike: "basmati" does, "table" does not. */
+const isTelling = ({ name, named }, { lexicon, lang }) => {
+  if (named.length > 1 || named[0].facts.isFood) return true;
+  const positions = lexicon.foodsWith(named[0].word);
+  if (name.lang !== lang || positions.size > MOST_FOODS_FOR_ONE_WORD) return false;
+  const { group } = lexicon.foodAt(name.position);
+  return [...positions].filter((position) => lexicon.foodAt(position).group === group).length >= 0.6 * positions.size;
+};
+
 const orderWorth = (match, isReordered, leavesOutJoiner, { lexicon }) => {
-  if (!isReordered && !leavesOutJoiner) return 0;
-  const isFreelyWorded = isDishName(match.name) || lexicon.isOwn(match.name.position);
+  // "Crisp apple" is no apple crisp: the word that a name ends in must not merely describe.
+  const last = match.named[match.named.length - 1];
+  const { words } = match.name;
+  const endsInSoft =
+    match.name.lang === 'en' &&
+    isWord(last) &&
+    match.named.some(
+      (term) => !isWord(term) && term.facts.isFood && term.facts.forms.includes(words[words.length - 1]),
+    );
+  if (endsInSoft && !match.name.isDescription) return WORTH.readsAsList;
+  if (!isReordered && !leavesOutJoiner && !match.name.isDescription) return 0;
+  const isFreelyWorded = (isDishName(match.name) && !match.name.isDescription) || lexicon.isOwn(match.name.position);
   const isList = !isFreelyWorded && match.named.every((term) => isWord(term) && term.facts.isFood);
-  return isList ? WORTH.readsAsList : WORTH.reordered;
+  if (isList) return WORTH.readsAsList;
+  return match.name.isDescription ? 0 : WORTH.reordered;
+};
+
+const formWorth = ({ words }, place, term) => {
+  if (words[place] === term.word) return 0;
+  return words.length === 1 ? WORTH.onlyWordInOtherForm : WORTH.otherForm;
 };
 
 /** With a head, rare words count for more, and the head most. */
@@ -118,8 +152,7 @@ export const scoreName = (name, terms, context, head) => {
       isReordered ||= isWord(term) && place < previous;
       if (isWord(term)) previous = place;
       rarity += term.facts.rarity;
-      match.score +=
-        WORTH.inName[term.kind] * weightOf(term, head) + (name.words[place] === term.word ? 0 : WORTH.otherForm);
+      match.score += WORTH.inName[term.kind] * weightOf(term, head) + formWorth(name, place, term);
       match.named.push(term);
       continue;
     }
@@ -133,6 +166,7 @@ export const scoreName = (name, terms, context, head) => {
 
   const missing = weighMissing(name, taken, context);
   if (rarity < LEAST_COVERAGE * (rarity + missing.rarity)) return null;
+  if (missing.rarity > 0 && !head && !isTelling(match, context)) return null;
   if (hasJoiner && !head && !maySpanJoiners(terms, match, missing, isReordered, context)) return null;
   if (!head) match.score += orderWorth(match, isReordered, missing.joiners.length > 0 && !hasJoiner, context);
   match.isComplete = missing.rarity === 0;

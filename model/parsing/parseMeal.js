@@ -1,4 +1,6 @@
 import { findAdditions } from './additions.js';
+import { isPlural } from './compounds.js';
+import { isBareArticle } from './items.js';
 import { linkKey, rememberedFood } from './linking.js';
 import { isUnsure, readText } from './reading.js';
 import { isFoodTerm } from './terms.js';
@@ -35,14 +37,16 @@ const draftEntry = (item, context, { links, raw }) => {
   const asRaw =
     raw && item.amount?.measure && found?.rawId && !saysCooked(item) ? context.foods.byId(found.rawId) : null;
   const food = remembered ?? asRaw ?? found;
-  const stated = item.amount && weigh(food, item.amount, item.terms);
-  const portion = stated ?? assume(food);
+  const isSeveral = isPlural(item, context);
+  const stated = item.amount && weigh(food, item.amount, isSeveral);
+  const portion = stated ?? assume(food, isSeveral);
   return {
     item,
     label,
     food,
     ...portion,
-    isStated: stated !== null,
+    // "With a tomato sauce" states no more than "with tomato sauce".
+    isStated: stated !== null && !(isBareArticle(item.amount) && stated.unit === 'serving'),
     joiner: item.joiner,
     linkUnsure: !remembered && isUnsure(item),
   };

@@ -1,5 +1,5 @@
 // The language files, compiled into one table of phrases. A phrase has, per language, its roles: {role: value}.
-import { words } from '../foods/text.js';
+import { fold, words } from '../foods/text.js';
 import { LANGUAGES } from './languages/index.js';
 
 const FLAG_LISTS = {
@@ -8,6 +8,10 @@ const FLAG_LISTS = {
   ...{
     of: 'of',
     the: 'the',
+    suffixes: 'suffix',
+    prefixes: 'denies',
+    parts: 'part',
+    some: 'some',
     definite: 'definite',
     descriptors: 'descriptor',
     alterations: 'alteration',
@@ -87,6 +91,23 @@ const NO_ROLES = {};
 export const rolesOfWord = (word, lang) => {
   const roles = (trie ??= compile()).next.get(word)?.roles;
   return roles ? (roles[lang] ?? Object.values(roles)[0]) : NO_ROLES;
+};
+
+export const hasOwnRole = (word, lang) => Boolean((trie ??= compile()).next.get(word)?.roles?.[lang]);
+
+let spellings = null;
+
+/** The other ways to write a small number that is typed in digits or in words: "4" gives four, vier, cuatro, quatre. */
+export const numberSpellings = (word) => {
+  spellings ??= Object.values(LANGUAGES)
+    .flatMap(({ numbers }) => listEntries(numbers).map((entry) => entry.split(' ')))
+    .filter(([, value]) => value >= 2 && value <= 9)
+    .flatMap(([spelt, value]) => [
+      [value, fold(spelt)],
+      [fold(spelt), value],
+    ])
+    .reduce((all, [from, to]) => all.set(from, [...(all.get(from) ?? []), to]), new Map());
+  return spellings.get(word) ?? [];
 };
 
 const headsOf = (language) =>

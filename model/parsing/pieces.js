@@ -71,7 +71,9 @@ const tidied = (allTerms, context) => {
 };
 
 /** The words of "a sweet treat" or "a light lunch" describe nothing that is eaten. */
-const isEmptyRun = (run, next) => run.every((term) => !isWord(term)) && next?.kind === 'chatter';
+const isEmptyRun = (run, before, next, { isSentence }) =>
+  !run.some(isWord) &&
+  (next?.kind === 'chatter' || (isSentence && (before?.kind !== 'amount' || next?.kind === 'amount')));
 
 const isInRun = (term) => isFoodTerm(term) || term.kind === 'link' || term.kind === 'joiner';
 
@@ -83,7 +85,7 @@ export const readPieces = (allTerms, context) => {
       run.push(term);
       continue;
     }
-    const hasFood = run.some(isFoodTerm) && !isEmptyRun(run, term);
+    const hasFood = run.some(isFoodTerm) && !isEmptyRun(run, pieces[pieces.length - 1], term, context);
     pieces.push(...(hasFood ? segmentRun(run, context) : run).filter((piece) => !isFoodTerm(piece)));
     if (term) pieces.push(term);
     run = [];

@@ -4,7 +4,7 @@
 //   without  a negation                 grammar  a number, unit or size
 //   chatter  says nothing about food    mark     punctuation
 // Words and soft words also have `word` (the spelling to look up) and its `facts`.
-import { hasNonFoodEnding, phrasesAt, rolesOfWord } from './phrasebook.js';
+import { hasNonFoodEnding, hasOwnRole, phrasesAt, rolesOfWord } from './phrasebook.js';
 import { respell } from './spelling.js';
 import { wordFacts } from './wordFacts.js';
 
@@ -18,7 +18,8 @@ export const isFoodTerm = (term) => term?.facts !== undefined;
 
 export const joinerOf = (is) => JOINERS.find((role) => is[role]) ?? null;
 
-export const isDescribing = (is) => Boolean(is.descriptor || is.alteration || is.praise || is.whole);
+export const isDescribing = (is) =>
+  Boolean(is.descriptor || is.alteration || is.praise || is.whole || is.suffix || is.denies);
 
 const kindOf = (is) => {
   if (is.without) return 'without';
@@ -26,7 +27,7 @@ const kindOf = (is) => {
   if (isDescribing(is)) return 'soft';
   if (AMOUNT_ROLES.some((role) => is[role] !== undefined)) return 'grammar';
   if (is.of || is.the) return 'link';
-  return is.point || is.percent ? 'word' : 'chatter';
+  return is.point || is.percent || is.part ? 'word' : 'chatter';
 };
 
 export const foodTerm = (kind, { text, start, end }, { lexicon }, is = NO_ROLES, word = text) => ({
@@ -44,6 +45,8 @@ const readPhrase = (tokens, index, { text, lexicon, lang }) => {
   const token = tokens[index];
   for (const { end, roles } of phrasesAt(tokens, index)) {
     const own = roles[lang];
+    // The English "on a" of "on a bun" is not the French one.
+    if (end > index + 1 && !own && hasOwnRole(token.text, lang)) continue;
     if (end > index + 1) return { end, is: own ?? Object.values(roles)[0] };
     const facts = wordFacts(lexicon, token.text);
     // "Thé" with its accent, or a "the" that nothing follows, is tea in any language.

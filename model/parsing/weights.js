@@ -1,6 +1,7 @@
 // From a stated amount and a food to {quantity, unit, grams}.
 import { defaultPortion, gramsPerUnit, isLiquid, listedGrams, sizeFactor } from '../foods/portions.js';
 
+const LARGEST_EATEN_IN_PAIRS = 60;
 const MOST_QUANTITY = 1e6;
 const BULK_UNITS = ['serving', 'handful', 'bowl', 'plate', 'cup', 'tbsp', 'tsp', 'packet', 'topping', 'spread'];
 const COUNTED_UNITS = ['piece', 'slice', 'fillet', 'bar', 'stick', 'square', 'wedge', 'scoop', 'clove', 'leaf'];
@@ -53,18 +54,21 @@ const mediumFactor = (food, unit) => {
   return isLiquid(food) && small && large ? (small + large) / 2 / gramsPerUnit(food, unit) : 1;
 };
 
-export const weigh = (food, amount, terms) => {
+export const weigh = (food, amount, isPlural) => {
   if (amount.measure) return weighMeasure(food, amount);
   const { size, unit } = amount;
   const count = amount.count ?? 1;
   if (unit) return portionOf(food, count, unit, sizeFactor(size));
-  const counted = countedUnit(food, count, count <= 1 && terms.some(({ text }) => text.endsWith('s')));
+  const counted = countedUnit(food, count, count <= 1 && isPlural);
   if (!size || size === 'medium') return portionOf(food, count, counted, size ? mediumFactor(food, counted) : 1);
   const isSizeOfCounted = counted === 'piece' || (!has(food, 'piece') && counted !== 'whole');
   return isSizeOfCounted ? portionOf(food, count, size) : portionOf(food, count, counted, sizeFactor(size));
 };
 
-export const assume = (food) => {
-  const unit = defaultPortion(food)?.unit;
-  return unit ? portionOf(food, 1, unit) : { quantity: null, unit: null, grams: null };
+/** The amount of a food that has none stated: its default portion, or two of something small in the plural. */
+export const assume = (food, isPlural) => {
+  const usual = defaultPortion(food);
+  if (!usual) return { quantity: null, unit: null, grams: null };
+  const isSeveral = isPlural && usual.unit === 'piece' && usual.grams <= LARGEST_EATEN_IN_PAIRS;
+  return portionOf(food, isSeveral ? 2 : 1, usual.unit);
 };

@@ -1,4 +1,5 @@
-const firstRole = (terms, role) => terms.find(({ is }) => is[role] !== undefined)?.is[role] ?? null;
+const firstRole = (terms, role) =>
+  terms.find(({ is }, index) => is[role] !== undefined && !terms[index - 1]?.is.without)?.is[role] ?? null;
 
 /** The slot and day that the text names. A named meal beats a time of day: "a snack this morning" is a snack. */
 export const readWhen = (terms) => {

@@ -1,0 +1,35 @@
+// Amounts whose meaning lies in the food's own words, and so is known only once the food is.
+import { listedGrams } from '../foods/portions.js';
+import { isPlural, wordsOf } from './compounds.js';
+
+/** "2 lime wedges" and "a whole pizza". */
+const unitInWords = (item, food) => {
+  const isListed = (unit) => listedGrams(food, unit) !== null;
+  const unitOf = (term) => {
+    const isInName = item.match?.named.includes(term);
+    if (term.is.whole) return !isInName && isListed('whole') ? 'whole' : null;
+    return term.is.namedUnit && (isListed(term.is.namedUnit) || !isInName) ? term.is.namedUnit : null;
+  };
+  return item.terms.map(unitOf).find(Boolean) ?? null;
+};
+
+/** A "3 egg omelette" counts its eggs: the first word is another food of the same group, and the last is singular. */
+const gramsOfCountedPart = (item, food, context) => {
+  const words = wordsOf(item);
+  if (food?.group !== 'eggs' || words.length < 2 || !(item.amount.count > 1) || isPlural(item, context)) return null;
+  const [name] = context.lexicon.named([words[0].word], { lang: context.lang });
+  const part = name && context.lexicon.foodAt(name.position);
+  return part && part !== food && part.group === food.group ? item.amount.count * listedGrams(part, 'piece') : null;
+};
+
+export const readNamedAmounts = (items, context) =>
+  items.map((item) => {
+    if (!item.amount || item.amount.unit) return item;
+    const food = context.foodOf(item);
+    const unit = unitInWords(item, food);
+    if (unit) return { ...item, amount: { ...item.amount, unit } };
+    const grams = !item.amount.measure && gramsOfCountedPart(item, food, context);
+    return grams
+      ? { ...item, amount: { ...item.amount, isEach: false, isArticle: true, measure: { quantity: grams, unit: 'g' } } }
+      : item;
+  });
