@@ -25,7 +25,8 @@ export const createResults = ({ lang, limit }) => {
   };
 
   return {
-    count: () => bestPerFood.size,
+    isEmpty: () => bestPerFood.size === 0,
+    countFrom: (band) => [...bestPerFood.values()].filter(({ score }) => score >= band.floor).length,
     reaches: (band) => topScore >= band.floor,
 
     /** Adds the foods that match every term. */

@@ -70,7 +70,7 @@ const addGuesses = (results, indexes, queryWords, asTyped) => {
     if (halves.some((half) => half.length >= SHORTEST_TELLING_PART && foodCount(half) > 0)) splits.push(split);
   }
 
-  if (doubtful.length > 0 && results.count() === 0) splits.forEach(results.addParts);
+  if (doubtful.length > 0 && results.isEmpty()) splits.forEach(results.addParts);
   if (queryWords.length > 1) results.addParts(respelt);
 };
 
@@ -78,7 +78,7 @@ const addGuesses = (results, indexes, queryWords, asTyped) => {
 const mayBeSlip = (results, queryWords) =>
   queryWords.length === 1 &&
   queryWords[0].length <= LONGEST_CHANCE_PREFIX &&
-  results.count() < FEW_RESULTS &&
+  results.countFrom(BANDS.prefix) < FEW_RESULTS &&
   !results.reaches(BANDS.wholeWord);
 
 /** [{food, matchedName, score}], best first and each food once. Scores run from 0.6 to 1. */

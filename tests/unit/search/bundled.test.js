@@ -42,6 +42,10 @@ test('close spellings of different foods stay apart', () => {
   assert.deepEqual(idsFound('laptop'), []);
 });
 
+test('a short typo that happens to start a rare name still lists the food that was meant', () => {
+  assert.ok(idsFound('mik', { limit: 5 }).includes(idsFound('milk')[0]));
+});
+
 test('a rare food that is logged often is found from its first letters', () => {
   const rare = all.filter((food) => /^Ch[a-z]+$/.test(food.nameEn)).sort((a, b) => a.popularity - b.popularity)[0];
   assert.ok(!idsFound('ch').includes(rare.id));
