@@ -1,6 +1,35 @@
+import { StyleSheet, Text } from 'react-native';
+import { ARTICLES } from '../../assets/articles/index.js';
+import { type } from '../../styles/shared.js';
+import { fontSize } from '../../styles/tokens.js';
+import Card from '../common/Card.jsx';
 import Page from '../common/Page.jsx';
+import LinkRow from './LinkRow.jsx';
 
-// PLACEHOLDER
-const ArticleScreen = () => <Page title="Article" />;
+const ArticleScreen = ({ route }) => {
+  const { title, sections, links } = ARTICLES.find(({ id }) => id === route.params?.id) ?? ARTICLES[0];
+  return (
+    <Page title={title}>
+      {Object.entries(sections).map(([heading, paragraphs]) => (
+        <Card key={heading} title={heading}>
+          {paragraphs.map((paragraph) => (
+            <Text key={paragraph} style={[type.body, styles.paragraph]}>
+              {paragraph}
+            </Text>
+          ))}
+        </Card>
+      ))}
+      {links.length > 0 && (
+        <Card list title="Read more">
+          {links.map((link) => (
+            <LinkRow key={link.url} {...link} divided />
+          ))}
+        </Card>
+      )}
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({ paragraph: { lineHeight: fontSize(24) } });
 
 export default ArticleScreen;

@@ -1,6 +1,25 @@
+import { ARTICLES } from '../../assets/articles/index.js';
+import Card from '../common/Card.jsx';
+import IconCircle from '../common/IconCircle.jsx';
+import ListRow from '../common/ListRow.jsx';
 import Page from '../common/Page.jsx';
 
-// PLACEHOLDER
-const LibraryScreen = () => <Page title="Library" />;
+const LibraryScreen = ({ navigation }) => (
+  <Page title="Library">
+    <Card list>
+      {ARTICLES.map(({ id, title, summary, category, icon }, index) => (
+        <ListRow
+          key={id}
+          title={title}
+          detail={summary}
+          label={`${title}. ${summary}`}
+          start={<IconCircle category={category} icon={icon} />}
+          divided={index > 0}
+          onPress={() => navigation.navigate('Article', { id })}
+        />
+      ))}
+    </Card>
+  </Page>
+);
 
 export default LibraryScreen;

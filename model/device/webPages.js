@@ -1,0 +1,2 @@
+/** Phones have a browser inside the app. */
+export const showWebPage = (url, showInApp) => showInApp(url);
