@@ -46,6 +46,9 @@ const takeNumber = (amount, terms, index, number) => {
   const measure = measureAfter(terms, number.end);
   if (measure) return takeMeasure(amount, terms, index, number, measure);
   if (terms[number.end]?.is.otherUnit || amount.measure) return -1;
+  // In "a plate of 2 eggs" it is the eggs that are counted.
+  const countsContents = amount.unit && (amount.count ?? 1) === 1 && terms[index - 1].is.of && !number.isArticle;
+  if (countsContents) Object.assign(amount, { count: null, unit: null, unitTerm: null, size: null });
   if (amount.count === null) {
     if (amount.unit) return -1;
     amount.count = (number.end === index + 1 && terms[index].asThousands) || number.value;
@@ -54,8 +57,7 @@ const takeNumber = (amount, terms, index, number) => {
   }
   // Numbers multiply in "half a", "2 x 2" and "a generous half", but "eggs 2 3 toasts" holds two amounts.
   const multiplies = amount.count < 1 || amount.isArticle || terms[index - 1].is.times;
-  if (!multiplies || (amount.unit && !(amount.isArticle && amount.unit === 'serving'))) return -1;
-  if (amount.unit) amount.unit = null;
+  if (!multiplies || amount.unit) return -1;
   amount.count *= number.value;
   amount.isArticle &&= Boolean(number.isArticle);
   return number.end;
@@ -152,8 +154,8 @@ export const readAmounts = (terms) => {
       read.push({ ...terms[index], kind: 'chatter', is: {} });
       index = otherEnd;
     } else {
-      const term = terms[index];
-      read.push(term.kind === 'grammar' ? { ...term, kind: term.is.the || term.is.of ? 'link' : 'chatter' } : term);
+      // Grammar that is no amount after all, like the "l'" of "l'eau", parts nothing.
+      read.push(terms[index].kind === 'grammar' ? { ...terms[index], kind: 'link' } : terms[index]);
       index += 1;
     }
   }

@@ -1,6 +1,7 @@
 // Sentences hold words that are no foods and that no list can name in full. This sets the certain ones aside, and
 // unlinks the doubtful ones, which stay in sight.
 import { isUnweighed, wordsOf } from './compounds.js';
+import { mergeAmounts } from './items.js';
 import { hasNonFoodEnding } from './phrasebook.js';
 
 const FEWEST_CHATTER_TERMS = 2;
@@ -17,8 +18,7 @@ export const isSentence = (terms) => {
 const isGuess = ({ match }) => match && !match.isComplete && !match.named.some(({ facts }) => facts.isFood);
 
 /** "Beautifully presented", "from frozen": only describing words, or words whose ending no food has. */
-const namesNothing = (item, { lang }) =>
-  !item.match && isUnweighed(item) && wordsOf(item).every(({ text }) => hasNonFoodEnding(text, lang));
+const namesNothing = (item, { lang }) => !item.match && wordsOf(item).every(({ text }) => hasNonFoodEnding(text, lang));
 
 /** "Coffee, and a biscuit with my coffee" holds one coffee. */
 const refersBack = (item, earlier, { foodOf }) =>
@@ -31,6 +31,13 @@ const refersBack = (item, earlier, { foodOf }) =>
       (item.article.definite || (other.joiner !== 'with' && other.joiner !== 'on' && other.joiner !== 'and')),
   );
 
+/** "Milk, measured at 30 ml": what an aside says of amounts belongs to the food before it. */
+const takeOver = (item, aside) => ({
+  ...item,
+  amount: aside.amount?.measure ? mergeAmounts(item.amount, aside.amount) : item.amount,
+  denied: [...item.denied, ...aside.denied],
+});
+
 export const setAside = (allItems, context) => {
   const items = allItems.map((item) =>
     context.isSentence && isGuess(item) && isUnweighed(item) ? { ...item, match: null } : item,
@@ -41,7 +48,7 @@ export const setAside = (allItems, context) => {
       ? namesNothing(item, context)
       : !item.match && !item.amount && wordsOf(item).length === 0;
     if (!isAside && !refersBack(item, kept, context)) kept.push(item);
-    else kept[kept.length - 1]?.denied.push(...item.denied);
+    else if (kept.length > 0) kept.push(takeOver(kept.pop(), item));
   }
   return kept.length > 0 ? kept : items;
 };

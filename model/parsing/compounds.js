@@ -1,5 +1,5 @@
 // What it takes to make one item of several, when the catalogue has no name for the whole. The words stay in the label.
-import { isBareArticle } from './items.js';
+import { isBareArticle, mergeAmounts } from './items.js';
 import { LANGUAGES } from './languages/index.js';
 import { bestOfNames, namesOfFoods, namesWithin } from './matching.js';
 import { headKind } from './phrasebook.js';
@@ -18,7 +18,7 @@ export const isPlural = (item, { lang }) => {
   );
 };
 
-export const isUnweighed = (item) => !item.amount || isBareArticle(item.amount);
+export const isUnweighed = (item) => !item.amount || isBareArticle(item.amount) || Boolean(item.amount.isAfterthought);
 
 /**
  * The word that says what sort of food an item is: {term, kind, isBare}. `kind` is 'dishes' or 'flavoured' for sorts
@@ -77,6 +77,11 @@ export const joinItems = (items, match) => ({
   ...items[0],
   terms: items.flatMap((item) => item.terms),
   match,
-  amount: items.find((item) => !isUnweighed(item))?.amount ?? items[0].amount,
+  amount: items
+    .slice(1)
+    .reduce(
+      (all, { amount }) => (amount?.measure || amount?.isAfterthought ? mergeAmounts(all, amount) : all),
+      items[0].amount,
+    ),
   denied: items.flatMap((item) => item.denied),
 });

@@ -11,6 +11,9 @@ const TIES = ['with', 'madeOf', 'of', 'on'];
 /** "100 g of sausage on a bun" is the weight of the whole only if it is near that of a whole one. */
 const LEAST_SHARE_OF_WHOLE = 0.7;
 
+/** Tea "made with" milk is still tea and milk. */
+const WATERY_KCAL = 10;
+
 const isDish = (food) => food?.group === 'dishes';
 const isHandHeld = (food) => isDish(food) && defaultPortion(food)?.unit === 'piece';
 const gramsOf = ({ amount }) => (amount?.measure?.unit === 'g' ? amount.measure.quantity : 0);
@@ -51,7 +54,8 @@ const matchForContents = (host, parts, head, context) => {
   const matches = isSameSort ? [relinked, host.match] : [host.match];
   const holding = matches.find((match) => parts.every((part) => holds(match, part, context)));
   // A weight takes in the filling, also where the catalogue's dish has another.
-  const isWeighedWhole = tie === 'madeOf' && host.amount?.measure && parts.every((part) => part.joiner !== 'with');
+  const isMeasured = host.amount?.measure || (isSentence && host.amount && foodOf(host).kcal100 > WATERY_KCAL);
+  const isWeighedWhole = tie === 'madeOf' && isMeasured && parts.every((part) => part.joiner !== 'with');
   return holding ?? (isWeighedWhole ? matches[0] : null);
 };
 
@@ -80,7 +84,8 @@ const followers = (items, start) => {
   const parts = [];
   for (const item of items.slice(start, start + MOST_PARTS)) {
     const isTied = TIES.includes(item.joiner);
-    if (!(isTied ? isUnweighed(item) : ['and', 'comma', 'nor'].includes(item.joiner) && !item.amount)) break;
+    const isDescribed = isUnweighed(item) || (item.amount.isArticle && !item.amount.unit && !item.amount.measure);
+    if (!(isTied ? isDescribed : ['and', 'comma', 'nor'].includes(item.joiner) && !item.amount)) break;
     parts.push(item);
   }
   return parts;

@@ -26,8 +26,9 @@ const joinSplitWords = (tokens, { lexicon, lang }) => {
     const mayJoin = hasDigit
       ? before?.type !== token.type && text !== ''
       : text.length >= SHORTEST_JOINED_WORD && before.text.length > 2 && token.text.length > 2;
-    const isCountedUnit = joined[joined.length - 2]?.type === 'number' && rolesOfWord(before.text, lang).unit;
-    const isWord = mayJoin && !isCountedUnit && lexicon.forms(text).length > 0 && wordFacts(lexicon, text).isName;
+    const is = mayJoin ? rolesOfWord(before.text, lang) : {};
+    const isAmount = is.one || (is.unit && joined[joined.length - 2]?.type === 'number');
+    const isWord = mayJoin && !isAmount && lexicon.forms(text).length > 0 && wordFacts(lexicon, text).isName;
     if (isWord && (hasDigit || wordFacts(lexicon, text).languages.includes(lang))) {
       const pair = [before.text, token.text];
       if (hasDigit || !lexicon.named(pair, { lang }).some(({ match }) => match !== 'reordered')) {

@@ -1,9 +1,11 @@
 // Pieces to items: {terms, match, amount, joiner, isNegated}. Each amount goes to the food that it belongs to.
-// `joiner` is what stands between an item and the one before: 'and', 'with', 'madeOf', 'on', 'of', 'nor', 'comma',
+// `joiner` is what stands between an item and the one before: 'and', 'with', 'madeOf', 'on', 'of', 'from', 'nor', 'comma',
 // 'break', or null for nothing at all.
 import { joinerOf } from './terms.js';
 
-const mergeAmounts = (first, second) => {
+const MOST_ADDITIONS = 4;
+
+export const mergeAmounts = (first, second) => {
   if (!first || !second) return first ?? second;
   const counted = first.count === null || (first.isArticle && second.count !== null) ? second : first;
   return {
@@ -67,12 +69,22 @@ const isInClause = (piece) => piece.kind === 'food' || piece.kind === 'amount' |
 
 /** An amount with no food in its clause: "rice, 150 g", "a slice of cake weighing 75 g", "200 g: rice". */
 const placeLoneAmount = (state, amount) => {
-  const previous = state.items[state.items.length - 1];
   if (isBareArticle(amount)) return;
-  const isAdded = ['and', 'with'].includes(state.joiner) && !amount.measure;
-  const isNew = amount.measure ? !previous?.amount?.measure : !previous?.amount && !amount.isArticle === !amount.unit;
-  if (previous && !isAdded && (isNew || !previous.amount)) previous.amount = mergeAmounts(previous.amount, amount);
-  else state.waiting = amount;
+  const [host, last] = [
+    state.items.slice(-MOST_ADDITIONS).findLast((item) => item.amount),
+    state.items[state.items.length - 1],
+  ];
+  // In "a pizza with ham weighing 300 g" the weight is the pizza's.
+  const owner = state.joiner === 'break' && host && !host.amount.measure && last.joiner === 'with' ? host : last;
+  const isAnother = ['and', 'with'].includes(state.joiner) && !amount.measure;
+  const hasRoom = amount.measure ? !owner?.amount?.measure : !owner?.amount || isBareArticle(owner.amount);
+  if (!owner || !hasRoom || isAnother) {
+    state.waiting = amount;
+    return;
+  }
+  // An afterthought may weigh more than the last words before it, so it does not make them a food of their own.
+  const isAfterthought = state.joiner === 'break' && (!owner.amount || isBareArticle(owner.amount));
+  owner.amount = { ...mergeAmounts(owner.amount, amount), isAfterthought };
 };
 
 const addClause = (state, clause) => {
@@ -108,7 +120,7 @@ export const readItems = (pieces) => {
     if (piece.kind === 'without') state.isNegated = true;
     else if (piece.text === '.' || piece.text === ';') Object.assign(state, { joiner: 'break', isNegated: false });
     else {
-      state.joiner = stronger(state.joiner, separatorOf(piece));
+      state.joiner = piece.is.from && !state.joiner ? 'from' : stronger(state.joiner, separatorOf(piece));
       state.isNegated &&= piece.kind === 'chatter';
     }
   }

@@ -35,7 +35,7 @@ export const namesOfFoods = (positions, terms, lexicon) =>
 
 /** The names that are made of these terms' words alone. */
 export const namesWithin = (terms, { lexicon }) =>
-  lexicon.namesWithin([...new Set(terms.filter(isFoodTerm).map(({ word }) => word))]);
+  lexicon.namesWithin(terms.filter(isFoodTerm).map(({ word }) => word));
 
 export const bestOfNames = (names, terms, context, head = null) => {
   let best = null;

@@ -16,7 +16,7 @@ const MOST_MODIFIERS = 4;
 const MOST_TERMS = 14;
 const PLANT_GROUPS = ['vegetables', 'pulses', 'sauces'];
 
-const follows = (item) => item.joiner === null && !item.amount;
+const follows = (item) => item.joiner === null && (!item.amount || item.amount.isAfterthought);
 
 const areAlike = (a, b, { foodOf }) => {
   const groups = [foodOf(a)?.group, foodOf(b)?.group];
@@ -89,12 +89,29 @@ const isOneWithPrevious = (previous, item, { isSentence, lang }) =>
   previous.terms.length < MOST_TERMS &&
   (item.joiner === 'of' || (item.joiner === 'nor' && isSentence && Boolean(previous.amount)));
 
+/** "A wrap from the bakery", "pan de Mercadona": where a food came from is no second food. */
+const isSource = (item, { isSentence }) => {
+  const namesFood = wordsOf(item).some(({ facts }) => facts.isFood);
+  if (item.amount?.measure) return false;
+  return item.joiner === 'from' ? isSentence || !namesFood : item.joiner === 'of' && !item.match && !item.amount;
+};
+
 export const joinModifiers = (items, context) => {
   const result = [];
   items.forEach((item, index) => {
     const previous = result[result.length - 1];
     if (saysItAgain(previous, item, context)) {
       result[result.length - 1] = joinItems([previous, item], previous.match);
+      return;
+    }
+    if (previous?.match && isSource(item, context)) {
+      const parts = [previous, { ...item, amount: null }];
+      const match = linkAsOne(parts, headOf(previous, context), context, { keepsHead: true });
+      const isBetter =
+        match &&
+        context.foodOf({ match }).group === context.foodOf(previous).group &&
+        match.named.length > previous.match.named.length;
+      result[result.length - 1] = joinItems(parts, isBetter ? match : previous.match);
       return;
     }
     if (previous && isOneWithPrevious(previous, item, context)) {

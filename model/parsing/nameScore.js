@@ -1,14 +1,15 @@
 // How well one food name fits a stretch of terms. Scores are in matched words, so that stretches can be compared.
 import { headKind, rolesOfWord } from './phrasebook.js';
 import { isDescribing, isFoodTerm, isWord, joinerOf } from './terms.js';
-import { ingredientWords, wordFacts } from './wordFacts.js';
+import { ingredientWords, isAlteredFood, wordFacts } from './wordFacts.js';
 
 const WORTH = {
   inName: { word: 1, soft: 0.6 },
   elsewhereInFood: { word: 0.7, soft: 0.35 },
   inIngredients: 0.45,
   missing: { food: -0.95, word: -0.6, soft: -0.3, alteration: -0.45 },
-  unexplainedAlteration: -0.1,
+  unexplainedAlteration: -0.4,
+  untypedAlteration: -0.5,
   otherForm: -0.04,
   // "Pâté" is not pâtes, however popular pasta is.
   onlyWordInOtherForm: -0.25,
@@ -99,7 +100,7 @@ const orderWorth = (match, isReordered, leavesOutJoiner, { lexicon }) => {
     match.name.lang === 'en' &&
     isWord(last) &&
     match.named.some(
-      (term) => !isWord(term) && term.facts.isFood && term.facts.forms.includes(words[words.length - 1]),
+      (term) => !isWord(term) && !term.is.alteration && term.facts.forms.includes(words[words.length - 1]),
     );
   if (endsInSoft && !match.name.isDescription) return WORTH.readsAsList;
   if (!isReordered && !leavesOutJoiner && !match.name.isDescription) return 0;
@@ -139,6 +140,7 @@ export const scoreName = (name, terms, context, head) => {
   let rarity = 0;
   let isReordered = false;
   let hasJoiner = false;
+  let usesDescription = false;
   for (const term of terms) {
     hasJoiner ||= term.kind === 'joiner';
     if (!isFoodTerm(term)) continue;
@@ -159,6 +161,7 @@ export const scoreName = (name, terms, context, head) => {
     if (!head && isWord(term) && term.facts.isFood) return null;
     const worth = worthOutsideName(term, name, context, head);
     if (worth === null) match.leftOver.push(term);
+    else usesDescription = true;
     match.score +=
       worth === null ? (term.is.alteration ? WORTH.unexplainedAlteration : 0) : worth * weightOf(term, head);
   }
@@ -169,6 +172,9 @@ export const scoreName = (name, terms, context, head) => {
   if (missing.rarity > 0 && !head && !isTelling(match, context)) return null;
   if (hasJoiner && !head && !maySpanJoiners(terms, match, missing, isReordered, context)) return null;
   if (!head) match.score += orderWorth(match, isReordered, missing.joiners.length > 0 && !hasJoiner, context);
+  // A description that happens to fit must not bring in a sugar-free or fried food that nobody asked for.
+  const mayBeAltered = (usesDescription || name.isDescription) && !terms.some(({ is }) => is.alteration);
+  if (mayBeAltered && isAlteredFood(context.lexicon.foodAt(name.position))) match.score += WORTH.untypedAlteration;
   match.isComplete = missing.rarity === 0;
   match.score += missing.worth + standing(name, context);
   return match;

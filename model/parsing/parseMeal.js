@@ -82,7 +82,7 @@ const loneItem = (amount) => ({ terms: [{ ...amount, text: '' }], match: null, a
 export const parseMeal = (text, { foods, lang, links, raw = false }) => {
   if (text.length > MAX_MEAL_TEXT) throw new RangeError(`A meal's text holds at most ${MAX_MEAL_TEXT} characters.`);
   const { context, terms, items, loneAmount } = readText(text, { foods, lang });
-  const allItems = loneAmount ? [...items, loneItem(loneAmount)] : items;
+  const allItems = loneAmount && (items.length === 0 || !context.isSentence) ? [...items, loneItem(loneAmount)] : items;
   const entries = allItems.map((item) => draftEntry(item, context, { links, raw }));
   const additions = findAdditions(entries);
   return { phrases: entries.map((entry, index) => toPhrase(entry, additions[index], context)), ...readWhen(terms) };

@@ -8,6 +8,7 @@ const FLAG_LISTS = {
   ...{
     of: 'of',
     the: 'the',
+    from: 'from',
     suffixes: 'suffix',
     prefixes: 'denies',
     parts: 'part',

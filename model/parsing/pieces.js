@@ -85,7 +85,9 @@ export const readPieces = (allTerms, context) => {
       run.push(term);
       continue;
     }
-    const hasFood = run.some(isFoodTerm) && !isEmptyRun(run, pieces[pieces.length - 1], term, context);
+    // "From a fast food place" may say which sort of the food before it is meant.
+    const isSource = pieces.slice(-2).some(({ is }) => is.from);
+    const hasFood = run.some(isFoodTerm) && (isSource || !isEmptyRun(run, pieces[pieces.length - 1], term, context));
     pieces.push(...(hasFood ? segmentRun(run, context) : run).filter((piece) => !isFoodTerm(piece)));
     if (term) pieces.push(term);
     run = [];

@@ -16,7 +16,7 @@ const TOKEN = new RegExp(
 );
 const MARK_TEXT = { '[': '(', ']': ')', '.': '.', '(': '(', ')': ')', '-': '-', '–': '-', '—': '-', ',': ',' };
 const MARK_WORDS = { '&': '&', '+': '&', '×': 'x', '*': 'x' };
-const THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const THOUSANDS = /^[1-9]\d{0,2}[.,]\d\d0$/;
 const LARGEST_NUMBER = 1e6;
 
 const readFraction = (typed) => {

@@ -1,6 +1,8 @@
 // What the catalogue knows about one typed word. Facts are kept for as long as the `foods` object lives.
 import { LANGUAGES, namesIn } from '../foods/names.js';
 import { words } from '../foods/text.js';
+import { phrasesAt } from './phrasebook.js';
+import { tokenize } from './tokens.js';
 
 const MOST_REMEMBERED = 5000;
 const factsByLexicon = new WeakMap();
@@ -43,4 +45,18 @@ export const ingredientWords = (food, foods) => {
     ingredientWordsByFood.set(food, new Set(names.flatMap(words)));
   }
   return ingredientWordsByFood.get(food);
+};
+
+const alteredByFood = new WeakMap();
+
+/** Whether the food's shown name says that it is a diet, dried or fried sort. */
+export const isAlteredFood = (food) => {
+  if (!alteredByFood.has(food)) {
+    const tokens = tokenize(food.nameEn);
+    alteredByFood.set(
+      food,
+      tokens.some((_, index) => phrasesAt(tokens, index)[0]?.roles.en?.alteration),
+    );
+  }
+  return alteredByFood.get(food);
 };

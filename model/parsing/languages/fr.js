@@ -65,6 +65,7 @@ export const fr = {
   with: 'avec, nappé de, garni de, garnie de, tartiné de',
   madeOf: 'fourré au, fourré à la, farci de, farci au, farcie de, fait avec, à base de, à base d',
   on: 'sur, dans, en',
+  from: 'chez, de chez',
   without: 'sans, pas de, pas d, mais sans, mais pas de, sauf',
   nor: 'ni',
   of: 'de, d, du, des, de la, de l, au, aux, à la, à l, à',
