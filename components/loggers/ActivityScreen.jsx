@@ -1,6 +1,44 @@
-import Page from '../common/Page.jsx';
+import { Text } from 'react-native';
+import { INTENSITIES } from '../../model/diary/vocabulary.js';
+import { type } from '../../styles/shared.js';
+import { ACTIVITY, useLoggedDay } from '../../viewmodel/loggers.js';
+import Card from '../common/Card.jsx';
+import Choice from '../common/Choice.jsx';
+import FormField from '../common/FormField.jsx';
+import ToggleRow from '../common/ToggleRow.jsx';
+import ActivityTypeField from './ActivityTypeField.jsx';
+import CaloriesOut from './CaloriesOut.jsx';
+import EarlierEntries from './EarlierEntries.jsx';
+import EntryLogger from './EntryLogger.jsx';
+import NoteField from './NoteField.jsx';
+import RegularList from './RegularList.jsx';
 
-// PLACEHOLDER
-const ActivityScreen = () => <Page title="Activity" />;
+const ActivityFields = ({ form }) => {
+  const { fields, change } = form;
+  const day = useLoggedDay(fields.date);
+  return (
+    <>
+      {!form.opened.entry && <RegularList form={form} />}
+      <Card>
+        <ActivityTypeField form={form} />
+        <Choice
+          label="Intensity"
+          options={INTENSITIES}
+          value={fields.intensity}
+          clearable
+          onChange={(intensity) => change({ intensity })}
+        />
+        {fields.intensity == null && <Text style={type.muted}>With no intensity, it counts as moderate.</Text>}
+        <FormField control={form.control} name="minutes" label="Duration (minutes)" inputMode="numeric" />
+        <NoteField form={form} />
+        <ToggleRow title="Save as regular" value={fields.regular} onChange={(regular) => change({ regular })} />
+      </Card>
+      <CaloriesOut form={form} />
+      <EarlierEntries form={form} kind="activity" entries={day?.activities} />
+    </>
+  );
+};
+
+const ActivityScreen = () => <EntryLogger logger={ACTIVITY} title="Activity" Fields={ActivityFields} />;
 
 export default ActivityScreen;

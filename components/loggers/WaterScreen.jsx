@@ -1,6 +1,82 @@
-import Page from '../common/Page.jsx';
+import { StyleSheet, Text, View } from 'react-native';
+import { summariseDay } from '../../model/diary/daySummary.js';
+import { formatWater } from '../../model/diary/format.js';
+import { BOTTLE_ML } from '../../model/diary/forms/water.js';
+import { layout, type } from '../../styles/shared.js';
+import { largeText, space } from '../../styles/tokens.js';
+import { WATER, useLoggedDay } from '../../viewmodel/loggers.js';
+import { useSettings } from '../../viewmodel/settings.js';
+import { addWaterAt } from '../../viewmodel/water.js';
+import Card from '../common/Card.jsx';
+import FormField from '../common/FormField.jsx';
+import IconCircle from '../common/IconCircle.jsx';
+import Touch from '../common/Touch.jsx';
+import EarlierEntries from './EarlierEntries.jsx';
+import EntryLogger from './EntryLogger.jsx';
 
-// PLACEHOLDER
-const WaterScreen = () => <Page title="Water" />;
+const DayTotal = ({ day }) => {
+  const { waterUnit } = useSettings();
+  const { ml, mealMl } = day ? summariseDay(day).water : {};
+  const inMeals = mealMl == null ? '' : `, of which ${formatWater(mealMl, waterUnit)} in meals`;
+  return (
+    <Text style={[type.body, type.centred]}>
+      {ml == null ? 'No water logged on this day' : `${formatWater(ml, waterUnit)} on this day${inMeals}`}
+    </Text>
+  );
+};
+
+const Presets = ({ when }) => {
+  const { glassMl, waterUnit } = useSettings();
+  const presets = [
+    { name: 'Glass', icon: 'pint-outline', ml: glassMl },
+    { name: 'Bottle', icon: 'water', ml: BOTTLE_ML },
+  ];
+  return (
+    <View style={styles.presets}>
+      {presets.map(({ name, icon, ml }) => (
+        <Touch
+          key={name}
+          once
+          label={`Add a ${name.toLowerCase()}, ${formatWater(ml, waterUnit)}`}
+          onPress={() => addWaterAt(when, ml)}
+          style={[layout.card, styles.preset]}
+        >
+          <IconCircle category="water" icon={icon} size={48} />
+          <Text style={type.title}>+ {name}</Text>
+          <Text style={type.muted}>{formatWater(ml, waterUnit)}</Text>
+        </Touch>
+      ))}
+    </View>
+  );
+};
+
+const WaterFields = ({ form }) => {
+  const { fields, opened } = form;
+  const day = useLoggedDay(fields.date);
+  const amountOnly = opened.entry != null || opened.prefill?.ml != null;
+  const ounces = fields.unit === 'oz';
+  return (
+    <>
+      {!amountOnly && <Presets when={fields} />}
+      {!opened.entry && <DayTotal day={day} />}
+      <Card>
+        <FormField
+          control={form.control}
+          name="amount"
+          label={`${amountOnly ? 'Amount' : 'Custom amount'} (${ounces ? 'fl oz' : 'ml'})`}
+          inputMode={ounces ? 'decimal' : 'numeric'}
+        />
+      </Card>
+      <EarlierEntries form={form} kind="water" entries={day?.water} />
+    </>
+  );
+};
+
+const WaterScreen = () => <EntryLogger logger={WATER} title="Water" Fields={WaterFields} />;
+
+const styles = StyleSheet.create({
+  presets: { flexDirection: largeText ? 'column' : 'row', gap: space.m },
+  preset: { flex: largeText ? undefined : 1, alignItems: 'center', gap: space.xs, padding: space.l },
+});
 
 export default WaterScreen;

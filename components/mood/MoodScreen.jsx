@@ -1,6 +1,60 @@
-import Page from '../common/Page.jsx';
+import { StyleSheet, View } from 'react-native';
+import { choosePartOfDay } from '../../model/diary/forms/mood.js';
+import { CATEGORIES, PARTS_OF_DAY, ratingWord } from '../../model/diary/vocabulary.js';
+import { categoryColors, space } from '../../styles/tokens.js';
+import { MOOD, useLoggedDay } from '../../viewmodel/loggers.js';
+import Choice from '../common/Choice.jsx';
+import EarlierEntries from '../loggers/EarlierEntries.jsx';
+import EntryLogger from '../loggers/EntryLogger.jsx';
+import NoteField from '../loggers/NoteField.jsx';
+import RatingScale from '../loggers/RatingScale.jsx';
+import RatingIcon from './RatingIcon.jsx';
 
-// PLACEHOLDER
-const MoodScreen = () => <Page title="Mood" />;
+const TRACKS = ['mood', 'energy'];
+
+const markOf = (entry) => {
+  const rated = TRACKS.filter((track) => entry[track] != null);
+  if (rated.length === 0) return null;
+  return (
+    <View style={styles.marks}>
+      {rated.map((track) => (
+        <RatingIcon key={track} track={track} rating={entry[track]} size={rated.length > 1 ? 22 : 28} />
+      ))}
+    </View>
+  );
+};
+
+const MoodFields = ({ form }) => {
+  const { fields, change, opened } = form;
+  const day = useLoggedDay(fields.date);
+  return (
+    <>
+      {TRACKS.map((track) => (
+        <RatingScale
+          key={track}
+          title={CATEGORIES[track]}
+          color={categoryColors[track]}
+          wordOf={(rating) => ratingWord(track, rating)}
+          markOf={(rating, color) => <RatingIcon track={track} rating={rating} color={color} size={30} />}
+          value={fields[track]}
+          onChange={(rating) => change({ [track]: rating })}
+        />
+      ))}
+      <Choice
+        label="Part of day"
+        options={PARTS_OF_DAY}
+        value={fields.partOfDay}
+        clearable
+        onChange={(part) => change(choosePartOfDay(fields, part, opened))}
+      />
+      <NoteField form={form} />
+      <EarlierEntries form={form} kind="mood" entries={day?.moods} markOf={markOf} />
+    </>
+  );
+};
+
+const MoodScreen = () => <EntryLogger logger={MOOD} title="Mood and energy" Fields={MoodFields} />;
+
+const styles = StyleSheet.create({ marks: { width: 36, alignItems: 'center', gap: space.xs } });
 
 export default MoodScreen;

@@ -22,11 +22,19 @@ export const metOf = (entry) => {
 export const kcalOut = (entry, weightKg) =>
   entry.minutes == null || weightKg == null ? null : Math.round((metOf(entry) * weightKg * entry.minutes) / 60);
 
-/** An entry keeps the weight that it was first worked out with; `presentKg` is for one that has none yet. */
-export const withKcalOut = (entry, presentKg) => {
-  const weightKg = entry.weightKg ?? presentKg;
-  return { ...entry, weightKg, kcalOut: kcalOut(entry, weightKg) };
-};
+export const sameType = (one, other) => fold(one.type) === fold(other.type);
 
 export const sameActivity = (one, other) =>
-  fold(one.type) === fold(other.type) && one.intensity === other.intensity && one.minutes === other.minutes;
+  sameType(one, other) && one.intensity === other.intensity && one.minutes === other.minutes;
+
+/**
+ * An entry keeps the weight that it was first worked out with; `presentKg` is for one that has none yet.
+ * An edit of `previous` that leaves type, intensity and minutes alone also leaves its figure alone.
+ */
+export const withKcalOut = (entry, presentKg, previous = null) => {
+  if (previous?.kcalOut != null && sameActivity(entry, previous)) {
+    return { ...entry, weightKg: previous.weightKg, kcalOut: previous.kcalOut };
+  }
+  const weightKg = (previous ?? entry).weightKg ?? presentKg;
+  return { ...entry, weightKg, kcalOut: kcalOut(entry, weightKg) };
+};

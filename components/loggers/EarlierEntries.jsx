@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatDay } from '../../model/diary/format.js';
+import { LOGGER_ROUTES } from '../../viewmodel/routes.js';
+import { useSettings } from '../../viewmodel/settings.js';
+import { useToday } from '../../viewmodel/today.js';
+import Card from '../common/Card.jsx';
+import IconCircle from '../common/IconCircle.jsx';
+import ListRow from '../common/ListRow.jsx';
+import SectionTitle from '../common/SectionTitle.jsx';
+import { entryWords } from '../day/entryWords.js';
+
+/** A day's saved entries under a new one, latest first. Each opens over the form, which stays as it is. */
+const EarlierEntries = ({ form, kind, entries = [], markOf }) => {
+  const navigation = useNavigation();
+  const today = useToday();
+  const settings = useSettings();
+  if (form.opened.entry || entries.length === 0) return null;
+  const { date } = entries[0];
+  return (
+    <>
+      <SectionTitle>{date === today ? 'Earlier today' : `Logged on ${formatDay(date, today)}`}</SectionTitle>
+      <Card list>
+        {entries.toReversed().map((entry, index) => {
+          const { category, title, detail } = entryWords(kind, entry, settings);
+          return (
+            <ListRow
+              key={entry.id}
+              divided={index > 0}
+              start={markOf?.(entry) ?? <IconCircle category={category} />}
+              title={title}
+              detail={detail}
+              onPress={() => navigation.push(LOGGER_ROUTES[kind], { date, entryId: entry.id })}
+            />
+          );
+        })}
+      </Card>
+    </>
+  );
+};
+
+export default EarlierEntries;

@@ -1,0 +1,36 @@
+import { Text } from 'react-native';
+import { type } from '../../styles/shared.js';
+import { colors } from '../../styles/tokens.js';
+import { useEntryForm } from '../../viewmodel/useEntryForm.js';
+import Button from '../common/Button.jsx';
+import IconButton from '../common/IconButton.jsx';
+import Page from '../common/Page.jsx';
+import WhenPicker from '../common/WhenPicker.jsx';
+import ResumedCard from './ResumedCard.jsx';
+
+const EntryForm = ({ logger, opened, title, dateLabel, Fields }) => {
+  const form = useEntryForm(logger, opened);
+  const footer = (
+    <>
+      {form.problem && (
+        <Text role="alert" style={[type.problem, type.centred]}>
+          {form.problem}
+          {opened.entry && ' Or delete this entry.'}
+        </Text>
+      )}
+      <Button title={form.saveTitle} onPress={form.save} />
+    </>
+  );
+  const action = form.remove && (
+    <IconButton icon="trash-outline" label="Delete entry" color={colors.danger} onPress={form.remove} />
+  );
+  return (
+    <Page title={title} action={action} footer={footer}>
+      {opened.draft && <ResumedCard form={form} />}
+      <WhenPicker date={form.fields.date} clock={form.fields.clock} dateLabel={dateLabel} onChange={form.move} />
+      <Fields form={form} />
+    </Page>
+  );
+};
+
+export default EntryForm;

@@ -1,0 +1,20 @@
+import { useRoute } from '@react-navigation/native';
+import { useOpenedEntry } from '../../viewmodel/useOpenedEntry.js';
+import EmptyState from '../common/EmptyState.jsx';
+import Page from '../common/Page.jsx';
+import EntryForm from './EntryForm.jsx';
+
+/** Opens `logger` for the route's `{ date, entryId?, prefill? }`. `Fields` gets the `form` of `useEntryForm`. */
+const EntryLogger = ({ logger, title, ...props }) => {
+  const opened = useOpenedEntry(logger, useRoute().params);
+  if (opened && !opened.missing) {
+    return <EntryForm key={opened.key} logger={logger} opened={opened} title={title} {...props} />;
+  }
+  return (
+    <Page title={title}>
+      {opened && <EmptyState icon="trash-outline" text="This entry is no longer in the diary." />}
+    </Page>
+  );
+};
+
+export default EntryLogger;

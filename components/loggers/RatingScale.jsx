@@ -1,0 +1,50 @@
+import { StyleSheet, Text, View, useWindowDimensions } from 'react-native';
+import { type } from '../../styles/shared.js';
+import { TARGET, colors, fontSize, radius, space } from '../../styles/tokens.js';
+import Card from '../common/Card.jsx';
+import Touch from '../common/Touch.jsx';
+
+const RATINGS = [1, 2, 3, 4, 5];
+// The narrowest screen on which five words of the usual size stand side by side.
+const ROW_WIDTH = 315;
+
+/** Five steps with a word and a `markOf(rating, ink)` each. Nothing is preselected, and a second tap clears. */
+const RatingScale = ({ title, color, wordOf, markOf, value, onChange }) => {
+  const { width, fontScale } = useWindowDimensions();
+  const stacked = width < ROW_WIDTH * fontScale * fontSize(1);
+  const hint = <Text style={type.muted}>{value == null ? 'Not recorded' : 'Tap again to clear'}</Text>;
+  return (
+    <Card title={title} action={hint}>
+      <View role="group" aria-label={title} style={[styles.scale, stacked ? styles.stack : styles.row]}>
+        {RATINGS.map((rating) => {
+          const selected = rating === value;
+          return (
+            <Touch
+              key={rating}
+              label={`${title}, ${wordOf(rating).toLowerCase()}, ${rating} of 5`}
+              selected={selected}
+              onPress={() => onChange(selected ? null : rating)}
+              style={[styles.step, stacked ? styles.wide : styles.narrow, selected && { backgroundColor: color }]}
+            >
+              {markOf(rating, selected ? colors.onDark : color)}
+              <Text style={[styles.word, type.centred, selected && styles.chosen]}>{wordOf(rating)}</Text>
+            </Touch>
+          );
+        })}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  scale: { gap: space.xs },
+  row: { flexDirection: 'row' },
+  stack: { marginTop: space.s },
+  step: { alignItems: 'center', minHeight: TARGET, borderRadius: radius.control, backgroundColor: colors.well },
+  narrow: { flex: 1, gap: 6, paddingVertical: space.m },
+  wide: { flexDirection: 'row', gap: space.m, paddingHorizontal: space.m, paddingVertical: space.s },
+  word: { fontSize: fontSize(12), color: colors.text },
+  chosen: { color: colors.onDark, fontWeight: '600' },
+});
+
+export default RatingScale;

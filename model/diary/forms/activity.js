@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { listedType } from '../activities.js';
+import { fieldText, numberField, textField } from '../numbers.js';
+import { oneOf } from '../schemas/fields.js';
+import { INTENSITIES, LIMITS } from '../vocabulary.js';
+import { WHEN_SHAPE, moveWhen, newWhen, timeOf, whenOf } from './when.js';
+
+export const minutesField = numberField({ min: 1, max: LIMITS.activityMinutes, whole: true, unit: 'minutes' });
+
+/** What a regular, an earlier entry or Log again fills in. */
+export const activityFields = ({ type, intensity, minutes, savedActivityId } = {}) => ({
+  type: type ?? '',
+  intensity: intensity ?? null,
+  minutes: fieldText(minutes),
+  savedActivityId: savedActivityId ?? null,
+});
+
+export const activityForm = {
+  newFields: ({ date, now, prefill }) => ({
+    ...newWhen(date, now),
+    ...activityFields(prefill),
+    note: '',
+    regular: false,
+  }),
+  fieldsOf: ({ entry }) => ({ ...whenOf(entry), ...activityFields(entry), note: entry.note ?? '', regular: false }),
+  move: moveWhen,
+  isBlank: ({ type, intensity, minutes, note }) => intensity == null && `${type}${minutes}${note}`.trim() === '',
+  schema: () =>
+    z
+      .object({
+        ...WHEN_SHAPE,
+        type: textField(LIMITS.name),
+        intensity: oneOf(INTENSITIES).nullable(),
+        minutes: minutesField,
+        note: textField(LIMITS.note),
+        savedActivityId: z.string().nullable(),
+        regular: z.boolean(),
+      })
+      .refine(({ regular, type }) => !regular || type != null, {
+        path: ['type'],
+        message: 'Name the activity to save it as regular.',
+      }),
+  rowOf: (values) => ({
+    date: values.date,
+    time: timeOf(values),
+    type: listedType(values.type) ?? values.type,
+    intensity: values.intensity,
+    minutes: values.minutes,
+    note: values.note,
+    savedActivityId: values.savedActivityId,
+  }),
+};

@@ -1,0 +1,61 @@
+import { useCallback } from 'react';
+import { newId } from '../model/device/ids.js';
+import { capitalise } from '../model/diary/format.js';
+import { activityForm } from '../model/diary/forms/activity.js';
+import { moodForm, moodSubject } from '../model/diary/forms/mood.js';
+import { sleepForm } from '../model/diary/forms/sleep.js';
+import { stepsForm } from '../model/diary/forms/steps.js';
+import { waterForm } from '../model/diary/forms/water.js';
+import { loadRegulars, saveActivity } from '../model/storage/activities.js';
+import { loadDay } from '../model/storage/days.js';
+import { changeSettings } from '../model/storage/settings.js';
+import { saveSteps } from '../model/storage/steps.js';
+import { perform } from './diary.js';
+import { LOGGER_ROUTES } from './routes.js';
+import { useStored } from './useStored.js';
+
+// A logger is a form with its route, its table, its words, and `store(session, row, values, opened)`.
+
+const logger = (kind, table, form, own) => ({
+  kind,
+  route: LOGGER_ROUTES[kind],
+  table,
+  form,
+  subject: () => kind,
+  deleted: `${capitalise(kind)} entry deleted`,
+  store: (session, row) => session.put(table, [row]),
+  ...own,
+});
+
+export const WATER = logger('water', 'WaterEntry', waterForm, { blankProblem: 'Enter an amount.', addsAtOnce: true });
+
+export const ACTIVITY = logger('activity', 'ActivityEntry', activityForm, {
+  blankProblem: 'Fill in any one field.',
+  store: (session, row, { regular }) => saveActivity(session, row, { newRegularId: regular ? newId() : null }),
+});
+
+export const SLEEP = logger('sleep', 'SleepEntry', sleepForm, { blankProblem: 'Fill in any one field.' });
+
+export const STEPS = logger('steps', 'StepsEntry', stepsForm, {
+  keyedByDate: true,
+  blankProblem: 'Enter a number of steps, or change the goal.',
+  subject: ({ steps, goalTyped }) => (goalTyped && steps.trim() === '' ? 'goal' : 'steps'),
+  store: async (session, row, { goal, goalTyped }, { entry }) => {
+    await saveSteps(session, row, entry?.date);
+    if (goalTyped) await changeSettings(session, { stepGoal: goal });
+  },
+});
+
+export const MOOD = logger('mood', 'MoodEntry', moodForm, {
+  blankProblem: 'Choose a rating or write a note.',
+  subject: moodSubject,
+  deleted: 'Entry deleted',
+});
+
+/** What is already saved on the date that a logger logs to. */
+export const useLoggedDay = (date) => useStored(useCallback((session) => loadDay(session, date), [date]));
+
+export const useRegulars = () => useStored(loadRegulars) ?? [];
+
+export const removeRegular = (id) =>
+  perform((session) => session.remove('SavedActivity', [id]), { done: 'Regular activity removed' });
