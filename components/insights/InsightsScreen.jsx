@@ -1,6 +1,30 @@
+import { View } from 'react-native';
+import { layout } from '../../styles/shared.js';
+import { space } from '../../styles/tokens.js';
+import { useInsights } from '../../viewmodel/insights.js';
+import Button from '../common/Button.jsx';
 import Page from '../common/Page.jsx';
+import Segments from '../common/Segments.jsx';
+import InsightCards from './InsightCards.jsx';
+import PeriodHeader from './PeriodHeader.jsx';
 
-// PLACEHOLDER
-const InsightsScreen = () => <Page title="Insights" />;
+const SPANS = { day: 'Day', week: 'Week' };
+
+const InsightsScreen = ({ navigation }) => {
+  const { span, setSpan, date, first, last, isCurrent, shown, step, showToday } = useInsights();
+  const month = <Button kind="link" title="Month" onPress={() => navigation.navigate('Month', { date })} />;
+  return (
+    <Page title="Insights" action={month}>
+      <Segments options={SPANS} value={span} onChange={setSpan} />
+      <PeriodHeader span={span} first={first} last={last} isCurrent={isCurrent} onStep={step} />
+      {!isCurrent && (
+        <View style={[layout.row, { justifyContent: 'center', marginVertical: -space.s }]}>
+          <Button kind="link" title={span === 'day' ? 'Back to today' : 'Back to this week'} onPress={showToday} />
+        </View>
+      )}
+      {shown && <InsightCards key={`${shown.span} ${shown.first}`} span={shown.span} insights={shown.insights} />}
+    </Page>
+  );
+};
 
 export default InsightsScreen;

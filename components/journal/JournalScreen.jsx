@@ -1,6 +1,19 @@
+import { useJournal } from '../../viewmodel/journal.js';
 import Page from '../common/Page.jsx';
+import JournalFilters from './JournalFilters.jsx';
+import JournalList from './JournalList.jsx';
 
-// PLACEHOLDER
-const JournalScreen = () => <Page title="Journal" />;
+const JournalScreen = () => {
+  const { show, typed, feed, narrow, search, showEarlier } = useJournal();
+  return (
+    <Page title="Journal" scroll={false}>
+      <JournalList
+        feed={feed}
+        header={<JournalFilters show={show} typed={typed} onNarrow={narrow} onSearch={search} />}
+        onEarlier={showEarlier}
+      />
+    </Page>
+  );
+};
 
 export default JournalScreen;

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { Text, View } from 'react-native';
+import { layout, type } from '../../styles/shared.js';
+import { categoryColors, space } from '../../styles/tokens.js';
+import Button from '../common/Button.jsx';
+import Card from '../common/Card.jsx';
+import BarRow from './BarRow.jsx';
+import DailyBars from './DailyBars.jsx';
+import Figure from './Figure.jsx';
+
+/** Lays out one card of dayCards.js or weekCards.js. */
+const FigureCard = ({ title, category, figures = [], daily, bars = [], notes = [], needsWeight = false }) => {
+  const navigation = useNavigation();
+  const color = categoryColors[category];
+  return (
+    <Card title={title}>
+      {figures.length > 0 && (
+        <View style={[layout.wrap, { alignItems: 'flex-start', columnGap: space.l }]}>
+          {figures.map((figure) => (
+            <Figure key={figure.name} {...figure} />
+          ))}
+        </View>
+      )}
+      {daily && <DailyBars {...daily} color={color} />}
+      {bars.map((bar) => (
+        <BarRow key={bar.label} color={color} {...bar} />
+      ))}
+      {notes.filter(Boolean).map((note) => (
+        <Text key={note} style={type.muted}>
+          {note}
+        </Text>
+      ))}
+      {needsWeight && (
+        <Button
+          kind="link"
+          title="Add your weight in Settings to see calories out"
+          onPress={() => navigation.navigate('SettingsTab', { screen: 'Settings', pop: true })}
+        />
+      )}
+    </Card>
+  );
+};
+
+export default FigureCard;

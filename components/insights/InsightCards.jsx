@@ -1,0 +1,40 @@
+import { Text } from 'react-native';
+import { type } from '../../styles/shared.js';
+import { useSettings } from '../../viewmodel/settings.js';
+import Card from '../common/Card.jsx';
+import EmptyState from '../common/EmptyState.jsx';
+import GradeMixBar from '../common/GradeMixBar.jsx';
+import { dayCards } from './dayCards.js';
+import FigureCard from './FigureCard.jsx';
+import RatingCard from './RatingCard.jsx';
+import { weekCards } from './weekCards.js';
+
+const CARDS = { day: dayCards, week: weekCards };
+
+const NOTHING_LOGGED = {
+  day: 'Nothing was logged on this day. The charts fill in as you add entries.',
+  week: 'Nothing was logged in this week. The charts fill in as you add entries.',
+};
+
+const cardsOf = (cards) => cards.map((card) => <FigureCard key={card.title} {...card} />);
+
+const InsightCards = ({ span, insights }) => {
+  const settings = useSettings();
+  const { calories, food, habits } = CARDS[span](insights, settings);
+  return (
+    <>
+      {insights.empty && <EmptyState icon="stats-chart-outline" text={NOTHING_LOGGED[span]} />}
+      {cardsOf(calories)}
+      <Card title="Grade mix">
+        <GradeMixBar mix={insights.gradeMix} height={16} />
+        <Text style={type.muted}>Logged foods by grade, without plain water.</Text>
+      </Card>
+      <RatingCard track="mood" span={span} period={insights.mood} />
+      <RatingCard track="energy" span={span} period={insights.energy} />
+      {cardsOf(food)}
+      {cardsOf(habits)}
+    </>
+  );
+};
+
+export default InsightCards;

@@ -1,0 +1,25 @@
+import { Text } from 'react-native';
+import { formatDate, formatDay, nearDayName } from '../../model/diary/format.js';
+import { type } from '../../styles/shared.js';
+import { useToday } from '../../viewmodel/today.js';
+import Stepper from '../common/Stepper.jsx';
+
+const PeriodHeader = ({ span, first, last, isCurrent, onStep }) => {
+  const today = useToday();
+  const [name, dates] =
+    span === 'day'
+      ? [nearDayName(first, today) ?? formatDate(first, 'EEEE'), formatDay(first, today)]
+      : [isCurrent ? 'This week' : 'Week', `${formatDay(first, today)} to ${formatDay(last, today)}`];
+  return (
+    <Stepper unit={span} onStep={onStep} atEnd={isCurrent}>
+      <Text maxFontSizeMultiplier={1.5} style={[type.display, type.centred]}>
+        {name}
+      </Text>
+      <Text aria-live="polite" style={[type.muted, type.centred]}>
+        {dates}
+      </Text>
+    </Stepper>
+  );
+};
+
+export default PeriodHeader;

@@ -1,0 +1,36 @@
+import { Text } from 'react-native';
+import { details } from '../../model/diary/format.js';
+import { CATEGORIES } from '../../model/diary/vocabulary.js';
+import { type } from '../../styles/shared.js';
+import Card from '../common/Card.jsx';
+import Figure from './Figure.jsx';
+import RatingChart from './RatingChart.jsx';
+import { dayPoints, meanText, partPoints, spreadText } from './ratingWords.js';
+
+/** One track, mood or energy. The two never share a card, a chart or a figure. */
+const RatingCard = ({ track, span, period }) => {
+  const { ratings, byDay } = period;
+  const name = CATEGORIES[track];
+  const coverage = span === 'week' && `daily average over ${ratings?.recordedDays ?? 0} of ${byDay.length} days`;
+  return (
+    <Card title={name}>
+      <Figure name={name} value={meanText(ratings)} detail={details(coverage, spreadText(ratings))} />
+      <RatingChart track={track} points={span === 'week' ? dayPoints(period) : partPoints(period)} />
+      <Text style={type.muted}>
+        {ratings
+          ? 'A dot is the average, from 1 to 5, and a band is the range. Tap one for its entries.'
+          : `No ${track} was recorded.`}
+      </Text>
+      {span === 'week' && ratings && (
+        <>
+          <Text role="heading" aria-level={3} style={type.strong}>
+            {name} by part of day
+          </Text>
+          <RatingChart track={track} points={partPoints(period)} inRows dated />
+        </>
+      )}
+    </Card>
+  );
+};
+
+export default RatingCard;

@@ -1,0 +1,92 @@
+import { Fragment, useState } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { details } from '../../model/diary/format.js';
+import { CATEGORIES } from '../../model/diary/vocabulary.js';
+import { layout, type } from '../../styles/shared.js';
+import { TARGET, categoryColors, colors, radius, space, tint } from '../../styles/tokens.js';
+import Touch from '../common/Touch.jsx';
+import { COLUMN_TEXT_SCALE, chart, useColumnsFit } from './chartLayout.js';
+import { spoken } from './measureWords.js';
+import PointEntries from './PointEntries.jsx';
+import { RatingAxis, RatingColumn, RatingLine } from './RatingMarks.jsx';
+import { meanText } from './ratingWords.js';
+
+/** A point with ratings is a button. A gap is only described, since there is nothing behind it. */
+const Point = ({ track, point, selected, onToggle, style, children }) => {
+  const label = spoken(`${CATEGORIES[track]}, ${point.name}`, meanText(point.ratings), point.detail);
+  if (!point.ratings) {
+    return (
+      <View accessible role="img" aria-label={label} style={style}>
+        {children}
+      </View>
+    );
+  }
+  const wash = selected && { backgroundColor: tint(categoryColors[track]) };
+  return (
+    <Touch label={label} selected={selected} onPress={() => onToggle(point.key)} style={[style, wash]}>
+      {children}
+    </Touch>
+  );
+};
+
+/** The average and range of each of `points`. Tapping one lists its entries, which are `dated` if they span days. */
+const RatingChart = ({ track, points, inRows = false, dated = false }) => {
+  const inColumns = useColumnsFit() && !inRows;
+  const [openKey, setOpenKey] = useState(null);
+  const open = points.find((point) => point.key === openKey && point.ratings);
+  const entries = open && <PointEntries track={track} point={open} dated={dated} />;
+  const color = categoryColors[track];
+  const handleToggle = (key) => setOpenKey(key === openKey ? null : key);
+  const propsOf = (point) => ({ track, point, selected: point === open, onToggle: handleToggle });
+
+  if (inColumns) {
+    return (
+      <View style={layout.stack}>
+        <View style={chart.columns}>
+          <RatingAxis />
+          {points.map((point) => (
+            <Point key={point.key} {...propsOf(point)} style={[chart.column, styles.column]}>
+              <RatingColumn ratings={point.ratings} color={color} />
+              <Text maxFontSizeMultiplier={COLUMN_TEXT_SCALE} style={[chart.label, point.ratings && chart.value]}>
+                {meanText(point.ratings)}
+              </Text>
+              <Text maxFontSizeMultiplier={COLUMN_TEXT_SCALE} style={chart.label}>
+                {point.short}
+              </Text>
+            </Point>
+          ))}
+        </View>
+        {entries}
+      </View>
+    );
+  }
+  return (
+    <View>
+      {points.map((point) => (
+        <Fragment key={point.key}>
+          <Point {...propsOf(point)} style={styles.row}>
+            <View style={layout.spread}>
+              <Text style={[type.muted, { color: colors.text }]}>{point.short}</Text>
+              <Text style={[type.muted, layout.shrink]}>{details(meanText(point.ratings), point.detail)}</Text>
+            </View>
+            <RatingLine ratings={point.ratings} color={color} />
+          </Point>
+          {point === open && entries}
+        </Fragment>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  column: { paddingBottom: space.xs, borderRadius: radius.control },
+  row: {
+    minHeight: TARGET,
+    marginHorizontal: -space.s,
+    paddingHorizontal: space.s,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+  },
+});
+
+export default RatingChart;

@@ -1,0 +1,73 @@
+import { formatNumber } from '../../model/diary/format.js';
+import { SALT_REFERENCE_G } from '../../model/diary/insights.js';
+import { measureWords, valueText } from './measureWords.js';
+import {
+  ESTIMATE_NOTE,
+  PORTION_NOTE,
+  assumedNote,
+  foodGroupCard,
+  intensityBars,
+  macroCard,
+  needsWeight,
+  partBars,
+  scaleFor,
+} from './sharedCards.js';
+
+// Leaves room on the bar beyond the reference, so that it reads as a mark and not as a goal to fill.
+const ROOM_PAST_MARK = 1.25;
+
+/** A day's figures as the cards that FigureCard lays out. */
+export const dayCards = (insights, settings) => {
+  const { measures } = insights;
+  const words = measureWords(settings);
+  const lacks = (key) => (measures[key].missing > 0 ? words[key].lacks(measures[key].missing) : null);
+  const figure = (key, caption) => ({
+    name: words[key].name,
+    caption,
+    value: valueText(words[key], measures[key]),
+    detail: lacks(key),
+  });
+  const card = (key, category, rest) => ({ title: words[key].name, category, figures: [figure(key)], ...rest });
+  const against = (key, label, value, mark) => {
+    const amount = measures[key].value;
+    const said = `${valueText(words[key], measures[key])} against ${value}`;
+    const scale = scaleFor([amount, mark * ROOM_PAST_MARK]);
+    return { label, value, amount, mark, scale, said };
+  };
+  const { stepGoal } = settings;
+  return {
+    calories: [
+      {
+        title: 'Calories',
+        figures: [figure('kcalIn', 'In, from meals'), figure('kcalOut', 'Out, in activity')],
+        needsWeight: needsWeight(insights, settings),
+      },
+    ],
+    food: [
+      macroCard(insights, words, lacks, 'Percentages are shares of the energy from these three.'),
+      card('salt', 'meals', {
+        bars: [against('salt', 'Daily reference', words.salt.reference, SALT_REFERENCE_G)],
+        notes: [measures.salt.estimated && ESTIMATE_NOTE],
+      }),
+      foodGroupCard(insights),
+      card('fruitVeg', 'meals', { notes: [PORTION_NOTE] }),
+    ],
+    habits: [
+      card('activity', 'activity', { bars: intensityBars(insights, words), notes: [assumedNote(insights, words)] }),
+      card('water', 'water', {
+        bars: partBars(words.water, [
+          ['Logged as water', measures.water.loggedMl],
+          ['Plain water in meals', measures.water.mealMl],
+        ]),
+      }),
+      card('sleep', 'sleep', {
+        bars: [
+          { label: 'Quality', value: figure('sleepQuality').value, amount: measures.sleepQuality.value, scale: 5 },
+        ],
+      }),
+      card('steps', 'steps', {
+        bars: stepGoal == null ? [] : [against('steps', 'Your goal', formatNumber(stepGoal), stepGoal)],
+      }),
+    ],
+  };
+};

@@ -1,0 +1,57 @@
+import { countOf, details } from '../../model/diary/format.js';
+import { FRUIT_VEG_PORTION_G, MACROS } from '../../model/diary/insights.js';
+import { INTENSITIES } from '../../model/diary/vocabulary.js';
+import { FOOD_GROUPS } from '../../model/foods/groups.js';
+import { valueText } from './measureWords.js';
+
+// The parts that Day and Week word alike. A card is what FigureCard takes.
+
+/** A scale that holds every amount, and is never 0. */
+export const scaleFor = (amounts) => Math.max(...amounts.map((amount) => amount ?? 0)) || 1;
+
+const onOneScale = (bars) => bars.map((bar) => ({ ...bar, scale: scaleFor(bars.map(({ amount }) => amount)) }));
+
+export const PORTION_NOTE = `A portion is ${FRUIT_VEG_PORTION_G} g, from each food’s share of fruit, vegetables and pulses.`;
+
+export const ESTIMATE_NOTE = '≈ includes salt that is estimated from a food’s group.';
+
+/** `detailOf(key)` says what one macronutrient's figure rests on. */
+export const macroCard = ({ measures, macroSplit }, words, detailOf, note) => ({
+  title: 'Macronutrients',
+  category: 'meals',
+  bars: MACROS.map((key) => ({
+    label: words[key].name,
+    value: details(valueText(words[key], measures[key]), macroSplit && `${macroSplit[key]}%`, detailOf(key)),
+    amount: macroSplit?.[key],
+    scale: 100,
+  })),
+  notes: [macroSplit && note],
+});
+
+export const foodGroupCard = ({ foodGroups }) => ({
+  title: 'Food groups',
+  category: 'meals',
+  bars: onOneScale(
+    foodGroups.map(({ group, count }) => ({
+      label: FOOD_GROUPS[group] ?? 'No food group',
+      value: countOf(count, 'item'),
+      amount: count,
+    })),
+  ),
+  notes: [foodGroups.length === 0 && 'No foods logged.'],
+});
+
+/** Bars for the parts of one measure, from `[label, amount]` pairs. */
+export const partBars = (word, parts) =>
+  onOneScale(parts.map(([label, amount]) => ({ label, amount, value: valueText(word, { value: amount }) })));
+
+export const intensityBars = ({ intensity }, words) =>
+  partBars(
+    words.activity,
+    Object.entries(INTENSITIES).map(([level, label]) => [label, intensity[level]]),
+  );
+
+export const assumedNote = ({ intensity }, words) =>
+  intensity.assumed != null && `Moderate includes ${words.activity.format(intensity.assumed)} without an intensity.`;
+
+export const needsWeight = ({ measures }, { weightKg }) => weightKg == null && measures.kcalOut.value == null;
