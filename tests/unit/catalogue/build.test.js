@@ -102,6 +102,10 @@ test("a table dish keeps its row's values beside its ingredients", () => {
   assertHas('fndds:2', { kcal100: 300, fruitVegPct: 14, ingredients });
 });
 
+test("the fruit and vegetable estimate is no more than a food's water allows", () => {
+  assertHas('fndds:1', { fruitVegPct: 40 });
+});
+
 test('tables add household measures and densities after the curated portions', () => {
   const units = (id) => catalogue.byId(id).portions.map(({ unit, grams }) => `${unit}:${grams}`);
   assert.deepEqual(units('fndds:1'), ['slice:35', 'cup:48', 'large:43']);

@@ -14,11 +14,11 @@ export const SOURCE_FILES = {
   ),
   'usda-fndds/nutrients.csv': csv(
     'Food code,Energy (kcal),Protein (g),Carbohydrate (g),"Sugars, total (g)","Fiber, total dietary (g)",' +
-      'Total Fat (g),"Fatty acids, total saturated (g)",Sodium (mg),Alcohol (g)',
-    '1,250,9,50,5,3,3,1,400,0',
-    '2,300,14,33,3,2,12,7,500,0',
-    '3,700,60,60,0,0,25,1,0,0',
-    '4,500,10,10,0,0,1,0,0,0',
+      'Total Fat (g),"Fatty acids, total saturated (g)",Sodium (mg),Alcohol (g),Water (g)',
+    '1,250,9,50,5,3,3,1,400,0,32',
+    '2,300,14,33,3,2,12,7,500,0,40',
+    '3,700,60,60,0,0,25,1,0,0,0',
+    '4,500,10,10,0,0,1,0,0,0,0',
   ),
   'usda-fndds/portions.csv': csv(
     'Food code,Portion description,Portion weight (g)',
@@ -28,6 +28,7 @@ export const SOURCE_FILES = {
   ),
   'usda-fndds/fped_2017_2020.csv': csv(
     ['FOODCODE', ...FPED_KINDS.map((kind) => `${kind} (cup eq)`)].join(','),
+    '1,0,0,0,0,0,1,0,0',
     '2,0,0,0,0,0,0,0.1,0',
   ),
   'usda-fndds/reports_2017_2020.csv': csv('food_code,reports_day1,reports_day2', '1,90,80', '2,9,8'),

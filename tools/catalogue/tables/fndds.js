@@ -24,9 +24,12 @@ const GRAMS_PER_CUP = {
   V_LEGUMES: 175,
 };
 
-const fruitVegEstimate = (cups) => {
+// FPED also counts cassava flour and gram flour, which Nutri-Score does not. A dry food holds little fresh produce.
+const WATER_SHARE_OF_PRODUCE = 0.8;
+
+const fruitVegEstimate = (cups, waterGrams) => {
   const grams = Object.entries(GRAMS_PER_CUP).map(([kind, perCup]) => amount(cups[`${kind} (cup eq)`]) * perCup);
-  return Math.min(100, Math.round(sum(grams)));
+  return Math.round(Math.min(100, sum(grams), waterGrams / WATER_SHARE_OF_PRODUCE));
 };
 
 const householdMeasure = (row) => ({ text: row['Portion description'], grams: amount(row['Portion weight (g)']) });
@@ -47,7 +50,7 @@ export const readFndds = (folder) => {
       nutrients: withoutFibreInCarbs({ ...amounts(row, COLUMNS), kj100: null }),
       alcohol: amount(row['Alcohol (g)']),
       measures: (portions.get(code) ?? []).map(householdMeasure),
-      fruitVegPct: patterns.has(code) ? fruitVegEstimate(patterns.get(code)) : null,
+      fruitVegPct: patterns.has(code) ? fruitVegEstimate(patterns.get(code), amount(row['Water (g)'])) : null,
       reports: reported ? amount(reported.reports_day1) + amount(reported.reports_day2) : null,
     };
   });
