@@ -15,6 +15,8 @@ import { LOGGER_ROUTES } from './routes.js';
 import { useStored } from './useStored.js';
 
 // A logger is a form with its route, its table, its words, and `store(session, row, values, opened)`.
+// `keyedByDate` is for one entry a day, `addsAtOnce` for buttons that save without the form, and `clears` tells
+// when saving removes the entry.
 
 const logger = (kind, table, form, own) => ({
   kind,
@@ -38,6 +40,7 @@ export const SLEEP = logger('sleep', 'SleepEntry', sleepForm, { blankProblem: 'F
 
 export const STEPS = logger('steps', 'StepsEntry', stepsForm, {
   keyedByDate: true,
+  clears: (row, { entry }) => entry != null && row.steps == null,
   blankProblem: 'Enter a number of steps, or change the goal.',
   subject: ({ steps, goalTyped }) => (goalTyped && steps.trim() === '' ? 'goal' : 'steps'),
   store: async (session, row, { goal, goalTyped }, { entry }) => {

@@ -63,7 +63,7 @@ export const useEntryForm = (logger, opened) => {
 
   const store = async (values) => {
     const row = { id: key, createdAt: new Date().toISOString(), ...entry, ...form.rowOf(values, opened) };
-    const done = `${capitalise(logger.subject(getValues()))} saved`;
+    const done = logger.clears?.(row, opened) ? logger.deleted : `${capitalise(logger.subject(getValues()))} saved`;
     if (await close((session) => logger.store(session, row, values, opened), { done })) leave();
   };
 

@@ -30,8 +30,8 @@ const ActivityFields = ({ form }) => {
         />
         {fields.intensity == null && <Text style={type.muted}>With no intensity, it counts as moderate.</Text>}
         <FormField control={form.control} name="minutes" label="Duration (minutes)" inputMode="numeric" />
-        <NoteField form={form} />
         <ToggleRow title="Save as regular" value={fields.regular} onChange={(regular) => change({ regular })} />
+        <NoteField form={form} />
       </Card>
       <CaloriesOut form={form} />
       <EarlierEntries form={form} kind="activity" entries={day?.activities} />

@@ -6,7 +6,7 @@ import Chip from '../common/Chip.jsx';
 import FormField from '../common/FormField.jsx';
 import Sheet from '../common/Sheet.jsx';
 
-const SUGGESTED = 5;
+const SUGGESTED = 4;
 const BY_NAME = [...ACTIVITY_TYPES].sort((one, other) => one.localeCompare(other, 'en'));
 
 /** Free text, with the listed types that match it a tap away. */

@@ -1,0 +1,95 @@
+import { screen } from '@testing-library/react-native';
+import { changeSettings } from '../../model/storage/settings.js';
+import { daysAgo, hold, launchApp, pickMoment, storedRows, tap, today, typeInto } from './support/app.jsx';
+
+const at = (hours, minutes) => new Date(2001, 0, 15, hours, minutes);
+
+test('acceptance 8: a regular activity prefills type, intensity and minutes', async () => {
+  await launchApp((session) => changeSettings(session, { weightKg: 70 }));
+  await tap(/^Activity, /);
+  await tap('Cycling');
+  await tap('Vigorous');
+  await typeInto('Duration (minutes)', '30');
+  await tap('Save as regular', 'checkbox');
+  await tap('Save activity');
+  await tap(/^Activity, 30 min/);
+  await tap('Regular: Cycling · Vigorous · 30 min');
+  expect(screen.getByLabelText('Type')).toHaveDisplayValue('Cycling');
+  expect(screen.getByRole('button', { name: 'Vigorous' })).toBeSelected();
+  expect(screen.getByLabelText('Duration (minutes)')).toHaveDisplayValue('30');
+  expect(screen.getByText('350 kcal')).toBeOnTheScreen();
+  await tap('Save activity');
+  expect(await storedRows('ActivityEntry')).toMatchObject([{ kcalOut: 350 }, { kcalOut: 350 }]);
+  expect(await storedRows('SavedActivity')).toMatchObject([{ useCount: 2 }]);
+});
+
+test('acceptance 9: bedtime 23:30 and wake time 07:00 give 7 h 30 m', async () => {
+  await launchApp();
+  await tap(/^Sleep, /);
+  // A date with no clock change anywhere, so that this holds on any day.
+  await tap(/change date$/);
+  await pickMoment('Wake date', new Date(2025, 5, 11, 12));
+  await pickMoment('Bedtime', at(23, 30));
+  await pickMoment('Wake time', at(23, 30));
+  await tap('Save sleep');
+  expect(screen.getByText('Bedtime and wake time are the same.')).toBeOnTheScreen();
+  await pickMoment('Wake time', at(7, 0));
+  expect(screen.getByText('7 h 30 m')).toBeOnTheScreen();
+  await tap('Quality, good, 4 of 5');
+  await tap('Save sleep');
+  expect(await storedRows('SleepEntry')).toMatchObject([{ date: '2025-06-11', minutes: 450, quality: 4 }]);
+});
+
+test('a long press on the water tile adds a glass, with Undo', async () => {
+  await launchApp();
+  await hold(/^Water, nothing/);
+  expect(await storedRows('WaterEntry')).toMatchObject([{ date: today(), ml: 250 }]);
+  await tap('Undo');
+  expect(await storedRows('WaterEntry')).toEqual([]);
+});
+
+test('water adds a bottle at once, and a custom amount up to 3,000 ml', async () => {
+  await launchApp();
+  await tap(/^Water, /);
+  await tap('Add a bottle, 500 ml');
+  expect(screen.getByText('500 ml on this day')).toBeOnTheScreen();
+  await typeInto('Custom amount (ml)', '3001');
+  await tap('Save water');
+  expect(screen.getByText('Enter 1 to 3,000 ml.')).toBeOnTheScreen();
+  await typeInto('Custom amount (ml)', '3000');
+  await tap('Save water');
+  expect(screen.getByRole('button', { name: 'Water, 3,500 ml' })).toBeOnTheScreen();
+});
+
+test('0 steps is a record, blank is none, and the goal can be changed and removed', async () => {
+  await launchApp();
+  await tap(/^Steps, /);
+  await typeInto('Number of steps', '0');
+  await typeInto('Daily goal', '0');
+  await tap('Save steps');
+  expect(screen.getByText('Enter 1 to 100,000 steps.')).toBeOnTheScreen();
+  await typeInto('Daily goal', '6.000');
+  await tap('Save steps');
+  await tap('Steps, 0, of 6,000');
+  await typeInto('Number of steps', '');
+  await tap('Remove goal');
+  await tap(/^Save /);
+  expect(await storedRows('StepsEntry')).toEqual([]);
+  expect(await storedRows('Settings')).toMatchObject([{ stepGoal: null }]);
+});
+
+test('moving steps onto a day with a figure says so, and can be undone', async () => {
+  const figures = [
+    { date: daysAgo(1), steps: 4000 },
+    { date: today(), steps: 900 },
+  ];
+  await launchApp((session) => session.put('StepsEntry', figures));
+  await tap(/^Steps, 900/);
+  await tap(/change date$/);
+  await pickMoment('Date', new Date(`${daysAgo(1)}T12:00`));
+  expect(screen.getByText(/moves this figure.*replaces 4,000 steps/)).toBeOnTheScreen();
+  await tap('Save steps');
+  expect(await storedRows('StepsEntry')).toEqual([{ date: daysAgo(1), steps: 900 }]);
+  await tap('Undo');
+  expect(await storedRows('StepsEntry')).toEqual(expect.arrayContaining(figures));
+});
