@@ -24,6 +24,7 @@ import RememberedLinksScreen from './components/meal/RememberedLinksScreen.jsx';
 import MonthScreen from './components/month/MonthScreen.jsx';
 import MoodScreen from './components/mood/MoodScreen.jsx';
 import PastMealsScreen from './components/recipes/PastMealsScreen.jsx';
+import RecipeEditorScreen from './components/recipes/RecipeEditorScreen.jsx';
 import RecipeScreen from './components/recipes/RecipeScreen.jsx';
 import BackupScreen from './components/settings/BackupScreen.jsx';
 import CreditsScreen from './components/settings/CreditsScreen.jsx';
@@ -57,6 +58,7 @@ export const OVER_TABS = {
   OwnFood: OwnFoodScreen,
   PastMeals: PastMealsScreen,
   Recipe: RecipeScreen,
+  RecipeEditor: RecipeEditorScreen,
   Water: WaterScreen,
   Activity: ActivityScreen,
   Sleep: SleepScreen,

@@ -1,14 +1,16 @@
 import { create } from 'zustand';
 import { phoneLanguage } from '../model/device/locale.js';
 import { ownFoodAsFood } from '../model/meals/ownFoods.js';
+import { recipeAsFood } from '../model/meals/recipes.js';
 import { loadCatalogue, loadFoodUsage } from '../model/storage/foods.js';
+import { loadRecipes } from '../model/storage/recipes.js';
 import { announceChange, diaryStore, onDiaryChange, readDiary } from './diary.js';
 import { showFailure } from './notice.js';
 
 const PERSONAL_TABLES = ['OwnFood', 'FoodLink', 'Meal', 'Recipe'];
 
 /** What the person has taught the app. `usage` maps food ids to times eaten lately, latest first. */
-export const usePersonalFoods = create(() => ({ ownFoods: [], links: new Map(), usage: new Map() }));
+export const usePersonalFoods = create(() => ({ ownFoods: [], recipes: [], links: new Map(), usage: new Map() }));
 
 // Required on first use, so that the catalogue is not read before Home shows.
 const bundledFoods = () => require('../model/foods/bundled.js').bundledFoods();
@@ -29,8 +31,10 @@ export const useFoodContext = () => foodContext(usePersonalFoods());
 const loadPersonalFoods = async (session) => {
   const { ownFoods, links } = await session.selectMany({ ownFoods: ['OwnFood'], links: ['FoodLink'] });
   const usage = await loadFoodUsage(session);
+  const recipes = await loadRecipes(session);
   return {
-    ownFoods: ownFoods.map(ownFoodAsFood),
+    ownFoods: [...recipes.map(recipeAsFood), ...ownFoods.map(ownFoodAsFood)],
+    recipes,
     links: new Map(links.map((link) => [link.words, link.foodId])),
     usage: new Map(usage.map(({ foodId, times }) => [foodId, times])),
   };

@@ -1,6 +1,6 @@
 import { combineItems, editItem, removeItem, takeApart } from '../model/meals/draft.js';
 import { ingredientParts, relinkItem, shareWeight, splitItem } from '../model/meals/itemEdits.js';
-import { itemFromPhrase } from '../model/meals/items.js';
+import { itemsOfPhrase } from '../model/meals/parsedText.js';
 import { findItem } from '../model/meals/tree.js';
 import { candidateFoods } from '../model/parsing/linking.js';
 import { parseMeal } from '../model/parsing/parseMeal.js';
@@ -19,7 +19,7 @@ export const changeItem = (id, edit, typing = null) =>
 export const relink = (id, food) => changeItem(id, (item) => relinkItem(item, food, mealContext().lang));
 
 /** A saved recipe stands for several items, so one item cannot be linked to it. */
-export const isLinkable = (food) => food.source.table !== 'saved';
+export const isLinkable = (food) => !food.recipe;
 
 /** The other foods that the item's words may mean, with its raw or cooked twin among the first. */
 export const runnersUp = (item, context) => {
@@ -42,7 +42,7 @@ export const typedParts = (item, text) => {
   const context = mealContext();
   return shareWeight(
     item,
-    parseMeal(text, context).phrases.map((phrase) => itemFromPhrase(phrase, context)),
+    parseMeal(text, context).phrases.flatMap((phrase) => itemsOfPhrase(phrase, context)),
   );
 };
 

@@ -2,22 +2,27 @@ import { newId } from '../model/device/ids.js';
 import { dateOf } from '../model/diary/dates.js';
 import { formatNumber } from '../model/diary/format.js';
 import { SLOTS } from '../model/diary/vocabulary.js';
-import { addItems, isEmptyDraft } from '../model/meals/draft.js';
+import { addItems, holdsNoFood } from '../model/meals/draft.js';
 import { itemFromFood } from '../model/meals/items.js';
 import { LabelForm } from '../model/meals/label.js';
 import { applyParsedText, hasUnparsedText, releaseItems } from '../model/meals/parsedText.js';
 import { quickAddItem } from '../model/meals/quickAdd.js';
+import { addPastMeal, addRecipe } from '../model/meals/reuse.js';
 import { allItems, mapItems } from '../model/meals/tree.js';
 import { linkKey } from '../model/parsing/linking.js';
 import { MAX_MEAL_TEXT, parseMeal } from '../model/parsing/parseMeal.js';
 import { removeMeal, saveDraft } from '../model/storage/meals.js';
+import { markRecipeUsed } from '../model/storage/recipes.js';
 import { perform } from './diary.js';
 import { foodContext } from './foods.js';
 import { closeDraft, currentDraft, editDraft } from './mealDraft.js';
 import { refineOnline } from './onlineParse.js';
 
 /** All that the meal rules need from outside. */
-export const mealContext = () => ({ ...foodContext(), newId, now: new Date(), today: dateOf(new Date()) });
+export const mealContext = () => {
+  const now = new Date();
+  return { ...foodContext(), newId, now, today: dateOf(now), raw: currentDraft().editsRecipeId != null };
+};
 
 export const textProblem = (text) =>
   text?.length > MAX_MEAL_TEXT
@@ -36,11 +41,18 @@ const parseOnDevice = () => {
 };
 
 export const parseMealText = () => {
-  // The device's draft shows at once, and nothing waits for the server.
-  refineOnline(parseOnDevice());
+  const phrases = parseOnDevice();
+  // Nothing waits for the server. It takes weights as cooked, so a recipe stays on the device.
+  if (!currentDraft().editsRecipeId) refineOnline(phrases);
 };
 
-export const addFood = (food) => editDraft((draft) => addItems(draft, [itemFromFood(food, mealContext())]));
+export const addFromPast = ({ kind, entry }) =>
+  editDraft((draft) => (kind === 'recipe' ? addRecipe : addPastMeal)(draft, entry, newId));
+
+export const addFood = (food) =>
+  food.recipe
+    ? addFromPast({ kind: 'recipe', entry: food.recipe })
+    : editDraft((draft) => addItems(draft, [itemFromFood(food, mealContext())]));
 
 export const typeQuickAdd = (fields) => editDraft((draft) => ({ ...draft, quickAdd: fields }), 'quickAdd');
 
@@ -64,7 +76,7 @@ const chosenLinks = (items, now) => {
 
 /** What stands in the way of Save: 'empty', 'describe' or 'quickAdd'; null when nothing does. */
 export const saveObstacle = (draft) => {
-  if (isEmptyDraft(draft)) return 'empty';
+  if (holdsNoFood(draft)) return 'empty';
   if (textProblem(draft.sourceText)) return 'describe';
   return draft.quickAdd && !LabelForm.safeParse(draft.quickAdd).success ? 'quickAdd' : null;
 };
@@ -78,16 +90,22 @@ export const completedDraft = () => {
   return { draft: withQuickAdd(draft, item), ownFoods: ownFood ? [ownFood] : [] };
 };
 
-/** Links are learnt here and not when they are chosen, so that Undo and Discard teach nothing. */
+/** Links are learnt on Save and not when they are chosen, so that Undo and Discard teach nothing. */
+export const storeWhatDraftTaught = async (session, { draft, ownFoods }) => {
+  await session.put('OwnFood', ownFoods);
+  await session.put('FoodLink', chosenLinks(draft.items, new Date()));
+};
+
 export const saveMeal = () => {
   const now = new Date();
-  const { draft, ownFoods } = completedDraft();
+  const completed = completedDraft();
+  const { draft } = completed;
   const items = mapItems(draft.items, () => ({ linkChosen: false }));
   return closeDraft(
     async (session) => {
-      await session.put('OwnFood', ownFoods);
-      await session.put('FoodLink', chosenLinks(draft.items, now));
+      await storeWhatDraftTaught(session, completed);
       await saveDraft(session, { ...draft, items, updatedAt: now.toISOString() });
+      if (!draft.editsMealId) await markRecipeUsed(session, draft.recipeId, now);
     },
     { done: `${SLOTS[draft.slot]} saved`, failed: 'The meal was not saved.' },
   );
@@ -96,7 +114,7 @@ export const saveMeal = () => {
 export const deleteMeal = () => {
   const { id, editsMealId } = currentDraft();
   return closeDraft((session) => removeMeal(session, editsMealId ?? id), {
-    done: editsMealId ? 'Meal deleted' : 'Unfinished meal discarded',
+    done: editsMealId ? 'Meal deleted' : 'Discarded',
     failed: 'The meal was not deleted.',
   });
 };

@@ -23,6 +23,15 @@ export const openDraft = (draft, { stored = false } = {}) => {
   withdrawUndo();
 };
 
+/** For an editor that opens over another: gives the function that puts the present draft back. */
+export const setDraftAside = () => {
+  const aside = useMealDraft.getState();
+  return () => {
+    // Unless a third draft was opened meanwhile.
+    if (currentDraft()?.editsRecipeId) useMealDraft.setState(aside);
+  };
+};
+
 const storeSoon = (draft) => {
   const nothingToKeep = draft === useMealDraft.getState().original || isEmptyDraft(draft);
   autosave(draft.id, (session) =>
@@ -70,7 +79,7 @@ export const closeDraft = async (job, messages) => {
 
 export const discardMealDraft = (id) => {
   cancelAutosave(id);
-  return perform((session) => removeMeal(session, id), { done: 'Unfinished meal discarded' });
+  return perform((session) => removeMeal(session, id), { done: 'Discarded' });
 };
 
 onDiaryReset(() => useMealDraft.setState(NO_DRAFT));

@@ -17,6 +17,8 @@ export const showNotice = (text, action = null) => {
   timer = setTimeout(dismissNotice, SHOWN_MS);
 };
 
+export const rewordNotice = (text) => showNotice(text, useNotice.getState().notice.action);
+
 /** For when something has changed since, so that the offered Undo would take back the wrong thing. */
 export const withdrawUndo = () => {
   if (useNotice.getState().notice?.failure === false) dismissNotice();

@@ -1,59 +1,90 @@
 import { useEffect, useState } from 'react';
 import { newId } from '../model/device/ids.js';
+import { dateOf } from '../model/diary/dates.js';
+import { fieldText } from '../model/diary/numbers.js';
 import { draftToEdit, newDraft } from '../model/meals/draft.js';
+import { blankRecipe, freshItems } from '../model/meals/recipes.js';
+import { addPastMeal, addRecipe } from '../model/meals/reuse.js';
 import { allItems } from '../model/meals/tree.js';
 import { loadLoggedSlots, loadMeal, loadMealDrafts } from '../model/storage/meals.js';
+import { loadRecipe } from '../model/storage/recipes.js';
 import { flushAutosaves } from './autosave.js';
 import { readDiary } from './diary.js';
 import { openDraft } from './mealDraft.js';
 import { showFailure } from './notice.js';
 import { useStored } from './useStored.js';
 
-const findDraft = async (session, { date, entryId, draftId, itemId }) => {
-  if (entryId || draftId) {
-    const drafts = await loadMealDrafts(session);
-    const unfinished = drafts.find((draft) => (entryId ? draft.editsMealId === entryId : draft.id === draftId));
+const mustExist = (found) => {
+  if (!found) throw new Error('It is no longer in the diary.');
+  return found;
+};
+
+/** A new draft for the date: blank, or a copy of an earlier meal or a serving of a recipe. */
+export const startDraft = async (session, { date, reuseMealId, reuseRecipeId }) => {
+  const draft = newDraft({ id: newId(), date, now: new Date(), loggedSlots: await loadLoggedSlots(session, date) });
+  if (reuseMealId) return addPastMeal(draft, mustExist(await loadMeal(session, reuseMealId)), newId);
+  return reuseRecipeId ? addRecipe(draft, mustExist(await loadRecipe(session, reuseRecipeId)), newId) : draft;
+};
+
+const startRecipeDraft = async (session, recipeId) => {
+  const now = new Date();
+  const recipe = recipeId ? mustExist(await loadRecipe(session, recipeId)) : blankRecipe(newId(), now);
+  return {
+    ...newDraft({ id: newId(), date: dateOf(now), now }),
+    editsRecipeId: recipe.id,
+    recipeFields: {
+      name: recipe.name,
+      servings: fieldText(recipe.servings),
+      cookedGrams: fieldText(recipe.cookedGrams),
+    },
+    items: freshItems(recipe.items, newId),
+  };
+};
+
+const findDraft = async (session, wanted) => {
+  const { entryId, draftId, recipeId, itemId } = wanted;
+  if (entryId || draftId || recipeId) {
+    const unfinished = (await loadMealDrafts(session)).find(
+      (draft) => draft.id === draftId || draft.editsMealId === entryId || draft.editsRecipeId === recipeId,
+    );
     if (unfinished) return { draft: unfinished, stored: true };
   }
-  if (!entryId) {
-    return {
-      draft: newDraft({ id: newId(), date, now: new Date(), loggedSlots: await loadLoggedSlots(session, date) }),
-    };
-  }
-  const meal = await loadMeal(session, entryId);
-  if (!meal) throw new Error('It is no longer in the diary.');
+  if (wanted.asRecipe) return { draft: await startRecipeDraft(session, recipeId) };
+  if (!entryId) return { draft: await startDraft(session, wanted) };
+  const meal = mustExist(await loadMeal(session, entryId));
   const draft = draftToEdit(meal, newId);
   const place = allItems(meal.items).findIndex((item) => item.id === itemId);
   return { draft, itemId: allItems(draft.items)[place]?.id };
 };
 
 /**
- * Opens the draft that a route asks for: a new one for `date`, an edit of the saved meal `entryId`, or the unfinished
- * `draftId`. With `keepDraft` the one that is open already stays. Null until it is open; then `itemId` is the draft's
- * copy of the saved item that was asked for, unless an earlier unfinished edit was resumed instead.
+ * Opens the draft that a route's params ask for: a new one (see `startDraft`), an edit of the saved meal `entryId`,
+ * the unfinished `draftId`, or with `asRecipe` a new recipe or an edit of `recipeId`. With `keepDraft` the one that
+ * is open already stays. Null until it is open; then `itemId` is the draft's copy of the saved item that was asked
+ * for, unless an earlier unfinished edit was resumed instead.
  */
-export const useOpenMeal = ({ date, entryId, draftId, itemId, keepDraft = false }) => {
+export const useOpenMeal = (params) => {
   const [opened, setOpened] = useState(null);
   useEffect(() => {
-    if (keepDraft) return undefined;
+    if (params.keepDraft) return undefined;
     let wanted = true;
     flushAutosaves()
-      .then(() => readDiary((session) => findDraft(session, { date, entryId, draftId, itemId })))
+      .then(() => readDiary((session) => findDraft(session, params)))
       .then(
         (found) => {
           if (!wanted) return;
           openDraft(found.draft, found);
           setOpened({ itemId: found.itemId });
         },
-        (error) => showFailure('The meal could not be opened.', error),
+        (error) => showFailure('This could not be opened.', error),
       );
     return () => {
       wanted = false;
     };
-  }, [date, entryId, draftId, itemId, keepDraft]);
+  }, [params]);
   // Leaving stores the draft at once, so that Home can list it.
   useEffect(() => () => void flushAutosaves(), []);
-  return keepDraft ? { itemId } : opened;
+  return params.keepDraft ? params : opened;
 };
 
 export const useUnfinishedMeals = () => useStored(loadMealDrafts) ?? [];

@@ -3,12 +3,12 @@ import { TARGET, colors, fontSize, radius, space } from '../../styles/tokens.js'
 import Icon from './Icon.jsx';
 import Touch from './Touch.jsx';
 
-const Chip = ({ title, icon, iconColor, endIcon, selected, style, ...props }) => {
+const Chip = ({ title, icon, iconColor, endIcon, selected, lines, style, ...props }) => {
   const ink = selected ? colors.onDark : colors.text;
   return (
     <Touch selected={selected} style={[styles.chip, selected && styles.selected, style]} {...props}>
       {icon && <Icon name={icon} size={16} color={selected ? ink : (iconColor ?? ink)} />}
-      <Text style={[styles.title, { color: ink }]} numberOfLines={2}>
+      <Text style={[styles.title, { color: ink }]} numberOfLines={lines}>
         {title}
       </Text>
       {endIcon && <Icon name={endIcon} size={16} color={ink} />}

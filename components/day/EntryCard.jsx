@@ -24,7 +24,7 @@ const EntryCard = ({ kind, entry, brief = false }) => {
         title={title}
         detail={detail}
         onPress={() => openEntry(navigation, kind, entry)}
-        action={REPEATABLE.includes(kind) && <LogAgainButton kind={kind} entry={entry} />}
+        action={REPEATABLE.includes(kind) && <LogAgainButton kind={kind} entry={entry} name={title} />}
       />
     </Card>
   );

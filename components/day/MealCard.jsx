@@ -27,7 +27,7 @@ const MealCard = ({ meal, brief }) => {
         detail={[names, facts].filter(Boolean).join('\n')}
         end={<GradeBadge grade={grade} />}
         onPress={() => openEntry(navigation, 'meal', meal)}
-        action={<LogAgainButton kind="meal" entry={meal} />}
+        action={<LogAgainButton kind="meal" entry={meal} name={SLOTS[meal.slot]} />}
       />
       {!brief && <ItemList items={meal.items} onOpen={handleOpenItem} dividedFirst />}
       {!brief && <NutrientLine items={meal.items} />}

@@ -22,6 +22,14 @@ const mealRow = (draft) => ({
   discard: discardMealDraft,
 });
 
+const recipeRow = (draft) => ({
+  ...mealRow(draft),
+  date: null,
+  title: draft.recipeFields?.name || 'Recipe',
+  route: 'RecipeEditor',
+  params: { asRecipe: true, draftId: draft.id },
+});
+
 const formRow = ({ id, date, form, entryId }) => ({
   id,
   date,
@@ -35,7 +43,10 @@ const formRow = ({ id, date, form, entryId }) => ({
 const UnfinishedList = ({ mealDrafts, formDrafts = [], onResume }) => {
   const navigation = useNavigation();
   const today = useToday();
-  const rows = [...mealDrafts.map(mealRow), ...formDrafts.map(formRow)];
+  const rows = [
+    ...mealDrafts.map((draft) => (draft.editsRecipeId ? recipeRow : mealRow)(draft)),
+    ...formDrafts.map(formRow),
+  ];
   if (rows.length === 0) return null;
   const handleResume = onResume ?? navigation.navigate;
   return (
@@ -45,7 +56,7 @@ const UnfinishedList = ({ mealDrafts, formDrafts = [], onResume }) => {
           key={row.id}
           divided
           title={`Resume: ${row.title}`}
-          detail={details(dayName(row.date, today), row.preview)}
+          detail={details(row.date && dayName(row.date, today), row.preview)}
           onPress={() => handleResume(row.route, row.params)}
           action={
             <IconButton

@@ -27,6 +27,7 @@ const activityNames = (activities) => {
 export const tileFaces = ({ day, summary, mealDrafts }, { waterUnit, stepGoal }) => {
   const { meals, water, activity, sleep } = summary;
   const [waterAmount, waterLabel] = waterParts(water.ml, waterUnit);
+  const unfinished = mealDrafts.filter((draft) => !draft.editsRecipeId).length;
   const faces = {
     meals: {
       route: LOGGER_ROUTES.meal,
@@ -35,7 +36,7 @@ export const tileFaces = ({ day, summary, mealDrafts }, { waterUnit, stepGoal })
       detail: details(
         meals.count > 0 && countOf(meals.count, 'meal'),
         meals.partialCount > 0 && `${meals.partialCount} partial`,
-        mealDrafts.length > 0 && `${mealDrafts.length} unfinished`,
+        unfinished > 0 && `${unfinished} unfinished`,
       ),
     },
     water: {

@@ -6,7 +6,9 @@ import Button from '../common/Button.jsx';
 
 const DeleteMealButton = () => {
   const navigation = useNavigation();
-  const title = useMealDraft(({ draft }) => (draft.editsMealId ? 'Delete meal' : !isEmptyDraft(draft) && 'Discard'));
+  const title = useMealDraft(({ draft, original }) =>
+    draft.editsMealId ? 'Delete meal' : !isEmptyDraft(draft) && draft !== original && 'Discard',
+  );
   const handlePress = async () => {
     if (await deleteMeal()) navigation.goBack();
   };

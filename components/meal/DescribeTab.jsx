@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { isEmptyDraft } from '../../model/meals/draft.js';
@@ -9,12 +10,14 @@ import Button from '../common/Button.jsx';
 import Field from '../common/Field.jsx';
 
 const DescribeTab = () => {
+  const navigation = useNavigation();
+  const writesRecipe = useMealDraft((state) => state.draft.editsRecipeId != null);
   const text = useMealDraft((state) => state.draft.sourceText) ?? '';
   const noFoodFound = useMealDraft(
     ({ draft }) => text.trim() !== '' && !hasUnparsedText(draft) && draft.phraseKeys.length === 0,
   );
-  const [startsEmpty] = useState(() => isEmptyDraft(currentDraft()));
-  const sendsText = useSendsMealText();
+  const [startsEmpty] = useState(() => navigation.isFocused() && isEmptyDraft(currentDraft()) && !writesRecipe);
+  const sendsText = useSendsMealText() && !writesRecipe;
   const problem = textProblem(text);
   const handleParse = () => {
     Keyboard.dismiss();
@@ -23,9 +26,9 @@ const DescribeTab = () => {
   return (
     <>
       <Field
-        label="Describe your meal"
+        label={writesRecipe ? 'Describe the ingredients' : 'Describe your meal'}
         caption={null}
-        placeholder="2 eggs, toast and coffee"
+        placeholder={writesRecipe ? '300 g rice, 500 g chicken, 2 onions' : '2 eggs, toast and coffee'}
         multiline
         autoFocus={startsEmpty}
         value={text}

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { Text, View } from 'react-native';
-import { details, formatKcal } from '../../model/diary/format.js';
+import { formatKcal } from '../../model/diary/format.js';
 import { LIMITS } from '../../model/diary/vocabulary.js';
 import { shownName } from '../../model/foods/names.js';
 import { SOURCE_NAMES } from '../../model/foods/sources.js';
@@ -51,7 +51,7 @@ const FoodCard = ({ item }) => {
         <View style={layout.fill}>
           <Text style={food ? type.strong : type.muted}>{food?.name ?? 'Not linked to a food'}</Text>
           {food && (
-            <Text style={type.muted}>{details(SOURCE_NAMES[food.table], `${formatKcal(food.kcal100)} per 100 g`)}</Text>
+            <Text style={type.muted}>{`${formatKcal(food.kcal100)} per 100 g\n${SOURCE_NAMES[food.table]}`}</Text>
           )}
         </View>
         <Button kind="link" title={food ? 'Relink' : 'Choose a food'} onPress={() => setRelinking(true)} />

@@ -2,7 +2,9 @@ import { memo } from 'react';
 import { capitalise, details, formatKcal } from '../../model/diary/format.js';
 import { shownName } from '../../model/foods/names.js';
 import { amountText } from '../../model/meals/amounts.js';
+import { summariseItems } from '../../model/meals/figures.js';
 import { blankItem, defaultAmount } from '../../model/meals/items.js';
+import { servingItems } from '../../model/meals/recipes.js';
 import { itemFigures } from '../../model/nutrition/itemFigures.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
 import { colors } from '../../styles/tokens.js';
@@ -12,13 +14,18 @@ import ListRow from '../common/ListRow.jsx';
 
 const ORIGINS = { own: 'My food', saved: 'My recipe', recipe: 'Estimate' };
 
+const usualPortion = (food) => {
+  if (food.recipe) return { ...summariseItems(servingItems(food.recipe)), amount: '1 serving' };
+  const item = { ...blankItem(food.id, ''), food, ...defaultAmount(food), amountAssumed: false };
+  return { ...itemFigures(item), amount: amountText(item) };
+};
+
 /** A food under the name that matched, with its default portion. `added` counts how often the meal holds it. */
 const FoodRow = ({ food, matchedName, lang, divided, verb, added, onPick }) => {
-  const portion = { ...blankItem(food.id, ''), food, ...defaultAmount(food), amountAssumed: false };
-  const { kcal, grade } = itemFigures(portion);
+  const { amount, kcal, grade } = usualPortion(food);
   const name = shownName(food, lang);
   const title = capitalise(matchedName);
-  const facts = details(ORIGINS[food.source.table], amountText(portion), formatKcal(kcal), gradeLabel(grade));
+  const facts = details(ORIGINS[food.source.table], amount, formatKcal(kcal), gradeLabel(grade).replace(' ', '\u00A0'));
   const detail = [
     title !== capitalise(name) && name,
     facts,

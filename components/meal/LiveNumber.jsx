@@ -4,7 +4,7 @@ import { useMealDraft } from '../../viewmodel/mealDraft.js';
 import Field from '../common/Field.jsx';
 
 /** The set of labels of the fields that show a problem, for the screen to hold back Done. */
-export const FieldsInError = createContext(null);
+export const FieldsInError = createContext(new Set());
 
 /**
  * A number that changes the draft as it is typed. `onValue` gets the number, null for blank,

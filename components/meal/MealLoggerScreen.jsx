@@ -1,55 +1,37 @@
-import { useState } from 'react';
-import { saveMeal, saveObstacle } from '../../viewmodel/mealActions.js';
+import { useRef } from 'react';
+import { saveMeal } from '../../viewmodel/mealActions.js';
 import { currentDraft, useMealDraft } from '../../viewmodel/mealDraft.js';
-import { showNotice } from '../../viewmodel/notice.js';
 import { leaveToDay } from '../../viewmodel/routes.js';
 import { useOpenMeal } from '../../viewmodel/useOpenMeal.js';
 import Button from '../common/Button.jsx';
 import Page from '../common/Page.jsx';
-import Segments from '../common/Segments.jsx';
 import RecipePanel from '../recipes/RecipePanel.jsx';
 import DeleteMealButton from './DeleteMealButton.jsx';
-import DescribeTab from './DescribeTab.jsx';
 import DraftItems from './DraftItems.jsx';
+import FoodTabs, { useFoodTabs } from './FoodTabs.jsx';
 import MealFooter from './MealFooter.jsx';
 import MealWhen from './MealWhen.jsx';
-import QuickAddTab from './QuickAddTab.jsx';
 import ResumeOffer from './ResumeOffer.jsx';
-import SearchTab from './SearchTab.jsx';
 
-const TABS = { describe: 'Describe', search: 'Search', quickAdd: 'Quick add' };
-
-const OBSTACLES = {
-  empty: 'There is nothing to save yet. Describe, search or quick add a food.',
-  describe: 'The text is too long to save.',
-  quickAdd: 'Quick add has a value to correct first.',
-};
+const titleFor = (savedMealId) => (savedMealId ? 'Edit meal' : 'Log a meal');
 
 const Logger = ({ navigation }) => {
-  const editing = useMealDraft((state) => state.draft.editsMealId != null);
-  const [tab, setTab] = useState(() => (currentDraft().quickAdd ? 'quickAdd' : 'describe'));
-  const [refusals, setRefusals] = useState(0);
+  const savedMealId = useMealDraft((state) => state.draft.editsMealId);
+  const scrollRef = useRef(null);
+  const tabs = useFoodTabs();
   const handleSave = async () => {
-    const obstacle = saveObstacle(currentDraft());
-    if (!obstacle) {
-      if (await saveMeal()) leaveToDay(navigation, currentDraft().date);
-      return;
-    }
-    showNotice(OBSTACLES[obstacle]);
-    if (obstacle in TABS) setTab(obstacle);
-    setRefusals(refusals + 1);
+    if (tabs.readyToSave() && (await saveMeal())) leaveToDay(navigation, currentDraft().date);
   };
+  const handlePastMeals = () => navigation.push('PastMeals', { date: currentDraft().date, intoDraft: true });
   return (
     <Page
-      title={editing ? 'Edit meal' : 'Log a meal'}
-      action={<Button kind="link" title="Past meals" onPress={() => navigation.navigate('PastMeals')} />}
+      title={titleFor(savedMealId)}
+      scrollRef={scrollRef}
+      action={<Button kind="link" title="Past meals" onPress={handlePastMeals} />}
       footer={<MealFooter title="Save meal" onSave={handleSave} />}
     >
       <MealWhen />
-      <Segments options={TABS} value={tab} onChange={setTab} />
-      {tab === 'describe' && <DescribeTab />}
-      {tab === 'search' && <SearchTab />}
-      {tab === 'quickAdd' && <QuickAddTab refusals={refusals} />}
+      <FoodTabs tabs={tabs} scrollRef={scrollRef} />
       <ResumeOffer />
       <DraftItems />
       <RecipePanel />
@@ -60,11 +42,12 @@ const Logger = ({ navigation }) => {
 
 const MealLoggerScreen = ({ navigation, route }) => {
   const opened = useOpenMeal(route.params);
-  const draftId = useMealDraft((state) => state.draft?.id);
+  // While a recipe is written on a screen above, the open draft is that one's.
+  const draftId = useMealDraft(({ draft }) => (draft?.editsRecipeId ? null : draft?.id));
   return opened && draftId ? (
     <Logger key={draftId} navigation={navigation} />
   ) : (
-    <Page title={route.params.entryId ? 'Edit meal' : 'Log a meal'} />
+    <Page title={titleFor(route.params.entryId)} />
   );
 };
 

@@ -14,14 +14,20 @@ import Card from '../common/Card.jsx';
 import { MAIN_NUTRIENTS, MORE_NUTRIENTS, grid, nutrientLabel } from './fieldGrid.js';
 import LiveNumber from './LiveNumber.jsx';
 
+const rounded = (value, decimals) => value && Number(value.toFixed(decimals));
+
 const asShown = (item, key, saltUnit) => {
   // An assumed weight is no reason to refuse what a label says.
   const grams = item.amountAssumed ? null : item.grams;
   const value = itemFigures(item)[key];
   if (key !== 'saltG' || saltUnit === 'salt')
-    return { label: nutrientLabel(key), value, schema: nutrientField(key, grams) };
+    return {
+      label: nutrientLabel(key),
+      value: rounded(value, key === 'saltG' ? 3 : 1),
+      schema: nutrientField(key, grams),
+    };
   const schema = numberField({ max: sodiumMg(nutrientLimit(key, grams)), unit: 'mg' }).transform(saltGrams);
-  return { label: 'Sodium mg', value: sodiumMg(value), schema };
+  return { label: 'Sodium mg', value: rounded(sodiumMg(value), 0), schema };
 };
 
 const NutrientsCard = ({ item }) => {

@@ -6,7 +6,7 @@ import UnfinishedList from '../day/UnfinishedList.jsx';
 
 const Offer = ({ openId }) => {
   const navigation = useNavigation();
-  const drafts = useUnfinishedMeals().filter((draft) => draft.id !== openId);
+  const drafts = useUnfinishedMeals().filter((draft) => draft.id !== openId && !draft.editsRecipeId);
   return <UnfinishedList mealDrafts={drafts} onResume={(_, params) => navigation.replaceParams(params)} />;
 };
 

@@ -8,13 +8,13 @@ import FoodList from './FoodList.jsx';
 import FoodSearchField from './FoodSearchField.jsx';
 import FoodSuggestions from './FoodSuggestions.jsx';
 
-const SearchTab = () => {
+const SearchTab = ({ onFocus }) => {
   const [query, setQuery] = useState('');
   const hits = useFoodSearch(query);
   const items = useMealDraft((state) => state.draft.items);
   return (
     <>
-      <FoodSearchField value={query} onChangeText={setQuery} />
+      <FoodSearchField value={query} onChangeText={setQuery} onFocus={onFocus} />
       {!hits && <FoodSuggestions items={items} />}
       {hits?.length === 0 && <EmptyState icon="search" text="No food has that name. Try another word, or Quick add." />}
       {hits?.length > 0 && (

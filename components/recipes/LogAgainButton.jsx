@@ -1,4 +1,21 @@
-// PLACEHOLDER
-const LogAgainButton = () => null;
+import { useNavigation } from '@react-navigation/native';
+import { colors, space } from '../../styles/tokens.js';
+import { logAgain } from '../../viewmodel/logAgain.js';
+import IconButton from '../common/IconButton.jsx';
+
+/** Logs the entry again, to today unless a `date` is given. `name` says which entry to a screen reader. */
+const LogAgainButton = ({ kind, entry, name, date }) => {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      once
+      icon="repeat"
+      color={colors.action}
+      label={`Log again, ${name}`}
+      style={{ marginRight: -space.m }}
+      onPress={() => logAgain(navigation, { kind, entry }, date)}
+    />
+  );
+};
 
 export default LogAgainButton;

@@ -1,4 +1,56 @@
-// PLACEHOLDER
-const RecipePanel = () => null;
+import { useState } from 'react';
+import { Text, View } from 'react-native';
+import { capitalise } from '../../model/diary/format.js';
+import { canScale } from '../../model/meals/amounts.js';
+import { scaleDraft } from '../../model/meals/draft.js';
+import { compareWithRecipe, differenceLine } from '../../model/meals/recipeDifference.js';
+import { layout, type } from '../../styles/shared.js';
+import { editDraft, useMealDraft } from '../../viewmodel/mealDraft.js';
+import { useRecipe } from '../../viewmodel/recipes.js';
+import Button from '../common/Button.jsx';
+import Card from '../common/Card.jsx';
+import Chip from '../common/Chip.jsx';
+import RecipeShare from './RecipeShare.jsx';
+import TweakSheet from './TweakSheet.jsx';
+
+const SCALES = [
+  [0.5, '½×'],
+  [0.75, '¾×'],
+  [1.5, '1½×'],
+  [2, '2×'],
+];
+
+/** Under the logger's rows: the amount of the whole meal, and keeping it as a recipe. */
+const RecipePanel = () => {
+  const items = useMealDraft((state) => state.draft.items);
+  const recipeShare = useMealDraft((state) => state.draft.recipeShare);
+  const recipe = useRecipe(useMealDraft((state) => state.draft.recipeId));
+  const [tweaking, setTweaking] = useState(false);
+  if (items.length === 0) return null;
+  const comparison = recipe && compareWithRecipe({ items, recipeShare }, recipe);
+  return (
+    <Card title={recipe ? `From ${recipe.name}` : 'Whole meal'}>
+      {comparison?.changes.length > 0 && (
+        <Text style={type.muted}>{capitalise(differenceLine(comparison.changes))}</Text>
+      )}
+      {recipe && <RecipeShare recipe={recipe} share={recipeShare || 1} />}
+      <View style={layout.wrap}>
+        {SCALES.map(([factor, title]) => (
+          <Chip
+            key={title}
+            title={title}
+            label={`Whole meal times ${factor}`}
+            disabled={!items.every((item) => canScale(item, factor))}
+            onPress={() => editDraft((draft) => scaleDraft(draft, factor))}
+          />
+        ))}
+      </View>
+      <Button kind="secondary" title="Save tweak" onPress={() => setTweaking(true)} />
+      {tweaking && (
+        <TweakSheet items={items} recipe={recipe} comparison={comparison} onClose={() => setTweaking(false)} />
+      )}
+    </Card>
+  );
+};
 
 export default RecipePanel;

@@ -1,6 +1,68 @@
+import { countOf, details, formatGrams, formatKcal, formatNumber } from '../../model/diary/format.js';
+import { summariseItems } from '../../model/meals/figures.js';
+import { servingItems } from '../../model/meals/recipes.js';
+import { gradeLabel } from '../../model/nutrition/mealGrade.js';
+import { deleteRecipe, duplicateRecipe, useRecipe, useRecipes } from '../../viewmodel/recipes.js';
+import Button from '../common/Button.jsx';
+import Card from '../common/Card.jsx';
+import EmptyState from '../common/EmptyState.jsx';
+import GradeBadge from '../common/GradeBadge.jsx';
+import ListRow from '../common/ListRow.jsx';
 import Page from '../common/Page.jsx';
+import ItemList from '../meal/ItemList.jsx';
+import NutrientLine from '../meal/NutrientLine.jsx';
+import RecipeRow from './RecipeRow.jsx';
+import { usePickFromPast } from './usePickFromPast.js';
 
-// PLACEHOLDER
-const RecipeScreen = () => <Page title="Recipe" />;
+const RecipeScreen = ({ navigation, route }) => {
+  const { recipeId } = route.params;
+  const recipe = useRecipe(recipeId);
+  const original = useRecipe(recipe?.variantOfId);
+  const variants = useRecipes().filter((variant) => variant.variantOfId === recipeId);
+  const pick = usePickFromPast();
+  if (!recipe) {
+    return (
+      <Page title="Recipe">
+        <EmptyState icon="bookmark-outline" text="This recipe is no longer in the diary." />
+      </Page>
+    );
+  }
+  const whole = summariseItems(recipe.items);
+  const facts = details(
+    gradeLabel(whole.grade),
+    recipe.servings && `Makes ${formatNumber(recipe.servings, 1)}, ${formatKcal(whole.kcal)} in all`,
+    recipe.cookedGrams && `${formatGrams(recipe.cookedGrams)} cooked`,
+    whole.unknown.kcal > 0 && `${countOf(whole.unknown.kcal, 'item')} not counted`,
+    original && `A variant of ${original.name}`,
+  );
+  const handleEdit = () => navigation.navigate('RecipeEditor', { asRecipe: true, recipeId });
+  const handleDelete = async () => (await deleteRecipe(recipe)) && navigation.goBack();
+  return (
+    <Page
+      title={recipe.name}
+      footer={<Button title="Use in a meal" onPress={() => pick({ kind: 'recipe', entry: recipe })} />}
+    >
+      <Card list>
+        <ListRow
+          start={<GradeBadge grade={whole.grade} />}
+          title={`${formatKcal(summariseItems(servingItems(recipe)).kcal)} a serving`}
+          detail={facts}
+        />
+        <ItemList items={recipe.items} onOpen={handleEdit} dividedFirst />
+        <NutrientLine items={recipe.items} />
+      </Card>
+      {variants.length > 0 && (
+        <Card list title="Variants">
+          {variants.map((variant) => (
+            <RecipeRow key={variant.id} recipe={variant} original={recipe} divided />
+          ))}
+        </Card>
+      )}
+      <Button kind="secondary" title="Edit or rename" onPress={handleEdit} />
+      <Button once kind="secondary" title="Duplicate" onPress={() => duplicateRecipe(recipe)} />
+      <Button kind="danger" title="Delete recipe" onPress={handleDelete} />
+    </Page>
+  );
+};
 
 export default RecipeScreen;

@@ -56,3 +56,6 @@ export const nearDayName = (date, today) =>
   date === today ? 'Today' : date === shiftDate(today, -1) ? 'Yesterday' : null;
 
 export const dayName = (date, today) => nearDayName(date, today) ?? formatDay(date, today);
+
+/** "for today", "for Mon 4 January" */
+export const inDayPhrase = (date, today) => `for ${nearDayName(date, today)?.toLowerCase() ?? formatDay(date, today)}`;

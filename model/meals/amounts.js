@@ -55,6 +55,13 @@ export const scaleItem = (item, factor) => {
   };
 };
 
+/** False where scaling would take the item, or a part of it, out of what can be typed. */
+export const canScale = (item, factor) =>
+  leavesOf([item]).every((leaf) => {
+    const quantity = (leaf.quantity ?? 1) * factor;
+    return factor < 1 ? quantity >= MIN_QUANTITY : quantity <= maxQuantity(leaf);
+  });
+
 export const setQuantity = (item, quantity) => {
   const present = quantityOf(item);
   // A parent or typed values with no amount yet count as one serving.

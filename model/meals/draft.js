@@ -29,6 +29,7 @@ export const newDraft = ({ id, date, now, loggedSlots = [] }) => ({
   status: 'draft',
   editsMealId: null,
   editsRecipeId: null,
+  recipeFields: null,
   createdAt: now.toISOString(),
   updatedAt: now.toISOString(),
   items: [],
@@ -43,7 +44,9 @@ export const draftToEdit = (meal, newId) => ({
   items: copyItems(meal.items, newId),
 });
 
-export const isEmptyDraft = (draft) => draft.items.length === 0 && !draft.sourceText?.trim() && !draft.quickAdd;
+export const holdsNoFood = (draft) => draft.items.length === 0 && !draft.sourceText?.trim() && !draft.quickAdd;
+
+export const isEmptyDraft = (draft) => holdsNoFood(draft) && !draft.recipeFields?.name;
 
 export const moveDraft = (draft, date, clock = clockOf(draft.time)) => ({
   ...draft,
@@ -63,9 +66,11 @@ export const editItem = (draft, id, edit) => replaceItem(draft, id, (item) => [{
 
 export const removeItem = (draft, id) => replaceItem(draft, id, () => []);
 
-export const scaleDraft = (draft, factor) => ({
+/** Scales the items that `included` picks. More or less of a recipe is still that recipe. */
+export const scaleDraft = (draft, factor, included = () => true) => ({
   ...draft,
-  items: draft.items.map((item) => ({ ...scaleItem(item, factor), touched: true })),
+  recipeShare: draft.recipeShare && draft.recipeShare * factor,
+  items: draft.items.map((item) => (included(item) ? { ...scaleItem(item, factor), touched: true } : item)),
 });
 
 /** Puts the items under one new parent, where the first of them was. None may be a part of another. */

@@ -18,10 +18,9 @@ export const summariseItems = (items) => {
   };
 };
 
+/** A label as it reads in the middle of a sentence; "BLT" keeps its capitals. */
+export const inSentence = (label) => label.replace(/^\p{Lu}(?=\p{Ll})/u, (first) => first.toLowerCase());
+
 /** "Eggs, toast, coffee" */
 export const mealTitle = (items) =>
-  items
-    .map(({ label }, index) =>
-      index === 0 ? label : label.replace(/^\p{Lu}(?=\p{Ll})/u, (first) => first.toLowerCase()),
-    )
-    .join(', ');
+  items.map(({ label }, index) => (index === 0 ? label : inSentence(label))).join(', ');

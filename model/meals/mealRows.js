@@ -1,6 +1,7 @@
 import { words } from '../foods/text.js';
 import { itemFigures } from '../nutrition/itemFigures.js';
-import { allItems, isParent } from './tree.js';
+import { searchTextOf } from './pastSearch.js';
+import { isParent } from './tree.js';
 
 const NO_NUTRIENTS = {
   kcal: null,
@@ -52,16 +53,15 @@ const itemSignature = (item) =>
 /** Equal for meals with the same foods, amounts and typed values, in any order. */
 export const signatureOf = (items) => items.map(itemSignature).sort().join('|');
 
-const searchTextOf = (meal) => {
-  const names = allItems(meal.items).flatMap((item) => [item.label, item.food?.name, item.food?.nameEn]);
-  return ` ${[...new Set(words([meal.sourceText, meal.recipeName, ...names].join(' ')))].join(' ')}`;
-};
-
 export const mealRows = (meal) => {
   const { items, ...row } = meal;
   const saved = meal.status === 'saved';
   return {
-    meal: { ...row, signature: saved ? signatureOf(items) : null, searchText: saved ? searchTextOf(meal) : null },
+    meal: {
+      ...row,
+      signature: saved ? signatureOf(items) : null,
+      searchText: saved ? searchTextOf([meal.sourceText, meal.recipeName], items) : null,
+    },
     items: itemRows(items).map((item) => ({ ...item, mealId: meal.id })),
   };
 };

@@ -3,7 +3,11 @@ import { words } from '../foods/text.js';
 import { gramsOf, scaleItem, setQuantity, setUnit } from './amounts.js';
 import { moveDraft } from './draft.js';
 import { itemFromPhrase, phraseAmount } from './items.js';
+import { followRecipePhrase, recipeItemsOfPhrase } from './recipePhrases.js';
 import { allItems, isParent, mapItems, replaceItems } from './tree.js';
+
+export const itemsOfPhrase = (phrase, context) =>
+  phrase.food?.recipe ? recipeItemsOfPhrase(phrase, context) : [itemFromPhrase(phrase, context)];
 
 /** Gives each phrase a key of its own, so that "toast, toast" stays two. */
 export const keyedPhrases = (phrases) => {
@@ -42,7 +46,6 @@ const insertAfter = (items, earlierKeys, added) => {
 };
 
 const mergePhrases = (draft, phrases, context) => {
-  const itemsOf = context.itemsOfPhrase ?? ((phrase) => [itemFromPhrase(phrase, context)]);
   const keys = phrases.map((phrase) => phrase.key);
   const isGone = (item) => draft.phraseKeys.includes(item.phraseKey) && !keys.includes(item.phraseKey);
   let { items } = draft;
@@ -55,7 +58,7 @@ const mergePhrases = (draft, phrases, context) => {
     const corrected = allItems(items).find(
       (item) => isGone(item) && item.touched && sameWords(item.label, phrase.label),
     );
-    if (corrected) {
+    if (corrected && !phrase.food?.recipe) {
       items = replaceItems(
         items,
         (item) => item === corrected,
@@ -63,7 +66,7 @@ const mergePhrases = (draft, phrases, context) => {
       );
       return;
     }
-    const added = itemsOf(phrase).map((item) => ({ ...item, phraseKey: phrase.key }));
+    const added = itemsOfPhrase(phrase, context).map((item) => ({ ...item, phraseKey: phrase.key }));
     items = insertAfter(items, keys.slice(0, index), added);
   });
   return { ...draft, phraseKeys: keys, items: replaceItems(items, isGone, () => []) };
@@ -73,10 +76,11 @@ const mergePhrases = (draft, phrases, context) => {
  * Brings the draft in line with its parsed text, changing only the items of phrases that changed.
  * `before` is the parse of the text as it was last time: a slot or day is set only when it is newly said,
  * so that parsing again never undoes a choice made since.
- * `context` is `{ newId, lang, today, itemsOfPhrase? }`.
+ * `context` is `{ newId, lang, today, foods }`.
  */
 export const applyParsedText = (draft, parsed, before, context) => {
   let next = { ...mergePhrases(draft, keyedPhrases(parsed.phrases), context), parsedText: draft.sourceText };
+  next = followRecipePhrase(next, parsed.phrases, before.phrases);
   if (parsed.slot && parsed.slot !== before.slot) next = { ...next, slot: parsed.slot };
   if (parsed.dayOffset != null && parsed.dayOffset !== before.dayOffset) {
     const date = shiftDate(context.today, parsed.dayOffset);

@@ -11,10 +11,12 @@ CREATE TABLE Catalogue (version TEXT NOT NULL);
 CREATE TABLE Meal (
   id TEXT PRIMARY KEY, date TEXT NOT NULL, slot TEXT NOT NULL, time TEXT, sourceText TEXT, parsedText TEXT,
   phraseKeys TEXT NOT NULL, quickAdd TEXT, recipeId TEXT, recipeName TEXT, recipeShare REAL, status TEXT NOT NULL,
-  editsMealId TEXT, editsRecipeId TEXT, signature TEXT, searchText TEXT,
+  editsMealId TEXT, editsRecipeId TEXT, recipeFields TEXT, signature TEXT, searchText TEXT,
   createdAt TEXT NOT NULL, updatedAt TEXT NOT NULL
 );
-CREATE INDEX Meal_date ON Meal (status, date);
+-- Wide, so that searching past meals reads the index alone.
+CREATE INDEX Meal_date ON Meal (status, date, createdAt, id, recipeId, searchText);
+CREATE INDEX Meal_signature ON Meal (signature, date, createdAt, id);
 
 CREATE TABLE MealItem (
   id TEXT PRIMARY KEY,

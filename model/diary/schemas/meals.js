@@ -87,6 +87,7 @@ export const Meal = z.object({
   status: z.enum(['draft', 'saved']),
   editsMealId: optional(id),
   editsRecipeId: optional(id),
+  recipeFields: optional(typedFields),
   signature: optional(text),
   searchText: optional(text),
   createdAt: stamp,

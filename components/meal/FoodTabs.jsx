@@ -1,0 +1,52 @@
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { space } from '../../styles/tokens.js';
+import { saveObstacle } from '../../viewmodel/mealActions.js';
+import { currentDraft } from '../../viewmodel/mealDraft.js';
+import { showNotice } from '../../viewmodel/notice.js';
+import Segments from '../common/Segments.jsx';
+import DescribeTab from './DescribeTab.jsx';
+import QuickAddTab from './QuickAddTab.jsx';
+import SearchTab from './SearchTab.jsx';
+
+const TABS = { describe: 'Describe', search: 'Search', quickAdd: 'Quick add' };
+
+const OBSTACLES = {
+  empty: 'There is nothing to save yet. Describe, search or quick add a food.',
+  describe: 'The text is too long to save.',
+  quickAdd: 'Quick add has a value to correct first.',
+};
+
+/** `readyToSave()` opens the tab that holds Save back, if one does, and says why. */
+export const useFoodTabs = () => {
+  const [tab, setTab] = useState(() => (currentDraft().quickAdd ? 'quickAdd' : 'describe'));
+  const [refusals, setRefusals] = useState(0);
+  const readyToSave = () => {
+    const obstacle = saveObstacle(currentDraft());
+    if (!obstacle) return true;
+    showNotice(OBSTACLES[obstacle]);
+    if (obstacle in TABS) setTab(obstacle);
+    setRefusals(refusals + 1);
+    return false;
+  };
+  return { tab, setTab, refusals, readyToSave };
+};
+
+/** The three ways to add to the draft. */
+const FoodTabs = ({ tabs: { tab, setTab, refusals }, scrollRef }) => {
+  const top = useRef(0);
+  // The keyboard leaves little room, and the results need it.
+  const handleSearchFocus = () => scrollRef.current.scrollTo({ y: top.current - space.s });
+  return (
+    <>
+      <View onLayout={({ nativeEvent }) => (top.current = nativeEvent.layout.y)}>
+        <Segments options={TABS} value={tab} onChange={setTab} />
+      </View>
+      {tab === 'describe' && <DescribeTab />}
+      {tab === 'search' && <SearchTab onFocus={handleSearchFocus} />}
+      {tab === 'quickAdd' && <QuickAddTab refusals={refusals} />}
+    </>
+  );
+};
+
+export default FoodTabs;

@@ -1,0 +1,39 @@
+import { useRoute } from '@react-navigation/native';
+import { memo } from 'react';
+import { dayName, details, formatKcal, formatNumber } from '../../model/diary/format.js';
+import { SLOTS } from '../../model/diary/vocabulary.js';
+import { summariseItems } from '../../model/meals/figures.js';
+import { gradeLabel } from '../../model/nutrition/mealGrade.js';
+import { pastMealName } from '../../viewmodel/logAgain.js';
+import { useRecipes } from '../../viewmodel/recipes.js';
+import { useToday } from '../../viewmodel/today.js';
+import Card from '../common/Card.jsx';
+import GradeBadge from '../common/GradeBadge.jsx';
+import ListRow from '../common/ListRow.jsx';
+import LogAgainButton from './LogAgainButton.jsx';
+import { usePickFromPast } from './usePickFromPast.js';
+
+const PastMealRow = ({ meal, times }) => {
+  const { date } = useRoute().params;
+  const today = useToday();
+  const pick = usePickFromPast();
+  const name = pastMealName(meal, useRecipes());
+  const { kcal, grade } = summariseItems(meal.items);
+  const when = dayName(meal.date, today);
+  const often = times === 1 ? details('Once', when) : details(`${formatNumber(times)} times`, `Last: ${when}`);
+  const detail = `${details(SLOTS[meal.slot], formatKcal(kcal), gradeLabel(grade))}\n${often}`;
+  return (
+    <Card list>
+      <ListRow
+        start={<GradeBadge grade={grade} />}
+        title={name}
+        detail={detail}
+        label={`Use ${name}, ${detail}`}
+        onPress={() => pick({ kind: 'meal', entry: meal })}
+        action={<LogAgainButton kind="meal" entry={meal} name={name} date={date} />}
+      />
+    </Card>
+  );
+};
+
+export default memo(PastMealRow);

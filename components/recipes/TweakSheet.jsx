@@ -1,0 +1,41 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { mealTitle } from '../../model/meals/figures.js';
+import { variantName } from '../../model/meals/recipeDifference.js';
+import { freeName, recipeNameField } from '../../model/meals/recipes.js';
+import { saveAsRecipe, saveAsVariant, updateRecipe, useRecipes } from '../../viewmodel/recipes.js';
+import Button from '../common/Button.jsx';
+import FormField from '../common/FormField.jsx';
+import Sheet from '../common/Sheet.jsx';
+import TweakDifference from './TweakDifference.jsx';
+
+/** Keeps the meal as a recipe. One that differs from its own recipe can be a variant, or update that. */
+const TweakSheet = ({ items, recipe, comparison, onClose }) => {
+  const recipes = useRecipes();
+  const changed = comparison?.changes.length > 0;
+  const { control, handleSubmit } = useForm({
+    defaultValues: {
+      name: freeName(changed ? variantName(recipe, comparison.changes) : (recipe?.name ?? mealTitle(items)), recipes),
+    },
+    resolver: zodResolver(z.object({ name: recipeNameField(recipes) })),
+  });
+  const closeAfter = async (saving) => (await saving) && onClose();
+  const handleSave = handleSubmit(({ name }) => closeAfter(changed ? saveAsVariant(recipe, name) : saveAsRecipe(name)));
+  const subtitle = recipe
+    ? `${changed ? 'Changed from' : 'The same as'} ${recipe.name}`
+    : 'Keep this meal as a recipe, to log it again by name.';
+  return (
+    <Sheet title="Save tweak" subtitle={subtitle} onClose={onClose}>
+      {changed && <TweakDifference {...comparison} />}
+      <FormField control={control} name="name" label="Name" selectTextOnFocus />
+      <Button title={changed ? 'Save as a variant' : 'Save as a recipe'} onPress={handleSave} />
+      {changed && (
+        <Button kind="secondary" title={`Update ${recipe.name}`} onPress={() => closeAfter(updateRecipe(recipe))} />
+      )}
+      {changed && <Button kind="link" title="Just this time" onPress={onClose} />}
+    </Sheet>
+  );
+};
+
+export default TweakSheet;

@@ -1,0 +1,25 @@
+import { recipeFromRow, recipeRow } from '../meals/recipes.js';
+import { removeMeal } from './meals.js';
+
+/** Last used or made first. */
+export const loadRecipes = async (session) =>
+  (await session.select('Recipe', 'ORDER BY coalesce(lastUsed, createdAt) DESC')).map(recipeFromRow);
+
+export const loadRecipe = async (session, id) => {
+  const row = await session.get('Recipe', id);
+  return row && recipeFromRow(row);
+};
+
+export const putRecipe = (session, recipe) => session.put('Recipe', [recipeRow(recipe)]);
+
+/** Meals hold copies of its items and variants hold their own, so only an unfinished edit of it goes with it. */
+export const removeRecipe = async (session, id) => {
+  const edits = await session.query("SELECT id FROM Meal WHERE status = 'draft' AND editsRecipeId = ?", [id]);
+  for (const edit of edits) await removeMeal(session, edit.id);
+  await session.remove('Recipe', [id]);
+};
+
+export const markRecipeUsed = async (session, id, now) => {
+  const row = id && (await session.get('Recipe', id));
+  if (row) await session.put('Recipe', [{ ...row, lastUsed: now.toISOString() }]);
+};

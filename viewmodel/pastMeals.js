@@ -1,0 +1,37 @@
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { holdsTerms, searchTerms, searchTextOf } from '../model/meals/pastSearch.js';
+import { inFamilies } from '../model/meals/recipes.js';
+import { loadPastMeals } from '../model/storage/pastMeals.js';
+import { readDiary } from './diary.js';
+import { usePersonalFoods } from './foods.js';
+import { showFailure } from './notice.js';
+import { useStored } from './useStored.js';
+
+/** The recipes and the pages of earlier meals that match what is typed. `meals` is undefined until the first page. */
+export const usePastMeals = (typed) => {
+  const query = useDeferredValue(typed);
+  const recipes = usePersonalFoods((personal) => personal.recipes);
+  const search = useMemo(() => {
+    const terms = searchTerms(query);
+    const named = recipes.filter((recipe) => holdsTerms(searchTextOf([recipe.name], []), terms));
+    return { terms, recipeIds: named.map((recipe) => recipe.id) };
+  }, [query, recipes]);
+  const families = useMemo(
+    () => inFamilies(recipes.filter((recipe) => holdsTerms(searchTextOf([recipe.name], recipe.items), search.terms))),
+    [recipes, search],
+  );
+
+  const first = useStored(
+    useCallback(async (session) => ({ ...(await loadPastMeals(session, search)), search }), [search]),
+  );
+  // Later pages belong to the first page that they followed, and go when it is read again.
+  const [extended, setExtended] = useState(null);
+  const shown = first && extended?.first === first ? extended : first;
+  const loadMore = () =>
+    shown?.next &&
+    readDiary((session) => loadPastMeals(session, { ...first.search, after: shown.next })).then(
+      (page) => setExtended({ first, rows: [...shown.rows, ...page.rows], next: page.next }),
+      (error) => showFailure('Older meals could not be read.', error, loadMore),
+    );
+  return { recipes, families, meals: shown?.rows, loadMore };
+};
