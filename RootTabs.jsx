@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, createNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from './components/common/Icon.jsx';
@@ -67,6 +67,8 @@ export const OVER_TABS = {
   Browser: BrowserScreen,
 };
 
+export const navigationRef = createNavigationContainerRef();
+
 const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
@@ -116,7 +118,7 @@ const Tabs = () => {
 };
 
 const RootTabs = () => (
-  <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+  <NavigationContainer ref={navigationRef} theme={THEME} documentTitle={{ enabled: false }}>
     {stackOf({ Tabs, ...OVER_TABS }, 'Root')}
     <FeedbackHost />
   </NavigationContainer>

@@ -64,6 +64,10 @@ export const canScale = (item, factor) =>
 
 export const setQuantity = (item, quantity) => {
   const present = quantityOf(item);
+  // The first weight given to typed values says what they were for, and does not scale them.
+  if (!item.food && !isParent(item) && item.amountAssumed && isMeasure(item.unit)) {
+    return withAmountOnly(item, { quantity, grams: times(unitGrams(item, item.unit), quantity), amountAssumed: false });
+  }
   // A parent or typed values with no amount yet count as one serving.
   const scalable = present > 0 || isParent(item) || Object.keys(item.overrides).length > 0;
   if (scalable) return { ...scaleItem(item, quantity / (present || 1)), quantity: tidy(quantity) };

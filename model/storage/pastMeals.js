@@ -22,8 +22,8 @@ export const loadPastMeals = async (session, { terms = [], recipeIds = [], after
   const matching = terms.length === 0 ? [] : [...terms, JSON.stringify(recipeIds)];
   const rows = await session.query(
     `SELECT meal.date, meal.createdAt, meal.id,
-       (SELECT count(*) FROM Meal WHERE signature = meal.signature) AS times,
-       (SELECT id FROM Meal WHERE signature = meal.signature ORDER BY date DESC, createdAt DESC LIMIT 1) AS latestId
+       (SELECT count(*) FROM Meal AS same WHERE same.signature = meal.signature) AS times,
+       (SELECT id FROM Meal AS same WHERE same.signature = meal.signature ORDER BY date DESC, createdAt DESC LIMIT 1) AS latestId
      FROM Meal AS meal
      WHERE meal.status = 'saved' AND ${place('meal')} < (?, ?, ?) AND ${matches('meal')} AND meal.signature <> ''
        AND NOT EXISTS (

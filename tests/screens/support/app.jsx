@@ -82,10 +82,14 @@ export const storedRows = async (table) => {
   return diaryStore().read((session) => session.select(table));
 };
 
-/** From Home: types a meal, parses and saves it, and lands in Day view. */
-export const logMeal = async (text) => {
+export const describeMeal = async (text) => {
   await tap(/^Meals, /);
   await typeInto('Describe your meal', text);
   await tap('Parse');
+};
+
+/** From Home or Day view: types a meal, parses and saves it, and lands in Day view. */
+export const logMeal = async (text) => {
+  await describeMeal(text);
   await tap('Save meal');
 };

@@ -1,0 +1,123 @@
+import { act, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { OVER_TABS, TABS, navigationRef } from '../../RootTabs.jsx';
+import { noticeNewDay } from '../../viewmodel/today.js';
+import { daysAgo, launchApp, settle, storedRows, tap, today, typeInto } from './support/app.jsx';
+
+const swipe = async (translationX) => {
+  act(() =>
+    fireGestureHandler(getByGestureTestId('home-swipe'), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      { state: State.END, translationX },
+    ]),
+  );
+  await settle();
+};
+
+const shownDay = (name) =>
+  expect(screen.getByRole('button', { name: new RegExp(`^${name}, .*open Month`) })).toBeOnTheScreen();
+
+/** Moves the clock alone; timers keep running. */
+const setClock = (now) =>
+  jest.useFakeTimers({
+    now,
+    doNotFake: [
+      'setTimeout',
+      'clearTimeout',
+      'setInterval',
+      'clearInterval',
+      'setImmediate',
+      'clearImmediate',
+      'nextTick',
+      'queueMicrotask',
+      'performance',
+      'requestAnimationFrame',
+      'cancelAnimationFrame',
+    ],
+  });
+
+afterEach(() => jest.useRealTimers());
+
+test('swipes change the day, up to today', async () => {
+  await launchApp();
+  await swipe(-120);
+  shownDay('Today');
+  expect(screen.getByRole('button', { name: 'Next day' })).toBeDisabled();
+  await swipe(120);
+  shownDay('Yesterday');
+  await swipe(-120);
+  shownDay('Today');
+});
+
+test('a day is marked done or rest, and opened again', async () => {
+  await launchApp();
+  await tap(/open Day view/);
+  await tap(/Mark done \/ rest day/);
+  await tap('Day done');
+  expect(await storedRows('DayStatus')).toEqual([{ date: today(), status: 'done' }]);
+  await tap(/Mark done \/ rest day/);
+  await tap('Day open');
+  expect(await storedRows('DayStatus')).toEqual([]);
+});
+
+test('overnight Home moves on, an open logger keeps its date, and until 05:00 loggers offer Yesterday', async () => {
+  setClock(new Date(2027, 2, 10, 23, 58));
+  await launchApp();
+  await tap(/^Meals, /);
+  expect(screen.queryByRole('button', { name: 'Yesterday' })).toBeNull();
+  await typeInto('Describe your meal', 'apple');
+  jest.setSystemTime(new Date(2027, 2, 11, 0, 20));
+  act(noticeNewDay);
+  await tap('Save meal');
+  await tap('Back');
+  shownDay('Today');
+  await tap('Meals, nothing logged');
+  await tap('Yesterday');
+  await typeInto('Describe your meal', 'pear');
+  await tap('Save meal');
+  expect((await storedRows('Meal')).map((meal) => meal.date)).toEqual([daysAgo(1), daysAgo(1)]);
+});
+
+const PARAMS = { date: '2027-01-06', asRecipe: true, id: 'salt', url: 'https://example.org/' };
+
+test('every route has the feedback button', async () => {
+  await launchApp();
+  const tabRoutes = Object.entries(TABS).flatMap(([tab, { screens }]) =>
+    Object.keys(screens).map((name) => [
+      name,
+      () =>
+        navigationRef.navigate(
+          'Tabs',
+          { screen: `${tab}Tab`, params: { screen: name, params: PARAMS } },
+          { pop: true },
+        ),
+    ]),
+  );
+  const rootRoutes = Object.keys(OVER_TABS).map((name) => [
+    name,
+    () =>
+      navigationRef.navigate(
+        name,
+        name === 'MealItem' ? { entryId: 'gone' } : { ...PARAMS, asRecipe: name === 'RecipeEditor' },
+      ),
+  ]);
+  for (const [name, open] of [...tabRoutes, ...rootRoutes]) {
+    act(open);
+    await settle();
+    expect([navigationRef.getCurrentRoute().name, screen.queryByText('Something went wrong')]).toEqual([name, null]);
+    expect(screen.getByRole('button', { name: 'Send feedback' })).toBeOnTheScreen();
+  }
+});
+
+test('a crash in one screen shows a message and a way back to Home', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await launchApp();
+  act(() => navigationRef.navigate('Day', { date: 'no date' }));
+  await settle();
+  expect(screen.getByText(/This screen could not be shown/)).toBeOnTheScreen();
+  await tap('Back to Home');
+  shownDay('Today');
+  logged.mockRestore();
+});
