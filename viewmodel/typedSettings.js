@@ -40,7 +40,12 @@ export const typedSettings = ({ weightKg, weightUnit, stepGoal, glassMl, waterUn
  * Not while typing: a first weight fills in earlier activities, and 20 is on the way to 200.
  */
 export const useTypedSetting = ({ title, text, field, store }) => {
-  const form = useForm({ values: { typed: text }, resolver: zodResolver(z.object({ typed: field })) });
+  const form = useForm({
+    values: { typed: text },
+    resolver: zodResolver(z.object({ typed: field })),
+    // Or a refused value would pull the focus back each time that the field is left.
+    shouldFocusError: false,
+  });
   // Leaving the screen also leaves the field, and the two must store once.
   const settled = useRef(text);
   useEffect(() => {

@@ -1,4 +1,5 @@
 import { ARTICLES } from '../../assets/articles/index.js';
+import { largeText } from '../../styles/tokens.js';
 import Card from '../common/Card.jsx';
 import IconCircle from '../common/IconCircle.jsx';
 import ListRow from '../common/ListRow.jsx';
@@ -13,7 +14,7 @@ const LibraryScreen = ({ navigation }) => (
           title={title}
           detail={summary}
           label={`${title}. ${summary}`}
-          start={<IconCircle category={category} icon={icon} />}
+          start={!largeText && <IconCircle category={category} icon={icon} />}
           divided={index > 0}
           onPress={() => navigation.navigate('Article', { id })}
         />

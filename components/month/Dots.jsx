@@ -1,10 +1,11 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, StyleSheet, View } from 'react-native';
 import { CATEGORIES } from '../../model/diary/vocabulary.js';
 import { categoryColors, colors } from '../../styles/tokens.js';
 
-const SIZE = 7;
-const PITCH = 9;
+// On a narrow phone, smaller dots keep one day's apart from the next day's.
+const SIZE = Dimensions.get('window').width < 360 ? 6 : 7;
+const PITCH = SIZE + 2;
 const TOP_ROW = 4;
 
 // Four places above and three below, each always the same category's.

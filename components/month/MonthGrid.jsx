@@ -8,7 +8,7 @@ import DayCell from './DayCell.jsx';
 import { SMALL_SCALE, smallType } from './smallType.js';
 
 // Four, five or six weeks share one height, so nothing under the grid moves from month to month.
-const HEIGHT = 6 * 54;
+const HEIGHT = 6 * 50;
 
 /** The calendar card; `children` is its key. Cells are keyed by place, so another month reuses their views. */
 const MonthGrid = ({ view, lens, alone, viewedDate, onOpen, onHold, children }) => {

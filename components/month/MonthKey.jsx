@@ -31,8 +31,8 @@ const LensKey = ({ lens, days }) => {
   return (
     <>
       <View style={styles.items}>
-        {items.map(({ title, mark }) => (
-          <View key={title} style={styles.item}>
+        {items.map(({ title, mark, asWideAsWords }) => (
+          <View key={title} style={[styles.item, asWideAsWords && !largeText && styles.fitted]}>
             {mark}
             <Text style={styles.title}>{title}</Text>
           </View>
@@ -57,7 +57,7 @@ const AloneKey = ({ category, onShowAll }) => (
 const MonthKey = ({ view, lens, alone, onShowAll }) => {
   const today = useToday();
   return (
-    <View testID="month-key" style={[layout.divided, styles.key]}>
+    <View testID="month-key" style={[layout.divided, styles.key, view.empty && !alone && styles.blank]}>
       {alone && <AloneKey category={alone} onShowAll={onShowAll} />}
       {!alone && !view.empty && <LensKey lens={lens} days={view.days} />}
       {view.empty ? (
@@ -72,8 +72,10 @@ const MonthKey = ({ view, lens, alone, onShowAll }) => {
 const styles = StyleSheet.create({
   // As high as the tallest key, so that a change of lens moves nothing either.
   key: { minHeight: 114, justifyContent: 'space-evenly', gap: space.xs, paddingTop: space.s },
+  blank: { minHeight: 0, paddingTop: space.m },
   items: { flexDirection: 'row', flexWrap: largeText ? 'wrap' : 'nowrap', rowGap: space.s },
   item: { flexGrow: 1, flexBasis: largeText ? '45%' : 0, alignItems: 'center', gap: 2 },
+  fitted: { flexBasis: 'auto' },
   title: { fontSize: fontSize(11), color: colors.muted, textAlign: 'center' },
   note: { fontSize: fontSize(13), color: colors.muted, textAlign: 'center' },
   alone: { paddingHorizontal: space.m },

@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { type } from '../../styles/shared.js';
+import { space } from '../../styles/tokens.js';
 import Card from '../common/Card.jsx';
 import RhythmRow from './RhythmRow.jsx';
 
 const RhythmCard = ({ rhythm, length, alone, onAlone }) => (
   <Card title="Rhythm">
-    <Text style={type.muted}>The days with a record. Tap a strip to see it alone in the grid.</Text>
-    <View>
+    <View style={{ marginTop: -space.s }}>
       {rhythm.map((strip) => (
         <RhythmRow
           key={strip.category}
@@ -18,6 +18,7 @@ const RhythmCard = ({ rhythm, length, alone, onAlone }) => (
         />
       ))}
     </View>
+    <Text style={type.muted}>Each mark is a day. Tap a strip to see it alone in the grid.</Text>
   </Card>
 );
 

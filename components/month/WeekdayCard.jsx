@@ -56,14 +56,14 @@ const WeekdayCard = ({ rhythm, alone }) => {
       {largeText ? (
         rhythm.map(({ category, weekdays }) => (
           <Text key={category} style={type.muted}>
-            {describeWeekdays(category, weekdays)}
+            {describeWeekdays(category, weekdays, { lineEach: true })}
           </Text>
         ))
       ) : (
         <>
           <WeekdayTable rhythm={rhythm} />
           <Text style={type.muted}>
-            Each figure counts days, as in “
+            Each figure counts days, as in{'\n'}“
             {describeWeekdays(example.category, [mostRecorded(example.weekdays.filter(({ outOf }) => outOf > 0))])}”.
           </Text>
         </>

@@ -7,6 +7,8 @@ import Dots from './Dots.jsx';
 import ShadeTile from './ShadeTile.jsx';
 
 const SHADES = [1, 2, 3, 4, 5];
+// Gives a tile without words the height of one with them.
+const NO_BREAK_SPACE = '\u00A0';
 
 const unknown = (title) => ({ title, mark: <ShadeTile text={UNKNOWN} /> });
 
@@ -40,7 +42,7 @@ export const LENS_KEYS = {
     items: [
       ...SHADES.map((shade) => ({
         title: sleepHours(shade),
-        mark: <ShadeTile category="sleep" shade={shade} text=" " />,
+        mark: <ShadeTile category="sleep" shade={shade} text={NO_BREAK_SPACE} />,
       })),
       unknown('No time'),
     ],
@@ -49,7 +51,9 @@ export const LENS_KEYS = {
   },
   grades: {
     items: [...Object.keys(GRADE_LABELS), null].map((grade) => ({
-      title: gradeLabel(grade),
+      // Even columns are too narrow for “Unhealthy” on a small phone.
+      title: gradeLabel(grade).replace(' ', '\n'),
+      asWideAsWords: true,
       mark: <GradeBadge grade={grade} />,
     })),
     note: 'Each bar is a day’s foods, from A to E.',

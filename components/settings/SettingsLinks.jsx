@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDate } from '../../model/diary/format.js';
+import { largeText } from '../../styles/tokens.js';
 import { useSettings } from '../../viewmodel/settings.js';
 import Card from '../common/Card.jsx';
 import IconCircle from '../common/IconCircle.jsx';
@@ -26,7 +27,7 @@ const SettingsLinks = () => {
           detail={detail}
           label={title}
           accessibilityHint={detail}
-          start={<IconCircle icon={icon} />}
+          start={!largeText && <IconCircle icon={icon} />}
           divided={index > 0}
           onPress={() => navigation.navigate(route)}
         />

@@ -39,6 +39,7 @@ const SettingsScreen = () => {
           setting={glass}
           unit={WATER_UNITS[settings.waterUnit]}
           whole={settings.waterUnit === 'ml'}
+          hint="What holding the water tile adds."
         />
         <Choice label="Show salt as" options={SALT_UNITS} {...choiceOf('saltUnit')} />
         <WeekStartChoice {...choiceOf('weekStart')} />

@@ -1,7 +1,7 @@
 import { WEEKDAYS } from '../../model/diary/calendar.js';
 import Choice from '../common/Choice.jsx';
 
-const OPTIONS = { region: 'As my region', Monday: 'Monday', Saturday: 'Saturday', Sunday: 'Sunday' };
+const OPTIONS = { region: 'As my region', Monday: 'Monday', Sunday: 'Sunday', Saturday: 'Saturday' };
 
 /** `value` counts from Sunday, and null follows the phone's region. */
 const WeekStartChoice = ({ value, onChange }) => (

@@ -25,9 +25,9 @@ export const rhythmOf = (days, today, weekStart) => {
 };
 
 /** "Activity: 1 of 4 Mondays, 4 of 5 Tuesdays", without the weekdays that have not come round yet. */
-export const describeWeekdays = (category, weekdays) => {
+export const describeWeekdays = (category, weekdays, { lineEach = false } = {}) => {
   const parts = weekdays
     .filter(({ outOf }) => outOf > 0)
     .map(({ weekday, count, outOf }) => `${count} of ${countOf(outOf, WEEKDAYS[weekday])}`);
-  return `${CATEGORIES[category]}: ${parts.join(', ')}`;
+  return `${CATEGORIES[category]}:${lineEach ? '\n' : ' '}${parts.join(lineEach ? '\n' : ', ')}`;
 };
