@@ -11,7 +11,9 @@ const ResumedCard = ({ form }) => (
     </Text>
     <View style={[layout.wrap, styles.actions]}>
       <Button kind="link" title="Discard" onPress={form.discard} />
-      {form.startNew && <Button kind="link" title="Keep it and start another" onPress={form.startNew} />}
+      {form.startNew && (
+        <Button kind="link" title="Keep it and start another" style={styles.long} onPress={form.startNew} />
+      )}
     </View>
   </View>
 );
@@ -24,6 +26,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.actionTint,
   },
   actions: { columnGap: space.xl, rowGap: 0 },
+  long: { maxWidth: '100%' },
 });
 
 export default ResumedCard;

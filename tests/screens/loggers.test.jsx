@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { changeSettings } from '../../model/storage/settings.js';
-import { daysAgo, hold, launchApp, pickMoment, storedRows, tap, today, typeInto } from './support/app.jsx';
+import { daysAgo, hold, launchApp, pickMoment, restartApp, storedRows, tap, today, typeInto } from './support/app.jsx';
 
 const at = (hours, minutes) => new Date(2001, 0, 15, hours, minutes);
 
@@ -92,4 +92,19 @@ test('moving steps onto a day with a figure says so, and can be undone', async (
   expect(await storedRows('StepsEntry')).toEqual([{ date: daysAgo(1), steps: 900 }]);
   await tap('Undo');
   expect(await storedRows('StepsEntry')).toEqual(expect.arrayContaining(figures));
+});
+
+test('a tap on the tile never mixes an unfinished edit into a new entry', async () => {
+  const walk = { id: 'walk', date: today(), type: 'Walking', minutes: 20, createdAt: '2027-01-06T08:00:00Z' };
+  await launchApp((session) => session.put('ActivityEntry', [walk]));
+  await tap(/^Activity, 20 min/);
+  await tap(/Walking, 20 min/);
+  await typeInto('Duration (minutes)', '25');
+  await restartApp();
+  await tap(/^Activity, 20 min/);
+  expect(screen.getByLabelText('Duration (minutes)')).toHaveDisplayValue('');
+  await tap(/Walking, 20 min/);
+  expect(screen.getByText('These changes are not saved yet.')).toBeOnTheScreen();
+  await tap('Save activity');
+  expect(await storedRows('ActivityEntry')).toMatchObject([{ id: 'walk', minutes: 25 }]);
 });
