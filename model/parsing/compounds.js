@@ -7,6 +7,7 @@ import { isFoodTerm, isWord } from './terms.js';
 
 const FOODS_TRIED = 16;
 const FLAVOUR_GROUPS = ['fruit', 'vegetables', 'nuts', 'sauces', 'sweets', 'pulses', 'starches'];
+const FILLING_GROUPS = ['meat', 'fish', 'eggs', 'vegetables', 'pulses', 'nuts', 'sauces', 'fats', 'bread'];
 const NO_FILLING_GROUPS = ['drinks', 'dishes', 'snacks'];
 
 export const wordsOf = (item) => item.terms.filter(isWord);
@@ -30,10 +31,12 @@ export const headOf = (item, { foodOf, lang: textLang }) => {
   const lang = item.match?.name.lang ?? textLang;
   const term = (LANGUAGES[lang].headFirst ? words[0] : words[words.length - 1]) ?? item.terms[0];
   const wholeKind = headKind(words.map(({ word }) => word).join(' '), lang);
-  const kind = wholeKind ?? term.facts.forms.map((form) => headKind(form, lang)).find(Boolean) ?? null;
+  const isDish = foodOf(item)?.group === 'dishes';
+  const listedKind = wholeKind ?? term.facts.forms.map((form) => headKind(form, lang)).find(Boolean);
+  const kind = listedKind ?? (isDish && words.length === 1 ? 'dishes' : null);
   // A bare "wrap" links to the tortilla, which cannot stand for its filling.
   const isShell = kind === 'dishes' && foodOf(item)?.group === 'bread';
-  return { term, kind, isShell, isBare: words.length === 1 || wholeKind !== null };
+  return { term, kind, isShell, isSavoury: isDish || isShell, isBare: words.length === 1 || wholeKind !== null };
 };
 
 /** Whether a food of this sort could be named after the part. */
@@ -41,6 +44,8 @@ export const mayContain = (head, part, context) => {
   const group = context.foodOf(part)?.group;
   if (!group) return true;
   const partKind = headOf(part, context).kind;
+  if (head.isSavoury)
+    return partKind !== 'dishes' && (FILLING_GROUPS.includes(group) || context.foodOf(part).category === 'cheese');
   if (head.kind === 'dishes') return partKind !== 'dishes' && !NO_FILLING_GROUPS.includes(group);
   return FLAVOUR_GROUPS.includes(group) && partKind === null;
 };

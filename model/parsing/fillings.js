@@ -41,7 +41,8 @@ const matchForSort = (host, parts, head, context) => {
 const matchForContents = (host, parts, head, context) => {
   const { foodOf, isSentence } = context;
   const tie = parts[0].joiner;
-  const isFillable = head.kind === 'dishes' && head.isBare && parts.every((part) => mayContain(head, part, context));
+  const isFillable =
+    head.kind === 'dishes' && head.isBare && parts.every((part) => mayContain({ kind: 'dishes' }, part, context));
   const isInSauce = foodOf(parts[0])?.group === 'sauces' && foodOf(host).group === 'starches' && !parts[0].article.some;
   const isDescribedWhole = isSentence && host.amount && (isInSauce || MADE_GROUPS.includes(foodOf(host).group));
   if (parts.length === 1 && wordsOf(parts[0]).pop()?.is.part && !isDescribedWhole) return host.match;

@@ -1,59 +1,44 @@
-// Finds food names that hold a number, a unit or other grammar ("7up", "pizza 4 fromages", "half and half",
-// "cerveza sin alcohol"), and marks their tokens `isName`, so that nothing reads an amount or a negation into them.
+// Finds food names that hold a number, a unit or other grammar ("pizza 4 fromages", "half and half", "cerveza sin
+// alcohol", "my morning porridge"), and marks that grammar `isName`, so that nothing else is read into it.
+import { namesIn } from '../foods/names.js';
 import { isMeasure } from '../foods/units.js';
 import { numberSpellings, phrasesAt, rolesOfWord } from './phrasebook.js';
 import { wordFacts } from './wordFacts.js';
 
-const WINDOW = 16;
-const LONGEST_NAME = 8;
-const SHORTEST_JOINED_WORD = 6;
+const WINDOW = 20;
+const LONGEST_NAME = 9;
 const CONTAINERS = new Set('cup glass mug bowl plate can bottle pint slice piece serving tbsp tsp handful'.split(' '));
-const ROLES_THAT_NAMES_MAY_HOLD = new Set(['and', 'with', 'on', 'of', 'descriptor', 'alteration', 'whole']);
 
-const isGrammar = (tokens, index) =>
-  tokens[index].type === 'number' ||
-  phrasesAt(tokens, index).some(({ roles }) =>
-    Object.values(roles).some((byRole) => Object.keys(byRole).some((role) => !ROLES_THAT_NAMES_MAY_HOLD.has(role))),
-  );
+/** Matching copes with these by itself, and with "and" and "with" as the index knows them. */
+const HARMLESS_ROLES = ['of', 'descriptor', 'alteration', 'cooked', 'whole', 'suffix', 'part'];
+const HARMLESS_IN_LINKS = [...HARMLESS_ROLES, 'and', 'with', 'on', 'range', 'clock'];
 
-/** "7 up" and "cheese burger" become the one word that the catalogue has. */
-const joinSplitWords = (tokens, { lexicon, lang }) => {
-  const joined = [];
-  for (const token of tokens) {
-    const before = joined[joined.length - 1];
-    const text = before && before.type !== 'mark' && token.type !== 'mark' ? before.text + token.text : '';
-    const hasDigit = before?.type === 'number' || token.type === 'number';
-    const mayJoin = hasDigit
-      ? before?.type !== token.type && text !== ''
-      : text.length >= SHORTEST_JOINED_WORD && before.text.length > 2 && token.text.length > 2;
-    const is = mayJoin ? rolesOfWord(before.text, lang) : {};
-    const isAmount = is.one || (is.unit && joined[joined.length - 2]?.type === 'number');
-    const isWord = mayJoin && !isAmount && lexicon.forms(text).length > 0 && wordFacts(lexicon, text).isName;
-    if (isWord && (hasDigit || wordFacts(lexicon, text).languages.includes(lang))) {
-      const pair = [before.text, token.text];
-      if (hasDigit || !lexicon.named(pair, { lang }).some(({ match }) => match !== 'reordered')) {
-        joined[joined.length - 1] = { type: 'word', text, start: before.start, end: token.end };
-        continue;
-      }
-    }
-    joined.push(token);
-  }
-  return joined;
+const isGrammar = (tokens, index, { lexicon }) => {
+  const { type, text } = tokens[index];
+  const harmless = text === '&' || lexicon.isLinkingWord(text) ? HARMLESS_IN_LINKS : HARMLESS_ROLES;
+  const hasRole = (roles) => Object.keys(roles).some((role) => !harmless.includes(role));
+  return type !== 'word' || phrasesAt(tokens, index).some(({ roles }) => Object.values(roles).some(hasRole));
 };
 
-const spellingsOf = ({ text }, lexicon) => [text, ...wordFacts(lexicon, text).forms, ...numberSpellings(text)];
+const spells = ({ text }, word, lexicon) =>
+  text === word || wordFacts(lexicon, text).forms.includes(word) || numberSpellings(text).includes(word);
+
+/** A comma parts foods, except where the name of a dish or of a person's recipe has one too. */
+const hasComma = ({ position, lang }, lexicon) => {
+  const food = lexicon.foodAt(position);
+  return (lexicon.isOwn(position) || food.group === 'dishes') && namesIn(food, lang).some((name) => name.includes(','));
+};
 
 /** Where the name ends if it starts at this token, else -1. "&" stands for "and", or for nothing. */
 const endOfName = (tokens, start, name, { lexicon, lang }) => {
   let index = start;
   for (const word of name.words) {
-    if (tokens[index]?.text === '&' || tokens[index]?.text === 'n') {
-      if (index === start) return -1;
+    const between = index > start ? tokens[index]?.text : null;
+    if (between === '&' || between === 'n' || (between === ',' && hasComma(name, lexicon))) {
       index += 1;
-      if (word === 'n' || rolesOfWord(word, lang).and) continue;
+      if (between !== ',' && rolesOfWord(word, lang).and) continue;
     }
-    const token = tokens[index];
-    if (!token || !spellingsOf(token, lexicon).includes(word)) return -1;
+    if (!tokens[index] || !spells(tokens[index], word, lexicon)) return -1;
     index += 1;
   }
   return index;
@@ -61,28 +46,34 @@ const endOfName = (tokens, start, name, { lexicon, lang }) => {
 
 /** "Glass of wine", "1 cup noodles" and "2 milk" (against "2% milk") are amounts, whatever names there are. */
 const readsAsAmount = (tokens, start, end, { lexicon, lang }) => {
-  const first = tokens[start];
-  if (numberSpellings(first.text).length > 0 || first.type === 'number') {
-    return end - start === 2 && wordFacts(lexicon, tokens[start + 1].text).isFood;
-  }
-  const unit = rolesOfWord(first.text, lang).unit?.unit;
-  if (!CONTAINERS.has(unit) && !isMeasure(unit)) return false;
-  return tokens[start - 1]?.type === 'number' || Boolean(rolesOfWord(tokens[start + 1].text, lang).of);
+  const [first, second] = [tokens[start], tokens[start + 1]];
+  const is = rolesOfWord(first.text, lang);
+  if (first.type === 'number' || is.number) return end - start === 2 && wordFacts(lexicon, second.text).isFood;
+  if (!CONTAINERS.has(is.unit?.unit) && !isMeasure(is.unit?.unit)) return false;
+  return tokens[start - 1]?.type === 'number' || (end - start <= 3 && Boolean(rolesOfWord(second.text, lang).of));
 };
 
 const markNames = (tokens, context) => {
-  const grammar = tokens.map((_, index) => isGrammar(tokens, index));
+  const { lexicon } = context;
+  const grammar = tokens.map((_, index) => isGrammar(tokens, index, context));
   if (tokens.length < 2 || !grammar.includes(true)) return;
-  const names = context.lexicon
-    .namesWithin(tokens.flatMap(({ text }, index) => (index > 0 ? [text, ...numberSpellings(text)] : [text])))
-    .filter(({ words }) => words.length > 1);
+  const spellings = tokens.flatMap(({ text }) => [text, ...numberSpellings(text)]);
+  const names = lexicon.namesWithin(spellings).filter(({ words }) => words.length > 1);
   for (let start = 0; start < tokens.length; start += 1) {
     const ends = names.map((name) => endOfName(tokens, start, name, context));
     const end = Math.max(-1, ...ends);
-    if (end < 0 || !grammar.slice(start, end).includes(true) || readsAsAmount(tokens, start, end, context)) continue;
+    if (end < 0 || !grammar.slice(start, end).includes(true)) continue;
+    const { words, position } = names[ends.indexOf(end)];
+    const isOwn = lexicon.isOwn(position);
+    // A "4 cheese pizza" is one, but "4 cheese pizzas" are four.
+    const isRespelt = tokens[start].text !== words[0] && numberSpellings(tokens[start].text).length > 0;
+    if (
+      !isOwn &&
+      (readsAsAmount(tokens, start, end, context) || (isRespelt && tokens[end - 1].text !== words[words.length - 1]))
+    )
+      continue;
     // A longer piece of grammar keeps its words: the "café" of "cuillère à café de sucre" starts no name.
     if (phrasesAt(tokens, start)[0]?.end > end) continue;
-    const { words } = names[ends.indexOf(end)];
     tokens.slice(start, end).forEach((token, place) => {
       token.isName ||= grammar[start + place];
       token.text = numberSpellings(token.text).find((spelling) => words.includes(spelling)) ?? token.text;
@@ -90,14 +81,14 @@ const markNames = (tokens, context) => {
   }
 };
 
-export const markFixedNames = (allTokens, context) => {
-  const tokens = joinSplitWords(allTokens, context);
+export const markFixedNames = (tokens, context) => {
   let start = 0;
   for (let index = 0; index <= tokens.length; index += 1) {
-    const atMark = index === tokens.length || tokens[index].type === 'mark';
-    if (!atMark && index - start < WINDOW) continue;
+    const token = tokens[index];
+    const atEnd = !token || (token.type === 'mark' && token.text !== ',');
+    if (!atEnd && index - start < WINDOW) continue;
     markNames(tokens.slice(start, index), context);
-    start = atMark ? index + 1 : index - LONGEST_NAME;
+    start = atEnd ? index + 1 : index - LONGEST_NAME;
   }
   return tokens;
 };

@@ -75,12 +75,20 @@ const countInSentence = (before, main, head, context) => {
 const joinInNote = (parts, head, context) => {
   const main = parts[parts.length - 1];
   const match = linkAsOne(parts, head, context, { keepsHead: true });
-  const needsEveryFood = head.isShell || (!head.isBare && !main.terms[0].isGlued);
+  const needsEveryFood = !head.kind || head.isShell || (!head.isBare && !main.terms[0].isGlued);
   return match && (!needsEveryFood || explainsEveryFood(match)) ? joinItems(parts, match) : null;
 };
 
 const joinInSentence = (parts, head, context) =>
   joinItems(parts, linkAsOne(parts, head, context, { keepsHead: false }));
+
+/** Without an article or a weight to open it, a row of foods may still be a list: "I had steak egg mushroom." */
+const joinIfOne = (parts, head, context) => {
+  const whole = joinInSentence(parts, head, context);
+  const { amount } = parts[0];
+  const isOpened = amount && (amount.measure || amount.unit || !(amount.count > 1));
+  return isOpened || !whole.match || explainsEveryFood(whole.match) ? whole : null;
+};
 
 /** "A cereal or granola bar" and "a layer of icing" are one food, named by their last words. */
 const isOneWithPrevious = (previous, item, { isSentence, lang }) =>
@@ -122,7 +130,7 @@ export const joinModifiers = (items, context) => {
     const inSentence = head && context.isSentence ? countInSentence(result, item, head, context) : 0;
     const count = inSentence || (head ? countInNote(result, item, items[index + 1], head, context) : 0);
     const parts = [...result.slice(result.length - count), item];
-    const whole = count > 0 && (inSentence ? joinInSentence : joinInNote)(parts, head, context);
+    const whole = count > 0 && ((inSentence && joinIfOne(parts, head, context)) || joinInNote(parts, head, context));
     if (whole) result.splice(result.length - count, count, whole);
     else result.push(item);
   });

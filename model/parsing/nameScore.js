@@ -13,11 +13,13 @@ const WORTH = {
   otherForm: -0.04,
   // "Pâté" is not pâtes, however popular pasta is.
   onlyWordInOtherForm: -0.25,
+  perTypo: -0.3,
+  speltOut: 0.15,
   reordered: -0.15,
   // "Rice beans" and "egg tomato" are lists before they are "rice and beans" or "tomato egg".
   readsAsList: -0.8,
   otherLanguage: -0.3,
-  description: -0.25,
+  description: -0.35,
   unpopular: -0.27,
   ownFood: 0.3,
   perDoublingOfUse: 0.03,
@@ -26,6 +28,7 @@ const WORTH = {
 
 /** The least share of a name's words, weighted by rarity, that must have been typed. */
 const LEAST_COVERAGE = 0.5;
+export const SURE_TYPO_COST = 0.8;
 const MOST_FOODS_FOR_ONE_WORD = 25;
 
 /** The joiners in a name that a typed one can stand for: "toast and egg" is not "toast with egg". */
@@ -48,7 +51,8 @@ const weighMissing = (name, taken, { lexicon }) => {
     const is = rolesOfWord(word, name.lang);
     if (joinerOf(is)) missing.joiners.push(joinerOf(is));
     else if (isDescribing(is)) missing.worth += WORTH.missing[is.alteration ? 'alteration' : 'soft'];
-    else if (!lexicon.isLinkingWord(word) && !is.the) {
+    // A name that opens with a linking word does not mean it as one: "dés de jambon".
+    else if ((place === 0 || !lexicon.isLinkingWord(word)) && !is.the) {
       const facts = wordFacts(lexicon, word);
       missing.worth += WORTH.missing[facts.isFood ? 'food' : 'word'];
       missing.rarity += facts.rarity;
@@ -103,7 +107,11 @@ const orderWorth = (match, isReordered, leavesOutJoiner, { lexicon }) => {
       (term) => !isWord(term) && !term.is.alteration && term.facts.forms.includes(words[words.length - 1]),
     );
   if (endsInSoft && !match.name.isDescription) return WORTH.readsAsList;
-  if (!isReordered && !leavesOutJoiner && !match.name.isDescription) return 0;
+  const isSpeltOut =
+    match.named.length > 1 &&
+    match.leftOver.length === 0 &&
+    words.every((word) => lexicon.isLinkingWord(word) || match.named.some((term) => term.word === word));
+  if (!isReordered && !leavesOutJoiner && !match.name.isDescription) return isSpeltOut ? WORTH.speltOut : 0;
   const isFreelyWorded = (isDishName(match.name) && !match.name.isDescription) || lexicon.isOwn(match.name.position);
   const isList = !isFreelyWorded && match.named.every((term) => isWord(term) && term.facts.isFood);
   if (isList) return WORTH.readsAsList;
@@ -112,7 +120,7 @@ const orderWorth = (match, isReordered, leavesOutJoiner, { lexicon }) => {
 
 const formWorth = ({ words }, place, term) => {
   if (words[place] === term.word) return 0;
-  return words.length === 1 ? WORTH.onlyWordInOtherForm : WORTH.otherForm;
+  return words.length === 1 && term.facts.isExactFood ? WORTH.onlyWordInOtherForm : WORTH.otherForm;
 };
 
 /** With a head, rare words count for more, and the head most. */
@@ -121,7 +129,7 @@ const weightOf = (term, head) =>
 
 /** What a typed word that is not in the name is worth: null if the food knows nothing of it. */
 const worthOutsideName = (term, { position }, { lexicon, foods }, head) => {
-  if (term.facts.forms.length === 0) return null;
+  if (term.facts.forms.length === 0 || term.typoCost > SURE_TYPO_COST) return null;
   if (lexicon.foodsWith(term.word).has(position)) return WORTH.elsewhereInFood[term.kind];
   if (!head || !isWord(term)) return null;
   const inside = ingredientWords(lexicon.foodAt(position), foods);
@@ -144,28 +152,28 @@ export const scoreName = (name, terms, context, head) => {
   for (const term of terms) {
     hasJoiner ||= term.kind === 'joiner';
     if (!isFoodTerm(term)) continue;
-    // An English "bar" is never the French sea bass.
-    const place =
-      term.is.namedUnit && name.words.length === 1 && name.lang !== context.lang
-        ? -1
-        : placeIn(name.words, term, taken);
+    const place = placeIn(name.words, term, taken);
     if (place >= 0) {
       taken |= 1 << place;
       isReordered ||= isWord(term) && place < previous;
       if (isWord(term)) previous = place;
       rarity += term.facts.rarity;
-      match.score += WORTH.inName[term.kind] * weightOf(term, head) + formWorth(name, place, term);
+      match.score +=
+        WORTH.inName[term.kind] * weightOf(term, head) +
+        formWorth(name, place, term) +
+        WORTH.perTypo * (term.typoCost ?? 0);
       match.named.push(term);
       continue;
     }
-    if (!head && isWord(term) && term.facts.isFood) return null;
+    if (!head && isWord(term) && term.facts.isFood && !(term.typoCost > SURE_TYPO_COST)) return null;
     const worth = worthOutsideName(term, name, context, head);
     if (worth === null) match.leftOver.push(term);
     else usesDescription = true;
     match.score +=
       worth === null ? (term.is.alteration ? WORTH.unexplainedAlteration : 0) : worth * weightOf(term, head);
   }
-  if (match.named.length === 0) return null;
+  // An English "bar" is never the French sea bass.
+  if (match.named.every(({ is }) => is.namedUnit && name.lang !== context.lang)) return null;
 
   const missing = weighMissing(name, taken, context);
   if (rarity < LEAST_COVERAGE * (rarity + missing.rarity)) return null;

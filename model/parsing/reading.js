@@ -9,12 +9,12 @@ import { readItems } from './items.js';
 import { detectLanguage } from './language.js';
 import { joinModifiers } from './modifiers.js';
 import { readNamedAmounts } from './namedAmounts.js';
+import { SURE_TYPO_COST } from './nameScore.js';
 import { applyNegations } from './negation.js';
 import { readPieces } from './pieces.js';
+import { joinSplitWords } from './splitWords.js';
 import { readTerms } from './terms.js';
 import { tokenize } from './tokens.js';
-
-const SURE_TYPO_COST = 0.8;
 
 export const readText = (typed, { foods, lang }) => {
   const text = typed.normalize('NFC');
@@ -22,7 +22,10 @@ export const readText = (typed, { foods, lang }) => {
   const tokens = tokenize(text);
   const foodOf = ({ match }) => (match ? lexicon.foodAt(match.name.position) : null);
   const context = { text, foods, lexicon, foodOf, lang: detectLanguage(tokens, lexicon, lang) };
-  const terms = markDescribing(readTerms(markFixedNames(tokens, context), context), context);
+  const terms = [joinSplitWords, markFixedNames, readTerms, markDescribing].reduce(
+    (read, stage) => stage(read, context),
+    tokens,
+  );
   context.isSentence = isSentence(terms);
   const pieces = readPieces(readAmounts(terms), context);
   const { items, loneAmount } = readItems(pieces);

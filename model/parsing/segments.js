@@ -1,11 +1,14 @@
 // Cuts a run of words into foods. Every way to cut is weighed, so the longest known name wins without swallowing
 // the start of the next: "peanut butter toast" is two foods, and so is "strawberries and cream cheese".
 import { matchTerms, namesWithin } from './matching.js';
+import { headKind } from './phrasebook.js';
 import { isFoodTerm, isWord } from './terms.js';
 
 const LONGEST_SEGMENT = 9;
 const LONGEST_RUN = 18;
 const SEGMENT_COST = 0.65;
+/** Settles "butter bean soup" as a soup of butter beans, not as butter and bean soup. */
+const BARE_HEAD_WORTH = 0.15;
 const UNLINKED_COST = 1.6;
 
 const weighSpan = (terms, names, context, hasWords) => {
@@ -14,7 +17,8 @@ const weighSpan = (terms, names, context, hasWords) => {
   if (hasWords && !terms.some(isWord)) return null;
   const match = matchTerms(terms, names, context);
 
-  if (match) return { terms, match, worth: match.score - SEGMENT_COST };
+  const isHead = terms.length === 1 && terms[0].facts.forms.some((form) => headKind(form, context.lang));
+  if (match) return { terms, match, worth: match.score - SEGMENT_COST + (isHead ? BARE_HEAD_WORTH : 0) };
   const isUnknown = terms.every((term) => term.kind !== 'joiner' && !(isWord(term) && term.facts.isFood));
   return isUnknown ? { terms, match: null, worth: -UNLINKED_COST } : null;
 };

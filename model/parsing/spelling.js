@@ -6,19 +6,23 @@ const SHORTEST_TYPO = 4;
 const CLOSE_TYPO = 1;
 const SHORTEST_PART = 3;
 const SHORTEST_HEAD = 4;
-const LONGEST_RUN = 60;
+const LONGEST_PART = 13;
+const SHORTEST_LIST = 14;
+const LONGEST_LIST = 60;
+const SOUND_ALIKE = 0.7;
 
 /** Stricter than search, which can offer a list: here a wrong guess turns "phone" into a food. */
-const greatestCost = (word) => {
+const greatestCost = (word, lang) => {
+  if (hasNonFoodEnding(word, lang)) return SOUND_ALIKE;
   if (word.length <= 5) return 0.85;
   return word.length <= 7 ? CLOSE_TYPO : 1.6;
 };
 
-const bestCorrection = (word, { lexicon, lang }) => {
-  if (word.length < SHORTEST_TYPO || hasNonFoodEnding(word, lang)) return null;
+export const bestCorrection = (word, { lexicon, lang }) => {
+  if (word.length < SHORTEST_TYPO) return null;
   const ranked = lexicon
     .corrections(word)
-    .filter(({ cost }) => cost <= greatestCost(word))
+    .filter(({ cost }) => cost <= greatestCost(word, lang))
     .map(({ word: text, cost }) => ({ text, cost, facts: wordFacts(lexicon, text) }))
     .filter(({ facts }) => facts.isName);
   const doubt = ({ cost, facts }) =>
@@ -41,19 +45,37 @@ const isFoodRun = (parts, { lexicon, lang }) => {
   );
 };
 
-/** The index splits a word in three at most, so foods are peeled off the front of a longer run. */
-const splitRun = (word, context, failed = new Set()) => {
-  if (word.length > LONGEST_RUN || failed.has(word)) return null;
-  const parts = context.lexicon.split(word);
-  if (parts && isFoodRun(parts, context)) return parts;
-  for (let cut = word.length - 3 * SHORTEST_PART; cut >= SHORTEST_PART; cut -= 1) {
-    const first = word.slice(0, cut);
-    if (context.lexicon.forms(first).length === 0 || !wordFacts(context.lexicon, first).isName) continue;
-    const rest = splitRun(word.slice(cut), context, failed);
-    if (rest) return [first, ...rest];
+const isPart = (part, { lexicon, lang }) =>
+  (lexicon.forms(part).length > 0 && wordFacts(lexicon, part).languages.includes(lang)) || rolesOfWord(part, lang).and;
+
+/** A whole list typed as one word, perhaps with a typo in it: cuts out the known words that cover most of it. */
+const splitList = (word, context) => {
+  if (word.length < SHORTEST_LIST || word.length > LONGEST_LIST) return null;
+  const best = [{ worth: 0, known: 0, parts: [] }];
+  for (let end = 1; end <= word.length; end += 1) {
+    for (let start = Math.max(0, end - LONGEST_PART); start <= end - SHORTEST_PART; start += 1) {
+      if (!best[start]) continue;
+      const part = word.slice(start, end);
+      const isKnown = isPart(part, context);
+      const isFood = isKnown && wordFacts(context.lexicon, part).isFood;
+      const worth = best[start].worth + (isKnown ? part.length - (isFood ? 1.5 : 2.8) : -2);
+      if (best[end] && best[end].worth >= worth) continue;
+      const foods = (best[start].foods ?? 0) + (isFood ? 1 : 0);
+      best[end] = {
+        worth,
+        foods,
+        known: best[start].known + (isKnown ? part.length : 0),
+        parts: [...best[start].parts, part],
+      };
+    }
   }
-  failed.add(word);
-  return null;
+  const whole = best[word.length];
+  return whole.foods >= 2 && whole.known >= word.length / 2 ? whole.parts : null;
+};
+
+const splitRun = (word, context) => {
+  const parts = context.lexicon.split(word);
+  return parts && isFoodRun(parts, context) ? parts : splitList(word, context);
 };
 
 /** An unknown kind of a known food: "blorksoep" is still a soup. */

@@ -5,7 +5,7 @@
 //   chatter  says nothing about food    mark     punctuation
 // Words and soft words also have `word` (the spelling to look up) and its `facts`.
 import { hasNonFoodEnding, hasOwnRole, phrasesAt, rolesOfWord } from './phrasebook.js';
-import { respell } from './spelling.js';
+import { bestCorrection, respell } from './spelling.js';
 import { wordFacts } from './wordFacts.js';
 
 const NO_ROLES = {};
@@ -58,6 +58,11 @@ const readPhrase = (tokens, index, { text, lexicon, lang }) => {
   return null;
 };
 
+const correctedTerm = (token, { text, cost }, context) => {
+  const kind = isDescribing(rolesOfWord(text, context.lang)) ? 'soft' : 'word';
+  return { ...foodTerm(kind, token, context, NO_ROLES, text), typoCost: cost };
+};
+
 const partTerms = (token, parts, context) => {
   let from = 0;
   return parts.map((part, place) => {
@@ -69,7 +74,12 @@ const partTerms = (token, parts, context) => {
     const isJoiner = joinerOf(is) && place > 0 && place < parts.length - 1;
     if (isJoiner) return { kind: 'joiner', text: part, start, end, is };
     const term = foodTerm(isDescribing(is) ? 'soft' : 'word', { text: part, start, end }, context);
-    return { ...term, isGlued: place > 0 };
+    const correction = !term.facts.isName && isWord(term) && bestCorrection(part, context);
+    // Two parts make a compound, and more make a list.
+    return {
+      ...(correction ? correctedTerm(term, correction, context) : term),
+      isGlued: place === 1 && parts.length === 2,
+    };
   });
 };
 
@@ -81,16 +91,15 @@ const wordTerms = (token, context) => {
   const respelt = term.facts.isName ? null : respell(token.text, context);
   if (!respelt) return [term];
   if (respelt.parts) return partTerms(token, respelt.parts, context);
-  const { text, cost } = respelt.correction;
-  const is = rolesOfWord(text, context.lang);
-  return [{ ...foodTerm(isDescribing(is) ? 'soft' : 'word', token, context, NO_ROLES, text), typoCost: cost }];
+  return [correctedTerm(token, respelt.correction, context)];
 };
 
 /** Grammar inside a fixed name keeps only the roles that help to match the name. */
 const nameTerm = (token, context) => {
   const is = rolesOfWord(token.text, context.lang);
-  if (joinerOf(is)) return { ...token, kind: 'joiner', is };
-  if (context.lexicon.isLinkingWord(token.text)) return { ...token, kind: 'link', is: { of: true } };
+  if (token.text === ',') return { ...token, kind: 'link', is: NO_ROLES };
+  const isLinking = token.text === '&' || context.lexicon.isLinkingWord(token.text);
+  if (isLinking) return joinerOf(is) ? { ...token, kind: 'joiner', is } : { ...token, kind: 'link', is: { of: true } };
   return foodTerm('word', token, context, is.unit ? { namedUnit: is.unit.unit } : NO_ROLES);
 };
 
@@ -103,8 +112,8 @@ const numberTerm = ({ text, start, end, value, asThousands, isFraction }) => ({
 const readAt = (tokens, index, context) => {
   const token = tokens[index];
   const one = (term) => ({ terms: [term], end: index + 1 });
-  if (token.type === 'mark') return one({ ...token, kind: 'mark', is: NO_ROLES });
   if (token.isName) return one(nameTerm(token, context));
+  if (token.type === 'mark') return one({ ...token, kind: 'mark', is: NO_ROLES });
   if (token.isPercent) return one(foodTerm('soft', token, context));
   if (token.type === 'number') {
     const next = readPhrase(tokens, index + 1, context);

@@ -6,7 +6,7 @@ const FRACTION_SIGNS = '¼½¾⅓⅔⅕⅛⅜⅝⅞';
 const TOKEN = new RegExp(
   [
     '(\\d{1,2}:\\d\\d|\\d{1,2}[hu]\\d\\d)(?!\\d)', // a time of day
-    '(\\d+(?:[.,]\\d+)?)\\s*%',
+    '(\\d+(?:[.,]\\d+)?\\s*%|[2-6][058]\\+(?= ?[a-z]*kaas)|\\d\\d/\\d\\d(?!\\d))', // 2% milk, 30+ kaas, 80/20 mince
     `(\\d+\\s*[/⁄]\\s*\\d+|[${FRACTION_SIGNS}])`,
     '(\\d+(?:[.,]\\d+)?)',
     `(\\b[a-wyz]\\d{1,2}\\b|[${LETTER}]+(?:['’ʼ´\`](?:s|m|d|t|ve|ll|re)(?![${LETTER}]))?)`,
@@ -40,8 +40,10 @@ const markToken = (mark) =>
 
 const readToken = ([, time, percent, fraction, digits, word, mark]) => {
   if (time) return { type: 'mark', text: ';' };
-  if (percent) return { type: 'word', text: percent, isPercent: true };
+  if (percent) return { type: 'word', text: percent.match(/\d+/)[0], isPercent: true };
   if (fraction) return numberToken(fraction, readFraction(fraction));
+  // "0.0" is how alcohol-free beer is called.
+  if (/^0[.,]0$/.test(digits)) return { type: 'word', text: '0', isPercent: true };
   if (digits) return numberToken(digits, readDigits(digits));
   return word ? { type: 'word', text: words(word).join('') } : markToken(mark);
 };

@@ -18,6 +18,8 @@ const lookUp = (lexicon, word) => {
     isName,
     /** A whole name by itself, like "egg" and unlike "greek". */
     isFood: ownNames.length > 0,
+    /** Spelt exactly as that name, not as its plural or singular. */
+    isExactFood: ownNames.some((name) => name.words[0] === word),
     foodLanguages: ownNames.map(({ lang }) => lang),
     isOwnFood: ownNames.some((name) => lexicon.isOwn(name.position)),
     languages: isName ? LANGUAGES.filter((lang) => lexicon.isNameWord(word, lang)) : [],

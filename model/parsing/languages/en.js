@@ -137,7 +137,7 @@ export const en = {
     generous, generously, simple, quick, healthy, wholesome, nutritious, flavourful, flavorful, perfect, perfectly,
     wonderful, amazing, decadent, indulgent, succulent, scrumptious, favourite, favorite, fancy, usual, typical, modest,
     substantial, filling, soothing, steaming, vibrant, zingy, really, very, quite, super, slightly, scant, decent,
-    balanced, easy, special, festive, exotic, sumptuous, luscious, velvety, silky, gooey, flaky, bubbly, cozy, cosy,
+    balanced, easy, special, festive, exotic, sumptuous, luscious, velvety, silky, gooey, flaky,  cozy, cosy,
     solid, whopping, ample, precise, handy, convenient, trusty, beloved, timeless, familiar, unique, bright, clean,
     sizzling, piping, deliciously, mouthwatering, fulfilling, colourful, colorful`,
   chatter: `i, im, ive, id, we, weve, me, myself, us, he, she, they, it, you, had, have, has, having, ate, eat, eaten,
