@@ -42,7 +42,7 @@ const startRecipeDraft = async (session, recipeId) => {
 };
 
 const findDraft = async (session, wanted) => {
-  const { entryId, draftId, recipeId, itemId } = wanted;
+  const { entryId, draftId, recipeId, itemPlace } = wanted;
   if (entryId || draftId || recipeId) {
     const unfinished = (await loadMealDrafts(session)).find(
       (draft) => draft.id === draftId || draft.editsMealId === entryId || draft.editsRecipeId === recipeId,
@@ -53,15 +53,14 @@ const findDraft = async (session, wanted) => {
   if (!entryId) return { draft: await startDraft(session, wanted) };
   const meal = mustExist(await loadMeal(session, entryId));
   const draft = draftToEdit(meal, newId);
-  const place = allItems(meal.items).findIndex((item) => item.id === itemId);
-  return { draft, itemId: allItems(draft.items)[place]?.id };
+  return { draft, itemId: allItems(draft.items)[itemPlace]?.id };
 };
 
 /**
  * Opens the draft that a route's params ask for: a new one (see `startDraft`), an edit of the saved meal `entryId`,
  * the unfinished `draftId`, or with `asRecipe` a new recipe or an edit of `recipeId`. With `keepDraft` the one that
- * is open already stays. Null until it is open; then `itemId` is the draft's copy of the saved item that was asked
- * for, unless an earlier unfinished edit was resumed instead.
+ * is open already stays. Null until it is open; then `itemId` is that of the draft's item at `itemPlace`,
+ * unless an earlier unfinished edit was resumed instead.
  */
 export const useOpenMeal = (params) => {
   const [opened, setOpened] = useState(null);

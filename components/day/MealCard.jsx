@@ -3,6 +3,7 @@ import { clockOf } from '../../model/diary/dates.js';
 import { details, formatKcal } from '../../model/diary/format.js';
 import { SLOTS } from '../../model/diary/vocabulary.js';
 import { mealTitle, summariseItems } from '../../model/meals/figures.js';
+import { allItems } from '../../model/meals/tree.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
 import { openEntry } from '../../viewmodel/routes.js';
 import Card from '../common/Card.jsx';
@@ -18,7 +19,8 @@ const MealCard = ({ meal, brief }) => {
   const { kcal, grade, partial } = summariseItems(meal.items);
   const facts = details(clockOf(meal.time), meal.recipeName, gradeLabel(grade), partial && 'Partial');
   const names = brief || meal.items.length === 0 ? mealTitle(meal.items) || meal.sourceText : null;
-  const handleOpenItem = (item) => navigation.navigate('MealItem', { entryId: meal.id, itemId: item.id });
+  const handleOpenItem = (item) =>
+    navigation.navigate('MealItem', { entryId: meal.id, itemPlace: allItems(meal.items).indexOf(item) });
   return (
     <Card list>
       <ListRow

@@ -25,14 +25,14 @@ const amountFor = (item, food) => {
 
 /** A stated amount is kept, an assumed one becomes the new food's default, and typed values stay as typed. */
 export const relinkItem = (item, food, lang) => {
-  // A label that was only the old food's name would now mislead; the person's own words stay, and are remembered.
-  const ownWords = item.phraseKey != null || item.label !== item.food?.name;
+  // Relinking typed words corrects them, and is remembered. Relinking a food that was picked or reused swaps it.
+  const ownWords = item.labelTyped || item.food == null;
   return {
     ...withAmountOnly(item, amountFor(item, food)),
     ...linkTo(food, lang),
     label: ownWords ? item.label : shownName(food, lang),
     linkUnsure: false,
-    linkChosen: ownWords,
+    linkChosen: item.labelTyped,
   };
 };
 

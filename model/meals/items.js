@@ -10,6 +10,7 @@ export const blankItem = (id, label) => ({
   id,
   kind: 'food',
   label,
+  labelTyped: false,
   foodId: null,
   food: null,
   quantity: null,
@@ -53,5 +54,6 @@ export const itemFromPhrase = (phrase, { newId, lang }) => ({
   ...blankItem(newId(), capitalise(phrase.label)),
   ...(phrase.food && linkTo(phrase.food, lang)),
   ...phraseAmount(phrase),
+  labelTyped: true,
   linkUnsure: phrase.linkUnsure,
 });

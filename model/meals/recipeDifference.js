@@ -1,4 +1,4 @@
-import { formatKcal, listOf } from '../diary/format.js';
+import { countOf, formatKcal, listOf } from '../diary/format.js';
 import { words } from '../foods/text.js';
 import { itemFigures } from '../nutrition/itemFigures.js';
 import { amountText } from './amounts.js';
@@ -33,7 +33,8 @@ const PAIRINGS = [
   ['swapped', (one, other) => one.food?.group != null && one.food.group === other.food?.group],
   [
     'swapped',
-    (one, other) => one.food != null && other.food != null && one.unit === other.unit && sameAmount(one, other),
+    (one, other) =>
+      one.food != null && other.food != null && one.unit === other.unit && close(one.quantity, other.quantity),
   ],
 ];
 
@@ -106,7 +107,7 @@ const CHANGES_IN_A_LINE = 3;
 export const differenceLine = (changes) => {
   const phrases = changes.slice(0, CHANGES_IN_A_LINE).map((change) => changeWords(change).phrase);
   const rest = changes.length - phrases.length;
-  return listOf(rest > 0 ? [...phrases, `${rest} more`] : phrases) || 'the same items';
+  return listOf(rest > 0 ? [...phrases, countOf(rest, 'other change')] : phrases) || 'the same items';
 };
 
 /** "Morning porridge, with walnuts" */

@@ -18,7 +18,7 @@ export const scaleItems = (items, factor) => (factor === 1 ? items : items.map((
 
 /** Items for another meal or recipe: new ids, and no ties to the text or choices that made them. */
 export const freshItems = (items, newId) =>
-  mapItems(items, () => ({ id: newId(), phraseKey: null, touched: false, linkChosen: false }));
+  mapItems(items, () => ({ id: newId(), phraseKey: null, labelTyped: false, touched: false, linkChosen: false }));
 
 /** Keeping items as a recipe settles what was assumed about them. */
 export const settledItems = (items, newId) =>

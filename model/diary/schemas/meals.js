@@ -40,6 +40,7 @@ const Item = z.object({
   position: z.int().min(0),
   kind: z.enum(['food', 'split', 'combined']),
   label: text,
+  labelTyped: flag,
   foodId: optional(id),
   food: optional(FoodSnapshot),
   quantity: known,

@@ -102,6 +102,11 @@ test('a tweak is told as amounts, swaps, additions and removals', () => {
   assert.equal(variantName(porridge, changes.slice(2)), 'Morning porridge, with walnuts');
 });
 
+test('swapping a recipe’s food renames the item and teaches no link', () => {
+  const swapped = relinkItem(described('morning porridge').items[1], foodNamed('oat milk'), 'en');
+  assert.deepEqual([swapped.label, swapped.linkChosen], ['Oat milk', false]);
+});
+
 test('a tweak of one serving changes the whole recipe in proportion', () => {
   const tweaked = tweakedRecipe(chili, addItems(served(chili), [madeUpItem('Corn', 35)]), newId);
   assert.deepEqual(
