@@ -1,5 +1,5 @@
 import { gramsPerUnit } from '../foods/portions.js';
-import { isMeasure } from '../foods/units.js';
+import { ADDITION_UNITS, isMeasure } from '../foods/units.js';
 import { relinkItem } from '../meals/itemEdits.js';
 import { itemFromPhrase } from '../meals/items.js';
 import { keyedPhrases } from '../meals/parsedText.js';
@@ -37,9 +37,16 @@ const withReplyFood = (row, phrase, item, { lang }) => {
   return hasStatedWeight(phrase) ? { ...relinked, grams: row.grams } : relinked;
 };
 
+/** Not for a stated amount, a splash or spread that the text implies, or an amount of some other food. */
+const takesAmount = (row, phrase, item) =>
+  row.food != null &&
+  !hasStatedAmount(phrase) &&
+  !ADDITION_UNITS.includes(phrase.unit) &&
+  (item.food?.id === row.foodId || sameLabel(phrase, item));
+
 /** The reply's amount is a guess too, so it stays marked as one. */
 const withReplyAmount = (row, phrase, item) => {
-  const amount = hasStatedAmount(phrase) || !row.food ? null : amountFor(row.food, item);
+  const amount = takesAmount(row, phrase, item) && amountFor(row.food, item);
   if (!amount) return row;
   const sameMeasure = row.unit === (item.unit ?? row.unit) && sameCount(row, item);
   return sameMeasure || amount.grams === row.grams ? row : { ...row, ...amount, amountAssumed: true };

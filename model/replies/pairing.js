@@ -41,7 +41,7 @@ export const pairItems = (phrases, replyItems) => {
   const pairs = phrases.map((phrase) => ({ phrase, items: [] }));
   const unpaired = new Set(replyItems);
   const join = (pair, item) => {
-    pair.items.push(item);
+    pair.items = replyItems.filter((other) => other === item || pair.items.includes(other));
     unpaired.delete(item);
   };
   const waiting = () => pairs.filter(({ items }) => items.length === 0);

@@ -12,6 +12,7 @@ const SAME_WEIGHT_RATIO = 1.1;
 const BELIEVABLE_WEIGHT_RATIO = 2;
 /** Where the text gives no amount, a guess above this many usual portions is absurd. */
 const MOST_GUESSED_PORTIONS = 6;
+const LEAST_GUESSED_GRAMS = 0.1;
 const UNKNOWN_PORTION_GRAMS = 250;
 
 const isWithin = (ratio, one, other) => one > 0 && other > 0 && one <= other * ratio && other <= one * ratio;
@@ -31,10 +32,12 @@ export const amountFor = (food, { quantity, unit, grams }) => {
 
 /** "2 toast" may come back as 2 slices, 2 pieces or just 2; "half a kilo" as 0.5 kg or 500 g. */
 const keepsAmount = (phrase, item) => {
-  const unitFits = item.unit === phrase.unit || (!isMeasure(phrase.unit) && !isMeasure(item.unit));
-  if (unitFits && sameCount(phrase, item)) return true;
-  const weighed = isMeasure(phrase.unit) || isMeasure(item.unit);
-  return weighed && isWithin(SAME_WEIGHT_RATIO, phrase.grams, amountFor(phrase.food, item)?.grams);
+  if (item.unit === phrase.unit) return sameCount(phrase, item);
+  if (isMeasure(phrase.unit) || isMeasure(item.unit)) {
+    return isWithin(SAME_WEIGHT_RATIO, phrase.grams, amountFor(phrase.food, item)?.grams);
+  }
+  const weights = [phrase.unit, item.unit].map((unit) => gramsPerUnit(phrase.food, unit));
+  return sameCount(phrase, item) && (weights.includes(null) || isWithin(BELIEVABLE_WEIGHT_RATIO, ...weights));
 };
 
 const losesAmount = ({ phrase, items }) => hasStatedAmount(phrase) && !items.some((item) => keepsAmount(phrase, item));
@@ -42,7 +45,8 @@ const losesAmount = ({ phrase, items }) => hasStatedAmount(phrase) && !items.som
 const isAbsurdGuess = (phrase, item) => {
   const food = phrase.food ?? item.food;
   const usual = Math.max(defaultPortion(food)?.grams ?? UNKNOWN_PORTION_GRAMS, phrase.grams ?? 0);
-  return Math.max(item.grams ?? 0, amountFor(food, item)?.grams ?? 0) > usual * MOST_GUESSED_PORTIONS;
+  const grams = amountFor(food, item)?.grams ?? usual;
+  return Math.max(grams, item.grams ?? 0) > usual * MOST_GUESSED_PORTIONS || grams < LEAST_GUESSED_GRAMS;
 };
 
 const isAbsurd = ({ phrase, items }) => !hasStatedAmount(phrase) && items.some((item) => isAbsurdGuess(phrase, item));

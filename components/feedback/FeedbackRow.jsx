@@ -1,0 +1,33 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { dateOf } from '../../model/diary/dates.js';
+import { dayName, details } from '../../model/diary/format.js';
+import { layout, type } from '../../styles/shared.js';
+import { colors, space } from '../../styles/tokens.js';
+import { useToday } from '../../viewmodel/today.js';
+import Icon from '../common/Icon.jsx';
+
+const STATES = {
+  queued: { icon: 'time-outline', words: 'Queued' },
+  sent: { icon: 'checkmark-circle-outline', words: 'Sent' },
+  failed: { icon: 'refresh-outline', words: 'Failed, will try again' },
+};
+
+const FeedbackRow = ({ row, divided }) => {
+  const today = useToday();
+  const { icon, words } = STATES[row.state];
+  return (
+    <View style={[layout.row, styles.row, divided && layout.divided]}>
+      <Icon name={icon} size={20} color={colors.muted} />
+      <View style={layout.fill}>
+        <Text style={type.body} numberOfLines={3}>
+          {row.text}
+        </Text>
+        <Text style={type.muted}>{details(words, dayName(dateOf(new Date(row.createdAt)), today))}</Text>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ row: { paddingVertical: space.s } });
+
+export default FeedbackRow;
