@@ -3,7 +3,8 @@ import { create } from 'zustand';
 /** The one line at the foot of the screen: `{ text, failure, action: { label, run } }`. */
 export const useNotice = create(() => ({ notice: null, openSheets: 0 }));
 
-const SHOWN_MS = 8000;
+const TO_READ_MS = 4000;
+const TO_ACT_MS = 8000;
 let timer;
 
 export const dismissNotice = () => {
@@ -14,7 +15,7 @@ export const dismissNotice = () => {
 export const showNotice = (text, action = null) => {
   clearTimeout(timer);
   useNotice.setState({ notice: { text, action, failure: false } });
-  timer = setTimeout(dismissNotice, SHOWN_MS);
+  timer = setTimeout(dismissNotice, action ? TO_ACT_MS : TO_READ_MS);
 };
 
 export const rewordNotice = (text) => showNotice(text, useNotice.getState().notice.action);

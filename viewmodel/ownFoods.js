@@ -1,5 +1,9 @@
+import { useCallback, useEffect, useState } from 'react';
 import { newId } from '../model/device/ids.js';
-import { labelAsFood } from '../model/meals/label.js';
+import { dateOf } from '../model/diary/dates.js';
+import { BLANK_LABEL, foodAsLabel, labelAsFood } from '../model/meals/label.js';
+import { loadFormDraft, putFormDraft, removeFormDraft } from '../model/storage/formDrafts.js';
+import { autosave, flushAutosave } from './autosave.js';
 import { perform } from './diary.js';
 import { useStored } from './useStored.js';
 
@@ -10,15 +14,52 @@ export const useOwnFoods = () => useStored(loadOwnFoods);
 
 export const useRememberedLinks = () => useStored(loadLinks);
 
-export const newOwnFoodId = () => `own:${newId()}`;
+const FORM = 'OwnFood';
+const NEW_FOOD = { ...BLANK_LABEL, basis: 'per100', keep: true };
+
+/** `{ id, food, fields }`: the stored food, if there is one, and its form as it was last left. */
+export const useOwnFoodForm = (entryId) => {
+  const [id] = useState(() => entryId ?? `own:${newId()}`);
+  useEffect(() => () => void flushAutosave(id), [id]);
+  return useStored(
+    useCallback(
+      async (session) => {
+        const food = await session.get('OwnFood', id);
+        const draft = await loadFormDraft(session, FORM, id);
+        return { id, food, fields: { ...(food ? foodAsLabel(food) : NEW_FOOD), ...draft?.fields } };
+      },
+      [id],
+    ),
+  );
+};
+
+export const typeOwnFood = (id, fields) => {
+  const now = new Date();
+  autosave(id, (session) =>
+    putFormDraft(session, { form: FORM, key: id, fields: { ...fields, date: dateOf(now) }, now }),
+  );
+};
+
+const closeForm = async (id, job, done) => {
+  await flushAutosave(id);
+  return perform(
+    async (session) => {
+      await removeFormDraft(session, FORM, id);
+      await job(session);
+    },
+    { done },
+  );
+};
 
 export const saveOwnFood = (id, label) =>
-  perform((session) => session.put('OwnFood', [labelAsFood(label, { id, now: new Date() })]), {
-    done: `${label.name} saved`,
-  });
+  closeForm(
+    id,
+    (session) => session.put('OwnFood', [labelAsFood(label, { id, now: new Date() })]),
+    `${label.name} saved`,
+  );
 
 export const deleteOwnFood = (food) =>
-  perform((session) => session.remove('OwnFood', [food.id]), { done: `${food.nameEn} deleted` });
+  closeForm(food.id, (session) => session.remove('OwnFood', [food.id]), `${food.nameEn} deleted`);
 
 export const forgetLink = (link) =>
   perform((session) => session.remove('FoodLink', [link.words]), { done: `Link for “${link.words}” removed` });

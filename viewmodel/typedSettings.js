@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { AppState } from 'react-native';
 import { z } from 'zod';
 import { bodyWeightField, bodyWeightText } from '../model/diary/bodyWeight.js';
-import { glassField, glassText } from '../model/diary/glass.js';
+import { glassField, waterText } from '../model/diary/waterAmount.js';
 import { fieldText } from '../model/diary/numbers.js';
 import { stepGoalField } from '../model/diary/stepGoal.js';
 import { setBodyWeight } from '../model/storage/bodyWeight.js';
@@ -29,7 +29,7 @@ export const typedSettings = ({ weightKg, weightUnit, stepGoal, glassMl, waterUn
   },
   glass: {
     title: 'Glass size',
-    text: glassText(glassMl, waterUnit),
+    text: waterText(glassMl, waterUnit),
     field: glassField(waterUnit),
     store: (session, ml) => changeSettings(session, { glassMl: ml }),
   },

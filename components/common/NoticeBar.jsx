@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, Text, View } from 'react-native';
-import { type } from '../../styles/shared.js';
-import { TARGET, colors, radius, space } from '../../styles/tokens.js';
+import { TARGET, colors, fontSize, radius, space } from '../../styles/tokens.js';
 import { dismissNotice, useNotice } from '../../viewmodel/notice.js';
 import IconButton from './IconButton.jsx';
 import Touch from './Touch.jsx';
+
+// It lies over the page, so its text grows less than the page's.
+const MAX_SCALE = 1.3;
 
 const NoticeBar = ({ style }) => {
   const notice = useNotice((state) => state.notice);
@@ -18,10 +20,14 @@ const NoticeBar = ({ style }) => {
   };
   return (
     <View role={notice.failure ? 'alert' : 'status'} style={[styles.bar, notice.failure && styles.failure, style]}>
-      <Text style={[type.muted, styles.text]}>{notice.text}</Text>
+      <Text maxFontSizeMultiplier={MAX_SCALE} style={styles.text}>
+        {notice.text}
+      </Text>
       {notice.action && (
         <Touch onPress={handleAction} style={styles.action}>
-          <Text style={[type.strong, styles.ink]}>{notice.action.label}</Text>
+          <Text maxFontSizeMultiplier={MAX_SCALE} style={styles.actionText}>
+            {notice.action.label}
+          </Text>
         </Touch>
       )}
       {notice.failure && <IconButton icon="close" label="Dismiss" color={colors.onDark} onPress={dismissNotice} />}
@@ -39,9 +45,15 @@ const styles = StyleSheet.create({
     backgroundColor: colors.active,
   },
   failure: { backgroundColor: colors.danger },
-  text: { flex: 1, paddingVertical: space.s, paddingRight: space.xs, color: colors.onDark },
+  text: {
+    flex: 1,
+    fontSize: fontSize(14, MAX_SCALE),
+    paddingVertical: space.s,
+    paddingRight: space.xs,
+    color: colors.onDark,
+  },
   action: { minHeight: TARGET, justifyContent: 'center', paddingHorizontal: space.m },
-  ink: { color: colors.onDark },
+  actionText: { fontSize: fontSize(16, MAX_SCALE), fontWeight: '600', color: colors.onDark },
 });
 
 export default NoticeBar;

@@ -11,6 +11,7 @@ import IconButton from '../common/IconButton.jsx';
 import ListRow from '../common/ListRow.jsx';
 
 const PREVIEW_LENGTH = 80;
+const FORM_TITLES = { Mood: 'Mood and energy', OwnFood: 'My food' };
 
 const mealRow = (draft) => ({
   id: draft.id,
@@ -33,7 +34,7 @@ const recipeRow = (draft) => ({
 const formRow = ({ id, date, form, entryId }) => ({
   id,
   date,
-  title: form === 'Mood' ? 'Mood and energy' : form,
+  title: FORM_TITLES[form] ?? form,
   route: form,
   params: { date, entryId: entryId ?? undefined },
   discard: discardFormDraft,

@@ -1,21 +1,21 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
-import { BLANK_LABEL, LabelForm, foodAsLabel } from '../../model/meals/label.js';
+import { LabelForm } from '../../model/meals/label.js';
 import { NUTRIENT_KEYS } from '../../model/nutrition/totals.js';
-import { deleteOwnFood, newOwnFoodId, saveOwnFood, useOwnFoods } from '../../viewmodel/ownFoods.js';
+import { deleteOwnFood, saveOwnFood, typeOwnFood, useOwnFoodForm } from '../../viewmodel/ownFoods.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
 import FormField from '../common/FormField.jsx';
 import Page from '../common/Page.jsx';
 import { GradeFields, NutrientFields } from './LabelFields.jsx';
 
-const OwnFoodForm = ({ food, onDone }) => {
-  const [id] = useState(() => food?.id ?? newOwnFoodId());
-  const { control, handleSubmit } = useForm({
-    defaultValues: food ? foodAsLabel(food) : { ...BLANK_LABEL, basis: 'per100', keep: true },
-    resolver: zodResolver(LabelForm),
-  });
+const OwnFoodForm = ({ id, food, fields, onDone }) => {
+  const { control, handleSubmit, subscribe } = useForm({ defaultValues: fields, resolver: zodResolver(LabelForm) });
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => typeOwnFood(id, values) }),
+    [id, subscribe],
+  );
   const handleSave = async (label) => (await saveOwnFood(id, label)) && onDone();
   const handleDelete = async () => (await deleteOwnFood(food)) && onDone();
   return (
@@ -34,11 +34,8 @@ const OwnFoodForm = ({ food, onDone }) => {
 };
 
 const OwnFoodScreen = ({ navigation, route }) => {
-  const foods = useOwnFoods();
-  if (!foods) return <Page title="My food" />;
-  return (
-    <OwnFoodForm food={foods.find((food) => food.id === route.params.entryId)} onDone={() => navigation.goBack()} />
-  );
+  const form = useOwnFoodForm(route.params.entryId);
+  return form ? <OwnFoodForm {...form} onDone={() => navigation.goBack()} /> : <Page title="My food" />;
 };
 
 export default OwnFoodScreen;

@@ -1,25 +1,10 @@
 import { z } from 'zod';
-import { ML_PER_FL_OZ } from '../format.js';
-import { fieldText, numberField } from '../numbers.js';
-import { LIMITS } from '../vocabulary.js';
+import { WATER_FIELDS, waterMl, waterText } from '../waterAmount.js';
 import { WHEN_SHAPE, moveWhen, newWhen, timeOf, whenOf } from './when.js';
 
 export const BOTTLE_ML = 500;
 
-const inOunces = (ml) => Math.round((ml / ML_PER_FL_OZ) * 10) / 10;
-
-const AMOUNT_FIELDS = {
-  ml: numberField({ min: 1, max: LIMITS.waterMl, whole: true, unit: 'ml' }),
-  oz: numberField({ min: 0.1, max: inOunces(LIMITS.waterMl), unit: 'fl oz' }),
-};
-
-const amountOf = (ml, unit) => ({ amount: fieldText(unit === 'oz' && ml != null ? inOunces(ml) : ml), unit });
-
-/** Ounces are rounded for display, so an amount that still reads the same keeps its millilitres. */
-const mlOf = ({ amount, unit }, openedMl) => {
-  if (unit === 'ml') return amount;
-  return openedMl != null && inOunces(openedMl) === amount ? openedMl : Math.round(amount * ML_PER_FL_OZ);
-};
+const amountOf = (ml, unit) => ({ amount: waterText(ml, unit), unit });
 
 export const waterForm = {
   newFields: ({ date, now, settings, prefill }) => ({
@@ -33,11 +18,11 @@ export const waterForm = {
   schema: () =>
     z.discriminatedUnion(
       'unit',
-      Object.entries(AMOUNT_FIELDS).map(([unit, amount]) => z.object({ ...WHEN_SHAPE, unit: z.literal(unit), amount })),
+      Object.entries(WATER_FIELDS).map(([unit, amount]) => z.object({ ...WHEN_SHAPE, unit: z.literal(unit), amount })),
     ),
   rowOf: (values, { entry, prefill }) => ({
     date: values.date,
     time: timeOf(values),
-    ml: mlOf(values, (entry ?? prefill)?.ml),
+    ml: waterMl(values, (entry ?? prefill)?.ml),
   }),
 };

@@ -61,6 +61,8 @@ export const hold = async (name) => {
 
 export const openTab = async (title) => {
   fireEvent.press(screen.getByLabelText(title));
+  // The tab bar ends its change of tab on a timer.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 60)));
   await settle();
 };
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { bodyWeightField, bodyWeightText } from '../../../model/diary/bodyWeight.js';
-import { glassField, glassText } from '../../../model/diary/glass.js';
+import { glassField, waterText } from '../../../model/diary/waterAmount.js';
 
 const accepted = (field, texts) => texts.filter((text) => field.safeParse(text).success);
 
@@ -24,5 +24,5 @@ test('a glass has the limits of a water entry, and cannot be blank', () => {
 
 test('8 fl oz is stored as 237 ml and reads back as 8', () => {
   assert.equal(glassField('oz').parse('8'), 237);
-  assert.equal(glassText(237, 'oz'), '8');
+  assert.equal(waterText(237, 'oz'), '8');
 });

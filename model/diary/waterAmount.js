@@ -1,0 +1,26 @@
+import { ML_PER_FL_OZ } from './format.js';
+import { fieldText, numberField } from './numbers.js';
+import { LIMITS } from './vocabulary.js';
+
+// Water is stored in whole millilitres; ounces are for typing and showing only.
+
+const inOunces = (ml) => Math.round((ml / ML_PER_FL_OZ) * 10) / 10;
+
+export const WATER_FIELDS = {
+  ml: numberField({ min: 1, max: LIMITS.waterMl, whole: true, unit: 'ml' }),
+  oz: numberField({ min: 0.1, max: inOunces(LIMITS.waterMl), unit: 'fl oz' }),
+};
+
+export const waterText = (ml, unit) => fieldText(unit === 'oz' && ml != null ? inOunces(ml) : ml);
+
+/** Ounces are rounded for display, so an amount that still reads the same keeps its millilitres. */
+export const waterMl = ({ amount, unit }, shownMl = null) => {
+  if (unit === 'ml') return amount;
+  return shownMl != null && inOunces(shownMl) === amount ? shownMl : Math.round(amount * ML_PER_FL_OZ);
+};
+
+/** There is always a glass, so blank is refused. */
+export const glassField = (unit) =>
+  WATER_FIELDS[unit]
+    .refine((amount) => amount != null, 'Enter the size of your glass.')
+    .transform((amount) => waterMl({ amount, unit }));
