@@ -1,16 +1,19 @@
 import { Text, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { formatDate } from '../../model/diary/format.js';
-import { colors, space } from '../../styles/tokens.js';
+import { type } from '../../styles/shared.js';
+import { categoryColors, colors, space } from '../../styles/tokens.js';
 import BarRow from './BarRow.jsx';
-import { COLUMN_TEXT_SCALE, chart, useColumnsFit } from './chartLayout.js';
+import { COLUMN_TEXT_SCALE, chart, useColumns } from './chartLayout.js';
 
 const HEIGHT = 72;
 const WIDTH = 22;
 // A recorded 0 keeps a sliver, so that it looks different from a day without a record.
 const SLIVER = 2;
 
-const Column = ({ day, scale, color }) => {
+const dayLabel = ({ date, flag }) => formatDate(date, 'EEE') + flag;
+
+const Column = ({ day, scale, mark, color }) => {
   const height = Math.max(SLIVER, (day.amount / scale) * HEIGHT);
   return (
     <View style={chart.column}>
@@ -20,25 +23,33 @@ const Column = ({ day, scale, color }) => {
       <Svg width={WIDTH} height={HEIGHT}>
         <Rect width={WIDTH} height={HEIGHT} rx={4} fill={colors.well} />
         {day.amount != null && <Rect y={HEIGHT - height} width={WIDTH} height={height} rx={4} fill={color} />}
+        {mark != null && <Rect y={HEIGHT * (1 - mark / scale)} width={WIDTH} height={2} fill={colors.text} />}
       </Svg>
       <Text maxFontSizeMultiplier={COLUMN_TEXT_SCALE} style={chart.label}>
-        {formatDate(day.date, 'EEE')}
-        {day.flag}
+        {dayLabel(day)}
       </Text>
     </View>
   );
 };
 
-/** A bar for each of `days`, spoken as one `summary`. */
-const DailyBars = ({ summary, days, scale, color }) => {
-  const inColumns = useColumnsFit();
-  const row = ({ date, flag, value, amount }) => (
-    <BarRow key={date} label={formatDate(date, 'EEE') + flag} {...{ value, amount, scale, color }} />
-  );
+/** A bar for each of `days`, spoken as one `summary`. `mark` draws a line at a reference, and `note` explains flags. */
+const DailyBars = ({ caption, summary, days, scale, mark, note, category }) => {
+  const columns = useColumns();
+  const drawing = { scale, mark, color: categoryColors[category] };
+  const bar = (day) =>
+    columns ? (
+      <Column key={day.date} day={day} {...drawing} />
+    ) : (
+      <BarRow key={day.date} label={dayLabel(day)} value={day.value} amount={day.amount} {...drawing} />
+    );
   return (
-    <View accessible role="img" aria-label={summary} style={inColumns ? chart.columns : { gap: space.xs }}>
-      {days.map((day) => (inColumns ? <Column key={day.date} day={day} scale={scale} color={color} /> : row(day)))}
-    </View>
+    <>
+      {caption ? <Text style={type.muted}>{caption}</Text> : null}
+      <View accessible role="img" aria-label={summary} style={columns ?? { gap: space.xs }}>
+        {days.map(bar)}
+      </View>
+      {note ? <Text style={type.muted}>{note}</Text> : null}
+    </>
   );
 };
 

@@ -1,5 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { type } from '../../styles/shared.js';
+import { largeText } from '../../styles/tokens.js';
 import { spoken } from './measureWords.js';
 
 /** A headline figure. `name` is spoken, and `caption` is shown where the card's title does not say enough. */
@@ -11,6 +12,6 @@ const Figure = ({ name, caption, value, detail }) => (
   </View>
 );
 
-const styles = StyleSheet.create({ figure: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' } });
+const styles = StyleSheet.create({ figure: { flexGrow: 1, flexBasis: largeText ? '100%' : '40%' } });
 
 export default Figure;

@@ -9,7 +9,7 @@ import DailyBars from './DailyBars.jsx';
 import Figure from './Figure.jsx';
 
 /** Lays out one card of dayCards.js or weekCards.js. */
-const FigureCard = ({ title, category, figures = [], daily, bars = [], notes = [], needsWeight = false }) => {
+const FigureCard = ({ title, category, figures = [], charts = [], bars = [], notes = [], needsWeight = false }) => {
   const navigation = useNavigation();
   const color = categoryColors[category];
   return (
@@ -21,7 +21,9 @@ const FigureCard = ({ title, category, figures = [], daily, bars = [], notes = [
           ))}
         </View>
       )}
-      {daily && <DailyBars {...daily} color={color} />}
+      {charts.map((daily) => (
+        <DailyBars key={daily.name} {...daily} />
+      ))}
       {bars.map((bar) => (
         <BarRow key={bar.label} color={color} {...bar} />
       ))}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text } from 'react-native';
 import { type } from '../../styles/shared.js';
 import { useSettings } from '../../viewmodel/settings.js';
@@ -18,7 +19,7 @@ const NOTHING_LOGGED = {
 
 const cardsOf = (cards) => cards.map((card) => <FigureCard key={card.title} {...card} />);
 
-const InsightCards = ({ span, insights }) => {
+const InsightCards = ({ span, first, insights }) => {
   const settings = useSettings();
   const { calories, food, habits } = CARDS[span](insights, settings);
   return (
@@ -29,12 +30,13 @@ const InsightCards = ({ span, insights }) => {
         <GradeMixBar mix={insights.gradeMix} height={16} />
         <Text style={type.muted}>Logged foods by grade, without plain water.</Text>
       </Card>
-      <RatingCard track="mood" span={span} period={insights.mood} />
-      <RatingCard track="energy" span={span} period={insights.energy} />
+      {['mood', 'energy'].map((track) => (
+        <RatingCard key={`${track} ${span} ${first}`} track={track} span={span} period={insights[track]} />
+      ))}
       {cardsOf(food)}
       {cardsOf(habits)}
     </>
   );
 };
 
-export default InsightCards;
+export default memo(InsightCards);

@@ -22,7 +22,7 @@ const InsightsScreen = ({ navigation }) => {
           <Button kind="link" title={span === 'day' ? 'Back to today' : 'Back to this week'} onPress={showToday} />
         </View>
       )}
-      {shown && <InsightCards key={`${shown.span} ${shown.first}`} span={shown.span} insights={shown.insights} />}
+      {shown && <InsightCards {...shown} />}
     </Page>
   );
 };

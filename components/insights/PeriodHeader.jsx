@@ -9,7 +9,10 @@ const PeriodHeader = ({ span, first, last, isCurrent, onStep }) => {
   const [name, dates] =
     span === 'day'
       ? [nearDayName(first, today) ?? formatDate(first, 'EEEE'), formatDay(first, today)]
-      : [isCurrent ? 'This week' : 'Week', `${formatDay(first, today)} to ${formatDay(last, today)}`];
+      : [
+          isCurrent ? 'This week' : `Week of ${formatDate(first, 'd MMM')}`,
+          `${formatDay(first, today)} to ${formatDay(last, today)}`,
+        ];
   return (
     <Stepper unit={span} onStep={onStep} atEnd={isCurrent}>
       <Text maxFontSizeMultiplier={1.5} style={[type.display, type.centred]}>

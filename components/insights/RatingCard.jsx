@@ -1,5 +1,4 @@
 import { Text } from 'react-native';
-import { details } from '../../model/diary/format.js';
 import { CATEGORIES } from '../../model/diary/vocabulary.js';
 import { type } from '../../styles/shared.js';
 import Card from '../common/Card.jsx';
@@ -14,7 +13,11 @@ const RatingCard = ({ track, span, period }) => {
   const coverage = span === 'week' && `daily average over ${ratings?.recordedDays ?? 0} of ${byDay.length} days`;
   return (
     <Card title={name}>
-      <Figure name={name} value={meanText(ratings)} detail={details(coverage, spreadText(ratings))} />
+      <Figure
+        name={name}
+        value={meanText(ratings)}
+        detail={[coverage, spreadText(ratings)].filter(Boolean).join('\n')}
+      />
       <RatingChart track={track} points={span === 'week' ? dayPoints(period) : partPoints(period)} />
       <Text style={type.muted}>
         {ratings

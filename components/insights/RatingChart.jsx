@@ -5,7 +5,7 @@ import { CATEGORIES } from '../../model/diary/vocabulary.js';
 import { layout, type } from '../../styles/shared.js';
 import { TARGET, categoryColors, colors, radius, space, tint } from '../../styles/tokens.js';
 import Touch from '../common/Touch.jsx';
-import { COLUMN_TEXT_SCALE, chart, useColumnsFit } from './chartLayout.js';
+import { COLUMN_TEXT_SCALE, chart, useColumns } from './chartLayout.js';
 import { spoken } from './measureWords.js';
 import PointEntries from './PointEntries.jsx';
 import { RatingAxis, RatingColumn, RatingLine } from './RatingMarks.jsx';
@@ -31,7 +31,7 @@ const Point = ({ track, point, selected, onToggle, style, children }) => {
 
 /** The average and range of each of `points`. Tapping one lists its entries, which are `dated` if they span days. */
 const RatingChart = ({ track, points, inRows = false, dated = false }) => {
-  const inColumns = useColumnsFit() && !inRows;
+  const columns = useColumns();
   const [openKey, setOpenKey] = useState(null);
   const open = points.find((point) => point.key === openKey && point.ratings);
   const entries = open && <PointEntries track={track} point={open} dated={dated} />;
@@ -39,10 +39,10 @@ const RatingChart = ({ track, points, inRows = false, dated = false }) => {
   const handleToggle = (key) => setOpenKey(key === openKey ? null : key);
   const propsOf = (point) => ({ track, point, selected: point === open, onToggle: handleToggle });
 
-  if (inColumns) {
+  if (columns && !inRows) {
     return (
       <View style={layout.stack}>
-        <View style={chart.columns}>
+        <View style={columns}>
           <RatingAxis />
           {points.map((point) => (
             <Point key={point.key} {...propsOf(point)} style={[chart.column, styles.column]}>

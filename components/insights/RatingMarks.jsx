@@ -1,7 +1,7 @@
 import { Text, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { colors } from '../../styles/tokens.js';
-import { COLUMN_TEXT_SCALE, chart } from './chartLayout.js';
+import { AXIS_WIDTH, COLUMN_TEXT_SCALE, chart } from './chartLayout.js';
 
 // Every rating is drawn in its track's one colour: a low one is no error.
 
@@ -27,7 +27,7 @@ const Marks = ({ ratings, at, color }) => {
 };
 
 export const RatingAxis = () => (
-  <View aria-hidden style={{ width: 12 }}>
+  <View aria-hidden style={{ width: AXIS_WIDTH }}>
     {LEVELS.map((level) => (
       <View key={level} style={{ height: LEVEL_HEIGHT, justifyContent: 'center' }}>
         <Text maxFontSizeMultiplier={COLUMN_TEXT_SCALE} style={chart.label}>

@@ -1,16 +1,23 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { colors, fontSize, largeText, space } from '../../styles/tokens.js';
+import { TARGET, colors, fontSize, largeText, space } from '../../styles/tokens.js';
 
-const NARROWEST_FOR_COLUMNS = 360;
+export const AXIS_WIDTH = 12;
 
-/** Seven columns need room for their figures and for a thumb. Without it, a chart gives each day a row instead. */
-export const useColumnsFit = () => useWindowDimensions().width >= NARROWEST_FOR_COLUMNS && !largeText;
+const AXIS_AND_WEEK = AXIS_WIDTH + 7 * TARGET;
+const PAGE_AND_CARD_PADDING = 4 * space.l;
+
+/**
+ * The style of a chart in columns, which reaches into its card's padding if a thumb needs that room.
+ * Null when even that is too little, or the text is large: the chart then gives each column a row instead.
+ */
+export const useColumns = () => {
+  const spare = (useWindowDimensions().width - PAGE_AND_CARD_PADDING - AXIS_AND_WEEK) / 2;
+  return largeText || spare < -space.m ? null : { flexDirection: 'row', marginHorizontal: Math.min(0, spare) };
+};
 
 export const COLUMN_TEXT_SCALE = 1.1;
 
 export const chart = StyleSheet.create({
-  // Reaches into the card's padding, which is what makes each column a full touch target.
-  columns: { flexDirection: 'row', marginHorizontal: -space.m },
   column: { flex: 1, alignItems: 'center', gap: 2 },
   label: { fontSize: fontSize(12, COLUMN_TEXT_SCALE), color: colors.muted, textAlign: 'center' },
   value: { fontWeight: '600', color: colors.text },

@@ -1,8 +1,10 @@
 import { formatNumber } from '../../model/diary/format.js';
 import { SALT_REFERENCE_G } from '../../model/diary/insights.js';
-import { measureWords, valueText } from './measureWords.js';
+import { lacksText, measureWords, valueText } from './measureWords.js';
 import {
   ESTIMATE_NOTE,
+  KCAL_IN,
+  KCAL_OUT,
   PORTION_NOTE,
   assumedNote,
   foodGroupCard,
@@ -10,17 +12,14 @@ import {
   macroCard,
   needsWeight,
   partBars,
-  scaleFor,
+  scalePast,
 } from './sharedCards.js';
-
-// Leaves room on the bar beyond the reference, so that it reads as a mark and not as a goal to fill.
-const ROOM_PAST_MARK = 1.25;
 
 /** A day's figures as the cards that FigureCard lays out. */
 export const dayCards = (insights, settings) => {
   const { measures } = insights;
   const words = measureWords(settings);
-  const lacks = (key) => (measures[key].missing > 0 ? words[key].lacks(measures[key].missing) : null);
+  const lacks = (key) => lacksText(words[key], measures[key]);
   const figure = (key, caption) => ({
     name: words[key].name,
     caption,
@@ -31,15 +30,14 @@ export const dayCards = (insights, settings) => {
   const against = (key, label, value, mark) => {
     const amount = measures[key].value;
     const said = `${valueText(words[key], measures[key])} against ${value}`;
-    const scale = scaleFor([amount, mark * ROOM_PAST_MARK]);
-    return { label, value, amount, mark, scale, said };
+    return { label, value, amount, mark, scale: scalePast(mark, [amount]), said };
   };
   const { stepGoal } = settings;
   return {
     calories: [
       {
         title: 'Calories',
-        figures: [figure('kcalIn', 'In, from meals'), figure('kcalOut', 'Out, in activity')],
+        figures: [figure('kcalIn', KCAL_IN), figure('kcalOut', KCAL_OUT)],
         needsWeight: needsWeight(insights, settings),
       },
     ],

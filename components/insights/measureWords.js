@@ -62,9 +62,12 @@ export const measureWords = ({ waterUnit, saltUnit }) => {
 /** A measure in full, or a dash when it is unknown. */
 export const valueText = ({ format }, { value, estimated }) => (value == null ? UNKNOWN : format(value, estimated));
 
+/** What a total leaves out, or null when it is whole. */
+export const lacksText = ({ lacks }, { missing }) => (missing > 0 ? lacks(missing) : null);
+
 /** What a screen reader hears, which would skip a dash and stumble on a dot or "≈". */
 export const spoken = (name, value, detail) =>
   `${name}: ${[value, detail].filter(Boolean).join(', ')}`
     .replaceAll(UNKNOWN, 'not recorded')
-    .replaceAll(' · ', ', ')
+    .replace(/ · |\n/g, ', ')
     .replaceAll('≈', 'about');

@@ -29,7 +29,7 @@ export const partPoints = ({ byPart, byDay }) =>
     .map((point) => ({
       ...point,
       key: point.part ?? 'unassigned',
-      short: PARTS_OF_DAY[point.part] ?? 'No part',
+      short: PARTS_OF_DAY[point.part] ?? 'Not set',
       name: PARTS_OF_DAY[point.part] ?? 'No part of day',
       detail: details(
         spreadText(point.ratings),

@@ -2,6 +2,7 @@ import { countOf, details } from '../../model/diary/format.js';
 import { FRUIT_VEG_PORTION_G, MACROS } from '../../model/diary/insights.js';
 import { INTENSITIES } from '../../model/diary/vocabulary.js';
 import { FOOD_GROUPS } from '../../model/foods/groups.js';
+import { sumKnown } from '../../model/nutrition/totals.js';
 import { valueText } from './measureWords.js';
 
 // The parts that Day and Week word alike. A card is what FigureCard takes.
@@ -9,7 +10,17 @@ import { valueText } from './measureWords.js';
 /** A scale that holds every amount, and is never 0. */
 export const scaleFor = (amounts) => Math.max(...amounts.map((amount) => amount ?? 0)) || 1;
 
-const onOneScale = (bars) => bars.map((bar) => ({ ...bar, scale: scaleFor(bars.map(({ amount }) => amount)) }));
+const asShares = (bars) => {
+  const scale = scaleFor([sumKnown(bars.map(({ amount }) => amount))]);
+  return bars.map((bar) => ({ ...bar, scale }));
+};
+
+/** Leaves room beyond a reference, so that it reads as a mark and not as a bar to fill. */
+export const scalePast = (mark, amounts) => scaleFor([mark * 1.25, ...amounts]);
+
+export const KCAL_IN = 'In, from meals';
+
+export const KCAL_OUT = 'Out, in activity';
 
 export const PORTION_NOTE = `A portion is ${FRUIT_VEG_PORTION_G} g, from each food’s share of fruit, vegetables and pulses.`;
 
@@ -31,7 +42,7 @@ export const macroCard = ({ measures, macroSplit }, words, detailOf, note) => ({
 export const foodGroupCard = ({ foodGroups }) => ({
   title: 'Food groups',
   category: 'meals',
-  bars: onOneScale(
+  bars: asShares(
     foodGroups.map(({ group, count }) => ({
       label: FOOD_GROUPS[group] ?? 'No food group',
       value: countOf(count, 'item'),
@@ -43,7 +54,7 @@ export const foodGroupCard = ({ foodGroups }) => ({
 
 /** Bars for the parts of one measure, from `[label, amount]` pairs. */
 export const partBars = (word, parts) =>
-  onOneScale(parts.map(([label, amount]) => ({ label, amount, value: valueText(word, { value: amount }) })));
+  asShares(parts.map(([label, amount]) => ({ label, amount, value: valueText(word, { value: amount }) })));
 
 export const intensityBars = ({ intensity }, words) =>
   partBars(

@@ -1,7 +1,10 @@
 import { UNKNOWN, details, formatDate, formatNumber } from '../../model/diary/format.js';
-import { measureWords, spoken, valueText } from './measureWords.js';
+import { SALT_REFERENCE_G } from '../../model/diary/insights.js';
+import { lacksText, measureWords, spoken, valueText } from './measureWords.js';
 import {
   ESTIMATE_NOTE,
+  KCAL_IN,
+  KCAL_OUT,
   PORTION_NOTE,
   assumedNote,
   foodGroupCard,
@@ -9,13 +12,14 @@ import {
   macroCard,
   needsWeight,
   scaleFor,
+  scalePast,
 } from './sharedCards.js';
 
 const INCOMPLETE = '*';
 
 const coverage = ({ recordedDays, daily }) => `${recordedDays} of ${daily.length} days`;
 
-const dailyChart = (word, { daily }, scale = scaleFor(daily.map((day) => day.value))) => {
+const dailyChart = (word, { daily }) => {
   const short = word.short ?? ((value) => formatNumber(value));
   const said = daily
     .filter((day) => day.value != null || day.missing > 0)
@@ -24,8 +28,8 @@ const dailyChart = (word, { daily }, scale = scaleFor(daily.map((day) => day.val
       return `${formatDate(day.date, 'EEEE')} ${valueText(word, day)}${lacks}`;
     });
   return {
+    name: word.name,
     summary: spoken(`${word.name} by day`, said.join('; ') || UNKNOWN),
-    scale,
     days: daily.map((day) => ({
       date: day.date,
       amount: day.value,
@@ -40,23 +44,39 @@ const dailyChart = (word, { daily }, scale = scaleFor(daily.map((day) => day.val
 export const weekCards = (insights, settings) => {
   const { measures } = insights;
   const words = measureWords(settings);
-  const lacks = (key) => measures[key].missing > 0 && words[key].lacks(measures[key].missing);
-  const card = (key, category, { notes = [], scale, ...rest } = {}) => ({
-    title: words[key].name,
+  const amounts = (key) => measures[key].daily.map((day) => day.value);
+  const lacks = (key) => lacksText(words[key], measures[key]);
+  const figure = (key, caption) => ({
+    name: words[key].name,
+    caption,
+    value: valueText(words[key], measures[key]),
+    detail: `daily average over ${coverage(measures[key])}`,
+  });
+  const chart = (key, category, rest) => ({
+    ...dailyChart(words[key], measures[key]),
     category,
-    figures: [
-      {
-        name: words[key].name,
-        value: valueText(words[key], measures[key]),
-        detail: `daily average over ${coverage(measures[key])}`,
-      },
-    ],
-    daily: dailyChart(words[key], measures[key], scale),
-    notes: [lacks(key) && `${INCOMPLETE} ${lacks(key)}. Only known values are counted.`, ...notes],
+    scale: scaleFor(amounts(key)),
+    note: lacks(key) && `${INCOMPLETE} ${lacks(key)}. Only known values count.`,
     ...rest,
   });
+  const card = (key, category, drawing) => ({
+    title: words[key].name,
+    figures: [figure(key)],
+    charts: [chart(key, category, drawing)],
+  });
+  const kcalScale = scaleFor([...amounts('kcalIn'), ...amounts('kcalOut')]);
   return {
-    calories: [card('kcalIn', 'meals'), card('kcalOut', 'activity', { needsWeight: needsWeight(insights, settings) })],
+    calories: [
+      {
+        title: 'Calories',
+        figures: [figure('kcalIn', KCAL_IN), figure('kcalOut', KCAL_OUT)],
+        charts: [
+          chart('kcalIn', 'meals', { caption: 'In, by day', scale: kcalScale }),
+          chart('kcalOut', 'activity', { caption: 'Out, by day', scale: kcalScale }),
+        ],
+        needsWeight: needsWeight(insights, settings),
+      },
+    ],
     food: [
       macroCard(
         insights,
@@ -64,11 +84,15 @@ export const weekCards = (insights, settings) => {
         (key) => details(coverage(measures[key]), lacks(key)),
         'Daily averages. Percentages are shares of the energy from these three.',
       ),
-      card('salt', 'meals', {
-        notes: [`The daily reference is ${words.salt.reference}.`, measures.salt.estimated && ESTIMATE_NOTE],
-      }),
+      {
+        ...card('salt', 'meals', { mark: SALT_REFERENCE_G, scale: scalePast(SALT_REFERENCE_G, amounts('salt')) }),
+        notes: [
+          `The line is the daily reference of ${words.salt.reference}.`,
+          measures.salt.estimated && ESTIMATE_NOTE,
+        ],
+      },
       foodGroupCard(insights),
-      card('fruitVeg', 'meals', { notes: [PORTION_NOTE] }),
+      { ...card('fruitVeg', 'meals'), notes: [PORTION_NOTE] },
     ],
     habits: [
       card('activity', 'activity'),
