@@ -6,6 +6,7 @@ import { ingredientWords } from './wordFacts.js';
 
 const MOST_PARTS = 5;
 const MADE_GROUPS = ['dishes', 'sweets', 'snacks'];
+const SIDE_GROUPS = ['bread', 'starches', 'drinks', 'snacks'];
 const TIES = ['with', 'madeOf', 'of', 'on'];
 
 /** "100 g of sausage on a bun" is the weight of the whole only if it is near that of a whole one. */
@@ -41,8 +42,8 @@ const matchForSort = (host, parts, head, context) => {
 const matchForContents = (host, parts, head, context) => {
   const { foodOf, isSentence } = context;
   const tie = parts[0].joiner;
-  const isFillable =
-    head.kind === 'dishes' && head.isBare && parts.every((part) => mayContain({ kind: 'dishes' }, part, context));
+  const isSide = (part) => part.joiner !== 'on' && SIDE_GROUPS.includes(foodOf(part)?.group);
+  const isFillable = head.kind === 'dishes' && head.isBare && !parts.some(isSide);
   const isInSauce = foodOf(parts[0])?.group === 'sauces' && foodOf(host).group === 'starches' && !parts[0].article.some;
   const isDescribedWhole = isSentence && host.amount && (isInSauce || MADE_GROUPS.includes(foodOf(host).group));
   if (parts.length === 1 && wordsOf(parts[0]).pop()?.is.part && !isDescribedWhole) return host.match;

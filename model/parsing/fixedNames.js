@@ -5,7 +5,7 @@ import { isMeasure } from '../foods/units.js';
 import { numberSpellings, phrasesAt, rolesOfWord } from './phrasebook.js';
 import { wordFacts } from './wordFacts.js';
 
-const WINDOW = 20;
+const WINDOW = 32;
 const LONGEST_NAME = 9;
 const CONTAINERS = new Set('cup glass mug bowl plate can bottle pint slice piece serving tbsp tsp handful'.split(' '));
 
@@ -53,30 +53,43 @@ const readsAsAmount = (tokens, start, end, { lexicon, lang }) => {
   return tokens[start - 1]?.type === 'number' || (end - start <= 3 && Boolean(rolesOfWord(second.text, lang).of));
 };
 
+const namesAmong = (tokens, { lexicon }) => {
+  const spellings = tokens.flatMap(({ text }) =>
+    numberSpellings(text).length > 0 ? [text, ...numberSpellings(text)] : text,
+  );
+  const keyWords = spellings.filter((word) => !lexicon.isLinkingWord(word) && wordFacts(lexicon, word).isName);
+  return lexicon.namesWithin(keyWords).filter(({ words }) => words.length > 1);
+};
+
+const longestNameAt = (tokens, start, names, context) => {
+  let longest = null;
+  for (const name of names) {
+    const end = endOfName(tokens, start, name, context);
+    if (end > (longest?.end ?? 0)) longest = { ...name, end };
+  }
+  return longest;
+};
+
+const isMeantAsName = (tokens, start, { words, position, end }, context) => {
+  // A longer piece of grammar keeps its words: the "café" of "cuillère à café de sucre" starts no name.
+  if (phrasesAt(tokens, start)[0]?.end > end) return false;
+  if (context.lexicon.isOwn(position)) return true;
+  // A "4 cheese pizza" is one, but "4 cheese pizzas" are four.
+  const isCounted = numberSpellings(tokens[start].text).length > 0 && tokens[end - 1].text !== words[words.length - 1];
+  return !isCounted && !readsAsAmount(tokens, start, end, context);
+};
+
 const markNames = (tokens, context) => {
-  const { lexicon } = context;
   const grammar = tokens.map((_, index) => isGrammar(tokens, index, context));
   if (tokens.length < 2 || !grammar.includes(true)) return;
-  const spellings = tokens.flatMap(({ text }) => [text, ...numberSpellings(text)]);
-  const names = lexicon.namesWithin(spellings).filter(({ words }) => words.length > 1);
-  for (let start = 0; start < tokens.length; start += 1) {
-    const ends = names.map((name) => endOfName(tokens, start, name, context));
-    const end = Math.max(-1, ...ends);
-    if (end < 0 || !grammar.slice(start, end).includes(true)) continue;
-    const { words, position } = names[ends.indexOf(end)];
-    const isOwn = lexicon.isOwn(position);
-    // A "4 cheese pizza" is one, but "4 cheese pizzas" are four.
-    const isRespelt = tokens[start].text !== words[0] && numberSpellings(tokens[start].text).length > 0;
-    if (
-      !isOwn &&
-      (readsAsAmount(tokens, start, end, context) || (isRespelt && tokens[end - 1].text !== words[words.length - 1]))
-    )
+  const names = namesAmong(tokens, context);
+  for (let start = 0; start < tokens.length && names.length > 0; start += 1) {
+    const name = longestNameAt(tokens, start, names, context);
+    if (!name || !grammar.slice(start, name.end).includes(true) || !isMeantAsName(tokens, start, name, context))
       continue;
-    // A longer piece of grammar keeps its words: the "café" of "cuillère à café de sucre" starts no name.
-    if (phrasesAt(tokens, start)[0]?.end > end) continue;
-    tokens.slice(start, end).forEach((token, place) => {
+    tokens.slice(start, name.end).forEach((token, place) => {
       token.isName ||= grammar[start + place];
-      token.text = numberSpellings(token.text).find((spelling) => words.includes(spelling)) ?? token.text;
+      token.text = numberSpellings(token.text).find((spelling) => name.words.includes(spelling)) ?? token.text;
     });
   }
 };

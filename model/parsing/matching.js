@@ -1,5 +1,5 @@
 // Which food a stretch of terms names: finds the names worth scoring, and picks the best.
-import { scoreName } from './nameScore.js';
+import { mustBeNamed, placeIn, scoreName } from './nameScore.js';
 import { isFoodTerm, isWord } from './terms.js';
 
 const FOODS_TRIED = 24;
@@ -35,11 +35,21 @@ export const namesOfFoods = (positions, terms, lexicon) =>
 
 /** The names that are made of these terms' words alone. */
 export const namesWithin = (terms, { lexicon }) =>
-  lexicon.namesWithin(terms.filter(isFoodTerm).map(({ word }) => word));
+  lexicon.namesWithin(terms.filter((term) => term.facts?.isName).map(({ word }) => word));
+
+const holdsAll = (nameWords, terms) => {
+  for (let index = 0; index < terms.length; index += 1) {
+    if (placeIn(nameWords, terms[index]) < 0) return false;
+  }
+  return true;
+};
 
 export const bestOfNames = (names, terms, context, head = null) => {
+  // Most names fail on a typed food that they lack, and this is the cheap way to see it.
+  const required = head ? [] : terms.filter(mustBeNamed);
   let best = null;
   for (const name of names) {
+    if (!holdsAll(name.words, required)) continue;
     const match = scoreName(name, terms, context, head);
     if (match && (!best || match.score > best.score)) best = match;
   }

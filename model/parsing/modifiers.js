@@ -14,6 +14,7 @@ import { LANGUAGES } from './languages/index.js';
 
 const MOST_MODIFIERS = 4;
 const MOST_TERMS = 14;
+const CUT_GROUPS = ['fruit', 'vegetables'];
 const PLANT_GROUPS = ['vegetables', 'pulses', 'sauces'];
 
 const follows = (item) => item.joiner === null && (!item.amount || item.amount.isAfterthought);
@@ -37,6 +38,14 @@ const saysItAgain = (first, second, context) => {
   const isKnown = ({ word }) => context.lexicon.foodsWith(word).has(position);
   return wordsOf(second).every(isKnown) && context.lexicon.entriesOf(position).some(isOfSort);
 };
+
+/** The "wedges" of "lime wedges" are no potato wedges. */
+const isCutOf = (first, second, context) =>
+  Boolean(first) &&
+  follows(second) &&
+  second.terms.every(({ is }) => is.namedUnit) &&
+  CUT_GROUPS.includes(context.foodOf(first)?.group) &&
+  !headOf(second, context).kind;
 
 /** How many of the items before a head describe it, in a short note. */
 const countInNote = (before, main, next, head, context) => {
@@ -108,7 +117,7 @@ export const joinModifiers = (items, context) => {
   const result = [];
   items.forEach((item, index) => {
     const previous = result[result.length - 1];
-    if (saysItAgain(previous, item, context)) {
+    if (saysItAgain(previous, item, context) || isCutOf(previous, item, context)) {
       result[result.length - 1] = joinItems([previous, item], previous.match);
       return;
     }

@@ -36,7 +36,10 @@ const NAME_JOINERS = { and: ['and'], with: ['with', 'and', 'on'], madeOf: ['with
 
 export const isDishName = (name) => name.words.some((word) => headKind(word, name.lang) === 'dishes');
 
-const placeIn = (nameWords, term, taken) => {
+/** A food word is never absorbed by another food's name, unless it is only a guess at a typo. */
+export const mustBeNamed = (term) => isWord(term) && term.facts.isFood && !(term.typoCost > SURE_TYPO_COST);
+
+export const placeIn = (nameWords, term, taken = 0) => {
   for (let place = 0; place < nameWords.length; place += 1) {
     if (!(taken & (1 << place)) && term.facts.forms.includes(nameWords[place])) return place;
   }
@@ -165,7 +168,7 @@ export const scoreName = (name, terms, context, head) => {
       match.named.push(term);
       continue;
     }
-    if (!head && isWord(term) && term.facts.isFood && !(term.typoCost > SURE_TYPO_COST)) return null;
+    if (!head && mustBeNamed(term)) return null;
     const worth = worthOutsideName(term, name, context, head);
     if (worth === null) match.leftOver.push(term);
     else usesDescription = true;

@@ -96,6 +96,7 @@ export const rolesOfWord = (word, lang) => {
 
 export const hasOwnRole = (word, lang) => Boolean((trie ??= compile()).next.get(word)?.roles?.[lang]);
 
+const NO_SPELLINGS = [];
 let spellings = null;
 
 /** The other ways to write a small number that is typed in digits or in words: "4" gives four, vier, cuatro, quatre. */
@@ -108,7 +109,7 @@ export const numberSpellings = (word) => {
       [fold(spelt), value],
     ])
     .reduce((all, [from, to]) => all.set(from, [...(all.get(from) ?? []), to]), new Map());
-  return spellings.get(word) ?? [];
+  return spellings.get(word) ?? NO_SPELLINGS;
 };
 
 const headsOf = (language) =>

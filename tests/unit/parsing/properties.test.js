@@ -1,0 +1,104 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { LANGUAGES, shownName } from '../../../model/foods/names.js';
+import { fold, words } from '../../../model/foods/text.js';
+import { UNITS } from '../../../model/foods/units.js';
+import { LANGUAGES as LANGUAGE_FILES } from '../../../model/parsing/languages/index.js';
+import { MAX_MEAL_TEXT } from '../../../model/parsing/parseMeal.js';
+import { foods, parse, phrasesOf } from './meals.js';
+
+const check = (property, numRuns = 400) => fc.assert(property, { seed: 20270106, numRuns });
+
+const listedWords = (value) =>
+  typeof value === 'string' ? words(value) : Object.values(value instanceof RegExp ? [] : value).flatMap(listedWords);
+
+const common = foods.catalogue.all().filter(({ popularity }) => popularity >= 70);
+const language = fc.constantFrom(...LANGUAGES);
+const nameIn = (lang) => fc.constantFrom(...common).map((food) => shownName(food, lang));
+
+const JOINERS = { en: ['and', 'with'], nl: ['en', 'met'], es: ['y', 'con'], fr: ['et', 'avec'] };
+const AMOUNTS = ['', '', '2 ', '150 g ', '1,5 ', '½ ', '3x ', '20 cl '];
+
+/** A meal as its words and marks, in one language. */
+const meal = language.chain((lang) => {
+  const item = fc.tuple(
+    fc.constantFrom(...AMOUNTS),
+    nameIn(lang),
+    fc.constantFrom(',', ';', '+', '', ...JOINERS[lang]),
+  );
+  return fc.array(item, { minLength: 1, maxLength: 5 }).map((items) => ({
+    lang,
+    names: items.map(([, name]) => name),
+    text: items.map(([amount, name, joiner]) => `${amount}${name} ${joiner}`).join(' '),
+  }));
+});
+
+const assertSound = (text, lang) => {
+  for (const { key, label, quantity, unit, grams } of phrasesOf(text, lang)) {
+    assert.ok(typeof key === 'string' && label.trim() !== '');
+    assert.ok(unit === null || UNITS.includes(unit));
+    for (const value of [quantity, grams]) assert.ok(value === null || (Number.isFinite(value) && value >= 0));
+  }
+};
+
+test('any Unicode text parses into finite amounts that are not negative', () => {
+  const text = fc.oneof(...['binary', 'grapheme', 'grapheme-ascii'].map((unit) => fc.string({ unit, maxLength: 200 })));
+  check(fc.property(text, language, (typed, lang) => assertSound(typed.slice(0, MAX_MEAL_TEXT), lang)));
+});
+
+test('so does any jumble of grammar, numbers and foods', () => {
+  const part = fc.oneof(
+    fc.constantFrom(...listedWords(LANGUAGE_FILES)),
+    fc.constantFrom(...'a of and with no x half dozen thousand g cup from on or , . - ( ) % & /'.split(' ')),
+    fc.constantFrom('0', '2', '1/0', '0/0', '999999', '9'.repeat(400), '1e9', '-3', '½', '__proto__', 'constructor'),
+    language.chain(nameIn),
+  );
+  const jumble = fc.array(fc.tuple(part, fc.constantFrom(' ', ' ', ' ', '', '-')), { maxLength: 14 });
+  check(
+    fc.property(jumble, language, (parts, lang) => assertSound(parts.flat().join('').slice(0, MAX_MEAL_TEXT), lang)),
+    1500,
+  );
+});
+
+test('case, spacing and accents change no result', () => {
+  const outcome = (text, lang) => {
+    const { phrases, slot, dayOffset } = parse(text, lang);
+    return {
+      slot,
+      dayOffset,
+      phrases: phrases.map((phrase) => ({
+        ...phrase,
+        food: phrase.food?.id,
+        label: words(phrase.label),
+        without: phrase.without.map(words),
+      })),
+    };
+  };
+  const rewrites = [
+    (text) => text.toUpperCase(),
+    (text) => text.toLowerCase(),
+    (text) => ` ${text.replace(/ /g, ' \t ')} `,
+    (text) => text.replace(/ *([;+]|,(?!\d)) */g, '$1'),
+    (text) => text.normalize('NFD'),
+    fold,
+  ];
+  check(
+    fc.property(meal, fc.constantFrom(...rewrites), ({ text, lang }, rewrite) =>
+      assert.deepEqual(outcome(rewrite(text), lang), outcome(text, lang)),
+    ),
+  );
+});
+
+test('no food word is dropped', () => {
+  check(
+    fc.property(meal, ({ text, names, lang }) => {
+      const kept = new Set(phrasesOf(text, lang).flatMap(({ label, without }) => [label, ...without].flatMap(words)));
+      const isFoodWord = (word) => foods.lexicon.named([word], { lang }).some((name) => name.lang === lang);
+      assert.deepEqual(
+        names.flatMap(words).filter((word) => !kept.has(word) && isFoodWord(word)),
+        [],
+      );
+    }),
+  );
+});
