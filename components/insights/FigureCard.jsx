@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { layout, type } from '../../styles/shared.js';
-import { categoryColors, space } from '../../styles/tokens.js';
+import { categoryColors, largeText, space } from '../../styles/tokens.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
 import BarRow from './BarRow.jsx';
@@ -15,9 +15,9 @@ const FigureCard = ({ title, category, figures = [], charts = [], bars = [], not
   return (
     <Card title={title}>
       {figures.length > 0 && (
-        <View style={[layout.wrap, { alignItems: 'flex-start', columnGap: space.l }]}>
+        <View style={[layout.wrap, styles.figures]}>
           {figures.map((figure) => (
-            <Figure key={figure.name} {...figure} />
+            <Figure key={figure.name} {...figure} style={styles.figure} />
           ))}
         </View>
       )}
@@ -42,5 +42,10 @@ const FigureCard = ({ title, category, figures = [], charts = [], bars = [], not
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-start', columnGap: space.l },
+  figure: { flexGrow: 1, flexBasis: largeText ? '100%' : '40%' },
+});
 
 export default FigureCard;

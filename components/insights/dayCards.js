@@ -3,8 +3,6 @@ import { SALT_REFERENCE_G } from '../../model/diary/insights.js';
 import { lacksText, measureWords, valueText } from './measureWords.js';
 import {
   ESTIMATE_NOTE,
-  KCAL_IN,
-  KCAL_OUT,
   PORTION_NOTE,
   assumedNote,
   foodGroupCard,
@@ -20,9 +18,9 @@ export const dayCards = (insights, settings) => {
   const { measures } = insights;
   const words = measureWords(settings);
   const lacks = (key) => lacksText(words[key], measures[key]);
-  const figure = (key, caption) => ({
+  const figure = (key) => ({
     name: words[key].name,
-    caption,
+    caption: words[key].caption,
     value: valueText(words[key], measures[key]),
     detail: lacks(key),
   });
@@ -37,7 +35,7 @@ export const dayCards = (insights, settings) => {
     calories: [
       {
         title: 'Calories',
-        figures: [figure('kcalIn', KCAL_IN), figure('kcalOut', KCAL_OUT)],
+        figures: [figure('kcalIn'), figure('kcalOut')],
         needsWeight: needsWeight(insights, settings),
       },
     ],

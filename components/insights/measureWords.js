@@ -23,8 +23,13 @@ const macro = (key) => ({ name: NUTRIENTS[key].name, format: formatGrams, lacks:
 export const measureWords = ({ waterUnit, saltUnit }) => {
   const salt = (saltG, saltEstimated) => formatSalt({ saltG, saltEstimated }, saltUnit);
   return {
-    kcalIn: { name: 'Calories in', format: formatKcal, lacks: (count) => countOf(count, 'Partial meal') },
-    kcalOut: { name: 'Calories out', format: formatKcal, lacks: entries('kcal') },
+    kcalIn: {
+      name: 'Calories in',
+      caption: 'In, from meals',
+      format: formatKcal,
+      lacks: (count) => countOf(count, 'Partial meal'),
+    },
+    kcalOut: { name: 'Calories out', caption: 'Out, in activity', format: formatKcal, lacks: entries('kcal') },
     protein: macro('protein'),
     carbs: macro('carbs'),
     fat: macro('fat'),

@@ -18,10 +18,6 @@ const asShares = (bars) => {
 /** Leaves room beyond a reference, so that it reads as a mark and not as a bar to fill. */
 export const scalePast = (mark, amounts) => scaleFor([mark * 1.25, ...amounts]);
 
-export const KCAL_IN = 'In, from meals';
-
-export const KCAL_OUT = 'Out, in activity';
-
 export const PORTION_NOTE = `A portion is ${FRUIT_VEG_PORTION_G} g, from each food’s share of fruit, vegetables and pulses.`;
 
 export const ESTIMATE_NOTE = '≈ includes salt that is estimated from a food’s group.';

@@ -3,8 +3,6 @@ import { SALT_REFERENCE_G } from '../../model/diary/insights.js';
 import { lacksText, measureWords, spoken, valueText } from './measureWords.js';
 import {
   ESTIMATE_NOTE,
-  KCAL_IN,
-  KCAL_OUT,
   PORTION_NOTE,
   assumedNote,
   foodGroupCard,
@@ -46,9 +44,9 @@ export const weekCards = (insights, settings) => {
   const words = measureWords(settings);
   const amounts = (key) => measures[key].daily.map((day) => day.value);
   const lacks = (key) => lacksText(words[key], measures[key]);
-  const figure = (key, caption) => ({
+  const figure = (key) => ({
     name: words[key].name,
-    caption,
+    caption: words[key].caption,
     value: valueText(words[key], measures[key]),
     detail: `daily average over ${coverage(measures[key])}`,
   });
@@ -69,7 +67,7 @@ export const weekCards = (insights, settings) => {
     calories: [
       {
         title: 'Calories',
-        figures: [figure('kcalIn', KCAL_IN), figure('kcalOut', KCAL_OUT)],
+        figures: [figure('kcalIn'), figure('kcalOut')],
         charts: [
           chart('kcalIn', 'meals', { caption: 'In, by day', scale: kcalScale }),
           chart('kcalOut', 'activity', { caption: 'Out, by day', scale: kcalScale }),

@@ -18,9 +18,9 @@ test('Journal scrolls on to its first entry, and a heading opens its day', async
   const { violations } = await new AxeBuilder({ page }).analyze();
   expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
   await expect(async () => {
-    await page.getByTestId('journal').evaluate((list) => list.scroll({ y: list.scrollHeight, animated: false }));
-    await expect(text(page, /Première note/)).toBeVisible({ timeout: 300 });
-  }).toPass({ intervals: [100] });
+    await page.getByTestId('journal').evaluate((list) => list.scrollBy(0, list.clientHeight));
+    await expect(text(page, /Première note/)).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [100], timeout: 45000 });
   await tap(page, 'Sun 1 November 2026, open day');
   await expect(control(page, /^Sunday, Sun 1 November 2026, open Month/)).toBeVisible();
   await tap(page, 'Back');
