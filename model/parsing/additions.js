@@ -5,6 +5,7 @@ import { defaultPortion, isLiquid, listedGrams } from '../foods/portions.js';
 const STIRRED_IN_GRAMS = 15;
 const SIDE_GROUPS = ['vegetables', 'pulses', 'meat', 'fish', 'eggs', 'dishes'];
 const LEAST_SIDE_GRAMS = 45;
+const NEVER_IN_DRINKS = ['fats', 'starches'];
 const MOST_SLICES = 6;
 const TIED = ['with', 'madeOf', 'of'];
 
@@ -23,7 +24,7 @@ const unitInDrink = (food, host) => {
   const unit = firstListed(food, ['splash', 'topping']);
   return unit &&
     (unit === 'splash' || listedGrams(food, unit) <= STIRRED_IN_GRAMS || food.group === 'sweets') &&
-    food.group !== 'fats'
+    !NEVER_IN_DRINKS.includes(food.group)
     ? unit
     : null;
 };

@@ -19,6 +19,9 @@ export const isPlural = (item, { lang }) => {
   );
 };
 
+/** Whether the item stands right after the one before, with nothing between them. */
+export const follows = (item) => item.joiner === null && (!item.amount || item.amount.isAfterthought);
+
 export const isUnweighed = (item) => !item.amount || isBareArticle(item.amount) || Boolean(item.amount.isAfterthought);
 
 /**
@@ -90,3 +93,6 @@ export const joinItems = (items, match) => ({
     ),
   denied: items.flatMap((item) => item.denied),
 });
+
+export const joinUnderHead = (items, head, context) =>
+  joinItems(items, linkAsOne(items, head, context, { keepsHead: false }));

@@ -1,6 +1,7 @@
 // What follows "of", "with" or "on" is a food of its own, unless it says what the food before it is made of:
 // "zumo de kiwi", "a sandwich filled with tuna, on rye bread". Counting it again would double the dish.
 import { defaultPortion } from '../foods/portions.js';
+import { words } from '../foods/text.js';
 import { explainsEveryFood, headOf, isUnweighed, joinItems, linkAsOne, mayContain, wordsOf } from './compounds.js';
 import { ingredientWords } from './wordFacts.js';
 
@@ -18,6 +19,14 @@ const WATERY_KCAL = 10;
 const isDish = (food) => food?.group === 'dishes';
 const isHandHeld = (food) => isDish(food) && defaultPortion(food)?.unit === 'piece';
 const gramsOf = ({ amount }) => (amount?.measure?.unit === 'g' ? amount.measure.quantity : 0);
+
+/** "Caesar salad with chicken", where the salad that was found is the Chicken Caesar salad. */
+const isNamedIn = (food, part) => {
+  const nameWords = words(food.nameEn);
+  return (
+    wordsOf(part).length > 0 && wordsOf(part).every(({ facts }) => facts.forms.some((form) => nameWords.includes(form)))
+  );
+};
 
 /** Whether the food's names, description or ingredients already hold the part. */
 const holds = (match, part, { lexicon, foods, foodOf }) => {
@@ -47,6 +56,8 @@ const matchForContents = (host, parts, head, context) => {
   const isInSauce = foodOf(parts[0])?.group === 'sauces' && foodOf(host).group === 'starches' && !parts[0].article.some;
   const isDescribedWhole = isSentence && host.amount && (isInSauce || MADE_GROUPS.includes(foodOf(host).group));
   if (parts.length === 1 && wordsOf(parts[0]).pop()?.is.part && !isDescribedWhole) return host.match;
+  const isInItsName = isDish(foodOf(host)) && parts.every((part) => isNamedIn(foodOf(host), part));
+  if (isInItsName) return host.match;
   const isOnItsBread = parts.length === 1 && tie === 'on' && foodOf(parts[0])?.group === 'bread';
   if (tie !== 'madeOf' && !isFillable && !isDescribedWhole && !(isOnItsBread && isDish(foodOf(host)))) return null;
 

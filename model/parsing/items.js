@@ -39,8 +39,8 @@ const itemsOfClause = (clause) => {
       waiting = null;
       joiner = null;
     } else if (piece.kind === 'link') {
-      if (piece.is.of && !waiting) joiner = 'of';
-      if (piece.is.the) article = piece.is;
+      if (piece.is.of && !waiting) joiner = piece.is.some ? 'and' : 'of';
+      if (piece.is.the || piece.is.some) article = piece.is;
     } else if (
       previous &&
       !waiting &&

@@ -1,56 +1,31 @@
 // Foods side by side are a list ("steak egg mushroom") unless the first ones describe the last: "parsnip and leek
-// soup", "stout beer", or any "marshmallow cookie" in a written-out sentence.
+// soup", or any "marshmallow cookie" in a written-out sentence.
 import {
   explainsEveryFood,
+  follows,
   headOf,
   isPlural,
-  isUnweighed,
   joinItems,
+  joinUnderHead,
   linkAsOne,
   mayContain,
-  wordsOf,
 } from './compounds.js';
 import { LANGUAGES } from './languages/index.js';
+import { joinPair } from './pairs.js';
 
 const MOST_MODIFIERS = 4;
 const MOST_TERMS = 14;
-const CUT_GROUPS = ['fruit', 'vegetables'];
 const PLANT_GROUPS = ['vegetables', 'pulses', 'sauces'];
-
-const follows = (item) => item.joiner === null && (!item.amount || item.amount.isAfterthought);
 
 const areAlike = (a, b, { foodOf }) => {
   const groups = [foodOf(a)?.group, foodOf(b)?.group];
   return groups[0] === groups[1] || groups.every((group) => PLANT_GROUPS.includes(group));
 };
 
-/** "Prosciutto ham", "Doritos tortilla chips": the second only says what sort of food the first is. */
-const saysItAgain = (first, second, context) => {
-  if (!first?.match || !second.match || !follows(second)) return false;
-  const [food, sort] = [first, second].map(context.foodOf);
-  if (food === sort) return first.terms[0].word !== second.terms[0].word;
-  if (food.group !== sort.group && !(food.group === 'dishes' && sort.group === 'starches')) return false;
-  const { forms } = headOf(second, context).term.facts;
-  const isOfSort = ({ words, lang }) =>
-    forms.includes(lang === 'hidden' || LANGUAGES[lang].headFirst ? words[0] : words[words.length - 1]) &&
-    !words.some((word) => word === 'with' || word === 'and');
-  const { position } = first.match.name;
-  const isKnown = ({ word }) => context.lexicon.foodsWith(word).has(position);
-  return wordsOf(second).every(isKnown) && context.lexicon.entriesOf(position).some(isOfSort);
-};
-
-/** The "wedges" of "lime wedges" are no potato wedges. */
-const isCutOf = (first, second, context) =>
-  Boolean(first) &&
-  follows(second) &&
-  second.terms.every(({ is }) => is.namedUnit) &&
-  CUT_GROUPS.includes(context.foodOf(first)?.group) &&
-  !headOf(second, context).kind;
-
 /** How many of the items before a head describe it, in a short note. */
 const countInNote = (before, main, next, head, context) => {
   const isGlued = Boolean(main.terms[0].isGlued);
-  if (!head.kind || !follows(main) || (LANGUAGES[context.lang].headFirst && !isGlued)) return 0;
+  if (!head.kind || (LANGUAGES[context.lang].headFirst && !isGlued)) return 0;
   if (isGlued && context.lang === 'nl') return 1;
   // In a list with no separators, "banana yoghurt granola", each word is a food of its own.
   if (next && follows(next)) return 0;
@@ -68,8 +43,8 @@ const countInNote = (before, main, next, head, context) => {
 };
 
 /** In a sentence, everything from the amount to the head is one food: "a 400 g meat and cheese calzone". */
-const countInSentence = (before, main, head, context) => {
-  if (!follows(main) || LANGUAGES[context.lang].headFirst) return 0;
+const countInSentence = (before, main, context) => {
+  if (LANGUAGES[context.lang].headFirst) return 0;
   const isDish = context.foodOf(main)?.group === 'dishes';
   const first = before.findLastIndex((item) => item.amount || !['and', 'comma', 'nor', null].includes(item.joiner));
   const parts = before.slice(Math.max(0, first));
@@ -78,7 +53,7 @@ const countInSentence = (before, main, head, context) => {
   const fillsDish = isDish && parts.every((part) => mayContain({ kind: 'dishes' }, part, context));
   if (isOneName && fillsDish) return parts.length;
   const last = before[before.length - 1];
-  return last && last.terms.length < MOST_TERMS && (last.amount || !isPlural(last, context)) ? 1 : 0;
+  return last.amount || !isPlural(last, context) ? 1 : 0;
 };
 
 const joinInNote = (parts, head, context) => {
@@ -88,59 +63,36 @@ const joinInNote = (parts, head, context) => {
   return match && (!needsEveryFood || explainsEveryFood(match)) ? joinItems(parts, match) : null;
 };
 
-const joinInSentence = (parts, head, context) =>
-  joinItems(parts, linkAsOne(parts, head, context, { keepsHead: false }));
-
 /** Without an article or a weight to open it, a row of foods may still be a list: "I had steak egg mushroom." */
-const joinIfOne = (parts, head, context) => {
-  const whole = joinInSentence(parts, head, context);
+const joinInSentence = (parts, head, context) => {
+  const whole = joinUnderHead(parts, head, context);
   const { amount } = parts[0];
   const isOpened = amount && (amount.measure || amount.unit || !(amount.count > 1));
   return isOpened || !whole.match || explainsEveryFood(whole.match) ? whole : null;
 };
 
-/** "A cereal or granola bar" and "a layer of icing" are one food, named by their last words. */
-const isOneWithPrevious = (previous, item, { isSentence, lang }) =>
-  !LANGUAGES[lang].headFirst &&
-  isUnweighed(item) &&
-  previous.terms.length < MOST_TERMS &&
-  (item.joiner === 'of' || (item.joiner === 'nor' && isSentence && Boolean(previous.amount)));
+/** The item joined with those before it that belong to it, and how many those are; or null. */
+const joinBack = (before, item, next, context) => {
+  const previous = before[before.length - 1];
+  if (!previous || previous.terms.length >= MOST_TERMS) return null;
+  const pair = joinPair(previous, item, context);
+  if (pair) return { whole: pair, count: 1 };
+  if (!follows(item)) return null;
 
-/** "A wrap from the bakery", "pan de Mercadona": where a food came from is no second food. */
-const isSource = (item, { isSentence }) => {
-  const namesFood = wordsOf(item).some(({ facts }) => facts.isFood);
-  if (item.amount?.measure) return false;
-  return item.joiner === 'from' ? isSentence || !namesFood : item.joiner === 'of' && !item.match && !item.amount;
+  const head = headOf(item, context);
+  const inSentence = context.isSentence ? countInSentence(before, item, context) : 0;
+  const count = inSentence || countInNote(before, item, next, head, context);
+  if (count === 0) return null;
+  const parts = [...before.slice(-count), item];
+  const whole = (inSentence > 0 && joinInSentence(parts, head, context)) || joinInNote(parts, head, context);
+  return whole && { whole, count };
 };
 
 export const joinModifiers = (items, context) => {
   const result = [];
   items.forEach((item, index) => {
-    const previous = result[result.length - 1];
-    if (saysItAgain(previous, item, context) || isCutOf(previous, item, context)) {
-      result[result.length - 1] = joinItems([previous, item], previous.match);
-      return;
-    }
-    if (previous?.match && isSource(item, context)) {
-      const parts = [previous, { ...item, amount: null }];
-      const match = linkAsOne(parts, headOf(previous, context), context, { keepsHead: true });
-      const isBetter =
-        match &&
-        context.foodOf({ match }).group === context.foodOf(previous).group &&
-        match.named.length > previous.match.named.length;
-      result[result.length - 1] = joinItems(parts, isBetter ? match : previous.match);
-      return;
-    }
-    if (previous && isOneWithPrevious(previous, item, context)) {
-      result[result.length - 1] = joinInSentence([previous, item], headOf(item, context), context);
-      return;
-    }
-    const head = follows(item) && previous ? headOf(item, context) : null;
-    const inSentence = head && context.isSentence ? countInSentence(result, item, head, context) : 0;
-    const count = inSentence || (head ? countInNote(result, item, items[index + 1], head, context) : 0);
-    const parts = [...result.slice(result.length - count), item];
-    const whole = count > 0 && ((inSentence && joinIfOne(parts, head, context)) || joinInNote(parts, head, context));
-    if (whole) result.splice(result.length - count, count, whole);
+    const joined = joinBack(result, item, items[index + 1], context);
+    if (joined) result.splice(-joined.count, joined.count, joined.whole);
     else result.push(item);
   });
   return result;

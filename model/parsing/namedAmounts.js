@@ -1,6 +1,6 @@
 // Amounts whose meaning lies in the food's own words, and so is known only once the food is.
 import { listedGrams } from '../foods/portions.js';
-import { isPlural, wordsOf } from './compounds.js';
+import { isPlural, isUnweighed, joinItems, wordsOf } from './compounds.js';
 
 /** "2 lime wedges" and "a whole pizza". */
 const unitInWords = (item, food) => {
@@ -22,14 +22,45 @@ const gramsOfCountedPart = (item, food, context) => {
   return part && part !== food && part.group === food.group ? item.amount.count * listedGrams(part, 'piece') : null;
 };
 
+const withGrams = (item, grams) => ({
+  ...item,
+  amount: {
+    ...item.amount,
+    count: 1,
+    isArticle: true,
+    unit: null,
+    size: null,
+    measure: { quantity: grams, unit: 'g' },
+  },
+});
+
+/** So does an "omelette of 3 eggs". */
+const joinCountedParts = (items, { foodOf }) => {
+  const result = [];
+  for (const item of items) {
+    const host = result[result.length - 1];
+    const isPart =
+      host &&
+      isUnweighed(host) &&
+      ['of', 'with', 'madeOf'].includes(item.joiner) &&
+      item.amount?.count &&
+      !item.amount.unit &&
+      !item.amount.measure;
+    const isOfHost =
+      isPart && [host, item].every((one) => foodOf(one)?.group === 'eggs') && item.match.named.length === 1;
+    const grams = isOfHost && item.amount.count * listedGrams(foodOf(item), 'piece');
+    if (grams) result[result.length - 1] = withGrams(joinItems([host, item], host.match), grams);
+    else result.push(item);
+  }
+  return result;
+};
+
 export const readNamedAmounts = (items, context) =>
-  items.map((item) => {
+  joinCountedParts(items, context).map((item) => {
     if (!item.amount || item.amount.unit) return item;
     const food = context.foodOf(item);
     const unit = unitInWords(item, food);
     if (unit) return { ...item, amount: { ...item.amount, unit } };
     const grams = !item.amount.measure && gramsOfCountedPart(item, food, context);
-    return grams
-      ? { ...item, amount: { ...item.amount, isEach: false, isArticle: true, measure: { quantity: grams, unit: 'g' } } }
-      : item;
+    return grams ? withGrams(item, grams) : item;
   });

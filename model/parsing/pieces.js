@@ -72,7 +72,7 @@ const tidied = (allTerms, context) => {
 
 /** The words of "a sweet treat" or "a light lunch" describe nothing that is eaten. */
 const isEmptyRun = (run, before, next, { isSentence }) =>
-  !run.some(isWord) &&
+  !run.some((term) => isWord(term) || term.facts?.isExactFood) &&
   (next?.kind === 'chatter' || (isSentence && (before?.kind !== 'amount' || next?.kind === 'amount')));
 
 const isInRun = (term) => isFoodTerm(term) || term.kind === 'link' || term.kind === 'joiner';

@@ -10,6 +10,10 @@ const LONGEST_RUN = 18;
 const SEGMENT_COST = 0.65;
 /** Settles "butter bean soup" as a soup of butter beans, not as butter and bean soup. */
 const BARE_HEAD_WORTH = 0.15;
+
+/** Where both readings fit, "and" parts foods: "vodka and orange juice". */
+const JOINER_COST = 0.25;
+
 const UNLINKED_COST = 1.6;
 
 const isUnknown = (term) => isWord(term) && term.facts.forms.length === 0 && !term.isGlued;
@@ -30,12 +34,16 @@ const swallowsUnknown = (run, start, end, { lang, isSentence }) => {
 const weighSpan = (run, start, end, names, context) => {
   const terms = run.slice(start, end);
   if (!isFoodTerm(terms[0]) || !isFoodTerm(terms[terms.length - 1])) return null;
-  // "Sweet" and "roast" are foods only where no other word is.
-  if ((!terms.some(isWord) && run.some(isWord)) || swallowsUnknown(run, start, end, context)) return null;
-  const match = matchTerms(terms, names, context);
+  // "Cocido" and "decaf" are foods only where they have no food to describe.
+  const isOnlySoft = !terms.some(isWord);
+  if (isOnlySoft && (isFoodTerm(run[start - 1]) || isFoodTerm(run[end]))) return null;
+  if (terms.some(({ is }) => is.some) || swallowsUnknown(run, start, end, context)) return null;
+  const mayBeFood = !isOnlySoft || terms.length > 1 || terms[0].facts.isExactFood;
+  const match = mayBeFood ? matchTerms(terms, names, context) : null;
 
   const isHead = terms.length === 1 && terms[0].facts.forms.some((form) => headKind(form, context.lang));
-  if (match) return { terms, match, worth: match.score - SEGMENT_COST + (isHead ? BARE_HEAD_WORTH : 0) };
+  const cost = SEGMENT_COST + (terms.some(({ kind }) => kind === 'joiner') ? JOINER_COST : 0);
+  if (match) return { terms, match, worth: match.score - cost + (isHead ? BARE_HEAD_WORTH : 0) };
   const namesNoFood = terms.every((term) => term.kind !== 'joiner' && !(isWord(term) && term.facts.isFood));
   return namesNoFood ? { terms, match: null, worth: -UNLINKED_COST } : null;
 };

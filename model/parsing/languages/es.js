@@ -59,7 +59,7 @@ export const es = {
   sizes: {
     small: 'pequeño, pequeña, pequeños, pequeñas, chico, chica',
     medium: 'mediano, mediana, medianos, medianas, rasa, rasas',
-    large: 'grande, grandes, gran, colmada, colmadas',
+    large: 'grande, grandes, gran, colmada, colmadas, doble',
   },
   whole: 'entero, entera',
   otherUnits: 'hora, horas, minutos, calorías',
@@ -97,7 +97,7 @@ export const es = {
     salteado, salteada, salteados, salteadas, guisado, guisada, guisadas, ahumado, rallado, rallada, picado, troceado,
     seco, seca, congelado, natural, naturales, casero, casera, caseros, caseras, ecológico, integral, integrales,
     caliente, frío, fría, dulce, salado, picante, blanco, blanca, negro, negra, rojo, roja, verde, verdes, maduro, fino,
-    fina, finas, variado, variada, variadas, doble, gallega, romana, española`,
+    fina, finas, variado, variada, variadas, gallega, romana, española`,
   alterations: 'frito, frita, fritos, fritas, rebozado, rebozada, empanado, desnatado, desnatada, vegano, vegana, cero',
   suffixes: 'sabor',
   prefixes: 'non',

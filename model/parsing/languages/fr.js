@@ -62,7 +62,7 @@ export const fr = {
   percent: 'pour cent',
   and: `et, puis, ensuite, aussi, plus, ainsi que, ainsi qu, suivi de, suivi d, accompagné de, accompagnée de,
     accompagné d`,
-  with: 'avec, nappé de, garni de, garnie de, tartiné de',
+  with: 'avec, nappé de, garni de, garnie de',
   madeOf: 'fourré au, fourré à la, farci de, farci au, farcie de, fait avec, à base de, à base d',
   on: 'sur, dans, en',
   from: 'chez, de chez',
@@ -70,7 +70,7 @@ export const fr = {
   nor: 'ni',
   of: 'de, d, du, des, de la, de l, au, aux, à la, à l, à',
   the: 'le, la, les, l, mon, ma, mes, ce, cet, cette, peu de, peu d, beaucoup de, autre',
-  some: 'peu de, peu d',
+  some: 'peu de, peu d, du, des',
   definite: 'mon, ma, mes',
   slots: {
     breakfast: 'petit déjeuner, petit déj, ptit déj, p tit déj',

@@ -71,7 +71,7 @@ export const nl = {
   sizes: {
     small: 'klein, kleine',
     medium: 'middelgroot, middelgrote, normale, gemiddelde, afgestreken',
-    large: 'groot, grote, flink, flinke',
+    large: 'groot, grote, flink, flinke, dubbele',
   },
   whole: 'heel, hele',
   otherUnits: 'uur, u, minuten, calorieën',
@@ -117,7 +117,7 @@ export const nl = {
     zelfgemaakt, zelfgemaakte, huisgemaakte, restje, warm, warme, koud, koude, zoet, zoete, gezouten, ongezouten,
     ongezoet, ongezoete, pittig, pittige, mager, magere, halfvol, halfvolle, vol, volle, jong, jonge, oud, oude,
     belegen, wit, witte, zwart, zwarte, bruin, bruine, rood, rode, groen, groene, geel, gele, puur, pure, dik, dikke,
-    dun, dunne, zacht, zachte, sterke, dubbele, glutenvrij, glutenvrije`,
+    dun, dunne, zacht, zachte, sterke, glutenvrij, glutenvrije`,
   alterations: `gefrituurd, gefrituurde, gedroogd, gedroogde, suikervrij, suikervrije, vegetarisch, vegetarische, vega,
     alcoholvrij`,
   suffixes: 'smaak, vrij',

@@ -41,6 +41,9 @@ test('the longest known dish is one food', () => {
 
 test('what is no dish is two foods', () => {
   assertFoods('pain et beurre', 'fr', [/bread/i, /butter/i]);
+  assertFoods('tartine de beurre', 'fr', [/bread/i, /butter/i]);
+  assertFoods('du pain du fromage', 'fr', [/^bread/i, /cheese/i]);
+  assertFoods('vodka and orange juice', 'en', [/vodka/i, /orange juice/i]);
   assertFoods('boterham met kaas', 'nl', [/bread/i, /cheese/i]);
   assertFoods('strawberries and cream cheese', 'en', [/strawberr/i, /cream cheese/i]);
   assertFoods('yoghurt with strawberries', 'en', [/plain yog/i, /strawberr/i]);
@@ -70,6 +73,8 @@ test('what a dish is made of is not counted again', () => {
   assertFoods('sandwich with ham and cheese', 'en', [/ham and cheese sandwich/i]);
   assertFoods('a hamburger on a bun', 'en', [/burger/i]);
   assertFoods('a slice of carrot cake with icing', 'en', [/carrot cake/i]);
+  assertFoods('omelette de 3 oeufs', 'fr', [/omelette/i]);
+  assertFoods('filete de pollo a la plancha', 'es', [/chicken/i]);
   assertFoods('parmesan cheese', 'en', [/parmesan/i]);
   assertFoods('a wrap with falafel from the market', 'en', [/falafel wrap/i]);
   assertFoods('soup with bread', 'en', [/soup/i, /bread/i]);
@@ -78,6 +83,7 @@ test('what a dish is made of is not counted again', () => {
 test('describing words stay with their food', () => {
   assert.deepEqual(labelsOf('coffee, black, toast'), ['coffee, black', 'toast']);
   assertFoods('a crisp apple', 'en', [/^apple$/i]);
+  assertFoods('hoy he comido cocido y pan.', 'es', [/./, /bread/i]);
   assertFoods('bread wholemeal', 'en', [/wholemeal bread/i]);
   assertFoods('lemon flavoured yoghurt', 'en', [/yog/i]);
 });

@@ -1,0 +1,67 @@
+// Two neighbouring items that are one food said in two parts. Each rule gives the joined item, or null.
+import { follows, headOf, isUnweighed, joinItems, joinUnderHead, linkAsOne, wordsOf } from './compounds.js';
+import { LANGUAGES } from './languages/index.js';
+
+const CUT_GROUPS = ['fruit', 'vegetables'];
+
+const isOnlyUnit = (item) => item.terms.every(({ is }) => is.namedUnit);
+
+/** "Prosciutto ham", "Doritos tortilla chips": the second only says what sort of food the first is. */
+const sortAfterName = (first, second, context) => {
+  if (!first.match || !second.match || !follows(second)) return null;
+  const [food, sort] = [first, second].map(context.foodOf);
+  if (food === sort)
+    return first.terms[0].word === second.terms[0].word ? null : joinItems([first, second], first.match);
+  if (food.group !== sort.group && !(food.group === 'dishes' && sort.group === 'starches')) return null;
+
+  const { position } = first.match.name;
+  const { forms } = headOf(second, context).term.facts;
+  const isOfSort = ({ words, lang }) =>
+    forms.includes(lang === 'hidden' || LANGUAGES[lang].headFirst ? words[0] : words[words.length - 1]) &&
+    !words.some(context.lexicon.isLinkingWord);
+  const isKnown = ({ word }) => context.lexicon.foodsWith(word).has(position);
+  const isSame = wordsOf(second).every(isKnown) && context.lexicon.entriesOf(position).some(isOfSort);
+  return isSame ? joinItems([first, second], first.match) : null;
+};
+
+/** The "wedges" of "lime wedges" are no potato wedges. */
+const cutAfterFood = (first, second, context) =>
+  follows(second) &&
+  isOnlyUnit(second) &&
+  CUT_GROUPS.includes(context.foodOf(first)?.group) &&
+  !headOf(second, context).kind
+    ? joinItems([first, second], first.match)
+    : null;
+
+/** The "filete" of "filete de pollo a la plancha" is no steak. */
+const cutBeforeFood = (first, second) =>
+  second.joiner === 'of' && second.match && !second.amount && isOnlyUnit(first)
+    ? joinItems([first, second], second.match)
+    : null;
+
+/** "A wrap from the bakery", "pan de Mercadona": where a food came from is no second food, but may say which sort. */
+const sourceAfterFood = (first, second, context) => {
+  const namesFood = wordsOf(second).some(({ facts }) => facts.isFood);
+  const isSource =
+    second.joiner === 'from'
+      ? context.isSentence || !namesFood
+      : second.joiner === 'of' && !second.match && !second.amount;
+  if (!first.match || !isSource || second.amount?.measure) return null;
+  const parts = [first, { ...second, amount: null }];
+  const match = linkAsOne(parts, headOf(first, context), context, { keepsHead: true });
+  const isCloser =
+    match?.named.length > first.match.named.length && context.foodOf({ match }).group === context.foodOf(first).group;
+  return joinItems(parts, isCloser ? match : first.match);
+};
+
+/** "A cereal or granola bar" and "a layer of icing" are named by their last words. */
+const foodAfterLeadIn = (first, second, context) => {
+  const isAlternative = second.joiner === 'nor' && context.isSentence && Boolean(first.amount);
+  const isOne = !LANGUAGES[context.lang].headFirst && isUnweighed(second) && (second.joiner === 'of' || isAlternative);
+  return isOne ? joinUnderHead([first, second], headOf(second, context), context) : null;
+};
+
+const RULES = [sortAfterName, cutAfterFood, cutBeforeFood, sourceAfterFood, foodAfterLeadIn];
+
+export const joinPair = (first, second, context) =>
+  RULES.reduce((joined, rule) => joined ?? rule(first, second, context), null);
