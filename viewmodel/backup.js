@@ -91,7 +91,10 @@ export const useBackup = () => {
       await replaceWith('restore', (store) => restoreBackup(store, asLastExport(question.backup)));
       showNotice('Backup restored');
     }),
-    askToErase: () => setQuestion({ kind: 'erase' }),
+    askToErase: () => {
+      dismissNotice();
+      setQuestion({ kind: 'erase' });
+    },
     erase: attempt('Nothing was deleted.', async () => {
       await replaceWith('erase', eraseDiary);
       await removeLeftovers();

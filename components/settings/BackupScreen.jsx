@@ -1,5 +1,4 @@
 import { Text, View } from 'react-native';
-import { countOf } from '../../model/diary/format.js';
 import { type } from '../../styles/shared.js';
 import { colors } from '../../styles/tokens.js';
 import { useBackup } from '../../viewmodel/backup.js';
@@ -10,7 +9,7 @@ import Page from '../common/Page.jsx';
 import BackupComparison from './BackupComparison.jsx';
 import BackupProgress from './BackupProgress.jsx';
 import BackupQuestion from './BackupQuestion.jsx';
-import { contentsText, shortDate } from './backupWords.js';
+import { contentsText, entriesText, shortDate } from './backupWords.js';
 
 const BackupScreen = () => {
   const backup = useBackup();
@@ -60,8 +59,8 @@ const BackupScreen = () => {
       {question?.kind === 'erase' && (
         <BackupQuestion title="Delete all data?" confirm="Delete everything" onConfirm={backup.erase} backup={backup}>
           <Text style={type.body}>
-            This deletes {countOf(present.entries, 'entry', 'entries')}, with your recipes, own foods, settings and
-            unsent feedback, from this device. It cannot be undone. Backups that you saved elsewhere stay.
+            This deletes {entriesText(present.entries)}, with your recipes, own foods, settings and unsent feedback,
+            from this device. It cannot be undone. Backups that you saved elsewhere stay.
           </Text>
         </BackupQuestion>
       )}

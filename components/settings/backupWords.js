@@ -3,7 +3,7 @@ import { countOf, formatDate } from '../../model/diary/format.js';
 /** Takes a date or a stamp. */
 export const shortDate = (moment) => formatDate(moment.slice(0, 10), 'd MMM yyyy');
 
-const entriesText = (entries) => countOf(entries, 'entry', 'entries');
+export const entriesText = (entries) => countOf(entries, 'entry', 'entries');
 
 /** "412 entries, 7 Dec 2026 to 6 Jan 2027" */
 export const contentsText = ({ entries, first, last }) =>
@@ -19,5 +19,5 @@ export const lossText = (file, present) => {
     return `This backup ends on ${shortDate(file.last)}. Restoring it deletes what you logged since.`;
   }
   const fewer = present.entries - file.entries;
-  return fewer > 0 ? `This backup has ${countOf(fewer, 'entry', 'entries')} fewer than your diary.` : null;
+  return fewer > 0 ? `This backup has ${entriesText(fewer)} fewer than your diary.` : null;
 };

@@ -1,9 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 const EXPORTS = 'Backups';
-// Where expo-document-picker puts its copy of a picked file, on both platforms.
+// Where expo-document-picker puts its copy of a picked file. Android needs none, and reads the file in place.
 const PICKED = 'DocumentPicker';
 
 const removeFromCache = (name) => {
@@ -29,10 +30,11 @@ export const handOverBackup = async (name, pieces) => {
 export const withPickedFile = async (read) => {
   try {
     // Any type, because mail and chat apps rename files and change their type.
-    const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: Platform.OS === 'ios' });
     if (canceled) return null;
-    const file = new File(assets[0].uri);
-    return await read({ size: file.size, readBytes: () => file.bytes() });
+    const [{ uri, size }] = assets;
+    const file = new File(uri);
+    return await read({ size: size ?? file.size, readBytes: () => file.bytes() });
   } finally {
     removeFromCache(PICKED);
   }

@@ -44,7 +44,7 @@ const insertRows = async (session, table, rows) => {
 
 /** Replaces the whole diary, in one transaction, with `tables` that `readBackup` has checked. */
 export const restoreBackup = (store, { tables }) =>
-  store.write(async (session) => {
+  store.rewrite(async (session) => {
     const sent = await session.query("SELECT id FROM FeedbackOutbox WHERE state = 'sent'");
     await emptyTables(session);
     for (const table of TABLE_NAMES) await insertRows(session, table, tables[table]);
@@ -57,7 +57,7 @@ export const restoreBackup = (store, { tables }) =>
   });
 
 /** Removes everything of the person's own, in one transaction. The catalogue stays. */
-export const eraseDiary = (store) => store.write(emptyTables);
+export const eraseDiary = (store) => store.rewrite(emptyTables);
 
 /** Deleted text stays in the file's free pages and in its log until both are rewritten. No transaction allows that. */
 export const scrubDatabase = (store) =>

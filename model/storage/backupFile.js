@@ -10,6 +10,7 @@ import { TABLES } from './tables.js';
 
 const MB = 1e6;
 export const MAX_BACKUP_BYTES = 250 * MB;
+const FEW_ROWS = 500;
 
 /** A file that will not be restored. `message` is the headline, and `reason` the line below it. */
 export class RefusedBackup extends Error {
@@ -63,11 +64,13 @@ const fieldProblem = (row, { path }) => {
 const readRows = (table, rows) => {
   if (rows === undefined) throw invalid(`The ${table} table is missing.`);
   if (!Array.isArray(rows)) throw invalid(`The ${table} table is not a list of rows.`);
-  const { schema, key } = TABLES[table];
+  const { key } = TABLES[table];
+  // Compiling costs more than it saves on a few rows.
+  const schema = rows.length > FEW_ROWS ? z.compile(TABLES[table].schema) : TABLES[table].schema;
   const keys = new Set();
   // In place, so that a large diary is not held twice.
   rows.forEach((given, index) => {
-    const { data: row, error } = z.safeParse(schema, given);
+    const { data: row, error } = schema.safeParse(given);
     if (error) throw invalidRow(table, index, fieldProblem(given, error.issues[0]));
     const dropped = droppedField(given, row);
     if (dropped != null) throw invalidRow(table, index, `has the unknown field ${quoted(dropped)}`);

@@ -25,8 +25,10 @@ const columnNames = (table) => TABLES[table].columns.map(({ name }) => `"${name}
 /** Adds the rows in its one parameter, which `rowsParameter` makes. */
 export const insertSql = (table) => {
   const names = columnNames(table);
+  // OFFSET keeps SQLite from merging the two selects, which would decode a row again for each of its columns.
   return `INSERT INTO ${table} (${names.join(', ')})
-    SELECT ${names.map((_, index) => `value->>${index}`).join(', ')} FROM json_each(?)`;
+    SELECT ${names.map((_, index) => `fields->>${index}`).join(', ')}
+    FROM (SELECT jsonb(value) AS fields FROM json_each(?) LIMIT -1 OFFSET 0)`;
 };
 
 /** Also changes the rows that are there already. REPLACE would delete first, and take a meal's items with it. */

@@ -3,6 +3,11 @@ import { createSession } from './session.js';
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
+// A browser pays for each page that it reads or writes, so pages are large (which a new file alone takes up, and only
+// before WAL), and a transaction keeps its changed pages in memory to write each of them once.
+const PRAGMAS = `PRAGMA page_size = 16384; PRAGMA cache_size = -8192; PRAGMA cache_spill = OFF; PRAGMA temp_store = MEMORY;
+  PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON`;
+
 const inTransaction = async (db, work) => {
   await db.execAsync('BEGIN IMMEDIATE');
   try {
@@ -20,7 +25,7 @@ const migrate = async (db) => {
   if (stored > SCHEMA_VERSION) {
     throw new Error('This diary was saved by a newer version of the app. Update the app to open it.');
   }
-  await db.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON');
+  await db.execAsync(PRAGMAS);
   for (let version = stored + 1; version <= SCHEMA_VERSION; version++) {
     await inTransaction(db, () => db.execAsync(`${MIGRATIONS[version - 1]}; PRAGMA user_version = ${version}`));
   }
@@ -47,6 +52,19 @@ export const openStore = async (db) => {
       enqueue(async (session) => {
         await inTransaction(db, () => job(session));
         return session.changes;
+      }),
+    /**
+     * As `write`, for a job that empties whole tables and checks its own references. With foreign keys on,
+     * SQLite would delete row by row and copy every page to its journal.
+     */
+    rewrite: (job) =>
+      enqueue(async (session) => {
+        await db.execAsync('PRAGMA foreign_keys = OFF');
+        try {
+          await inTransaction(db, () => job(session));
+        } finally {
+          await db.execAsync('PRAGMA foreign_keys = ON');
+        }
       }),
   };
 };

@@ -21,10 +21,13 @@ const isEmptyDay = (daysAgo, chance) =>
 /** An unfinished meal and form, and feedback that is sent already, so that restoring the sample sends nothing. */
 const looseEnds = (date, chance) => {
   const updatedAt = stampAt(date, '21:00');
+  const entryId = chance.newId();
   const feedback = { text: 'Please add more soups.', screen: 'MealLogger', appVersion: '0.1.0', state: 'sent' };
   return {
     ...rowsOfMeals([placeMeal(typedMeal('pear and walnuts', chance), date, 'snack', chance)]),
-    FormDraft: [{ id: chance.newId(), form: 'mood', date, fields: { note: 'Slept in, and then' }, updatedAt }],
+    FormDraft: [
+      { id: `Mood:${entryId}`, form: 'Mood', date, entryId, fields: { date, note: 'Slept in, and' }, updatedAt },
+    ],
     FeedbackOutbox: [{ ...feedback, id: chance.newId(), createdAt: updatedAt }],
   };
 };

@@ -1,6 +1,5 @@
 import { bundledFoods } from '../../model/foods/bundled.js';
-import { itemRows } from '../../model/meals/mealRows.js';
-import { releaseItems } from '../../model/meals/parsedText.js';
+import { recipeRow, settledItems } from '../../model/meals/recipes.js';
 import { linkKey } from '../../model/parsing/linking.js';
 import { typedMeal } from './meals.js';
 import { RECIPES } from './menu.js';
@@ -32,7 +31,7 @@ export const makeHabits = (chance, since) => ({
   recipes: RECIPES.map(({ text, ...recipe }) => ({
     ...recipe,
     id: chance.newId(),
-    items: releaseItems(typedMeal(text, chance)).items,
+    items: settledItems(typedMeal(text, chance).items, chance.newId),
     createdAt: since,
   })),
   ownFood: { ...OWN_FOOD, id: chance.newId(), updatedAt: since },
@@ -43,8 +42,7 @@ export const habitRows = ({ weightKg, regulars, recipes, ownFood }, tables, sinc
   const [{ food: tea }] = bundledFoods().search('tea with milk');
   return {
     Recipe: recipes.map((recipe) => ({
-      ...recipe,
-      items: itemRows(recipe.items),
+      ...recipeRow(recipe),
       variantOfId: recipes.find((other) => other.name === recipe.variantOf)?.id,
       lastUsed: tables.Meal.findLast((meal) => meal.recipeId === recipe.id)?.createdAt,
     })),

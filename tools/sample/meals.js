@@ -1,9 +1,11 @@
 import { stampAt } from '../../model/diary/dates.js';
 import { bundledFoods } from '../../model/foods/bundled.js';
 import { addItems, combineItems, editItem, scaleDraft } from '../../model/meals/draft.js';
+import { mealTitle } from '../../model/meals/figures.js';
 import { ingredientParts, overrideNutrient, splitItem } from '../../model/meals/itemEdits.js';
 import { blankItem, itemFromFood } from '../../model/meals/items.js';
 import { ownFoodAsFood } from '../../model/meals/ownFoods.js';
+import { freshItems, recipeSource, servingItems, shareOfServings } from '../../model/meals/recipes.js';
 import { copyItems } from '../../model/meals/tree.js';
 import { draftOfText } from '../lib/draftOfText.js';
 import { MENU, QUICK_ADDS } from './menu.js';
@@ -29,7 +31,7 @@ const splitDish = (draft, chance) => {
 const combineFirstTwo = (draft, chance) => {
   const [one, other] = draft.items;
   if (!other) return draft;
-  return combineItems(draft, [one.id, other.id], { id: chance.newId(), label: `${one.label} plate` });
+  return combineItems(draft, [one.id, other.id], { id: chance.newId(), label: mealTitle([one, other]) });
 };
 
 const typeKcal = (draft, chance) =>
@@ -57,12 +59,10 @@ const quickAdd = (chance) => {
   return chance.happens(0.5) ? item : overrideNutrient(item, 'kcal', chance.between(15, 70) * 10);
 };
 
-const fromRecipe = (recipe, chance) => {
-  const recipeShare = 1 / (recipe.servings ?? 1);
-  const whole = addItems(typedMeal('', chance), copyItems(recipe.items, chance.newId));
-  const draft = recipeShare === 1 ? whole : scaleDraft(whole, recipeShare);
-  return { ...draft, recipeId: recipe.id, recipeName: recipe.name, recipeShare };
-};
+const fromRecipe = (recipe, chance) => ({
+  ...addItems(typedMeal('', chance), freshItems(servingItems(recipe), chance.newId)),
+  ...recipeSource(recipe, shareOfServings(recipe, 1)),
+});
 
 const contentsOf = (slot, chance, { recipes, ownFood }) => {
   const forSlot = recipes.filter((recipe) => recipe.slot === slot);

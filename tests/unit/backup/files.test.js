@@ -1,0 +1,109 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { MAX_BACKUP_BYTES, readBackup, readBackupFile } from '../../../model/storage/backupFile.js';
+import { SCHEMA_VERSION } from '../../../model/storage/store.js';
+import { sampleOf } from './diaries.js';
+
+const INVALID = "This file isn't a valid backup";
+const SAMPLE = sampleOf(60);
+SAMPLE.tables.MoodEntry[0].note = 'Crème brûlée 🍮\r\nline two';
+const TEXT = JSON.stringify(SAMPLE);
+
+const read = (content) => {
+  const bytes = Buffer.from(content);
+  return readBackupFile({ size: bytes.length, readBytes: async () => bytes });
+};
+
+const edited = (edit) => {
+  const backup = JSON.parse(TEXT);
+  edit(backup.tables, backup);
+  return JSON.stringify(backup);
+};
+
+const withKeysReversed = (_, value) =>
+  value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;
+
+const RESAVED = {
+  're-indented': JSON.stringify(SAMPLE, null, '\t'),
+  'with its keys reordered': JSON.stringify(SAMPLE, withKeysReversed),
+  'with a byte-order mark and CRLF': `\ufeff${JSON.stringify(SAMPLE, null, 2).replaceAll('\n', '\r\n')}\r\n`,
+  'with escapes for all but ASCII': TEXT.replace(
+    /[^ -~]/g,
+    (letter) => `\\u${letter.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}`,
+  ),
+  'without its null fields': JSON.stringify(SAMPLE, (_, value) => value ?? undefined),
+};
+
+for (const [change, text] of Object.entries(RESAVED)) {
+  test(`a backup ${change} reads the same`, async () => assert.deepEqual(await read(text), readBackup(TEXT)));
+}
+
+const partIn = (items) => items.find((item) => item.parentItemId);
+const parentIn = (items) => items.find((item) => item.id === partIn(items).parentItemId);
+
+const REFUSED = [
+  ['', /^The file is empty\.$/],
+  ['\ufeff \r\n', /^The file is empty\.$/],
+  [TEXT.slice(0, -40), /cut short or damaged/],
+  ['date,meal\n2027-01-06,toast', /another kind of file/],
+  ['null', /another kind of file/],
+  ['[]', /another kind of file/],
+  ['{}', /no valid schemaVersion/],
+  [Buffer.from(TEXT.replace(/[^ -ÿ]/g, '?'), 'latin1'), /not UTF-8 text/],
+  [Buffer.from(`\ufeff${TEXT}`, 'utf16le'), /not UTF-8 text/],
+  [edited((_, backup) => (backup.schemaVersion = '1')), /no valid schemaVersion/],
+  [edited((_, backup) => (backup.exportedAt = 'today')), /no valid exportedAt/],
+  [edited((_, backup) => delete backup.tables), /no tables/],
+  [edited((_, backup) => (backup.tables = {})), /^The Meal table is missing\.$/],
+  [edited((tables) => delete tables.WaterEntry), /^The WaterEntry table is missing\.$/],
+  [edited((tables) => (tables.WaterEntry = null)), /not a list of rows/],
+  [edited((tables) => (tables.Weights = [{ kg: 70 }])), /unknown table “Weights”/],
+  [edited((tables) => (tables.MoodEntry[1].notes = 'typed')), /^MoodEntry row 2 has the unknown field “notes”\.$/],
+  [edited((tables) => (tables.MealItem[0].overrides.iron = { value: 1 })), /unknown field “overrides.iron”/],
+  [edited((tables) => (tables.Recipe[0].items[0].children = [])), /unknown field “items.0.children”/],
+  [TEXT.replace('"ml":', '"__proto__":{},"ml":'), /unknown field “__proto__”/],
+  [edited((tables) => (tables.WaterEntry[2].ml = 3001)), /^WaterEntry row 3 has an invalid “ml”\.$/],
+  [edited((tables) => delete tables.WaterEntry[0].ml), /^WaterEntry row 1 has no “ml”\.$/],
+  [edited((tables) => (tables.Meal[0].date = '2027-02-29')), /^Meal row 1 has an invalid “date”\.$/],
+  [edited((tables) => (tables.Meal[0] = 7)), /^Meal row 1 is not a set of fields\.$/],
+  [edited((tables) => tables.StepsEntry.push(tables.StepsEntry[0])), /same date as an earlier row/],
+  [edited((tables) => tables.Settings.push({})), /^Settings row 2 has the same id/],
+  [edited(({ Meal }) => ([Meal[0].id, Meal[1].id] = ['\ud800', '\ud801'])), /^Meal row 2 has the same id/],
+  [edited((tables) => tables.Meal.shift()), /^MealItem row 1 belongs to a meal that is not in the file\.$/],
+  [edited(({ MealItem }) => (partIn(MealItem).parentItemId = 'gone')), /not in the same meal/],
+  [edited(({ Meal, MealItem }) => (partIn(MealItem).mealId = Meal.at(-1).id)), /not in the same meal/],
+  [edited(({ MealItem }) => (parentIn(MealItem).parentItemId = partIn(MealItem).id)), /a part of itself/],
+  [edited(({ MealItem }) => (parentIn(MealItem).kind = 'food')), /has parts but is not split or combined/],
+  [edited(({ MealItem }) => (MealItem.at(-1).kind = 'split')), /is split but has no parts/],
+  [
+    edited(({ Recipe }) => (Recipe[1].items[0].parentItemId = 'gone')),
+    /^Recipe row 2 has an item that is a part of an/,
+  ],
+  [edited(({ Recipe }) => Recipe[0].items.push(Recipe[0].items[0])), /has an item that has the same id/],
+];
+
+test('a corrupt file is refused with its cause', async () => {
+  for (const [content, reason] of REFUSED) await assert.rejects(read(content), { message: INVALID, reason });
+});
+
+test('a file from a newer version asks for an update, whatever else it holds', () =>
+  assert.rejects(read(JSON.stringify({ schemaVersion: SCHEMA_VERSION + 1, diary: [] })), {
+    message: 'This backup is from a newer version of the app',
+    reason: 'Update the app to restore it.',
+  }));
+
+test('a file over the size limit is refused before it is read', () =>
+  assert.rejects(readBackupFile({ size: MAX_BACKUP_BYTES + 1, readBytes: () => assert.fail('It was read.') }), {
+    message: INVALID,
+    reason: 'The file is too large: it is 251 MB, and a backup is at most 250 MB.',
+  }));
+
+test('the size limit is well above twenty years of use', () => {
+  const twentyYears = (Buffer.byteLength(TEXT) / 60) * 365.25 * 20;
+  assert.ok(MAX_BACKUP_BYTES > 2 * twentyYears, `Twenty years take ${twentyYears} bytes.`);
+});
+
+test('ids of foods, recipes and regular activities may point to nothing', async () => {
+  const text = edited((tables) => Object.assign(tables, { Recipe: [], OwnFood: [], SavedActivity: [] }));
+  assert.ok((await read(text)).tables.Meal.some((meal) => meal.recipeId));
+});

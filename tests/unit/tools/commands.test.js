@@ -1,0 +1,88 @@
+import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
+import { test } from 'node:test';
+import { bundledFoods } from '../../../model/foods/bundled.js';
+import { summariseItems } from '../../../model/meals/figures.js';
+import { sampleBackup } from '../../../tools/sample/diary.js';
+import { draftOf } from '../../support/diary.js';
+import { scratchPath } from '../backup/diaries.js';
+
+const run = (args, input) => spawnSync(process.execPath, args, { input, encoding: 'utf8', maxBuffer: 2 ** 26 });
+
+const linesOf = ({ stdout }) => stdout.trim().split('\n').map(JSON.parse);
+
+const ask = (verb, ...questions) =>
+  linesOf(run(['tools/query.js', verb], questions.map((one) => JSON.stringify(one)).join('\n')));
+
+test('foods prints a line for each food, with ingredients for dishes only', () => {
+  const foods = ask('foods');
+  assert.equal(foods.length, bundledFoods().catalogue.size);
+  assert.ok(foods.every((food) => food.source.table && food.portions.length > 0 && food.ingredients !== null));
+  assert.ok(foods.some((food) => food.ingredients?.length > 1));
+});
+
+test('search prints the ten foods that the app finds', () => {
+  const found = bundledFoods().search('kaas', { lang: 'nl' });
+  assert.deepEqual(ask('search', { query: 'kaas', lang: 'nl' }, { query: '' }), [
+    { foods: found.map(({ food: { id, nameEn } }) => ({ id, nameEn })) },
+    { foods: [] },
+  ]);
+  assert.equal(found.length, 10);
+});
+
+test('parse prints the draft, and an error in the place of a line that it cannot answer', () => {
+  const text = '2 eggs, toast and coffee';
+  const [tooLong, { items, grade }, empty] = ask('parse', { text: 'x'.repeat(2001) }, { text }, { text: '' });
+  const summary = summariseItems(draftOf(text).items);
+  assert.match(tooLong.error, /2000 characters/);
+  assert.deepEqual([items.length, items[0].quantity, grade], [3, 2, summary.grade]);
+  assert.equal(items[0].kcal + items[1].kcal + items[2].kcal, summary.kcal);
+  assert.deepEqual(empty, { items: [], grade: null });
+});
+
+test('score prints the score and grade', () => {
+  const per100 = { energyKj: 1700, sugar: 0, satFat: 0, fat: 0, saltG: 0, fibre: 0, protein: 0, fruitVegPct: 0 };
+  assert.deepEqual(ask('score', { category: 'general', per100 }), [{ score: 5, grade: 'C' }]);
+});
+
+test('backup gives back what sample printed, and refuses a cut copy with the app’s message', (t) => {
+  const path = scratchPath(t);
+  const { stdout: sample } = run(['tools/sample.js', '--years', '0.083']);
+  writeFileSync(path, sample);
+  assert.deepEqual(linesOf(run(['tools/query.js', 'backup', path]))[0].tables, JSON.parse(sample).tables);
+  writeFileSync(path, sample.slice(0, 999));
+  const { status, stdout, stderr } = run(['tools/query.js', 'backup', path]);
+  assert.deepEqual([status, stdout], [1, '']);
+  assert.equal(stderr, "This file isn't a valid backup\nThe file is cut short or damaged.\n");
+});
+
+test('the tools say how to call them', () => {
+  for (const args of [['tools/query.js'], ['tools/query.js', 'backup'], ['tools/sample.js', '--years', '0']]) {
+    const { status, stderr } = run(args);
+    assert.deepEqual([status, stderr.slice(0, 11)], [1, 'Usage: node']);
+  }
+});
+
+test('the sample is the same each time, ends today and holds every kind of entry', () => {
+  const { tables } = sampleBackup(0.25, '2027-03-28');
+  assert.deepEqual(sampleBackup(0.25, '2027-03-28').tables, tables);
+  const dates = [...new Set(tables.Meal.map((meal) => meal.date))].sort();
+  assert.deepEqual([dates[0], dates.at(-1)], ['2026-12-28', '2027-03-28']);
+  assert.ok(dates.length < 91, 'empty days');
+  assert.ok(new Set(tables.Meal.map((meal) => meal.signature)).size < tables.Meal.length * 0.8, 'repeats');
+  const kinds = [
+    ['MealItem', (item) => item.kind === 'split'],
+    ['MealItem', (item) => item.kind === 'combined'],
+    ['MealItem', (item) => item.overridden],
+    ['MealItem', (item) => item.kind === 'food' && item.kcal == null],
+    ['Meal', (meal) => meal.recipeId],
+    ['Meal', (meal) => meal.status === 'draft'],
+    ['Recipe', (recipe) => recipe.variantOfId],
+    ['ActivityEntry', (entry) => entry.minutes == null],
+    ['SleepEntry', (entry) => entry.minutes == null],
+    ['MoodEntry', (entry) => entry.mood == null && entry.energy != null],
+    ['DayStatus', (day) => day.status === 'rest'],
+  ];
+  for (const [table, isKind] of kinds) assert.ok(tables[table].some(isKind), String(isKind));
+});
