@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { firstOfWeek, shiftDate } from '../../model/diary/dates.js';
 import { formatDate } from '../../model/diary/format.js';
 import { changeSettings } from '../../model/storage/settings.js';
@@ -41,7 +41,9 @@ test('without a weight, calories out points to Settings', async () => {
   await launchApp();
   await openTab('Insights');
   expect(screen.getByLabelText('Calories out: not recorded')).toBeOnTheScreen();
-  await tap(/^Add your weight in Settings/);
+  fireEvent.press(screen.getByRole('button', { name: /^Add your weight in Settings/ }));
+  // The tab bar ends its change of tab on a timer.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 60)));
   expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
 });
 
