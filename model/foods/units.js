@@ -5,6 +5,9 @@ export const WEIGHT_UNITS = Object.keys(GRAMS_PER_WEIGHT_UNIT);
 export const VOLUME_UNITS = Object.keys(ML_PER_VOLUME_UNIT);
 export const MEASURE_UNITS = [...WEIGHT_UNITS, ...VOLUME_UNITS];
 
+/** What a bare number can count, likeliest first. */
+export const COUNTED_UNITS = ['piece', 'slice', 'fillet', 'bar', 'stick', 'square', 'wedge', 'scoop', 'clove', 'leaf'];
+
 /** Sizes of the counted piece. */
 export const SIZE_UNITS = ['mini', 'small', 'large'];
 

@@ -8,7 +8,7 @@ import { ingredientWords } from './wordFacts.js';
 const MOST_PARTS = 5;
 const MADE_GROUPS = ['dishes', 'sweets', 'snacks'];
 const SIDE_GROUPS = ['bread', 'starches', 'drinks', 'snacks'];
-const TIES = ['with', 'madeOf', 'of', 'on'];
+const TIES = ['with', 'madeOf', 'of', 'on', 'like'];
 
 /** "100 g of sausage on a bun" is the weight of the whole only if it is near that of a whole one. */
 const LEAST_SHARE_OF_WHOLE = 0.7;
@@ -74,7 +74,8 @@ const matchForContents = (host, parts, head, context) => {
 
 const matchForSandwich = (host, parts, context) => {
   const all = [host, ...parts];
-  const bread = all.find((item) => context.foodOf(item)?.group === 'bread');
+  const bread =
+    all.find((item) => context.foodOf(item)?.group === 'bread') ?? parts.find(({ joiner }) => joiner === 'on');
   if (!context.isSentence || !bread || gramsOf(host) === 0) return null;
   const match = linkAsOne(all, headOf(bread, context), context, { keepsHead: false });
   const food = context.foodOf({ match });
@@ -85,6 +86,9 @@ const matchForSandwich = (host, parts, context) => {
 const matchForWhole = (host, parts, context) => {
   const head = headOf(host, context);
   const tie = parts[0].joiner;
+  // "Vegetables like peas and leek" are one helping.
+  if (tie === 'like')
+    return parts.every((part) => context.foodOf(part)?.group === context.foodOf(host).group) ? host.match : null;
   return (
     (tie === 'of' ? matchForSort(host, parts, head, context) : null) ??
     (TIES.includes(tie) ? matchForContents(host, parts, head, context) : null) ??

@@ -1,5 +1,5 @@
 // Pieces to items: {terms, match, amount, joiner, isNegated}. Each amount goes to the food that it belongs to.
-// `joiner` is what stands between an item and the one before: 'and', 'with', 'madeOf', 'on', 'of', 'from', 'nor', 'comma',
+// `joiner` is what stands between an item and the one before: 'and', 'with', 'madeOf', 'on', 'of', 'from', 'like', 'nor', 'comma',
 // 'break', or null for nothing at all.
 import { joinerOf } from './terms.js';
 
@@ -63,6 +63,8 @@ const separatorOf = (piece) => {
   return piece.text === ',' ? 'comma' : 'break';
 };
 
+/** These tie an item to the one before only if nothing else follows them. */
+const LEADS = ['from', 'like'];
 const STRENGTH = [null, 'comma', 'break', 'nor', 'and', 'on', 'with', 'madeOf'];
 const stronger = (a, b) => (STRENGTH.indexOf(b) > STRENGTH.indexOf(a) ? b : a);
 const isInClause = (piece) => piece.kind === 'food' || piece.kind === 'amount' || piece.kind === 'link';
@@ -120,7 +122,8 @@ export const readItems = (pieces) => {
     if (piece.kind === 'without') state.isNegated = true;
     else if (piece.text === '.' || piece.text === ';') Object.assign(state, { joiner: 'break', isNegated: false });
     else {
-      state.joiner = piece.is.from && !state.joiner ? 'from' : stronger(state.joiner, separatorOf(piece));
+      const lead = LEADS.find((role) => piece.is[role]);
+      state.joiner = lead && [null, 'comma'].includes(state.joiner) ? lead : stronger(state.joiner, separatorOf(piece));
       state.isNegated &&= piece.kind === 'chatter';
     }
   }

@@ -11,6 +11,7 @@ const WORTH = {
   unexplainedAlteration: -0.4,
   untypedAlteration: -0.5,
   otherForm: -0.04,
+  otherWordForIt: -0.2,
   // "Pâté" is not pâtes, however popular pasta is.
   onlyWordInOtherForm: -0.25,
   perTypo: -0.3,
@@ -123,6 +124,7 @@ const orderWorth = (match, isReordered, leavesOutJoiner, { lexicon }) => {
 
 const formWorth = ({ words }, place, term) => {
   if (words[place] === term.word) return 0;
+  if (!words[place].startsWith(term.word.slice(0, 3))) return WORTH.otherWordForIt;
   return words.length === 1 && term.facts.isExactFood ? WORTH.onlyWordInOtherForm : WORTH.otherForm;
 };
 

@@ -1,5 +1,6 @@
 // Amounts whose meaning lies in the food's own words, and so is known only once the food is.
 import { listedGrams } from '../foods/portions.js';
+import { COUNTED_UNITS } from '../foods/units.js';
 import { isPlural, isUnweighed, joinItems, wordsOf } from './compounds.js';
 
 /** "2 lime wedges" and "a whole pizza". */
@@ -8,7 +9,9 @@ const unitInWords = (item, food) => {
   const unitOf = (term) => {
     const isInName = item.match?.named.includes(term);
     if (term.is.whole) return !isInName && isListed('whole') ? 'whole' : null;
-    return term.is.namedUnit && (isListed(term.is.namedUnit) || !isInName) ? term.is.namedUnit : null;
+    const unit = term.is.namedUnit;
+    // A peanut butter cup is no cupful.
+    return unit && (!isInName || (isListed(unit) && COUNTED_UNITS.includes(unit))) ? unit : null;
   };
   return item.terms.map(unitOf).find(Boolean) ?? null;
 };

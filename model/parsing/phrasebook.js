@@ -9,6 +9,7 @@ const FLAG_LISTS = {
     of: 'of',
     the: 'the',
     from: 'from',
+    like: 'like',
     suffixes: 'suffix',
     prefixes: 'denies',
     parts: 'part',

@@ -1,10 +1,10 @@
 // From a stated amount and a food to {quantity, unit, grams}.
 import { defaultPortion, gramsPerUnit, isLiquid, listedGrams, sizeFactor } from '../foods/portions.js';
+import { COUNTED_UNITS } from '../foods/units.js';
 
 const LARGEST_EATEN_IN_PAIRS = 60;
 const MOST_QUANTITY = 1e6;
 const BULK_UNITS = ['serving', 'handful', 'bowl', 'plate', 'cup', 'tbsp', 'tsp', 'packet', 'topping', 'spread'];
-const COUNTED_UNITS = ['piece', 'slice', 'fillet', 'bar', 'stick', 'square', 'wedge', 'scoop', 'clove', 'leaf'];
 
 /** "A chips" is a serving, not one chip; "an almond" is one almond. */
 const LEAST_SHARE_FOR_ARTICLE = 0.1;

@@ -84,6 +84,7 @@ export const en = {
     crafted with, brimming with, full of, contains`,
   on: `on, in, over, into, onto, on top of, atop, inside, nestled in, nestled between, nestled on, served on, served in,
     served over, wrapped in, between slices of, between two slices of`,
+  like: 'like, such as, including',
   from: 'from, at',
   without: `no, without, w o, wo, minus, not, hold the, with no, but no, except, skipped, didnt have, free of, skip,
     skipping, free from, leaving out, left out, excluding, other than, apart from, isnt, wasnt, werent, arent`,

@@ -69,6 +69,7 @@ export const es = {
   with: 'con, untado con, untada con, cubierto de, aliñado con, aliñada con',
   madeOf: 'relleno de, rellena de, rellenos de, rellenas de, hecho con, hecha con, hecho de, hecha de',
   on: 'en, sobre',
+  like: 'como',
   from: 'desde',
   without: 'sin, nada de, pero sin, no',
   nor: 'ni',

@@ -65,6 +65,7 @@ export const fr = {
   with: 'avec, nappé de, garni de, garnie de',
   madeOf: 'fourré au, fourré à la, farci de, farci au, farcie de, fait avec, à base de, à base d',
   on: 'sur, dans, en',
+  like: 'comme',
   from: 'chez, de chez',
   without: 'sans, pas de, pas d, mais sans, mais pas de, sauf',
   nor: 'ni',

@@ -81,6 +81,7 @@ export const nl = {
   with: 'met, belegd met, besmeerd met',
   madeOf: 'gemaakt van, gemaakt met, gevuld met, bereid met',
   on: 'op, in, over, door',
+  like: 'zoals',
   from: 'uit, bij',
   without: 'zonder, geen, maar geen, behalve, niet',
   nor: 'of, noch',
