@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, createNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from './components/common/Icon.jsx';
 import ScreenBoundary from './components/common/ScreenBoundary.jsx';
@@ -30,6 +31,7 @@ import BackupScreen from './components/settings/BackupScreen.jsx';
 import CreditsScreen from './components/settings/CreditsScreen.jsx';
 import SettingsScreen from './components/settings/SettingsScreen.jsx';
 import { colors } from './styles/tokens.js';
+import { retireNotice } from './viewmodel/notice.js';
 
 const DAY_SCREENS = { Day: DayScreen, Month: MonthScreen };
 
@@ -77,8 +79,15 @@ const TAB_BAR_HEIGHT = 56;
 
 const guarded = ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>;
 
-const stackOf = (screens, id) => (
-  <Stack.Navigator id={id} screenOptions={{ headerShown: false }} screenLayout={guarded}>
+const NewTask = ({ children }) => {
+  useEffect(retireNotice, []);
+  return guarded({ children });
+};
+
+const asNewTask = ({ children }) => <NewTask>{children}</NewTask>;
+
+const stackOf = (screens, options) => (
+  <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guarded} {...options}>
     {Object.entries(screens).map(([name, component]) => (
       <Stack.Screen key={name} name={name} component={component} />
     ))}
@@ -119,7 +128,7 @@ const Tabs = () => {
 
 const RootTabs = () => (
   <NavigationContainer ref={navigationRef} theme={THEME} documentTitle={{ enabled: false }}>
-    {stackOf({ Tabs, ...OVER_TABS }, 'Root')}
+    {stackOf({ Tabs, ...OVER_TABS }, { id: 'Root', screenLayout: asNewTask })}
     <FeedbackHost />
   </NavigationContainer>
 );

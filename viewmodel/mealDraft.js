@@ -3,7 +3,7 @@ import { isEmptyDraft } from '../model/meals/draft.js';
 import { putMeal, removeMeal } from '../model/storage/meals.js';
 import { autosave, cancelAutosave, flushAutosave } from './autosave.js';
 import { onDiaryReset, perform } from './diary.js';
-import { withdrawUndo } from './notice.js';
+import { retireNotice } from './notice.js';
 
 const UNDO_DEPTH = 100;
 const NO_DRAFT = { draft: null, original: null, history: [], typing: null, revision: 0, closed: false };
@@ -18,10 +18,8 @@ export const useMealDraft = create(() => NO_DRAFT);
 export const currentDraft = () => useMealDraft.getState().draft;
 
 /** `stored` says that the draft is an unfinished one, which is kept even when nothing more changes. */
-export const openDraft = (draft, { stored = false } = {}) => {
+export const openDraft = (draft, { stored = false } = {}) =>
   useMealDraft.setState({ ...NO_DRAFT, draft, original: stored ? null : draft });
-  withdrawUndo();
-};
 
 /** For an editor that opens over another: gives the function that puts the present draft back. */
 export const setDraftAside = () => {
@@ -42,7 +40,7 @@ const storeSoon = (draft) => {
 const show = (draft, history, typing) => {
   useMealDraft.setState((state) => ({ draft, history, typing, revision: state.revision + (typing ? 0 : 1) }));
   storeSoon(draft);
-  withdrawUndo();
+  retireNotice();
 };
 
 /**

@@ -20,8 +20,8 @@ export const showNotice = (text, action = null) => {
 
 export const rewordNotice = (text) => showNotice(text, useNotice.getState().notice.action);
 
-/** For when something has changed since, so that the offered Undo would take back the wrong thing. */
-export const withdrawUndo = () => {
+/** For when people have moved on, where a notice would be in the way or undo the wrong thing. A failure stays. */
+export const retireNotice = () => {
   if (useNotice.getState().notice?.failure === false) dismissNotice();
 };
 

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout, type } from '../../styles/shared.js';
-import { colors, space } from '../../styles/tokens.js';
-import { countSheet } from '../../viewmodel/notice.js';
+import { type } from '../../styles/shared.js';
+import { colors, fontSize, space } from '../../styles/tokens.js';
+import { countSheet, retireNotice } from '../../viewmodel/notice.js';
 import IconButton from './IconButton.jsx';
 import NoticeBar from './NoticeBar.jsx';
 
@@ -11,6 +11,7 @@ import NoticeBar from './NoticeBar.jsx';
 const Sheet = ({ title, subtitle, onClose, footer, children }) => {
   const insets = useSafeAreaInsets();
   useEffect(() => {
+    retireNotice();
     countSheet(1);
     return () => countSheet(-1);
   }, []);
@@ -25,12 +26,9 @@ const Sheet = ({ title, subtitle, onClose, footer, children }) => {
         />
         <View style={[styles.sheet, { paddingBottom: insets.bottom + space.l }]}>
           <View style={styles.header}>
-            <View style={layout.fill}>
-              <Text role="heading" aria-level={2} style={type.title}>
-                {title}
-              </Text>
-              {subtitle ? <Text style={type.muted}>{subtitle}</Text> : null}
-            </View>
+            <Text role="heading" aria-level={2} maxFontSizeMultiplier={1.4} style={[type.title, styles.title]}>
+              {title}
+            </Text>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
           <ScrollView
@@ -39,6 +37,7 @@ const Sheet = ({ title, subtitle, onClose, footer, children }) => {
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
           >
+            {subtitle ? <Text style={type.muted}>{subtitle}</Text> : null}
             {children}
           </ScrollView>
           <View style={styles.footer}>
@@ -62,8 +61,9 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
     paddingTop: space.m,
   },
+  title: { flex: 1, fontSize: fontSize(18, 1.4) },
   scroll: { flexGrow: 0, outlineWidth: 0 },
-  content: { paddingHorizontal: space.l, paddingVertical: space.s, gap: space.m },
+  content: { paddingHorizontal: space.l, paddingBottom: space.s, gap: space.m },
   footer: { paddingHorizontal: space.l, paddingTop: space.xs, gap: space.s },
 });
 

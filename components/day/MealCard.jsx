@@ -5,6 +5,7 @@ import { SLOTS } from '../../model/diary/vocabulary.js';
 import { mealTitle, summariseItems } from '../../model/meals/figures.js';
 import { allItems } from '../../model/meals/tree.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
+import { largeText } from '../../styles/tokens.js';
 import { openEntry } from '../../viewmodel/routes.js';
 import Card from '../common/Card.jsx';
 import GradeBadge from '../common/GradeBadge.jsx';
@@ -24,7 +25,7 @@ const MealCard = ({ meal, brief }) => {
   return (
     <Card list>
       <ListRow
-        start={<IconCircle category="meals" />}
+        start={!largeText && <IconCircle category="meals" />}
         title={`${SLOTS[meal.slot]}, ${formatKcal(kcal)}`}
         detail={[names, facts].filter(Boolean).join('\n')}
         end={<GradeBadge grade={grade} />}

@@ -6,8 +6,10 @@ import { gradeBasis, mainReason, notRatedReason } from '../../model/nutrition/gr
 import { itemFigures } from '../../model/nutrition/itemFigures.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
 import { type } from '../../styles/shared.js';
+import { colors, largeText } from '../../styles/tokens.js';
 import Card from '../common/Card.jsx';
 import GradeBadge from '../common/GradeBadge.jsx';
+import Icon from '../common/Icon.jsx';
 import ListRow from '../common/ListRow.jsx';
 import WhySheet from './WhySheet.jsx';
 
@@ -21,7 +23,14 @@ const GradeCard = ({ item }) => {
         start={<GradeBadge grade={grade} />}
         title={gradeLabel(grade)}
         detail={reason(rating)}
-        end={<Text style={type.link}>Why?</Text>}
+        end={
+          largeText ? (
+            <Icon name="information-circle-outline" color={colors.action} />
+          ) : (
+            <Text style={type.link}>Why?</Text>
+          )
+        }
+        label={[gradeLabel(grade), reason(rating), 'Why?'].filter(Boolean).join('. ')}
         onPress={() => setExplaining(true)}
       />
       {explaining && <WhySheet items={[item]} onClose={() => setExplaining(false)} />}

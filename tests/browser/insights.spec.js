@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { WORKED_MONDAY_SPOKEN, WORKED_WEEK_SPOKEN } from '../support/workedWeek.js';
+import { seriousProblems } from './support/access.js';
 import { control, field, openApp, openTab, tap, text } from './support/actions.js';
 import { expect, test } from './support/test.js';
 import { openAfterWorkedWeek } from './support/workedWeek.js';
@@ -62,8 +62,7 @@ for (const width of [320, 360]) {
         const box = await point.boundingBox();
         expect(Math.min(box.width, box.height)).toBeGreaterThanOrEqual(44);
       }
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+      expect(await seriousProblems(page)).toEqual([]);
     }
   });
 }

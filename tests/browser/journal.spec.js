@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { datesFrom } from '../../model/diary/dates.js';
 import { entryOn } from '../support/workedWeek.js';
+import { seriousProblems } from './support/access.js';
 import { control, field, tap, text } from './support/actions.js';
 import { expect, test } from './support/test.js';
 import { openAfterWorkedWeek } from './support/workedWeek.js';
@@ -15,8 +15,7 @@ test('Journal scrolls on to its first entry, and a heading opens its day', async
   await openAfterWorkedWeek(page, 'Journal', addNovember);
   await expect(control(page, /open day$/).first()).toHaveAccessibleName('Sat 2 January, open day');
   await expect(field(page, 'Grade mix: 1 Super Healthy')).toBeVisible();
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+  expect(await seriousProblems(page)).toEqual([]);
   await expect(async () => {
     await page.getByTestId('journal').evaluate((list) => list.scrollBy(0, list.clientHeight));
     await expect(text(page, /Première note/)).toBeInViewport({ timeout: 300 });

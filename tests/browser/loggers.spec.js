@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { seriousProblems } from './support/access.js';
 import { control, field, hold, openApp, tap, text } from './support/actions.js';
 import { expect, test } from './support/test.js';
 
@@ -95,8 +95,7 @@ test('no logger has a serious accessibility fault', async ({ page }) => {
   for (const tile of ['Water', 'Activity', 'Sleep', 'Steps', 'Mood']) {
     await tap(page, `${tile}, nothing logged`);
     await tap(page, /change date/);
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+    expect(await seriousProblems(page)).toEqual([]);
     await tap(page, 'Back');
   }
 });

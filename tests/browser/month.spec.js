@@ -1,8 +1,8 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { SCHEMA_VERSION } from '../../model/storage/store.js';
 import { TABLES } from '../../model/storage/tables.js';
 import { mealRows } from '../../model/meals/mealRows.js';
 import { mealOf, newId } from '../support/diary.js';
+import { seriousProblems } from './support/access.js';
 import { control, hold, openApp, swipe, tap, text } from './support/actions.js';
 import { restoreBackup } from './support/backup.js';
 import { expect, test } from './support/test.js';
@@ -62,8 +62,7 @@ test('month rhythm: a tour of the lenses, a strip, a held date and a day', async
     await tap(page, lens);
     await expect(mark).toBeVisible();
     expect(await rhythmTop()).toBe(top);
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+    expect(await seriousProblems(page)).toEqual([]);
   }
 
   await expect(control(page, /^Activity: 0 of 5 Mondays, 4 of 5 Tuesdays, /, 'img')).toBeVisible();

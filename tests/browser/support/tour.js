@@ -1,0 +1,87 @@
+import { control, field, hold, openTab, tap } from './actions.js';
+
+const tapFirst = (page, name) => control(page, name).first().click();
+
+const meal = async (page, show) => {
+  await show('meal-logger-empty', /^Meals, /, 'Parse');
+  await field(page, 'Describe your meal').fill('2 eggs, toast and coffee, sandwich, grandma’s zorblat');
+  await show('meal-logger', 'Parse', 'Relink Eggs');
+  await show('relink', 'Relink Eggs', /^Link to /, 'Close');
+  await show('why-meal', /^Meal grade/, 'Close', 'Close');
+  await show('item', /^Sandwich, /, 'Halve');
+  await show('why-food', /Why\?$/, 'Close', 'Close');
+  await show('combine', 'Combine', 'Combine these', 'Close');
+  await show('split', 'Split', 'Split into these');
+  await show('item-split', 'Split into these', 'Undo split', 'Done');
+  await tap(page, 'Quick add', 'tab');
+  await show('quick-add', 'More', 'Per portion');
+  await tap(page, 'Search', 'tab');
+  await show('search', 'Dutch', /^Add /);
+  await show('save-tweak', 'Save tweak', 'Save as a recipe');
+  await field(page, 'Name').fill('Big breakfast');
+  await tap(page, 'Save as a recipe');
+  await tapFirst(page, /^Add /);
+  await show('tweak-difference', 'Save tweak', 'Save as a variant');
+  await tap(page, 'Save as a variant');
+  await show('past-meals', 'Past meals', /^Use recipe/);
+  await show('recipe', 'Open Big breakfast', 'Use in a meal');
+  await show('recipe-editor', 'Edit or rename', 'Save recipe', 'Back');
+  for (const name of ['Back', 'Back']) await tap(page, name);
+  await show('day', 'Save meal', /^Log again, /, 'Back');
+};
+
+const loggers = async (page, show) => {
+  await show('water', /^Water, /, /^Add a glass/, 'Back');
+  await show('activity', /^Activity, /, 'Save activity', 'Back');
+  await show('sleep', /^Sleep, /, 'Save sleep', 'Back');
+  await show('steps', /^Steps, /, 'Save steps', 'Back');
+  await tap(page, /^Mood, /);
+  await show('mood', 'Energy, low, 2 of 5', 'Save energy', 'Save energy');
+  await show('day-status', /Mark done/, 'Rest day', 'Rest day');
+  await show('feedback', 'Send feedback', 'Send');
+  await field(page, 'Your feedback').fill('A calm place.');
+  await tap(page, 'Send');
+  if (await control(page, 'Close').isVisible()) await tap(page, 'Close');
+};
+
+const month = async (page, show) => {
+  await show('month', /open Month/, /, today, /);
+  await hold(page, /, today, /);
+  await show('month-day', null, 'Close', 'Close');
+  await show('month-jump', /choose a month/, 'Close', 'Close');
+  for (const lens of ['Mood', 'Energy', 'Sleep', 'Grades']) await show(`month-${lens.toLowerCase()}`, lens, lens);
+  await tap(page, 'Back');
+};
+
+const tabs = async (page, show) => {
+  await openTab(page, 'Insights');
+  await show('insights-day', null, 'Previous day');
+  await tap(page, 'Week', 'tab');
+  await show('insights-week', null, 'Previous week');
+  await openTab(page, 'Journal');
+  await show('journal', null, /open day$/);
+  await openTab(page, 'Library');
+  await show('library', null, /^Salt and sodium/);
+  await show('article', /^Salt and sodium/, 'Back', 'Back');
+  await openTab(page, 'Settings');
+  await show('settings', null, /^Credits/);
+  await show('credits', /^Credits/, 'Back', 'Back');
+  await show('remembered-links', /^Remembered links/, 'Back', 'Back');
+  await show('own-foods', /^My foods/, 'New food');
+  await show('own-food', 'New food', 'Save food', 'Back');
+  await tap(page, 'Back');
+  await show('backup', /^Backup and restore/, 'Export a backup');
+  await show('erase', 'Delete all data', 'Delete everything', 'Close');
+};
+
+/** From Home, uses every screen and sheet, and calls `visit(name)` on each. */
+export const tourApp = async (page, visit) => {
+  const show = async (name, opener, awaited, closer) => {
+    if (opener) await tap(page, opener);
+    await control(page, awaited).first().waitFor();
+    await visit(name);
+    if (closer) await tap(page, closer);
+  };
+  await show('home', null, /^Meals, /);
+  for (const part of [meal, loggers, month, tabs]) await part(page, show);
+};
