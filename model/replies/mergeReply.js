@@ -7,7 +7,7 @@ import { allItems, isParent } from '../meals/tree.js';
 import { rememberedFood } from '../parsing/linking.js';
 import { builtInReply, serverContext } from './builtIn.js';
 import { hasAllWordsOf, isDoubtful, sameLabel } from './pairing.js';
-import { amountFor, hasStatedAmount, readReply, sameCount } from './readReply.js';
+import { amountFor, hasStatedAmount, readReply, sameCount, sameWeight } from './readReply.js';
 
 const PERSONAL_TABLES = ['own', 'saved'];
 
@@ -48,8 +48,8 @@ const takesAmount = (row, phrase, item) =>
 const withReplyAmount = (row, phrase, item) => {
   const amount = takesAmount(row, phrase, item) && amountFor(row.food, item);
   if (!amount) return row;
-  const sameMeasure = row.unit === (item.unit ?? row.unit) && sameCount(row, item);
-  return sameMeasure || amount.grams === row.grams ? row : { ...row, ...amount, amountAssumed: true };
+  const agrees = (row.unit === item.unit && sameCount(row, item)) || sameWeight(row, amount);
+  return agrees ? row : { ...row, ...amount, amountAssumed: true };
 };
 
 const partsOf = (row, phrase, items, context) => {

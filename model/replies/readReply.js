@@ -19,6 +19,8 @@ const isWithin = (ratio, one, other) => one > 0 && other > 0 && one <= other * r
 
 export const sameCount = (one, other) => isWithin(1.02, one.quantity, other.quantity);
 
+export const sameWeight = (one, other) => isWithin(SAME_WEIGHT_RATIO, one.grams, other?.grams);
+
 export const hasStatedAmount = (phrase) => phrase.quantity != null && !phrase.amountAssumed;
 
 /** A reply item's `{ quantity, unit, grams }` in our units, as an amount of `food`; null when it gives none. */
@@ -33,9 +35,7 @@ export const amountFor = (food, { quantity, unit, grams }) => {
 /** "2 toast" may come back as 2 slices, 2 pieces or just 2; "half a kilo" as 0.5 kg or 500 g. */
 const keepsAmount = (phrase, item) => {
   if (item.unit === phrase.unit) return sameCount(phrase, item);
-  if (isMeasure(phrase.unit) || isMeasure(item.unit)) {
-    return isWithin(SAME_WEIGHT_RATIO, phrase.grams, amountFor(phrase.food, item)?.grams);
-  }
+  if (isMeasure(phrase.unit) || isMeasure(item.unit)) return sameWeight(phrase, amountFor(phrase.food, item));
   const weights = [phrase.unit, item.unit].map((unit) => gramsPerUnit(phrase.food, unit));
   return sameCount(phrase, item) && (weights.includes(null) || isWithin(BELIEVABLE_WEIGHT_RATIO, ...weights));
 };

@@ -1,12 +1,26 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import * as api from '../../model/network/api.js';
 import { APP_VERSION } from '../../viewmodel/appVersion.js';
-import { heldAnswer, startServer, startStandIn } from '../support/server.js';
+import { startServer, startStandIn } from '../support/server.js';
 import { closeApp, launchApp, openTab, restartApp, storedRows, tap, typeInto } from './support/app.jsx';
 import { disk } from './support/nativeSqlite.js';
 import { connectTo, setOnline } from './support/network.js';
 
 const THANKS = 'Thanks—will send when online.';
 const OK = { json: { ok: true } };
+
+// Posts really go out, but the app sees each answer only when the test is ready for the redraw.
+const { postFeedback } = api;
+const posts = [];
+jest
+  .spyOn(api, 'postFeedback')
+  .mockImplementation((row) => new Promise((release) => posts.push({ outcome: postFeedback(row), release })));
+
+const letAnswersIn = () =>
+  act(async () => {
+    for (const { outcome, release } of posts.splice(0)) release(await outcome);
+    await new Promise((resolve) => setTimeout(resolve));
+  });
 
 const write = async (text) => {
   await tap('Send feedback');
@@ -21,6 +35,7 @@ const send = async (text) => {
 const states = async () => (await storedRows('FeedbackOutbox')).map((row) => row.state);
 
 const listed = async (state) => {
+  await letAnswersIn();
   await tap('Send feedback');
   await screen.findByText(`${state} · Today`);
   await tap('Close');
@@ -36,7 +51,7 @@ test('acceptance 11: feedback written offline is sent at the next start online',
   await tap('Send');
   expect(screen.getByText(THANKS)).toBeTruthy();
   await listed('Queued');
-  expect(server.feedback()).toEqual([]);
+  expect(posts).toEqual([]);
 
   await closeApp();
   await setOnline(true);
@@ -49,16 +64,14 @@ test('acceptance 11: feedback written offline is sent at the next start online',
 });
 
 test('online, it is stored as queued first and posted at once, with nothing else attached', async () => {
-  const held = heldAnswer();
-  const server = connectTo(await startStandIn(held.answer));
+  const server = connectTo(await startStandIn(() => OK));
   await launchApp();
   await send('Hello');
   expect(screen.getByText(THANKS)).toBeTruthy();
   expect(await states()).toEqual(['queued']);
-  await waitFor(() => expect(server.requests).toHaveLength(1));
+  expect(posts).toHaveLength(1);
   await setOnline(false);
   await setOnline(true);
-  held.release(OK);
   await listed('Sent');
   expect(server.requests).toHaveLength(1);
   expect(Object.keys(server.requests[0].body)).toEqual(['id', 'text', 'screen', 'appVersion', 'createdAt']);
@@ -70,12 +83,13 @@ test('a refused post is failed, and is tried again at each start and on reconnec
   await send('Hello');
   await listed('Failed, will try again');
   await restartApp();
-  await waitFor(() => expect(server.requests).toHaveLength(2));
   await listed('Failed, will try again');
+  expect(server.requests).toHaveLength(2);
   await setOnline(false);
   await setOnline(true);
   await listed('Sent');
   await restartApp();
+  await letAnswersIn();
   expect(new Set(server.requests.map(({ body }) => body.id)).size).toBe(1);
   expect(server.requests).toHaveLength(3);
 });

@@ -51,7 +51,7 @@ for (const lang of LANGUAGES) {
       const reply = JSON.parse(JSON.stringify(builtInReply(text, server)));
       assert.ok(mergeReply(draft, parseMeal(text, phone).phrases, reply, phone) === draft, `${phone.lang}: ${text}`);
     });
-    fc.assert(property, { seed: 4, numRuns: Number(process.env.RUNS ?? 500), endOnFailure: true });
+    fc.assert(property, { seed: 4, numRuns: 500, endOnFailure: true });
   });
 }
 
