@@ -6,11 +6,15 @@ const STIRRED_IN_GRAMS = 15;
 const SIDE_GROUPS = ['vegetables', 'pulses', 'meat', 'fish', 'eggs', 'dishes'];
 const LEAST_SIDE_GRAMS = 45;
 const NEVER_IN_DRINKS = ['fats', 'starches'];
+const MOST_CEREAL_GRAMS = 60;
 const MOST_SLICES = 6;
 const TIED = ['with', 'madeOf', 'of'];
 
 const firstListed = (food, units) => units.find((unit) => listedGrams(food, unit) !== null) ?? null;
 const isHotDrink = (food) => isLiquid(food) && ['cup', 'mug'].includes(defaultPortion(food)?.unit);
+const isCereal = (food) =>
+  food.group === 'starches' &&
+  (defaultPortion(food)?.unit === 'bowl' || defaultPortion(food)?.grams <= MOST_CEREAL_GRAMS);
 const isMilk = (food) => isLiquid(food) && (food.group === 'dairy' || listedGrams(food, 'topping') !== null);
 
 /** Salad is a leaf in a sandwich, but a helping beside a steak. */
@@ -33,7 +37,7 @@ const unitInDrink = (food, host) => {
 const additionUnit = (food, host) => {
   if (!food || !host) return null;
   if (isLiquid(host)) return unitInDrink(food, host);
-  if (isLiquid(food)) return host.group === 'starches' && isMilk(food) ? firstListed(food, ['topping']) : null;
+  if (isLiquid(food)) return isCereal(host) && isMilk(food) ? firstListed(food, ['topping']) : null;
   if (isSideDish(food) && !carriesFillings(host)) return null;
   return firstListed(food, host.group === 'bread' ? ['spread', 'topping', 'splash'] : ['topping', 'splash', 'spread']);
 };

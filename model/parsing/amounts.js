@@ -72,9 +72,7 @@ const takeUnit = (amount, terms, index) => {
     return -1;
   if (isMeasure(unit)) {
     if (amount.measure || amount.unit) return -1;
-    amount.measure = { quantity: factor, unit };
-    amount.isEach = true;
-    return index + 1;
+    return takeMeasure(amount, terms, index, { value: 1, end: index }, { unit, factor, end: index + 1 });
   }
   // After a weight, a unit only names the container; but the "sticks" of "a packet of sticks" are the food.
   if (amount.unit && (amount.unit !== 'serving' || terms[index - 1].is.of)) return -1;

@@ -8,6 +8,7 @@ import { isFoodTerm, isWord } from './terms.js';
 const FOODS_TRIED = 16;
 const FLAVOUR_GROUPS = ['fruit', 'vegetables', 'nuts', 'sauces', 'sweets', 'pulses', 'starches'];
 const FILLING_GROUPS = ['meat', 'fish', 'eggs', 'vegetables', 'pulses', 'nuts', 'sauces', 'fats', 'bread'];
+const SAVOURY_GROUPS = ['meat', 'fish', 'eggs', 'vegetables'];
 const NO_FILLING_GROUPS = ['drinks', 'dishes', 'snacks'];
 
 export const wordsOf = (item) => item.terms.filter(isWord);
@@ -75,7 +76,18 @@ export const linkAsOne = (items, head, context, { keepsHead }) => {
     ...namesOfFoods(likelyFoods(terms, keepsHead && head.term, lexicon), terms, lexicon),
   ];
   const hasHead = ({ words }) => words.some((word) => head.term.facts.forms.includes(word));
-  return bestOfNames(keepsHead ? names.filter(hasHead) : names, terms, context, head.term);
+  const best = bestOfNames(keepsHead ? names.filter(hasHead) : names, terms, context, head.term);
+  // An unknown pie of turkey or leek is nearer to any savoury pie than to the usual fruit one.
+  const isSavoury = items.some((item) => SAVOURY_GROUPS.includes(context.foodOf(item)?.group));
+  if (
+    head.kind !== 'dishes' ||
+    !isSavoury ||
+    context.foodOf({ match: best })?.group !== 'sweets' ||
+    explainsEveryFood(best)
+  )
+    return best;
+  const dish = [...lexicon.foodsWith(head.term.word)].find((position) => lexicon.foodAt(position).group === 'dishes');
+  return dish === undefined ? best : { ...best, name: lexicon.entriesOf(dish)[0], isComplete: false };
 };
 
 export const explainsEveryFood = (match) =>

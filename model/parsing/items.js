@@ -39,7 +39,9 @@ const itemsOfClause = (clause) => {
       waiting = null;
       joiner = null;
     } else if (piece.kind === 'link') {
-      if (piece.is.of && !waiting) joiner = piece.is.some ? 'and' : 'of';
+      // "A little" and "un peu de" count nothing.
+      if (piece.is.some && waiting && isBareArticle(waiting)) waiting = null;
+      else if (piece.is.of && !waiting) joiner = piece.is.some ? 'and' : 'of';
       if (piece.is.the || piece.is.some) article = piece.is;
     } else if (
       previous &&
@@ -90,10 +92,10 @@ const placeLoneAmount = (state, amount) => {
 };
 
 const addClause = (state, clause) => {
-  if (!clause.some(({ kind }) => kind !== 'link')) return;
+  if (clause.length === 0) return;
   const { items, waiting } = itemsOfClause(clause);
   if (items.length === 0) {
-    placeLoneAmount(state, waiting);
+    if (waiting) placeLoneAmount(state, waiting);
     return;
   }
   const [first] = items;

@@ -17,6 +17,9 @@ const MOST_MODIFIERS = 4;
 const MOST_TERMS = 14;
 const PLANT_GROUPS = ['vegetables', 'pulses', 'sauces'];
 
+const isFilling = (item, context) =>
+  mayContain({ isSavoury: true }, item, context) && context.foodOf(item)?.group !== 'bread';
+
 const areAlike = (a, b, { foodOf }) => {
   const groups = [foodOf(a)?.group, foodOf(b)?.group];
   return groups[0] === groups[1] || groups.every((group) => PLANT_GROUPS.includes(group));
@@ -34,7 +37,14 @@ const countInNote = (before, main, next, head, context) => {
   for (; count < Math.min(MOST_MODIFIERS, before.length) && !after.amount; count += 1) {
     const part = before[before.length - 1 - count];
     const isPaired = after.joiner === 'and' && count === 1 && head.kind === 'dishes';
-    if (after.joiner !== null && !(isPaired && areAlike(part, after, context))) break;
+    if (
+      after.joiner !== null &&
+      !(
+        isPaired &&
+        (areAlike(part, after, context) || (head.isBare && isFilling(part, context) && isFilling(after, context)))
+      )
+    )
+      break;
     // A plural is eaten, not a flavour: "eggs soup" is a list.
     if (!mayContain(head, part, context) || isPlural(part, context)) return after.joiner === null ? 0 : count;
     after = part;

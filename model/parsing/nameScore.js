@@ -100,7 +100,7 @@ const isTelling = ({ name, named }, { lexicon, lang }) => {
   return [...positions].filter((position) => lexicon.foodAt(position).group === group).length >= 0.6 * positions.size;
 };
 
-const orderWorth = (match, isReordered, leavesOutJoiner, { lexicon }) => {
+const orderWorth = (match, isReordered, missing, hasJoiner, { lexicon }) => {
   // "Crisp apple" is no apple crisp: the word that a name ends in must not merely describe.
   const last = match.named[match.named.length - 1];
   const { words } = match.name;
@@ -115,11 +115,12 @@ const orderWorth = (match, isReordered, leavesOutJoiner, { lexicon }) => {
     match.named.length > 1 &&
     match.leftOver.length === 0 &&
     words.every((word) => lexicon.isLinkingWord(word) || match.named.some((term) => term.word === word));
-  if (!isReordered && !leavesOutJoiner && !match.name.isDescription) return isSpeltOut ? WORTH.speltOut : 0;
+  const leavesOut = (missing.joiners.length > 0 && !hasJoiner) || (missing.worth < 0 && match.named.length > 1);
+  if (!isReordered && !leavesOut && !match.name.isDescription) return isSpeltOut ? WORTH.speltOut : 0;
   const isFreelyWorded = (isDishName(match.name) && !match.name.isDescription) || lexicon.isOwn(match.name.position);
   const isList = !isFreelyWorded && match.named.every((term) => isWord(term) && term.facts.isFood);
   if (isList) return WORTH.readsAsList;
-  return match.name.isDescription ? 0 : WORTH.reordered;
+  return isReordered && !match.name.isDescription ? WORTH.reordered : 0;
 };
 
 const formWorth = ({ words }, place, term) => {
@@ -184,7 +185,7 @@ export const scoreName = (name, terms, context, head) => {
   if (rarity < LEAST_COVERAGE * (rarity + missing.rarity)) return null;
   if (missing.rarity > 0 && !head && !isTelling(match, context)) return null;
   if (hasJoiner && !head && !maySpanJoiners(terms, match, missing, isReordered, context)) return null;
-  if (!head) match.score += orderWorth(match, isReordered, missing.joiners.length > 0 && !hasJoiner, context);
+  if (!head) match.score += orderWorth(match, isReordered, missing, hasJoiner, context);
   // A description that happens to fit must not bring in a sugar-free or fried food that nobody asked for.
   const mayBeAltered = (usesDescription || name.isDescription) && !terms.some(({ is }) => is.alteration);
   if (mayBeAltered && isAlteredFood(context.lexicon.foodAt(name.position))) match.score += WORTH.untypedAlteration;

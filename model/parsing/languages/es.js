@@ -107,5 +107,8 @@ export const es = {
   praise: 'rico, rica, delicioso, deliciosa, buen, bueno, buena, muy, sano, rápido',
   chatter: `yo, me, nos, he, hemos, comí, comido, comimos, comer, como, tomé, tomado, tomamos, tomar, tomo, bebí,
     bebido, piqué, pedí, hice, fue, era, para, por, durante, antes, pero, que, aproximadamente, aprox, casi,
-    más o menos, primero, segundo, de postre, tarde, casa, trabajo, total`,
+    más o menos, primero, segundo, de postre, tarde, casa, trabajo, total, salimos, salí, fui, fuimos, estaba, estuve,
+    tenía, tuve, había, ha, han, se, lo, le, pedimos, compré, preparé, hicimos, cociné, probé, acabo de, porque, cuando,
+    ya, hambre, sed, restaurante, oficina, gimnasio, entrenar, amigos, madre, abuela, lunes, martes, miércoles, jueves,
+    viernes, sábado, domingo, fin de semana`,
 };

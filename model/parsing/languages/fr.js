@@ -100,5 +100,8 @@ export const fr = {
   praise: 'bon, bonne, délicieux, délicieuse, très, rapide, beau, belle',
   chatter: `j, je, ai, j ai, jai, on a, nous, avons, me, suis, mangé, mange, bu, bois, pris, prends, fait, commandé, eu,
     c était, pour, comme, pendant, après, avant, vers, environ, à peu près, presque, juste, seulement, encore, que, qui,
-    repas, en dessert, au dessert, en entrée, après-midi, travail, boulot, chez moi, total`,
+    repas, en dessert, au dessert, en entrée, après-midi, travail, boulot, chez moi, total, sommes, est, était, étais,
+    avait, avais, il, elle, on, allé, allée, allés, acheté, préparé, goûté à, partagé, fini, terminé, viens de, manger,
+    boire, parce que, car, donc, quand, faim, soif, sport, restaurant, resto, cantine, bureau, amis, maman, mamie,
+    lundi, mardi, mercredi, jeudi, vendredi, samedi, dimanche, week-end`,
 };

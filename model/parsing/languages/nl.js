@@ -129,5 +129,9 @@ export const nl = {
   chatter: `ik, we, wij, heb, hebben, had, hadden, at, aten, eet, gegeten, dronk, dronken, gedronken, nam, genomen,
     gehad, was, is, waren, ben, gemaakt, besteld, gesnoept, bestond uit, als, voor, bij, na, tijdens, om, uit, naar,
     aan, maar, ongeveer, zo n, circa, ca, bijna, misschien, alleen, even, weer, eerst, later, net, er, erbij, erop,
-    erin, ernaast, erover, thuis, werk, maaltijd, eten, toe, als toetje, als dessert, vooraf, totaal`,
+    erin, ernaast, erover, thuis, werk, maaltijd, eten, toe, als toetje, als dessert, vooraf, totaal, zijn, bent, heeft,
+    hij, zij, ze, je, jij, mij, geweest, gegaan, ging, gingen, gaan, wilde, kreeg, gekregen, gekocht, gehaald, gepakt,
+    pakte, maakte, sporten, sport, school, kantoor, kantine, restaurant, oma, opa, moeder, vader, vrienden, onderweg,
+    omdat, want, dus, toch, wel, nu, al, zo, hier, daar, honger, trek, dorst, zin, weekend, maandag, dinsdag, woensdag,
+    donderdag, vrijdag, zaterdag, zondag`,
 };

@@ -65,6 +65,7 @@ test('Spanish amounts', () =>
     ['media manzana', 0.5, 'piece'],
     ['un vaso y medio de leche', 1.5, 'glass'],
     ['treinta y cinco gramos de nueces', 35, 'g'],
+    ['kilo y medio de naranjas', 1.5, 'kg'],
     ['medio kilo de fresas', 0.5, 'kg'],
     ['dos cucharaditas de azúcar', 2, 'tsp'],
     ['un par de mandarinas', 2, 'piece'],

@@ -10,8 +10,9 @@ import { foods, parse, phrasesOf } from './meals.js';
 
 const check = (property, numRuns = 400) => fc.assert(property, { seed: 20270106, numRuns });
 
-const listedWords = (value) =>
-  typeof value === 'string' ? words(value) : Object.values(value instanceof RegExp ? [] : value).flatMap(listedWords);
+/** Every list of the language files, as its entries. Picking a list first gives the short ones their turn. */
+const listsIn = (value) =>
+  typeof value === 'string' ? [value.split(',').map((entry) => entry.trim())] : Object.values(value).flatMap(listsIn);
 
 const common = foods.catalogue.all().filter(({ popularity }) => popularity >= 70);
 const language = fc.constantFrom(...LANGUAGES);
@@ -49,10 +50,10 @@ test('any Unicode text parses into finite amounts that are not negative', () => 
 
 test('so does any jumble of grammar, numbers and foods', () => {
   const part = fc.oneof(
-    fc.constantFrom(...listedWords(LANGUAGE_FILES)),
+    { weight: 3, arbitrary: fc.constantFrom(...listsIn(LANGUAGE_FILES)).chain((list) => fc.constantFrom(...list)) },
     fc.constantFrom(...'a of and with no x half dozen thousand g cup from on or , . - ( ) % & /'.split(' ')),
     fc.constantFrom('0', '2', '1/0', '0/0', '999999', '9'.repeat(400), '1e9', '-3', '½', '__proto__', 'constructor'),
-    language.chain(nameIn),
+    { weight: 2, arbitrary: language.chain(nameIn) },
   );
   const jumble = fc.array(fc.tuple(part, fc.constantFrom(' ', ' ', ' ', '', '-')), { maxLength: 14 });
   check(

@@ -9,6 +9,7 @@ test('milk in coffee is a splash, and butter on toast a spread', () => {
   assert.equal(unitsOf('milk in coffee')[0], 'splash');
   assert.equal(unitsOf('latte with oat milk')[1], 'splash');
   assert.equal(unitsOf('butter on toast')[0], 'spread');
+  assert.equal(unitsOf('toast with a little butter')[1], 'spread');
   assert.equal(unitsOf('pain et beurre', 'fr')[1], 'spread');
   assertBetween(phrasesOf('cornflakes with milk')[1].grams, 100, 200);
 });
@@ -22,6 +23,7 @@ test('each slice gets its own spread', () => {
 
 test('a food beside another, or with its own amount, stays whole', () => {
   assert.equal(unitsOf('biscuits with milk')[1], 'glass');
+  assert.equal(unitsOf('pasta and milk')[1], 'glass');
   assert.equal(unitsOf('coffee and a glass of milk')[1], 'glass');
   assert.equal(unitsOf('steak with salad')[1], 'serving');
   assert.equal(phrasesOf('toast with 30 g butter')[1].grams, 30);
@@ -90,7 +92,7 @@ test('an assumed amount and an unsure link are marked', () => {
 });
 
 test('text with no food gives no phrases', () => {
-  for (const text of ['', '  \n', ', and ;', 'for lunch I had']) assert.deepEqual(phrasesOf(text), []);
+  for (const text of ['', '  \n', ', and ;', 'for lunch I had', 'a little']) assert.deepEqual(phrasesOf(text), []);
 });
 
 test('text past the limit is refused', () => {

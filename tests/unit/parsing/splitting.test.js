@@ -23,6 +23,7 @@ test('languages mix, whatever the phone is set to', () => {
 test('foods need no separator', () => {
   assertFoods('steak egg mushroom', 'en', [/steak/i, /egg/i, /mushroom/i]);
   assertFoods('banana yoghurt granola', 'en', [/banana/i, /yog/i, /granola/i]);
+  assertFoods('chicken rice broccoli', 'en', [/^chicken$/i, /rice/i, /broccoli/i]);
   assertFoods('peanut butter toast', 'en', [/peanut butter/i, /toast/i]);
   assertFoods('kipfilet rijst broccoli', 'nl', [/chicken/i, /rice/i, /broccoli/i]);
   assertFoods('For lunch I had steak egg mushroom.', 'en', [/steak/i, /egg/i, /mushroom/i]);
@@ -59,6 +60,7 @@ test('a comma between digits is a decimal, and before a digit a separator', () =
 test('a kind of dish that the catalogue lacks is one unsure item with all its words', () => {
   for (const [text, lang, name] of [
     ['swede and fennel soup', 'en', /soup/i],
+    ['turkey and leek pie', 'en', /^(?!fruit).*pie/i],
     ['koolraapsoep', 'nl', /soup/i],
     ['zumo de higo', 'es', /juice/i],
     ['soupe aux radis', 'fr', /soup/i],
