@@ -20,6 +20,10 @@ const isGuess = ({ match }) => match && !match.isComplete && !match.named.some((
 /** "Beautifully presented", "from frozen": only describing words, or words whose ending no food has. */
 const namesNothing = (item, { lang }) => !item.match && wordsOf(item).every(({ text }) => hasNonFoodEnding(text, lang));
 
+/** The "hefty" of "a hefty 300 g steak". */
+const describesAmount = (item, next) =>
+  !item.match && item.amount?.isArticle && isUnweighed(item) && next?.joiner === null && Boolean(next.amount?.measure);
+
 /** "Coffee, and a biscuit with my coffee" holds one coffee. */
 const refersBack = (item, earlier, { foodOf }) =>
   item.match &&
@@ -43,9 +47,9 @@ export const setAside = (allItems, context) => {
     context.isSentence && isGuess(item) && isUnweighed(item) ? { ...item, match: null } : item,
   );
   const kept = [];
-  for (const item of items) {
+  for (const [index, item] of items.entries()) {
     const isAside = context.isSentence
-      ? namesNothing(item, context)
+      ? namesNothing(item, context) || describesAmount(item, items[index + 1])
       : !item.match && !item.amount && wordsOf(item).length === 0;
     if (!isAside && !refersBack(item, kept, context)) kept.push(item);
     else if (kept.length > 0) kept.push(takeOver(kept.pop(), item));

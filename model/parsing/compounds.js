@@ -1,4 +1,5 @@
 // What it takes to make one item of several, when the catalogue has no name for the whole. The words stay in the label.
+import { isLiquid } from '../foods/portions.js';
 import { isBareArticle, mergeAmounts } from './items.js';
 import { LANGUAGES } from './languages/index.js';
 import { bestOfNames, namesOfFoods, namesWithin } from './matching.js';
@@ -40,7 +41,14 @@ export const headOf = (item, { foodOf, lang: textLang }) => {
   const kind = listedKind ?? (isDish && words.length === 1 ? 'dishes' : null);
   // A bare "wrap" links to the tortilla, which cannot stand for its filling.
   const isShell = kind === 'dishes' && foodOf(item)?.group === 'bread';
-  return { term, kind, isShell, isSavoury: isDish || isShell, isBare: words.length === 1 || wholeKind !== null };
+  return {
+    term,
+    kind,
+    isShell,
+    isLiquid: isLiquid(foodOf(item)),
+    isSavoury: isDish || isShell,
+    isBare: words.length === 1 || wholeKind !== null,
+  };
 };
 
 /** Whether a food of this sort could be named after the part. */
@@ -76,7 +84,8 @@ export const linkAsOne = (items, head, context, { keepsHead }) => {
     ...namesOfFoods(likelyFoods(terms, keepsHead && head.term, lexicon), terms, lexicon),
   ];
   const hasHead = ({ words }) => words.some((word) => head.term.facts.forms.includes(word));
-  const best = bestOfNames(keepsHead ? names.filter(hasHead) : names, terms, context, head.term);
+  const isAsWet = ({ position }) => !head.isLiquid || isLiquid(lexicon.foodAt(position));
+  const best = bestOfNames(names.filter(keepsHead ? hasHead : isAsWet), terms, context, head.term);
   // An unknown pie of turkey or leek is nearer to any savoury pie than to the usual fruit one.
   const isSavoury = items.some((item) => SAVOURY_GROUPS.includes(context.foodOf(item)?.group));
   if (

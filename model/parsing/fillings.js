@@ -56,7 +56,7 @@ const matchForContents = (host, parts, head, context) => {
   const isInSauce = foodOf(parts[0])?.group === 'sauces' && foodOf(host).group === 'starches' && !parts[0].article.some;
   const isDescribedWhole = isSentence && host.amount && (isInSauce || MADE_GROUPS.includes(foodOf(host).group));
   if (parts.length === 1 && wordsOf(parts[0]).pop()?.is.part && !isDescribedWhole) return host.match;
-  const isInItsName = isDish(foodOf(host)) && parts.every((part) => isNamedIn(foodOf(host), part));
+  const isInItsName = (isDish(foodOf(host)) || tie === 'on') && parts.every((part) => isNamedIn(foodOf(host), part));
   if (isInItsName) return host.match;
   const isOnItsBread = parts.length === 1 && tie === 'on' && foodOf(parts[0])?.group === 'bread';
   if (tie !== 'madeOf' && !isFillable && !isDescribedWhole && !(isOnItsBread && isDish(foodOf(host)))) return null;
@@ -64,7 +64,9 @@ const matchForContents = (host, parts, head, context) => {
   const relinked = linkAsOne([host, ...parts], head, context, { keepsHead: true });
   const isSameSort =
     relinked && (foodOf({ match: relinked }).group === foodOf(host).group || isDish(foodOf({ match: relinked })));
-  const matches = isSameSort ? [relinked, host.match] : [host.match];
+  const keepsName =
+    relinked && wordsOf(host).every((term) => !host.match.named.includes(term) || relinked.named.includes(term));
+  const matches = isSameSort && keepsName ? [relinked, host.match] : [host.match];
   const holding = matches.find((match) => parts.every((part) => holds(match, part, context)));
   // A weight takes in the filling, also where the catalogue's dish has another.
   const isMeasured = host.amount?.measure || (isSentence && host.amount && foodOf(host).kcal100 > WATERY_KCAL);

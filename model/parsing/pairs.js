@@ -56,7 +56,7 @@ const sourceAfterFood = (first, second, context) => {
 
 /** "A cereal or granola bar" and "a layer of icing" are named by their last words. */
 const foodAfterLeadIn = (first, second, context) => {
-  const isAlternative = second.joiner === 'nor' && context.isSentence && Boolean(first.amount);
+  const isAlternative = second.joiner === 'nor' && context.isSentence;
   const isOne = !LANGUAGES[context.lang].headFirst && isUnweighed(second) && (second.joiner === 'of' || isAlternative);
   return isOne ? joinUnderHead([first, second], headOf(second, context), context) : null;
 };

@@ -38,8 +38,9 @@ const weighSpan = (run, start, end, names, context) => {
   const isOnlySoft = !terms.some(isWord);
   if (isOnlySoft && (isFoodTerm(run[start - 1]) || isFoodTerm(run[end]))) return null;
   if (terms.some(({ is }) => is.some) || swallowsUnknown(run, start, end, context)) return null;
-  const mayBeFood = !isOnlySoft || terms.length > 1 || terms[0].facts.isExactFood;
-  const match = mayBeFood ? matchTerms(terms, names, context) : null;
+  const found = matchTerms(terms, names, context);
+  const isName = found && (found.named.length > 1 || found.named[0]?.facts.isExactFood);
+  const match = !isOnlySoft || isName ? found : null;
 
   const isHead = terms.length === 1 && terms[0].facts.forms.some((form) => headKind(form, context.lang));
   const cost = SEGMENT_COST + (terms.some(({ kind }) => kind === 'joiner') ? JOINER_COST : 0);

@@ -4,6 +4,7 @@ import { COUNTED_UNITS } from '../foods/units.js';
 
 const LARGEST_EATEN_IN_PAIRS = 60;
 const MOST_QUANTITY = 1e6;
+const DRINK_UNITS = ['glass', 'cup', 'mug', 'can', 'serving'];
 const BULK_UNITS = ['serving', 'handful', 'bowl', 'plate', 'cup', 'tbsp', 'tsp', 'packet', 'topping', 'spread'];
 
 /** "A chips" is a serving, not one chip; "an almond" is one almond. */
@@ -48,21 +49,30 @@ const weighMeasure = (food, { count, isArticle, unit, measure, isEach }) => {
   };
 };
 
-/** "Medium" drinks come between the small and the large one, not in the cup of home. */
-const mediumFactor = (food, unit) => {
-  const [small, large] = ['small', 'large'].map((size) => listedGrams(food, size));
-  return isLiquid(food) && small && large ? (small + large) / 2 / gramsPerUnit(food, unit) : 1;
+/** A food's small and large are sizes of its piece, or else of its usual portion; a drink's are of any glass or cup. */
+const isSizedUnit = (food, unit) =>
+  isLiquid(food)
+    ? DRINK_UNITS.includes(unit)
+    : unit === (has(food, 'piece') && defaultPortion(food).unit !== 'serving' ? 'piece' : defaultPortion(food)?.unit);
+
+const weighSized = (food, count, unit, size, isUnitStated) => {
+  const isSized = isUnitStated
+    ? isSizedUnit(food, unit)
+    : unit === 'piece' || (!has(food, 'piece') && unit !== 'whole');
+  if (size !== 'medium') {
+    const hasSize = isSized && (has(food, size) || !isUnitStated);
+    return hasSize ? portionOf(food, count, size) : portionOf(food, count, unit, sizeFactor(size));
+  }
+  // "Medium" is ordered from a menu, between the small and the large one. It is no less than the usual size.
+  const between = Math.sqrt(listedGrams(food, 'small') * listedGrams(food, 'large'));
+  return portionOf(food, count, unit, isSized && between > 0 ? Math.max(1, between / gramsPerUnit(food, unit)) : 1);
 };
 
 export const weigh = (food, amount, isPlural) => {
   if (amount.measure) return weighMeasure(food, amount);
-  const { size, unit } = amount;
   const count = amount.count ?? 1;
-  if (unit) return portionOf(food, count, unit, sizeFactor(size));
-  const counted = countedUnit(food, count, count <= 1 && isPlural);
-  if (!size || size === 'medium') return portionOf(food, count, counted, size ? mediumFactor(food, counted) : 1);
-  const isSizeOfCounted = counted === 'piece' || (!has(food, 'piece') && counted !== 'whole');
-  return isSizeOfCounted ? portionOf(food, count, size) : portionOf(food, count, counted, sizeFactor(size));
+  const unit = amount.unit ?? countedUnit(food, count, count <= 1 && isPlural);
+  return amount.size ? weighSized(food, count, unit, amount.size, amount.unit !== null) : portionOf(food, count, unit);
 };
 
 /** The amount of a food that has none stated: its default portion, or two of something small in the plural. */

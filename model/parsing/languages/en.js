@@ -43,7 +43,7 @@ export const en = {
     scoop: 'scoop, scoops',
     bar: 'bar, bars',
     packet: `packet, packets, pack, packs, package, packages, bag, bags, sachet, sachets, pouch, pouches, envelope,
-      envelopes, box, boxes`,
+      envelopes, box, boxes, tube, tubes`,
     pot: 'pot, pots, tub, tubs, container, containers, carton, cartons, jar, jars, punnet',
     square: 'square, squares',
     stick: 'stick, sticks',
@@ -173,5 +173,6 @@ export const en = {
     them, him, other, same, own, such, enough, rest, end, part of, lastly, afterwards, afterward, measuring, begin, top,
     on top, burst, freezer, fridge, joint, presented, soaking, appreciating, hydrating, mornings, evenings, afternoons,
     measured, movie theater, theater, cinema, canteen, line, every, offered, enhance, wake, breath, composed of,
-    hydrate, form, zing, healthier, hurry, rush, lunchbox, pub, bed, class, meeting, lighter, mixture of`,
+    hydrate, form, zing, healthier, hurry, rush, lunchbox, pub, bed, class, meeting, lighter, mixture of, relaxing,
+    either, aroma, bakery, mealtime, sourced`,
 };

@@ -41,6 +41,11 @@ test('what is left out adds nothing', () => {
   }
 });
 
+test('a sweet food without sugar is its sugarless sort', () => {
+  assertFoods('iced tea without sugar', 'en', [/unsweetened/i]);
+  assertFoods('bebida energética sin azúcar', 'es', [/sugar-free/i]);
+});
+
 test('a negation ends before the next real food', () => {
   assertFoods('coffee no sugar and toast', 'en', [/coffee/i, /toast/i]);
   assertFoods('tea no milk banana', 'en', [/tea/i, /banana/i]);
