@@ -11,13 +11,15 @@ export const contentsText = ({ entries, first, last }) =>
 
 /** What a restore would plainly lose, so that an empty or old file cannot pass unnoticed; otherwise null. */
 export const lossText = (file, present) => {
-  if (present.entries === 0) return null;
-  if (file.entries === 0) {
+  if (file.entries === 0 && present.entries > 0) {
     return `This backup has no entries. Restoring it deletes the ${entriesText(present.entries)} in your diary.`;
   }
-  if (file.last < present.last) {
+  if (present.entries > 0 && file.last < present.last) {
     return `This backup ends on ${shortDate(file.last)}. Restoring it deletes what you logged since.`;
   }
   const fewer = present.entries - file.entries;
-  return fewer > 0 ? `This backup has ${entriesText(fewer)} fewer than your diary.` : null;
+  if (fewer > 0) return `This backup has ${entriesText(fewer)} fewer than your diary.`;
+  const short = present.counts.filter(({ count }, kind) => count > file.counts[kind].count);
+  if (short.length === 0) return null;
+  return `This backup holds less than your diary: ${short.map(({ label }) => label.toLowerCase()).join(', ')}.`;
 };

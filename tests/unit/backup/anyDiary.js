@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import { UNGRADED_CATEGORIES } from '../../../model/nutrition/foodGrade.js';
+import { GRADED_CATEGORIES } from '../../../model/nutrition/nutriScore.js';
 import { TABLES } from '../../../model/storage/tables.js';
 
 // Rows are drawn from the schemas themselves, so a new table or column is covered without being named here.
@@ -31,6 +33,8 @@ const anyStamp = fc
   .tuple(anyDate, fc.constantFrom('T00:00:00Z', 'T23:59:59.999Z', 'T07:30:00+05:45', 'T12:00:00-11:00'))
   .map((parts) => parts.join(''));
 
+const anyCategory = fc.constantFrom(...GRADED_CATEGORIES, ...UNGRADED_CATEGORIES);
+
 const anyNumber = ({ isInt, minValue, maxValue }) => {
   const [min, max] = [Math.max(minValue, -1e9), Math.min(maxValue, 1e9)];
   return isInt ? fc.integer({ min, max }) : fc.integer({ min, max }).map((whole) => whole / 1000);
@@ -38,7 +42,11 @@ const anyNumber = ({ isInt, minValue, maxValue }) => {
 
 const KINDS = {
   object: ({ shape }) =>
-    fc.record(Object.fromEntries(Object.entries(shape).map(([name, field]) => [name, anyOf(field)]))),
+    fc.record(
+      Object.fromEntries(
+        Object.entries(shape).map(([name, field]) => [name, name === 'category' ? anyCategory : anyOf(field)]),
+      ),
+    ),
   record: ({ def }) => fc.dictionary(anyText, anyOf(def.valueType), { maxKeys: 3 }),
   array: ({ def }) => fc.array(anyOf(def.element), { maxLength: 3 }),
   union: ({ def }) => fc.oneof(...def.options.map(anyOf)),

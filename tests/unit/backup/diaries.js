@@ -1,9 +1,9 @@
-import { exportBackup, restoreBackup } from '../../../model/storage/backup.js';
-import { readBackup } from '../../../model/storage/backupFile.js';
-import { openStore } from '../../../model/storage/store.js';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { exportBackup, restoreBackup } from '../../../model/storage/backup.js';
+import { readBackup } from '../../../model/storage/backupFile.js';
+import { openStore } from '../../../model/storage/store.js';
 import { openSqlite } from '../../../tools/lib/sqlite.js';
 import { sampleBackup } from '../../../tools/sample/diary.js';
 

@@ -5,7 +5,9 @@ import { SCHEMA_VERSION } from '../../../model/storage/store.js';
 import { sampleOf } from './diaries.js';
 
 const INVALID = "This file isn't a valid backup";
-const SAMPLE = sampleOf(60);
+// Enough items for their schema to be compiled, as in real diaries.
+const DAYS = 90;
+const SAMPLE = sampleOf(DAYS);
 SAMPLE.tables.MoodEntry[0].note = 'Crème brûlée 🍮\r\nline two';
 const TEXT = JSON.stringify(SAMPLE);
 
@@ -65,6 +67,10 @@ const REFUSED = [
   [edited((tables) => (tables.WaterEntry[2].ml = 3001)), /^WaterEntry row 3 has an invalid “ml”\.$/],
   [edited((tables) => delete tables.WaterEntry[0].ml), /^WaterEntry row 1 has no “ml”\.$/],
   [edited((tables) => (tables.Meal[0].date = '2027-02-29')), /^Meal row 1 has an invalid “date”\.$/],
+  [edited(({ MealItem }) => (MealItem[0].grams = '12')), /^MealItem row 1 has an invalid “grams”\.$/],
+  [edited(({ MealItem }) => (partIn(MealItem).food.category = 'soup')), /^MealItem row \d+ has an invalid “category”/],
+  [edited(({ Recipe }) => (Recipe[0].items[1].food.category = '')), /^Recipe row 1 has an invalid “category”/],
+  [edited(({ OwnFood }) => (OwnFood[0].category = 'constructor')), /^OwnFood row 1 has an invalid “category”/],
   [edited((tables) => (tables.Meal[0] = 7)), /^Meal row 1 is not a set of fields\.$/],
   [edited((tables) => tables.StepsEntry.push(tables.StepsEntry[0])), /same date as an earlier row/],
   [edited((tables) => tables.Settings.push({})), /^Settings row 2 has the same id/],
@@ -99,7 +105,7 @@ test('a file over the size limit is refused before it is read', () =>
   }));
 
 test('the size limit is well above twenty years of use', () => {
-  const twentyYears = (Buffer.byteLength(TEXT) / 60) * 365.25 * 20;
+  const twentyYears = (Buffer.byteLength(TEXT) / DAYS) * 365.25 * 20;
   assert.ok(MAX_BACKUP_BYTES > 2 * twentyYears, `Twenty years take ${twentyYears} bytes.`);
 });
 

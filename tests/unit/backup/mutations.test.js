@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { summariseDay } from '../../../model/diary/daySummary.js';
+import { summariseItems } from '../../../model/meals/figures.js';
 import { recipeFromRow } from '../../../model/meals/recipes.js';
+import { gradeFood } from '../../../model/nutrition/foodGrade.js';
 import { RefusedBackup } from '../../../model/storage/backupFile.js';
 import { loadDays } from '../../../model/storage/days.js';
 import { loadMealDrafts } from '../../../model/storage/meals.js';
@@ -82,10 +84,11 @@ const assertHolds = (stored, given, where) => {
 };
 
 const assertReadable = async (session, tables) => {
+  tables.OwnFood.forEach(gradeFood);
   const dates = Object.values(tables).flatMap((rows) => rows.flatMap((row) => row.date ?? []));
   (await loadDays(session, [...new Set(dates)])).forEach(summariseDay);
   await loadMealDrafts(session);
-  tables.Recipe.forEach(recipeFromRow);
+  tables.Recipe.forEach((row) => summariseItems(recipeFromRow(row).items));
   assert.deepEqual(await session.query('PRAGMA foreign_key_check'), []);
 };
 
