@@ -76,6 +76,8 @@ const Stack = createNativeStackNavigator();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page, border: colors.line } };
 const TAB_BAR_HEIGHT = 56;
+// iOS 26 would take any swipe to the right for Back, also one to the day or month before.
+const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 const guarded = ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>;
 
@@ -87,7 +89,7 @@ const NewTask = ({ children }) => {
 const asNewTask = ({ children }) => <NewTask>{children}</NewTask>;
 
 const stackOf = (screens, options) => (
-  <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guarded} {...options}>
+  <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={guarded} {...options}>
     {Object.entries(screens).map(([name, component]) => (
       <Stack.Screen key={name} name={name} component={component} />
     ))}

@@ -1,6 +1,9 @@
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { colors } from '../../styles/tokens.js';
 import FieldFrame, { INPUT_BOX } from './FieldFrame.jsx';
+
+// An iPhone scrolls the page to keep a multiline input above the keyboard only if the input does not scroll itself.
+const GROWS = Platform.OS === 'ios';
 
 /** `label` is always spoken; `caption` is what is shown above, or null for nothing. Use `inputMode` for numbers. */
 const Field = ({ label, caption = label, problem, hint, style, inputStyle, ...props }) => (
@@ -8,6 +11,7 @@ const Field = ({ label, caption = label, problem, hint, style, inputStyle, ...pr
     <TextInput
       aria-label={label}
       autoComplete="off"
+      scrollEnabled={props.multiline && GROWS ? false : undefined}
       placeholderTextColor={colors.muted}
       style={[styles.input, props.multiline && styles.multiline, problem && styles.invalid, inputStyle]}
       {...props}
@@ -17,7 +21,7 @@ const Field = ({ label, caption = label, problem, hint, style, inputStyle, ...pr
 
 const styles = StyleSheet.create({
   input: INPUT_BOX,
-  multiline: { minHeight: 76, maxHeight: 180, textAlignVertical: 'top' },
+  multiline: { minHeight: 76, maxHeight: GROWS ? undefined : 180, textAlignVertical: 'top' },
   invalid: { borderColor: colors.danger },
 });
 

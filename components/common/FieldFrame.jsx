@@ -1,19 +1,14 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { type } from '../../styles/shared.js';
 import { TARGET, colors, fontSize, radius, space } from '../../styles/tokens.js';
+import Problem from './Problem.jsx';
 
 /** A label above an input, and its problem or hint below. */
 const FieldFrame = ({ label, problem, hint, style, children }) => (
   <View style={[styles.frame, style]}>
     {label ? <Text style={type.muted}>{label}</Text> : null}
     {children}
-    {problem ? (
-      <Text role="alert" style={type.problem}>
-        {problem}
-      </Text>
-    ) : hint ? (
-      <Text style={type.muted}>{hint}</Text>
-    ) : null}
+    {problem ? <Problem text={problem} /> : hint ? <Text style={type.muted}>{hint}</Text> : null}
   </View>
 );
 

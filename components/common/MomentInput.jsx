@@ -1,7 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Platform, StyleSheet, Text } from 'react-native';
 import { dateOf, noonOf } from '../../model/diary/dates.js';
 import { formatDate } from '../../model/diary/format.js';
@@ -11,19 +10,27 @@ import { INPUT_BOX } from './FieldFrame.jsx';
 import Sheet from './Sheet.jsx';
 import Touch from './Touch.jsx';
 
-// A clock is picked on a day without a clock change, so that every hour exists.
 const MODES = {
   date: { toMoment: noonOf, fromMoment: dateOf, show: (date) => formatDate(date, 'EEE d MMM yyyy') },
+  // A clock is picked in GMT, where every hour exists and the picker and JavaScript agree on the offset.
   time: {
-    toMoment: (clock) => parseISO(`2001-01-15T${clock}`),
-    fromMoment: (moment) => lightFormat(moment, 'HH:mm'),
+    timeZoneName: 'GMT',
+    toMoment: (clock) => new Date(`2001-01-15T${clock}:00Z`),
+    fromMoment: (moment) => moment.toISOString().slice(11, 16),
     show: (clock) => clock,
   },
 };
 
+// Android's dialog opens afresh, losing what was picked so far, whenever it is drawn with new props.
+const AndroidDialog = memo(
+  (props) => <DateTimePicker {...props} />,
+  () => true,
+);
+AndroidDialog.displayName = 'AndroidDialog';
+
 /** The phone's own picker for a 'YYYY-MM-DD' date or an 'HH:mm' time. With no value it opens on `usual`. */
 const MomentInput = ({ mode, label, value, usual = '12:00', latest, onChange }) => {
-  const { toMoment, fromMoment, show } = MODES[mode];
+  const { toMoment, fromMoment, show, timeZoneName } = MODES[mode];
   const [picking, setPicking] = useState(null);
   const handleClose = () => setPicking(null);
   const handlePick = (moment) => {
@@ -32,6 +39,7 @@ const MomentInput = ({ mode, label, value, usual = '12:00', latest, onChange }) 
   };
   const picker = {
     mode,
+    timeZoneName,
     value: picking,
     maximumDate: latest && parseISO(`${latest}T23:59`),
     testID: `${label} picker`,
@@ -43,7 +51,7 @@ const MomentInput = ({ mode, label, value, usual = '12:00', latest, onChange }) 
         <Text style={value ? type.body : type.muted}>{shown}</Text>
       </Touch>
       {picking && Platform.OS === 'android' && (
-        <DateTimePicker {...picker} onValueChange={(_, moment) => handlePick(moment)} onDismiss={handleClose} />
+        <AndroidDialog {...picker} onValueChange={(_, moment) => handlePick(moment)} onDismiss={handleClose} />
       )}
       {picking && Platform.OS === 'ios' && (
         <Sheet title={label} onClose={handleClose} footer={<Button title="Set" onPress={() => handlePick(picking)} />}>

@@ -1,8 +1,8 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { TARGET, colors, fontSize, radius, space } from '../../styles/tokens.js';
 import { dismissNotice, useNotice } from '../../viewmodel/notice.js';
 import IconButton from './IconButton.jsx';
+import { useSpoken } from './Problem.jsx';
 import Touch from './Touch.jsx';
 
 // It lies over the page, so its text grows less than the page's.
@@ -10,9 +10,7 @@ const MAX_SCALE = 1.3;
 
 const NoticeBar = ({ style }) => {
   const notice = useNotice((state) => state.notice);
-  useEffect(() => {
-    if (notice) AccessibilityInfo.announceForAccessibility(notice.text);
-  }, [notice]);
+  useSpoken(notice?.text);
   if (!notice) return null;
   const handleAction = () => {
     dismissNotice();

@@ -17,7 +17,7 @@ const Sheet = ({ title, subtitle, onClose, footer, children }) => {
   }, []);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.scrim}>
         <Pressable
           aria-hidden
           tabIndex={-1}

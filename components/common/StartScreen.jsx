@@ -3,6 +3,7 @@ import mark from '../../assets/icons/mark.png';
 import { type } from '../../styles/shared.js';
 import { colors, space } from '../../styles/tokens.js';
 import Button from './Button.jsx';
+import Problem from './Problem.jsx';
 
 /** The splash, which says why when the diary cannot be opened. */
 const StartScreen = ({ problem, onRetry }) => (
@@ -13,9 +14,7 @@ const StartScreen = ({ problem, onRetry }) => (
         <Text role="heading" aria-level={1} style={[type.title, type.centred]}>
           The diary could not be opened
         </Text>
-        <Text role="alert" style={[type.body, type.centred]}>
-          {problem}
-        </Text>
+        <Problem text={problem} style={[type.body, type.centred]} />
         <Text style={[type.muted, type.centred]}>Nothing was changed or removed.</Text>
         <Button title="Retry" onPress={onRetry} />
       </>

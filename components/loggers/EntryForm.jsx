@@ -1,10 +1,10 @@
-import { Text } from 'react-native';
 import { type } from '../../styles/shared.js';
 import { colors } from '../../styles/tokens.js';
 import { useEntryForm } from '../../viewmodel/useEntryForm.js';
 import Button from '../common/Button.jsx';
 import IconButton from '../common/IconButton.jsx';
 import Page from '../common/Page.jsx';
+import Problem from '../common/Problem.jsx';
 import WhenPicker from '../common/WhenPicker.jsx';
 import ResumedCard from './ResumedCard.jsx';
 
@@ -13,10 +13,7 @@ const EntryForm = ({ logger, opened, title, dateLabel, Fields }) => {
   const footer = (
     <>
       {form.problem && (
-        <Text role="alert" style={[type.problem, type.centred]}>
-          {form.problem}
-          {opened.entry && ' Or delete this entry.'}
-        </Text>
+        <Problem text={opened.entry ? `${form.problem} Or delete this entry.` : form.problem} style={type.centred} />
       )}
       <Button title={form.saveTitle} onPress={form.save} />
     </>

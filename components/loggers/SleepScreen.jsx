@@ -8,6 +8,7 @@ import { SLEEP, useLoggedDay } from '../../viewmodel/loggers.js';
 import { useToday } from '../../viewmodel/today.js';
 import Card from '../common/Card.jsx';
 import FormField from '../common/FormField.jsx';
+import Problem from '../common/Problem.jsx';
 import TimeField from '../common/TimeField.jsx';
 import EarlierEntries from './EarlierEntries.jsx';
 import EntryLogger from './EntryLogger.jsx';
@@ -22,9 +23,7 @@ const WindowDuration = ({ form }) => {
     <View style={styles.worked}>
       <Text style={type.figure}>{formatDuration(minutes)}</Text>
       {problem ? (
-        <Text role="alert" style={type.problem}>
-          {problem}
-        </Text>
+        <Problem text={problem} />
       ) : (
         <Text style={type.muted}>From the times below, starting {formatDay(bedtime.slice(0, 10), today)}.</Text>
       )}

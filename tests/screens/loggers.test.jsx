@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { changeSettings } from '../../model/storage/settings.js';
 import { daysAgo, hold, launchApp, pickMoment, restartApp, storedRows, tap, today, typeInto } from './support/app.jsx';
 
-const at = (hours, minutes) => new Date(2001, 0, 15, hours, minutes);
+const at = (hour, minute) => new Date(Date.UTC(2001, 0, 15, hour, minute));
 
 test('acceptance 8: a regular activity prefills type, intensity and minutes', async () => {
   await launchApp((session) => changeSettings(session, { weightKg: 70 }));
