@@ -15,7 +15,8 @@ const isHotDrink = (food) => isLiquid(food) && ['cup', 'mug'].includes(defaultPo
 const isCereal = (food) =>
   food.group === 'starches' &&
   (defaultPortion(food)?.unit === 'bowl' || defaultPortion(food)?.grams <= MOST_CEREAL_GRAMS);
-const isMilk = (food) => isLiquid(food) && (food.group === 'dairy' || listedGrams(food, 'topping') !== null);
+const isMilk = (food) =>
+  isLiquid(food) && firstListed(food, ['splash']) && (food.group === 'dairy' || firstListed(food, ['topping']));
 
 /** Salad is a leaf in a sandwich, but a helping beside a steak. */
 const isSideDish = (food) => SIDE_GROUPS.includes(food.group) && defaultPortion(food)?.grams >= LEAST_SIDE_GRAMS;
@@ -24,13 +25,11 @@ const carriesFillings = (host) =>
 
 const unitInDrink = (food, host) => {
   if (isMilk(food)) return isHotDrink(host) || host.category === 'alcohol' ? 'splash' : null;
-  if (isLiquid(food)) return isHotDrink(host) ? firstListed(food, ['splash']) : null;
+  // Lemon juice goes in the tea, and orange juice beside it.
+  if (isLiquid(food)) return defaultPortion(food)?.grams <= STIRRED_IN_GRAMS ? firstListed(food, ['splash']) : null;
   const unit = firstListed(food, ['splash', 'topping']);
-  return unit &&
-    (unit === 'splash' || listedGrams(food, unit) <= STIRRED_IN_GRAMS || food.group === 'sweets') &&
-    !NEVER_IN_DRINKS.includes(food.group)
-    ? unit
-    : null;
+  if (!unit || NEVER_IN_DRINKS.includes(food.group)) return null;
+  return unit === 'splash' || listedGrams(food, unit) <= STIRRED_IN_GRAMS || food.group === 'sweets' ? unit : null;
 };
 
 /** The unit in which `food` goes on or in `host`, or null if it is eaten beside it. */
@@ -60,6 +59,15 @@ const timesFor = (host) =>
     ? Math.min(Math.round(host.quantity), MOST_SLICES)
     : 1;
 
+/** The toast of "butter on toast" and of "butter and jam on toast". */
+const hostAfter = (entries, index) => {
+  const [{ food }, next, afterNext] = entries.slice(index, index + 3);
+  if (next?.joiner === 'on') return additionUnit(food, next.food) ? next : null;
+  return next?.joiner === 'and' && afterNext?.joiner === 'on' && isCondimentFor(food, afterNext.food)
+    ? afterNext
+    : null;
+};
+
 /**
  * For each entry {food, quantity, unit, joiner, isStated}, its {quantity, unit} as an addition, or null.
  * An addition follows its host ("toast with butter and jam") or comes before "on" or "in".
@@ -69,17 +77,12 @@ export const findAdditions = (entries) => {
   let isTied = false;
   return entries.map((entry, index) => {
     isTied = TIED.includes(entry.joiner) || (isTied && entry.joiner !== 'break' && entry.joiner !== 'on');
-    const next = entries[index + 1];
-    const under =
-      next?.joiner === 'on'
-        ? next
-        : next?.joiner === 'and' && entries[index + 2]?.joiner === 'on' && entries[index + 2];
-    const isOnNext =
-      under && additionUnit(entry.food, under.food) && (under === next || isCondimentFor(entry.food, under.food));
-    const base = isOnNext ? under : host;
-    const fits = isOnNext || (host && (isTied || isCondimentFor(entry.food, host.food)));
-    const unit = fits ? additionUnit(entry.food, base.food) : null;
-    if (!unit && entry.food && !(isTied && host && !isLiquid(entry.food) && entry.food.group !== 'bread')) {
+    const fitsHost = host && (isTied || isCondimentFor(entry.food, host.food));
+    const base = hostAfter(entries, index) ?? (fitsHost ? host : null);
+    const unit = base && additionUnit(entry.food, base.food);
+    // The peas of "fish with peas and butter" do not take the fish's place, but a drink or bread would.
+    const isSide = isTied && host && !isLiquid(entry.food) && entry.food?.group !== 'bread';
+    if (!unit && entry.food && !isSide) {
       host = entry;
       isTied = false;
     }

@@ -75,28 +75,35 @@ const likelyFoods = (terms, required, lexicon) => {
   return [...shares.keys()].sort((a, b) => shares.get(b) - shares.get(a)).slice(0, FOODS_TRIED);
 };
 
+/** An unknown pie of turkey or leek is nearer to any savoury pie than to the usual fruit one. */
+const savouryInstead = (sweet, names, terms, head, context) => {
+  const { lexicon } = context;
+  const isDish = (position) => lexicon.foodAt(position).group === 'dishes';
+  const closest = bestOfNames(
+    names.filter(({ position }) => isDish(position)),
+    terms,
+    context,
+    head.term,
+  );
+  const commonest = [...lexicon.foodsWith(head.term.word)].find(isDish);
+  if (closest || commonest === undefined) return closest ?? sweet;
+  return { ...sweet, name: lexicon.entriesOf(commonest)[0], isComplete: false };
+};
+
 /** The best one food for all of the items' words. With `keepsHead`, only foods of the head's sort compete. */
 export const linkAsOne = (items, head, context, { keepsHead }) => {
-  const { lexicon } = context;
+  const { lexicon, foodOf } = context;
   const terms = items.flatMap((item) => item.terms).filter(isFoodTerm);
+  const hasHead = ({ words }) => words.some((word) => head.term.facts.forms.includes(word));
+  const isAsWet = ({ position }) => !head.isLiquid || isLiquid(lexicon.foodAt(position));
   const names = [
     ...namesWithin(terms, context),
     ...namesOfFoods(likelyFoods(terms, keepsHead && head.term, lexicon), terms, lexicon),
-  ];
-  const hasHead = ({ words }) => words.some((word) => head.term.facts.forms.includes(word));
-  const isAsWet = ({ position }) => !head.isLiquid || isLiquid(lexicon.foodAt(position));
-  const best = bestOfNames(names.filter(keepsHead ? hasHead : isAsWet), terms, context, head.term);
-  // An unknown pie of turkey or leek is nearer to any savoury pie than to the usual fruit one.
-  const isSavoury = items.some((item) => SAVOURY_GROUPS.includes(context.foodOf(item)?.group));
-  if (
-    head.kind !== 'dishes' ||
-    !isSavoury ||
-    context.foodOf({ match: best })?.group !== 'sweets' ||
-    explainsEveryFood(best)
-  )
-    return best;
-  const dish = [...lexicon.foodsWith(head.term.word)].find((position) => lexicon.foodAt(position).group === 'dishes');
-  return dish === undefined ? best : { ...best, name: lexicon.entriesOf(dish)[0], isComplete: false };
+  ].filter(keepsHead ? hasHead : isAsWet);
+  const match = bestOfNames(names, terms, context, head.term);
+  const isSweetGuess = head.kind === 'dishes' && foodOf({ match })?.group === 'sweets' && !explainsEveryFood(match);
+  const isSavoury = items.some((item) => SAVOURY_GROUPS.includes(foodOf(item)?.group));
+  return isSweetGuess && isSavoury ? savouryInstead(match, names, terms, head, context) : match;
 };
 
 export const explainsEveryFood = (match) =>

@@ -113,7 +113,6 @@ const orderWorth = (match, isReordered, missing, hasJoiner, { lexicon }) => {
   if (endsInSoft && !match.name.isDescription) return WORTH.readsAsList;
   const isSpeltOut =
     match.named.length > 1 &&
-    match.leftOver.length === 0 &&
     words.every((word) => lexicon.isLinkingWord(word) || match.named.some((term) => term.word === word));
   const leavesOut = (missing.joiners.length > 0 && !hasJoiner) || (missing.worth < 0 && match.named.length > 1);
   if (!isReordered && !leavesOut && !match.name.isDescription) return isSpeltOut ? WORTH.speltOut : 0;

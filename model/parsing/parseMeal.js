@@ -30,6 +30,8 @@ const keyOf = (label, amount, without) =>
     .filter((part) => part !== null && part !== undefined)
     .join(' ');
 
+const saysCooked = ({ terms }) => terms.some(({ is }) => is.cooked);
+
 const draftEntry = (item, context, { links, raw }) => {
   const label = labelOf(item, context);
   const remembered = rememberedFood(label, { foods: context.foods, links });
@@ -51,8 +53,6 @@ const draftEntry = (item, context, { links, raw }) => {
     linkUnsure: !remembered && isUnsure(item),
   };
 };
-
-const saysCooked = ({ terms }) => terms.some(({ is }) => is.cooked);
 
 const toPhrase = (entry, addition, context) => {
   const { item, label, food, linkUnsure } = entry;

@@ -2,26 +2,18 @@
 import { fold, words } from '../foods/text.js';
 import { LANGUAGES } from './languages/index.js';
 
+const SAME_NAMED_LISTS = `point range times one whole percent clock and with madeOf on from like without nor of the some
+  definite cooked praise chatter`.split(/\s+/);
+
+// Each list of a language file, and the role that it gives its phrases.
 const FLAG_LISTS = {
-  ...{ point: 'point', range: 'range', times: 'times', one: 'one', whole: 'whole', percent: 'percent' },
-  ...{ otherUnits: 'otherUnit', and: 'and', with: 'with', madeOf: 'madeOf', on: 'on', without: 'without', nor: 'nor' },
-  ...{
-    of: 'of',
-    the: 'the',
-    from: 'from',
-    like: 'like',
-    suffixes: 'suffix',
-    prefixes: 'denies',
-    parts: 'part',
-    some: 'some',
-    definite: 'definite',
-    descriptors: 'descriptor',
-    alterations: 'alteration',
-    cooked: 'cooked',
-    clock: 'clock',
-    praise: 'praise',
-    chatter: 'chatter',
-  },
+  ...Object.fromEntries(SAME_NAMED_LISTS.map((list) => [list, list])),
+  otherUnits: 'otherUnit',
+  descriptors: 'descriptor',
+  alterations: 'alteration',
+  suffixes: 'suffix',
+  prefixes: 'denies',
+  parts: 'part',
 };
 const NUMBER_LISTS = { numbers: 'number', multipliers: 'multiplier', fractions: 'fraction' };
 const KEYED_LISTS = { sizes: 'size', slots: 'slot', timesOfDay: 'timeOfDay', days: 'day' };

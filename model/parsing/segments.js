@@ -9,10 +9,10 @@ const LONGEST_SEGMENT = 9;
 const LONGEST_RUN = 18;
 const SEGMENT_COST = 0.65;
 /** Settles "butter bean soup" as a soup of butter beans, not as butter and bean soup. */
-const BARE_HEAD_WORTH = 0.15;
+const BARE_HEAD_WORTH = 0.22;
 
 /** Where both readings fit, "and" parts foods: "vodka and orange juice". */
-const JOINER_COST = 0.25;
+const JOINER_COST = 0.3;
 
 const UNLINKED_COST = 1.6;
 

@@ -3,6 +3,7 @@ import { defaultPortion, gramsPerUnit, isLiquid, listedGrams, sizeFactor } from 
 import { COUNTED_UNITS } from '../foods/units.js';
 
 const LARGEST_EATEN_IN_PAIRS = 60;
+const LARGEST_EATEN_WHOLE = 700;
 const MOST_QUANTITY = 1e6;
 const DRINK_UNITS = ['glass', 'cup', 'mug', 'can', 'serving'];
 const BULK_UNITS = ['serving', 'handful', 'bowl', 'plate', 'cup', 'tbsp', 'tsp', 'packet', 'topping', 'spread'];
@@ -13,20 +14,22 @@ const LEAST_SHARE_FOR_ARTICLE = 0.1;
 const round = (value, digits) => Number(value.toFixed(digits));
 const has = (food, unit) => listedGrams(food, unit) !== null;
 
+/** Half a cake is half of the whole, and two pizzas are two whole ones; but sliced bread counts in slices. */
+const countsWholes = (food, count) => {
+  const { unit } = defaultPortion(food);
+  if (!has(food, 'whole') || unit === 'piece' || (unit === 'slice' && food.group === 'bread')) return false;
+  return (
+    count < 1 || (food.group === 'dishes' && !has(food, 'piece') && listedGrams(food, 'whole') <= LARGEST_EATEN_WHOLE)
+  );
+};
+
 /** What is counted in "3 eggs", "half a pizza" or "2 coffees". */
 const countedUnit = (food, count, isPluralArticle) => {
   const usual = defaultPortion(food);
   if (!usual || isLiquid(food) || food.source?.table === 'saved') return usual?.unit ?? 'piece';
-  const isWhole =
-    has(food, 'whole') &&
-    (count < 1
-      ? !has(food, 'piece') || usual.unit !== 'piece'
-      : food.group === 'dishes' && usual.unit !== 'piece' && !has(food, 'piece') && listedGrams(food, 'whole') <= 700);
-  if (isWhole) return 'whole';
-  const unit = has(food, 'piece')
-    ? 'piece'
-    : BULK_UNITS.includes(usual.unit) && COUNTED_UNITS.find((counted) => has(food, counted));
-  if (!unit) return usual.unit;
+  if (countsWholes(food, count)) return 'whole';
+  const candidates = BULK_UNITS.includes(usual.unit) ? COUNTED_UNITS : ['piece'];
+  const unit = candidates.find((counted) => has(food, counted)) ?? usual.unit;
   const isCrumb = listedGrams(food, unit) < LEAST_SHARE_FOR_ARTICLE * usual.grams;
   return isCrumb && isPluralArticle ? usual.unit : unit;
 };

@@ -51,6 +51,7 @@ test('Dutch amounts', () =>
     ['1,5 dl melk', 1.5, 'dl'],
     ['anderhalve banaan', 1.5, 'piece'],
     ['een halve peer', 0.5, 'piece'],
+    ['een halve boterham', 0.5, 'piece'],
     ['2 ons kaas', 200, 'g'],
     ['een half pond gehakt', 250, 'g'],
     ['tweehonderdvijftig gram kwark', 250, 'g'],

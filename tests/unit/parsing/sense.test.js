@@ -23,7 +23,9 @@ test('each slice gets its own spread', () => {
 
 test('a food beside another, or with its own amount, stays whole', () => {
   assert.equal(unitsOf('biscuits with milk')[1], 'glass');
-  assert.equal(unitsOf('pasta and milk')[1], 'glass');
+  for (const text of ['pasta and milk', 'coffee and orange juice', 'tea, water', 'coffee with chocolate milk']) {
+    assert.equal(unitsOf(text)[1], 'glass', text);
+  }
   assert.equal(unitsOf('coffee and a glass of milk')[1], 'glass');
   assert.equal(unitsOf('steak with salad')[1], 'serving');
   assert.equal(phrasesOf('toast with 30 g butter')[1].grams, 30);
