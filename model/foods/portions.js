@@ -85,6 +85,7 @@ const estimatedGrams = (food, unit) => {
   if (unit === 'slice') return Math.min(usual, SLICE_GRAMS_BY_GROUP[food.group] ?? usual);
   if (unit === 'can') return Math.max(usual, CAN_GRAMS_BY_GROUP[food.group] ?? 0);
   if (unit === 'wedge') return Math.min(usual, (listedGrams(food, 'piece') ?? usual * 8) / 8);
+  if (unit === 'packet') return Math.max(usual, listedGrams(food, 'serving') ?? 0);
   if (unit === 'scoop') return Math.min(usual, 60);
   if (unit === 'glass' || unit === 'mug') return ML_PER_CONTAINER[unit] * densityOf(food);
   if (unit === 'bowl' || unit === 'plate') return Math.max(usual, Math.min(usual * 1.5, 300 * densityOf(food)));

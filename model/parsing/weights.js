@@ -8,8 +8,8 @@ const MOST_QUANTITY = 1e6;
 const DRINK_UNITS = ['glass', 'cup', 'mug', 'can', 'serving'];
 const BULK_UNITS = ['serving', 'handful', 'bowl', 'plate', 'cup', 'tbsp', 'tsp', 'packet', 'topping', 'spread'];
 
-/** "A chips" is a serving, not one chip; "an almond" is one almond. */
-const LEAST_SHARE_FOR_ARTICLE = 0.1;
+/** "A fries" and "a melon" are a serving, not one fry or chunk; "an almond" is one almond. */
+const LEAST_SHARE_FOR_ARTICLE = 0.22;
 
 const round = (value, digits) => Number(value.toFixed(digits));
 const has = (food, unit) => listedGrams(food, unit) !== null;
@@ -19,19 +19,23 @@ const countsWholes = (food, count) => {
   const { unit } = defaultPortion(food);
   if (!has(food, 'whole') || unit === 'piece' || (unit === 'slice' && food.group === 'bread')) return false;
   return (
-    count < 1 || (food.group === 'dishes' && !has(food, 'piece') && listedGrams(food, 'whole') <= LARGEST_EATEN_WHOLE)
+    count < 1 ||
+    (unit === 'serving' &&
+      food.group === 'dishes' &&
+      !has(food, 'piece') &&
+      listedGrams(food, 'whole') <= LARGEST_EATEN_WHOLE)
   );
 };
 
 /** What is counted in "3 eggs", "half a pizza" or "2 coffees". */
-const countedUnit = (food, count, isPluralArticle) => {
+const countedUnit = (food, count, isPlural) => {
   const usual = defaultPortion(food);
   if (!usual || isLiquid(food) || food.source?.table === 'saved') return usual?.unit ?? 'piece';
   if (countsWholes(food, count)) return 'whole';
   const candidates = BULK_UNITS.includes(usual.unit) ? COUNTED_UNITS : ['piece'];
   const unit = candidates.find((counted) => has(food, counted)) ?? usual.unit;
   const isCrumb = listedGrams(food, unit) < LEAST_SHARE_FOR_ARTICLE * usual.grams;
-  return isCrumb && isPluralArticle ? usual.unit : unit;
+  return isCrumb && count <= 1 && (isPlural || has(food, 'whole')) ? usual.unit : unit;
 };
 
 export const portionOf = (food, quantity, unit, factor = 1) => {
@@ -74,7 +78,7 @@ const weighSized = (food, count, unit, size, isUnitStated) => {
 export const weigh = (food, amount, isPlural) => {
   if (amount.measure) return weighMeasure(food, amount);
   const count = amount.count ?? 1;
-  const unit = amount.unit ?? countedUnit(food, count, count <= 1 && isPlural);
+  const unit = amount.unit ?? countedUnit(food, count, isPlural);
   return amount.size ? weighSized(food, count, unit, amount.size, amount.unit !== null) : portionOf(food, count, unit);
 };
 

@@ -42,6 +42,9 @@ test('English amounts', () =>
     ['glass red wine', 1, 'glass'],
     ['2 lime wedges', 2, 'wedge'],
     ['half a pizza', 0.5, 'whole'],
+    ['2 pizzas', 2, 'whole'],
+    ['an almond', 1, 'piece'],
+    ['1 pineapple', 1, 'serving'],
     ['a plate of 2 sausages', 2, 'piece'],
     ['2 large eggs', 2, 'large'],
   ]));
