@@ -17,11 +17,11 @@ const bundledFoods = () => require('../model/foods/bundled.js').bundledFoods();
 
 const contexts = new WeakMap();
 
-/** `{ foods, links, lang }`: the catalogue with the person's own foods and choices, for search and the parser. */
+/** `{ foods, ownFoods, links, lang }`: the catalogue with the person's own foods and choices, for search and the parser. */
 export const foodContext = (personal = usePersonalFoods.getState()) => {
   if (!contexts.has(personal)) {
     const foods = bundledFoods().withPersonal(personal);
-    contexts.set(personal, { foods, links: personal.links, lang: phoneLanguage() });
+    contexts.set(personal, { foods, ownFoods: personal.ownFoods, links: personal.links, lang: phoneLanguage() });
   }
   return contexts.get(personal);
 };

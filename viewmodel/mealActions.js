@@ -10,8 +10,9 @@ import { quickAddItem } from '../model/meals/quickAdd.js';
 import { addPastMeal, addRecipe } from '../model/meals/reuse.js';
 import { allItems, mapItems } from '../model/meals/tree.js';
 import { linkKey } from '../model/parsing/linking.js';
-import { MAX_MEAL_TEXT, parseMeal } from '../model/parsing/parseMeal.js';
-import { removeMeal, saveDraft } from '../model/storage/meals.js';
+import { MAX_MEAL_TEXT } from '../model/parsing/parseMeal.js';
+import { parseWithRecipes } from '../model/parsing/withRecipes.js';
+import { deleteDraftedMeal, saveDraft } from '../model/storage/meals.js';
 import { markRecipeUsed } from '../model/storage/recipes.js';
 import { perform } from './diary.js';
 import { foodContext } from './foods.js';
@@ -34,8 +35,8 @@ export const typeMealText = (text) => editDraft((draft) => ({ ...draft, sourceTe
 const parseOnDevice = () => {
   const context = mealContext();
   const { sourceText, parsedText } = currentDraft();
-  const parsed = parseMeal(sourceText, context);
-  const before = parseMeal(parsedText ?? '', context);
+  const parsed = parseWithRecipes(sourceText, context);
+  const before = parseWithRecipes(parsedText ?? '', context);
   editDraft((draft) => applyParsedText(draft, parsed, before, context));
   return parsed.phrases;
 };
@@ -60,8 +61,9 @@ const withQuickAdd = (draft, item) => addItems({ ...draft, quickAdd: null }, [it
 
 export const addLabel = async (label) => {
   const { item, ownFood } = quickAddItem(label, mealContext());
-  if (ownFood && !(await perform((session) => session.put('OwnFood', [ownFood])))) return;
   editDraft((draft) => withQuickAdd(draft, item));
+  if (ownFood)
+    await perform((session) => session.put('OwnFood', [ownFood]), { done: `${ownFood.nameEn} kept in My foods` });
 };
 
 const chosenLinks = (items, now) => {
@@ -81,9 +83,15 @@ export const saveObstacle = (draft) => {
   return draft.quickAdd && !LabelForm.safeParse(draft.quickAdd).success ? 'quickAdd' : null;
 };
 
+/** Parses, on the device, text that has not been. */
+export const takeInText = () => {
+  const { sourceText } = currentDraft();
+  if (sourceText?.trim() && !textProblem(sourceText) && hasUnparsedText(currentDraft())) parseOnDevice();
+};
+
 /** The open draft with its unparsed text and its unadded Quick add taken in, and the own food that this makes. */
 export const completedDraft = () => {
-  if (currentDraft().sourceText?.trim() && hasUnparsedText(currentDraft())) parseOnDevice();
+  takeInText();
   const draft = currentDraft().sourceText?.trim() ? currentDraft() : releaseItems(currentDraft());
   if (!draft.quickAdd) return { draft, ownFoods: [] };
   const { item, ownFood } = quickAddItem(LabelForm.parse(draft.quickAdd), mealContext());
@@ -96,7 +104,7 @@ export const storeWhatDraftTaught = async (session, { draft, ownFoods }) => {
   await session.put('FoodLink', chosenLinks(draft.items, new Date()));
 };
 
-export const saveMeal = () => {
+export const saveMeal = (done = `${SLOTS[currentDraft().slot]} saved`) => {
   const now = new Date();
   const completed = completedDraft();
   const { draft } = completed;
@@ -107,14 +115,14 @@ export const saveMeal = () => {
       await saveDraft(session, { ...draft, items, updatedAt: now.toISOString() });
       if (!draft.editsMealId) await markRecipeUsed(session, draft.recipeId, now);
     },
-    { done: `${SLOTS[draft.slot]} saved`, failed: 'The meal was not saved.' },
+    { done, failed: 'The meal was not saved.' },
   );
 };
 
 export const deleteMeal = () => {
-  const { id, editsMealId } = currentDraft();
-  return closeDraft((session) => removeMeal(session, editsMealId ?? id), {
-    done: editsMealId ? 'Meal deleted' : 'Discarded',
+  const draft = currentDraft();
+  return closeDraft((session) => deleteDraftedMeal(session, draft), {
+    done: draft.editsMealId ? 'Meal deleted' : 'Discarded',
     failed: 'The meal was not deleted.',
   });
 };

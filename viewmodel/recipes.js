@@ -3,6 +3,7 @@ import {
   blankRecipe,
   freeName,
   freshItems,
+  markFromRecipe,
   recipeForm,
   recipeSource,
   settledItems,
@@ -13,7 +14,7 @@ import { loadRecipe, putRecipe, removeRecipe } from '../model/storage/recipes.js
 import { perform } from './diary.js';
 import { usePersonalFoods } from './foods.js';
 import { completedDraft, storeWhatDraftTaught } from './mealActions.js';
-import { closeDraft, editDraft, useMealDraft } from './mealDraft.js';
+import { closeDraft, editDraft, undoEdit, useMealDraft } from './mealDraft.js';
 import { showNotice, useNotice } from './notice.js';
 
 export const useRecipes = () => usePersonalFoods((personal) => personal.recipes);
@@ -28,8 +29,9 @@ const keepAsRecipe = async (recipeOf, done) => {
   // A saved meal that was only opened to be kept as a recipe must not turn into an unfinished edit.
   if (draft.editsMealId && draft === original) return true;
   const { notice } = useNotice.getState();
-  editDraft((present) => ({ ...present, ...recipeSource(recipe, share) }));
-  showNotice(notice.text, notice.action);
+  editDraft((present) => ({ ...present, ...recipeSource(recipe, share), items: markFromRecipe(present.items, true) }));
+  const undo = async () => (await notice.action.run()) && undoEdit();
+  showNotice(notice.text, { ...notice.action, run: undo });
   return true;
 };
 

@@ -4,20 +4,30 @@ import { selectedProps } from './selectedProps';
 
 const DOUBLE_TAP_MS = 350;
 
+// Shared, because the first tap may move the rows, and the second then lands on another control.
+let lastOnceAt = -Infinity;
+
+const isSecondTap = () => {
+  const now = performance.now();
+  if (Math.abs(now - lastOnceAt) < DOUBLE_TAP_MS) return true;
+  lastOnceAt = now;
+  return false;
+};
+
 /**
  * Under every control. While a promise from `onPress` is pending, further taps are ignored;
  * `once` also ignores the second half of a double tap, for controls that add an entry and stay on screen.
  */
 const Touch = ({ label, selected, once = false, disabled = false, onPress, style, ...props }) => {
-  const last = useRef({ busy: false, at: 0 });
+  const busy = useRef(false);
   const handlePress = async () => {
-    if (last.current.busy || (once && Math.abs(Date.now() - last.current.at) < DOUBLE_TAP_MS)) return;
+    if (busy.current || (once && isSecondTap())) return;
     const outcome = onPress();
-    last.current = { busy: typeof outcome?.then === 'function', at: Date.now() };
+    busy.current = typeof outcome?.then === 'function';
     try {
       await outcome;
     } finally {
-      last.current.busy = false;
+      busy.current = false;
     }
   };
   return (

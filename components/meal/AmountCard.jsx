@@ -10,6 +10,7 @@ import {
   setQuantity,
   setUnit,
   stepQuantity,
+  typeQuantity,
   unitGrams,
   unitsFor,
 } from '../../model/meals/amounts.js';
@@ -35,7 +36,7 @@ const AmountCard = ({ item }) => {
   });
   // With no amount yet, half and double count from one.
   const scaleBy = (factor) => changeTo((quantity || 1) * factor);
-  const handleType = (typed) => changeItem(item.id, typed && ((present) => setQuantity(present, typed)), 'amount');
+  const handleType = (typed) => changeItem(item.id, typed && ((present) => typeQuantity(present, typed)), 'amount');
   return (
     <Card title="Amount" action={<Text style={[type.muted, layout.shrink]}>{amountText(item)}</Text>}>
       <View style={[layout.wrap, styles.top]}>

@@ -1,10 +1,21 @@
 import { createContext, use, useEffect, useState } from 'react';
 import { fieldText } from '../../model/diary/numbers.js';
 import { useMealDraft } from '../../viewmodel/mealDraft.js';
+import { showNotice } from '../../viewmodel/notice.js';
 import Field from '../common/Field.jsx';
 
 /** The set of labels of the fields that show a problem, for the screen to hold back Done. */
-export const FieldsInError = createContext(new Set());
+export const FieldsInError = createContext(null);
+
+/** `fields` is for the context; `allValid()` says so when one of them is not. */
+export const useLiveFields = () => {
+  const [fields] = useState(() => new Set());
+  const allValid = () => {
+    if (fields.size > 0) showNotice('Correct the marked value first.');
+    return fields.size === 0;
+  };
+  return { fields, allValid };
+};
 
 /**
  * A number that changes the draft as it is typed. `onValue` gets the number, null for blank,

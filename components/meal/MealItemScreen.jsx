@@ -1,12 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 import { View } from 'react-native';
 import { isParent } from '../../model/meals/tree.js';
 import { layout } from '../../styles/shared.js';
 import { remove, useDraftItem } from '../../viewmodel/itemActions.js';
 import { deleteMeal, saveMeal } from '../../viewmodel/mealActions.js';
 import { currentDraft, useMealDraft } from '../../viewmodel/mealDraft.js';
-import { showNotice } from '../../viewmodel/notice.js';
 import { useOpenMeal } from '../../viewmodel/useOpenMeal.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
@@ -16,7 +15,7 @@ import FoodCard from './FoodCard.jsx';
 import GradeCard from './GradeCard.jsx';
 import ItemActions from './ItemActions.jsx';
 import ItemList from './ItemList.jsx';
-import { FieldsInError } from './LiveNumber.jsx';
+import { FieldsInError, useLiveFields } from './LiveNumber.jsx';
 import NutrientLine from './NutrientLine.jsx';
 import NutrientsCard from './NutrientsCard.jsx';
 import UndoButton from './UndoButton.jsx';
@@ -28,7 +27,7 @@ const MealItemScreen = ({ navigation, route }) => {
   const closed = useMealDraft((state) => state.closed);
   const inFront = useIsFocused();
   const saves = route.params.entryId != null;
-  const [fieldsInError] = useState(() => new Set());
+  const { fields, allValid } = useLiveFields();
 
   const gone = opened != null && item == null && inFront && !closed;
   // For when the meal has changed around this item.
@@ -47,12 +46,12 @@ const MealItemScreen = ({ navigation, route }) => {
   if (!item) return <Page title="Item" />;
 
   const handleDone = async () => {
-    if (fieldsInError.size > 0) showNotice('Correct the marked value first.');
-    else if (!saves || (await saveMeal())) navigation.goBack();
+    if (allValid() && (!saves || (await saveMeal()))) navigation.goBack();
   };
   const handleRemove = async () => {
     remove(item);
-    if (saves && (await (currentDraft().items.length > 0 ? saveMeal() : deleteMeal()))) navigation.goBack();
+    if (saves && (await (currentDraft().items.length > 0 ? saveMeal(`${item.label} removed`) : deleteMeal())))
+      navigation.goBack();
   };
   const footer = (
     <View style={layout.row}>
@@ -62,7 +61,7 @@ const MealItemScreen = ({ navigation, route }) => {
   );
   return (
     <Page title={item.label || 'Item'} footer={footer}>
-      <FieldsInError value={fieldsInError}>
+      <FieldsInError value={fields}>
         <FoodCard item={item} />
         <AmountCard item={item} />
         {isParent(item) ? (

@@ -9,6 +9,7 @@ import RecipePanel from '../recipes/RecipePanel.jsx';
 import DeleteMealButton from './DeleteMealButton.jsx';
 import DraftItems from './DraftItems.jsx';
 import FoodTabs, { useFoodTabs } from './FoodTabs.jsx';
+import { FieldsInError, useLiveFields } from './LiveNumber.jsx';
 import MealFooter from './MealFooter.jsx';
 import MealWhen from './MealWhen.jsx';
 import ResumeOffer from './ResumeOffer.jsx';
@@ -19,8 +20,9 @@ const Logger = ({ navigation }) => {
   const savedMealId = useMealDraft((state) => state.draft.editsMealId);
   const scrollRef = useRef(null);
   const tabs = useFoodTabs();
+  const { fields, allValid } = useLiveFields();
   const handleSave = async () => {
-    if (tabs.readyToSave() && (await saveMeal())) leaveToDay(navigation, currentDraft().date);
+    if (allValid() && tabs.readyToSave() && (await saveMeal())) leaveToDay(navigation, currentDraft().date);
   };
   const handlePastMeals = () => navigation.push('PastMeals', { date: currentDraft().date, intoDraft: true });
   return (
@@ -34,7 +36,9 @@ const Logger = ({ navigation }) => {
       <FoodTabs tabs={tabs} scrollRef={scrollRef} />
       <ResumeOffer />
       <DraftItems />
-      <RecipePanel />
+      <FieldsInError value={fields}>
+        <RecipePanel />
+      </FieldsInError>
       <DeleteMealButton />
     </Page>
   );

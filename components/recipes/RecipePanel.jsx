@@ -5,6 +5,7 @@ import { canScale } from '../../model/meals/amounts.js';
 import { scaleDraft } from '../../model/meals/draft.js';
 import { compareWithRecipe, differenceLine } from '../../model/meals/recipeDifference.js';
 import { layout, type } from '../../styles/shared.js';
+import { takeInText } from '../../viewmodel/mealActions.js';
 import { editDraft, useMealDraft } from '../../viewmodel/mealDraft.js';
 import { useRecipe } from '../../viewmodel/recipes.js';
 import Button from '../common/Button.jsx';
@@ -28,6 +29,10 @@ const RecipePanel = () => {
   const [tweaking, setTweaking] = useState(false);
   if (items.length === 0) return null;
   const comparison = recipe && compareWithRecipe({ items, recipeShare }, recipe);
+  const handleTweak = () => {
+    takeInText();
+    setTweaking(true);
+  };
   return (
     <Card title={recipe ? `From ${recipe.name}` : 'Whole meal'}>
       {comparison?.changes.length > 0 && (
@@ -45,10 +50,8 @@ const RecipePanel = () => {
           />
         ))}
       </View>
-      <Button kind="secondary" title="Save tweak" onPress={() => setTweaking(true)} />
-      {tweaking && (
-        <TweakSheet items={items} recipe={recipe} comparison={comparison} onClose={() => setTweaking(false)} />
-      )}
+      <Button kind="secondary" title="Save tweak" onPress={handleTweak} />
+      {tweaking && <TweakSheet recipe={recipe} comparison={comparison} onClose={() => setTweaking(false)} />}
     </Card>
   );
 };

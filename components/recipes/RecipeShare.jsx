@@ -16,8 +16,7 @@ const RecipeShare = ({ recipe, share }) => {
   const bind = (label, shareOfOne) => ({
     label,
     value: share / shareOfOne,
-    onValue: (typed) =>
-      editDraft((draft) => (typed ? setRecipeShare(draft, recipe, typed * shareOfOne) : draft), label),
+    onValue: (typed) => editDraft((draft) => (typed ? setRecipeShare(draft, typed * shareOfOne) : draft), label),
     style: layout.fill,
   });
   return (

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { mealTitle } from '../../model/meals/figures.js';
 import { variantName } from '../../model/meals/recipeDifference.js';
-import { freeName, recipeNameField } from '../../model/meals/recipes.js';
+import { freeName, recipeNameField, suggestedName } from '../../model/meals/recipes.js';
+import { currentDraft } from '../../viewmodel/mealDraft.js';
 import { saveAsRecipe, saveAsVariant, updateRecipe, useRecipes } from '../../viewmodel/recipes.js';
 import Button from '../common/Button.jsx';
 import FormField from '../common/FormField.jsx';
@@ -11,12 +11,15 @@ import Sheet from '../common/Sheet.jsx';
 import TweakDifference from './TweakDifference.jsx';
 
 /** Keeps the meal as a recipe. One that differs from its own recipe can be a variant, or update that. */
-const TweakSheet = ({ items, recipe, comparison, onClose }) => {
+const TweakSheet = ({ recipe, comparison, onClose }) => {
   const recipes = useRecipes();
   const changed = comparison?.changes.length > 0;
   const { control, handleSubmit } = useForm({
     defaultValues: {
-      name: freeName(changed ? variantName(recipe, comparison.changes) : (recipe?.name ?? mealTitle(items)), recipes),
+      name: freeName(
+        changed ? variantName(recipe, comparison.changes) : (recipe?.name ?? suggestedName(currentDraft())),
+        recipes,
+      ),
     },
     resolver: zodResolver(z.object({ name: recipeNameField(recipes) })),
   });

@@ -28,11 +28,14 @@ export const maxQuantity = (item) => {
   return perUnit > 0 ? Math.max(1, Math.floor(MAX_ITEM_GRAMS / perUnit)) : MAX_UNWEIGHED_QUANTITY;
 };
 
-/** A parent's parts may have changed since, so its weight is theirs. */
-export const quantityOf = (item) =>
-  isParent(item) && isMeasure(item.unit) && gramsOf(item) != null
+/** In a weight or volume, the quantity follows from the grams. */
+export const measuredQuantity = (item) =>
+  isMeasure(item.unit) && gramsOf(item) != null
     ? tidy(gramsOf(item) / unitGrams({ ...item, unit: null }, item.unit))
     : item.quantity;
+
+/** A parent's parts may have changed since, so its weight is theirs. */
+export const quantityOf = (item) => (isParent(item) ? measuredQuantity(item) : item.quantity);
 
 /** Gives the item another amount while its typed values stay what they are now. */
 export const withAmountOnly = (item, amount) => {
@@ -64,16 +67,18 @@ export const canScale = (item, factor) =>
 
 export const setQuantity = (item, quantity) => {
   const present = quantityOf(item);
-  // The first weight given to typed values says what they were for, and does not scale them.
-  if (!item.food && !isParent(item) && item.amountAssumed && isMeasure(item.unit)) {
-    return withAmountOnly(item, { quantity, grams: times(unitGrams(item, item.unit), quantity), amountAssumed: false });
-  }
   // A parent or typed values with no amount yet count as one serving.
   const scalable = present > 0 || isParent(item) || Object.keys(item.overrides).length > 0;
   if (scalable) return { ...scaleItem(item, quantity / (present || 1)), quantity: tidy(quantity) };
   const unit = item.unit ?? 'serving';
   return withAmountOnly(item, { quantity, unit, grams: times(unitGrams(item, unit), quantity), amountAssumed: false });
 };
+
+/** The first weight that is typed for typed values says what they were for, and does not scale them. */
+export const typeQuantity = (item, quantity) =>
+  !item.food && !isParent(item) && item.amountAssumed && isMeasure(item.unit)
+    ? withAmountOnly(item, { quantity, grams: times(unitGrams(item, item.unit), quantity), amountAssumed: false })
+    : setQuantity(item, quantity);
 
 const scaleToGrams = (item, grams, amount) => ({ ...scaleItem(item, grams / gramsOf(item)), ...amount });
 

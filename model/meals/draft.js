@@ -56,6 +56,12 @@ export const moveDraft = (draft, date, clock = clockOf(draft.time)) => ({
 
 export const addItems = (draft, items) => ({ ...draft, items: [...draft.items, ...items] });
 
+/** A meal comes from a recipe only for as long as it holds some of it. */
+export const forgetSpentRecipe = (draft) =>
+  draft.recipeId == null || allItems(draft.items).some((item) => item.fromRecipe)
+    ? draft
+    : { ...draft, recipeId: null, recipeName: null, recipeShare: null };
+
 const replaceItem = (draft, id, replace) => ({
   ...draft,
   items: replaceItems(draft.items, (item) => item.id === id, replace),
@@ -64,13 +70,13 @@ const replaceItem = (draft, id, replace) => ({
 /** Applies an item edit. The item is then the person's, and no parser replaces it. */
 export const editItem = (draft, id, edit) => replaceItem(draft, id, (item) => [{ ...edit(item), touched: true }]);
 
-export const removeItem = (draft, id) => replaceItem(draft, id, () => []);
+export const removeItem = (draft, id) => forgetSpentRecipe(replaceItem(draft, id, () => []));
 
-/** Scales the items that `included` picks. More or less of a recipe is still that recipe. */
-export const scaleDraft = (draft, factor, included = () => true) => ({
+/** More or less of a recipe is still that recipe. */
+export const scaleDraft = (draft, factor) => ({
   ...draft,
   recipeShare: draft.recipeShare && draft.recipeShare * factor,
-  items: draft.items.map((item) => (included(item) ? { ...scaleItem(item, factor), touched: true } : item)),
+  items: draft.items.map((item) => ({ ...scaleItem(item, factor), touched: true })),
 });
 
 /** Puts the items under one new parent, where the first of them was. None may be a part of another. */

@@ -1,7 +1,8 @@
 import { shownName } from '../foods/names.js';
 import { gramsPerUnit } from '../foods/portions.js';
+import { isMeasure } from '../foods/units.js';
 import { sumKnown, tidy } from '../nutrition/totals.js';
-import { gramsOf, withAmountOnly } from './amounts.js';
+import { gramsOf, measuredQuantity, withAmountOnly } from './amounts.js';
 import { defaultAmount, itemFromFood, linkTo, weightAmount } from './items.js';
 
 // Each edit takes an item and gives a new one.
@@ -17,6 +18,9 @@ export const resetNutrients = (item) => ({ ...item, overrides: {} });
 
 const amountFor = (item, food) => {
   if (item.amountAssumed || item.quantity == null) return defaultAmount(food);
+  // "2 x 125 g" states a weight of its own, which no food's portion replaces.
+  const usualGrams = (gramsPerUnit(item.food, item.unit) ?? 0) * item.quantity;
+  if (!isMeasure(item.unit) && item.grams != null && Math.abs(item.grams - usualGrams) > 0.5) return {};
   const unit =
     item.unit ?? (food.portions.some((portion) => portion.unit === 'piece') ? 'piece' : defaultAmount(food).unit);
   const perUnit = gramsPerUnit(food, unit);
@@ -63,4 +67,7 @@ export const shareWeight = (item, parts) => {
 /** The item keeps its food, amount and typed values, unused, so that the split can be undone later. */
 export const splitItem = (item, parts) => ({ ...item, kind: 'split', children: parts });
 
-export const unsplitItem = (item) => ({ ...item, kind: 'food', children: [] });
+export const unsplitItem = (item) => {
+  const whole = { ...item, kind: 'food', children: [] };
+  return { ...whole, quantity: measuredQuantity(whole) };
+};

@@ -22,6 +22,7 @@ export const blankItem = (id, label) => ({
   linkChosen: false,
   phraseKey: null,
   touched: false,
+  fromRecipe: false,
   children: [],
 });
 

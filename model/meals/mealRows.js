@@ -45,6 +45,7 @@ const itemSignature = (item) =>
     : [
         item.foodId ?? (words(item.label).join(' ') || item.label),
         item.grams ?? `${item.quantity}${item.unit}`,
+        itemFigures(item).kcal,
         ...Object.keys(item.overrides)
           .sort()
           .map((key) => `${key}=${itemFigures(item)[key]}`),

@@ -1,9 +1,10 @@
 import { shiftDate } from '../diary/dates.js';
+import { capitalise } from '../diary/format.js';
 import { words } from '../foods/text.js';
 import { gramsOf, scaleItem, setQuantity, setUnit } from './amounts.js';
-import { moveDraft } from './draft.js';
+import { forgetSpentRecipe, moveDraft } from './draft.js';
 import { itemFromPhrase, phraseAmount } from './items.js';
-import { followRecipePhrase, recipeItemsOfPhrase } from './recipePhrases.js';
+import { recipeItemsOfPhrase, sourceOfPhrases } from './recipePhrases.js';
 import { allItems, isParent, mapItems, replaceItems } from './tree.js';
 
 export const itemsOfPhrase = (phrase, context) =>
@@ -18,11 +19,13 @@ export const keyedPhrases = (phrases) => {
   });
 };
 
-const sameWords = (one, other) => words(one).join(' ') === words(other).join(' ');
+/** "1 egg" and "2 eggs" are about the same food. A recipe is many, and is written out afresh. */
+const sameFood = (one, other) =>
+  one.food ? one.food.id === other.food?.id && !one.food.recipe : words(one.label).join() === words(other.label).join();
 
 /** A corrected item whose phrase now has another amount: the amount follows the text, the corrections stay. */
 const followAmount = (item, phrase) => {
-  const rekeyed = { ...item, phraseKey: phrase.key };
+  const rekeyed = { ...item, phraseKey: phrase.key, label: item.labelTyped ? capitalise(phrase.label) : item.label };
   if (phrase.amountAssumed || phrase.quantity == null) return rekeyed;
   if (item.foodId === phrase.food?.id && phrase.grams != null && gramsOf(item) > 0) {
     return { ...scaleItem(rekeyed, phrase.grams / gramsOf(item)), ...phraseAmount(phrase) };
@@ -45,48 +48,66 @@ const insertAfter = (items, earlierKeys, added) => {
   return [...items.slice(0, at), ...added, ...items.slice(at)];
 };
 
-const mergePhrases = (draft, phrases, context) => {
-  const keys = phrases.map((phrase) => phrase.key);
-  const isGone = (item) => draft.phraseKeys.includes(item.phraseKey) && !keys.includes(item.phraseKey);
+const keysOf = (phrases) => phrases.map((phrase) => phrase.key);
+
+/**
+ * The keys of the items that go. Recipes, links or the catalogue may have changed since the text was last parsed, so
+ * that it now reads differently; its items then stay until the words that read differently are themselves changed.
+ */
+const keysToRemove = (storedKeys, dropped, before) => {
+  const readDifferently = storedKeys.filter((key) => !keysOf(before).includes(key));
+  return [...keysOf(dropped), ...(dropped.some(({ key }) => !storedKeys.includes(key)) ? readDifferently : [])];
+};
+
+const mergePhrases = (draft, phrases, before, context) => {
+  const keys = keysOf(phrases);
+  const dropped = before.filter(({ key }) => !keys.includes(key));
+  const leaving = keysToRemove(draft.phraseKeys, dropped, before).filter((key) => !keys.includes(key));
+  const known = [...draft.phraseKeys, ...keysOf(before)];
   let { items } = draft;
   phrases.forEach((phrase, index) => {
-    if (draft.phraseKeys.includes(phrase.key)) {
+    if (known.includes(phrase.key)) {
       const fromPhrase = (item) => item.phraseKey === phrase.key;
       items = replaceItems(items, fromPhrase, (item) => [followNeighbours(item, phrase)]);
       return;
     }
-    const corrected = allItems(items).find(
-      (item) => isGone(item) && item.touched && sameWords(item.label, phrase.label),
-    );
-    if (corrected && !phrase.food?.recipe) {
-      items = replaceItems(
-        items,
-        (item) => item === corrected,
-        (item) => [followAmount(item, phrase)],
-      );
+    const earlierKeys = keysOf(dropped.filter((earlier) => sameFood(earlier, phrase)));
+    const corrected = allItems(items).find((item) => item.touched && earlierKeys.includes(item.phraseKey));
+    if (corrected) {
+      const isCorrected = (item) => item === corrected;
+      items = replaceItems(items, isCorrected, (item) => [followAmount(item, phrase)]);
       return;
     }
     const added = itemsOfPhrase(phrase, context).map((item) => ({ ...item, phraseKey: phrase.key }));
     items = insertAfter(items, keys.slice(0, index), added);
   });
-  return { ...draft, phraseKeys: keys, items: replaceItems(items, isGone, () => []) };
+  const isLeaving = (item) => leaving.includes(item.phraseKey);
+  return { ...draft, phraseKeys: keys, items: replaceItems(items, isLeaving, () => []) };
+};
+
+/** "Yesterday" counts from today, so it moves neither a saved meal nor one that was opened for another day. */
+const followDay = (draft, dayOffset, offsetBefore, today) => {
+  const followsText = !draft.editsMealId && draft.date === shiftDate(today, offsetBefore ?? 0);
+  const date = followsText && dayOffset != null ? shiftDate(today, dayOffset) : draft.date;
+  return date === draft.date ? draft : moveDraft(draft, date, null);
 };
 
 /**
  * Brings the draft in line with its parsed text, changing only the items of phrases that changed.
  * `before` is the parse of the text as it was last time: a slot or day is set only when it is newly said,
- * so that parsing again never undoes a choice made since.
- * `context` is `{ newId, lang, today, foods }`.
+ * so that parsing again never undoes a choice made since. `context` is `{ newId, lang, today, foods }`.
  */
 export const applyParsedText = (draft, parsed, before, context) => {
-  let next = { ...mergePhrases(draft, keyedPhrases(parsed.phrases), context), parsedText: draft.sourceText };
-  next = followRecipePhrase(next, parsed.phrases, before.phrases);
-  if (parsed.slot && parsed.slot !== before.slot) next = { ...next, slot: parsed.slot };
-  if (parsed.dayOffset != null && parsed.dayOffset !== before.dayOffset) {
-    const date = shiftDate(context.today, parsed.dayOffset);
-    if (date !== next.date) next = moveDraft(next, date, null);
-  }
-  return next;
+  const phrasesBefore = keyedPhrases(before.phrases);
+  const { source, phrases } = sourceOfPhrases(draft, keyedPhrases(parsed.phrases), phrasesBefore);
+  const merged = forgetSpentRecipe({ ...mergePhrases(draft, phrases, phrasesBefore, context), ...source });
+  const slot = parsed.slot && parsed.slot !== before.slot ? parsed.slot : draft.slot;
+  return followDay(
+    { ...merged, slot, parsedText: draft.sourceText },
+    parsed.dayOffset,
+    before.dayOffset,
+    context.today,
+  );
 };
 
 /** Cuts the items loose from the text that they came from, as if they were added by hand. */

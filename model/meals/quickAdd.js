@@ -1,3 +1,4 @@
+import { fold } from '../foods/text.js';
 import { NUTRIENT_KEYS } from '../nutrition/totals.js';
 import { scaleItem } from './amounts.js';
 import { overrideNutrient } from './itemEdits.js';
@@ -20,10 +21,12 @@ const typedItem = (label, id) =>
  * The item for a checked label, and the OwnFood row to store when it is to be kept.
  * With a weight the label is a food like any other; without one its values are typed values.
  */
-export const quickAddItem = (label, { newId, lang, now }) => {
+export const quickAddItem = (label, { newId, lang, now, ownFoods = [] }) => {
   const portions = label.basis === 'portion' ? (label.portions ?? 1) : 1;
   if (labelGrams(label) == null) return { item: scaleItem(typedItem(label, newId()), portions), ownFood: null };
-  const ownFood = labelAsFood(label, { id: `own:${newId()}`, now });
+  // Keeping a name again corrects that food, since search could not tell two apart.
+  const namesake = ownFoods.find((food) => !food.recipe && fold(food.nameEn) === fold(label.name ?? ''));
+  const ownFood = labelAsFood(label, { id: namesake?.id ?? `own:${newId()}`, now });
   const serving = { ...itemFromFood(ownFoodAsFood(ownFood), { newId, lang }), foodId: label.keep ? ownFood.id : null };
   const weighed =
     label.eatenGrams == null ? serving : { ...serving, ...weightAmount(label.eatenGrams), amountAssumed: false };

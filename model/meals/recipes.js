@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { formatDate } from '../diary/format.js';
 import { numberField, textField } from '../diary/numbers.js';
 import { LIMITS } from '../diary/vocabulary.js';
 import { words } from '../foods/text.js';
@@ -22,7 +23,7 @@ export const freshItems = (items, newId) =>
 
 /** Keeping items as a recipe settles what was assumed about them. */
 export const settledItems = (items, newId) =>
-  mapItems(freshItems(items, newId), () => ({ amountAssumed: false, linkUnsure: false }));
+  mapItems(freshItems(items, newId), () => ({ amountAssumed: false, linkUnsure: false, fromRecipe: false }));
 
 const rawGrams = (items) => sumKnown(items.map(gramsOf));
 
@@ -35,7 +36,8 @@ export const servingItems = (recipe) => scaleItems(recipe.items, shareOfServings
 
 export const recipeSource = (recipe, share) => ({ recipeId: recipe.id, recipeName: recipe.name, recipeShare: share });
 
-export const NO_RECIPE = { recipeId: null, recipeName: null, recipeShare: null };
+/** The mark says which of a meal's items are its recipe's, and so follow the servings eaten. */
+export const markFromRecipe = (items, fromRecipe) => mapItems(items, () => ({ fromRecipe }));
 
 /** The recipe as search and the parser take it. */
 export const recipeAsFood = (recipe) => ({
@@ -78,6 +80,9 @@ export const freeName = (wanted, recipes) => {
   for (let number = 2; isTaken(name, recipes); number++) name = `${stem} ${number}`;
   return name;
 };
+
+/** Never a list of the foods: Describe would then take the same words for the recipe. */
+export const suggestedName = ({ date, slot }) => `${formatDate(date, 'EEEE')} ${slot}`;
 
 /** `others` are the recipes whose names this one may not take. */
 export const recipeNameField = (others) =>

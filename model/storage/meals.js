@@ -31,10 +31,23 @@ export const removeMeal = async (session, id) => {
   await session.remove('Meal', ids);
 };
 
+/** Undo brings back the draft of a new meal. It takes an edit back wholly, so that draft goes unnoted. */
+const removeDraft = async (session, { id, editsMealId }) => {
+  const noted = session.changes.length;
+  await removeMeal(session, id);
+  if (editsMealId) session.changes.length = noted;
+};
+
 /** The draft becomes a saved meal, or replaces the contents of the one that it edits. */
 export const saveDraft = async (session, draft) => {
-  await removeMeal(session, draft.id);
+  await removeDraft(session, draft);
   await putMeal(session, { ...draft, id: draft.editsMealId ?? draft.id, editsMealId: null, status: 'saved' });
+};
+
+/** Removes the draft, and the saved meal that it edits. */
+export const deleteDraftedMeal = async (session, draft) => {
+  await removeDraft(session, draft);
+  if (draft.editsMealId) await removeMeal(session, draft.editsMealId);
 };
 
 export const loadLoggedSlots = async (session, date) =>

@@ -26,7 +26,7 @@ CREATE TABLE MealItem (
   foodId TEXT, food TEXT,
   quantity REAL, unit TEXT, grams REAL, overrides TEXT NOT NULL,
   amountAssumed INTEGER NOT NULL, linkUnsure INTEGER NOT NULL, linkChosen INTEGER NOT NULL,
-  phraseKey TEXT, touched INTEGER NOT NULL,
+  phraseKey TEXT, touched INTEGER NOT NULL, fromRecipe INTEGER NOT NULL,
   kcal REAL, protein REAL, carbs REAL, fat REAL, saltG REAL,
   saltEstimated INTEGER NOT NULL, overridden INTEGER NOT NULL, grade TEXT
 );

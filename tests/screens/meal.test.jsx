@@ -149,6 +149,16 @@ test('editing a saved meal changes nothing until Save, keeps its date, and every
   expect(await storedRows('MealItem')).toHaveLength(2);
 });
 
+test('Undo of an item removed from Day view leaves no unfinished edit behind', async () => {
+  await openDayWith('apple, banana');
+  await tap(/^Banana, /);
+  await tap('Remove');
+  expect(screen.getByText('Banana removed')).toBeOnTheScreen();
+  await tap('Undo');
+  expect(await storedRows('Meal')).toMatchObject([{ status: 'saved' }]);
+  expect(await storedRows('MealItem')).toHaveLength(2);
+});
+
 test('a bad value gets its message, changes nothing and holds back Save', async () => {
   await openDayWith('100 g rice');
   await tap(/^Rice, /);

@@ -61,6 +61,7 @@ const Item = z.object({
   linkChosen: flag,
   phraseKey: optional(text),
   touched: flag,
+  fromRecipe: flag,
   kcal: known,
   protein: known,
   carbs: known,

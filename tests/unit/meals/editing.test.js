@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { amountText, setQuantity, setUnit, stepQuantity } from '../../../model/meals/amounts.js';
+import { amountText, setQuantity, setUnit, stepQuantity, typeQuantity } from '../../../model/meals/amounts.js';
 import { addItems, combineItems, draftToEdit, editItem, newDraft, removeItem } from '../../../model/meals/draft.js';
 import {
   ingredientParts,
@@ -74,7 +74,8 @@ test('an overridden value scales with the amount while the others follow the foo
 test('giving typed values a weight leaves them as they are, and they scale from there', () => {
   const weighed = setUnit(overrideNutrient(blankItem('soup', 'Soup'), 'kcal', 180), 'g');
   assert.equal(itemFigures(weighed).kcal, 180);
-  const stated = setQuantity(weighed, 300);
+  assert.equal(itemFigures(setQuantity(weighed, weighed.quantity / 2)).kcal, 90);
+  const stated = typeQuantity(weighed, 300);
   assert.equal(itemFigures(stated).kcal, 180);
   assert.equal(itemFigures(setQuantity(stated, 150)).kcal, 90);
 });
@@ -125,6 +126,31 @@ test('parsing again changes only the changed phrases, and keeps corrections and 
   assert.deepEqual([next.items[0].food.nameEn, next.items[0].quantity], ['Fried egg', 3]);
   assert.equal(next.items[2], draft.items[1]);
   assert.deepEqual(labels(describeInto(next, 'banana')), ['Banana', 'Vitamin']);
+});
+
+test('a correction outlasts a change from singular to plural', () => {
+  const draft = draftOf('1 egg');
+  const corrected = editItem(draft, draft.items[0].id, (item) => relinkItem(item, foodNamed('fried egg'), 'en'));
+  const [eggs, ...others] = describeInto(corrected, '2 eggs').items;
+  assert.deepEqual([eggs.label, eggs.food.nameEn, eggs.quantity, others], ['Eggs', 'Fried egg', 2, []]);
+});
+
+test('relinking keeps a weight that was stated for each piece', () => {
+  assert.equal(relinkItem(itemOf('2 x 110 g yoghurt'), foodNamed('greek yoghurt'), 'en').grams, 220);
+});
+
+test('after a split is undone, the weight that shows is the weight that counts', () => {
+  const sandwich = itemOf('sandwich');
+  const parts = draftOf('100 g bread and 150 g cheese').items;
+  assert.deepEqual(amountOf(unsplitItem(setUnit(splitItem(sandwich, parts), 'g'))), [
+    sandwich.grams,
+    'g',
+    sandwich.grams,
+  ]);
+});
+
+test('a day word moves no meal that was opened for another day', () => {
+  assert.equal(describeInto(draftOf('', '2027-01-02'), 'soup last night', context).date, '2027-01-02');
 });
 
 test('the text sets the slot and the day once, and never undoes a later choice', () => {

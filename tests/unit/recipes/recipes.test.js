@@ -13,6 +13,7 @@ import {
   recipeAsFood,
   recipeNameField,
   settledItems,
+  suggestedName,
   tweakedRecipe,
 } from '../../../model/meals/recipes.js';
 import { addPastMeal, addRecipe, setRecipeShare } from '../../../model/meals/reuse.js';
@@ -36,10 +37,11 @@ const chili = recipeOf('Chili', [madeUpItem('Beans', 1000), madeUpItem('Mince', 
   cookedGrams: 1200,
 });
 
-const withRecipes = {
-  ...testContext(),
-  foods: testContext().foods.withPersonal({ ownFoods: [porridge, chili].map(recipeAsFood) }),
+const knowing = (...recipes) => {
+  const ownFoods = recipes.map(recipeAsFood);
+  return { ...testContext(), ownFoods, foods: testContext().foods.withPersonal({ ownFoods }) };
 };
+const withRecipes = knowing(porridge, chili);
 const described = (text, draft = draftOf('')) => describeInto(draft, text, withRecipes);
 const served = (recipe) => addRecipe(draftOf(''), recipe, newId);
 const kcalOf = (draft) => summariseItems(draft.items).kcal;
@@ -52,19 +54,19 @@ test('an 1,800 kcal recipe for 4 logs 450 kcal a serving', () => {
 
 test('a 900 kcal recipe that cooks to 750 g logs 300 kcal for 250 g', () => {
   const rice = recipeOf('Rice pot', [madeUpItem('Dry rice', 250, { kcal100: 360 })], { cookedGrams: 750 });
-  assert.equal(kcalOf(setRecipeShare(served(rice), rice, 250 / 750)), 300);
+  assert.equal(kcalOf(setRecipeShare(served(rice), 250 / 750)), 300);
   assert.equal(kcalOf(described('200 g chili')), 300);
 });
 
 test('another number of servings is no tweak, and leaves what was added beside the recipe alone', () => {
   for (const draft of [
-    setRecipeShare(served(chili), chili, 1 / 3),
+    setRecipeShare(served(chili), 1 / 3),
     scaleDraft(served(chili), 0.75),
     addRecipe(served(chili), chili, newId),
   ]) {
     assert.deepEqual(compareWithRecipe(draft, chili).changes, []);
   }
-  const withBread = setRecipeShare(addItems(served(chili), [madeUpItem('Bread', 50)]), chili, 0.5);
+  const withBread = setRecipeShare(addItems(served(chili), [madeUpItem('Bread', 50)]), 0.5);
   assert.deepEqual(
     withBread.items.map((item) => item.grams),
     [500, 200, 50],
@@ -80,6 +82,58 @@ test('Describe finds recipes ahead of the catalogue, with amounts and things lef
   assert.deepEqual(labels(described('Morning Porridge with walnuts')), ['Oats', 'Whole milk', 'Honey', 'Walnuts']);
   const rewritten = described('a coffee', breakfast);
   assert.deepEqual([labels(rewritten), rewritten.recipeId], [['Coffee'], null]);
+});
+
+test('a spoon of a recipe goes by weight, and a bowl is a serving', () => {
+  assert.ok(kcalOf(described('2 tbsp chili')) < 60);
+  assert.equal(kcalOf(described('2 bowls of chili')), 900);
+});
+
+test('a count before a recipe that is named like a list of foods is the first food’s', () => {
+  const usual = recipeOf('Eggs and toast', draftOf('2 eggs and toast').items);
+  const eggs = (text) => describeInto(draftOf(''), text, knowing(usual)).items[0].quantity;
+  assert.deepEqual(
+    ['2 eggs and toast', 'eggs and toast', 'half my eggs and toast', '2 servings of eggs and toast'].map(eggs),
+    [2, 2, 1, 4],
+  );
+});
+
+test('the suggested name is found again, and is no list of foods', () => {
+  const usual = recipeOf(suggestedName({ date: '2027-01-06', slot: 'breakfast' }), draftOf('2 eggs and toast').items);
+  assert.deepEqual(labels(describeInto(draftOf(''), 'wednesday breakfast and an apple', knowing(usual))), [
+    'Eggs',
+    'Toast',
+    'Apple',
+  ]);
+});
+
+test('adding words to a meal leaves its items alone, whatever has happened to recipes since', () => {
+  const logged = described('morning porridge');
+  const extended = describeInto(logged, 'morning porridge and an apple', knowing());
+  assert.deepEqual(
+    extended.items.filter((item) => item.label !== 'Apple'),
+    logged.items,
+  );
+  assert.deepEqual(labels(describeInto(logged, 'an apple', knowing())), ['Apple']);
+
+  const plain = draftOf('rice and chicken');
+  const later = describeInto(plain, 'rice and chicken, coffee', knowing(recipeOf('Rice and chicken', porridge.items)));
+  assert.deepEqual(labels(later).sort(), ['Chicken', 'Coffee', 'Rice']);
+});
+
+test('a meal comes from a recipe for as long as it holds some of it', () => {
+  const draft = addItems(served(chili), [madeUpItem('Apple', 100)]);
+  const spent = draft.items.slice(0, 2).reduce((left, item) => removeItem(left, item.id), draft);
+  assert.equal(spent.recipeId, null);
+  assert.equal(kcalOf(addRecipe(spent, chili, newId)), 550);
+  assert.equal(addPastMeal(served(chili), served(chili), newId).recipeShare, 0.5);
+});
+
+test('servings set by hand outlast leaving something out, in any language', () => {
+  const stew = recipeOf('Stew', draftOf('100 g kidney beans, 100 g rice').items);
+  const doubled = setRecipeShare(describeInto(draftOf(''), 'stew', knowing(stew)), 2);
+  const { items, recipeShare } = describeInto(doubled, 'stew zonder bonen', knowing(stew));
+  assert.deepEqual([items.map(({ label, grams }) => `${label} ${grams}`), recipeShare], [['Rice 200'], 2]);
 });
 
 test('Search finds a recipe first', () => {
