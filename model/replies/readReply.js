@@ -9,10 +9,12 @@ import { pairItems } from './pairing.js';
 
 const SAME_WEIGHT_RATIO = 1.1;
 /** How far a reply's weight for a portion may be from the catalogue's before the catalogue's is used. */
-const BELIEVABLE_WEIGHT_RATIO = 2;
-/** Where the text gives no amount, a guess above this many usual portions is absurd. */
+const BELIEVABLE_WEIGHT_RATIO = 1.5;
+/** Two units whose weights are this close count the same things. */
+const SIMILAR_UNIT_RATIO = 2;
+/** Where the text gives no amount, a guess outside these numbers of usual portions is absurd. */
+const FEWEST_GUESSED_PORTIONS = 0.25;
 const MOST_GUESSED_PORTIONS = 6;
-const LEAST_GUESSED_GRAMS = 0.1;
 const UNKNOWN_PORTION_GRAMS = 250;
 
 const isWithin = (ratio, one, other) => one > 0 && other > 0 && one <= other * ratio && other <= one * ratio;
@@ -37,16 +39,18 @@ const keepsAmount = (phrase, item) => {
   if (item.unit === phrase.unit) return sameCount(phrase, item);
   if (isMeasure(phrase.unit) || isMeasure(item.unit)) return sameWeight(phrase, amountFor(phrase.food, item));
   const weights = [phrase.unit, item.unit].map((unit) => gramsPerUnit(phrase.food, unit));
-  return sameCount(phrase, item) && (weights.includes(null) || isWithin(BELIEVABLE_WEIGHT_RATIO, ...weights));
+  return sameCount(phrase, item) && (weights.includes(null) || isWithin(SIMILAR_UNIT_RATIO, ...weights));
 };
 
 const losesAmount = ({ phrase, items }) => hasStatedAmount(phrase) && !items.some((item) => keepsAmount(phrase, item));
 
 const isAbsurdGuess = (phrase, item) => {
   const food = phrase.food ?? item.food;
-  const usual = Math.max(defaultPortion(food)?.grams ?? UNKNOWN_PORTION_GRAMS, phrase.grams ?? 0);
-  const grams = amountFor(food, item)?.grams ?? usual;
-  return Math.max(grams, item.grams ?? 0) > usual * MOST_GUESSED_PORTIONS || grams < LEAST_GUESSED_GRAMS;
+  const usual = defaultPortion(food)?.grams ?? UNKNOWN_PORTION_GRAMS;
+  const assumed = phrase.grams ?? usual;
+  const grams = amountFor(food, item)?.grams ?? assumed;
+  const tooMuch = Math.max(grams, item.grams ?? 0) > Math.max(usual, assumed) * MOST_GUESSED_PORTIONS;
+  return tooMuch || (food != null && grams < Math.min(usual, assumed) * FEWEST_GUESSED_PORTIONS);
 };
 
 const isAbsurd = ({ phrase, items }) => !hasStatedAmount(phrase) && items.some((item) => isAbsurdGuess(phrase, item));

@@ -181,6 +181,7 @@ describe('a reply that is refused changes nothing', () => {
     ['absurd amount', MEAL, replyOf(EGGS, ['toast', 90, 'slice', 2700], COFFEE)],
     ['absurd amount', MEAL, replyOf(EGGS, ['toast', 2, 'slice', 9000], COFFEE)],
     ['absurd amount', MEAL, replyOf(EGGS, ['toast', 0.001, 'g', 0.001], COFFEE)],
+    ['absurd amount', 'grapes', replyOf(['grapes', 1, 'piece', 5])],
     ['malformed', MEAL, replyOf(EGGS, ['toast', -2, 'slice', 60], COFFEE)],
     ['malformed', MEAL, replyOf(EGGS, ['toast', '2', 'slice', 60], COFFEE)],
     ['malformed', MEAL, replyOf(EGGS, ['toast', 2, 'slice', 1e99], COFFEE)],
