@@ -19,7 +19,7 @@ const exportDiary = async () => {
   const noted = await perform((session) => changeSettings(session, { lastExportAt }), {
     failed: 'The backup was made, but its date could not be noted.',
   });
-  if (noted) showNotice('Backup file made');
+  if (noted) showNotice('Backup file made. It is kept only if you saved or sent it.');
 };
 
 /** The file itself is now the diary's last export; the date inside it is that of the export before. */

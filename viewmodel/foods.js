@@ -2,12 +2,11 @@ import { create } from 'zustand';
 import { phoneLanguage } from '../model/device/locale.js';
 import { ownFoodAsFood } from '../model/meals/ownFoods.js';
 import { recipeAsFood } from '../model/meals/recipes.js';
+import { parseMeal } from '../model/parsing/parseMeal.js';
 import { loadCatalogue, loadFoodUsage } from '../model/storage/foods.js';
 import { loadRecipes } from '../model/storage/recipes.js';
 import { announceChange, diaryStore, onDiaryChange, readDiary } from './diary.js';
 import { showFailure } from './notice.js';
-
-const PERSONAL_TABLES = ['OwnFood', 'FoodLink', 'Meal', 'Recipe'];
 
 /** What the person has taught the app. `usage` maps food ids to times eaten lately, latest first. */
 export const usePersonalFoods = create(() => ({ ownFoods: [], recipes: [], links: new Map(), usage: new Map() }));
@@ -28,30 +27,52 @@ export const foodContext = (personal = usePersonalFoods.getState()) => {
 
 export const useFoodContext = () => foodContext(usePersonalFoods());
 
-const loadPersonalFoods = async (session) => {
-  const { ownFoods, links } = await session.selectMany({ ownFoods: ['OwnFood'], links: ['FoodLink'] });
-  const usage = await loadFoodUsage(session);
+const loadOwnFoods = async (session) => {
   const recipes = await loadRecipes(session);
-  return {
-    ownFoods: [...recipes.map(recipeAsFood), ...ownFoods.map(ownFoodAsFood)],
-    recipes,
-    links: new Map(links.map((link) => [link.words, link.foodId])),
-    usage: new Map(usage.map(({ foodId, times }) => [foodId, times])),
-  };
+  return { recipes, ownFoods: [...recipes.map(recipeAsFood), ...(await session.select('OwnFood')).map(ownFoodAsFood)] };
 };
 
-const reload = () =>
-  readDiary(loadPersonalFoods).then(usePersonalFoods.setState, (error) =>
-    showFailure('Your own foods could not be read.', error, reload),
+const loadLinks = async (session) => ({
+  links: new Map((await session.select('FoodLink')).map((link) => [link.words, link.foodId])),
+});
+
+const loadUsage = async (session) => ({
+  usage: new Map((await loadFoodUsage(session)).map(({ foodId, times }) => [foodId, times])),
+});
+
+const LOADERS = { OwnFood: loadOwnFoods, Recipe: loadOwnFoods, FoodLink: loadLinks, Meal: loadUsage };
+
+const reload = (load) =>
+  readDiary(load).then(usePersonalFoods.setState, (error) =>
+    showFailure('Your own foods could not be read.', error, () => reload(load)),
   );
 
-onDiaryChange((tables) => PERSONAL_TABLES.some((table) => tables.has(table)) && reload());
+onDiaryChange((tables) =>
+  Promise.all([...new Set([...tables].map((table) => LOADERS[table]))].filter(Boolean).map(reload)),
+);
 
-export const storeCatalogue = async () => {
+// The first use of each part of the parser is slow. Spent here in small steps, no Parse has to wait for it.
+const WARM_UP_TEXTS = [
+  '',
+  'tea',
+  '2 slices of bread with ham',
+  'boterham met kaas',
+  'pan con tomate',
+  'un café au laitt',
+];
+
+const pause = () => new Promise((resolve) => setTimeout(resolve));
+
+export const prepareCatalogue = async () => {
   try {
-    await loadCatalogue(diaryStore(), bundledFoods().catalogue);
+    const { catalogue } = bundledFoods();
+    for (const text of WARM_UP_TEXTS) {
+      await pause();
+      parseMeal(text, foodContext());
+    }
+    await loadCatalogue(diaryStore(), catalogue);
     await announceChange();
   } catch (error) {
-    showFailure('The lists of popular foods could not be prepared.', error, storeCatalogue);
+    showFailure('The lists of popular foods could not be prepared.', error, prepareCatalogue);
   }
 };

@@ -26,9 +26,7 @@ export const runnersUp = (item, context) => {
   const { foods } = context;
   const linked = item.foodId && foods.byId(item.foodId);
   const candidates = candidateFoods(item.label, { ...context, limit: RUNNERS_UP + 1 });
-  const twin = linked?.rawId
-    ? foods.byId(linked.rawId)
-    : linked && foods.catalogue.all().find((food) => food.rawId === linked.id);
+  const twin = linked?.rawId ? foods.byId(linked.rawId) : linked && foods.catalogue.cookedFrom(linked.id);
   const others = candidates.filter((food) => food !== linked && isLinkable(food));
   return [...new Set([...others.slice(0, 1), twin, ...others].filter(Boolean))].slice(0, RUNNERS_UP);
 };

@@ -5,7 +5,7 @@ import { explainStartFailure, retryStart } from '../model/device/startFailure';
 import { openStore } from '../model/storage/store.js';
 import { flushAutosaves } from './autosave.js';
 import { connectDiary } from './diary.js';
-import { storeCatalogue } from './foods.js';
+import { prepareCatalogue } from './foods.js';
 import { noticeNewDay } from './today.js';
 
 const DAY_CHECK_MS = 20000;
@@ -13,7 +13,7 @@ const DAY_CHECK_MS = 20000;
 const CATALOGUE_DELAY_MS = 400;
 
 const keepRunning = () => {
-  const catalogueTimer = setTimeout(storeCatalogue, CATALOGUE_DELAY_MS);
+  const catalogueTimer = setTimeout(prepareCatalogue, CATALOGUE_DELAY_MS);
   const dayTimer = setInterval(noticeNewDay, DAY_CHECK_MS);
   const appState = AppState.addEventListener('change', (state) =>
     state === 'active' ? noticeNewDay() : flushAutosaves(),

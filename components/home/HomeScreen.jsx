@@ -32,7 +32,6 @@ const HomeScreen = ({ navigation }) => {
         <StepsTile face={faces.steps} date={date} steps={view.summary.steps} goal={settings.stepGoal} />
         {entryCount === 0 && <Text style={[type.muted, type.centred]}>{EMPTY_DAY}</Text>}
       </Swipe>
-      <UnfinishedList mealDrafts={view.mealDrafts} formDrafts={view.formDrafts} />
       <LogAgainChips date={date} />
       <View style={layout.wrap}>
         <StatusChip date={date} status={view.day.status} />
@@ -45,6 +44,7 @@ const HomeScreen = ({ navigation }) => {
         />
         {date !== today && <Chip title="Back to today" onPress={() => showOnHome(today)} />}
       </View>
+      <UnfinishedList mealDrafts={view.mealDrafts} formDrafts={view.formDrafts} />
     </Page>
   );
 };

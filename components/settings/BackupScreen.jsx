@@ -6,6 +6,7 @@ import { useSettings } from '../../viewmodel/settings.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
 import Page from '../common/Page.jsx';
+import { useSpoken } from '../common/Problem.jsx';
 import BackupComparison from './BackupComparison.jsx';
 import BackupProgress from './BackupProgress.jsx';
 import BackupQuestion from './BackupQuestion.jsx';
@@ -15,6 +16,7 @@ const BackupScreen = () => {
   const backup = useBackup();
   const { present, working, question, refusal } = backup;
   const lastExportAt = useSettings((settings) => settings.lastExportAt);
+  useSpoken(refusal && `${refusal.message}. ${refusal.reason}`);
   const disabled = working != null || !present;
   const progress = (...steps) => !question && steps.includes(working) && <BackupProgress step={working} />;
   return (

@@ -20,6 +20,7 @@ const PLAIN_FIELDS = [
   'nutriGrade',
   'popularity',
   'density',
+  // Last, where `cookedFrom` looks for it.
   'rawId',
 ];
 
@@ -74,5 +75,11 @@ export const openCatalogue = ({ version, medianSodiumMg, rows }) => {
     return positions.has(id) ? at(positions.get(id)) : null;
   };
 
-  return { version, size: rows.length, at, byId, all: () => rows.map((_, position) => at(position)) };
+  /** The cooked food whose raw or dry row this is, found without unpacking the others. */
+  const cookedFrom = (rawId) => {
+    const position = rows.findIndex((row) => row.at(-1) === rawId);
+    return position < 0 ? null : at(position);
+  };
+
+  return { version, size: rows.length, at, byId, cookedFrom, all: () => rows.map((_, position) => at(position)) };
 };

@@ -49,6 +49,7 @@ const NOT_RATED_BECAUSE = {
   unlabelled: 'Foods that need no nutrition label are outside the method',
   special: 'Supplements and meal replacements are outside the method',
   noRatedItem: 'None of the items is rated',
+  unratedDrink: 'One of the drinks is not rated',
   mostlyUnrated: 'Over half of the kcal come from items that are not rated',
 };
 

@@ -29,6 +29,8 @@ export const mealGrade = (figures) => {
   const counted = considered.filter((item) => item.grade);
   const basis = { counted, considered, onlyLightDrinks, mean: null, reason: null };
   if (counted.length === 0) return { ...basis, grade: null, reason: 'noRatedItem' };
+  // The worst grade is unknown while one of them has none, and water must not turn that into an A.
+  if (onlyLightDrinks && counted.length < considered.length) return { ...basis, grade: null, reason: 'unratedDrink' };
   if (onlyLightDrinks) return { ...basis, grade: worstGrade(counted) };
   if (kcalOf(counted) * 2 < kcalOf(considered)) return { ...basis, grade: null, reason: 'mostlyUnrated' };
 

@@ -36,10 +36,17 @@ const emptyTables = async (session) => {
   for (const table of TABLE_NAMES.toReversed()) await session.run(`DELETE FROM ${table}`);
 };
 
+/** While SQLite stores one batch on its own thread, the next is written out on this one. */
 const insertRows = async (session, table, rows) => {
-  for (let first = 0; first < rows.length; first += ROWS_PER_BATCH) {
-    await session.run(insertSql(table), [rowsParameter(table, rows.slice(first, first + ROWS_PER_BATCH))]);
+  const batchFrom = async (first) => {
+    await new Promise((resolve) => setTimeout(resolve));
+    return rowsParameter(table, rows.slice(first, first + ROWS_PER_BATCH));
+  };
+  let batch = rowsParameter(table, rows.slice(0, ROWS_PER_BATCH));
+  for (let next = ROWS_PER_BATCH; next < rows.length; next += ROWS_PER_BATCH) {
+    [, batch] = await Promise.all([session.run(insertSql(table), [batch]), batchFrom(next)]);
   }
+  if (rows.length > 0) await session.run(insertSql(table), [batch]);
 };
 
 /** Replaces the whole diary, in one transaction, with `tables` that `readBackup` has checked. */

@@ -2,8 +2,6 @@ import { z } from 'zod';
 import { formatNumber } from '../diary/format.js';
 import { stamp } from '../diary/schemas/fields.js';
 import { findTreeProblem } from '../meals/itemRowRules.js';
-import { UNGRADED_CATEGORIES } from '../nutrition/foodGrade.js';
-import { GRADED_CATEGORIES } from '../nutrition/nutriScore.js';
 import { wellFormedJson } from './rowSql.js';
 import { SCHEMA_VERSION } from './store.js';
 import { TABLES } from './tables.js';
@@ -95,22 +93,6 @@ const checkReferences = ({ Meal, MealItem, Recipe }) => {
   });
 };
 
-const CATEGORIES = new Set([...GRADED_CATEGORIES, ...UNGRADED_CATEGORIES]);
-
-const FOODS_IN_ROW = {
-  MealItem: (item) => [item.food],
-  Recipe: (recipe) => recipe.items.map((item) => item.food),
-  OwnFood: (food) => [food],
-};
-
-/** A food in no known Nutri-Score category cannot be graded, and so neither can its day be shown. */
-const checkCategories = (tables) => {
-  for (const [table, foodsIn] of Object.entries(FOODS_IN_ROW)) {
-    const index = tables[table].findIndex((row) => foodsIn(row).some((food) => food && !CATEGORIES.has(food.category)));
-    if (index >= 0) throw invalidRow(table, index, `has an invalid ${quoted('category')}`);
-  }
-};
-
 /** The checked `{ schemaVersion, exportedAt, tables }` in a backup's text. Throws a RefusedBackup. */
 export const readBackup = (text) => {
   const file = parseJson(text);
@@ -123,7 +105,6 @@ export const readBackup = (text) => {
   const unknown = Object.keys(file.tables).find((table) => !Object.hasOwn(TABLES, table));
   if (unknown != null) throw invalid(`It has the unknown table ${quoted(unknown)}.`);
   checkReferences(tables);
-  checkCategories(tables);
   return { schemaVersion, exportedAt, tables };
 };
 

@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { readFileSync } from 'node:fs';
 import { sampleBackup } from '../../tools/sample/diary.js';
+import { seriousProblems } from './support/access.js';
 import { control, hold, logMeal, openApp, openTab, tap, text } from './support/actions.js';
 import { chooseBackup, downloadBackup, openBackupScreen, restoreBackup } from './support/backup.js';
 import { expect, test } from './support/test.js';
@@ -29,10 +29,7 @@ const deleteAllData = async (page) => {
   await expect(text(page, 'All data deleted')).toBeVisible();
 };
 
-const expectAccessible = async (page) => {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
-};
+const expectAccessible = async (page) => expect(await seriousProblems(page)).toEqual([]);
 
 test('acceptance 10: export, delete all data and restore brings every entry back', async ({ page }) => {
   await openApp(page);

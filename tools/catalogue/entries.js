@@ -1,12 +1,10 @@
 import { FOOD_GROUPS } from '../../model/foods/groups.js';
 import { HOUSEHOLD_UNITS } from '../../model/foods/units.js';
-import { UNGRADED_CATEGORIES } from '../../model/nutrition/foodGrade.js';
-import { GRADED_CATEGORIES } from '../../model/nutrition/nutriScore.js';
+import { FOOD_CATEGORIES } from '../../model/nutrition/foodGrade.js';
 import { readCurationRows, splitList, splitWeights } from './curationFiles.js';
 import { distinctNames, LANGUAGES } from './names.js';
 
 const COLUMNS = ['id', ...LANGUAGES, 'group', 'category', 'tier', 'portions', 'extras'];
-const CATEGORIES = [...GRADED_CATEGORIES, ...UNGRADED_CATEGORIES];
 const TIERS = ['1', '2', '3', '4', '5'];
 const MAX_PORTION_GRAMS = 10000;
 
@@ -36,7 +34,7 @@ const problemsOf = (row, portions, extras) =>
   [
     ...LANGUAGES.map((lang) => splitList(row[lang]).length === 0 && `no ${lang} name`),
     !Object.hasOwn(FOOD_GROUPS, row.group) && `unknown group "${row.group}"`,
-    !CATEGORIES.includes(row.category) && `unknown category "${row.category}"`,
+    !FOOD_CATEGORIES.includes(row.category) && `unknown category "${row.category}"`,
     !TIERS.includes(row.tier) && `tier "${row.tier}" is not 1 to 5`,
     ...portionProblems(portions),
     ...extras.map(([key, value]) => !EXTRA_CHECKS.get(key)?.(value) && `bad extra "${key}=${value ?? ''}"`),

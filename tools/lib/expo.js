@@ -7,10 +7,10 @@ export const PROJECT_DIR = fileURLToPath(new URL('../..', import.meta.url));
 
 const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 
-export const spawnExpo = (args, env = {}) =>
+export const spawnExpo = (args, env = {}, stdio = 'inherit') =>
   spawn(process.execPath, [EXPO_CLI, ...args], {
     cwd: PROJECT_DIR,
-    stdio: 'inherit',
+    stdio,
     env: { ...process.env, EXPO_NO_TELEMETRY: '1', ...env },
   });
 
@@ -19,6 +19,8 @@ export const exportBundles = async (platforms, outputDir, env = {}) => {
   // React Native ships no Hermes compiler for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
   const args = ['export', ...platforms.flatMap((platform) => ['-p', platform]), '--output-dir', outputDir, ...bytecode];
-  const [code] = await once(spawnExpo(args, { EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1', ...env }), 'exit');
+  const quiet = { EXPO_OFFLINE: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+  // Progress goes to standard error, which leaves standard output to the caller's results.
+  const [code] = await once(spawnExpo(args, { ...quiet, ...env }, ['ignore', 2, 2]), 'exit');
   if (code !== 0) throw new Error(`Exporting ${platforms.join(' and ')} failed.`);
 };

@@ -5,7 +5,7 @@ import { mealTitle } from '../../model/meals/figures.js';
 import { ingredientParts, overrideNutrient, splitItem } from '../../model/meals/itemEdits.js';
 import { blankItem, itemFromFood } from '../../model/meals/items.js';
 import { ownFoodAsFood } from '../../model/meals/ownFoods.js';
-import { freshItems, recipeSource, servingItems, shareOfServings } from '../../model/meals/recipes.js';
+import { addRecipe } from '../../model/meals/reuse.js';
 import { copyItems } from '../../model/meals/tree.js';
 import { draftOfText } from '../lib/draftOfText.js';
 import { MENU, QUICK_ADDS } from './menu.js';
@@ -59,10 +59,7 @@ const quickAdd = (chance) => {
   return chance.happens(0.5) ? item : overrideNutrient(item, 'kcal', chance.between(15, 70) * 10);
 };
 
-const fromRecipe = (recipe, chance) => ({
-  ...addItems(typedMeal('', chance), freshItems(servingItems(recipe), chance.newId)),
-  ...recipeSource(recipe, shareOfServings(recipe, 1)),
-});
+const fromRecipe = (recipe, chance) => addRecipe(typedMeal('', chance), recipe, chance.newId);
 
 const contentsOf = (slot, chance, { recipes, ownFood }) => {
   const forSlot = recipes.filter((recipe) => recipe.slot === slot);

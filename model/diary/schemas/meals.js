@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { FOOD_CATEGORIES } from '../../nutrition/foodGrade.js';
 import { SLOTS } from '../vocabulary.js';
 import { amount, date, flag, id, oneOf, optional, stamp, text, typedFields } from './fields.js';
 
@@ -7,7 +8,7 @@ const known = optional(amount);
 const foodValues = {
   nameEn: text,
   group: optional(text),
-  category: text,
+  category: z.enum(FOOD_CATEGORIES),
   sweetener: flag,
   fruitVegPct: optional(amount.max(100)),
   kcal100: known,

@@ -21,14 +21,14 @@ export class NativeDatabase {
     this.db.exec(sql);
   }
   async prepareAsync(statement, sql) {
-    failIfAsked(sql);
-    statement.prepared = this.db.prepare(sql);
+    Object.assign(statement, { sql, prepared: this.db.prepare(sql) });
   }
   async closeAsync() {}
 }
 
 export class NativeStatement {
   async runAsync({ db }, parameters, _blobs, asArray) {
+    failIfAsked(this.sql);
     this.prepared.bind(asArray ? Object.values(parameters) : parameters);
     const firstRowValues = this.prepared.step() ? this.prepared.get() : [];
     return { firstRowValues, changes: db.getRowsModified(), lastInsertRowId: 0 };

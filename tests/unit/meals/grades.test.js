@@ -50,6 +50,10 @@ test('a meal of light drinks takes the worst of their grades', () => {
   assert.equal(summariseItems(draftOf('water, black coffee').items).grade, 'B');
 });
 
+test('water gives no grade to a light drink that has none', () => {
+  assert.equal(mealGrade([{ ...WINE, kcal: 15, lightDrink: true }, WATER]).grade, null);
+});
+
 test('Why names the items and nutrients that moved a grade', () => {
   const [bread, butter, cheddar] = [scored(70, 6), scored(10, 20, 'fat'), scored(40, 16)];
   assert.deepEqual(itemMovers(mealGrade([bread, butter, cheddar])), {
