@@ -72,8 +72,11 @@ const REFUSED = [
     edited(({ MealItem }) => (partIn(MealItem).food.category = 'soup')),
     /^MealItem row \d+ has an invalid “food.category”/,
   ],
-  [edited(({ Recipe }) => (Recipe[0].items[1].food.category = '')), /^Recipe row 1 has an invalid “food.category”/],
-  [edited(({ OwnFood }) => (OwnFood[0].category = 'constructor')), /^OwnFood row 1 has an invalid “food.category”/],
+  [
+    edited(({ Recipe }) => (Recipe[0].items[1].food.category = '')),
+    /^Recipe row 1 has an invalid “items.1.food.category”/,
+  ],
+  [edited(({ OwnFood }) => (OwnFood[0].category = 'constructor')), /^OwnFood row 1 has an invalid “category”/],
   [edited((tables) => (tables.Meal[0] = 7)), /^Meal row 1 is not a set of fields\.$/],
   [edited((tables) => tables.StepsEntry.push(tables.StepsEntry[0])), /same date as an earlier row/],
   [edited((tables) => tables.Settings.push({})), /^Settings row 2 has the same id/],
