@@ -2,7 +2,7 @@
 //   {count, isArticle, unit, size, measure: {quantity, unit}, isEach, isAfterFood, softs}
 // "2 x 330 ml cans" has count 2, unit can and a measure of 330 ml for each.
 import { GRAMS_PER_WEIGHT_UNIT, isMeasure } from '../foods/units.js';
-import { readAddedFraction, readNumber } from './numbers.js';
+import { readAddedFraction, readDecimals, readNumber } from './numbers.js';
 
 const LONGEST_AMOUNT = 12;
 const UNITS_WITHOUT_THOUSANDS = ['kg', 'l', 'lb'];
@@ -15,7 +15,9 @@ const startsAmount = (terms, index) => {
   const term = terms[index];
   // "Zero" names drinks, so it counts only where no food stands beside it.
   if (term.is.number === 0 && !term.isDigits) return index === 0 && !terms[1]?.facts;
-  return term.kind === 'grammar' && !(term.is.unit && isShort(term));
+  return term.is.point
+    ? readDecimals(terms, index) !== null
+    : term.kind === 'grammar' && !(term.is.unit && isShort(term));
 };
 
 /** "12 oz", "half a litre", "2 heaped grams": the measure unit that a number is followed by. */

@@ -59,7 +59,7 @@ export const mayContain = (head, part, context) => {
   if (head.isSavoury)
     return partKind !== 'dishes' && (FILLING_GROUPS.includes(group) || context.foodOf(part).category === 'cheese');
   if (head.kind === 'dishes') return partKind !== 'dishes' && !NO_FILLING_GROUPS.includes(group);
-  return FLAVOUR_GROUPS.includes(group) && partKind === null;
+  return FLAVOUR_GROUPS.includes(group) && (partKind === null || group === 'nuts');
 };
 
 /** The foods that share the most, and the rarest, words with the terms. */

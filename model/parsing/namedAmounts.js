@@ -10,8 +10,9 @@ const unitInWords = (item, food) => {
     const isInName = item.match?.named.includes(term);
     if (term.is.whole) return !isInName && isListed('whole') ? 'whole' : null;
     const unit = term.is.namedUnit;
-    // A peanut butter cup is no cupful.
-    return unit && (!isInName || (isListed(unit) && COUNTED_UNITS.includes(unit))) ? unit : null;
+    // A peanut butter cup is no cupful, but "une grappe de raisin" is a bunch.
+    const isMeant = COUNTED_UNITS.includes(unit) ? isListed(unit) : term === item.terms[0];
+    return unit && (!isInName || isMeant) ? unit : null;
   };
   return item.terms.map(unitOf).find(Boolean) ?? null;
 };

@@ -14,9 +14,10 @@ const spokenValue = (term) => (term && !term.isDigits ? (term.is.number ?? (term
 const nextPart = (terms, index, total) => {
   const joined = roleAt(terms, index, 'and') && total >= 20;
   const at = joined ? index + 1 : index;
-  const value = spokenValue(terms[at]);
-  // An article ends a number only where nothing else can be meant: "vingt et un" but not "twenty and a half".
-  if (value === undefined || (terms[at].is.one && (!joined || roleAt(terms, at + 1, 'fraction')))) return null;
+  const value =
+    joined && terms[at]?.is.number < 10 && !terms[at].isFraction ? terms[at].is.number : spokenValue(terms[at]);
+  // An article can end a large number, as in "vingt et un", but not in "twenty and a half".
+  if (value === undefined || (terms[at].is.one && (total < 20 || roleAt(terms, at + 1, 'fraction')))) return null;
   return fitsAfter(total, value) ? { value, end: at + 1 } : null;
 };
 
@@ -44,7 +45,7 @@ const readCardinal = (terms, start) => {
   }
 };
 
-/** "and a half", "y medio", "et demi" or "and 1/2", but not the start of "and a half banana" (see readQuantity). */
+/** "and a half", "y medio", "et demi" or "and 1/2". */
 export const readAddedFraction = (terms, start) => {
   if (!roleAt(terms, start, 'and')) return null;
   const at = roleAt(terms, start + 1, 'one') ? start + 2 : start + 1;
@@ -53,14 +54,18 @@ export const readAddedFraction = (terms, start) => {
   return parts ? { value: 1 / parts, end: at + 1 } : null;
 };
 
+/** "Point five", "coma cinco". */
+export const readDecimals = (terms, start) => {
+  const digits = roleAt(terms, start, 'point') ? readCardinal(terms, start + 1) : null;
+  return digits && { value: digits.value / 10 ** String(digits.value).length, end: digits.end };
+};
+
 const withFraction = (terms, { value, end }) => {
   const at = terms[end]?.text === '-' ? end + 1 : end;
   if (terms[at]?.isFraction && Number.isInteger(value)) return { value: value + terms[at].is.number, end: at + 1 };
   const parts = roleAt(terms, end, 'fraction');
   if (parts) return { value: value / parts, end: end + 1 };
-  const decimals = roleAt(terms, end, 'point') && readCardinal(terms, end + 1);
-  if (decimals) return { value: value + decimals.value / 10 ** String(decimals.value).length, end: decimals.end };
-  const added = readAddedFraction(terms, end);
+  const added = readDecimals(terms, end) ?? readAddedFraction(terms, end);
   return added ? { value: value + added.value, end: added.end } : { value, end };
 };
 
@@ -68,14 +73,14 @@ const readSingle = (terms, start) => {
   const parts = roleAt(terms, start, 'fraction');
   if (parts) return { value: 1 / parts, end: start + 1 };
   if (roleAt(terms, start, 'one')) {
-    const added = readAddedFraction(terms, start + 1);
+    const added = readDecimals(terms, start + 1) ?? readAddedFraction(terms, start + 1);
     if (added) return { value: 1 + added.value, end: added.end };
     return readCardinal(terms, start + 1) || roleAt(terms, start + 1, 'fraction')
       ? readSingle(terms, start + 1)
       : { value: 1, end: start + 1, isArticle: true };
   }
   const cardinal = readCardinal(terms, start);
-  return cardinal && withFraction(terms, cardinal);
+  return cardinal ? withFraction(terms, cardinal) : readDecimals(terms, start);
 };
 
 /** A number, or the middle of a range such as "2-3". `isArticle` marks a bare "a". */

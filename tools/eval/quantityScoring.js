@@ -7,6 +7,7 @@ import { outcomeLines, shareLine } from './searchScoring.js';
 const LABELLED_UNITS = [
   [/^(g|grams?)$/, 'g'],
   [/^(ml|millilit(re|er)s?)$/, 'ml'],
+  [/^centilit(re|er)s?$/, 'cl'],
   [/^lit(re|er)s?$/, 'l'],
   [/^(fl oz|fluid ounces?)$/, 'floz'],
   [/^quarts?$/, 'floz', 32],

@@ -1,8 +1,9 @@
 // English. docs/parsing.md explains each list. Entries are comma-separated; case and accents do not matter.
 export const en = {
-  numbers: `zero 0, nought 0, one 1, two 2, three 3, four 4, five 5, six 6, seven 7, eight 8, nine 9, ten 10, eleven 11,
-    twelve 12, thirteen 13, fourteen 14, fifteen 15, sixteen 16, seventeen 17, eighteen 18, nineteen 19, twenty 20,
-    thirty 30, forty 40, fifty 50, sixty 60, seventy 70, eighty 80, ninety 90, couple 2, pair 2, few 3, several 3`,
+  numbers: `zero 0, nought 0, nil 0, one 1, two 2, three 3, four 4, five 5, six 6, seven 7, eight 8, nine 9, ten 10,
+    eleven 11, twelve 12, thirteen 13, fourteen 14, fifteen 15, sixteen 16, seventeen 17, eighteen 18, nineteen 19,
+    twenty 20, thirty 30, forty 40, fifty 50, sixty 60, seventy 70, eighty 80, ninety 90, couple 2, pair 2, few 3,
+    several 3`,
   multipliers: 'dozen 12, hundred 100, thousand 1000',
   fractions: 'half 2, halves 2, third 3, thirds 3, quarter 4, quarters 4, fourth 4, fourths 4, eighth 8',
   point: 'point',
@@ -174,5 +175,5 @@ export const en = {
     on top, burst, freezer, fridge, joint, presented, soaking, appreciating, hydrating, mornings, evenings, afternoons,
     measured, movie theater, theater, cinema, canteen, line, every, offered, enhance, wake, breath, composed of,
     hydrate, form, zing, healthier, hurry, rush, lunchbox, pub, bed, class, meeting, lighter, mixture of, relaxing,
-    either, aroma, bakery, mealtime, sourced`,
+    either, aroma, bakery, mealtime, sourced, oops, whoops, yum, mmm, wow, lol, haha, ugh, sadly, unfortunately`,
 };

@@ -33,6 +33,8 @@ test('English amounts', () =>
     ['rice, 150 g', 150, 'g'],
     ['chicken (200g)', 200, 'g'],
     ['.5 kg potatoes', 0.5, 'kg'],
+    ['point five litres of milk', 0.5, 'l'],
+    ['one point five cups of rice', 1.5, 'cup'],
     ['1,000 ml water', 1000, 'ml'],
     ['14.175 g butter', 14.175, 'g'],
     ['3 oz. cheddar', 3, 'oz'],
@@ -85,6 +87,8 @@ test('French amounts', () =>
     ["un demi-litre d'eau", 0.5, 'l'],
     ['deux carrés de chocolat noir', 2, 'square'],
     ['une part de quiche', 1, 'slice'],
+    ['une grappe de raisin', 1, 'bunch'],
+    ['vingt et un grammes de beurre', 21, 'g'],
   ]));
 
 test('amounts go to the right food in a list', () => {
