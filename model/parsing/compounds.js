@@ -10,6 +10,7 @@ const FOODS_TRIED = 16;
 const FLAVOUR_GROUPS = ['fruit', 'vegetables', 'nuts', 'sauces', 'sweets', 'pulses', 'starches'];
 const FILLING_GROUPS = ['meat', 'fish', 'eggs', 'vegetables', 'pulses', 'nuts', 'sauces', 'fats', 'bread'];
 const SAVOURY_GROUPS = ['meat', 'fish', 'eggs', 'vegetables'];
+const MOST_SAVOURY_SUGAR = 2;
 const NO_FILLING_GROUPS = ['drinks', 'dishes', 'snacks'];
 
 export const wordsOf = (item) => item.terms.filter(isWord);
@@ -51,13 +52,16 @@ export const headOf = (item, { foodOf, lang: textLang }) => {
   };
 };
 
+/** Cheese and unsweet fruit, such as avocado, go in savoury dishes too. */
+const isFilling = ({ group, category, sugar100 }) =>
+  FILLING_GROUPS.includes(group) || category === 'cheese' || (group === 'fruit' && sugar100 < MOST_SAVOURY_SUGAR);
+
 /** Whether a food of this sort could be named after the part. */
 export const mayContain = (head, part, context) => {
   const group = context.foodOf(part)?.group;
   if (!group) return true;
   const partKind = headOf(part, context).kind;
-  if (head.isSavoury)
-    return partKind !== 'dishes' && (FILLING_GROUPS.includes(group) || context.foodOf(part).category === 'cheese');
+  if (head.isSavoury) return partKind !== 'dishes' && isFilling(context.foodOf(part));
   if (head.kind === 'dishes') return partKind !== 'dishes' && !NO_FILLING_GROUPS.includes(group);
   return FLAVOUR_GROUPS.includes(group) && (partKind === null || group === 'nuts');
 };
@@ -94,7 +98,9 @@ const savouryInstead = (sweet, names, terms, head, context) => {
 export const linkAsOne = (items, head, context, { keepsHead }) => {
   const { lexicon, foodOf } = context;
   const terms = items.flatMap((item) => item.terms).filter(isFoodTerm);
-  const hasHead = ({ words }) => words.some((word) => head.term.facts.forms.includes(word));
+  const hasHead = ({ words, position }) =>
+    words.some((word) => head.term.facts.forms.includes(word)) &&
+    !(head.isSavoury && lexicon.foodAt(position).group === 'bread');
   const isAsWet = ({ position }) => !head.isLiquid || isLiquid(lexicon.foodAt(position));
   const names = [
     ...namesWithin(terms, context),

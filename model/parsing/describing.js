@@ -9,7 +9,7 @@ const isHyphenated = (text, term) => text[term.start - 1] === '-' && /\S/.test(t
 const describedTerm = (terms, index, context) => {
   const [before, term, next] = [terms[index - 1], terms[index], terms[index + 1]];
   if (isWord(term) && before?.is.denies) return { ...term, kind: 'soft', facts: NO_FACTS };
-  if (isWord(term) && next?.is.suffix && isFoodTerm(terms[index + 2])) return { ...term, kind: 'soft' };
+  if (isWord(term) && next?.is.suffix && isFoodTerm(terms[index + 2])) return { ...term, kind: 'soft', wasWord: true };
   if (term.kind !== 'chatter' || term.text.includes(' ')) return term;
   const isKindOfFood = term.is.slot && isWord(next) && before && before.kind !== 'chatter' && before.kind !== 'mark';
   const isInWord = isHyphenated(context.text, term) && isFoodTerm(before);

@@ -15,6 +15,7 @@ import { joinPair } from './pairs.js';
 
 const MOST_MODIFIERS = 4;
 const MOST_TERMS = 14;
+const ANIMAL_GROUPS = ['meat', 'fish'];
 const PLANT_GROUPS = ['vegetables', 'pulses', 'sauces'];
 
 const isFilling = (item, context) =>
@@ -70,7 +71,15 @@ const joinInNote = (parts, head, context) => {
   const main = parts[parts.length - 1];
   const match = linkAsOne(parts, head, context, { keepsHead: true });
   const needsEveryFood = !head.kind || head.isShell || (!head.isBare && !main.terms[0].isGlued);
-  return match && (!needsEveryFood || explainsEveryFood(match)) ? joinItems(parts, match) : null;
+  // The cod of "cod fish stew" is that stew's fish.
+  const isSpecified = ({ kind, facts }) =>
+    kind !== 'word' ||
+    !facts.isFood ||
+    (head.kind &&
+      match.named.some(
+        (term) => term !== head.term && term.facts.group === facts.group && ANIMAL_GROUPS.includes(facts.group),
+      ));
+  return match && (!needsEveryFood || match.leftOver.every(isSpecified)) ? joinItems(parts, match) : null;
 };
 
 /** Without an article or a weight to open it, a row of foods may still be a list: "I had steak egg mushroom." */

@@ -1,5 +1,7 @@
 // How well one food name fits a stretch of terms. Scores are in matched words, so that stretches can be compared.
-import { headKind, rolesOfWord } from './phrasebook.js';
+import { LANGUAGES } from './languages/index.js';
+import { maySpanJoiners, orderWorth } from './nameOrder.js';
+import { rolesOfWord } from './phrasebook.js';
 import { isDescribing, isFoodTerm, isWord, joinerOf } from './terms.js';
 import { ingredientWords, isAlteredFood, wordFacts } from './wordFacts.js';
 
@@ -14,11 +16,8 @@ const WORTH = {
   otherWordForIt: -0.2,
   // "Pâté" is not pâtes, however popular pasta is.
   onlyWordInOtherForm: -0.25,
+  otherSort: -0.5,
   perTypo: -0.3,
-  speltOut: 0.15,
-  reordered: -0.15,
-  // "Rice beans" and "egg tomato" are lists before they are "rice and beans" or "tomato egg".
-  readsAsList: -0.8,
   otherLanguage: -0.3,
   description: -0.35,
   unpopular: -0.27,
@@ -31,11 +30,6 @@ const WORTH = {
 const LEAST_COVERAGE = 0.5;
 export const SURE_TYPO_COST = 0.8;
 const MOST_FOODS_FOR_ONE_WORD = 25;
-
-/** The joiners in a name that a typed one can stand for: "toast and egg" is not "toast with egg". */
-const NAME_JOINERS = { and: ['and'], with: ['with', 'and', 'on'], madeOf: ['with'], on: ['on', 'with'] };
-
-export const isDishName = (name) => name.words.some((word) => headKind(word, name.lang) === 'dishes');
 
 /** A food word is never absorbed by another food's name, unless it is only a guess at a typo. */
 export const mustBeNamed = (term) => isWord(term) && term.facts.isFood && !(term.typoCost > SURE_TYPO_COST);
@@ -77,20 +71,6 @@ const standing = (name, { lexicon, lang }) => {
   );
 };
 
-/** A name spans "and" or "with" only if it is typed in full, with some of it on either side. */
-const maySpanJoiners = (terms, match, missing, isReordered, { lexicon }) => {
-  const isLoose = (term) => term.is.the || (isWord(term) && !match.named.includes(term));
-  const first = terms.indexOf(match.named[0]);
-  const last = terms.indexOf(match.named[match.named.length - 1]);
-  const joiners = terms.filter(({ kind }) => kind === 'joiner');
-  const isInside = (joiner) => terms.indexOf(joiner) > first && terms.indexOf(joiner) < last;
-  if (missing.rarity > 0 || terms.slice(first).some(isLoose) || !joiners.every(isInside)) return false;
-  if (lexicon.isOwn(match.name.position)) return true;
-  if (isDishName(match.name) && match.named.filter(isWord).length > 2) return true;
-  const isInName = ({ is }) => NAME_JOINERS[joinerOf(is)].some((joiner) => missing.joiners.includes(joiner));
-  return !isReordered && joiners.length <= missing.joiners.length && joiners.every(isInName);
-};
-
 /** One word stands for a longer name only if all foods with that word are alike: "basmati" does, "table" does not. */
 const isTelling = ({ name, named }, { lexicon, lang }) => {
   if (named.length > 1 || named[0].facts.isFood) return true;
@@ -98,28 +78,6 @@ const isTelling = ({ name, named }, { lexicon, lang }) => {
   if (name.lang !== lang || positions.size > MOST_FOODS_FOR_ONE_WORD) return false;
   const { group } = lexicon.foodAt(name.position);
   return [...positions].filter((position) => lexicon.foodAt(position).group === group).length >= 0.6 * positions.size;
-};
-
-const orderWorth = (match, isReordered, missing, hasJoiner, { lexicon }) => {
-  // "Crisp apple" is no apple crisp: the word that a name ends in must not merely describe.
-  const last = match.named[match.named.length - 1];
-  const { words } = match.name;
-  const endsInSoft =
-    match.name.lang === 'en' &&
-    isWord(last) &&
-    match.named.some(
-      (term) => !isWord(term) && !term.is.alteration && term.facts.forms.includes(words[words.length - 1]),
-    );
-  if (endsInSoft && !match.name.isDescription) return WORTH.readsAsList;
-  const isSpeltOut =
-    match.named.length > 1 &&
-    words.every((word) => lexicon.isLinkingWord(word) || match.named.some((term) => term.word === word));
-  const leavesOut = (missing.joiners.length > 0 && !hasJoiner) || (missing.worth < 0 && match.named.length > 1);
-  if (!isReordered && !leavesOut && !match.name.isDescription) return isSpeltOut ? WORTH.speltOut : 0;
-  const isFreelyWorded = (isDishName(match.name) && !match.name.isDescription) || lexicon.isOwn(match.name.position);
-  const isList = !isFreelyWorded && match.named.every((term) => isWord(term) && term.facts.isFood);
-  if (isList) return WORTH.readsAsList;
-  return isReordered && !match.name.isDescription ? WORTH.reordered : 0;
 };
 
 const formWorth = ({ words }, place, term) => {
@@ -188,6 +146,15 @@ export const scoreName = (name, terms, context, head) => {
   // A description that happens to fit must not bring in a sugar-free or fried food that nobody asked for.
   const mayBeAltered = (usesDescription || name.isDescription) && !terms.some(({ is }) => is.alteration);
   if (mayBeAltered && isAlteredFood(context.lexicon.foodAt(name.position))) match.score += WORTH.untypedAlteration;
+  // "Vegan chocolate" is not vegan hot chocolate: what was not typed must not make it another sort of food.
+  const { group } = match.named[match.named.length - 1].facts;
+  if (
+    missing.worth < 0 &&
+    group &&
+    !LANGUAGES[name.lang].headFirst &&
+    group !== context.lexicon.foodAt(name.position).group
+  )
+    match.score += WORTH.otherSort;
   match.isComplete = missing.rarity === 0;
   match.score += missing.worth + standing(name, context);
   return match;

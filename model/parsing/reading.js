@@ -37,5 +37,5 @@ export const readText = (typed, { foods, lang }) => {
 export const isUnsure = ({ match }) =>
   Boolean(match) &&
   (!match.isComplete ||
-    match.leftOver.some((term) => term.kind === 'word' || term.is.alteration) ||
+    match.leftOver.some((term) => term.kind === 'word' || term.is.alteration || term.wasWord) ||
     match.named.some(({ typoCost }) => typoCost > SURE_TYPO_COST));

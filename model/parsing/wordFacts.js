@@ -20,6 +20,8 @@ const lookUp = (lexicon, word) => {
     isFood: ownNames.length > 0,
     /** Spelt exactly as that name, not as its plural or singular. */
     isExactFood: ownNames.some((name) => name.words[0] === word),
+    /** The food group of that name. */
+    group: ownNames.length > 0 ? lexicon.foodAt(ownNames[0].position).group : null,
     foodLanguages: ownNames.map(({ lang }) => lang),
     isOwnFood: ownNames.some((name) => lexicon.isOwn(name.position)),
     languages: isName ? LANGUAGES.filter((lang) => lexicon.isNameWord(word, lang)) : [],

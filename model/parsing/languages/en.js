@@ -144,7 +144,7 @@ export const en = {
     substantial, filling, soothing, steaming, vibrant, zingy, really, very, quite, super, slightly, scant, decent,
     balanced, easy, special, festive, exotic, sumptuous, luscious, velvety, silky, gooey, flaky, cozy, cosy, solid,
     whopping, ample, precise, handy, convenient, trusty, beloved, timeless, familiar, unique, bright, clean, sizzling,
-    piping, deliciously, mouthwatering, fulfilling, colourful, colorful`,
+    piping, deliciously, mouthwatering, fulfilling, colourful, colorful, remaining`,
   chatter: `i, im, ive, id, we, weve, me, myself, us, he, she, they, it, you, had, have, has, having, ate, eat, eaten,
     eating, drank, drunk, drinking, was, were, is, are, be, been, being, got, get, grabbed, took, made, make, making,
     bought, ordered, shared, tried, finished, finish, finishing, started, start, began, kicked, kick, went, chose,

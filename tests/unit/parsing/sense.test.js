@@ -95,6 +95,7 @@ test('an assumed amount and an unsure link are marked', () => {
   assert.deepEqual(marks(onlyPhrase('fresh banana')), [true, false]);
   assert.deepEqual(marks(onlyPhrase('blorf banana')), [true, true]);
   assert.deepEqual(marks(onlyPhrase('a vegan croissant')), [false, true]);
+  assert.deepEqual(marks(onlyPhrase('prawn filled pepper')), [true, true]);
   assert.equal(onlyPhrase('Blorf  Banana').label, 'Blorf Banana');
 });
 

@@ -77,6 +77,9 @@ test('what a dish is made of is not counted again', () => {
   assertFoods('a slice of carrot cake with icing', 'en', [/carrot cake/i]);
   assertFoods('omelette de 3 oeufs', 'fr', [/omelette/i]);
   assertFoods('filete de pollo a la plancha', 'es', [/chicken/i]);
+  assertFoods('turkey avocado sandwich', 'en', [/turkey.*sandwich/i]);
+  assertFoods('brown bread sandwich', 'en', [/sandwich/i]);
+  assertFoods('cod fish stew', 'en', [/fish stew/i]);
   assertFoods('parmesan cheese', 'en', [/parmesan/i]);
   assertFoods('a wrap with falafel from the market', 'en', [/falafel wrap/i]);
   assertFoods('soup with bread', 'en', [/soup/i, /bread/i]);
