@@ -90,6 +90,26 @@ const joinInSentence = (parts, head, context) => {
   return isOpened || !whole.match || explainsEveryFood(whole.match) ? whole : null;
 };
 
+/**
+ * Whoever puts commas between foods means one food by "rice, sweet potato pakora": a singular flavour or filling, and
+ * then something that is made of such things.
+ */
+const joinBetweenCommas = (previous, item, next, head, context) => {
+  const [part, food] = [previous, item].map(context.foodOf);
+  const isWholeClause = context.usesCommas && !(next && follows(next));
+  if (!isWholeClause || !part || !food || LANGUAGES[context.lang].headFirst || isPlural(previous, context)) return null;
+  const isMade = food.group === 'dishes' || (head.kind === 'flavoured' && !head.isBare);
+  const fits = mayContain(head, previous, context) || (food.group === 'dishes' && part.group === 'starches');
+  const match = isMade && fits ? linkAsOne([previous, item], head, context, { keepsHead: true }) : null;
+  return (
+    match &&
+    joinItems(
+      [previous, item],
+      item.match.named.every((term) => match.named.includes(term)) ? match : { ...item.match, isComplete: false },
+    )
+  );
+};
+
 /** The item joined with those before it that belong to it, and how many those are; or null. */
 const joinBack = (before, item, next, context) => {
   const previous = before[before.length - 1];
@@ -101,10 +121,13 @@ const joinBack = (before, item, next, context) => {
   const head = headOf(item, context);
   const inSentence = context.isSentence ? countInSentence(before, item, context) : 0;
   const count = inSentence || countInNote(before, item, next, head, context);
-  if (count === 0) return null;
-  const parts = [...before.slice(-count), item];
-  const whole = (inSentence > 0 && joinInSentence(parts, head, context)) || joinInNote(parts, head, context);
-  return whole && { whole, count };
+  const parts = [...before.slice(before.length - count), item];
+  const whole =
+    count > 0 && ((inSentence > 0 && joinInSentence(parts, head, context)) || joinInNote(parts, head, context));
+  if (whole) return { whole, count };
+  const opensClause = before.length === 1 || previous.joiner !== null;
+  const between = opensClause && joinBetweenCommas(previous, item, next, head, context);
+  return between && { whole: between, count: 1 };
 };
 
 export const joinModifiers = (items, context) => {

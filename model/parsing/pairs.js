@@ -1,5 +1,5 @@
 // Two neighbouring items that are one food said in two parts. Each rule gives the joined item, or null.
-import { follows, headOf, isUnweighed, joinItems, joinUnderHead, linkAsOne, wordsOf } from './compounds.js';
+import { follows, headOf, isPlural, isUnweighed, joinItems, joinUnderHead, linkAsOne, wordsOf } from './compounds.js';
 import { LANGUAGES } from './languages/index.js';
 
 const CUT_GROUPS = ['fruit', 'vegetables'];
@@ -28,6 +28,7 @@ const sortAfterName = (first, second, context) => {
 const cutAfterFood = (first, second, context) =>
   follows(second) &&
   isOnlyUnit(second) &&
+  !isPlural(first, context) &&
   CUT_GROUPS.includes(context.foodOf(first)?.group) &&
   !headOf(second, context).kind
     ? joinItems([first, second], first.match)

@@ -27,6 +27,7 @@ export const readText = (typed, { foods, lang }) => {
     tokens,
   );
   context.isSentence = isSentence(terms);
+  context.usesCommas = terms.some(({ kind, text }) => kind === 'mark' && text === ',');
   const pieces = readPieces(readAmounts(terms), context);
   const { items, loneAmount } = readItems(pieces);
   const stages = [applyNegations, joinModifiers, setAside, joinFillings, readNamedAmounts];

@@ -71,6 +71,15 @@ test('a kind of dish that the catalogue lacks is one unsure item with all its wo
   }
 });
 
+test('between commas, a flavour and a made food are one', () => {
+  assert.deepEqual(labelsOf('rice, potato pakora, hazelnut banana bread'), [
+    'rice',
+    'potato pakora',
+    'hazelnut banana bread',
+  ]);
+  assert.deepEqual(labelsOf('tea, eggs lasagne, salmon rice'), ['tea', 'eggs', 'lasagne', 'salmon', 'rice']);
+});
+
 test('what a dish is made of is not counted again', () => {
   assertFoods('sandwich with ham and cheese', 'en', [/ham and cheese sandwich/i]);
   assertFoods('a hamburger on a bun', 'en', [/burger/i]);
