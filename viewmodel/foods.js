@@ -70,8 +70,7 @@ export const prepareCatalogue = async () => {
       await pause();
       parseMeal(text, foodContext());
     }
-    await loadCatalogue(diaryStore(), catalogue);
-    await announceChange();
+    if (await loadCatalogue(diaryStore(), catalogue)) await announceChange();
   } catch (error) {
     showFailure('The lists of popular foods could not be prepared.', error, prepareCatalogue);
   }

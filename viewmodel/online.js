@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { watchConnection } from '../model/network/connection.js';
+import { watchConnection } from '../model/device/connection';
 
 // Online until the phone says otherwise: a request that fails costs nothing.
 const useConnection = create(() => ({ online: true }));

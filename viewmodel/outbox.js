@@ -44,11 +44,23 @@ const deliverWaiting = async () => {
   for (const row of useOutbox.getState().rows) if (isWaiting(row.id)) await deliver(row);
 };
 
+// A device says that it is connected a moment before requests get through.
+const SECOND_TRY_MS = 4000;
+
 /** Sends queued and failed feedback when the app starts and whenever it is back online. */
 export const useFeedbackRetries = () =>
   useEffect(() => {
+    let timer;
     deliverWaiting();
-    return onReconnect(deliverWaiting);
+    const stopListening = onReconnect(() => {
+      deliverWaiting();
+      clearTimeout(timer);
+      timer = setTimeout(deliverWaiting, SECOND_TRY_MS);
+    });
+    return () => {
+      clearTimeout(timer);
+      stopListening();
+    };
   }, []);
 
 /** Resolves once the feedback is stored as queued, or to false when it could not be. */

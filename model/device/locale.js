@@ -1,9 +1,8 @@
 import { getLocales } from 'expo-localization';
-
-const FOOD_LANGUAGES = ['en', 'nl', 'es', 'fr'];
+import { LANGUAGES } from '../foods/names.js';
 
 /** The language that foods are named in, and that breaks ties in search. */
 export const phoneLanguage = () => {
   const { languageCode } = getLocales()[0];
-  return FOOD_LANGUAGES.includes(languageCode) ? languageCode : 'en';
+  return LANGUAGES.includes(languageCode) ? languageCode : 'en';
 };

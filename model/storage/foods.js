@@ -22,10 +22,13 @@ const INSERT = `INSERT INTO Food (${COLUMNS.map((name) => `"${name}"`).join(', '
 // Small batches, so that a keystroke or a save never waits long behind the catalogue.
 const FOODS_PER_BATCH = 120;
 
-/** Fills the Food table unless it holds this catalogue. The version goes in last, so a cut-off load starts over. */
+/**
+ * Fills the Food table unless it holds this catalogue, and says whether it did.
+ * The version goes in last, so a load that was cut off starts over.
+ */
 export const loadCatalogue = async (store, catalogue) => {
   const [stored] = await store.read((session) => session.query('SELECT version FROM Catalogue'));
-  if (stored?.version === catalogue.version) return;
+  if (stored?.version === catalogue.version) return false;
   await store.write(async (session) => {
     await session.run('DELETE FROM Catalogue');
     await session.run('DELETE FROM Food');
@@ -36,6 +39,7 @@ export const loadCatalogue = async (store, catalogue) => {
     await store.write((session) => session.run(INSERT, [JSON.stringify(rows)]));
   }
   await store.write((session) => session.run('INSERT INTO Catalogue VALUES (?)', [catalogue.version]));
+  return true;
 };
 
 export const loadCuisines = async (session) =>

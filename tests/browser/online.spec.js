@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { replyOf } from '../support/server.js';
+import { seriousProblems } from './support/access.js';
 import { control, describeMeal, field, openApp, tap, text } from './support/actions.js';
 import { expect, test } from './support/test.js';
 
@@ -71,6 +71,5 @@ test('queued feedback is sent on reconnecting, from a sheet that is accessible',
   await context.setOffline(false);
   await expect(text(page, /^Sent · /)).toBeVisible();
   expect(server.feedback()).toHaveLength(1);
-  const { violations } = await new AxeBuilder({ page }).include('[role=dialog]').analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+  expect(await seriousProblems(page)).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { ARTICLES } from '../../assets/articles/index.js';
 import { launchApp, openTab, settle, tap } from './support/app.jsx';
 
 let mockSetOnline;
-jest.mock('../../model/network/connection.js', () => ({
+jest.mock('../../model/device/connection', () => ({
   watchConnection: (listener) => {
     mockSetOnline = listener;
   },

@@ -1,8 +1,9 @@
+import { LANGUAGES } from '../../model/foods/names.js';
 import { sourceOfId } from '../../model/foods/catalogue.js';
 import { gradeFood } from '../../model/nutrition/foodGrade.js';
 import { readEntries } from './entries.js';
 import { kcalAgree, mixture, readIngredientLists } from './ingredients.js';
-import { LANGUAGES, nameOwners } from './names.js';
+import { nameOwners } from './names.js';
 import { impossibilities } from './plausibility.js';
 import { popularityById } from './popularity.js';
 import { portionsAndDensity } from './portions.js';

@@ -1,8 +1,9 @@
+import { LANGUAGES } from '../../model/foods/names.js';
 import { FOOD_GROUPS } from '../../model/foods/groups.js';
 import { HOUSEHOLD_UNITS } from '../../model/foods/units.js';
 import { FOOD_CATEGORIES } from '../../model/nutrition/foodGrade.js';
 import { readCurationRows, splitList, splitWeights } from './curationFiles.js';
-import { distinctNames, LANGUAGES } from './names.js';
+import { distinctNames } from './names.js';
 
 const COLUMNS = ['id', ...LANGUAGES, 'group', 'category', 'tier', 'portions', 'extras'];
 const TIERS = ['1', '2', '3', '4', '5'];

@@ -1,7 +1,5 @@
 import { words } from '../../model/foods/text.js';
 
-export const LANGUAGES = ['en', 'nl', 'es', 'fr'];
-
 /** Names that differ only in case, accents or punctuation are one name to search. */
 export const nameKey = (name) => words(name).join(' ');
 

@@ -41,7 +41,6 @@ const loggers = async (page, show) => {
   await show('feedback', 'Send feedback', 'Send');
   await field(page, 'Your feedback').fill('A calm place.');
   await tap(page, 'Send');
-  if (await control(page, 'Close').isVisible()) await tap(page, 'Close');
 };
 
 const month = async (page, show) => {

@@ -1,6 +1,8 @@
 import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { openDatabase } from '../../../model/device/database.js';
 import { dateOf, shiftDate } from '../../../model/diary/dates.js';
+import { bundledFoods } from '../../../model/foods/bundled.js';
+import { loadCatalogue } from '../../../model/storage/foods.js';
 import { openStore } from '../../../model/storage/store.js';
 import { flushAutosaves } from '../../../viewmodel/autosave.js';
 import { diaryStore } from '../../../viewmodel/diary.js';
@@ -28,7 +30,10 @@ export const renderApp = () => {
 
 /** Starts the whole app on Home. `seed(session)` fills the diary first. */
 export const launchApp = async (seed) => {
-  if (seed) await (await openStore(await openDatabase())).write(seed);
+  const store = await openStore(await openDatabase());
+  // The app would do this on a timer, in the middle of a test.
+  await loadCatalogue(store, bundledFoods().catalogue);
+  if (seed) await store.write(seed);
   renderApp();
   await screen.findByRole('button', { name: /^Meals, / });
   await settle();
