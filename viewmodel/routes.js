@@ -11,9 +11,9 @@ export const LOGGER_ROUTES = {
 export const openEntry = (navigation, kind, entry) =>
   navigation.navigate(LOGGER_ROUTES[kind], { date: entry.date, entryId: entry.id });
 
-/** Closes every logger and shows a date's Day view in the Home tab. */
-export const leaveToDay = (navigation, date) =>
+/** Closes every logger and shows a date's Day view in the Home tab, with that meal in sight. */
+export const leaveToDay = (navigation, date, mealId) =>
   navigation.popTo('Tabs', {
     screen: 'HomeTab',
-    params: { screen: 'Day', params: { date }, initial: false, pop: true },
+    params: { screen: 'Day', params: { date, mealId }, initial: false, pop: true },
   });

@@ -1,17 +1,21 @@
-import { Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { layout, type } from '../../styles/shared.js';
 import { space } from '../../styles/tokens.js';
 import Chip from './Chip.jsx';
 
-/** One of `options`, an object of value to title. With `clearable`, a second tap gives null. */
-const Choice = ({ label, showLabel = true, options, value, onChange, clearable = false }) => (
+/**
+ * One of `options`, an object of value to title. With `clearable`, a second tap gives null.
+ * With `oneRow`, the chips share the width, so that four fit on the narrowest phone.
+ */
+const Choice = ({ label, showLabel = true, options, value, onChange, clearable = false, oneRow = false }) => (
   <View role="group" aria-label={label} style={{ gap: space.xs }}>
     {showLabel && <Text style={type.muted}>{label}</Text>}
-    <View style={layout.wrap}>
+    <View style={[layout.wrap, oneRow && styles.row]}>
       {Object.entries(options).map(([option, title]) => (
         <Chip
           key={option}
           title={title}
+          style={oneRow && styles.shared}
           selected={option === value}
           onPress={() => onChange(clearable && option === value ? null : option)}
         />
@@ -19,5 +23,7 @@ const Choice = ({ label, showLabel = true, options, value, onChange, clearable =
     </View>
   </View>
 );
+
+const styles = StyleSheet.create({ row: { columnGap: 6 }, shared: { flexGrow: 1, paddingHorizontal: space.xs } });
 
 export default Choice;

@@ -2,10 +2,10 @@ import { StyleSheet, Text, View } from 'react-native';
 import { fontSize, gradeColors, radius } from '../../styles/tokens.js';
 
 /** The letter alone; put its words (`gradeLabel`) beside it. */
-const GradeBadge = ({ grade }) => {
+const GradeBadge = ({ grade, size = 28 }) => {
   const { fill, ink } = gradeColors[grade ?? 'unrated'];
   return (
-    <View style={[styles.badge, { backgroundColor: fill }]}>
+    <View style={[styles.badge, { minWidth: size, minHeight: size, backgroundColor: fill }]}>
       <Text maxFontSizeMultiplier={1.4} style={[styles.letter, { color: ink }]}>
         {grade ?? '–'}
       </Text>
@@ -14,7 +14,7 @@ const GradeBadge = ({ grade }) => {
 };
 
 const styles = StyleSheet.create({
-  badge: { minWidth: 28, minHeight: 28, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
+  badge: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
   letter: { fontSize: fontSize(15, 1.4), fontWeight: '700' },
 });
 

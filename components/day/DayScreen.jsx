@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useRef } from 'react';
+import { Dimensions, View } from 'react-native';
 import { layout } from '../../styles/shared.js';
 import { useDayStep, useDayView } from '../../viewmodel/day.js';
 import { useSettings } from '../../viewmodel/settings.js';
@@ -14,13 +15,18 @@ import { EMPTY_DAY, tileFaces } from './tileFaces.js';
 import UnfinishedList from './UnfinishedList.jsx';
 
 const DayScreen = ({ navigation, route }) => {
-  const { date } = route.params;
+  const { date, mealId } = route.params;
+  const scrollRef = useRef(null);
   const view = useDayView(date);
   const settings = useSettings();
   const handleStep = useDayStep(date, (next) => navigation.setParams({ date: next }));
   const onDate = (draft) => draft.date === date;
+  const handleSavedMealPlaced = ({ nativeEvent: { layout: place } }) => {
+    if (place.y > Dimensions.get('window').height / 2) scrollRef.current?.scrollTo({ y: place.y });
+    navigation.setParams({ mealId: undefined });
+  };
   return (
-    <Page title="Day">
+    <Page title="Day" scrollRef={scrollRef}>
       <Swipe testID="day-swipe" onStep={handleStep} style={layout.stack}>
         <DayHeader date={date} onStep={handleStep} />
         {view && (
@@ -29,7 +35,9 @@ const DayScreen = ({ navigation, route }) => {
             <UnfinishedList mealDrafts={view.mealDrafts.filter(onDate)} formDrafts={view.formDrafts.filter(onDate)} />
             {view.timeline.length === 0 && <EmptyState icon="sunny-outline" text={EMPTY_DAY} />}
             {view.timeline.map(({ key, kind, entry }) => (
-              <EntryCard key={key} kind={kind} entry={entry} />
+              <View key={key} onLayout={mealId && entry.id === mealId ? handleSavedMealPlaced : undefined}>
+                <EntryCard kind={kind} entry={entry} />
+              </View>
             ))}
           </>
         )}

@@ -5,11 +5,9 @@ import { SLOTS } from '../../model/diary/vocabulary.js';
 import { mealTitle, summariseItems } from '../../model/meals/figures.js';
 import { allItems } from '../../model/meals/tree.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
-import { largeText } from '../../styles/tokens.js';
 import { openEntry } from '../../viewmodel/routes.js';
 import Card from '../common/Card.jsx';
 import GradeBadge from '../common/GradeBadge.jsx';
-import IconCircle from '../common/IconCircle.jsx';
 import ListRow from '../common/ListRow.jsx';
 import ItemList from '../meal/ItemList.jsx';
 import NutrientLine from '../meal/NutrientLine.jsx';
@@ -25,10 +23,9 @@ const MealCard = ({ meal, brief }) => {
   return (
     <Card list>
       <ListRow
-        start={!largeText && <IconCircle category="meals" />}
+        start={<GradeBadge grade={grade} size={36} />}
         title={`${SLOTS[meal.slot]}, ${formatKcal(kcal)}`}
         detail={[names, facts].filter(Boolean).join('\n')}
-        end={<GradeBadge grade={grade} />}
         onPress={() => openEntry(navigation, 'meal', meal)}
         action={<LogAgainButton kind="meal" entry={meal} name={SLOTS[meal.slot]} />}
       />

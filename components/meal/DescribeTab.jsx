@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Dimensions, Keyboard } from 'react-native';
 import { isEmptyDraft } from '../../model/meals/draft.js';
 import { hasUnparsedText } from '../../model/meals/parsedText.js';
 import { parseMealText, textProblem, typeMealText } from '../../viewmodel/mealActions.js';
@@ -9,7 +9,9 @@ import { useSendsMealText } from '../../viewmodel/onlineParse.js';
 import Button from '../common/Button.jsx';
 import Field from '../common/Field.jsx';
 
-const DescribeTab = () => {
+const SHORT_SCREEN = 760;
+
+const DescribeTab = ({ onNeedRoom }) => {
   const navigation = useNavigation();
   const writesRecipe = useMealDraft((state) => state.draft.editsRecipeId != null);
   const text = useMealDraft((state) => state.draft.sourceText) ?? '';
@@ -21,7 +23,11 @@ const DescribeTab = () => {
   const problem = textProblem(text);
   const handleParse = () => {
     Keyboard.dismiss();
+    const before = currentDraft();
     parseMealText();
+    // A slot or day that the text has just set must stay in sight.
+    const sameWhen = ['slot', 'date'].every((field) => currentDraft()[field] === before[field]);
+    if (sameWhen && Dimensions.get('window').height < SHORT_SCREEN) requestAnimationFrame(onNeedRoom);
   };
   return (
     <>

@@ -5,7 +5,7 @@ const FoodSearchField = (props) => (
   <Field
     label="Search foods"
     caption={null}
-    placeholder="Search in English, Dutch, Spanish or French"
+    placeholder="English, Dutch, Spanish or French"
     inputMode="search"
     autoCorrect={false}
     autoCapitalize="none"

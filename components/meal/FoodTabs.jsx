@@ -35,15 +35,15 @@ export const useFoodTabs = () => {
 /** The three ways to add to the draft. */
 const FoodTabs = ({ tabs: { tab, setTab, refusals }, scrollRef }) => {
   const top = useRef(0);
-  // The keyboard leaves little room, and the results need it.
-  const handleSearchFocus = () => scrollRef.current.scrollTo({ y: top.current - space.s });
+  // A keyboard or a short screen leaves little room, and the results need it.
+  const handleNeedRoom = () => scrollRef.current?.scrollTo({ y: top.current - space.s });
   return (
     <>
       <View onLayout={({ nativeEvent }) => (top.current = nativeEvent.layout.y)}>
         <Segments options={TABS} value={tab} onChange={setTab} />
       </View>
-      {tab === 'describe' && <DescribeTab />}
-      {tab === 'search' && <SearchTab onFocus={handleSearchFocus} />}
+      {tab === 'describe' && <DescribeTab onNeedRoom={handleNeedRoom} />}
+      {tab === 'search' && <SearchTab onFocus={handleNeedRoom} />}
       {tab === 'quickAdd' && <QuickAddTab refusals={refusals} />}
     </>
   );

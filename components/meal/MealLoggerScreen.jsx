@@ -22,7 +22,8 @@ const Logger = ({ navigation }) => {
   const tabs = useFoodTabs();
   const { fields, allValid } = useLiveFields();
   const handleSave = async () => {
-    if (allValid() && tabs.readyToSave() && (await saveMeal())) leaveToDay(navigation, currentDraft().date);
+    if (allValid() && tabs.readyToSave() && (await saveMeal()))
+      leaveToDay(navigation, currentDraft().date, savedMealId ?? currentDraft().id);
   };
   const handlePastMeals = () => navigation.push('PastMeals', { date: currentDraft().date, intoDraft: true });
   return (

@@ -14,6 +14,7 @@ const MealWhen = () => {
       <Choice
         label="Meal"
         showLabel={false}
+        oneRow
         options={SLOTS}
         value={slot}
         onChange={(picked) => editDraft((draft) => ({ ...draft, slot: picked }))}

@@ -42,6 +42,7 @@ const MoodFields = ({ form }) => {
       ))}
       <Choice
         label="Part of day"
+        oneRow
         options={PARTS_OF_DAY}
         value={fields.partOfDay}
         clearable
