@@ -40,7 +40,7 @@ const answerErrors = (log) => (error, request, reply) => {
 };
 
 /** The server, not yet listening. `log(line)` never gets a request's text or address. */
-export const buildServer = async (config, log = console.error) => {
+const buildServer = async (config, log = console.error) => {
   const app = Fastify({
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

@@ -91,7 +91,10 @@ const TITLES = {
 
 /** Two lines of offers with their titles: meals and recipes, then activities and water. */
 export const useLogAgainOffers = (date) => {
-  const stored = useStored(useCallback((session) => loadOffers(session, date), [date]));
+  const stored = useStored(
+    useCallback((session) => loadOffers(session, date), [date]),
+    { secondary: true },
+  );
   const recipes = usePersonalFoods((personal) => personal.recipes);
   const waterUnit = useSettings((settings) => settings.waterUnit);
   return useMemo(() => {

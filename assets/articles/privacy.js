@@ -8,7 +8,7 @@ export const PRIVACY_ARTICLE = {
       'Your diary is stored on this device. There is no account, and the app has no adverts, analytics or tracking.',
     ],
     'The two things that are sent': [
-      'When you tap Parse while online, the text of that meal goes to the app’s server, which may pass it to an AI service to be split into foods. “Parse on this device only”, in Settings, turns that off.',
+      'When you tap Parse while online, the text of that meal goes to the app’s server, which may pass it to a language model to be split into foods. “Parse on this device only”, in Settings, turns that off.',
       'When you send feedback, the developer gets your text, the mood if you chose one, the screen’s name, the app’s version, the time and a random number for that message. Nothing from your diary is attached.',
       'Neither carries a name or an identifier of you or your phone. As with any connection, the server sees your internet address. So does a website whose link you open.',
     ],

@@ -3,15 +3,16 @@ import { Dimensions, View } from 'react-native';
 import { layout } from '../../styles/shared.js';
 import { useDayStep, useDayView } from '../../viewmodel/day.js';
 import { useSettings } from '../../viewmodel/settings.js';
+import BelowFold from '../common/BelowFold.jsx';
 import EmptyState from '../common/EmptyState.jsx';
 import Page from '../common/Page.jsx';
 import Swipe from '../common/Swipe.jsx';
 import LogAgainChips from '../recipes/LogAgainChips.jsx';
 import DayHeader from './DayHeader.jsx';
 import DayTiles from './DayTiles.jsx';
-import EntryCard from './EntryCard.jsx';
 import StatusChip from './StatusChip.jsx';
 import { EMPTY_DAY, tileFaces } from './tileFaces.js';
+import Timeline from './Timeline.jsx';
 import UnfinishedList from './UnfinishedList.jsx';
 
 const DayScreen = ({ navigation, route }) => {
@@ -34,21 +35,17 @@ const DayScreen = ({ navigation, route }) => {
             <DayTiles faces={tileFaces(view, settings)} date={date} />
             <UnfinishedList mealDrafts={view.mealDrafts.filter(onDate)} formDrafts={view.formDrafts.filter(onDate)} />
             {view.timeline.length === 0 && <EmptyState icon="sunny-outline" text={EMPTY_DAY} />}
-            {view.timeline.map(({ key, kind, entry }) => (
-              <View key={key} onLayout={mealId && entry.id === mealId ? handleSavedMealPlaced : undefined}>
-                <EntryCard kind={kind} entry={entry} />
-              </View>
-            ))}
+            <Timeline entries={view.timeline} watchedId={mealId} onPlaced={handleSavedMealPlaced} />
           </>
         )}
       </Swipe>
       {view && (
-        <>
+        <BelowFold>
           <LogAgainChips date={date} />
           <View style={layout.wrap}>
             <StatusChip date={date} status={view.day.status} spelledOut />
           </View>
-        </>
+        </BelowFold>
       )}
     </Page>
   );

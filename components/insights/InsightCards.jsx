@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { Text } from 'react-native';
 import { type } from '../../styles/shared.js';
 import { useSettings } from '../../viewmodel/settings.js';
+import BelowFold from '../common/BelowFold.jsx';
 import Card from '../common/Card.jsx';
 import EmptyState from '../common/EmptyState.jsx';
 import GradeMixBar from '../common/GradeMixBar.jsx';
@@ -30,11 +31,13 @@ const InsightCards = ({ span, first, insights }) => {
         <GradeMixBar mix={insights.gradeMix} height={16} />
         <Text style={type.muted}>Logged foods by grade, without plain water.</Text>
       </Card>
-      {['mood', 'energy'].map((track) => (
-        <RatingCard key={`${track} ${span} ${first}`} track={track} span={span} period={insights[track]} />
-      ))}
-      {cardsOf(food)}
-      {cardsOf(habits)}
+      <BelowFold>
+        {['mood', 'energy'].map((track) => (
+          <RatingCard key={`${track} ${span} ${first}`} track={track} span={span} period={insights[track]} />
+        ))}
+        {cardsOf(food)}
+        {cardsOf(habits)}
+      </BelowFold>
     </>
   );
 };

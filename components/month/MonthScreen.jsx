@@ -3,6 +3,7 @@ import { monthOf, shiftMonth } from '../../model/diary/calendar.js';
 import { layout } from '../../styles/shared.js';
 import { chooseLens, useMonthLens, useMonthView } from '../../viewmodel/month.js';
 import { useToday } from '../../viewmodel/today.js';
+import BelowFold from '../common/BelowFold.jsx';
 import Button from '../common/Button.jsx';
 import Page from '../common/Page.jsx';
 import Swipe from '../common/Swipe.jsx';
@@ -64,10 +65,10 @@ const MonthScreen = ({ navigation, route }) => {
         </MonthGrid>
       </Swipe>
       {view.rhythm && (
-        <>
+        <BelowFold>
           <RhythmCard rhythm={view.rhythm} length={view.days.length} alone={alone} onAlone={handleAlone} />
           <WeekdayCard rhythm={view.rhythm} alone={alone} />
-        </>
+        </BelowFold>
       )}
       {held && <DaySummarySheet monthDay={held} onOpen={handleOpen} onClose={() => setHeldDate(null)} />}
     </Page>

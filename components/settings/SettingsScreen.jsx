@@ -48,7 +48,7 @@ const SettingsScreen = () => {
         <ToggleRow
           title="Parse on this device only"
           label="Parse on this device only"
-          detail="Otherwise, when you tap Parse online, the text of that meal is sent to the app’s server, which may pass it to an AI service. Nothing else from your diary is sent."
+          detail="Otherwise, when you tap Parse online, the text of that meal is sent to the app’s server, which may pass it to a language model. Nothing else from your diary is sent."
           {...choiceOf('parseOnDeviceOnly')}
         />
       </Card>

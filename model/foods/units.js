@@ -3,7 +3,7 @@ export const ML_PER_VOLUME_UNIT = { ml: 1, cl: 10, dl: 100, l: 1000, floz: 29.57
 
 export const WEIGHT_UNITS = Object.keys(GRAMS_PER_WEIGHT_UNIT);
 export const VOLUME_UNITS = Object.keys(ML_PER_VOLUME_UNIT);
-export const MEASURE_UNITS = [...WEIGHT_UNITS, ...VOLUME_UNITS];
+const MEASURE_UNITS = [...WEIGHT_UNITS, ...VOLUME_UNITS];
 
 /** What a bare number can count, likeliest first. */
 export const COUNTED_UNITS = ['piece', 'slice', 'fillet', 'bar', 'stick', 'square', 'wedge', 'scoop', 'clove', 'leaf'];

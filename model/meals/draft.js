@@ -5,7 +5,7 @@ import { allItems, copyItems, replaceItems } from './tree.js';
 
 // A draft is a Meal row with a tree of `items`. Every edit gives a new draft, so Undo is the one before.
 
-export const slotAtHour = (hour) => {
+const slotAtHour = (hour) => {
   if (hour >= 5 && hour < 11) return 'breakfast';
   if (hour >= 11 && hour < 15) return 'lunch';
   return hour >= 17 && hour < 22 ? 'dinner' : 'snack';

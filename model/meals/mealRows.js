@@ -52,7 +52,7 @@ const itemSignature = (item) =>
       ].join('~');
 
 /** Equal for meals with the same foods, amounts and typed values, in any order. */
-export const signatureOf = (items) => items.map(itemSignature).sort().join('|');
+const signatureOf = (items) => items.map(itemSignature).sort().join('|');
 
 export const mealRows = (meal) => {
   const { items, ...row } = meal;

@@ -1,7 +1,7 @@
 import { journalRows, noteMatches } from '../diary/journal.js';
 import { loadDays } from './days.js';
 
-export const JOURNAL_PAGE_DAYS = 7;
+const JOURNAL_PAGE_DAYS = 7;
 
 const NOTE_BATCH_DAYS = 250;
 const AFTER_EVERY_DATE = '9999-99-99';

@@ -202,7 +202,6 @@ test('Search adds a default portion and stays, and two items combine and come ap
   await typeInto('Search foods', 'pindakaas');
   await tap(/^Add Pindakaas, Peanut butter,/);
   await typeInto('Search foods', 'manzana');
-  await new Promise((resolve) => setTimeout(resolve, 400));
   await tap(/^Add Manzana, Apple,/);
   const total = screen.getByTestId('meal-total').props.children;
   await tap(/^Apple, /);

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { blankRecipe, settledItems } from '../../model/meals/recipes.js';
 import { putMeal } from '../../model/storage/meals.js';
 import { putRecipe } from '../../model/storage/recipes.js';
@@ -57,6 +57,34 @@ test('yesterday’s breakfast is repeated with one tap from Home, with Undo; hol
   expect(screen.getByRole('heading', { name: 'Log a meal' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Eggs, Boiled egg/ })).toBeOnTheScreen();
   expect(await storedRows('Meal')).toHaveLength(1);
+});
+
+test('a double tap on Log again logs one meal, also when the second tap lands on another', async () => {
+  await launchApp(async (session) => {
+    for (const text of ['apple', 'pear']) await putMeal(session, mealOf(text, daysAgo(1)));
+  });
+  for (const chip of screen.getAllByRole('button', { name: /^Log again: / })) fireEvent.press(chip);
+  expect(await storedRows('Meal')).toHaveLength(3);
+});
+
+test('Log again adds water at once, and opens an activity prefilled', async () => {
+  const yesterday = { date: daysAgo(1), createdAt: new Date().toISOString() };
+  await launchApp(async (session) => {
+    await session.put('WaterEntry', [{ ...yesterday, id: 'water', ml: 330 }]);
+    await session.put('ActivityEntry', [
+      { ...yesterday, id: 'ride', type: 'Cycling', intensity: 'vigorous', minutes: 35 },
+    ]);
+  });
+  await tap('Log again: 330 ml of water');
+  expect((await storedRows('WaterEntry')).at(-1)).toMatchObject({ date: today(), ml: 330 });
+  await tap('Log again: Cycling 35 min');
+  expect(screen.getByLabelText('Duration (minutes)')).toHaveDisplayValue('35');
+  await tap('Save activity');
+  expect((await storedRows('ActivityEntry')).at(-1)).toMatchObject({
+    date: today(),
+    type: 'Cycling',
+    intensity: 'vigorous',
+  });
 });
 
 test('Log again on an older entry logs to today and says so', async () => {

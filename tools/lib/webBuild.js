@@ -5,6 +5,8 @@ import sirv from 'sirv';
 import { PROJECT_DIR, exportBundles } from './expo.js';
 
 const API_PATH = '/api';
+// An installed app has its code at hand, so a restart must not fetch and compile it again.
+const CACHE_SECONDS = 86400;
 const WEB_DIR = resolve(PROJECT_DIR, process.env.WEB_DIR ?? 'build/web');
 
 /** The web build that tests, screenshots and benchmarks use. It looks for its server beside itself. */
@@ -12,7 +14,7 @@ export const exportWebBuild = () => exportBundles(['web'], WEB_DIR, { EXPO_PUBLI
 
 /** Serves that build on loopback, and passes its API calls to the server at `apiUrl`, if there is one. */
 export const serveWebBuild = async (apiUrl) => {
-  const files = sirv(WEB_DIR);
+  const files = sirv(WEB_DIR, { maxAge: CACHE_SECONDS });
   const server = createServer((request, response) => {
     if (!request.url.startsWith(`${API_PATH}/`)) return files(request, response);
     if (!apiUrl) return request.destroy();

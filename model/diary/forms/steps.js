@@ -4,7 +4,7 @@ import { date } from '../schemas/fields.js';
 import { stepGoalField } from '../stepGoal.js';
 import { LIMITS } from '../vocabulary.js';
 
-export const stepsField = numberField({ max: LIMITS.steps, whole: true, unit: 'steps' });
+const stepsField = numberField({ max: LIMITS.steps, whole: true, unit: 'steps' });
 
 // The goal is only stored once it is `goalTyped`, so that an old draft cannot put back an old goal.
 const fieldsOf = (entry) => ({ date: entry.date, steps: fieldText(entry.steps), goal: '', goalTyped: false });

@@ -8,6 +8,13 @@ import { flushAutosaves } from '../../../viewmodel/autosave.js';
 import { diaryStore } from '../../../viewmodel/diary.js';
 import { dismissNotice } from '../../../viewmodel/notice.js';
 
+// A test taps faster than anyone, and the app would take two of its taps for a double tap.
+const PAUSE_BETWEEN_TAPS_MS = 500;
+const runningClock = performance.now.bind(performance);
+let pausedMs = 0;
+performance.now = () => runningClock() + pausedMs;
+const pause = () => (pausedMs += PAUSE_BETWEEN_TAPS_MS);
+
 export const today = () => dateOf(new Date());
 
 export const daysAgo = (days) => shiftDate(today(), -days);
@@ -30,6 +37,7 @@ export const renderApp = () => {
 
 /** Starts the whole app on Home. `seed(session)` fills the diary first. */
 export const launchApp = async (seed) => {
+  pause();
   const store = await openStore(await openDatabase());
   // The app would do this on a timer, in the middle of a test.
   await loadCatalogue(store, bundledFoods().catalogue);
@@ -53,6 +61,7 @@ export const restartApp = async () => {
 
 export const tap = async (name, role = 'button') => {
   const control = await screen.findByRole(role, { name });
+  pause();
   await act(async () => {
     fireEvent.press(control);
   });
