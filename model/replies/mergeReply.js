@@ -1,5 +1,4 @@
-import { gramsPerUnit } from '../foods/portions.js';
-import { ADDITION_UNITS, isMeasure } from '../foods/units.js';
+import { ADDITION_UNITS } from '../foods/units.js';
 import { relinkItem } from '../meals/itemEdits.js';
 import { itemFromPhrase } from '../meals/items.js';
 import { keyedPhrases } from '../meals/parsedText.js';
@@ -27,15 +26,15 @@ const namesBetterFood = (phrase, item) => {
   return !item.unsure && item.food.group === phrase.food.group && hasAllWordsOf(item.label, phrase.label);
 };
 
-/** "2 eggs (120 g)" and "a large bowl" say more about the weight than their count and unit do. */
-const hasStatedWeight = ({ food, quantity, unit, grams, amountAssumed }) =>
-  !amountAssumed && grams != null && !isMeasure(unit) && Math.abs(grams - quantity * gramsPerUnit(food, unit)) > 1;
+/** The link is the server's guess and not the person's choice, so it is never remembered. */
+const linkedByReply = (row, food, lang, linkUnsure) => ({
+  ...relinkItem(row, food, lang),
+  linkChosen: false,
+  linkUnsure,
+});
 
-const withReplyFood = (row, phrase, item, { lang }) => {
-  if (!namesBetterFood(phrase, item) || item.food.id === row.foodId) return row;
-  const relinked = { ...relinkItem(row, item.food, lang), linkUnsure: true };
-  return hasStatedWeight(phrase) ? { ...relinked, grams: row.grams } : relinked;
-};
+const withReplyFood = (row, phrase, item, { lang }) =>
+  namesBetterFood(phrase, item) && item.food.id !== row.foodId ? linkedByReply(row, item.food, lang, true) : row;
 
 /** Not for a stated amount, a splash or spread that the text implies, or an amount of some other food. */
 const takesAmount = (row, phrase, item) =>
@@ -56,8 +55,8 @@ const partsOf = (row, phrase, items, context) => {
   if (!isDoubtful(phrase) || hasStatedAmount(phrase) || !items.every((item) => item.food)) return [row];
   return items.map((item) => {
     const blank = itemFromPhrase({ label: item.label, unit: null, amountAssumed: true }, context);
-    const part = relinkItem({ ...blank, phraseKey: phrase.key }, item.food, context.lang);
-    return withReplyAmount({ ...part, linkUnsure: item.unsure }, phrase, item);
+    const part = linkedByReply({ ...blank, phraseKey: phrase.key }, item.food, context.lang, item.unsure);
+    return withReplyAmount(part, phrase, item);
   });
 };
 

@@ -49,6 +49,11 @@ describe('a reply that is taken', () => {
     assert.equal(items[2], draft.items[2]);
   });
 
+  test('links a closer kind of food, which is not remembered as the person’s choice', () => {
+    const [eggs] = parsed(MEAL).merge(replyOf(['fried eggs', 2, 'piece', 100], TOAST, COFFEE)).items;
+    assert.deepEqual([eggs.food.nameEn, eggs.linkUnsure, eggs.linkChosen], ['Fried egg', true, false]);
+  });
+
   test('changes nothing more the second time, or when the text is parsed again', () => {
     const { merge } = parsed(MEAL);
     const reply = replyOf(EGGS, TWO_TOASTS, COFFEE);
