@@ -3,6 +3,7 @@
 import { isUnweighed, wordsOf } from './compounds.js';
 import { mergeAmounts } from './items.js';
 import { hasNonFoodEnding } from './phrasebook.js';
+import { isWord } from './terms.js';
 
 const FEWEST_CHATTER_TERMS = 2;
 const FEWEST_GRAMMAR_TERMS = 2;
@@ -18,7 +19,8 @@ export const isSentence = (terms) => {
 const isGuess = ({ match }) => match && !match.isComplete && !match.named.some(({ facts }) => facts.isFood);
 
 /** "Beautifully presented", "from frozen": only describing words, or words whose ending no food has. */
-const namesNothing = (item, { lang }) => !item.match && wordsOf(item).every(({ text }) => hasNonFoodEnding(text, lang));
+const namesNothing = (item, { lang }) =>
+  !item.match && wordsOf(item).every(({ text, is }) => is.part || hasNonFoodEnding(text, lang));
 
 /** The "hefty" of "a hefty 300 g steak". */
 const describesAmount = (item, next) =>
@@ -34,6 +36,16 @@ const refersBack = (item, earlier, { foodOf }) =>
       foodOf(other) === foodOf(item) &&
       (item.article.definite || (other.joiner !== 'with' && other.joiner !== 'on' && other.joiner !== 'and')),
   );
+
+/** "A Fanta, a fizzy orange drink" and "crackers, specifically Ritz" name one food twice. */
+const restates = (item, previous, { foodOf, lexicon, isSentence }) => {
+  if (!isSentence || !item.match || !previous?.match || !previous.amount) return false;
+  const isAside = item.amount ? item.joiner === 'comma' : ['comma', 'break', 'like'].includes(item.joiner);
+  if (!isAside || !isUnweighed(item)) return false;
+  const isKnown = ({ word }) => lexicon.foodsWith(word).has(previous.match.name.position);
+  const isOfSort = foodOf(item).group === foodOf(previous).group && item.match.named.filter(isWord).every(isKnown);
+  return isOfSort || foodOf(item) === foodOf(previous);
+};
 
 /** "Milk, measured at 30 ml": what an aside says of amounts belongs to the food before it. */
 const takeOver = (item, aside) => ({
@@ -51,7 +63,8 @@ export const setAside = (allItems, context) => {
     const isAside = context.isSentence
       ? namesNothing(item, context) || describesAmount(item, items[index + 1])
       : !item.match && !item.amount && wordsOf(item).length === 0;
-    if (!isAside && !refersBack(item, kept, context)) kept.push(item);
+    const isRepeat = refersBack(item, kept, context) || restates(item, kept[kept.length - 1], context);
+    if (!isAside && !isRepeat) kept.push(item);
     else if (kept.length > 0) kept.push(takeOver(kept.pop(), item));
   }
   return kept.length > 0 ? kept : items;

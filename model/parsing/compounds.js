@@ -3,6 +3,7 @@ import { isLiquid } from '../foods/portions.js';
 import { isBareArticle, mergeAmounts } from './items.js';
 import { LANGUAGES } from './languages/index.js';
 import { bestOfNames, namesOfFoods, namesWithin } from './matching.js';
+import { nearestDish } from './nearestDish.js';
 import { headKind } from './phrasebook.js';
 import { isFoodTerm, isWord } from './terms.js';
 
@@ -56,6 +57,9 @@ export const headOf = (item, { foodOf, lang: textLang }) => {
 const isFilling = ({ group, category, sugar100 }) =>
   FILLING_GROUPS.includes(group) || category === 'cheese' || (group === 'fruit' && sugar100 < MOST_SAVOURY_SUGAR);
 
+/** A salad is served beside a dish, though it is in a group of fillings. */
+export const isSalad = (item, { foodOf }) => /salad|slaw/i.test(foodOf(item)?.nameEn ?? '');
+
 /** Whether a food of this sort could be named after the part. */
 export const mayContain = (head, part, context) => {
   const group = context.foodOf(part)?.group;
@@ -94,6 +98,15 @@ const savouryInstead = (sweet, names, terms, head, context) => {
   return { ...sweet, name: lexicon.entriesOf(commonest)[0], isComplete: false };
 };
 
+/** In a "ham submarine sandwich" the filling says more about the food than the rarer word for its shape. */
+const withFilling = (match, names, terms, head, context) => {
+  if (!(match?.named.length > 1) || !headKind(match.name.words.join(' '), match.name.lang)) return match;
+  const others = terms.filter((term) => term === head.term || !match.named.includes(term));
+  const filled = bestOfNames(names, others, context, head.term);
+  const namesFilling = filled?.named.some((term) => term !== head.term && isWord(term) && term.facts.isFood);
+  return namesFilling ? { ...filled, isComplete: false } : match;
+};
+
 /** The best one food for all of the items' words. With `keepsHead`, only foods of the head's sort compete. */
 export const linkAsOne = (items, head, context, { keepsHead }) => {
   const { lexicon, foodOf } = context;
@@ -106,7 +119,8 @@ export const linkAsOne = (items, head, context, { keepsHead }) => {
     ...namesWithin(terms, context),
     ...namesOfFoods(likelyFoods(terms, keepsHead && head.term, lexicon), terms, lexicon),
   ].filter(keepsHead ? hasHead : isAsWet);
-  const match = bestOfNames(names, terms, context, head.term);
+  const best = bestOfNames(names, terms, context, head.term);
+  const match = nearestDish(withFilling(best, names, terms, head, context), head, context);
   const isSweetGuess = head.kind === 'dishes' && foodOf({ match })?.group === 'sweets' && !explainsEveryFood(match);
   const isSavoury = items.some((item) => SAVOURY_GROUPS.includes(foodOf(item)?.group));
   return isSweetGuess && isSavoury ? savouryInstead(match, names, terms, head, context) : match;

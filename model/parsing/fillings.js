@@ -1,8 +1,17 @@
 // What follows "of", "with" or "on" is a food of its own, unless it says what the food before it is made of:
 // "zumo de kiwi", "a sandwich filled with tuna, on rye bread". Counting it again would double the dish.
-import { defaultPortion } from '../foods/portions.js';
+import { defaultPortion, listedGrams } from '../foods/portions.js';
 import { words } from '../foods/text.js';
-import { explainsEveryFood, headOf, isUnweighed, joinItems, linkAsOne, mayContain, wordsOf } from './compounds.js';
+import {
+  explainsEveryFood,
+  headOf,
+  isSalad,
+  isUnweighed,
+  joinItems,
+  linkAsOne,
+  mayContain,
+  wordsOf,
+} from './compounds.js';
 import { ingredientWords } from './wordFacts.js';
 
 const MOST_PARTS = 5;
@@ -18,6 +27,17 @@ const WATERY_KCAL = 10;
 
 const isDish = (food) => food?.group === 'dishes';
 const isHandHeld = (food) => isDish(food) && defaultPortion(food)?.unit === 'piece';
+const isEatenByPiece = (food) => isDish(food) && ['piece', 'slice'].includes(defaultPortion(food)?.unit);
+const hasTie = ({ terms }) => terms.some(({ kind }) => kind === 'joiner');
+
+/** Peas go in a pasta dish, but beside a burger. */
+const isPartOfDish = (part, dish, context) =>
+  Boolean(part.match) &&
+  !part.article.some &&
+  !isSalad(part, context) &&
+  mayContain({ isSavoury: true }, part, context) &&
+  (!isHandHeld(dish) || listedGrams(context.foodOf(part), 'topping') !== null);
+
 const gramsOf = ({ amount }) => (amount?.measure?.unit === 'g' ? amount.measure.quantity : 0);
 
 /** "Caesar salad with chicken", where the salad that was found is the Chicken Caesar salad. */
@@ -71,7 +91,15 @@ const matchForContents = (host, parts, head, context) => {
   // A weight takes in the filling, also where the catalogue's dish has another.
   const isMeasured = host.amount?.measure || (isSentence && host.amount && foodOf(host).kcal100 > WATERY_KCAL);
   const isWeighedWhole = tie === 'madeOf' && isMeasured && parts.every((part) => part.joiner !== 'with');
-  return holding ?? (isWeighedWhole ? matches[0] : null);
+  // So does that of a pizza or burrito for its toppings, and that of a dish for the rest of the list in its name.
+  const isTopped =
+    isEatenByPiece(foodOf(host)) || (isDish(foodOf({ match: matches[0] })) && (!isDish(foodOf(host)) || hasTie(host)));
+  const isWeighedWithParts =
+    isSentence &&
+    (host.amount?.measure || host.amount?.unit) &&
+    isTopped &&
+    parts.every((part) => isPartOfDish(part, foodOf(host), context));
+  return holding ?? (isWeighedWhole || isWeighedWithParts ? matches[0] : null);
 };
 
 const matchForSandwich = (host, parts, context) => {

@@ -102,7 +102,7 @@ const addClause = (state, clause) => {
   first.joiner = state.joiner ?? first.joiner;
   first.isNegated = state.isNegated;
   first.followsNor = state.followsNor;
-  first.amount ??= state.waiting;
+  first.amount ??= state.waiting && { ...state.waiting, isDetached: true };
   state.items.push(...items);
   Object.assign(state, { joiner: null, isNegated: false, followsNor: false, waiting: null });
 };

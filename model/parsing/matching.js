@@ -56,10 +56,10 @@ export const bestOfNames = (names, terms, context, head = null) => {
   return best;
 };
 
-/** A word that only a table's description has, such as a brand, stands for the most popular of its few foods. */
+/** Rare words that one table description has together stand for its food. One alone, like "grandma's", does not. */
 const matchByDescription = (terms, known, { lexicon }) => {
   const rarity = known.reduce((sum, { facts }) => sum + facts.rarity, 0);
-  const isTelling = rarity >= TELLING_RARITY && known.some(({ facts }) => !facts.isName);
+  const isTelling = known.length > 1 && rarity >= TELLING_RARITY && known.some(({ facts }) => !facts.isName);
   const [position] = isTelling ? foodsWithAll(known, lexicon) : [];
   if (position === undefined) return null;
   const leftOver = terms.filter((term) => isFoodTerm(term) && !known.includes(term));

@@ -1,25 +1,39 @@
 // Foods side by side are a list ("steak egg mushroom") unless the first ones describe the last: "parsnip and leek
 // soup", or any "marshmallow cookie" in a written-out sentence.
+import { defaultPortion } from '../foods/portions.js';
 import {
   explainsEveryFood,
   follows,
   headOf,
   isPlural,
+  isSalad,
   joinItems,
   joinUnderHead,
   linkAsOne,
   mayContain,
+  wordsOf,
 } from './compounds.js';
+import { isBareArticle } from './items.js';
 import { LANGUAGES } from './languages/index.js';
 import { joinPair } from './pairs.js';
 
 const MOST_MODIFIERS = 4;
+const MOST_SEASONING_KCAL = 15;
 const MOST_TERMS = 14;
 const ANIMAL_GROUPS = ['meat', 'fish'];
 const PLANT_GROUPS = ['vegetables', 'pulses', 'sauces'];
 
 const isFilling = (item, context) =>
   mayContain({ isSavoury: true }, item, context) && context.foodOf(item)?.group !== 'bread';
+
+const mayDescribe = (item, context) =>
+  !LANGUAGES[context.lang].headFirst && !isPlural(item, context) && !isSalad(item, context);
+
+/** A herb, spice or hot sauce: leaving its own portion out changes no total. */
+const isSeasoning = (food) =>
+  food.group === 'sauces' && (defaultPortion(food)?.grams * food.kcal100) / 100 <= MOST_SEASONING_KCAL;
+
+const asGuess = (match) => ({ ...match, isComplete: false });
 
 const areAlike = (a, b, { foodOf }) => {
   const groups = [foodOf(a)?.group, foodOf(b)?.group];
@@ -91,13 +105,13 @@ const joinInSentence = (parts, head, context) => {
 };
 
 /**
- * Whoever puts commas between foods means one food by "rice, sweet potato pakora": a singular flavour or filling, and
- * then something that is made of such things.
+ * Two foods that stand alone between separators are one, as in "rice, sweet potato pakora", if the first is a singular
+ * flavour or filling and the second is made of such things.
  */
-const joinBetweenCommas = (previous, item, next, head, context) => {
+const joinLonePair = (previous, item, next, head, context) => {
   const [part, food] = [previous, item].map(context.foodOf);
-  const isWholeClause = context.usesCommas && !(next && follows(next));
-  if (!isWholeClause || !part || !food || LANGUAGES[context.lang].headFirst || isPlural(previous, context)) return null;
+  if ((next && follows(next)) || !part || !food || !mayDescribe(previous, context)) return null;
+  if (isSeasoning(part) && food.group !== 'sauces') return joinItems([previous, item], asGuess(item.match));
   const isMade = food.group === 'dishes' || (head.kind === 'flavoured' && !head.isBare);
   const fits = mayContain(head, previous, context) || (food.group === 'dishes' && part.group === 'starches');
   const match = isMade && fits ? linkAsOne([previous, item], head, context, { keepsHead: true }) : null;
@@ -105,16 +119,32 @@ const joinBetweenCommas = (previous, item, next, head, context) => {
     match &&
     joinItems(
       [previous, item],
-      item.match.named.every((term) => match.named.includes(term)) ? match : { ...item.match, isComplete: false },
+      item.match.named.every((term) => match.named.includes(term)) ? match : asGuess(item.match),
     )
   );
+};
+
+/** "Pork and lentil stew" is one stew, though the catalogue knows lentil stew. */
+const joinFirstFilling = (previous, item, context) => {
+  if (item.joiner !== 'and' || item.amount || !previous.match || !item.match) return null;
+  const head = headOf(item, context);
+  const [first] = item.terms;
+  const opensWithFilling = first !== head.term && first.facts?.isFood && !head.isBare && !head.isShell;
+  const isCounted = previous.amount && !isBareArticle(previous.amount);
+  const isBareFilling =
+    wordsOf(previous).length === 1 && mayDescribe(previous, context) && isFilling(previous, context);
+  if (head.kind !== 'dishes' || !opensWithFilling || !isBareFilling || isCounted) return null;
+  const standsApart = ['with', 'on', 'madeOf'].includes(previous.joiner) || context.foodOf(previous).group === 'eggs';
+  if (standsApart) return null;
+  const match = linkAsOne([previous, item], head, context, { keepsHead: true });
+  return match && joinItems([previous, item], match);
 };
 
 /** The item joined with those before it that belong to it, and how many those are; or null. */
 const joinBack = (before, item, next, context) => {
   const previous = before[before.length - 1];
   if (!previous || previous.terms.length >= MOST_TERMS) return null;
-  const pair = joinPair(previous, item, context);
+  const pair = joinPair(previous, item, context) ?? joinFirstFilling(previous, item, context);
   if (pair) return { whole: pair, count: 1 };
   if (!follows(item)) return null;
 
@@ -126,7 +156,7 @@ const joinBack = (before, item, next, context) => {
     count > 0 && ((inSentence > 0 && joinInSentence(parts, head, context)) || joinInNote(parts, head, context));
   if (whole) return { whole, count };
   const opensClause = before.length === 1 || previous.joiner !== null;
-  const between = opensClause && joinBetweenCommas(previous, item, next, head, context);
+  const between = opensClause && joinLonePair(previous, item, next, head, context);
   return between && { whole: between, count: 1 };
 };
 

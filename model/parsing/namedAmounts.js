@@ -7,7 +7,7 @@ import { isPlural, isUnweighed, joinItems, wordsOf } from './compounds.js';
 const unitInWords = (item, food) => {
   const isListed = (unit) => listedGrams(food, unit) !== null;
   const unitOf = (term) => {
-    const isInName = item.match?.named.includes(term);
+    const isInName = item.match?.named.includes(term) || food?.nameEn.endsWith(` ${term.word}`);
     if (term.is.whole) return !isInName && isListed('whole') ? 'whole' : null;
     const unit = term.is.namedUnit;
     // A peanut butter cup is no cupful, but "une grappe de raisin" is a bunch.
@@ -26,7 +26,7 @@ const gramsOfCountedPart = (item, food, context) => {
   return part && part !== food && part.group === food.group ? item.amount.count * listedGrams(part, 'piece') : null;
 };
 
-const withGrams = (item, grams) => ({
+export const withGrams = (item, grams) => ({
   ...item,
   amount: {
     ...item.amount,

@@ -3,6 +3,7 @@ import { follows, headOf, isPlural, isUnweighed, joinItems, joinUnderHead, linkA
 import { LANGUAGES } from './languages/index.js';
 
 const CUT_GROUPS = ['fruit', 'vegetables'];
+const SHAPE_GROUPS = ['eggs', 'meat', 'fish'];
 
 const isOnlyUnit = (item) => item.terms.every(({ is }) => is.namedUnit);
 
@@ -34,6 +35,17 @@ const cutAfterFood = (first, second, context) =>
     ? joinItems([first, second], first.match)
     : null;
 
+/** A "chocolate egg" and a "huevo de chocolate" are chocolate. Fruit in the plural is eaten beside it. */
+const mouldedSweet = (first, second, context) => {
+  const { headFirst, moulded } = LANGUAGES[context.lang];
+  const [sweet, shape] = headFirst ? [second, first] : [first, second];
+  const isTied = headFirst ? ['of', 'on'].includes(second.joiner) && !second.amount : follows(second);
+  if (!isTied || !sweet.match || sweet.terms.length > 1 || !moulded.test(sweet.terms[0].word)) return null;
+  const group = context.foodOf(shape)?.group;
+  const isShape = SHAPE_GROUPS.includes(group) || (group === 'fruit' && !headFirst && !isPlural(shape, context));
+  return isShape ? joinItems([first, second], { ...sweet.match, isComplete: false }) : null;
+};
+
 /** The "filete" of "filete de pollo a la plancha" is no steak. */
 const cutBeforeFood = (first, second) =>
   second.joiner === 'of' && second.match && !second.amount && isOnlyUnit(first)
@@ -62,7 +74,7 @@ const foodAfterLeadIn = (first, second, context) => {
   return isOne ? joinUnderHead([first, second], headOf(second, context), context) : null;
 };
 
-const RULES = [sortAfterName, cutAfterFood, cutBeforeFood, sourceAfterFood, foodAfterLeadIn];
+const RULES = [sortAfterName, cutAfterFood, mouldedSweet, cutBeforeFood, sourceAfterFood, foodAfterLeadIn];
 
 export const joinPair = (first, second, context) =>
   RULES.reduce((joined, rule) => joined ?? rule(first, second, context), null);

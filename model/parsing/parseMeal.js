@@ -58,7 +58,7 @@ const toPhrase = (entry, addition, context) => {
   const { item, label, food, linkUnsure } = entry;
   const { quantity, unit, grams } = addition ? portionOf(food, addition.quantity, addition.unit) : entry;
   const without = item.denied.map((denied) => labelOf(denied, context));
-  const amountAssumed = !entry.isStated && quantity !== null;
+  const amountAssumed = (!entry.isStated || Boolean(item.isShare)) && quantity !== null;
   return {
     key: keyOf(label, item.amount, without),
     label,

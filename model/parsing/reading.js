@@ -12,6 +12,7 @@ import { readNamedAmounts } from './namedAmounts.js';
 import { SURE_TYPO_COST } from './nameScore.js';
 import { applyNegations } from './negation.js';
 import { readPieces } from './pieces.js';
+import { shareWeights } from './sharedWeights.js';
 import { joinSplitWords } from './splitWords.js';
 import { readTerms } from './terms.js';
 import { tokenize } from './tokens.js';
@@ -27,10 +28,9 @@ export const readText = (typed, { foods, lang }) => {
     tokens,
   );
   context.isSentence = isSentence(terms);
-  context.usesCommas = terms.some(({ kind, text }) => kind === 'mark' && text === ',');
   const pieces = readPieces(readAmounts(terms), context);
   const { items, loneAmount } = readItems(pieces);
-  const stages = [applyNegations, joinModifiers, setAside, joinFillings, readNamedAmounts];
+  const stages = [applyNegations, joinModifiers, setAside, joinFillings, readNamedAmounts, shareWeights];
   return { context, terms, pieces, loneAmount, items: stages.reduce((found, stage) => stage(found, context), items) };
 };
 

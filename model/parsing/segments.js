@@ -39,7 +39,8 @@ const weighSpan = (run, start, end, names, context) => {
   if (isOnlySoft && (isFoodTerm(run[start - 1]) || isFoodTerm(run[end]))) return null;
   if (terms.some(({ is }) => is.some) || swallowsUnknown(run, start, end, context)) return null;
   const found = matchTerms(terms, names, context);
-  const isName = found && (found.named.length > 1 || found.named[0]?.facts.isExactFood);
+  const isName =
+    found && (found.named.length > 1 || (found.named[0]?.facts.isExactFood && !found.named[0].is.alteration));
   const match = !isOnlySoft || isName ? found : null;
 
   const isHead = terms.length === 1 && terms[0].facts.forms.some((form) => headKind(form, context.lang));

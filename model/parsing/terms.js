@@ -51,7 +51,7 @@ const readPhrase = (tokens, index, { text, lexicon, lang }) => {
     const facts = wordFacts(lexicon, token.text);
     // "Thé" with its accent, or a "the" that nothing follows, is tea in any language.
     const isLoneArticle =
-      own?.the && (NON_ASCII.test(text.slice(token.start, token.end)) || tokens[end]?.type !== 'word');
+      own?.the && (NON_ASCII.test(text.slice(token.start, token.end)) || (tokens[end]?.type ?? 'mark') === 'mark');
     if (facts.isOwnFood || (facts.isFood && (!own || isLoneArticle))) return null;
     return { end, is: own ?? Object.values(roles)[0] };
   }

@@ -91,6 +91,7 @@ export const es = {
   flavoured: `zumo, jugo, té, infusión, refresco, agua, bebida, licor, bizcocho, galleta, magdalena, barrita, pan,
     yogur, helado, flan, mermelada, salsa, aceite, vinagre, harina, puré, queso, leche, salchicha`,
   nonFoodEnding: /..(mente|ando|iendo|cion|dad)$/,
+  moulded: /^(chocolate|mazapan)$/,
   pluralEnding: /s$/,
   headFirst: true,
   descriptors: `fresco, fresca, frescos, frescas, crudo, cruda, crudos, crudas, cocido, cocida, cocidos, cocidas,

@@ -85,6 +85,7 @@ export const fr = {
   flavoured: `jus, thé, tisane, infusion, sirop, boisson, eau, gâteau, biscuit, barre, yaourt, glace, compote,
     confiture, crème, huile, vinaigre, farine, purée, fromage, lait, saucisse, terrine`,
   nonFoodEnding: /..(ment|tion|ait|aient)$/,
+  moulded: /^(chocolat|massepain)$/,
   pluralEnding: /[sx]$/,
   headFirst: true,
   descriptors: `frais, fraîche, fraîches, cru, crue, crus, crues, cuit, cuite, cuits, cuites, bouilli, grillé, grillée,

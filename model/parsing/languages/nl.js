@@ -110,6 +110,7 @@ export const nl = {
   flavoured: `sap, sapje, thee, limonade, siroop, koek, koekje, gebak, reep, brood, vla, kwark, ijs, ijsje, saus, olie,
     azijn, poeder, meel, worst, pap, puree, moes`,
   nonFoodEnding: /..(lijk|lijke|heid|ing|end|ende)$/,
+  moulded: /^(chocolade|marsepein|marsepeinen)$/,
   pluralEnding: /(s|en)$/,
   headFirst: false,
   descriptors: `vers, verse, rauw, rauwe, gekookt, gekookte, ongekookt, ongekookte, gebakken, gegrild, gegrilde,
