@@ -3,10 +3,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { bundledFoods } from '../../../model/foods/bundled.js';
+import { LANGUAGES } from '../../../model/foods/names.js';
 import { SOURCE_NAMES } from '../../../model/foods/sources.js';
 import { gradeFood } from '../../../model/nutrition/foodGrade.js';
 import { readEntries } from '../../../tools/catalogue/entries.js';
-import { LANGUAGES, nameKey } from '../../../tools/catalogue/names.js';
+import { nameKey } from '../../../tools/catalogue/names.js';
 import { sum } from '../../../tools/catalogue/numbers.js';
 
 const { catalogue } = bundledFoods();
