@@ -37,9 +37,4 @@ export const DATA_CREDITS = [
     text: 'Swiss Food Composition Database V 7.0, Federal Food Safety and Veterinary Office, naehrwertdaten.ch.',
     url: 'https://naehrwertdaten.ch/en/downloads/',
   },
-  {
-    title: 'Fineli',
-    text: 'Portion weights adapted from Fineli, © Finnish Institute for Health and Welfare (THL), CC BY 4.0 (https://creativecommons.org/licenses/by/4.0/). Some weights were rounded and applied to similar foods.',
-    url: 'https://fineli.fi/fineli/en/avoin-data',
-  },
 ];

@@ -68,6 +68,15 @@ test('at least 16 cuisines have 15 foods, Dutch, Spanish and French among them',
   assert.ok(['dutch', 'spanish', 'french'].every((cuisine) => full.includes(cuisine)));
 });
 
+test('each of the 1,000 most eaten foods has a synonym', () => {
+  const mostEaten = [...foods].sort((one, other) => other.popularity - one.popularity).slice(0, 1000);
+  const bare = mostEaten.filter((food) => LANGUAGES.every((lang) => namesOf(food, lang).length === 1));
+  assert.deepEqual(
+    bare.map((food) => food.nameEn),
+    [],
+  );
+});
+
 test('at least 20 foods lack sodium, and each has an estimate but no grade', () => {
   const lacking = foods.filter((food) => food.sodiumMg100 === null);
   assert.ok(lacking.length >= 20);
