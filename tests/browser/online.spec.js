@@ -54,8 +54,11 @@ test('acceptance 11: feedback written offline is sent at the next start online',
   await context.setOffline(true);
   await sendFeedback(page, 'Grades are easy to read.');
   await expect(text(page, /^Queued · /)).toBeVisible();
+  // Chromium can lift its emulated offline state while the page is leaving, which would send it before the restart.
+  await context.route('**/api/feedback', (route) => route.abort());
   await page.goto('about:blank');
   await context.setOffline(false);
+  await context.unrouteAll();
   expect(server.feedback()).toEqual([]);
 
   await openApp(page);
