@@ -22,3 +22,6 @@ export const fold = (text) => {
 
 /** The folded words of a text. "Shepherd's pie" gives shepherds, pie; "jus d'orange" gives jus, d, orange. */
 export const words = (text) => fold(text).replace(POSSESSIVE, 's').match(WORD) ?? [];
+
+/** Equal for texts that differ only in case, accents, spacing or punctuation. */
+export const wordsKey = (text) => words(text).join(' ');

@@ -1,4 +1,4 @@
-import { words } from '../foods/text.js';
+import { wordsKey } from '../foods/text.js';
 import { itemFigures } from '../nutrition/itemFigures.js';
 import { searchTextOf } from './pastSearch.js';
 import { isParent } from './tree.js';
@@ -41,9 +41,9 @@ export const itemsFromRows = (rows) => {
 
 const itemSignature = (item) =>
   isParent(item)
-    ? `${words(item.label).join(' ')}(${signatureOf(item.children)})`
+    ? `${wordsKey(item.label)}(${signatureOf(item.children)})`
     : [
-        item.foodId ?? (words(item.label).join(' ') || item.label),
+        item.foodId ?? (wordsKey(item.label) || item.label),
         item.grams ?? `${item.quantity}${item.unit}`,
         itemFigures(item).kcal,
         ...Object.keys(item.overrides)

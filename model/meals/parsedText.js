@@ -1,6 +1,6 @@
 import { shiftDate } from '../diary/dates.js';
 import { capitalise } from '../diary/format.js';
-import { words } from '../foods/text.js';
+import { wordsKey } from '../foods/text.js';
 import { gramsOf, scaleItem, setQuantity, setUnit } from './amounts.js';
 import { forgetSpentRecipe, moveDraft } from './draft.js';
 import { itemFromPhrase, phraseAmount } from './items.js';
@@ -21,7 +21,7 @@ export const keyedPhrases = (phrases) => {
 
 /** "1 egg" and "2 eggs" are about the same food. A recipe is many, and is written out afresh. */
 const sameFood = (one, other) =>
-  one.food ? one.food.id === other.food?.id && !one.food.recipe : words(one.label).join() === words(other.label).join();
+  one.food ? one.food.id === other.food?.id && !one.food.recipe : wordsKey(one.label) === wordsKey(other.label);
 
 /** A corrected item whose phrase now has another amount: the amount follows the text, the corrections stay. */
 const followAmount = (item, phrase) => {

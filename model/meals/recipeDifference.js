@@ -1,5 +1,5 @@
 import { countOf, formatKcal, listOf } from '../diary/format.js';
-import { words } from '../foods/text.js';
+import { wordsKey } from '../foods/text.js';
 import { itemFigures } from '../nutrition/itemFigures.js';
 import { amountText } from './amounts.js';
 import { inSentence, summariseItems } from './figures.js';
@@ -12,7 +12,7 @@ const TOLERANCE = 0.002;
 const close = (one, other) =>
   one === other || (one != null && other != null && Math.abs(one - other) <= TOLERANCE * Math.max(one, other));
 
-const labelKey = (item) => words(item.label).join(' ');
+const labelKey = (item) => wordsKey(item.label);
 const sameFood = (one, other) =>
   one.foodId === other.foodId && (one.foodId != null || labelKey(one) === labelKey(other));
 const sameAmount = (one, other) =>

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { formatDate } from '../diary/format.js';
 import { numberField, textField } from '../diary/numbers.js';
 import { LIMITS } from '../diary/vocabulary.js';
-import { words } from '../foods/text.js';
+import { wordsKey } from '../foods/text.js';
 import { sumKnown, tidy } from '../nutrition/totals.js';
 import { gramsOf, scaleItem } from './amounts.js';
 import { itemRows, itemsFromRows } from './mealRows.js';
@@ -66,7 +66,7 @@ export const blankRecipe = (id, now) => ({
   createdAt: now.toISOString(),
 });
 
-const nameKey = (name) => words(name).join(' ') || name.trim();
+const nameKey = (name) => wordsKey(name) || name.trim();
 
 const isTaken = (name, recipes) => recipes.some((recipe) => nameKey(recipe.name) === nameKey(name));
 

@@ -1,11 +1,11 @@
 // Links one label to a food: for server replies, and for the choices that Relink offers.
-import { words } from '../foods/text.js';
+import { wordsKey } from '../foods/text.js';
 import { isUnsure, readText } from './reading.js';
 
 const LONGEST_LABEL = 200;
 
 /** Labels that differ only in case, accents, spacing or punctuation share a key. */
-export const linkKey = (label) => words(label).join(' ');
+export const linkKey = wordsKey;
 
 /** The food that the person chose for this label before, if it still exists. */
 export const rememberedFood = (label, { foods, links }) => {

@@ -1,5 +1,5 @@
 // The language files, compiled into one table of phrases. A phrase has, per language, its roles: {role: value}.
-import { fold, words } from '../foods/text.js';
+import { fold, words, wordsKey } from '../foods/text.js';
 import { LANGUAGES } from './languages/index.js';
 
 const SAME_NAMED_LISTS = `point range times one whole percent clock and with madeOf on from like without nor of the some
@@ -106,7 +106,7 @@ export const numberSpellings = (word) => {
 };
 
 const headsOf = (language) =>
-  ['dishes', 'flavoured'].flatMap((kind) => listEntries(language[kind]).map((head) => [words(head).join(' '), kind]));
+  ['dishes', 'flavoured'].flatMap((kind) => listEntries(language[kind]).map((head) => [wordsKey(head), kind]));
 
 let heads = null;
 

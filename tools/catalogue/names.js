@@ -1,7 +1,7 @@
-import { words } from '../../model/foods/text.js';
+import { wordsKey } from '../../model/foods/text.js';
 
 /** Names that differ only in case, accents or punctuation are one name to search. */
-export const nameKey = (name) => words(name).join(' ');
+export const nameKey = wordsKey;
 
 export const distinctNames = (names) => {
   const keys = names.map(nameKey);
