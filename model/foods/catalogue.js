@@ -1,5 +1,6 @@
 // The bundled catalogue is {version, medianSodiumMg, rows}. A row is a flat array, so that loading it makes
-// one object per food: [id, English, Dutch, Spanish and French names, portions, ingredients, ...PLAIN_FIELDS].
+// one object per food: [id, English, Dutch, Spanish and French names, portions, ingredients, the id of the source
+// row where that is not the food's own, ...PLAIN_FIELDS].
 
 const PLAIN_FIELDS = [
   'group',
@@ -37,6 +38,11 @@ export const sourceOfId = (id) => {
   return { table, code };
 };
 
+const otherRowId = ({ id, source }) => {
+  const rowId = `${source.table}:${source.code}`;
+  return rowId === id ? null : rowId;
+};
+
 /** The row that the builder writes for a food. */
 export const packFood = (food) => [
   food.id,
@@ -46,18 +52,19 @@ export const packFood = (food) => [
   food.aliases.fr.join(';'),
   packPairs(food.portions, 'unit', 'grams'),
   food.ingredients && packPairs(food.ingredients, 'foodId', 'share'),
+  otherRowId(food),
   ...PLAIN_FIELDS.map((field) => food[field]),
 ];
 
 const unpackFood = (row, medianSodiumMg) => {
-  const [id, en, nl, es, fr, portions, ingredients, ...plainValues] = row;
+  const [id, en, nl, es, fr, portions, ingredients, rowId, ...plainValues] = row;
   const [nameEn, ...synonyms] = en.split(';');
   const food = { id, nameEn, aliases: { en: synonyms, nl: nl.split(';'), es: es.split(';'), fr: fr.split(';') } };
   PLAIN_FIELDS.forEach((field, column) => {
     food[field] = plainValues[column];
   });
   food.estimatedSodiumMg100 = food.sodiumMg100 === null ? (medianSodiumMg[food.group] ?? null) : null;
-  food.source = sourceOfId(id);
+  food.source = sourceOfId(rowId ?? id);
   food.portions = unpackPairs(portions, 'unit', 'grams');
   food.ingredients = ingredients && unpackPairs(ingredients, 'foodId', 'share');
   return food;

@@ -12,7 +12,7 @@ import { EMPTY_ROW } from './tables/index.js';
 // Tubers, crisps and nuts never count, though USDA files some of them under vegetables.
 const FRUIT_VEG_BY_GROUP = { fruit: 100, vegetables: 100, pulses: 100, starches: 0, snacks: 0, nuts: 0 };
 
-const isRecipe = ({ id }) => /^recipe:[a-z0-9-]+$/.test(id);
+const isRecipe = ({ rowId }) => /^recipe:[a-z0-9-]+$/.test(rowId);
 
 const fruitVegPctOf = (entry, row) =>
   entry.fruitVegPct ?? (isRecipe(entry) ? null : FRUIT_VEG_BY_GROUP[entry.group]) ?? row.fruitVegPct ?? 0;
@@ -31,7 +31,7 @@ const toFood = (entry, row, popularity) => {
     category: entry.category,
     sweetener: entry.sweetener,
     popularity,
-    source: sourceOfId(entry.id),
+    source: sourceOfId(entry.rowId),
     ...portionsAndDensity(entry, row),
     rawId: entry.rawId,
     ingredients: null,
@@ -40,10 +40,10 @@ const toFood = (entry, row, popularity) => {
   return { ...food, nutriScore: score, nutriGrade: grade };
 };
 
-const tableRowProblems = ({ id, category }, row) =>
+const tableRowProblems = ({ rowId, category }, row) =>
   row
-    ? impossibilities(row, category).map((reason) => `impossible row ${id} (${row.description}): ${reason}`)
-    : [`unknown code ${id}`];
+    ? impossibilities(row, category).map((reason) => `impossible row ${rowId} (${row.description}): ${reason}`)
+    : [`unknown code ${rowId}`];
 
 /** Maps each id to its food, or to null where it cannot be made. A dish is made after its ingredients. */
 const makeFoods = (entries, tableRows, lists, report) => {
@@ -66,7 +66,7 @@ const makeFoods = (entries, tableRows, lists, report) => {
   };
 
   const tableFood = (entry, list) => {
-    const row = tableRows.get(entry.id);
+    const row = tableRows.get(entry.rowId);
     const problems = tableRowProblems(entry, row);
     problems.forEach((problem) => report(entry.place, problem));
     if (problems.length > 0) return null;

@@ -19,6 +19,7 @@ const EXTRA_CHECKS = new Map([
   ['sweetener', (value) => value === undefined],
   ['density', (value) => isBetween(value, 0.02, 2.2)],
   ['raw', Boolean],
+  ['row', Boolean],
   ['cuisine', (value) => CUISINES.includes(value)],
 ]);
 
@@ -43,6 +44,7 @@ const problemsOf = (row, portions, extras) =>
 
 const toEntry = (row, portions, extras) => ({
   id: row.id,
+  rowId: extras.get('row') ?? row.id,
   place: row.place,
   names: Object.fromEntries(LANGUAGES.map((lang) => [lang, distinctNames(splitList(row[lang]))])),
   group: row.group,

@@ -86,6 +86,20 @@ test("missing stays null, with no grade and the group's median as the sodium est
   assertHas('cofid:1-1', { sodiumMg100: null, fibre100: null, nutriGrade: null, estimatedSodiumMg100: 600 });
 });
 
+const builtWith = (moreFoods) => openCatalogue(JSON.parse(build({ moreFoods }).read('foods.json')));
+
+test("CoFID's older fibre measure stands in only where it is too low to earn points", () => {
+  const more = builtWith(
+    ['3', '4'].map((code) => `cofid:1-${code}|${`Dish ${code}|`.repeat(4)}dishes|general|1|cup:99|`),
+  );
+  assert.deepEqual([more.byId('cofid:1-3').fibre100, more.byId('cofid:1-4').fibre100], [0.5, null]);
+});
+
+test('a food keeps its id when it takes another row, and names that row as its source', () => {
+  const food = builtWith([`cofid:1-4|${'Loaf|'.repeat(4)}bread|general|1|slice:30|row=fndds:1`]).byId('cofid:1-4');
+  assert.deepEqual([food.kcal100, food.source], [250, { table: 'fndds', code: '1' }]);
+});
+
 test('a recipe is the weighted mean of its ingredients, and unknown where one of them is', () => {
   const ingredients = [
     { foodId: 'fndds:1', share: 0.75 },

@@ -44,12 +44,14 @@ export const SOURCE_FILES = {
 
   'cofid/proximates.csv': csv(
     'Food Code,Food Name,Protein (g),Fat (g),Carbohydrate (g),Energy (kcal) (kcal),Energy (kJ) (kJ),' +
-      'Total sugars (g),Alcohol (g),AOAC fibre (g),Satd FA /100g fd (g)',
-    '1-1,Soft cheese,10,20,Tr,220,920,Tr,,,12',
-    '1-2,One food,1,1,1,17,70,1,,1,1',
-    '1-2,Another food,1,1,1,17,70,1,,1,1',
+      'Total sugars (g),Alcohol (g),AOAC fibre (g),Satd FA /100g fd (g),NSP (g)',
+    '1-1,Soft cheese,10,20,Tr,220,920,Tr,,,12,',
+    '1-2,One food,1,1,1,17,70,1,,1,1,',
+    '1-2,Another food,1,1,1,17,70,1,,1,1,',
+    '1-3,Little fibre,1,1,1,17,70,1,,N,1,0.5',
+    '1-4,Much fibre,1,1,1,17,70,1,,N,1,4',
   ),
-  'cofid/inorganics.csv': csv('Food Code,Sodium (mg)', '1-1,N', '1-2,1'),
+  'cofid/inorganics.csv': csv('Food Code,Sodium (mg)', '1-1,N', '1-2,1', '1-3,1', '1-4,1'),
 
   'usda-sr28/food_des.csv': csv('NDB_No,Long_Desc,ComName', '01001,"Crackers, plain",'),
   'usda-sr28/abbrev.csv': csv(

@@ -1,6 +1,5 @@
 import { amount, amounts, groupBy, indexBy, readCsv } from './cells.js';
 
-// Fibre is AOAC fibre, as in the other tables. The older NSP measure reads lower and is not used.
 const COLUMNS = {
   kcal100: 'Energy (kcal) (kcal)',
   kj100: 'Energy (kJ) (kJ)',
@@ -9,7 +8,15 @@ const COLUMNS = {
   sugar100: 'Total sugars (g)',
   fat100: 'Fat (g)',
   satFat100: 'Satd FA /100g fd (g)',
-  fibre100: 'AOAC fibre (g)',
+};
+
+// Fibre is AOAC fibre, as in the other tables. The older NSP measure reads about a quarter lower, so it stands in only
+// where both would be under the 3 g from which fibre earns Nutri-Score points.
+const MOST_NSP_AS_FIBRE = 2;
+
+const fibreOf = (row) => {
+  const nsp = amount(row['NSP (g)']);
+  return amount(row['AOAC fibre (g)']) ?? (nsp <= MOST_NSP_AS_FIBRE ? nsp : null);
 };
 
 export const readCofid = (folder) => {
@@ -22,7 +29,11 @@ export const readCofid = (folder) => {
     .map(([code, [row]]) => ({
       code,
       description: row['Food Name'],
-      nutrients: { ...amounts(row, COLUMNS), sodiumMg100: amount(minerals.get(code)['Sodium (mg)']) },
+      nutrients: {
+        ...amounts(row, COLUMNS),
+        fibre100: fibreOf(row),
+        sodiumMg100: amount(minerals.get(code)['Sodium (mg)']),
+      },
       alcohol: amount(row['Alcohol (g)']),
     }));
 };
