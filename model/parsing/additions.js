@@ -59,9 +59,10 @@ const timesFor = (host) =>
     ? Math.min(Math.round(host.quantity), MOST_SLICES)
     : 1;
 
-/** The toast of "butter on toast" and of "butter and jam on toast". */
+/** The toast of "butter on toast" and of "butter and jam on toast", and the coffee of "oat milk coffee". */
 const hostAfter = (entries, index) => {
   const [{ food }, next, afterNext] = entries.slice(index, index + 3);
+  if (next?.joiner === null && isMilk(food) && isHotDrink(next.food)) return next;
   if (next?.joiner === 'on') return additionUnit(food, next.food) ? next : null;
   return next?.joiner === 'and' && afterNext?.joiner === 'on' && isCondimentFor(food, afterNext.food)
     ? afterNext

@@ -93,10 +93,11 @@ const takePart = (amount, terms, index) => {
   const { is } = terms[index];
   const number = is.number === 0 && !terms[index].isDigits && index > 0 ? null : readNumber(terms, index);
   if (number) return takeNumber(amount, terms, index, number);
-  if (is.unit) return takeUnit(amount, terms, index);
-  if (is.size) amount.size = amount.size === null || amount.size === 'medium' ? is.size : amount.size;
+  // "Thick slice" is both a size and a unit.
+  const end = is.unit ? takeUnit(amount, terms, index) : index + 1;
+  if (is.size && end > 0) amount.size = amount.size === null || amount.size === 'medium' ? is.size : amount.size;
   if (is.times) amount.isEach = true;
-  return is.size || is.times ? index + 1 : -1;
+  return is.unit || is.size || is.times ? end : -1;
 };
 
 /** Describing words may stand inside an amount, and so may any word but a food before "piece of". */

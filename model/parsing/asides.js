@@ -1,5 +1,6 @@
 // Sentences hold words that are no foods and that no list can name in full. This sets the certain ones aside, and
 // unlinks the doubtful ones, which stay in sight.
+import { isLiquid } from '../foods/portions.js';
 import { isUnweighed, wordsOf } from './compounds.js';
 import { mergeAmounts } from './items.js';
 import { hasNonFoodEnding } from './phrasebook.js';
@@ -7,6 +8,16 @@ import { isWord } from './terms.js';
 
 const FEWEST_CHATTER_TERMS = 2;
 const FEWEST_GRAMMAR_TERMS = 2;
+
+/** The foods that the words for a class link to, each with a test for that class. */
+const CLASSES = new Map([
+  ['Soft drink', isLiquid],
+  ['Fresh fruit', ({ group }) => group === 'fruit'],
+  ['Dessert', ({ group }) => group === 'sweets'],
+  ['Sweets', ({ group }) => group === 'sweets'],
+  ['Cereal bar', ({ nameEn }) => nameEn.endsWith(' bar')],
+  ['Sandwich', ({ nameEn }) => / (sandwich|toastie|sub)\b/.test(nameEn)],
+]);
 
 /** Whether the text is written out, as against a note such as "lunch: steak egg mushroom". */
 export const isSentence = (terms) => {
@@ -47,6 +58,22 @@ const restates = (item, previous, { foodOf, lexicon, isSentence }) => {
   return isOfSort || foodOf(item) === foodOf(previous);
 };
 
+/** "A mojito, just the one drink": a word for a whole class, after a food of that class. */
+const namesClassAgain = (item, earlier, { foodOf, isSentence }) => {
+  const isOfClass = isSentence && item.match?.named.length === 1 && CLASSES.get(foodOf(item).nameEn);
+  const isAside = [null, 'comma', 'break', 'like'].includes(item.joiner) && !(item.amount?.count > 1);
+  const isBare = !item.amount?.measure && !item.amount?.unit && wordsOf(item).length === 1;
+  return Boolean(isOfClass) && isAside && isBare && earlier.slice(-2).map(foodOf).filter(Boolean).some(isOfClass);
+};
+
+/** "A cake that had a rich icing" was weighed with it. */
+const isPartOfSweet = (item, previous, { foodOf, isSentence }) =>
+  isSentence &&
+  isUnweighed(item) &&
+  Boolean(wordsOf(item).pop()?.is.part) &&
+  Boolean(previous?.amount?.measure) &&
+  foodOf(previous)?.group === 'sweets';
+
 /** "Milk, measured at 30 ml": what an aside says of amounts belongs to the food before it. */
 const takeOver = (item, aside) => ({
   ...item,
@@ -63,7 +90,12 @@ export const setAside = (allItems, context) => {
     const isAside = context.isSentence
       ? namesNothing(item, context) || describesAmount(item, items[index + 1])
       : !item.match && !item.amount && wordsOf(item).length === 0;
-    const isRepeat = refersBack(item, kept, context) || restates(item, kept[kept.length - 1], context);
+    const previous = kept[kept.length - 1];
+    const isRepeat =
+      refersBack(item, kept, context) ||
+      namesClassAgain(item, kept, context) ||
+      restates(item, previous, context) ||
+      isPartOfSweet(item, previous, context);
     if (!isAside && !isRepeat) kept.push(item);
     else if (kept.length > 0) kept.push(takeOver(kept.pop(), item));
   }

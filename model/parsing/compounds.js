@@ -1,5 +1,6 @@
 // What it takes to make one item of several, when the catalogue has no name for the whole. The words stay in the label.
 import { isLiquid } from '../foods/portions.js';
+import { words as wordsIn } from '../foods/text.js';
 import { isBareArticle, mergeAmounts } from './items.js';
 import { LANGUAGES } from './languages/index.js';
 import { bestOfNames, namesOfFoods, namesWithin } from './matching.js';
@@ -141,6 +142,23 @@ export const joinItems = (items, match) => ({
     ),
   denied: items.flatMap((item) => item.denied),
 });
+
+/** Offers each item those before it. `join` gives null, or the {whole} that takes the place of it and {count} of those. */
+export const joinBackwards = (items, join) => {
+  const result = [];
+  items.forEach((item, index) => {
+    const joined = join(result, item, items[index + 1]);
+    if (joined) result.splice(-joined.count, joined.count, joined.whole);
+    else result.push(item);
+  });
+  return result;
+};
+
+/** The match, moved to the catalogue food of this English name as a guess. */
+export const linkTo = (nameEn, match, { lexicon }) => {
+  const name = lexicon.named(wordsIn(nameEn)).find(({ position }) => lexicon.foodAt(position).nameEn === nameEn);
+  return { ...match, name: name ?? match.name, isComplete: false };
+};
 
 export const joinUnderHead = (items, head, context) =>
   joinItems(items, linkAsOne(items, head, context, { keepsHead: false }));

@@ -115,7 +115,10 @@ const matchForSandwich = (host, parts, context) => {
 
 const matchForWhole = (host, parts, context) => {
   const head = headOf(host, context);
-  const tie = parts[0].joiner;
+  // The list in "250 g of pasta with cream sauce, ham and peas" began inside the dish's name.
+  const goesOn =
+    context.isSentence && host.terms.some(({ is }) => is.with) && ['comma', 'and'].includes(parts[0].joiner);
+  const tie = goesOn ? 'with' : parts[0].joiner;
   // "Vegetables like peas and leek" are one helping.
   if (tie === 'like')
     return parts.every((part) => context.foodOf(part)?.group === context.foodOf(host).group) ? host.match : null;

@@ -7,6 +7,7 @@ import {
   headOf,
   isPlural,
   isSalad,
+  joinBackwards,
   joinItems,
   joinUnderHead,
   linkAsOne,
@@ -124,12 +125,16 @@ const joinLonePair = (previous, item, next, head, context) => {
   );
 };
 
-/** "Pork and lentil stew" is one stew, though the catalogue knows lentil stew. */
-const joinFirstFilling = (previous, item, context) => {
-  if (item.joiner !== 'and' || item.amount || !previous.match || !item.match) return null;
+/** "Pork and lentil stew" and "carrot lentil stew" are one stew, though the catalogue knows lentil stew. */
+const joinFirstFilling = (before, item, next, context) => {
+  const previous = before[before.length - 1];
+  if (item.amount || !previous.match || !item.match) return null;
+  const isLonePair = follows(item) && !(next && follows(next)) && (before.length === 1 || previous.joiner !== null);
+  const groups = [context.foodOf(previous).group, wordsOf(item).find(({ facts }) => facts.isFood)?.facts.group];
+  if (item.joiner !== 'and' && !(isLonePair && groups.every((group) => PLANT_GROUPS.includes(group)))) return null;
   const head = headOf(item, context);
-  const [first] = item.terms;
-  const opensWithFilling = first !== head.term && first.facts?.isFood && !head.isBare && !head.isShell;
+  const [first] = wordsOf(item);
+  const opensWithFilling = first !== head.term && first?.facts.isFood && !head.isBare && !head.isShell;
   const isCounted = previous.amount && !isBareArticle(previous.amount);
   const isBareFilling =
     wordsOf(previous).length === 1 && mayDescribe(previous, context) && isFilling(previous, context);
@@ -144,7 +149,7 @@ const joinFirstFilling = (previous, item, context) => {
 const joinBack = (before, item, next, context) => {
   const previous = before[before.length - 1];
   if (!previous || previous.terms.length >= MOST_TERMS) return null;
-  const pair = joinPair(previous, item, context) ?? joinFirstFilling(previous, item, context);
+  const pair = joinPair(previous, item, context) ?? joinFirstFilling(before, item, next, context);
   if (pair) return { whole: pair, count: 1 };
   if (!follows(item)) return null;
 
@@ -160,12 +165,5 @@ const joinBack = (before, item, next, context) => {
   return between && { whole: between, count: 1 };
 };
 
-export const joinModifiers = (items, context) => {
-  const result = [];
-  items.forEach((item, index) => {
-    const joined = joinBack(result, item, items[index + 1], context);
-    if (joined) result.splice(-joined.count, joined.count, joined.whole);
-    else result.push(item);
-  });
-  return result;
-};
+export const joinModifiers = (items, context) =>
+  joinBackwards(items, (before, item, next) => joinBack(before, item, next, context));

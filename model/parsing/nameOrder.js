@@ -40,6 +40,15 @@ const endsInSoftWord = ({ name, named }) => {
   );
 };
 
+const isNamedAfterContents = ({ words }) => words.some((word) => word === 'milk' || headKind(word, 'en'));
+
+/** "Eggs rice" and "greens tomato" are lists: in an English name, the foods before the last word are singular. */
+const opensWithPlural = ({ name, named }) => {
+  const [first] = named;
+  const isPluralFood = isWord(first) && first.facts.isFood && first.word === `${name.words[0]}s`;
+  return name.lang === 'en' && named.length > 1 && isPluralFood && !isNamedAfterContents(name);
+};
+
 const isSpeltOut = ({ name, named }, lexicon) =>
   named.length > 1 &&
   name.words.every((word) => lexicon.isLinkingWord(word) || named.some((term) => term.word === word));
@@ -51,7 +60,7 @@ const isFreelyWorded = (name, lexicon) =>
 
 export const orderWorth = (match, isReordered, missing, hasJoiner, { lexicon }) => {
   const { name, named } = match;
-  if (endsInSoftWord(match)) return WORTH.readsAsList;
+  if (endsInSoftWord(match) || (!hasJoiner && opensWithPlural(match))) return WORTH.readsAsList;
   const leavesOut = (missing.joiners.length > 0 && !hasJoiner) || (missing.worth < 0 && named.length > 1);
   if (!isReordered && !leavesOut && !name.isDescription) return isSpeltOut(match, lexicon) ? WORTH.speltOut : 0;
   if (named.every((term) => isWord(term) && term.facts.isFood) && !isFreelyWorded(name, lexicon))

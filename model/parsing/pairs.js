@@ -1,5 +1,6 @@
 // Two neighbouring items that are one food said in two parts. Each rule gives the joined item, or null.
 import { follows, headOf, isPlural, isUnweighed, joinItems, joinUnderHead, linkAsOne, wordsOf } from './compounds.js';
+import { mergeAmounts } from './items.js';
 import { LANGUAGES } from './languages/index.js';
 
 const CUT_GROUPS = ['fruit', 'vegetables'];
@@ -23,6 +24,27 @@ const sortAfterName = (first, second, context) => {
   const isKnown = ({ word }) => context.lexicon.foodsWith(word).has(position);
   const isSame = wordsOf(second).every(isKnown) && context.lexicon.entriesOf(position).some(isOfSort);
   return isSame ? joinItems([first, second], first.match) : null;
+};
+
+/** "Juice orange", "bread rye": one of the two words already links to the food that both name. */
+const nameAfterSort = (first, second, context) => {
+  if (!first.match || !second.match || !follows(second) || wordsOf(first).length !== 1) return null;
+  if (!headOf(first, context).kind) return null;
+  const [name] = context.lexicon.named(
+    [second, first].flatMap(wordsOf).map(({ word }) => word),
+    context,
+  );
+  const linked = [first, second].find(({ match }) => match.name.position === name?.position);
+  return linked ? joinItems([first, second], linked.match) : null;
+};
+
+/** "A Tropicana carton of orange juice": the brand and the contents are one drink. */
+const contentsAfterBrand = (first, second, context) => {
+  const isBetween = second.joiner === null && second.amount?.unit && second.amount.count === null;
+  if (!first.match || !second.match || !isBetween || !first.amount || first.amount.unit) return null;
+  const isKnown = ({ word }) => context.lexicon.foodsWith(word).has(first.match.name.position);
+  if (context.foodOf(first) !== context.foodOf(second) && !wordsOf(second).every(isKnown)) return null;
+  return { ...joinItems([first, second], first.match), amount: mergeAmounts(first.amount, second.amount) };
 };
 
 /** The "wedges" of "lime wedges" are no potato wedges. */
@@ -74,7 +96,16 @@ const foodAfterLeadIn = (first, second, context) => {
   return isOne ? joinUnderHead([first, second], headOf(second, context), context) : null;
 };
 
-const RULES = [sortAfterName, cutAfterFood, mouldedSweet, cutBeforeFood, sourceAfterFood, foodAfterLeadIn];
+const RULES = [
+  sortAfterName,
+  nameAfterSort,
+  contentsAfterBrand,
+  cutAfterFood,
+  mouldedSweet,
+  cutBeforeFood,
+  sourceAfterFood,
+  foodAfterLeadIn,
+];
 
 export const joinPair = (first, second, context) =>
   RULES.reduce((joined, rule) => joined ?? rule(first, second, context), null);

@@ -16,6 +16,7 @@ import { shareWeights } from './sharedWeights.js';
 import { joinSplitWords } from './splitWords.js';
 import { readTerms } from './terms.js';
 import { tokenize } from './tokens.js';
+import { joinVarieties } from './varieties.js';
 
 export const readText = (typed, { foods, lang }) => {
   const text = typed.normalize('NFC');
@@ -30,7 +31,7 @@ export const readText = (typed, { foods, lang }) => {
   context.isSentence = isSentence(terms);
   const pieces = readPieces(readAmounts(terms), context);
   const { items, loneAmount } = readItems(pieces);
-  const stages = [applyNegations, joinModifiers, setAside, joinFillings, readNamedAmounts, shareWeights];
+  const stages = [applyNegations, joinVarieties, joinModifiers, setAside, joinFillings, readNamedAmounts, shareWeights];
   return { context, terms, pieces, loneAmount, items: stages.reduce((found, stage) => stage(found, context), items) };
 };
 

@@ -1,5 +1,5 @@
 // "7 up" and "cheese burger" become the one word that the catalogue has.
-import { rolesOfWord } from './phrasebook.js';
+import { headKind, rolesOfWord } from './phrasebook.js';
 import { wordFacts } from './wordFacts.js';
 
 const SHORTEST_HALF = 3;
@@ -15,7 +15,11 @@ const makeOneWord = ([earlier, first, second, later], { lexicon, lang }) => {
   const halves = [first.text, second.text];
   if (first.type === 'number' || halves.some((half) => half.length < SHORTEST_HALF || lexicon.isLinkingWord(half)))
     return false;
-  if (!factsOf(halves.join(''), lexicon)?.languages.includes(lang)) return false;
+  const whole = factsOf(halves.join(''), lexicon);
+  if (!whole?.languages.includes(lang)) return false;
+  // The Dutch list "kip rijst" is not the "kiprijst" of one dish's longer name.
+  const isList = !whole.isFood && halves.every((half) => factsOf(half, lexicon)?.isFood);
+  if (isList && !headKind(second.text, lang) && earlier?.type !== 'word') return false;
   const around = [earlier, first, second, later].filter(Boolean).map(({ text }) => text);
   const hasHalves = ({ words }) =>
     words.some((word, place) => word === first.text && lexicon.forms(second.text).includes(words[place + 1]));

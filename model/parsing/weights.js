@@ -11,6 +11,10 @@ const BULK_UNITS = ['serving', 'handful', 'bowl', 'plate', 'cup', 'tbsp', 'tsp',
 /** "A fries" and "a melon" are a serving, not one fry or chunk; "an almond" is one almond. */
 const LEAST_SHARE_FOR_ARTICLE = 0.22;
 
+/** USDA's bags of crisps. The usual bag is the small one, so sizes cannot be taken as shares of it. */
+const SNACK_BAG_GRAMS = { mini: 18, small: 28, medium: 57, large: 85 };
+const LARGEST_SNACK_BAG = 45;
+
 const round = (value, digits) => Number(value.toFixed(digits));
 const has = (food, unit) => listedGrams(food, unit) !== null;
 
@@ -62,7 +66,11 @@ const isSizedUnit = (food, unit) =>
     ? DRINK_UNITS.includes(unit)
     : unit === (has(food, 'piece') && defaultPortion(food).unit !== 'serving' ? 'piece' : defaultPortion(food)?.unit);
 
+const isSnackBag = (food, unit) =>
+  unit === 'packet' && food?.group === 'snacks' && !has(food, 'bar') && gramsPerUnit(food, unit) <= LARGEST_SNACK_BAG;
+
 const weighSized = (food, count, unit, size, isUnitStated) => {
+  if (isSnackBag(food, unit)) return portionOf(food, count, unit, SNACK_BAG_GRAMS[size] / gramsPerUnit(food, unit));
   const isSized = isUnitStated
     ? isSizedUnit(food, unit)
     : unit === 'piece' || (!has(food, 'piece') && unit !== 'whole');

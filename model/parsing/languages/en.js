@@ -1,10 +1,13 @@
 // English. docs/parsing.md explains each list. Entries are comma-separated; case and accents do not matter.
+const THIN_SLICES = 'thin slice, thin slices';
+const THICK_SLICES = 'thick slice, thick slices';
+
 export const en = {
   numbers: `zero 0, nought 0, nil 0, one 1, two 2, three 3, four 4, five 5, six 6, seven 7, eight 8, nine 9, ten 10,
     eleven 11, twelve 12, thirteen 13, fourteen 14, fifteen 15, sixteen 16, seventeen 17, eighteen 18, nineteen 19,
     twenty 20, thirty 30, forty 40, fifty 50, sixty 60, seventy 70, eighty 80, ninety 90, couple 2, pair 2, few 3,
     several 3`,
-  multipliers: 'dozen 12, hundred 100, thousand 1000',
+  multipliers: 'footlong 2, dozen 12, hundred 100, thousand 1000',
   fractions: 'half 2, halves 2, third 3, thirds 3, quarter 4, quarters 4, fourth 4, fourths 4, eighth 8',
   point: 'point',
   range: 'to, or',
@@ -25,7 +28,7 @@ export const en = {
     'floz 128': 'gallon, gallons',
     piece: `piece, pieces, pc, pcs, ear, ears, link, links, stalk, stalks, spear, spears, floret, florets, cube, cubes,
       chunk, chunks, lump, lumps, sheet, sheets, item, items, unit, units`,
-    slice: 'slice, slices, rasher, rashers, strip, strips, sliver, slivers',
+    slice: `slice, slices, rasher, rashers, strip, strips, sliver, slivers, ${THIN_SLICES}, ${THICK_SLICES}`,
     serving: 'serving, servings, portion, portions, helping, helpings, order, orders, side of, side order, dish of',
     cup: 'cup, cups, cupful, teacup',
     glass: 'glass, glasses, tumbler, flute, drink of',
@@ -63,10 +66,11 @@ export const en = {
   },
   sizes: {
     mini: 'mini, miniature, tiny, fun size, fun sized, bite size, bite sized, personal, personal size, personal sized',
-    small: `small, sm, small size, small sized, snack size, snack sized, kids, smallish, child size, child sized`,
+    small: `small, sm, small size, small sized, snack size, snack sized, kids, smallish, child size, child sized,
+      ${THIN_SLICES}`,
     medium: 'medium, med, medium size, medium sized, regular size, regular sized, standard, average, normal, level',
     large: `large, lg, big, huge, giant, jumbo, extra large, xl, large size, large sized, king size, heaped, heaping,
-      double`,
+      double, ${THICK_SLICES}`,
   },
   whole: 'whole, full',
   otherUnits: `kcal, kcals, cal, cals, calorie, calories, kj, am, pm, o clock, hour, hours, hr, hrs, minute, minutes,

@@ -1,4 +1,7 @@
 // Spanish, of Spain and Latin America. docs/parsing.md explains each list.
+const THIN_SLICES = 'loncha fina, lonchas finas, rebanada fina, rebanadas finas';
+const THICK_SLICES = 'loncha gruesa, lonchas gruesas, rebanada gruesa, rebanadas gruesas';
+
 export const es = {
   numbers: `cero 0, uno 1, dos 2, tres 3, cuatro 4, cinco 5, seis 6, siete 7, ocho 8, nueve 9, diez 10, once 11,
     doce 12, trece 13, catorce 14, quince 15, dieciséis 16, diecisiete 17, dieciocho 18, diecinueve 19, veinte 20,
@@ -25,7 +28,7 @@ export const es = {
     piece: `pieza, piezas, unidad, unidades, ud, uds, trozo, trozos, trocito, trocitos, pedazo, pedazos, terrón,
       terrones`,
     slice: `rebanada, rebanadas, loncha, lonchas, lonja, lonjas, rodaja, rodajas, tajada, tajadas, raja, feta de,
-      fetas de`,
+      fetas de, ${THIN_SLICES}, ${THICK_SLICES}`,
     serving: 'ración, raciones, porción, porciones, tapa, tapas de, pincho de, pinchos de',
     cup: 'taza, tazas, tacita, tacitas',
     glass: 'vaso, vasos, vasito, vasitos, copa, copas, copita',
@@ -57,9 +60,9 @@ export const es = {
     splash: 'chorro, chorrito, chorritos, gota, gotas',
   },
   sizes: {
-    small: 'pequeño, pequeña, pequeños, pequeñas, chico, chica',
+    small: `pequeño, pequeña, pequeños, pequeñas, chico, chica, ${THIN_SLICES}`,
     medium: 'mediano, mediana, medianos, medianas, rasa, rasas',
-    large: 'grande, grandes, gran, colmada, colmadas, doble',
+    large: `grande, grandes, gran, colmada, colmadas, doble, ${THICK_SLICES}`,
   },
   whole: 'entero, entera',
   otherUnits: 'hora, horas, minutos, calorías',

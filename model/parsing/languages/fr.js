@@ -1,4 +1,7 @@
 // French. docs/parsing.md explains each list.
+const THIN_SLICES = 'tranche fine, tranches fines, fine tranche, fines tranches';
+const THICK_SLICES = 'tranche épaisse, tranches épaisses';
+
 export const fr = {
   numbers: `zéro 0, deux 2, trois 3, quatre 4, cinq 5, six 6, sept 7, huit 8, neuf 9, dix 10, onze 11, douze 12,
     treize 13, quatorze 14, quinze 15, seize 16, dix-sept 17, dix-huit 18, dix-neuf 19, vingt 20, trente 30,
@@ -20,7 +23,8 @@ export const fr = {
     dl: 'dl, décilitre, décilitres',
     l: 'l, litre, litres',
     piece: 'morceau, morceaux, pièce, pièces, bout, bouts, unité, unités',
-    slice: 'tranche, tranches, part de, parts de, part d, parts d, rondelle, rondelles, lamelle, lamelles',
+    slice: `tranche, tranches, part de, parts de, part d, parts d, rondelle, rondelles, lamelle, lamelles,
+      ${THIN_SLICES}, ${THICK_SLICES}`,
     serving: 'portion, portions, louche, louches',
     cup: 'tasse, tasses',
     glass: 'verre, verres, coupe, coupes, flûte de, ballon de',
@@ -52,9 +56,9 @@ export const fr = {
     splash: 'nuage, trait, goutte, gouttes',
   },
   sizes: {
-    small: 'petit, petite, petits, petites',
+    small: `petit, petite, petits, petites, ${THIN_SLICES}`,
     medium: 'moyen, moyenne, moyens, moyennes, rase',
-    large: 'grand, grande, grands, grandes, gros, grosse, grosses, bombée',
+    large: `grand, grande, grands, grandes, gros, grosse, grosses, bombée, ${THICK_SLICES}`,
   },
   whole: 'entier, entière',
   otherUnits: 'h, heure, heures',

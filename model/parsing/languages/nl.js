@@ -13,6 +13,9 @@ const JOINED_NUMBERS = ONES.flatMap((one, index) => {
   ];
 }).join(',');
 
+const THIN_SLICES = 'dunne plak, dunne plakken, dunne snee, dunne sneetjes';
+const THICK_SLICES = 'dikke plak, dikke plakken, dikke snee, dikke sneden';
+
 export const nl = {
   numbers: `nul 0, twee 2, drie 3, vier 4, vijf 5, zes 6, zeven 7, acht 8, negen 9, tien 10, elf 11, twaalf 12,
     dertien 13, veertien 14, vijftien 15, zestien 16, zeventien 17, achttien 18, negentien 19, twintig 20, dertig 30,
@@ -37,7 +40,7 @@ export const nl = {
     piece: `stuk, stuks, stukken, stukje, stukjes, blokje, blokjes, klontje, klontjes, stronk, stronkje, stengel,
       stengels`,
     slice: `snee, snede, sneden, sneetje, sneetjes, plak, plakken, plakje, plakjes, schijf, schijven, schijfje,
-      schijfjes, punt, punten, puntje`,
+      schijfjes, punt, punten, puntje, ${THIN_SLICES}, ${THICK_SLICES}`,
     serving: 'portie, porties, opscheplepel, opscheplepels',
     cup: 'kop, koppen, kopje, kopjes, tas, tassen, tasje, bakkie',
     glass: 'glas, glazen, glaasje, glaasjes',
@@ -69,9 +72,9 @@ export const nl = {
     topping: 'toef, toefje, klodder',
   },
   sizes: {
-    small: 'klein, kleine',
+    small: `klein, kleine, ${THIN_SLICES}`,
     medium: 'middelgroot, middelgrote, normale, gemiddelde, afgestreken',
-    large: 'groot, grote, flink, flinke, dubbele',
+    large: `groot, grote, flink, flinke, dubbele, ${THICK_SLICES}`,
   },
   whole: 'heel, hele',
   otherUnits: 'uur, u, minuten, calorieën',

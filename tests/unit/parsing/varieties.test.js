@@ -1,0 +1,100 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { VARIETY_RULES } from '../../../model/parsing/varietyRules.js';
+import { assertBetween, assertFoods, foods, onlyPhrase, phrasesOf } from './meals.js';
+
+test('every variety rule names catalogue foods, and some food can set it off', () => {
+  const all = foods.catalogue.all();
+  const names = new Set(all.map(({ nameEn }) => nameEn));
+  for (const { sorts, by, becomes } of VARIETY_RULES) {
+    const unknown = [...sorts, becomes].filter((name) => typeof name === 'string' && !names.has(name));
+    assert.deepEqual(unknown, []);
+    assert.ok(all.some(by), sorts.join());
+  }
+});
+
+const VARIETIES = [
+  ['peach salsa', 'en', /^Salsa/],
+  ['lamb meatballs', 'en', /^Meatballs/],
+  ['carrot noodles', 'en', /carrot/i],
+  ['pistachio butter', 'en', /Almond butter/],
+  ['sardine pate', 'en', /Fish rillettes/],
+  ['haddock cakes', 'en', /Fishcake/],
+  ['walnut quinoa date bar', 'en', /bar$/],
+  ['skimmed milk mocha', 'en', /Mocha/],
+  ['bietenhummus', 'nl', /hummus/i],
+  ['pastinaak friet', 'nl', /Parsnip/],
+  ['fideos de calabacín', 'es', /Courgette/i],
+  ['tortitas de avena', 'es', /Pancakes/],
+  ["pesto d'épinards", 'fr', /Pesto/],
+  ['mousse de saumon', 'fr', /Fish rillettes/],
+];
+
+for (const [text, lang, name] of VARIETIES) {
+  test(`"${text}" is one food`, () => assertFoods(text, lang, [name]));
+}
+
+test('a variety keeps its words and its amount, and is marked unsure', () => {
+  const { label, grams, linkUnsure } = onlyPhrase('40 g peach salsa');
+  assert.deepEqual({ label, grams, linkUnsure }, { label: 'peach salsa', grams: 40, linkUnsure: true });
+});
+
+test('a separator, an amount, a plural or a longer row keeps the foods apart', () => {
+  assertFoods('peach, salsa', 'en', [/Peach/, /Salsa/]);
+  assertFoods('peach 2 tbsp salsa', 'en', [/Peach/, /Salsa/]);
+  assertFoods('carrots hummus', 'en', [/carrot/i, /^Hummus/]);
+  assertFoods('cucumber carrot hummus', 'en', [/Cucumber/, /carrot/i, /^Hummus/]);
+  assertFoods('bacon sausage', 'en', [/Bacon/, /sausage/]);
+  assertFoods('fideos con calabacín', 'es', [/Noodles/, /Courgette/]);
+});
+
+test('a list is not read as a name that its words happen to spell', () => {
+  assertFoods('kip rijst broccoli', 'nl', [/^Chicken$/, /rice/, /Broccoli/]);
+  assertFoods('eggs rice peas', 'en', [/egg$/, /^White rice/, /Peas/]);
+});
+
+test('a sort before its name is one food', () => {
+  assertFoods('juice orange', 'en', [/Orange juice/]);
+  assertFoods('bread rye', 'en', [/Rye bread/]);
+});
+
+test('chips with a dip are tortilla chips', () => {
+  assertFoods('chips with guacamole', 'en', [/Tortilla chips/, /Guacamole/]);
+  assertFoods('chips with ketchup', 'en', [/fries/, /Ketchup/]);
+});
+
+test('milk before a coffee is a splash', () => {
+  assert.equal(phrasesOf('oat milk coffee')[0].unit, 'splash');
+});
+
+test('a sentence that restates a food by its class or its contents holds it once', () => {
+  assertFoods('After work I had a daiquiri, just one drink.', 'en', [/Daiquiri/]);
+  assertFoods('After work I had a tea and a drink.', 'en', [/tea/, /drink/]);
+  assertFoods('For lunch I had a Lipton Ice Tea bottle of iced tea.', 'en', [/Iced tea/]);
+  assertFoods('For dessert I had a 60 g cupcake that had a pink icing.', 'en', [/Cupcake/]);
+});
+
+test('a weighed dish takes in the rest of the list that its name began', () => {
+  assertFoods('For dinner I had 300 g of pasta with cream sauce, ham and peas.', 'en', [/pasta/i]);
+});
+
+test('thick and thin slices weigh more and less than a slice', () => {
+  const slices = [
+    ['en', 'a slice of bread', 'a thick slice of bread', 'a thin slice of bread'],
+    ['nl', 'plak kaas', 'dikke plak kaas', 'dunne plak kaas'],
+    ['es', 'una rebanada de pan', 'una rebanada gruesa de pan', 'una rebanada fina de pan'],
+    ['fr', 'une tranche de jambon', 'une tranche épaisse de jambon', 'une fine tranche de jambon'],
+  ];
+  for (const [lang, ...texts] of slices) {
+    const [usual, thick, thin] = texts.map((text) => onlyPhrase(text, lang).grams);
+    assert.ok(thin < usual && usual < thick, `${lang}: ${thin}, ${usual}, ${thick}`);
+  }
+});
+
+test('bags of crisps, subs and pizza crusts have their own sizes', () => {
+  const gramsOf = (text) => onlyPhrase(text).grams;
+  assertBetween(gramsOf('a small bag of crisps'), 25, 30);
+  assertBetween(gramsOf('a large bag of crisps'), 80, 150);
+  assert.equal(gramsOf('a footlong ham sub'), 2 * gramsOf('a ham sub'));
+  assert.ok(gramsOf('a slice of thin crust pizza') < gramsOf('a slice of deep pan pizza'));
+});
