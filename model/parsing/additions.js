@@ -61,8 +61,9 @@ const timesFor = (host) =>
 
 /** The toast of "butter on toast" and of "butter and jam on toast", and the coffee of "oat milk coffee". */
 const hostAfter = (entries, index) => {
-  const [{ food }, next, afterNext] = entries.slice(index, index + 3);
-  if (next?.joiner === null && isMilk(food) && isHotDrink(next.food)) return next;
+  const [{ food, joiner }, next, afterNext] = entries.slice(index, index + 3);
+  const opensClause = index === 0 || joiner !== null;
+  if (opensClause && next?.joiner === null && isMilk(food) && isHotDrink(next.food)) return next;
   if (next?.joiner === 'on') return additionUnit(food, next.food) ? next : null;
   return next?.joiner === 'and' && afterNext?.joiner === 'on' && isCondimentFor(food, afterNext.food)
     ? afterNext

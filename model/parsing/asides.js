@@ -1,7 +1,7 @@
 // Sentences hold words that are no foods and that no list can name in full. This sets the certain ones aside, and
 // unlinks the doubtful ones, which stay in sight.
 import { isLiquid } from '../foods/portions.js';
-import { isUnweighed, wordsOf } from './compounds.js';
+import { follows, isUnweighed, wordsOf } from './compounds.js';
 import { mergeAmounts } from './items.js';
 import { hasNonFoodEnding } from './phrasebook.js';
 import { isWord } from './terms.js';
@@ -48,9 +48,18 @@ const refersBack = (item, earlier, { foodOf }) =>
       (item.article.definite || (other.joiner !== 'with' && other.joiner !== 'on' && other.joiner !== 'and')),
   );
 
+/** "A bean burrito, and salsa for my burrito" holds one burrito, though the bare word links to another. */
+const refersBackBySort = (item, earlier, { isSentence }) =>
+  isSentence &&
+  item.article.definite &&
+  !item.amount &&
+  wordsOf(item).length === 1 &&
+  earlier.some((other) => wordsOf(other).pop()?.word === wordsOf(item)[0].word);
+
 /** "A Fanta, a fizzy orange drink" and "crackers, specifically Ritz" name one food twice. */
 const restates = (item, previous, { foodOf, lexicon, isSentence }) => {
   if (!isSentence || !item.match || !previous?.match || !previous.amount) return false;
+  if (follows(item) && foodOf(item) === foodOf(previous)) return true;
   const isAside = item.amount ? item.joiner === 'comma' : ['comma', 'break', 'like'].includes(item.joiner);
   if (!isAside || !isUnweighed(item)) return false;
   const isKnown = ({ word }) => lexicon.foodsWith(word).has(previous.match.name.position);
@@ -93,6 +102,7 @@ export const setAside = (allItems, context) => {
     const previous = kept[kept.length - 1];
     const isRepeat =
       refersBack(item, kept, context) ||
+      refersBackBySort(item, kept, context) ||
       namesClassAgain(item, kept, context) ||
       restates(item, previous, context) ||
       isPartOfSweet(item, previous, context);

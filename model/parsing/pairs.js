@@ -47,6 +47,24 @@ const contentsAfterBrand = (first, second, context) => {
   return { ...joinItems([first, second], first.match), amount: mergeAmounts(first.amount, second.amount) };
 };
 
+/** "Peaches in syrup": the liquid is in the tin, and is no drink beside it. */
+const liquidOfTin = (first, second, context) => {
+  const [fruit, liquid] = [first, second].map(context.foodOf);
+  if (second.joiner !== 'on' || second.amount || fruit?.group !== 'fruit' || wordsOf(second).length !== 1) return null;
+  if (!/^Syrup$| juice$/.test(liquid?.nameEn ?? '')) return null;
+  if (fruit.nameEn.startsWith('Tinned')) return joinItems([first, second], first.match);
+  const [name] = context.lexicon.named(['tinned', ...wordsOf(first).map(({ word }) => word)]);
+  return name ? joinItems([first, second], { ...first.match, name, isComplete: false }) : null;
+};
+
+/** "A burger, the Whopper": the second says which one. */
+const nameInApposition = (first, second, context) => {
+  const isApposed = context.isSentence && second.joiner === 'comma' && second.article.definite && !second.amount;
+  if (!isApposed || !first.amount || wordsOf(first).length !== 1 || !first.match || !second.match) return null;
+  const isOfSort = context.lexicon.foodsWith(wordsOf(first)[0].word).has(second.match.name.position);
+  return isOfSort ? joinItems([first, second], second.match) : null;
+};
+
 /** The "wedges" of "lime wedges" are no potato wedges. */
 const cutAfterFood = (first, second, context) =>
   follows(second) &&
@@ -100,6 +118,8 @@ const RULES = [
   sortAfterName,
   nameAfterSort,
   contentsAfterBrand,
+  liquidOfTin,
+  nameInApposition,
   cutAfterFood,
   mouldedSweet,
   cutBeforeFood,

@@ -5,7 +5,7 @@ import { NAMING_FOOD, VARIETY_RULES } from './varietyRules.js';
 
 const DIPS = /^(Salsa|Guacamole|Pico de gallo|Hummus)$| dip$/;
 
-/** A plural in -s marks a list: "carrots hummus". After "de", and as the -en of "bieten hummus", it is usual in names. */
+/** A plural in -s marks a list: "olives hummus". After "de", and as the -en of "bieten hummus", it is usual in names. */
 const mayName = (item, context) =>
   item.match &&
   (LANGUAGES[context.lang].headFirst || !isPlural(item, context) || !wordsOf(item).pop().text.endsWith('s'));

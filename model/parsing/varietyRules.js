@@ -22,9 +22,11 @@ const anyOf =
 const fruit = inGroups('fruit');
 const vegetable = inGroups('vegetables');
 const nut = inGroups('nuts');
-const pulse = inGroups('pulses');
+const bean = named(/^(Lentils|Chickpeas|Edamame)$| beans$/);
+const pulse = anyOf(bean, named(/^Tofu$/));
 const fish = inGroups('fish');
-const plant = anyOf(fruit, vegetable, nut, pulse);
+const plant = anyOf(fruit, vegetable, nut, bean);
+const isDipped = named(/^(Cucumber|Celery|Raw carrot|Bell pepper)$/);
 const milk = named(/^(Oat|Almond|Soya|Plant|Rice|Skimmed|Whole) milk$/);
 const poultry = named(/^(Chicken|Turkey)$/);
 const animal = named(/^(Beef|Pork|Lamb|Veal|Venison|Roast duck|Rabbit|Wild boar|Salmon)$/);
@@ -33,8 +35,8 @@ const root = named(/^(Parsnip|Raw carrot|Beetroot|Celeriac|Courgette|Butternut s
 
 export const VARIETY_RULES = [
   { sorts: ['Salsa', 'Pesto', 'Pickle relish', 'Marmalade'], by: plant },
-  { sorts: ['Hummus'], by: plant, becomes: 'Flavoured hummus' },
-  { sorts: ['Coleslaw', 'Beer', 'Red wine', 'Kefir'], by: fruit },
+  { sorts: ['Hummus'], by: (food) => plant(food) && !isDipped(food), becomes: 'Flavoured hummus' },
+  { sorts: ['Coleslaw', 'Beer', 'Red wine', 'Kefir', 'Fruit juice'], by: fruit },
   { sorts: ['Skyr'], by: fruit, becomes: 'Fruit skyr' },
   { sorts: ['Low-fat quark'], by: fruit, becomes: 'Fruit quark' },
   { sorts: ['Water', 'Sparkling water'], by: named(/^(Cucumber|Lime|Lemon|Fresh mint|Fresh ginger)$/) },
@@ -69,7 +71,7 @@ export const VARIETY_RULES = [
   { sorts: ['Liver pâté', 'Country pâté'], by: plant, becomes: 'Vegetarian pâté' },
 
   { sorts: ['Noodles', 'Spaghetti'], by: root, becomes: NAMING_FOOD, inLists: true },
-  { sorts: ['Noodles', 'Spaghetti', 'Pasta'], by: pulse, becomes: 'Lentil pasta' },
+  { sorts: ['Noodles', 'Spaghetti', 'Pasta'], by: bean, becomes: 'Lentil pasta' },
   { sorts: ['Noodles', 'Spaghetti', 'Pasta', 'Pancakes', 'Waffle'], by: grain },
   { sorts: ['Toast'], by: named(/^Baked sweet potato$/), becomes: NAMING_FOOD },
   { sorts: ['White rice'], by: named(/^(Lemon|Lime|Garlic)$/) },
@@ -79,6 +81,6 @@ export const VARIETY_RULES = [
   { sorts: ['Mashed potatoes'], by: fruit, becomes: 'Fruit purée' },
 
   { sorts: ['Butter'], by: nut, becomes: 'Almond butter', inLists: true },
-  { sorts: ['Semi-skimmed milk'], by: anyOf(nut, grain), becomes: 'Plant milk' },
+  { sorts: ['Semi-skimmed milk'], by: nut, becomes: 'Plant milk' },
   { sorts: ['Single cream'], by: anyOf(nut, grain), becomes: 'Soya cream' },
 ];

@@ -42,10 +42,16 @@ test('a variety keeps its words and its amount, and is marked unsure', () => {
 test('a separator, an amount, a plural or a longer row keeps the foods apart', () => {
   assertFoods('peach, salsa', 'en', [/Peach/, /Salsa/]);
   assertFoods('peach 2 tbsp salsa', 'en', [/Peach/, /Salsa/]);
-  assertFoods('carrots hummus', 'en', [/carrot/i, /^Hummus/]);
-  assertFoods('cucumber carrot hummus', 'en', [/Cucumber/, /carrot/i, /^Hummus/]);
-  assertFoods('bacon sausage', 'en', [/Bacon/, /sausage/]);
+  assertFoods('olives hummus', 'en', [/Olives/, /^Hummus/]);
+  assertFoods('tomato avocado hummus', 'en', [/Tomato/, /Avocado/, /^Hummus/]);
   assertFoods('fideos con calabacín', 'es', [/Noodles/, /Courgette/]);
+});
+
+test('foods that are eaten together name no variety', () => {
+  assertFoods('bacon sausage', 'en', [/Bacon/, /sausage/]);
+  assertFoods('celery hummus', 'en', [/Celery/, /^Hummus/]);
+  assertFoods('falafel hummus', 'en', [/Falafel/, /^Hummus/]);
+  assertFoods('tofu spaghetti', 'en', [/Tofu/, /Spaghetti/]);
 });
 
 test('a list is not read as a name that its words happen to spell', () => {
@@ -65,6 +71,18 @@ test('chips with a dip are tortilla chips', () => {
 
 test('milk before a coffee is a splash', () => {
   assert.equal(phrasesOf('oat milk coffee')[0].unit, 'splash');
+  assert.equal(phrasesOf('cornflakes milk coffee')[1].unit, 'topping');
+});
+
+test('the liquid of tinned fruit is no food of its own', () => {
+  assertFoods('peaches in syrup', 'en', [/Tinned peaches/]);
+  assertFoods('peaches with syrup', 'en', [/^Peach/, /Syrup/]);
+});
+
+test('a sentence can point back at a dish, or say which one it was', () => {
+  assertFoods('I had a chicken taco, and then some salsa for my taco.', 'en', [/Chicken taco/, /Salsa/]);
+  assertFoods('For lunch I had a pizza, the Margherita.', 'en', [/Margherita/]);
+  assertFoods('I had a glass of wine and later some merlot.', 'en', [/wine/, /wine/]);
 });
 
 test('a sentence that restates a food by its class or its contents holds it once', () => {
