@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer, createNavigationContainerRef } from 
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 import Icon from './components/common/Icon.jsx';
 import ScreenBoundary from './components/common/ScreenBoundary.jsx';
 import DayScreen from './components/day/DayScreen.jsx';
@@ -32,6 +33,9 @@ import CreditsScreen from './components/settings/CreditsScreen.jsx';
 import SettingsScreen from './components/settings/SettingsScreen.jsx';
 import { colors } from './styles/tokens.js';
 import { retireNotice } from './viewmodel/notice.js';
+
+// Off in a browser, which would then keep laying out the tabs that are not in front.
+if (!screensEnabled()) enableScreens();
 
 const DAY_SCREENS = { Day: DayScreen, Month: MonthScreen };
 

@@ -8,6 +8,13 @@ module.exports = {
     displayName: platform,
     roots: ['<rootDir>/tests/screens'],
     testMatch: ['**/*.test.jsx'],
+    // As in the app's own builds, components run through React Compiler.
+    transform: {
+      '^(?!.*/(node_modules|tests)/).*\\.jsx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     setupFiles: ['./tests/screens/support/natives.js'],
     setupFilesAfterEnv: ['./tests/screens/support/eachTest.js'],
   })),

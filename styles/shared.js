@@ -28,7 +28,7 @@ export const layout = StyleSheet.create({
   },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.s },
   /** The content of a page's scroll view or list. */
-  content: { padding: space.l, paddingBottom: SCROLL_CLEARANCE, gap: space.m },
+  page: { padding: space.l, paddingBottom: SCROLL_CLEARANCE },
   card: { backgroundColor: colors.card, borderRadius: radius.card, boxShadow: '0 2px 6px rgba(0, 0, 0, 0.08)' },
   divided: { borderTopWidth: 1, borderTopColor: colors.line },
 });

@@ -1,9 +1,11 @@
-import { announceChange, diaryStore, onDiaryReset } from './diary.js';
+import { onDiaryReset, writeDiary } from './diary.js';
 import { showFailure } from './notice.js';
 
 // Long enough to gather a burst of keystrokes, short enough that a kill loses at most a word.
 const DELAY_MS = 200;
 const pending = new Map();
+
+export const hasPendingAutosave = () => pending.size > 0;
 
 export const cancelAutosave = (key) => {
   clearTimeout(pending.get(key)?.timer);
@@ -15,8 +17,7 @@ export const flushAutosave = async (key) => {
   if (!job) return;
   cancelAutosave(key);
   try {
-    await diaryStore().write(job);
-    announceChange();
+    await writeDiary(job, { draftsOnly: true });
   } catch (error) {
     showFailure('What you typed is still here, but could not be stored yet.', error);
   }

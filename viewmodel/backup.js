@@ -9,6 +9,7 @@ import { changeSettings } from '../model/storage/settings.js';
 import { flushAutosaves } from './autosave.js';
 import { diaryStore, perform, replaceDiary } from './diary.js';
 import { dismissNotice, showFailure, showNotice } from './notice.js';
+import { diaryQuery } from './queries.js';
 import { useStored } from './useStored.js';
 
 const exportDiary = async () => {
@@ -45,7 +46,7 @@ const removeLeftovers = async () => {
  * and `refusal` is the RefusedBackup of the last file.
  */
 export const useBackup = () => {
-  const present = useStored(loadOverview);
+  const present = useStored(diaryQuery(['overview'], loadOverview));
   const [working, setWorking] = useState(null);
   const [question, setQuestion] = useState(null);
   const [refusal, setRefusal] = useState(null);

@@ -1,34 +1,31 @@
-import { useCallback } from 'react';
 import { tapHaptic } from '../model/device/haptics.js';
 import { shiftDate } from '../model/diary/dates.js';
 import { summariseDay } from '../model/diary/daySummary.js';
 import { timelineOf } from '../model/diary/days.js';
 import { loadDay, setDayStatus } from '../model/storage/days.js';
-import { loadMealDrafts } from '../model/storage/meals.js';
+import { loadDrafts } from '../model/storage/drafts.js';
 import { perform } from './diary.js';
 import { showFailure } from './notice.js';
+import { diaryQuery, readAhead } from './queries.js';
 import { useSettings } from './settings.js';
 import { useToday } from './today.js';
-import { useStored } from './useStored.js';
+import { useReadAhead, useStored } from './useStored.js';
 import { addWater } from './water.js';
 
 /** `{ day, summary, timeline, mealDrafts, formDrafts }`; the drafts are those of every date. */
-export const useDayView = (date) =>
-  useStored(
-    useCallback(
-      async (session) => {
-        const day = await loadDay(session, date);
-        return {
-          day,
-          summary: summariseDay(day),
-          timeline: timelineOf(day),
-          mealDrafts: await loadMealDrafts(session),
-          formDrafts: await session.select('FormDraft', 'ORDER BY updatedAt DESC'),
-        };
-      },
-      [date],
-    ),
-  );
+export const dayQuery = (date) =>
+  diaryQuery(['day', date], async (session) => {
+    const day = await loadDay(session, date);
+    return { day, summary: summariseDay(day), timeline: timelineOf(day), ...(await loadDrafts(session)) };
+  });
+
+export const useDayView = (date) => {
+  useReadAhead([-1, 1].map((days) => dayQuery(shiftDate(date, days))));
+  return useStored(dayQuery(date));
+};
+
+/** Awaited between a save and leaving its logger, so that the day appears with the entry already in it. */
+export const readDayAhead = (date) => readAhead(dayQuery(date));
 
 /** A handler that steps `date` by calendar days, and never past today. */
 export const useDayStep = (date, show) => {

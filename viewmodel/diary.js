@@ -42,11 +42,22 @@ export const connectDiary = (opened) =>
 
 export const readDiary = (job) => store.read(job);
 
-export const writeDiary = async (job) => {
-  const changes = await store.write(job);
-  // Not awaited: the action is safely stored, whatever the screens still have to read.
-  announceChange(changes.map((change) => change.table));
-  return changes;
+let writesUnderWay = 0;
+
+/** True from the moment that a write is asked for until its change is announced. */
+export const isWriting = () => writesUnderWay > 0;
+
+/** A job that touches `draftsOnly` is announced without its tables. */
+export const writeDiary = async (job, { draftsOnly = false } = {}) => {
+  writesUnderWay += 1;
+  try {
+    const changes = await store.write(job);
+    // Not awaited: the action is safely stored, whatever the screens still have to read.
+    announceChange(draftsOnly ? [] : changes.map((change) => change.table));
+    return changes;
+  } finally {
+    writesUnderWay -= 1;
+  }
 };
 
 /**

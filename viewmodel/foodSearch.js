@@ -1,7 +1,8 @@
-import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { shownName } from '../model/foods/names.js';
 import { loadCuisines, loadPopularFoodIds } from '../model/storage/foods.js';
 import { useFoodContext } from './foods.js';
+import { diaryQuery } from './queries.js';
 import { useStored } from './useStored.js';
 
 const RESULTS = 12;
@@ -13,24 +14,22 @@ const POPULAR = 15;
 export const asHits = (foods, lang) =>
   foods.filter(Boolean).map((food) => ({ food, matchedName: shownName(food, lang) }));
 
-/** Null while the query is blank. The list may trail a keystroke, so that typing never waits for it. */
+/** Null while the query is blank. */
 export const useFoodSearch = (typed) => {
   const { foods, lang } = useFoodContext();
-  const query = useDeferredValue(typed.trim());
+  const query = typed.trim();
   return useMemo(() => (query ? foods.search(query, { lang, limit: RESULTS }) : null), [foods, lang, query]);
 };
 
+const popularQuery = (cuisine) =>
+  diaryQuery(['popular', cuisine], async (session) => ({
+    cuisines: await loadCuisines(session),
+    popularIds: await loadPopularFoodIds(session, cuisine, POPULAR),
+  }));
+
 export const useFoodSuggestions = (cuisine) => {
   const { foods, lang } = useFoodContext();
-  const stored = useStored(
-    useCallback(
-      async (session) => ({
-        cuisines: await loadCuisines(session),
-        popularIds: await loadPopularFoodIds(session, cuisine, POPULAR),
-      }),
-      [cuisine],
-    ),
-  );
+  const stored = useStored(popularQuery(cuisine));
   return useMemo(
     () => ({
       cuisines: stored?.cuisines ?? [],

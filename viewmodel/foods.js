@@ -1,7 +1,11 @@
 import { create } from 'zustand';
+import { newId } from '../model/device/ids.js';
 import { phoneLanguage } from '../model/device/locale.js';
+import { summariseItems } from '../model/meals/figures.js';
 import { ownFoodAsFood } from '../model/meals/ownFoods.js';
+import { itemsOfPhrase } from '../model/meals/parsedText.js';
 import { recipeAsFood } from '../model/meals/recipes.js';
+import { candidateFoods } from '../model/parsing/linking.js';
 import { parseMeal } from '../model/parsing/parseMeal.js';
 import { loadCatalogue, loadFoodUsage } from '../model/storage/foods.js';
 import { loadRecipes } from '../model/storage/recipes.js';
@@ -42,16 +46,21 @@ const loadUsage = async (session) => ({
 
 const LOADERS = { OwnFood: loadOwnFoods, Recipe: loadOwnFoods, FoodLink: loadLinks, Meal: loadUsage };
 
-const reload = (load) =>
-  readDiary(load).then(usePersonalFoods.setState, (error) =>
+const pause = () => new Promise((resolve) => setTimeout(resolve));
+
+const reload = async (load) => {
+  // Habits only order suggestions, so they let the screens read first.
+  if (load === loadUsage) await pause();
+  await readDiary(load).then(usePersonalFoods.setState, (error) =>
     showFailure('Your own foods could not be read.', error, () => reload(load)),
   );
+};
 
 onDiaryChange((tables) =>
   Promise.all([...new Set([...tables].map((table) => LOADERS[table]))].filter(Boolean).map(reload)),
 );
 
-// The first use of each part of the parser is slow. Spent here in small steps, no Parse has to wait for it.
+// The first use of each part of the parser and search is slow. Spent here in small steps, no tap has to wait for it.
 const WARM_UP_TEXTS = [
   '',
   'tea',
@@ -61,14 +70,15 @@ const WARM_UP_TEXTS = [
   'un café au laitt',
 ];
 
-const pause = () => new Promise((resolve) => setTimeout(resolve));
-
 export const prepareCatalogue = async () => {
   try {
     const { catalogue } = bundledFoods();
     for (const text of WARM_UP_TEXTS) {
       await pause();
-      parseMeal(text, foodContext());
+      const context = { ...foodContext(), newId };
+      summariseItems(parseMeal(text, context).phrases.flatMap((phrase) => itemsOfPhrase(phrase, context)));
+      await pause();
+      candidateFoods(text, context);
     }
     if (await loadCatalogue(diaryStore(), catalogue)) await announceChange();
   } catch (error) {

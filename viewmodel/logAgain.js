@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { dateOf } from '../model/diary/dates.js';
 import { formatWater, inDayPhrase } from '../model/diary/format.js';
 import { OFFERED, activitiesToOffer, mealsToOffer, waterToOffer } from '../model/diary/logAgain.js';
@@ -12,6 +12,7 @@ import { markRecipeUsed } from '../model/storage/recipes.js';
 import { perform } from './diary.js';
 import { usePersonalFoods } from './foods.js';
 import { rewordNotice } from './notice.js';
+import { diaryQuery } from './queries.js';
 import { LOGGER_ROUTES } from './routes.js';
 import { useSettings } from './settings.js';
 import { startDraft } from './useOpenMeal.js';
@@ -83,6 +84,8 @@ const loadOffers = async (session, date) => {
   };
 };
 
+const OFFERS_FOLLOW_CLOCK_MS = 60000;
+
 const TITLES = {
   meal: (meal, { recipes }) => pastMealName(meal, recipes),
   activity: ({ type, minutes }) => [type ?? 'Activity', minutes && `${minutes} min`].filter(Boolean).join(' '),
@@ -91,10 +94,12 @@ const TITLES = {
 
 /** Two lines of offers with their titles: meals and recipes, then activities and water. */
 export const useLogAgainOffers = (date) => {
-  const stored = useStored(
-    useCallback((session) => loadOffers(session, date), [date]),
-    { secondary: true },
-  );
+  const query = diaryQuery(['offers', date], (session) => loadOffers(session, date), {
+    savedOnly: true,
+    staleTime: OFFERS_FOLLOW_CLOCK_MS,
+  });
+  // The day itself draws first.
+  const stored = useDeferredValue(useStored(query));
   const recipes = usePersonalFoods((personal) => personal.recipes);
   const waterUnit = useSettings((settings) => settings.waterUnit);
   return useMemo(() => {

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { newId } from '../model/device/ids.js';
 import { capitalise } from '../model/diary/format.js';
 import { activityForm } from '../model/diary/forms/activity.js';
@@ -7,10 +6,11 @@ import { sleepForm } from '../model/diary/forms/sleep.js';
 import { stepsForm } from '../model/diary/forms/steps.js';
 import { waterForm } from '../model/diary/forms/water.js';
 import { loadRegulars, saveActivity } from '../model/storage/activities.js';
-import { loadDay } from '../model/storage/days.js';
 import { changeSettings } from '../model/storage/settings.js';
 import { saveSteps } from '../model/storage/steps.js';
+import { dayQuery } from './day.js';
 import { perform } from './diary.js';
+import { diaryQuery } from './queries.js';
 import { LOGGER_ROUTES } from './routes.js';
 import { useStored } from './useStored.js';
 
@@ -56,9 +56,11 @@ export const MOOD = logger('mood', 'MoodEntry', moodForm, {
 });
 
 /** What is already saved on the date that a logger logs to. */
-export const useLoggedDay = (date) => useStored(useCallback((session) => loadDay(session, date), [date]));
+export const useLoggedDay = (date) => useStored(dayQuery(date))?.day;
 
-export const useRegulars = () => useStored(loadRegulars) ?? [];
+export const REGULARS = diaryQuery(['regulars'], loadRegulars, { savedOnly: true });
+
+export const useRegulars = () => useStored(REGULARS) ?? [];
 
 export const removeRegular = (id) =>
   perform((session) => session.remove('SavedActivity', [id]), { done: 'Regular activity removed' });

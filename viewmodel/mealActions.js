@@ -14,6 +14,7 @@ import { MAX_MEAL_TEXT } from '../model/parsing/parseMeal.js';
 import { parseWithRecipes } from '../model/parsing/withRecipes.js';
 import { deleteDraftedMeal, saveDraft } from '../model/storage/meals.js';
 import { markRecipeUsed } from '../model/storage/recipes.js';
+import { readDayAhead } from './day.js';
 import { perform } from './diary.js';
 import { foodContext } from './foods.js';
 import { closeDraft, currentDraft, editDraft } from './mealDraft.js';
@@ -104,12 +105,12 @@ export const storeWhatDraftTaught = async (session, { draft, ownFoods }) => {
   await session.put('FoodLink', chosenLinks(draft.items, new Date()));
 };
 
-export const saveMeal = (done = `${SLOTS[currentDraft().slot]} saved`) => {
+export const saveMeal = async (done = `${SLOTS[currentDraft().slot]} saved`) => {
   const now = new Date();
   const completed = completedDraft();
   const { draft } = completed;
   const items = mapItems(draft.items, () => ({ linkChosen: false }));
-  return closeDraft(
+  const saved = await closeDraft(
     async (session) => {
       await storeWhatDraftTaught(session, completed);
       await saveDraft(session, { ...draft, items, updatedAt: now.toISOString() });
@@ -117,6 +118,8 @@ export const saveMeal = (done = `${SLOTS[currentDraft().slot]} saved`) => {
     },
     { done, failed: 'The meal was not saved.' },
   );
+  if (saved) await readDayAhead(draft.date);
+  return saved;
 };
 
 export const deleteMeal = () => {

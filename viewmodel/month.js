@@ -1,29 +1,22 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
+import { shiftMonth } from '../model/diary/calendar.js';
 import { blankMonthDays, hasRecords } from '../model/diary/monthDays.js';
 import { rhythmOf } from '../model/diary/rhythm.js';
 import { loadMonth } from '../model/storage/month.js';
-import { onDiaryChange } from './diary.js';
+import { diaryQuery } from './queries.js';
 import { saveSettings, useSettings, useWeekStart } from './settings.js';
 import { useToday } from './today.js';
-import { useStored } from './useStored.js';
+import { useReadAhead, useStored } from './useStored.js';
 
-// Remembering a lens is a write. Keeping the last month spares that a second read and a second drawing.
-let lastLoaded = null;
-
-onDiaryChange((tables) => {
-  if ([...tables].some((table) => table !== 'Settings')) lastLoaded = null;
-});
-
-const loadUnlessKept = async (session, month) => {
-  if (lastLoaded?.month !== month) lastLoaded = await loadMonth(session, month);
-  return lastLoaded;
-};
+export const monthQuery = (month) =>
+  diaryQuery(['month', month], (session) => loadMonth(session, month), { savedOnly: true });
 
 /** `{ month, days, rhythm, empty }`. The month before stays, whole, until the `wanted` one is read. */
 export const useMonthView = (wanted) => {
   const today = useToday();
   const weekStart = useWeekStart();
-  const stored = useStored(useCallback((session) => loadUnlessKept(session, wanted), [wanted]));
+  const stored = useStored(monthQuery(wanted));
+  useReadAhead([-1, 1].map((months) => monthQuery(shiftMonth(wanted, months))));
   const month = stored?.month ?? wanted;
   return useMemo(() => {
     const days = stored?.days ?? blankMonthDays(month);

@@ -1,18 +1,19 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { newId } from '../model/device/ids.js';
 import { dateOf } from '../model/diary/dates.js';
 import { BLANK_LABEL, foodAsLabel, labelAsFood } from '../model/meals/label.js';
 import { loadFormDraft, putFormDraft, removeFormDraft } from '../model/storage/formDrafts.js';
 import { autosave, flushAutosave } from './autosave.js';
 import { perform } from './diary.js';
+import { diaryQuery } from './queries.js';
 import { useStored } from './useStored.js';
 
 const loadOwnFoods = (session) => session.select('OwnFood', 'ORDER BY nameEn COLLATE NOCASE');
 const loadLinks = (session) => session.select('FoodLink', 'ORDER BY words');
 
-export const useOwnFoods = () => useStored(loadOwnFoods);
+export const useOwnFoods = () => useStored(diaryQuery(['own foods'], loadOwnFoods));
 
-export const useRememberedLinks = () => useStored(loadLinks);
+export const useRememberedLinks = () => useStored(diaryQuery(['links'], loadLinks));
 
 const FORM = 'OwnFood';
 const NEW_FOOD = { ...BLANK_LABEL, basis: 'per100', keep: true };
@@ -22,13 +23,15 @@ export const useOwnFoodForm = (entryId) => {
   const [id] = useState(() => entryId ?? `own:${newId()}`);
   useEffect(() => () => void flushAutosave(id), [id]);
   return useStored(
-    useCallback(
+    diaryQuery(
+      ['own food', id],
       async (session) => {
         const food = await session.get('OwnFood', id);
         const draft = await loadFormDraft(session, FORM, id);
         return { id, food, fields: { ...(food ? foodAsLabel(food) : NEW_FOOD), ...draft?.fields } };
       },
-      [id],
+      // A form takes its fields once, so it must not start from a kept result.
+      { gcTime: 0 },
     ),
   );
 };

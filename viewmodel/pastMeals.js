@@ -1,19 +1,28 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { holdsTerms, searchTerms, searchTextOf } from '../model/meals/pastSearch.js';
 import { inFamilies } from '../model/meals/recipes.js';
 import { loadPastMeals } from '../model/storage/pastMeals.js';
 import { readDiary } from './diary.js';
 import { usePersonalFoods } from './foods.js';
 import { showFailure } from './notice.js';
-import { useStored } from './useStored.js';
+import { diaryQuery } from './queries.js';
+import { useReadAhead, useStored } from './useStored.js';
+
+export const pastMealsQuery = (search = { terms: [], recipeIds: [] }) =>
+  diaryQuery(['past meals', search], async (session) => ({ ...(await loadPastMeals(session, search)), search }), {
+    savedOnly: true,
+  });
+
+// A search that finds nothing reads every meal's words, and leaves them in SQLite's memory for the first real one.
+const WARM_UP = pastMealsQuery({ terms: ['\n'], recipeIds: [] });
 
 /** The recipes and the pages of earlier meals that match what is typed. `meals` is undefined until the first page. */
-export const usePastMeals = (typed) => {
-  const query = useDeferredValue(typed);
+export const usePastMeals = (query) => {
   const recipes = usePersonalFoods((personal) => personal.recipes);
   const search = useMemo(() => {
     const terms = searchTerms(query);
-    const named = recipes.filter((recipe) => holdsTerms(searchTextOf([recipe.name], []), terms));
+    const named =
+      terms.length === 0 ? [] : recipes.filter((recipe) => holdsTerms(searchTextOf([recipe.name], []), terms));
     return { terms, recipeIds: named.map((recipe) => recipe.id) };
   }, [query, recipes]);
   const families = useMemo(
@@ -21,9 +30,8 @@ export const usePastMeals = (typed) => {
     [recipes, search],
   );
 
-  const first = useStored(
-    useCallback(async (session) => ({ ...(await loadPastMeals(session, search)), search }), [search]),
-  );
+  const first = useStored(pastMealsQuery(search));
+  useReadAhead([WARM_UP]);
   // Later pages belong to the first page that they followed, and go when it is read again.
   const [extended, setExtended] = useState(null);
   const shown = first && extended?.first === first ? extended : first;

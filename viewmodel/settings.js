@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { regionWeekStart } from '../model/device/weekStart';
 import { DEFAULT_SETTINGS } from '../model/diary/schemas/app.js';
 import { changeSettings, loadSettings } from '../model/storage/settings.js';
@@ -7,6 +8,12 @@ import { showFailure } from './notice.js';
 
 /** The Settings row. */
 export const useSettings = create(() => DEFAULT_SETTINGS);
+
+/** The settings that figures are shown by. Other changes, such as Month's lens, redraw nothing. */
+export const useFigureSettings = () =>
+  useSettings(
+    useShallow(({ waterUnit, saltUnit, stepGoal, weightKg }) => ({ waterUnit, saltUnit, stepGoal, weightKg })),
+  );
 
 export const useWeekStart = () => useSettings((settings) => settings.weekStart) ?? regionWeekStart();
 

@@ -6,6 +6,7 @@ import { capitalise } from '../model/diary/format.js';
 import { isWorthKeeping, sameFields, startingFields, untouchedFields } from '../model/diary/forms/drafts.js';
 import { putFormDraft, removeFormDraft } from '../model/storage/formDrafts.js';
 import { autosave, flushAutosave } from './autosave.js';
+import { readDayAhead } from './day.js';
 import { perform } from './diary.js';
 
 /** Keeps a draft of `fields` from their first change on. `close(job, messages)` ends it in the job's transaction. */
@@ -64,13 +65,15 @@ export const useEntryForm = (logger, opened) => {
   const store = async (values) => {
     const row = { id: key, createdAt: new Date().toISOString(), ...entry, ...form.rowOf(values, opened) };
     const done = logger.clears?.(row, opened) ? logger.deleted : `${capitalise(logger.subject(getValues()))} saved`;
-    if (await close((session) => logger.store(session, row, values, opened), { done })) leave();
+    if (!(await close((session) => logger.store(session, row, values, opened), { done }))) return;
+    await readDayAhead(opened.date);
+    leave();
   };
 
   const save = async () => {
     if (finished || (entry && sameFields(untouchedFields(form, opened), getValues()))) return leave();
-    setAskedToSave(true);
-    if (!form.isBlank(getValues(), opened)) await handleSubmit(store)();
+    const refuse = () => setAskedToSave(true);
+    return form.isBlank(getValues(), opened) ? refuse() : handleSubmit(store, refuse)();
   };
 
   const remove = async () => {

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { newId } from '../model/device/ids.js';
 import { dateOf } from '../model/diary/dates.js';
 import { fieldText } from '../model/diary/numbers.js';
@@ -6,12 +6,15 @@ import { draftToEdit, newDraft } from '../model/meals/draft.js';
 import { blankRecipe, freshItems } from '../model/meals/recipes.js';
 import { addPastMeal, addRecipe } from '../model/meals/reuse.js';
 import { allItems } from '../model/meals/tree.js';
-import { loadLoggedSlots, loadMeal, loadMealDrafts } from '../model/storage/meals.js';
+import { loadDrafts } from '../model/storage/drafts.js';
+import { loadLoggedSlots, loadMeal } from '../model/storage/meals.js';
 import { loadRecipe } from '../model/storage/recipes.js';
 import { flushAutosaves } from './autosave.js';
+import { dayQuery } from './day.js';
 import { readDiary } from './diary.js';
 import { openDraft } from './mealDraft.js';
 import { showFailure } from './notice.js';
+import { keptResult } from './queries.js';
 import { useStored } from './useStored.js';
 
 const mustExist = (found) => {
@@ -19,9 +22,11 @@ const mustExist = (found) => {
   return found;
 };
 
+const blankDraft = (date, loggedSlots) => newDraft({ id: newId(), date, now: new Date(), loggedSlots });
+
 /** A new draft for the date: blank, or a copy of an earlier meal or a serving of a recipe. */
 export const startDraft = async (session, { date, reuseMealId, reuseRecipeId }) => {
-  const draft = newDraft({ id: newId(), date, now: new Date(), loggedSlots: await loadLoggedSlots(session, date) });
+  const draft = blankDraft(date, await loadLoggedSlots(session, date));
   if (reuseMealId) return addPastMeal(draft, mustExist(await loadMeal(session, reuseMealId)), newId);
   return reuseRecipeId ? addRecipe(draft, mustExist(await loadRecipe(session, reuseRecipeId)), newId) : draft;
 };
@@ -44,7 +49,7 @@ const startRecipeDraft = async (session, recipeId) => {
 const findDraft = async (session, wanted) => {
   const { entryId, draftId, recipeId, itemPlace } = wanted;
   if (entryId || draftId || recipeId) {
-    const unfinished = (await loadMealDrafts(session)).find(
+    const unfinished = (await loadDrafts(session)).mealDrafts.find(
       (draft) => draft.id === draftId || draft.editsMealId === entryId || draft.editsRecipeId === recipeId,
     );
     if (unfinished) return { draft: unfinished, stored: true };
@@ -56,6 +61,19 @@ const findDraft = async (session, wanted) => {
   return { draft, itemId: allItems(draft.items)[itemPlace]?.id };
 };
 
+/** The commonest case, a blank meal for the day in view, needs no read. */
+const findAtOnce = ({ date, ...more }) => {
+  const kept = Object.keys(more).length === 0 && keptResult(dayQuery(date));
+  return (
+    kept && {
+      draft: blankDraft(
+        date,
+        kept.day.meals.map((meal) => meal.slot),
+      ),
+    }
+  );
+};
+
 /**
  * Opens the draft that a route's params ask for: a new one (see `startDraft`), an edit of the saved meal `entryId`,
  * the unfinished `draftId`, or with `asRecipe` a new recipe or an edit of `recipeId`. With `keepDraft` the one that
@@ -64,19 +82,21 @@ const findDraft = async (session, wanted) => {
  */
 export const useOpenMeal = (params) => {
   const [opened, setOpened] = useState(null);
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (params.keepDraft) return undefined;
     let wanted = true;
-    flushAutosaves()
-      .then(() => readDiary((session) => findDraft(session, params)))
-      .then(
-        (found) => {
-          if (!wanted) return;
-          openDraft(found.draft, found);
-          setOpened({ itemId: found.itemId });
-        },
-        (error) => showFailure('This could not be opened.', error),
-      );
+    const open = (found) => {
+      if (!wanted) return;
+      openDraft(found.draft, found);
+      setOpened({ itemId: found.itemId });
+    };
+    const found = findAtOnce(params);
+    if (found) open(found);
+    else {
+      flushAutosaves()
+        .then(() => readDiary((session) => findDraft(session, params)))
+        .then(open, (error) => showFailure('This could not be opened.', error));
+    }
     return () => {
       wanted = false;
     };
@@ -86,4 +106,4 @@ export const useOpenMeal = (params) => {
   return params.keepDraft ? params : opened;
 };
 
-export const useUnfinishedMeals = () => useStored(loadMealDrafts) ?? [];
+export const useUnfinishedMeals = (date) => useStored(dayQuery(date))?.mealDrafts ?? [];

@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 import { newId } from '../model/device/ids.js';
 import { keyOfDraft, loadFormDraft, loadLatestNewDraft } from '../model/storage/formDrafts.js';
-import { loadSettings } from '../model/storage/settings.js';
 import { flushAutosaves } from './autosave.js';
 import { readDiary } from './diary.js';
 import { showFailure } from './notice.js';
+import { diaryQuery, keptResult } from './queries.js';
+import { useSettings } from './settings.js';
 
 const findEntry = async (session, { route, table, keyedByDate }, { date, entryId, prefill }) => {
   const key = entryId ?? (keyedByDate ? date : null);
@@ -14,30 +15,43 @@ const findEntry = async (session, { route, table, keyedByDate }, { date, entryId
   }
   // A prefilled form is an entry of its own, and leaves an unfinished one as it is.
   const draft = prefill ? null : await loadLatestNewDraft(session, route, table, date);
-  return { key: draft ? keyOfDraft(draft) : newId(), entry: null, draft, missing: false };
+  return { key: draft && keyOfDraft(draft), entry: null, draft, missing: false };
 };
+
+export const openingQuery = (logger, params) =>
+  diaryQuery(['opening', logger.route, params], (session) => findEntry(session, logger, params));
+
+const asOpened = (found, params) => ({
+  ...found,
+  key: found.key ?? newId(),
+  params,
+  date: params.date,
+  prefill: params.prefill,
+  settings: useSettings.getState(),
+  now: new Date(),
+});
 
 /** What a logger opens with, read once. `key` is fixed from here on, so saving twice still makes one entry. */
 export const useOpenedEntry = (logger, params) => {
-  const [opened, setOpened] = useState(null);
+  const [opened, setOpened] = useState(() => {
+    const kept = keptResult(openingQuery(logger, params));
+    return kept && asOpened(kept, params);
+  });
+  const isOpen = opened?.params === params;
   useEffect(() => {
+    if (isOpen) return undefined;
     let wanted = true;
     const open = async () => {
-      try {
-        await flushAutosaves();
-        const found = await readDiary(async (session) => ({
-          ...(await findEntry(session, logger, params)),
-          settings: await loadSettings(session),
-        }));
-        if (wanted) setOpened({ ...found, date: params.date, prefill: params.prefill, now: new Date() });
-      } catch (error) {
-        showFailure('The diary could not be read.', error, open);
-      }
+      await flushAutosaves();
+      await readDiary((session) => findEntry(session, logger, params)).then(
+        (found) => wanted && setOpened(asOpened(found, params)),
+        (error) => showFailure('The diary could not be read.', error, open),
+      );
     };
     open();
     return () => {
       wanted = false;
     };
-  }, [logger, params]);
+  }, [isOpen, logger, params]);
   return opened;
 };

@@ -1,33 +1,44 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { startTransition, useCallback, useState } from 'react';
-import { onDiaryChange, readDiary } from './diary.js';
-import { showFailure } from './notice.js';
+import { useIsFocused } from '@react-navigation/native';
+import { hashKey, keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { onDiaryChange } from './diary.js';
+import { queryClient, readAhead } from './queries.js';
+
+// The screen draws first, and a burst of changes is waited out.
+const QUIET_MS = 150;
+
+// Never has a result, so a screen that is not in front keeps its last one and is not drawn again.
+const BEHIND = { queryKey: ['behind'], queryFn: skipToken };
 
 /**
- * The result of `load(session)`, kept current while the screen is in front. `load` must be memoised.
+ * The result of a `diaryQuery`, kept current while the screen is in front.
  * Undefined until the first result; after that the old result stays until the new one is ready.
- * A `secondary` part of a screen lets the main part read and draw first.
  */
-export const useStored = (load, { secondary = false } = {}) => {
-  const [data, setData] = useState();
-  useFocusEffect(
-    useCallback(() => {
-      let inFront = true;
-      const show = secondary ? (loaded) => startTransition(() => setData(loaded)) : setData;
-      const refresh = async () => {
-        if (secondary) await Promise.resolve();
-        await readDiary((session) => (inFront ? load(session) : undefined)).then(
-          (loaded) => inFront && show(loaded),
-          (error) => showFailure('The diary could not be read.', error, refresh),
-        );
-      };
-      refresh();
-      const stopListening = onDiaryChange(refresh);
-      return () => {
-        inFront = false;
-        stopListening();
-      };
-    }, [load, secondary]),
-  );
-  return data;
+export const useStored = (query) =>
+  useQuery({ ...(useIsFocused() ? query : BEHIND), placeholderData: keepPreviousData }, queryClient).data;
+
+/** While the screen is in front, reads what its next tap may need, one query at a time. */
+export const useReadAhead = (queries) => {
+  const inFront = useIsFocused();
+  const queryAt = useEffectEvent((index) => queries[index]);
+  const keys = hashKey(queries.map((query) => query.queryKey));
+  useEffect(() => {
+    if (!inFront) return undefined;
+    let timer;
+    const readFrom = (index, delayMs) => {
+      clearTimeout(timer);
+      const query = queryAt(index);
+      if (!query) return;
+      const own = setTimeout(() => readAhead(query).then(() => timer === own && readFrom(index + 1, 0)), delayMs);
+      timer = own;
+    };
+    const start = () => readFrom(0, QUIET_MS);
+    start();
+    const stopListening = onDiaryChange(start);
+    return () => {
+      clearTimeout(timer);
+      timer = null;
+      stopListening();
+    };
+  }, [inFront, keys]);
 };

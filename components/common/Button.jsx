@@ -6,11 +6,15 @@ import Touch from './Touch.jsx';
 /** `kind` is primary, secondary or danger, all full width, or link, which is as wide as its words. */
 const Button = ({ title, kind = 'primary', style, ...props }) => (
   <Touch style={[styles.button, styles[kind], style]} {...props}>
-    <Text style={[kind === 'link' ? type.link : type.strong, type.centred, { color: INKS[kind] }]}>{title}</Text>
+    <Text style={[kind === 'link' ? type.link : type.strong, type.centred, inks[kind]]}>{title}</Text>
   </Touch>
 );
 
-const INKS = { primary: colors.onDark, secondary: colors.action, danger: colors.danger, link: colors.action };
+const inks = StyleSheet.create({
+  primary: { color: colors.onDark },
+  secondary: { color: colors.action },
+  danger: { color: colors.danger },
+});
 
 const styles = StyleSheet.create({
   button: { minHeight: 48, justifyContent: 'center', borderRadius: radius.control, padding: space.s },

@@ -5,13 +5,19 @@ import Touch from './Touch.jsx';
 
 const Chip = ({ title, icon, iconColor, endIcon, selected, lines, style, ...props }) => {
   const ink = selected ? colors.onDark : colors.text;
-  return (
-    <Touch selected={selected} style={[styles.chip, selected && styles.selected, style]} {...props}>
+  // One child, which stays the same object when only the handlers change.
+  const face = (
+    <>
       {icon && <Icon name={icon} size={16} color={selected ? ink : (iconColor ?? ink)} />}
-      <Text style={[styles.title, { color: ink }]} numberOfLines={lines}>
+      <Text style={[styles.title, selected && styles.selectedTitle]} numberOfLines={lines}>
         {title}
       </Text>
       {endIcon && <Icon name={endIcon} size={16} color={ink} />}
+    </>
+  );
+  return (
+    <Touch selected={selected} style={[styles.chip, selected && styles.selected, style]} {...props}>
+      {face}
     </Touch>
   );
 };
@@ -32,7 +38,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   selected: { backgroundColor: colors.active, borderColor: colors.active },
-  title: { fontSize: fontSize(15), flexShrink: 1 },
+  title: { fontSize: fontSize(15), flexShrink: 1, color: colors.text },
+  selectedTitle: { color: colors.onDark },
 });
 
 export default Chip;

@@ -16,22 +16,26 @@ const ListRow = ({ title, detail, start, end, action, divided = false, onPress, 
       {end ?? (onPress && !action && <Icon name="chevron-forward" size={18} color={colors.muted} />)}
     </>
   );
-  return (
+  const style = [styles.row, action ? layout.fill : divided && layout.divided];
+  const row = onPress ? (
+    <Touch style={style} onPress={onPress} {...props}>
+      {content}
+    </Touch>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+  return action ? (
     <View style={[layout.row, divided && layout.divided]}>
-      {onPress ? (
-        <Touch style={styles.row} onPress={onPress} {...props}>
-          {content}
-        </Touch>
-      ) : (
-        <View style={styles.row}>{content}</View>
-      )}
+      {row}
       {action}
     </View>
+  ) : (
+    row
   );
 };
 
 const styles = StyleSheet.create({
-  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.m, minHeight: 52, paddingVertical: space.s },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.m, minHeight: 52, paddingVertical: space.s },
 });
 
 export default ListRow;

@@ -8,7 +8,7 @@ import PageOverlay from './PageOverlay.jsx';
 
 /**
  * Every screen's frame: a title bar with Back and an `action`, content that scrolls, a `footer` that stays above
- * the keyboard, and the feedback button. With `scroll={false}` the content is a list that uses `layout.content`.
+ * the keyboard, and the feedback button. With `scroll={false}` the content is a PageList.
  */
 const Page = ({ title, action, footer, scroll = true, scrollRef, children }) => {
   const navigation = useNavigation();
@@ -43,7 +43,7 @@ const Page = ({ title, action, footer, scroll = true, scrollRef, children }) => 
             ref={scrollRef}
             tabIndex={0}
             style={styles.scroll}
-            contentContainerStyle={layout.content}
+            contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
           >
             {children}
@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
   noBack: { paddingLeft: space.l },
   title: { flex: 1, fontSize: fontSize(18, 1.4) },
   scroll: { outlineWidth: 0 },
+  content: { ...layout.page, gap: space.m },
   footer: {
     paddingHorizontal: space.l,
     paddingTop: space.m,

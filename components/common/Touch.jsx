@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { selectedProps } from './selectedProps';
 
@@ -14,22 +14,30 @@ const isSecondTap = () => {
   return false;
 };
 
+const stayBusyDuring = async (busy, onPress) => {
+  const outcome = onPress();
+  busy.current = typeof outcome?.then === 'function';
+  try {
+    await outcome;
+  } finally {
+    busy.current = false;
+  }
+};
+
 /**
  * Under every control. While a promise from `onPress` is pending, further taps are ignored;
  * `once` also ignores the second half of a double tap, for controls that add an entry and stay on screen.
  */
-const Touch = ({ label, selected, once = false, disabled = false, onPress, style, ...props }) => {
+const Touch = ({ label, selected, once = false, disabled = false, onPress, onLongPress, style, ...props }) => {
   const busy = useRef(false);
-  const handlePress = async () => {
-    if (busy.current || (once && isSecondTap())) return;
-    const outcome = onPress();
-    busy.current = typeof outcome?.then === 'function';
-    try {
-      await outcome;
-    } finally {
-      busy.current = false;
-    }
-  };
+  // Lists make new handlers whenever they are drawn, which is no reason to draw each control again.
+  const latest = useRef(null);
+  useLayoutEffect(() => {
+    latest.current = { onPress, onLongPress };
+  });
+  const handlePress = () =>
+    busy.current || (once && isSecondTap()) ? undefined : stayBusyDuring(busy, latest.current.onPress);
+  const handleLongPress = () => latest.current.onLongPress();
   return (
     <Pressable
       role="button"
@@ -37,6 +45,7 @@ const Touch = ({ label, selected, once = false, disabled = false, onPress, style
       {...(selected === undefined ? {} : selectedProps(selected))}
       disabled={disabled}
       onPress={handlePress}
+      onLongPress={onLongPress && handleLongPress}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
     />

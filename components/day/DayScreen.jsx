@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { Dimensions, View } from 'react-native';
 import { layout } from '../../styles/shared.js';
 import { useDayStep, useDayView } from '../../viewmodel/day.js';
-import { useSettings } from '../../viewmodel/settings.js';
+import { useFigureSettings } from '../../viewmodel/settings.js';
 import BelowFold from '../common/BelowFold.jsx';
 import EmptyState from '../common/EmptyState.jsx';
 import Page from '../common/Page.jsx';
@@ -18,13 +18,15 @@ import UnfinishedList from './UnfinishedList.jsx';
 const DayScreen = ({ navigation, route }) => {
   const { date, mealId } = route.params;
   const scrollRef = useRef(null);
+  const scrolledFor = useRef(null);
   const view = useDayView(date);
-  const settings = useSettings();
-  const handleStep = useDayStep(date, (next) => navigation.setParams({ date: next }));
+  const settings = useFigureSettings();
+  const handleStep = useDayStep(date, (next) => navigation.setParams({ date: next, mealId: undefined }));
   const onDate = (draft) => draft.date === date;
   const handleSavedMealPlaced = ({ nativeEvent: { layout: place } }) => {
+    if (scrolledFor.current === route.params) return;
+    scrolledFor.current = route.params;
     if (place.y > Dimensions.get('window').height / 2) scrollRef.current?.scrollTo({ y: place.y });
-    navigation.setParams({ mealId: undefined });
   };
   return (
     <Page title="Day" scrollRef={scrollRef}>

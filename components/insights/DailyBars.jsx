@@ -36,11 +36,12 @@ const Column = ({ day, scale, mark, color }) => {
 const DailyBars = ({ caption, summary, days, scale, mark, note, category }) => {
   const columns = useColumns();
   const drawing = { scale, mark, color: categoryColors[category] };
-  const bar = (day) =>
+  // Keyed by place, so that another week reuses the views.
+  const bar = (day, place) =>
     columns ? (
-      <Column key={day.date} day={day} {...drawing} />
+      <Column key={place} day={day} {...drawing} />
     ) : (
-      <BarRow key={day.date} label={dayLabel(day)} value={day.value} amount={day.amount} {...drawing} />
+      <BarRow key={place} label={dayLabel(day)} value={day.value} amount={day.amount} {...drawing} />
     );
   return (
     <>

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Text } from 'react-native';
 import { type } from '../../styles/shared.js';
-import { useSettings } from '../../viewmodel/settings.js';
+import { useFigureSettings } from '../../viewmodel/settings.js';
 import BelowFold from '../common/BelowFold.jsx';
 import Card from '../common/Card.jsx';
 import EmptyState from '../common/EmptyState.jsx';
@@ -21,7 +21,7 @@ const NOTHING_LOGGED = {
 const cardsOf = (cards) => cards.map((card) => <FigureCard key={card.title} {...card} />);
 
 const InsightCards = ({ span, first, insights }) => {
-  const settings = useSettings();
+  const settings = useFigureSettings();
   const { calories, food, habits } = CARDS[span](insights, settings);
   return (
     <>
@@ -33,7 +33,7 @@ const InsightCards = ({ span, first, insights }) => {
       </Card>
       <BelowFold>
         {['mood', 'energy'].map((track) => (
-          <RatingCard key={`${track} ${span} ${first}`} track={track} span={span} period={insights[track]} />
+          <RatingCard key={track} track={track} span={span} first={first} period={insights[track]} />
         ))}
         {cardsOf(food)}
         {cardsOf(habits)}

@@ -7,7 +7,7 @@ import RatingChart from './RatingChart.jsx';
 import { dayPoints, meanText, partPoints, spreadText } from './ratingWords.js';
 
 /** One track, mood or energy. The two never share a card, a chart or a figure. */
-const RatingCard = ({ track, span, period }) => {
+const RatingCard = ({ track, span, first, period }) => {
   const { ratings, byDay } = period;
   const name = CATEGORIES[track];
   const coverage = span === 'week' && `daily average over ${ratings?.recordedDays ?? 0} of ${byDay.length} days`;
@@ -18,7 +18,11 @@ const RatingCard = ({ track, span, period }) => {
         value={meanText(ratings)}
         detail={[coverage, spreadText(ratings)].filter(Boolean).join('\n')}
       />
-      <RatingChart track={track} points={span === 'week' ? dayPoints(period) : partPoints(period)} />
+      <RatingChart
+        track={track}
+        periodKey={`${span} ${first}`}
+        points={span === 'week' ? dayPoints(period) : partPoints(period)}
+      />
       <Text style={type.muted}>
         {ratings
           ? 'A dot is the average, from 1 to 5, and a band is the range. Tap one for its entries.'
@@ -29,7 +33,7 @@ const RatingCard = ({ track, span, period }) => {
           <Text role="heading" aria-level={3} style={type.strong}>
             {name} by part of day
           </Text>
-          <RatingChart track={track} points={partPoints(period)} inRows dated />
+          <RatingChart track={track} periodKey={first} points={partPoints(period)} inRows dated />
         </>
       )}
     </Card>

@@ -29,14 +29,18 @@ const Point = ({ track, point, selected, onToggle, style, children }) => {
   );
 };
 
-/** The average and range of each of `points`. Tapping one lists its entries, which are `dated` if they span days. */
-const RatingChart = ({ track, points, inRows = false, dated = false }) => {
+/**
+ * The average and range of each of `points`. Tapping one lists its entries, which are `dated` if they span days,
+ * until the `periodKey` changes. Points are keyed by place, so that another period reuses the views.
+ */
+const RatingChart = ({ track, periodKey, points, inRows = false, dated = false }) => {
   const columns = useColumns();
-  const [openKey, setOpenKey] = useState(null);
+  const [tapped, setTapped] = useState(null);
+  const openKey = tapped?.periodKey === periodKey ? tapped.key : null;
   const open = points.find((point) => point.key === openKey && point.ratings);
   const entries = open && <PointEntries track={track} point={open} dated={dated} />;
   const color = categoryColors[track];
-  const handleToggle = (key) => setOpenKey(key === openKey ? null : key);
+  const handleToggle = (key) => setTapped(key === openKey ? null : { periodKey, key });
   const propsOf = (point) => ({ track, point, selected: point === open, onToggle: handleToggle });
 
   if (columns && !inRows) {
@@ -44,8 +48,8 @@ const RatingChart = ({ track, points, inRows = false, dated = false }) => {
       <View style={layout.stack}>
         <View style={columns}>
           <RatingAxis />
-          {points.map((point) => (
-            <Point key={point.key} {...propsOf(point)} style={[chart.column, styles.column]}>
+          {points.map((point, place) => (
+            <Point key={place} {...propsOf(point)} style={[chart.column, styles.column]}>
               <RatingColumn ratings={point.ratings} color={color} />
               <Text maxFontSizeMultiplier={COLUMN_TEXT_SCALE} style={[chart.label, point.ratings && chart.value]}>
                 {meanText(point.ratings)}
@@ -62,8 +66,8 @@ const RatingChart = ({ track, points, inRows = false, dated = false }) => {
   }
   return (
     <View>
-      {points.map((point) => (
-        <Fragment key={point.key}>
+      {points.map((point, place) => (
+        <Fragment key={place}>
           <Point {...propsOf(point)} style={styles.row}>
             <View style={layout.spread}>
               <Text style={[type.muted, { color: colors.text }]}>{point.short}</Text>

@@ -1,5 +1,5 @@
 import { Text, View } from 'react-native';
-import Svg, { Circle, Line } from 'react-native-svg';
+import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { colors } from '../../styles/tokens.js';
 import { AXIS_WIDTH, COLUMN_TEXT_SCALE, chart } from './chartLayout.js';
 
@@ -12,6 +12,9 @@ const LINE_HEIGHT = 18;
 const GRID = { stroke: colors.line, strokeWidth: 1 };
 
 const yOf = (rating) => (5.5 - rating) * LEVEL_HEIGHT;
+
+// Longer than any column, which cuts them off.
+const LEVEL_LINES = LEVELS.map((level) => `M0 ${yOf(level)}h2000`).join('');
 
 const xOf = (rating) => `${4 + (rating - 1) * 23}%`;
 
@@ -40,9 +43,7 @@ export const RatingAxis = () => (
 
 export const RatingColumn = ({ ratings, color }) => (
   <Svg width="100%" height={LEVELS.length * LEVEL_HEIGHT}>
-    {LEVELS.map((level) => (
-      <Line key={level} x1={0} x2="100%" y1={yOf(level)} y2={yOf(level)} {...GRID} />
-    ))}
+    <Path d={LEVEL_LINES} {...GRID} />
     {ratings && <Marks ratings={ratings} color={color} at={(rating) => ['50%', yOf(rating)]} />}
   </Svg>
 );

@@ -1,9 +1,8 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
-import { FlatList } from 'react-native';
-import { layout } from '../../styles/shared.js';
 import Button from '../common/Button.jsx';
 import EmptyState from '../common/EmptyState.jsx';
+import PageList from '../common/PageList.jsx';
 import EntryCard from '../day/EntryCard.jsx';
 import DayHeading from './DayHeading.jsx';
 
@@ -28,15 +27,12 @@ const JournalList = ({ feed, header, onEarlier }) => {
       <EntryCard kind={item.kind} entry={item.entry} brief />
     );
   return (
-    <FlatList
+    <PageList
       ref={list}
       testID="journal"
       data={feed?.rows}
       renderItem={renderRow}
-      contentContainerStyle={layout.content}
-      keyboardShouldPersistTaps="handled"
-      initialNumToRender={12}
-      windowSize={7}
+      initialNumToRender={9}
       onEndReached={onEarlier}
       onEndReachedThreshold={1}
       ListHeaderComponent={header}

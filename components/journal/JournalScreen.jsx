@@ -4,12 +4,12 @@ import JournalFilters from './JournalFilters.jsx';
 import JournalList from './JournalList.jsx';
 
 const JournalScreen = () => {
-  const { show, typed, feed, narrow, search, showEarlier } = useJournal();
+  const { show, feed, narrow, search, showEarlier } = useJournal();
   return (
     <Page title="Journal" scroll={false}>
       <JournalList
         feed={feed}
-        header={<JournalFilters show={show} typed={typed} onNarrow={narrow} onSearch={search} />}
+        header={<JournalFilters show={show} onNarrow={narrow} onSearch={search} />}
         onEarlier={showEarlier}
       />
     </Page>

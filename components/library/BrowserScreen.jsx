@@ -21,7 +21,7 @@ const BrowserScreen = ({ route }) => {
   return (
     <Page title={host ?? 'Link'} scroll={false} action={!problem && canGoBack && previous}>
       {problem ? (
-        <View style={layout.content}>
+        <View style={[layout.page, layout.stack]}>
           <EmptyState icon="globe-outline" text={problem} />
           {retry && <Button title="Try again" kind="secondary" onPress={retry} />}
         </View>

@@ -34,7 +34,7 @@ const ActivityFields = ({ form }) => {
         <NoteField form={form} />
       </Card>
       <CaloriesOut form={form} />
-      <EarlierEntries form={form} kind="activity" entries={day?.activities} />
+      <EarlierEntries opened={form.opened} kind="activity" entries={day?.activities} />
     </>
   );
 };

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDay } from '../../model/diary/format.js';
 import { LOGGER_ROUTES } from '../../viewmodel/routes.js';
-import { useSettings } from '../../viewmodel/settings.js';
+import { useFigureSettings } from '../../viewmodel/settings.js';
 import { useToday } from '../../viewmodel/today.js';
 import Card from '../common/Card.jsx';
 import IconCircle from '../common/IconCircle.jsx';
@@ -10,11 +10,11 @@ import SectionTitle from '../common/SectionTitle.jsx';
 import { entryWords } from '../day/entryWords.js';
 
 /** A day's saved entries under a new one, latest first. Each opens over the form, which stays as it is. */
-const EarlierEntries = ({ form, kind, entries = [], markOf }) => {
+const EarlierEntries = ({ opened, kind, entries, markOf }) => {
   const navigation = useNavigation();
   const today = useToday();
-  const settings = useSettings();
-  if (form.opened.entry || entries.length === 0) return null;
+  const settings = useFigureSettings();
+  if (opened.entry || !entries?.length) return null;
   const { date } = entries[0];
   return (
     <>

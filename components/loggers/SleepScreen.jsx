@@ -64,7 +64,7 @@ const SleepFields = ({ form }) => {
         value={fields.quality}
         onChange={(quality) => change({ quality })}
       />
-      <EarlierEntries form={form} kind="sleep" entries={day?.sleep} />
+      <EarlierEntries opened={form.opened} kind="sleep" entries={day?.sleep} />
     </>
   );
 };

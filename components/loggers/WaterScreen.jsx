@@ -67,7 +67,7 @@ const WaterFields = ({ form }) => {
           inputMode={ounces ? 'decimal' : 'numeric'}
         />
       </Card>
-      <EarlierEntries form={form} kind="water" entries={day?.water} />
+      <EarlierEntries opened={form.opened} kind="water" entries={day?.water} />
     </>
   );
 };

@@ -15,7 +15,7 @@ import ChipScroller from '../common/ChipScroller.jsx';
 import Field from '../common/Field.jsx';
 import RelinkSheet from './RelinkSheet.jsx';
 
-const RunnersUp = ({ item: { id, label, foodId } }) => {
+const RunnersUp = ({ id, label, foodId }) => {
   const context = useFoodContext();
   const foods = useMemo(() => runnersUp({ label, foodId }, context), [label, foodId, context]);
   if (foods.length === 0) return null;
@@ -56,7 +56,7 @@ const FoodCard = ({ item }) => {
         </View>
         <Button kind="link" title={food ? 'Relink' : 'Choose a food'} onPress={() => setRelinking(true)} />
       </View>
-      <RunnersUp item={item} />
+      <RunnersUp id={item.id} label={item.label} foodId={item.foodId} />
       {relinking && <RelinkSheet item={item} onClose={() => setRelinking(false)} />}
     </Card>
   );

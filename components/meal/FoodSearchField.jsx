@@ -1,18 +1,7 @@
-import { LIMITS } from '../../model/diary/vocabulary.js';
-import Field from '../common/Field.jsx';
+import SearchField from '../common/SearchField.jsx';
 
 const FoodSearchField = (props) => (
-  <Field
-    label="Search foods"
-    caption={null}
-    placeholder="English, Dutch, Spanish or French"
-    inputMode="search"
-    autoCorrect={false}
-    autoCapitalize="none"
-    selectTextOnFocus
-    maxLength={LIMITS.name}
-    {...props}
-  />
+  <SearchField label="Search foods" placeholder="English, Dutch, Spanish or French" selectTextOnFocus {...props} />
 );
 
 export default FoodSearchField;

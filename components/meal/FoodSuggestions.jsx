@@ -2,6 +2,7 @@ import { memo, useState } from 'react';
 import { capitalise } from '../../model/diary/format.js';
 import { useFoodSuggestions } from '../../viewmodel/foodSearch.js';
 import { addFood } from '../../viewmodel/mealActions.js';
+import BelowFold from '../common/BelowFold.jsx';
 import Card from '../common/Card.jsx';
 import Chip from '../common/Chip.jsx';
 import ChipScroller from '../common/ChipScroller.jsx';
@@ -20,22 +21,24 @@ const FoodSuggestions = ({ items }) => {
           <FoodList hits={recent} items={items} verb="Add" onPick={addFood} />
         </Card>
       )}
-      <SectionTitle>Popular</SectionTitle>
-      <ChipScroller>
-        {[null, ...cuisines].map((option) => (
-          <Chip
-            key={option ?? 'all'}
-            title={option ? cuisineName(option) : 'Everyday'}
-            selected={option === cuisine}
-            onPress={() => setCuisine(option)}
-          />
-        ))}
-      </ChipScroller>
-      {popular.length > 0 && (
-        <Card list>
-          <FoodList hits={popular} items={items} verb="Add" onPick={addFood} />
-        </Card>
-      )}
+      <BelowFold>
+        <SectionTitle>Popular</SectionTitle>
+        <ChipScroller>
+          {[null, ...cuisines].map((option) => (
+            <Chip
+              key={option ?? 'all'}
+              title={option ? cuisineName(option) : 'Everyday'}
+              selected={option === cuisine}
+              onPress={() => setCuisine(option)}
+            />
+          ))}
+        </ChipScroller>
+        {popular.length > 0 && (
+          <Card list>
+            <FoodList hits={popular} items={items} verb="Add" onPick={addFood} />
+          </Card>
+        )}
+      </BelowFold>
     </>
   );
 };

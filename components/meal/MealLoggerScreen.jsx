@@ -5,6 +5,7 @@ import { leaveToDay } from '../../viewmodel/routes.js';
 import { useOpenMeal } from '../../viewmodel/useOpenMeal.js';
 import Button from '../common/Button.jsx';
 import Page from '../common/Page.jsx';
+import WaitingPage from '../common/WaitingPage.jsx';
 import RecipePanel from '../recipes/RecipePanel.jsx';
 import DeleteMealButton from './DeleteMealButton.jsx';
 import DraftItems from './DraftItems.jsx';
@@ -52,7 +53,7 @@ const MealLoggerScreen = ({ navigation, route }) => {
   return opened && draftId ? (
     <Logger key={draftId} navigation={navigation} />
   ) : (
-    <Page title={titleFor(route.params.entryId)} />
+    <WaitingPage title={titleFor(route.params.entryId)} />
   );
 };
 

@@ -1,8 +1,6 @@
-import { FlatList } from 'react-native';
 import { details, formatKcal } from '../../model/diary/format.js';
 import { gradeFood } from '../../model/nutrition/foodGrade.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
-import { layout } from '../../styles/shared.js';
 import { useOwnFoods } from '../../viewmodel/ownFoods.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
@@ -10,6 +8,7 @@ import EmptyState from '../common/EmptyState.jsx';
 import GradeBadge from '../common/GradeBadge.jsx';
 import ListRow from '../common/ListRow.jsx';
 import Page from '../common/Page.jsx';
+import PageList from '../common/PageList.jsx';
 
 const OwnFoodsScreen = ({ navigation }) => {
   const foods = useOwnFoods();
@@ -32,10 +31,9 @@ const OwnFoodsScreen = ({ navigation }) => {
       scroll={false}
       action={<Button kind="link" title="New food" onPress={() => navigation.navigate('OwnFood', {})} />}
     >
-      <FlatList
+      <PageList
         data={foods}
         renderItem={renderFood}
-        contentContainerStyle={layout.content}
         ListEmptyComponent={
           foods && (
             <EmptyState

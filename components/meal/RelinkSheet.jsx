@@ -22,7 +22,7 @@ const RelinkSheet = ({ item, onClose }) => {
       title={`Which food is “${item.label}”?`}
       subtitle={item.food && `Now: ${item.food.name}`}
       onClose={onClose}
-      footer={<FoodSearchField value={query} onChangeText={setQuery} placeholder="Search for another food" />}
+      footer={<FoodSearchField onSearch={setQuery} placeholder="Search for another food" />}
     >
       <View>
         <FoodList hits={hits} verb="Link to" onPick={handlePick} />

@@ -1,5 +1,3 @@
-import { FlatList } from 'react-native';
-import { layout } from '../../styles/shared.js';
 import { colors } from '../../styles/tokens.js';
 import { forgetLink, useRememberedLinks } from '../../viewmodel/ownFoods.js';
 import Card from '../common/Card.jsx';
@@ -7,6 +5,7 @@ import EmptyState from '../common/EmptyState.jsx';
 import IconButton from '../common/IconButton.jsx';
 import ListRow from '../common/ListRow.jsx';
 import Page from '../common/Page.jsx';
+import PageList from '../common/PageList.jsx';
 
 const renderLink = ({ item: link }) => (
   <Card list>
@@ -30,11 +29,10 @@ const RememberedLinksScreen = () => {
   const links = useRememberedLinks();
   return (
     <Page title="Remembered links" scroll={false}>
-      <FlatList
+      <PageList
         data={links}
         keyExtractor={(link) => link.words}
         renderItem={renderLink}
-        contentContainerStyle={layout.content}
         ListEmptyComponent={
           links && (
             <EmptyState

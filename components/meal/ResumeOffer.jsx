@@ -6,7 +6,8 @@ import UnfinishedList from '../day/UnfinishedList.jsx';
 
 const Offer = ({ openId }) => {
   const navigation = useNavigation();
-  const drafts = useUnfinishedMeals().filter((draft) => draft.id !== openId && !draft.editsRecipeId);
+  const date = useMealDraft((state) => state.draft.date);
+  const drafts = useUnfinishedMeals(date).filter((draft) => draft.id !== openId && !draft.editsRecipeId);
   return <UnfinishedList mealDrafts={drafts} onResume={(_, params) => navigation.replaceParams(params)} />;
 };
 

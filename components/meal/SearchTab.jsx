@@ -14,7 +14,7 @@ const SearchTab = ({ onFocus }) => {
   const items = useMealDraft((state) => state.draft.items);
   return (
     <>
-      <FoodSearchField value={query} onChangeText={setQuery} onFocus={onFocus} />
+      <FoodSearchField onSearch={setQuery} onFocus={onFocus} />
       {!hits && <FoodSuggestions items={items} />}
       {hits?.length === 0 && <EmptyState icon="search" text="No food has that name. Try another word, or Quick add." />}
       {hits?.length > 0 && (

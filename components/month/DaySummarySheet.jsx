@@ -2,7 +2,7 @@ import { Text, View } from 'react-native';
 import { details } from '../../model/diary/format.js';
 import { LENSES, describeRange } from '../../model/diary/lenses.js';
 import { layout, type } from '../../styles/shared.js';
-import { useSettings } from '../../viewmodel/settings.js';
+import { useFigureSettings } from '../../viewmodel/settings.js';
 import Button from '../common/Button.jsx';
 import GradeMixBar from '../common/GradeMixBar.jsx';
 import IconCircle from '../common/IconCircle.jsx';
@@ -18,7 +18,7 @@ const describe = (summary, { category, empty, value, unit, detail }) => {
 };
 
 const DaySummarySheet = ({ monthDay: { date, name, day, summary, categories }, onOpen, onClose }) => {
-  const faces = tileFaces({ day, summary, mealDrafts: [] }, useSettings());
+  const faces = tileFaces({ day, summary, mealDrafts: [] }, useFigureSettings());
   const mix = LENSES.grades.read(summary);
   return (
     <Sheet title={name} onClose={onClose} footer={<Button title="Open day" onPress={() => onOpen(date)} />}>

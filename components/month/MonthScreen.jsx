@@ -15,10 +15,14 @@ import MonthKey from './MonthKey.jsx';
 import RhythmCard from './RhythmCard.jsx';
 import WeekdayCard from './WeekdayCard.jsx';
 
-/** `date` is the day being viewed. `month` is set by browsing, so that arriving with a date shows that date again. */
+/** `date` is the day being viewed. Browsing to another month lasts until the screen is given a date again. */
 const MonthScreen = ({ navigation, route }) => {
   const today = useToday();
-  const { date = today, month = monthOf(date) } = route.params ?? {};
+  const { params } = route;
+  const date = params?.date ?? today;
+  // Not a param, since a change of those draws every navigator again.
+  const [browsed, setBrowsed] = useState(null);
+  const month = browsed && browsed.params === params ? browsed.month : monthOf(date);
   const view = useMonthView(month);
   const lens = useMonthLens();
   const [alone, setAlone] = useState(null);
@@ -26,9 +30,9 @@ const MonthScreen = ({ navigation, route }) => {
   const scrollRef = useRef(null);
   const held = view.days.find((day) => day.date === heldDate);
 
-  const handleShow = (next) => navigation.setParams({ month: next });
+  const handleShow = (next) => setBrowsed({ params, month: next });
   const handleStep = (months) => handleShow(shiftMonth(month, months));
-  const handleToday = () => navigation.setParams({ date: today, month: monthOf(today) });
+  const handleToday = () => navigation.setParams({ date: today });
   const handleLens = (chosen) => {
     setAlone(null);
     chooseLens(chosen);
@@ -36,7 +40,7 @@ const MonthScreen = ({ navigation, route }) => {
   const handleOpen = useCallback(
     (opened) => {
       setHeldDate(null);
-      navigation.setParams({ date: opened, month: monthOf(opened) });
+      navigation.setParams({ date: opened });
       navigation.push('Day', { date: opened });
     },
     [navigation],

@@ -24,21 +24,24 @@ const markOf = (entry) => {
   );
 };
 
+const TrackScale = ({ track, value, onChange }) => (
+  <RatingScale
+    title={CATEGORIES[track]}
+    color={categoryColors[track]}
+    wordOf={(rating) => ratingWord(track, rating)}
+    markOf={(rating, color) => <RatingIcon track={track} rating={rating} color={color} size={30} />}
+    value={value}
+    onChange={(rating) => onChange({ [track]: rating })}
+  />
+);
+
 const MoodFields = ({ form }) => {
   const { fields, change, opened } = form;
   const day = useLoggedDay(fields.date);
   return (
     <>
       {TRACKS.map((track) => (
-        <RatingScale
-          key={track}
-          title={CATEGORIES[track]}
-          color={categoryColors[track]}
-          wordOf={(rating) => ratingWord(track, rating)}
-          markOf={(rating, color) => <RatingIcon track={track} rating={rating} color={color} size={30} />}
-          value={fields[track]}
-          onChange={(rating) => change({ [track]: rating })}
-        />
+        <TrackScale key={track} track={track} value={fields[track]} onChange={change} />
       ))}
       <Choice
         label="Part of day"
@@ -49,7 +52,7 @@ const MoodFields = ({ form }) => {
         onChange={(part) => change(choosePartOfDay(fields, part, opened))}
       />
       <NoteField form={form} />
-      <EarlierEntries form={form} kind="mood" entries={day?.moods} markOf={markOf} />
+      <EarlierEntries opened={form.opened} kind="mood" entries={day?.moods} markOf={markOf} />
     </>
   );
 };

@@ -1,40 +1,33 @@
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { categoryColors } from '../../styles/tokens.js';
 
 const LEVELS = [1, 2, 3, 4, 5];
 
-const Face = ({ rating, color }) => {
+const OUTLINE = 'M1.5 12a10.5 10.5 0 0 0 21 0a10.5 10.5 0 0 0-21 0';
+const EYES = 'M8.6 9.5v0.01M15.4 9.5v0.01';
+
+const face = (rating) => {
   const smile = (rating - 3) * 2.6;
   const corners = 15.2 - smile * 0.3;
-  const line = { stroke: color, strokeWidth: 1.5, fill: 'none', strokeLinecap: 'round' };
-  return (
-    <>
-      <Circle cx={12} cy={12} r={10.5} {...line} />
-      <Circle cx={8.6} cy={9.5} r={1.2} fill={color} />
-      <Circle cx={15.4} cy={9.5} r={1.2} fill={color} />
-      <Path d={`M7.8 ${corners} Q12 ${corners + smile} 16.2 ${corners}`} {...line} />
-    </>
-  );
+  return [
+    { d: `${OUTLINE}M7.8 ${corners}Q12 ${corners + smile} 16.2 ${corners}`, strokeWidth: 1.5 },
+    { d: EYES, strokeWidth: 2.4 },
+  ];
 };
 
-const Bars = ({ rating, color }) =>
-  LEVELS.map((level) => (
-    <Rect
-      key={level}
-      x={level * 4.7 - 3.7}
-      y={20 - level * 3.4}
-      width={3.2}
-      height={level * 3.4 + 2}
-      rx={1.4}
-      fill={color}
-      opacity={level <= rating ? 1 : 0.25}
-    />
-  ));
+const barsPath = (levels) => levels.map((level) => `M${level * 4.7 - 2.1} 20.4V${21.6 - level * 3.4}`).join('');
+
+const bars = (rating) => [
+  { d: barsPath(LEVELS), strokeWidth: 3.2, strokeOpacity: 0.25 },
+  { d: barsPath(LEVELS.slice(0, rating)), strokeWidth: 3.2 },
+];
 
 /** A face for mood and bars for energy, from 1 to 5. Every rating has the same colour: a low one is no error. */
-const RatingIcon = ({ track, rating, size = 28, color = categoryColors[track] }) => (
+const RatingIcon = ({ track, rating, size = 28, color }) => (
   <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
-    {track === 'mood' ? <Face rating={rating} color={color} /> : <Bars rating={rating} color={color} />}
+    {(track === 'mood' ? face : bars)(rating).map((line, index) => (
+      <Path key={index} {...line} stroke={color ?? categoryColors[track]} strokeLinecap="round" fill="none" />
+    ))}
   </Svg>
 );
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { FlatList, View } from 'react-native';
-import { LIMITS } from '../../model/diary/vocabulary.js';
+import { View } from 'react-native';
 import { layout } from '../../styles/shared.js';
 import { usePastMeals } from '../../viewmodel/pastMeals.js';
 import Button from '../common/Button.jsx';
 import EmptyState from '../common/EmptyState.jsx';
-import Field from '../common/Field.jsx';
 import Page from '../common/Page.jsx';
+import PageList from '../common/PageList.jsx';
+import SearchField from '../common/SearchField.jsx';
 import SectionTitle from '../common/SectionTitle.jsx';
 import PastMealRow from './PastMealRow.jsx';
 import RecipeList from './RecipeList.jsx';
@@ -20,16 +20,7 @@ const PastMealsScreen = ({ navigation }) => {
   const searching = query.trim() !== '';
   const header = (
     <View style={layout.stack}>
-      <Field
-        label="Search past meals"
-        caption={null}
-        placeholder="Search meals and recipes"
-        inputMode="search"
-        autoCorrect={false}
-        maxLength={LIMITS.name}
-        value={query}
-        onChangeText={setQuery}
-      />
+      <SearchField label="Search past meals" placeholder="Search meals and recipes" onSearch={setQuery} />
       <RecipeList families={families} searching={searching} />
       <SectionTitle>Meals</SectionTitle>
     </View>
@@ -49,17 +40,14 @@ const PastMealsScreen = ({ navigation }) => {
         />
       }
     >
-      <FlatList
+      <PageList
         data={meals}
         keyExtractor={({ meal }) => meal.id}
         renderItem={renderMeal}
         ListHeaderComponent={header}
         ListEmptyComponent={meals && <EmptyState icon="restaurant-outline" text={emptyText} />}
         onEndReached={loadMore}
-        initialNumToRender={8}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={layout.content}
+        initialNumToRender={families.length > 0 ? 4 : 7}
       />
     </Page>
   );

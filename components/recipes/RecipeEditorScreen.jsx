@@ -15,7 +15,8 @@ const checkFields = ({ editsRecipeId, recipeFields }) => recipeFormFor(editsReci
 
 const RecipeFields = ({ showProblems }) => {
   const fields = useMealDraft((state) => state.draft.recipeFields);
-  const issues = showProblems ? checkFields(currentDraft()).error?.issues : null;
+  const editsRecipeId = useMealDraft((state) => state.draft.editsRecipeId);
+  const issues = showProblems ? checkFields({ editsRecipeId, recipeFields: fields }).error?.issues : null;
   const bind = (name) => ({
     value: fields[name],
     onChangeText: (text) => typeRecipeFields({ ...fields, [name]: text }),

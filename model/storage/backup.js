@@ -1,4 +1,4 @@
-import { among, insertSql, rowsAsJson, rowsParameter } from './rowSql.js';
+import { among, insertSql, rowsParameter, selectAsJson } from './rowSql.js';
 import { SCHEMA_VERSION } from './store.js';
 import { TABLES } from './tables.js';
 
@@ -10,7 +10,7 @@ const TABLE_NAMES = Object.keys(TABLES);
 /** A table's rows in the order that they were stored, as pieces of JSON that are never parsed here. */
 const exportRows = async (session, table) => {
   const batch = `WHERE rowid > ? ORDER BY rowid LIMIT ${ROWS_PER_BATCH}`;
-  const sql = `SELECT ${rowsAsJson(table, batch)} AS json,
+  const sql = `SELECT (${selectAsJson(table, batch)}) AS json,
     (SELECT max(rowid) FROM (SELECT rowid FROM ${table} ${batch})) AS last`;
   const pieces = [];
   for (let after = 0; ;) {

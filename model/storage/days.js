@@ -1,13 +1,12 @@
 import { groupIntoDays } from '../diary/days.js';
+import { mealSelections } from './meals.js';
 import { among } from './rowSql.js';
 
 /** Everything saved on these dates, a day for each and in their order, from one indexed statement. */
 export const loadDays = async (session, dates) => {
   const [onDates, parameters] = among('date', dates);
-  const savedOnDates = `${onDates} AND status = 'saved'`;
   const rows = await session.selectMany({
-    meals: ['Meal', savedOnDates, parameters],
-    items: ['MealItem', `WHERE mealId IN (SELECT id FROM Meal ${savedOnDates})`, parameters],
+    ...mealSelections(`${onDates} AND status = 'saved'`, parameters),
     water: ['WaterEntry', onDates, parameters],
     activities: ['ActivityEntry', onDates, parameters],
     sleep: ['SleepEntry', onDates, parameters],

@@ -1,18 +1,18 @@
 import { mealRows, mealsFromRows } from '../meals/mealRows.js';
 import { among } from './rowSql.js';
 
+export const mealSelections = (clause, parameters) => ({
+  meals: ['Meal', clause, parameters],
+  items: ['MealItem', `WHERE mealId IN (SELECT id FROM Meal ${clause})`, parameters],
+});
+
 /** The meals that `clause` selects, each with its tree of items. */
 export const loadMeals = async (session, clause, parameters) => {
-  const { meals, items } = await session.selectMany({
-    meals: ['Meal', clause, parameters],
-    items: ['MealItem', `WHERE mealId IN (SELECT id FROM Meal ${clause})`, parameters],
-  });
+  const { meals, items } = await session.selectMany(mealSelections(clause, parameters));
   return mealsFromRows(meals, items);
 };
 
 export const loadMeal = async (session, id) => (await loadMeals(session, 'WHERE id = ?', [id]))[0] ?? null;
-
-export const loadMealDrafts = (session) => loadMeals(session, "WHERE status = 'draft' ORDER BY updatedAt DESC", []);
 
 /** Stores the meal as it is, draft or saved, in place of any with its id. */
 export const putMeal = async (session, meal) => {

@@ -15,11 +15,13 @@ export const loadMealsById = async (session, ids) =>
  * holds all `terms` or came from one of `recipeIds`. `next` is the `after` of the following page, or null at the end.
  */
 export const loadPastMeals = async (session, { terms = [], recipeIds = [], after = FROM_THE_START }) => {
-  const matches = (meal) =>
-    terms.length === 0
-      ? 'true'
-      : `(${terms.map(() => `instr(${meal}.searchText, ?)`).join(' AND ')} OR ${meal}.recipeId IN (SELECT value FROM json_each(?)))`;
-  const matching = terms.length === 0 ? [] : [...terms, JSON.stringify(recipeIds)];
+  const matches = (meal) => {
+    const holdsTerms = terms.map(() => `instr(${meal}.searchText, ?)`).join(' AND ') || 'true';
+    return recipeIds.length > 0
+      ? `(${holdsTerms} OR ${meal}.recipeId IN (SELECT value FROM json_each(?)))`
+      : holdsTerms;
+  };
+  const matching = recipeIds.length > 0 ? [...terms, JSON.stringify(recipeIds)] : terms;
   const rows = await session.query(
     `SELECT meal.date, meal.createdAt, meal.id,
        (SELECT count(*) FROM Meal AS same WHERE same.signature = meal.signature) AS times,

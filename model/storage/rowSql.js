@@ -7,10 +7,10 @@ const asJson = ({ name, type }) => {
   return ['object', 'array', 'record'].includes(type) ? `json("${name}")` : `"${name}"`;
 };
 
-/** An expression for the JSON array of a table's rows. `clause` is SQL from WHERE on, and never people's text. */
-export const rowsAsJson = (table, clause = '') => {
+/** Selects a table's rows as one array, `json`. `clause` is SQL from WHERE on, and never people's text. */
+export const selectAsJson = (table, clause = '') => {
   const pairs = TABLES[table].columns.map((column) => `'${column.name}', ${asJson(column)}`).join(', ');
-  return `(SELECT json_group_array(json_object(${pairs})) FROM (SELECT * FROM ${table} ${clause}))`;
+  return `SELECT json_group_array(json_object(${pairs})) AS json FROM (SELECT * FROM ${table} ${clause})`;
 };
 
 const SURROGATE_ESCAPES = /\\\\|\\ud[89ab]\w\w\\ud[c-f]\w\w|(\\ud[89a-f]\w\w)/gi;

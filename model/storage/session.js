@@ -1,5 +1,5 @@
 import { findTreeProblem } from '../meals/itemRowRules.js';
-import { among, rowsAsJson, rowsParameter, upsertSql } from './rowSql.js';
+import { among, rowsParameter, selectAsJson, upsertSql } from './rowSql.js';
 import { TABLES } from './tables.js';
 
 /** Items are always stored a whole meal or recipe at a time. */
@@ -19,13 +19,17 @@ export const createSession = (db) => {
   const selectMany = async (selections) => {
     const named = Object.entries(selections);
     const [row] = await query(
-      `SELECT ${named.map(([name, [table, clause]]) => `${rowsAsJson(table, clause)} AS "${name}"`).join(', ')}`,
+      `SELECT ${named.map(([name, [table, clause]]) => `(${selectAsJson(table, clause)}) AS "${name}"`).join(', ')}`,
       named.flatMap(([, [, , parameters = []]]) => parameters),
     );
     return Object.fromEntries(named.map(([name]) => [name, JSON.parse(row[name])]));
   };
 
-  const select = async (...selection) => (await selectMany({ rows: selection })).rows;
+  // Finding nothing gives no row, which takes expo-sqlite one trip to its thread instead of three.
+  const select = async (table, clause, parameters) => {
+    const [found] = await query(`${selectAsJson(table, clause)} HAVING count(*) > 0`, parameters);
+    return found ? JSON.parse(found.json) : [];
+  };
 
   const byKey = (table, keys) => among(TABLES[table].key, keys);
 

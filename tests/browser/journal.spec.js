@@ -26,6 +26,22 @@ test('Journal scrolls on to its first entry, and a heading opens its day', async
   await expect(text(page, /Première note/)).toBeInViewport();
 });
 
+test('Journal stays where it was scrolled to, and does not run on through its pages', async ({ page }) => {
+  const glasses = datesFrom('2026-06-01', 180).map((date) => entryOn(date, { ml: 250 }));
+  await openAfterWorkedWeek(page, 'Journal', (session) => session.put('WaterEntry', glasses));
+  const list = page.getByTestId('journal');
+  for (let fling = 0; fling < 5; fling++) {
+    const end = await list.evaluate((element) => {
+      element.scrollTop = element.scrollHeight;
+      return element.scrollTop;
+    });
+    await expect
+      .poll(() => list.evaluate((element) => element.scrollHeight - element.clientHeight))
+      .toBeGreaterThan(end + 400);
+    expect(await list.evaluate((element) => element.scrollTop)).toBe(end);
+  }
+});
+
 test('mood and energy: Journal narrows to a track, and searches notes whatever their accents', async ({ page }) => {
   await openAfterWorkedWeek(page, 'Journal', addNovember);
   await tap(page, 'Energy');

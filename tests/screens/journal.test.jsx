@@ -6,7 +6,7 @@ import { daysAgo, launchApp, openTab, settle, tap, today, typeInto } from './sup
 // The list draws rows beyond its first screen on a timer, which would fire between a test's steps.
 jest.mock('react-native/Libraries/Lists/FlatList', () => {
   const { default: FlatList } = jest.requireActual('react-native/Libraries/Lists/FlatList');
-  const UntimedList = (props) => <FlatList {...props} updateCellsBatchingPeriod={1e9} />;
+  const UntimedList = (props) => <FlatList {...props} initialNumToRender={20} updateCellsBatchingPeriod={1e9} />;
   return { __esModule: true, default: UntimedList };
 });
 

@@ -7,6 +7,7 @@ import { openStore } from '../../../model/storage/store.js';
 import { flushAutosaves } from '../../../viewmodel/autosave.js';
 import { diaryStore } from '../../../viewmodel/diary.js';
 import { dismissNotice } from '../../../viewmodel/notice.js';
+import { queryClient } from '../../../viewmodel/queries.js';
 
 // A test taps faster than anyone, and the app would take two of its taps for a double tap.
 const PAUSE_BETWEEN_TAPS_MS = 500;
@@ -52,6 +53,7 @@ export const closeApp = async () => {
   await settle();
   await cleanupAsync();
   dismissNotice();
+  queryClient.clear();
 };
 
 export const restartApp = async () => {

@@ -1,0 +1,36 @@
+import { startTransition, useState } from 'react';
+import { View } from 'react-native';
+import { LIMITS } from '../../model/diary/vocabulary.js';
+import { layout } from '../../styles/shared.js';
+import { colors } from '../../styles/tokens.js';
+import Field from './Field.jsx';
+import IconButton from './IconButton.jsx';
+
+/** Holds its own text, so that a keystroke draws the field alone. `onSearch` follows, and never holds typing up. */
+const SearchField = ({ onSearch, ...props }) => {
+  const [typed, setTyped] = useState('');
+  const handleChange = (text) => {
+    setTyped(text);
+    startTransition(() => onSearch(text));
+  };
+  return (
+    <View style={layout.row}>
+      <Field
+        caption={null}
+        inputMode="search"
+        autoCorrect={false}
+        autoCapitalize="none"
+        maxLength={LIMITS.name}
+        style={layout.fill}
+        value={typed}
+        onChangeText={handleChange}
+        {...props}
+      />
+      {typed !== '' && (
+        <IconButton icon="close-circle" color={colors.muted} label="Clear search" onPress={() => handleChange('')} />
+      )}
+    </View>
+  );
+};
+
+export default SearchField;
