@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { Text, View } from 'react-native';
 import { layout, type } from '../../styles/shared.js';
 import { currentDraft, setDraftAside, useMealDraft } from '../../viewmodel/mealDraft.js';
@@ -69,7 +69,8 @@ const Editor = ({ title, onDone }) => {
 
 /** The meal editor, writing a recipe. A meal that is open below waits until this closes. */
 const RecipeEditorScreen = ({ navigation, route }) => {
-  useEffect(setDraftAside, []);
+  // Before useOpenMeal's own layout effect puts the recipe in the draft's place.
+  useLayoutEffect(setDraftAside, []);
   const opened = useOpenMeal(route.params);
   const isRecipe = useMealDraft((state) => state.draft?.editsRecipeId != null);
   const title = route.params.recipeId ? 'Edit recipe' : route.params.draftId ? 'Recipe' : 'New recipe';
