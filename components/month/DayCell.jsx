@@ -4,6 +4,7 @@ import { speakDay } from '../../model/diary/monthDays.js';
 import { colors, fontSize, radius, statusIcons } from '../../styles/tokens.js';
 import Icon from '../common/Icon.jsx';
 import Touch from '../common/Touch.jsx';
+import { CELL } from './gridLayout.js';
 import LensMark from './LensMark.jsx';
 import { SMALL_SCALE } from './smallType.js';
 
@@ -41,32 +42,30 @@ const DayCell = ({ monthDay, lens, alone, today, viewed, onOpen, onHold }) => {
   );
 };
 
-const NUMBER_HEIGHT = 22;
-
 const styles = StyleSheet.create({
   cell: {
     width: `${100 / 7}%`,
     justifyContent: 'center',
-    gap: 2,
+    gap: CELL.gap,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: 'transparent',
     userSelect: 'none',
   },
   viewed: { borderColor: colors.active },
-  top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 1, height: NUMBER_HEIGHT },
+  top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 1, height: CELL.number },
   number: { fontSize: fontSize(15, SMALL_SCALE), color: colors.text, textAlign: 'center' },
   today: {
-    minWidth: NUMBER_HEIGHT,
+    minWidth: CELL.number,
     paddingVertical: 1,
     paddingHorizontal: 2,
-    borderRadius: NUMBER_HEIGHT / 2,
+    borderRadius: CELL.number / 2,
     overflow: 'hidden',
     backgroundColor: colors.active,
     color: colors.onDark,
     fontWeight: '600',
   },
-  mark: { height: 22, alignItems: 'center', justifyContent: 'center' },
+  mark: { height: CELL.mark, alignItems: 'center', justifyContent: 'center' },
 });
 
 export default memo(DayCell);

@@ -1,5 +1,5 @@
-import { memo } from 'react';
-import { Dimensions, StyleSheet, View } from 'react-native';
+import { Dimensions } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { CATEGORIES } from '../../model/diary/vocabulary.js';
 import { categoryColors, colors } from '../../styles/tokens.js';
 
@@ -8,37 +8,44 @@ const SIZE = Dimensions.get('window').width < 360 ? 6 : 7;
 const PITCH = SIZE + 2;
 const TOP_ROW = 4;
 
-// Four places above and three below, each always the same category's.
+// Four places above and three below, each always the same category's, measured from the middle.
 const PLACES = Object.keys(CATEGORIES).map((category, index) => {
   const [row, column] = index < TOP_ROW ? [0, index] : [1, index - TOP_ROW + 0.5];
-  const place = {
-    position: 'absolute',
-    top: row * PITCH,
-    left: column * PITCH,
-    width: SIZE,
-    height: SIZE,
-    borderRadius: SIZE / 2,
-  };
-  const looks = StyleSheet.create({
-    filled: { ...place, backgroundColor: categoryColors[category] },
-    open: { ...place, backgroundColor: colors.line },
-  });
-  return { category, ...looks };
+  return { category, right: (column - (TOP_ROW - 1) / 2) * PITCH, down: (row - 0.5) * PITCH };
 });
 
-/** Takes a flag for each logged category, so that days which look alike are not drawn again. */
-const Dots = (logged) => (
-  <View style={styles.dots}>
-    {PLACES.map(({ category, filled, open }) =>
-      logged[category] ? (
-        <View key={category} testID={`${category}-dot`} style={filled} />
-      ) : (
-        <View key={category} style={open} />
+const dotsPath = (days, { right, down }) => days.map(({ x, y }) => `M${x + right} ${y + down}h0.01`).join('');
+
+/** The dots of `days`, each `{ x, y, logged }`, as one path a colour. A view a dot would be 217 views in a month. */
+export const DotPaths = ({ days }) => {
+  const where = ({ category }, filled) => days.filter(({ logged }) => Boolean(logged[category]) === filled);
+  const layers = [
+    ['open', colors.line, PLACES.map((place) => dotsPath(where(place, false), place)).join('')],
+    ...PLACES.map((place) => [place.category, categoryColors[place.category], dotsPath(where(place, true), place)]),
+  ];
+  return layers.map(
+    ([name, color, path]) =>
+      path !== '' && (
+        <Path
+          key={name}
+          testID={`${name}-dots`}
+          d={path}
+          fill="none"
+          stroke={color}
+          strokeWidth={SIZE}
+          strokeLinecap="round"
+        />
       ),
-    )}
-  </View>
+  );
+};
+
+const [WIDTH, HEIGHT] = [(TOP_ROW - 1) * PITCH + SIZE, PITCH + SIZE];
+
+/** One day's dots, for the key. */
+const Dots = ({ logged }) => (
+  <Svg width={WIDTH} height={HEIGHT}>
+    <DotPaths days={[{ x: WIDTH / 2, y: HEIGHT / 2, logged }]} />
+  </Svg>
 );
 
-const styles = StyleSheet.create({ dots: { width: (TOP_ROW - 1) * PITCH + SIZE, height: PITCH + SIZE } });
-
-export default memo(Dots);
+export default Dots;

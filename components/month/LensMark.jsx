@@ -3,14 +3,14 @@ import { UNKNOWN } from '../../model/diary/format.js';
 import { LENSES, shortDuration, sleepShade } from '../../model/diary/lenses.js';
 import GradeMixBar from '../common/GradeMixBar.jsx';
 import CategoryMark from './CategoryMark.jsx';
-import Dots from './Dots.jsx';
 import ShadeTile from './ShadeTile.jsx';
 
 const ratingMark = (track, { min, max }) =>
   min == null ? <ShadeTile text={UNKNOWN} /> : <ShadeTile category={track} shade={min} upTo={max} />;
 
 const MARKS = {
-  logged: (logged) => <Dots {...logged} />,
+  // GridDots draws all days at once.
+  logged: () => null,
   mood: (range) => ratingMark('mood', range),
   energy: (range) => ratingMark('energy', range),
   sleep: ({ minutes }) =>

@@ -5,16 +5,16 @@ import { space } from '../../styles/tokens.js';
 import { useWeekStart } from '../../viewmodel/settings.js';
 import { useToday } from '../../viewmodel/today.js';
 import DayCell from './DayCell.jsx';
+import GridDots from './GridDots.jsx';
+import { GRID_HEIGHT, GRID_PADDING } from './gridLayout.js';
 import { SMALL_SCALE, smallType } from './smallType.js';
-
-// Four, five or six weeks share one height, so nothing under the grid moves from month to month.
-const HEIGHT = 6 * 50;
 
 /** The calendar card; `children` is its key. Cells are keyed by place, so another month reuses their views. */
 const MonthGrid = ({ view, lens, alone, viewedDate, onOpen, onHold, children }) => {
   const today = useToday();
   const weekStart = useWeekStart();
   const days = new Map(view.days.map((day) => [day.date, day]));
+  const weeks = monthGrid(view.month, weekStart).map((week) => week.map((date) => days.get(date)));
   return (
     <View style={[layout.card, styles.card]}>
       <View aria-hidden style={styles.weekdays}>
@@ -25,17 +25,18 @@ const MonthGrid = ({ view, lens, alone, viewedDate, onOpen, onHold, children }) 
         ))}
       </View>
       <View testID="month-grid" style={styles.weeks}>
-        {monthGrid(view.month, weekStart).map((week, row) => (
+        {lens === 'logged' && !alone && <GridDots weeks={weeks} />}
+        {weeks.map((week, row) => (
           <View key={row} testID="month-week" style={styles.week}>
-            {week.map((date, column) =>
-              date ? (
+            {week.map((monthDay, column) =>
+              monthDay ? (
                 <DayCell
                   key={column}
-                  monthDay={days.get(date)}
+                  monthDay={monthDay}
                   lens={lens}
                   alone={alone}
                   today={today}
-                  viewed={date === viewedDate}
+                  viewed={monthDay.date === viewedDate}
                   onOpen={onOpen}
                   onHold={onHold}
                 />
@@ -52,9 +53,9 @@ const MonthGrid = ({ view, lens, alone, viewedDate, onOpen, onHold, children }) 
 };
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: space.xs, paddingVertical: space.m, gap: space.xs },
+  card: { paddingHorizontal: GRID_PADDING, paddingVertical: space.m, gap: space.xs },
   weekdays: { flexDirection: 'row' },
-  weeks: { height: HEIGHT },
+  weeks: { height: GRID_HEIGHT },
   week: { flex: 1, flexDirection: 'row' },
   blank: { width: `${100 / 7}%` },
 });

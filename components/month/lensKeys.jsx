@@ -32,7 +32,10 @@ const sleepHours = (shade) => {
 /** Each lens's key: `items` of a mark and its title, a `note`, and what to say when the month has `none` of it. */
 export const LENS_KEYS = {
   logged: {
-    items: Object.entries(CATEGORIES).map(([category, title]) => ({ title, mark: <Dots {...{ [category]: true }} /> })),
+    items: Object.entries(CATEGORIES).map(([category, title]) => ({
+      title,
+      mark: <Dots logged={{ [category]: true }} />,
+    })),
     note: 'Hold a date for its summary and status.',
     none: 'Nothing logged in this month.',
   },

@@ -42,13 +42,26 @@ test('acceptance 12: a rest day has the rest icon on its date', async ({ page })
   await expect(control(page, 'Thursday 15 April, still to come')).toBeDisabled();
 });
 
+/** Runs in the page: the categories that have a dot in the lower half of a cell. */
+const dotsWithin = (cell) => {
+  const { left, right, top, bottom } = cell.getBoundingClientRect();
+  const isWithin = ({ x, y }) => x > left && x < right && y > (top + bottom) / 2 && y < bottom;
+  const dotsOf = (path) =>
+    [...path.getAttribute('d').matchAll(/M([\d.]+) ([\d.]+)/g)].map(([, x, y]) =>
+      new DOMPoint(x, y).matrixTransform(path.getScreenCTM()),
+    );
+  return [...document.querySelectorAll('[data-testid=grid-dots] path:not([data-testid=open-dots])')]
+    .filter((path) => dotsOf(path).some(isWithin))
+    .map((path) => path.dataset.testid.replace('-dots', ''));
+};
+
 test('month rhythm: a tour of the lenses, a strip, a held date and a day', async ({ page }) => {
   await restoreBackup(page, marchDiary());
   await tap(page, /open Month$/);
   await expect(text(page, /^Nothing logged in April 2027\./)).toBeVisible();
   await swipe(page, -1);
   const second = control(page, /^Tuesday 2 March, meals, activity, mood and energy logged/);
-  await expect(second.getByTestId(/-dot$/)).toHaveCount(4);
+  await expect.poll(() => second.evaluate(dotsWithin)).toEqual(['meals', 'activity', 'mood', 'energy']);
   const rhythmTop = async () => (await control(page, 'Rhythm', 'heading').boundingBox()).y;
   const top = await rhythmTop();
 

@@ -1,9 +1,11 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { formatMonth, monthOf, shiftMonth, yearOf } from '../../model/diary/calendar.js';
 import { putMeal } from '../../model/storage/meals.js';
 import { changeSettings } from '../../model/storage/settings.js';
+import { monthQuery } from '../../viewmodel/month.js';
+import { keptResult } from '../../viewmodel/queries.js';
 import { draftOf, mealOf, newId } from '../support/diary.js';
 import { hold, launchApp, openTab, restartApp, settle, storedRows, tap, today } from './support/app.jsx';
 import { disk } from './support/nativeSqlite.js';
@@ -28,12 +30,28 @@ const seedMarch = async (session) => {
   await session.put('StepsEntry', [{ date: '2021-03-05', steps: 0 }]);
 };
 
+const HIDDEN = { includeHiddenElements: true };
+
 const button = (name) => screen.getByRole('button', { name });
 const cell = (name) => within(screen.getByLabelText(new RegExp(`^${name}, `)));
-const dotsOf = (name) =>
-  cell(name)
-    .queryAllByTestId(/-dot$/)
-    .map((dot) => dot.props.testID.replace('-dot', ''));
+/** The categories whose path has a dot within that day's cell. */
+const dotsOf = (name) => {
+  const weeks = screen.getAllByTestId('month-week');
+  const label = new RegExp(`^${name}, `);
+  const row = weeks.findIndex((week) => within(week).queryByLabelText(label));
+  const column = within(weeks[row])
+    .getAllByRole('button')
+    .findIndex((day) => label.test(day.props.accessibilityLabel));
+  const grid = screen.getByTestId('grid-dots', HIDDEN);
+  const { vbWidth, vbHeight } = grid.props;
+  const inCell = ([, x, y]) =>
+    Math.floor((x / vbWidth) * 7) === column && Math.floor((y / vbHeight) * weeks.length) === row;
+  return within(grid)
+    .getAllByTestId(/^(?!open|grid).*-dots$/, HIDDEN)
+    .filter((path) => [...path.props.d.matchAll(/M([\d.]+) ([\d.]+)/g)].some(inCell))
+    .map((path) => path.props.testID.replace('-dots', ''));
+};
+
 const expectMonth = (name) => expect(screen.getByLabelText(`${name}, choose a month`)).toBeOnTheScreen();
 
 const lensChip = (name) => within(screen.getByLabelText('Lens')).getByRole('button', { name });
@@ -163,12 +181,16 @@ test('the week start in Settings redraws the grid', async () => {
   expect(screen.getAllByTestId('month-week')).toHaveLength(5);
 });
 
-test('another month is one read of the diary, and another lens is none', async () => {
+test('the next month is read ahead, in one statement, and another lens reads nothing', async () => {
+  const readAhead = (month) => waitFor(() => expect(keptResult(monthQuery(month))).toBeDefined());
   await openMarch();
+  await readAhead('2021-04');
   const reads = [];
   disk.failure = (sql) => void (sql.includes('FROM StepsEntry') && reads.push(sql));
   await chooseLens('Mood');
+  fireEvent.press(button('Next month'));
+  expectMonth('April 2021');
   expect(reads).toHaveLength(0);
-  await tap('Next month');
+  await readAhead('2021-05');
   expect(reads).toHaveLength(1);
 });
