@@ -2,8 +2,7 @@ import { tapHaptic } from '../model/device/haptics.js';
 import { shiftDate } from '../model/diary/dates.js';
 import { summariseDay } from '../model/diary/daySummary.js';
 import { timelineOf } from '../model/diary/days.js';
-import { loadDay, setDayStatus } from '../model/storage/days.js';
-import { loadDrafts } from '../model/storage/drafts.js';
+import { loadDayAndDrafts, setDayStatus } from '../model/storage/days.js';
 import { perform } from './diary.js';
 import { showFailure } from './notice.js';
 import { diaryQuery, readAhead } from './queries.js';
@@ -15,8 +14,8 @@ import { addWater } from './water.js';
 /** `{ day, summary, timeline, mealDrafts, formDrafts }`; the drafts are those of every date. */
 export const dayQuery = (date) =>
   diaryQuery(['day', date], async (session) => {
-    const day = await loadDay(session, date);
-    return { day, summary: summariseDay(day), timeline: timelineOf(day), ...(await loadDrafts(session)) };
+    const { day, ...drafts } = await loadDayAndDrafts(session, date);
+    return { day, summary: summariseDay(day), timeline: timelineOf(day), ...drafts };
   });
 
 export const useDayView = (date) => {

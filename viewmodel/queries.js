@@ -1,4 +1,4 @@
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient, notifyManager } from '@tanstack/react-query';
 import { hasPendingAutosave } from './autosave.js';
 import { isWriting, onDiaryChange, onDiaryReset, readDiary } from './diary.js';
 import { showFailure } from './notice.js';
@@ -14,6 +14,9 @@ export const queryClient = new QueryClient({
   queryCache: new QueryCache({ onError: handleError }),
   defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: KEEP_UNUSED_MS } },
 });
+
+// The default, a timer, would let other reads and a frame come first.
+notifyManager.setScheduler(queueMicrotask);
 
 /**
  * `load(session)`, kept under `key`, which must hold all that the result depends on besides the diary.

@@ -6,8 +6,7 @@ import { draftToEdit, newDraft } from '../model/meals/draft.js';
 import { blankRecipe, freshItems } from '../model/meals/recipes.js';
 import { addPastMeal, addRecipe } from '../model/meals/reuse.js';
 import { allItems } from '../model/meals/tree.js';
-import { loadDrafts } from '../model/storage/drafts.js';
-import { loadLoggedSlots, loadMeal } from '../model/storage/meals.js';
+import { loadLoggedSlots, loadMeal, loadMealDrafts } from '../model/storage/meals.js';
 import { loadRecipe } from '../model/storage/recipes.js';
 import { flushAutosaves } from './autosave.js';
 import { dayQuery } from './day.js';
@@ -49,7 +48,7 @@ const startRecipeDraft = async (session, recipeId) => {
 const findDraft = async (session, wanted) => {
   const { entryId, draftId, recipeId, itemPlace } = wanted;
   if (entryId || draftId || recipeId) {
-    const unfinished = (await loadDrafts(session)).mealDrafts.find(
+    const unfinished = (await loadMealDrafts(session)).find(
       (draft) => draft.id === draftId || draft.editsMealId === entryId || draft.editsRecipeId === recipeId,
     );
     if (unfinished) return { draft: unfinished, stored: true };

@@ -1,11 +1,11 @@
 import { groupIntoDays } from '../diary/days.js';
-import { mealSelections } from './meals.js';
+import { mealsFromRows } from '../meals/mealRows.js';
+import { DRAFT_MEALS, mealSelections } from './meals.js';
 import { among } from './rowSql.js';
 
-/** Everything saved on these dates, a day for each and in their order, from one indexed statement. */
-export const loadDays = async (session, dates) => {
+const daySelections = (dates) => {
   const [onDates, parameters] = among('date', dates);
-  const rows = await session.selectMany({
+  return {
     ...mealSelections(`${onDates} AND status = 'saved'`, parameters),
     water: ['WaterEntry', onDates, parameters],
     activities: ['ActivityEntry', onDates, parameters],
@@ -13,11 +13,25 @@ export const loadDays = async (session, dates) => {
     moods: ['MoodEntry', onDates, parameters],
     steps: ['StepsEntry', onDates, parameters],
     statuses: ['DayStatus', onDates, parameters],
-  });
-  return groupIntoDays(dates, rows);
+  };
 };
 
+/** Everything saved on these dates, a day for each and in their order, from one indexed statement. */
+export const loadDays = async (session, dates) => groupIntoDays(dates, await session.selectMany(daySelections(dates)));
+
 export const loadDay = async (session, date) => (await loadDays(session, [date]))[0];
+
+/** A day with the drafts of every date, latest first, also from one statement. */
+export const loadDayAndDrafts = async (session, date) => {
+  const { meals: draftMeals, items: draftItems } = mealSelections(DRAFT_MEALS);
+  const formDrafts = ['FormDraft', 'ORDER BY updatedAt DESC'];
+  const rows = await session.selectMany({ ...daySelections([date]), draftMeals, draftItems, formDrafts });
+  return {
+    day: groupIntoDays([date], rows)[0],
+    mealDrafts: mealsFromRows(rows.draftMeals, rows.draftItems),
+    formDrafts: rows.formDrafts,
+  };
+};
 
 export const setDayStatus = (session, date, status) =>
   status === 'open' ? session.remove('DayStatus', [date]) : session.put('DayStatus', [{ date, status }]);

@@ -14,6 +14,10 @@ export const loadMeals = async (session, clause, parameters) => {
 
 export const loadMeal = async (session, id) => (await loadMeals(session, 'WHERE id = ?', [id]))[0] ?? null;
 
+export const DRAFT_MEALS = "WHERE status = 'draft' ORDER BY updatedAt DESC";
+
+export const loadMealDrafts = (session) => loadMeals(session, DRAFT_MEALS, []);
+
 /** Stores the meal as it is, draft or saved, in place of any with its id. */
 export const putMeal = async (session, meal) => {
   const rows = mealRows(meal);

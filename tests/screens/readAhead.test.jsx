@@ -25,6 +25,7 @@ test('the day before is there in the first drawing', async () => {
   await launchAndReadAhead(addWater(daysAgo(1), 330));
   pressAtOnce('Previous day');
   expect(button('Water, 330 ml')).toBeOnTheScreen();
+  await settle();
 });
 
 test.each([
@@ -37,6 +38,7 @@ test.each([
   await launchAndReadAhead();
   pressAtOnce(new RegExp(`^${tile}, `));
   expect(button(control)).toBeOnTheScreen();
+  await settle();
 });
 
 test('a day that was read ahead never shows what it held before a change', async () => {
