@@ -15,6 +15,10 @@ test('every variety rule names catalogue foods, and some food can set it off', (
 
 const VARIETIES = [
   ['peach salsa', 'en', /^Salsa/],
+  ['cherry yoghurt', 'en', /^Fruit yoghurt/],
+  ['mango greek yoghurt', 'en', /^Greek yoghurt with fruit/],
+  ['perzik yoghurt', 'nl', /^Fruit yoghurt/],
+  ['yogur de piña', 'es', /^Fruit yoghurt/],
   ['lamb meatballs', 'en', /^Meatballs/],
   ['carrot noodles', 'en', /carrot/i],
   ['pistachio butter', 'en', /Almond butter/],
