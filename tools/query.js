@@ -3,6 +3,7 @@ import { createInterface } from 'node:readline';
 import { stampOf } from '../model/diary/dates.js';
 import { bundledFoods } from '../model/foods/bundled.js';
 import { summariseItems } from '../model/meals/figures.js';
+import { leavesWithDoubt } from '../model/meals/doubts.js';
 import { itemFigures } from '../model/nutrition/itemFigures.js';
 import { nutriScore } from '../model/nutrition/nutriScore.js';
 import { exportBackup, restoreBackup } from '../model/storage/backup.js';
@@ -37,22 +38,23 @@ const foods = async () => {
   }
 };
 
-const search = ({ query, lang }) => ({
-  foods: bundledFoods()
+const search = ({ query, lang, region }) => ({
+  foods: bundledFoods(region)
     .search(query, { lang: lang ?? 'en' })
     .map(({ food: { id, nameEn } }) => ({ id, nameEn })),
 });
 
-const itemAnswer = (item) => {
-  const { label, foodId, food, quantity, unit, grams } = item;
+const itemAnswer = (item, slot) => {
+  const { label, foodId, food, quantity, unit, grams, linkUnsure, amountUnsure, amountAssumed } = item;
   const { kcal, protein, carbs, fibre, fat, saltG, saltEstimated, grade } = itemFigures(item);
   const figures = { kcal, protein, carbs, fibre, fat, saltG, saltEstimated, grade };
-  return { label, foodId, nameEn: food?.nameEn ?? null, quantity, unit, grams, ...figures };
+  const marks = { linkUnsure, amountUnsure, amountAssumed };
+  return { label, foodId, nameEn: food?.nameEn ?? null, quantity, unit, grams, ...figures, ...marks, slot };
 };
 
-const parse = ({ text, lang }) => {
-  const { items } = draftOfText(text, lang ?? 'en');
-  return { items: items.map(itemAnswer), grade: summariseItems(items).grade };
+const parse = ({ text, lang, region }) => {
+  const { items, slot } = draftOfText(text, lang ?? 'en', region);
+  return { items: leavesWithDoubt(items).map((item) => itemAnswer(item, slot)), grade: summariseItems(items).grade };
 };
 
 const score = ({ category, per100 }) => {

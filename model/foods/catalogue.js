@@ -1,6 +1,9 @@
-// The bundled catalogue is {version, medianSodiumMg, rows}. A row is a flat array, so that loading it makes
-// one object per food: [id, English, Dutch, Spanish and French names, portions, ingredients, the id of the source
-// row where that is not the food's own, ...PLAIN_FIELDS].
+// The bundled catalogue is {version, medianSodiumMg, sorts, retired, emoji, rows}. A row is a flat array: [id, English,
+// Dutch, Spanish and French names, portions, ingredients, the id of the source row where that is not the food's own,
+// facts, portions by region, local names, ...PLAIN_FIELDS]. It ships as its JSON in plain ASCII, which a phone loads
+// without work and stores in one byte a letter.
+import { withPortionsFirst } from './portions.js';
+import { wordsKey } from './text.js';
 
 const PLAIN_FIELDS = [
   'group',
@@ -24,14 +27,48 @@ const PLAIN_FIELDS = [
   // Last, where `cookedFrom` looks for it.
   'rawId',
 ];
+const LOCAL_NAMES_COLUMN = 10;
+
+const split = (text, separator) => (text ? text.split(separator) : []);
 
 const packPairs = (list, key, value) => list.map((entry) => `${entry[key]}=${entry[value]}`).join(';');
 
 const unpackPairs = (text, key, value) =>
-  text.split(';').map((pair) => {
+  split(text, ';').map((pair) => {
     const [name, number] = pair.split('=');
     return { [key]: name, [value]: Number(number) };
   });
+
+const packPortions = (portions) => packPairs(portions, 'unit', 'grams');
+const unpackPortions = (text) => unpackPairs(text, 'unit', 'grams');
+
+const packFacts = ({ sort, traits, twins, base, range }) =>
+  [
+    sort,
+    traits.join(';'),
+    Object.entries(twins).flat().join(';'),
+    packPairs(base ? [base] : [], 'foodId', 'grams'),
+    range.join(';'),
+  ].join('|');
+
+const unpackFacts = (text) => {
+  const [sort, traits, dietsAndIds, base, range] = text.split('|');
+  const twins = {};
+  split(dietsAndIds, ';').forEach((part, place, parts) => place % 2 === 0 && (twins[part] = parts[place + 1]));
+  return {
+    sort,
+    traits: split(traits, ';'),
+    twins,
+    base: unpackPairs(base, 'foodId', 'grams')[0] ?? null,
+    range: range.split(';').map(Number),
+  };
+};
+
+/** A name is left out where its words in the index spell it. */
+const packLocalName = ({ name, portions, sides }) =>
+  [name.toLowerCase() === wordsKey(name) ? '' : name, packPortions(portions), packPairs(sides, 'foodId', 'grams')]
+    .join('|')
+    .replace(/\|+$/, '');
 
 export const sourceOfId = (id) => {
   const [table, code] = id.split(':');
@@ -43,21 +80,32 @@ const otherRowId = ({ id, source }) => {
   return rowId === id ? null : rowId;
 };
 
-/** The row that the builder writes for a food. */
-export const packFood = (food) => [
+const rowOf = (food) => [
   food.id,
   [food.nameEn, ...food.aliases.en].join(';'),
   food.aliases.nl.join(';'),
   food.aliases.es.join(';'),
   food.aliases.fr.join(';'),
-  packPairs(food.portions, 'unit', 'grams'),
+  packPortions(food.portions),
   food.ingredients && packPairs(food.ingredients, 'foodId', 'share'),
   otherRowId(food),
+  packFacts(food),
+  Object.entries(food.portionsByRegion)
+    .map(([region, portions]) => region + packPortions(portions))
+    .join('|'),
+  food.localNames.map(packLocalName).join('\n'),
   ...PLAIN_FIELDS.map((field) => food[field]),
 ];
 
-const unpackFood = (row, medianSodiumMg) => {
-  const [id, en, nl, es, fr, portions, ingredients, rowId, ...plainValues] = row;
+const escaped = (letter) => `\\u${letter.charCodeAt(0).toString(16).padStart(4, '0')}`;
+
+/** The text that the builder writes for a food. */
+export const packFood = (food) => JSON.stringify(rowOf(food)).replace(/[^ -~]/g, escaped);
+
+const idOf = (text) => text.slice(2, text.indexOf('"', 2));
+
+const unpackFood = (row, medianSodiumMg, region) => {
+  const [id, en, nl, es, fr, portions, ingredients, rowId, facts, byRegion, _localNames, ...plainValues] = row;
   const [nameEn, ...synonyms] = en.split(';');
   const food = { id, nameEn, aliases: { en: synonyms, nl: nl.split(';'), es: es.split(';'), fr: fr.split(';') } };
   PLAIN_FIELDS.forEach((field, column) => {
@@ -65,28 +113,45 @@ const unpackFood = (row, medianSodiumMg) => {
   });
   food.estimatedSodiumMg100 = food.sodiumMg100 === null ? (medianSodiumMg[food.group] ?? null) : null;
   food.source = sourceOfId(rowId ?? id);
-  food.portions = unpackPairs(portions, 'unit', 'grams');
+  const regional = region && split(byRegion, '|').find((text) => text.startsWith(region));
+  food.portions = unpackPortions(regional ? regional.slice(region.length) : portions);
+  food.hasRegionalPortions = Boolean(regional);
   food.ingredients = ingredients && unpackPairs(ingredients, 'foodId', 'share');
-  return food;
+  return Object.assign(food, unpackFacts(facts));
 };
 
-/** Opening does no work: a food is unpacked when it is first asked for, and then kept. */
-export const openCatalogue = ({ version, medianSodiumMg, rows }) => {
+/**
+ * The catalogue with the portions of `region`, one of REGIONS or null. Opening does no work: a food is unpacked when
+ * it is first asked for, and then kept.
+ */
+export const openCatalogue = ({ version, medianSodiumMg, sorts, retired, emoji, rows }, region = null) => {
   const unpacked = new Array(rows.length);
   let positions = null;
 
-  const at = (position) => (unpacked[position] ??= unpackFood(rows[position], medianSodiumMg));
+  const at = (position) => (unpacked[position] ??= unpackFood(JSON.parse(rows[position]), medianSodiumMg, region));
 
-  const byId = (id) => {
-    positions ??= new Map(rows.map((row, position) => [row[0], position]));
-    return positions.has(id) ? at(positions.get(id)) : null;
+  const positionOf = (id) => {
+    positions ??= new Map(rows.map((row, position) => [idOf(row), position]));
+    return positions.get(id) ?? (Object.hasOwn(retired, id) ? positions.get(retired[id]) : undefined);
+  };
+
+  /** The id of a retired food gives the food that took its place. */
+  const byId = (id) => (positionOf(id) === undefined ? null : at(positionOf(id)));
+
+  /** A brand's or a region's name of a food, or '', with the food in that name's portions and with its `sides`. */
+  const localName = (position, place) => {
+    const [name, portions, sides] = JSON.parse(rows[position])[LOCAL_NAMES_COLUMN].split('\n')[place].split('|');
+    if (!portions && !sides) return { name, food: at(position) };
+    const food = withPortionsFirst(at(position), unpackPortions(portions));
+    return { name, food: { ...food, sides: unpackPairs(sides, 'foodId', 'grams') } };
   };
 
   /** The cooked food whose raw or dry row this is, found without unpacking the others. */
   const cookedFrom = (rawId) => {
-    const position = rows.findIndex((row) => row.at(-1) === rawId);
+    const position = rows.findIndex((row) => row.endsWith(`"${rawId}"]`));
     return position < 0 ? null : at(position);
   };
 
-  return { version, size: rows.length, at, byId, cookedFrom, all: () => rows.map((_, position) => at(position)) };
+  const all = () => rows.map((_, position) => at(position));
+  return { version, region, sorts, emoji, size: rows.length, at, positionOf, byId, localName, cookedFrom, all };
 };

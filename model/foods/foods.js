@@ -1,22 +1,23 @@
-import { buildIndex } from './search/buildIndex.js';
-import { createLexicon } from './search/lexicon.js';
-import { openIndex } from './search/openIndex.js';
-import { searchIndexes } from './search/search.js';
-import { withUsage } from './search/usage.js';
+import { buildIndex } from './match/index/buildIndex.js';
+import { openIndex } from './match/index/openIndex.js';
+import { withUsage } from './match/index/usage.js';
+import { searchIndexes } from './match/search/search.js';
 
 const NO_USAGE = new Map();
 
 const assemble = (catalogue, catalogueIndex, { ownFoods = [], usage = NO_USAGE }) => {
   const ownById = new Map(ownFoods.map((food) => [food.id, food]));
-  const indexes = [withUsage(catalogueIndex, usage, catalogue.byId)];
+  const indexes = [withUsage(catalogueIndex, usage, catalogue.positionOf)];
   if (ownFoods.length > 0) {
-    const ownIndex = openIndex(buildIndex(ownFoods), { foodAt: (position) => ownFoods[position], own: true });
-    indexes.push(withUsage(ownIndex, usage, (id) => ownById.get(id)));
+    const ownIndex = openIndex(buildIndex(ownFoods), { at: (position) => ownFoods[position], own: true });
+    const ownPositions = new Map(ownFoods.map((food, position) => [food.id, position]));
+    indexes.push(withUsage(ownIndex, usage, (id) => ownPositions.get(id)));
   }
   return {
     catalogue,
+    ownFoods,
     usage,
-    lexicon: createLexicon(indexes),
+    indexes,
     byId: (id) => ownById.get(id) ?? catalogue.byId(id),
     search: (query, { lang = 'en', limit = 10 } = {}) => searchIndexes(indexes, query, { lang, limit }),
     withPersonal: (personal) => assemble(catalogue, catalogueIndex, personal),
@@ -24,8 +25,7 @@ const assemble = (catalogue, catalogueIndex, { ownFoods = [], usage = NO_USAGE }
 };
 
 /**
- * The one object through which foods are found: `search(query, {lang, limit})`, `byId(id)`, `lexicon` (word-level
- * access, for the meal parser) and `withPersonal({ownFoods, usage})`, where usage maps a food id to times logged.
+ * The one object through which foods are found: `search(query, {lang, limit})`, `byId(id)`, `indexes` (for the
+ * matcher: the catalogue's first) and `withPersonal({ownFoods, usage})`, where usage maps a food id to times logged.
  */
-export const openFoods = (catalogue, indexAsset) =>
-  assemble(catalogue, openIndex(indexAsset, { foodAt: catalogue.at, own: false }), {});
+export const openFoods = (catalogue, indexAsset) => assemble(catalogue, openIndex(indexAsset, catalogue), {});

@@ -1,5 +1,7 @@
 import { GRAMS_PER_WEIGHT_UNIT, ML_PER_VOLUME_UNIT } from './units.js';
 
+export const MAX_ITEM_GRAMS = 20000;
+
 const LIQUID_CATEGORIES = ['beverage', 'water', 'alcohol'];
 
 /** Kitchen measures, which hold the same volume of any food. */
@@ -32,7 +34,7 @@ const ADDITION_GRAMS = { splash: 5, spread: 15, topping: 30 };
 
 const SLICE_GRAMS_BY_GROUP = { fruit: 20, vegetables: 10, eggs: 8, bread: 35, dairy: 20, meat: 25, fish: 25 };
 const CAN_GRAMS_BY_GROUP = { fruit: 240, vegetables: 240, pulses: 240, dishes: 400 };
-const SIZE_FACTORS = { mini: 0.4, small: 0.7, large: 1.4 };
+const SIZE_FACTORS = { mini: 0.4, small: 0.7, medium: 1, large: 1.4 };
 
 /** Units that stand in for each other, best first, when a food has only one of them. */
 const SIMILAR_UNITS = {
@@ -61,6 +63,23 @@ export const defaultPortion = (food) => food?.portions?.[0] ?? null;
 
 /** The food's own weight for one of this unit, or null when it lists none. */
 export const listedGrams = (food, unit) => food?.portions?.find((portion) => portion.unit === unit)?.grams ?? null;
+
+/** A person's own food has no curated range, so its portion sets one. */
+const OWN_RANGE = { leastShare: 0.01, mostTimes: 10, mostGrams: 2000 };
+
+/** The least and the most grams of a food that one person plausibly eats at once. */
+export const plausibleRange = (food) => {
+  if (food.range) return food.range;
+  const usual = defaultPortion(food)?.grams ?? 0;
+  return [usual * OWN_RANGE.leastShare, Math.max(usual * OWN_RANGE.mostTimes, OWN_RANGE.mostGrams)];
+};
+
+/** A product's own portions come before those of its generic food, and widen what is plausible. */
+export const withPortionsFirst = (food, portions) => {
+  const others = food.portions.filter(({ unit }) => !portions.some((portion) => portion.unit === unit));
+  const weights = [...food.range, ...portions.map(({ grams }) => grams)];
+  return { ...food, portions: [...portions, ...others], range: [Math.min(...weights), Math.max(...weights)] };
+};
 
 const densityOf = (food) => food.density ?? (isLiquid(food) ? 1 : (DENSITY_BY_GROUP[food.group] ?? 1));
 

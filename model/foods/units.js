@@ -9,7 +9,7 @@ const MEASURE_UNITS = [...WEIGHT_UNITS, ...VOLUME_UNITS];
 export const COUNTED_UNITS = ['piece', 'slice', 'fillet', 'bar', 'stick', 'square', 'wedge', 'scoop', 'clove', 'leaf'];
 
 /** Sizes of the counted piece. */
-export const SIZE_UNITS = ['mini', 'small', 'large'];
+export const SIZE_UNITS = ['mini', 'small', 'medium', 'large'];
 
 /** The amount of a food that goes on or in another one. */
 export const ADDITION_UNITS = ['splash', 'spread', 'topping'];

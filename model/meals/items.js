@@ -38,11 +38,12 @@ export const defaultAmount = (food) => {
 
 export const weightAmount = (grams) => ({ quantity: tidy(grams), unit: 'g', grams: tidy(grams) });
 
-export const phraseAmount = ({ quantity, unit, grams, amountAssumed }) => ({
+export const phraseAmount = ({ quantity, unit, grams, amountAssumed, amountUnsure = false }) => ({
   quantity: tidy(quantity),
   unit,
   grams: tidy(grams),
   amountAssumed,
+  amountUnsure,
 });
 
 export const itemFromFood = (food, { newId, lang }) => ({
@@ -51,10 +52,20 @@ export const itemFromFood = (food, { newId, lang }) => ({
   ...defaultAmount(food),
 });
 
-export const itemFromPhrase = (phrase, { newId, lang }) => ({
-  ...blankItem(newId(), capitalise(phrase.label)),
-  ...(phrase.food && linkTo(phrase.food, lang)),
-  ...phraseAmount(phrase),
-  labelTyped: true,
-  linkUnsure: phrase.linkUnsure,
-});
+/** The nutrients that a phrase states, as values typed for its amount. */
+export const phraseOverrides = ({ nutrients = {}, grams, quantity }) =>
+  Object.fromEntries(Object.entries(nutrients).map(([key, value]) => [key, { value, grams, quantity }]));
+
+export const itemFromPhrase = (phrase, context) => {
+  const { parts = [], isTyped = true } = phrase;
+  return {
+    ...blankItem(context.newId(), capitalise(phrase.label)),
+    ...(phrase.food && linkTo(phrase.food, context.lang)),
+    ...phraseAmount(phrase),
+    kind: parts.length > 0 ? 'split' : 'food',
+    children: parts.map((part) => itemFromPhrase(part, context)),
+    overrides: phraseOverrides(phrase),
+    labelTyped: isTyped,
+    linkUnsure: phrase.linkUnsure,
+  };
+};

@@ -1,6 +1,6 @@
 // Links one label to a food: for server replies, and for the choices that Relink offers.
 import { wordsKey } from '../foods/text.js';
-import { isUnsure, readText } from './reading.js';
+import { readMeal } from './learned.js';
 
 const LONGEST_LABEL = 200;
 
@@ -13,27 +13,27 @@ export const rememberedFood = (label, { foods, links }) => {
   return foodId ? foods.byId(foodId) : null;
 };
 
-const linkedItems = (label, options) => {
-  const { items, context } = readText(label.slice(0, LONGEST_LABEL), options);
-  return { context, count: items.length, linked: items.filter(({ match }) => match) };
+const readLabel = (label, options) => {
+  const reading = readMeal(label.slice(0, LONGEST_LABEL), options);
+  const all = reading.items.flatMap((item) => [item, ...item.contents]);
+  return { ...reading, count: all.length, linked: all.filter(({ span }) => span.food) };
 };
 
 export const linkLabel = (label, { foods, lang, links }) => {
-  const remembered = rememberedFood(label, { foods, links });
-  if (remembered) return { food: remembered, unsure: false };
-  const { context, count, linked } = linkedItems(label, { foods, lang });
+  const { count, linked, doubtOf } = readLabel(label, { foods, lang, links });
   if (linked.length === 0) return { food: null, unsure: false };
-  return { food: context.foodOf(linked[0]), unsure: count > 1 || isUnsure(linked[0]) };
+  return { food: linked[0].span.food, unsure: count > 1 || doubtOf(linked[0]).isUnsure };
 };
 
-/** The foods that a label may mean, best first. */
+/** The foods that a label may mean, best first: its link, the rivals of that reading, then what Search finds. */
 export const candidateFoods = (label, { foods, lang, limit = 8 }) => {
-  const { context, linked } = linkedItems(label, { foods, lang });
-  const queries = [label, ...linked.flatMap(({ match }) => match.named.map(({ word }) => word))];
-  const found = new Set(linked.map(context.foodOf));
-  for (const query of queries) {
+  const { context, linked, doubtOf } = readLabel(label, { foods, lang });
+  const found = new Map();
+  const add = (food) => found.has(food.id) || found.set(food.id, food);
+  [...linked.map(({ span }) => span.food), ...linked.flatMap((item) => doubtOf(item).rivals)].forEach(add);
+  for (const query of [label, ...linked.flatMap(({ span }) => span.core?.used.map(({ text }) => text) ?? [])]) {
     if (found.size >= limit) break;
-    foods.search(query, { lang: context.lang, limit }).forEach(({ food }) => found.add(food));
+    foods.search(query, { lang: context.lang, limit }).forEach(({ food }) => add(food));
   }
-  return [...found].slice(0, limit);
+  return [...found.values()].slice(0, limit);
 };

@@ -1,89 +1,93 @@
-import { findAdditions } from './additions.js';
-import { isPlural } from './compounds.js';
-import { isBareArticle } from './items.js';
-import { linkKey, rememberedFood } from './linking.js';
-import { isUnsure, readText } from './reading.js';
-import { isFoodTerm } from './terms.js';
-import { assume, portionOf, weigh } from './weights.js';
-import { readWhen } from './when.js';
+import { shownName } from '../foods/names.js';
+import { MAX_ITEM_GRAMS } from '../foods/portions.js';
+import { wordsKey } from '../foods/text.js';
+import { readMeal } from './learned.js';
+import { rowsOf } from './weigh/dishes.js';
+import { plausibilityOf, weigh } from './weigh/grams.js';
+import { withPlatesShared } from './weigh/plates.js';
 
 export const MAX_MEAL_TEXT = 2000;
 
+/** The most tokens between a food and what it holds, for the two to share a label. */
+const WIDEST_LABEL_GAP = 4;
+const ABOUT_A_FOOD = ['number', 'unit', 'descriptor'];
+/** A recipe's amounts are for the whole pot. */
+const MOST_SERVINGS_IN_POT = 12;
+
 const typedText = (text, start, end) => {
   const label = text.slice(start, end).replace(/\s+/g, ' ');
-  return label.includes('(') && !label.includes(')') ? `${label})` : label;
+  const [opens, closes] = [label.includes('('), label.includes(')')];
+  return opens === closes ? label : opens ? `${label})` : `(${label}`;
 };
 
-/** Words that stood inside the amount ("a hot cup of tea") are no part of the label. */
-const labelOf = ({ terms, amount }, { text }) => {
-  const isOutside = (term) => !amount || term.start < amount.start || term.start >= amount.end;
-  const own = terms.filter((term) => isFoodTerm(term) && isOutside(term));
-  const shown = own.length > 0 ? own : terms;
-  return typedText(text, shown[0].start, shown[shown.length - 1].end);
+const labelOf = (items, { text, tokens }) => {
+  const [{ span }] = items;
+  if (span.label) return typedText(text, span.label.start, span.label.end);
+  let { from, to } = span;
+  for (const other of items.map((item) => item.span).sort((a, b) => a.from - b.from)) {
+    if (other.from - to <= WIDEST_LABEL_GAP) [from, to] = [Math.min(from, other.from), Math.max(to, other.to)];
+  }
+  return typedText(text, tokens[from].start, tokens[to - 1].end);
 };
 
-const amountKey = (amount) =>
-  amount ? [amount.count, amount.size, amount.unit, amount.measure?.quantity, amount.measure?.unit] : [];
-
-const keyOf = (label, amount, without) =>
-  [...amountKey(amount), linkKey(label), ...without.map((left) => `-${linkKey(left)}`)]
+const keyOf = (label, amount, without, parts) =>
+  [
+    ...[amount?.count, amount?.size, amount?.unit, amount?.measure?.quantity, amount?.measure?.unit],
+    wordsKey(label),
+    ...Object.entries(amount?.nutrients ?? {}).flat(),
+    ...without.map((left) => `-${wordsKey(left)}`),
+    ...parts.map(({ key }) => `(${key})`),
+  ]
     .filter((part) => part !== null && part !== undefined)
     .join(' ');
 
-const saysCooked = ({ terms }) => terms.some(({ is }) => is.cooked);
+/** The words from a food's start to the next thing that is no part of it or of its amount. */
+const wordsAbout = ({ from, to }, tokens) => {
+  let end = to;
+  while (ABOUT_A_FOOD.includes(tokens[end]?.wordClass) || tokens[end]?.text === 'open') end += 1;
+  // In "200 g raw carrots" the word is the next food's.
+  return tokens.slice(Math.max(0, from - 1), tokens[end]?.wordClass === 'indexed' ? to : end);
+};
 
-const draftEntry = (item, context, { links, raw }) => {
-  const label = labelOf(item, context);
-  const remembered = rememberedFood(label, { foods: context.foods, links });
-  const found = context.foodOf(item);
-  const asRaw =
-    raw && item.amount?.measure && found?.rawId && !saysCooked(item) ? context.foods.byId(found.rawId) : null;
-  const food = remembered ?? asRaw ?? found;
-  const isSeveral = isPlural(item, context);
-  const stated = item.amount && weigh(food, item.amount, isSeveral);
-  const portion = stated ?? assume(food, isSeveral);
+/** A weighed staple is uncooked where the text says so, and in a recipe unless it says otherwise. */
+const asWeighed = (row, context) => {
+  const { item, food } = row;
+  if (!item?.amount?.measure || !food?.rawId || item.span.isPersonal) return row;
+  const says = (kind) => wordsAbout(item.span, context.tokens).some(({ is }) => is[kind]);
+  if (!says('uncooked') && (!context.raw || says('cooked'))) return row;
+  const rawFood = context.foods.byId(food.rawId);
+  return { ...row, food: rawFood, ...weigh({ ...item.span, food: rawFood }, item.amount, context) };
+};
+
+const isImplausible = ({ food, grams, amountAssumed }, { raw }) => {
+  if (grams >= MAX_ITEM_GRAMS) return true;
+  if (amountAssumed || grams === null) return false;
+  return raw
+    ? plausibilityOf(food, grams / MOST_SERVINGS_IN_POT) === 'high'
+    : plausibilityOf(food, grams) !== 'plausible';
+};
+
+const phraseOf = (anyRow, reading) => {
+  const { context, doubtOf } = reading;
+  const row = asWeighed(anyRow, context);
+  const { item, food, quantity, unit, grams, amountAssumed } = row;
+  const label = item ? labelOf(row.covers, context) : shownName(food, context.phoneLanguage ?? 'en');
+  const without = (item?.denied ?? []).map((denied) => labelOf([denied], context));
+  const parts = (row.parts ?? []).map((part) => phraseOf(part, reading));
   return {
-    item,
-    label,
-    food,
-    ...portion,
-    // "With a tomato sauce" states no more than "with tomato sauce".
-    isStated: stated !== null && !(isBareArticle(item.amount) && stated.unit === 'serving'),
-    joiner: item.joiner,
-    linkUnsure: !remembered && isUnsure(item),
+    key: keyOf(label, item?.amount, without, parts),
+    ...{ label, food, quantity, unit, grams, amountAssumed, without, parts },
+    isTyped: Boolean(item),
+    nutrients: item?.amount?.nutrients ?? {},
+    linkUnsure: Boolean(item && food) && parts.length === 0 && doubtOf(item).isUnsure,
+    amountUnsure: isImplausible(row, context),
   };
 };
 
-const toPhrase = (entry, addition, context) => {
-  const { item, label, food, linkUnsure } = entry;
-  const { quantity, unit, grams } = addition ? portionOf(food, addition.quantity, addition.unit) : entry;
-  const without = item.denied.map((denied) => labelOf(denied, context));
-  const amountAssumed = (!entry.isStated || Boolean(item.isShare)) && quantity !== null;
-  return {
-    key: keyOf(label, item.amount, without),
-    label,
-    food,
-    quantity,
-    unit,
-    grams,
-    amountAssumed,
-    linkUnsure,
-    without,
-  };
-};
-
-/** An amount of nothing ("2 slices") stays in sight as an unlinked item. */
-const loneItem = (amount) => ({ terms: [{ ...amount, text: '' }], match: null, amount, joiner: 'break', denied: [] });
-
-/**
- * Reads a meal as people type it. `links` maps linkKey(label) to the id of a food that the person chose before, and
- * `raw` takes weighed staples as uncooked. docs/parsing.md describes the result.
- */
-export const parseMeal = (text, { foods, lang, links, raw = false }) => {
+/** Reads a meal as people type it. docs/parsing.md describes the options and the result. */
+export const parseMeal = (text, options) => {
   if (text.length > MAX_MEAL_TEXT) throw new RangeError(`A meal's text holds at most ${MAX_MEAL_TEXT} characters.`);
-  const { context, terms, items, loneAmount } = readText(text, { foods, lang });
-  const allItems = loneAmount && (items.length === 0 || !context.isSentence) ? [...items, loneItem(loneAmount)] : items;
-  const entries = allItems.map((item) => draftEntry(item, context, { links, raw }));
-  const additions = findAdditions(entries);
-  return { phrases: entries.map((entry, index) => toPhrase(entry, additions[index], context)), ...readWhen(terms) };
+  const reading = readMeal(text, options);
+  const { items, context, slot, dayOffset } = reading;
+  return { phrases: withPlatesShared(rowsOf(items, context)).map((row) => phraseOf(row, reading)), slot, dayOffset };
 };

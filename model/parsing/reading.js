@@ -1,43 +1,37 @@
-// The stages from text to items, which parseMeal and linkLabel share.
+// Text to its one best reading: the stages that parseMeal, linkLabel and the trainer share.
+import { firstNotBefore } from '../foods/match/index/openIndex.js';
+import { remembering } from '../foods/match/memo.js';
+import { bestSteps, searchReadings } from './decode/beam.js';
+import { doubtsOf, missesDiet } from './decode/doubt.js';
+import { itemsOf, whenOf } from './decode/items.js';
+import { sumOf } from './decode/weights.js';
+import { latticeOf } from './lattice/lattice.js';
+import { coresOf } from './lattice/names.js';
+import { readText } from './text/readText.js';
 
-import { readAmounts } from './amounts.js';
-import { isSentence, setAside } from './asides.js';
-import { markDescribing } from './describing.js';
-import { joinFillings } from './fillings.js';
-import { markFixedNames } from './fixedNames.js';
-import { readItems } from './items.js';
-import { detectLanguage } from './language.js';
-import { joinModifiers } from './modifiers.js';
-import { readNamedAmounts } from './namedAmounts.js';
-import { SURE_TYPO_COST } from './nameScore.js';
-import { applyNegations } from './negation.js';
-import { readPieces } from './pieces.js';
-import { shareWeights } from './sharedWeights.js';
-import { joinSplitWords } from './splitWords.js';
-import { readTerms } from './terms.js';
-import { tokenize } from './tokens.js';
-import { joinVarieties } from './varieties.js';
-
-export const readText = (typed, { foods, lang }) => {
-  const text = typed.normalize('NFC');
-  const { lexicon } = foods;
-  const tokens = tokenize(text);
-  const foodOf = ({ match }) => (match ? lexicon.foodAt(match.name.position) : null);
-  const context = { text, foods, lexicon, foodOf, lang: detectLanguage(tokens, lexicon, lang) };
-  const terms = [joinSplitWords, markFixedNames, readTerms, markDescribing].reduce(
-    (read, stage) => stage(read, context),
-    tokens,
-  );
-  context.isSentence = isSentence(terms);
-  const pieces = readPieces(readAmounts(terms), context);
-  const { items, loneAmount } = readItems(pieces);
-  const stages = [applyNegations, joinVarieties, joinModifiers, setAside, joinFillings, readNamedAmounts, shareWeights];
-  return { context, terms, pieces, loneAmount, items: stages.reduce((found, stage) => stage(found, context), items) };
+/** From a sorted list of words for each language, with spaces between, to a function that asks for one. */
+export const everydayIn = (lists) => {
+  const sorted = remembering((lang) => lists[lang].split(' '));
+  return (word, lang) => sorted(lang)[firstNotBefore(sorted(lang), word)] === word;
 };
 
-/** Whether a link rests on a guess: part of the name, a far typo, or words that the food does not account for. */
-export const isUnsure = ({ match }) =>
-  Boolean(match) &&
-  (!match.isComplete ||
-    match.leftOver.some((term) => term.kind === 'word' || term.is.alteration || term.wasWord) ||
-    match.named.some(({ typoCost }) => typoCost > SURE_TYPO_COST));
+/** What the weights are applied to. `everyday(word, lang)` knows the words that are no food. */
+export const prepare = (text, options, everyday) => {
+  const context = { ...options, ...readText(text, options, everyday) };
+  context.cores = coresOf(context);
+  return { context, lattice: latticeOf(context) };
+};
+
+/** `{ context, steps, items, doubtOf(item), slot, dayOffset }`, by a `model` of `{ weights, doubt, threshold }`. */
+export const readPrepared = ({ context, lattice }, model) => {
+  const graph = searchReadings(lattice, context, model.weights);
+  const steps = bestSteps(graph);
+  const doubts = doubtsOf(graph, steps, context);
+  const doubtOf = ({ step }) => {
+    const { keys = [], rivals = [] } = doubts.get(step) ?? {};
+    const isGuess = keys.length > 0 && !step.span.isPersonal;
+    const isUnsure = isGuess && (missesDiet(step.span) || sumOf(keys, model.doubt) > model.threshold);
+    return { keys, rivals, isUnsure };
+  };
+  return { context, steps, items: itemsOf(steps), doubtOf, ...whenOf(steps) };
+};

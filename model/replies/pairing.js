@@ -1,6 +1,6 @@
 // Which items of a reply speak of which phrase of the text.
 import { LANGUAGES } from '../foods/names.js';
-import { isLinkingWord, singulars } from '../foods/search/grammar.js';
+import { isLinkingWord, singulars } from '../foods/match/words/grammar.js';
 import { words } from '../foods/text.js';
 import { linkKey } from '../parsing/linking.js';
 

@@ -3,7 +3,7 @@ import { defaultPortion, gramsPerUnit } from '../foods/portions.js';
 import { isMeasure } from '../foods/units.js';
 import { tidy } from '../nutrition/totals.js';
 import { linkLabel } from '../parsing/linking.js';
-import { readUnit } from '../parsing/readUnit.js';
+import { readUnit } from '../parsing/text/readUnit.js';
 import { MealReply } from './contract.js';
 import { pairItems } from './pairing.js';
 

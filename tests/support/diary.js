@@ -1,7 +1,7 @@
 import { bundledFoods } from '../../model/foods/bundled.js';
 import { newDraft } from '../../model/meals/draft.js';
 import { applyParsedText } from '../../model/meals/parsedText.js';
-import { parseWithRecipes } from '../../model/parsing/withRecipes.js';
+import { parseMeal } from '../../model/parsing/parseMeal.js';
 
 let ids = 0;
 
@@ -13,8 +13,8 @@ export const testContext = (today = '2027-01-06') => ({ foods: bundledFoods(), l
 export const describeInto = (draft, text, context = testContext(draft.date)) =>
   applyParsedText(
     { ...draft, sourceText: text },
-    parseWithRecipes(text, context),
-    parseWithRecipes(draft.parsedText ?? '', context),
+    parseMeal(text, context),
+    parseMeal(draft.parsedText ?? '', context),
     context,
   );
 

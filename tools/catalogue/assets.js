@@ -15,18 +15,21 @@ const medianSodiumByGroup = (foods) =>
   );
 
 /** One food a line, so that a correction shows as a small diff. */
-const catalogueJson = (foods) => {
+const catalogueJson = ({ foods, ...tables }) => {
   const rows = foods.map((food) => JSON.stringify(packFood(food))).join(',\n');
-  const content = `"medianSodiumMg":${JSON.stringify(medianSodiumByGroup(foods))},\n"rows":[\n${rows}\n]`;
+  const head = Object.entries({ medianSodiumMg: medianSodiumByGroup(foods), ...tables })
+    .map(([name, table]) => `"${name}":${JSON.stringify(table)},\n`)
+    .join('');
+  const content = `${head}"rows":[\n${rows}\n]`;
   const version = createHash('sha256').update(content).digest('hex').slice(0, 12);
   return `{"version":"${version}",\n${content}}\n`;
 };
 
 /** Writes foods.json and index.json. Both are made first and then moved into place, since they only work as a pair. */
-export const writeAssets = (foods, folder) => {
+export const writeAssets = (catalogue, folder) => {
   const files = [
-    [join(folder, 'foods.json'), catalogueJson(foods)],
-    [join(folder, 'index.json'), `${JSON.stringify(buildSearchIndex(foods))}\n`],
+    [join(folder, 'foods.json'), catalogueJson(catalogue)],
+    [join(folder, 'index.json'), `${JSON.stringify(buildSearchIndex(catalogue.foods))}\n`],
   ];
   mkdirSync(folder, { recursive: true });
   files.forEach(([path, text]) => writeFileSync(`${path}.new`, text));

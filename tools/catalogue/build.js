@@ -21,7 +21,9 @@ const summary = (foods) => {
   const tables = [...new Set(foods.map(({ source }) => source.table))];
   const perTable = tables.map((table) => `${table} ${count(({ source }) => source.table === table)}`).join(', ');
   const rated = count(({ nutriGrade }) => nutriGrade);
-  return `${foods.length} foods (${perTable}), ${rated} rated, ${count((food) => food.ingredients)} with ingredients`;
+  const dishes = count((food) => food.ingredients);
+  const localNames = foods.flatMap((food) => food.localNames).length;
+  return `${foods.length} foods (${perTable}), ${rated} rated, ${dishes} with ingredients, ${localNames} local names`;
 };
 
 const build = ({ sources, check, curation, out }) => {
@@ -29,13 +31,13 @@ const build = ({ sources, check, curation, out }) => {
     console.error(`${USAGE}\nDIR is the folder of source tables that docs/food-data.md describes.`);
     return 1;
   }
-  const { foods, errors } = compileCatalogue(readTables(sources), curation);
+  const { errors, ...catalogue } = compileCatalogue(readTables(sources), curation);
   if (errors.length > 0) {
     console.error(`${errors.join('\n')}\nErrors: ${errors.length}. Nothing was written.`);
     return 1;
   }
-  if (!check) writeAssets(foods, out);
-  console.log(`${check ? 'Checked' : 'Wrote'} ${summary(foods)}.`);
+  if (!check) writeAssets(catalogue, out);
+  console.log(`${check ? 'Checked' : 'Wrote'} ${summary(catalogue.foods)}.`);
   return 0;
 };
 

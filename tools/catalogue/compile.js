@@ -2,11 +2,15 @@ import { LANGUAGES } from '../../model/foods/names.js';
 import { sourceOfId } from '../../model/foods/catalogue.js';
 import { gradeFood } from '../../model/nutrition/foodGrade.js';
 import { readEntries } from './entries.js';
+import { readFacts, readSorts } from './facts.js';
 import { kcalAgree, mixture, readIngredientLists } from './ingredients.js';
-import { nameOwners } from './names.js';
+import { readLocalNames } from './localNames.js';
+import { readEmoji, readRetired } from './lookups.js';
+import { nameKey, nameOwners } from './names.js';
 import { impossibilities } from './plausibility.js';
 import { popularityById } from './popularity.js';
 import { portionsAndDensity } from './portions.js';
+import { readRegions, portionsByRegion } from './regions.js';
 import { EMPTY_ROW } from './tables/index.js';
 
 // Tubers, crisps and nuts never count, though USDA files some of them under vegetables.
@@ -94,7 +98,7 @@ const makeFoods = (entries, tableRows, lists, report) => {
 
 /**
  * Joins the curation files to the table rows. Gives the foods that could be made, in order of id and each with its
- * table's `description`, and every error as "file:line: message".
+ * table's `description`, the `sorts`, `retired` ids and `emoji`, and every error as "file:line: message".
  */
 export const compileCatalogue = (tableRows, curationFolder) => {
   const errors = [];
@@ -109,8 +113,21 @@ export const compileCatalogue = (tableRows, curationFolder) => {
     .filter(({ id, rawId }) => rawId !== null && (rawId === id || !foods.get(rawId)))
     .forEach(({ place, rawId }) => report(place, `raw=${rawId} is not another catalogue food`));
 
+  const curation = { folder: curationFolder, report, idOf: (name) => owners.en.get(nameKey(name))?.id };
+  const sorts = readSorts(curation);
+  const facts = readFacts(curation, entries, sorts);
+  const regions = readRegions(curation, sorts);
+  const localNames = readLocalNames(curation, regions, owners);
+  const completed = ({ id, rowId }) => {
+    const food = { ...foods.get(id), ...facts.get(id), localNames: localNames.get(id) ?? [] };
+    return { ...food, ...portionsByRegion(food, tableRows.get(rowId) ?? EMPTY_ROW, regions) };
+  };
+
   return {
-    foods: [...foods.values()].filter(Boolean),
+    foods: entries.filter(({ id }) => foods.get(id) && facts.has(id)).map(completed),
+    sorts,
+    retired: readRetired(curation, entries),
+    emoji: readEmoji(curation),
     errors: errors.sort(new Intl.Collator('en', { numeric: true }).compare),
   };
 };

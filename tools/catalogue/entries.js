@@ -23,14 +23,12 @@ const EXTRA_CHECKS = new Map([
   ['cuisine', (value) => CUISINES.includes(value)],
 ]);
 
-const portionProblems = (portions) => [
-  portions.length === 0 && 'no portion',
-  ...portions.flatMap(({ name, grams }, position) => [
+export const portionProblems = (portions) =>
+  portions.flatMap(({ name, grams }, position) => [
     !HOUSEHOLD_UNITS.includes(name) && `unknown unit "${name}"`,
     !(grams > 0 && grams <= MAX_PORTION_GRAMS) && `portion "${name}" needs a weight in grams`,
     portions.findIndex((other) => other.name === name) < position && `portion "${name}" is given twice`,
-  ]),
-];
+  ]);
 
 const problemsOf = (row, portions, extras) =>
   [
@@ -38,6 +36,7 @@ const problemsOf = (row, portions, extras) =>
     !Object.hasOwn(FOOD_GROUPS, row.group) && `unknown group "${row.group}"`,
     !FOOD_CATEGORIES.includes(row.category) && `unknown category "${row.category}"`,
     !TIERS.includes(row.tier) && `tier "${row.tier}" is not 1 to 5`,
+    portions.length === 0 && 'no portion',
     ...portionProblems(portions),
     ...extras.map(([key, value]) => !EXTRA_CHECKS.get(key)?.(value) && `bad extra "${key}=${value ?? ''}"`),
   ].filter(Boolean);

@@ -1,4 +1,5 @@
-import { isLiquid } from '../../model/foods/portions.js';
+import { isLiquid, listedGrams } from '../../model/foods/portions.js';
+import { SIZE_UNITS } from '../../model/foods/units.js';
 import { readMeasures } from './measures.js';
 import { roundTo } from './numbers.js';
 
@@ -81,4 +82,27 @@ export const portionsAndDensity = (entry, row) => {
     portions: withNewUnits(portions, sizePortions(portions, measures)),
     density: densityOf(entry, row, measures),
   };
+};
+
+// A table's "piece" may be a morsel or a party size of the food that ours is.
+const SAME_THING_RATIO = 2.6;
+const SURVEY_UNITS = ['piece', 'slice', 'cup', 'can', 'bottle', 'packet', 'pot', 'bar', 'stick', 'scoop', 'fillet'];
+
+/** What the food's units and sizes weigh in the American survey, where its row is from there. */
+export const surveyPortions = (food, row) => {
+  if (food.source.table !== 'fndds') return [];
+  const measures = readMeasures(row);
+  const isSameThing = ({ unit, grams }) => {
+    const ours = listedGrams(food, unit);
+    return grams !== null && ours !== null && grams < ours * SAME_THING_RATIO && ours < grams * SAME_THING_RATIO;
+  };
+  const portions = SURVEY_UNITS.map((unit) => ({ unit, grams: ordinaryGrams(measures, unit) })).filter(isSameThing);
+  const sizedUnit = [food.portions[0].unit, 'piece', 'glass', 'serving'].find((unit) =>
+    measures.some((measure) => measure.unit === unit && measure.size),
+  );
+  const sizes = SIZE_UNITS.flatMap((size) => {
+    const grams = measures.find((measure) => measure.unit === sizedUnit && measure.size === size)?.grams;
+    return grams ? [{ unit: size, grams }] : [];
+  });
+  return [...portions, ...sizes].map(({ unit, grams }) => ({ unit, grams: tidy(grams) }));
 };

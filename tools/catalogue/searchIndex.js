@@ -1,6 +1,6 @@
 import { namesIn } from '../../model/foods/names.js';
-import { buildIndex } from '../../model/foods/search/buildIndex.js';
-import { splitCompound } from '../../model/foods/search/compounds.js';
+import { buildIndex } from '../../model/foods/match/index/buildIndex.js';
+import { splitCompound } from '../../model/foods/match/words/compounds.js';
 import { words } from '../../model/foods/text.js';
 import { SAME_WORDS } from './sameWords.js';
 

@@ -5,7 +5,11 @@ import { outcomeLines, shareLine, shareLinesBy } from './searchScoring.js';
 
 const CARB_TOLERANCE_G = 7.5;
 
-export const phrasesOf = (text, lang = 'en') => parseMeal(text, { foods: bundledFoods(), lang }).phrases;
+/** The phrases that are summed: a split dish gives its parts. */
+export const phrasesOf = (text, lang = 'en', region = null) =>
+  parseMeal(text, { foods: bundledFoods(region), lang }).phrases.flatMap((phrase) =>
+    phrase.parts.length > 0 ? phrase.parts : phrase,
+  );
 
 export const nutrientOf = ({ food, grams }, field) => ((food?.[field] ?? 0) * (grams ?? 0)) / 100;
 
@@ -21,10 +25,10 @@ export const describePhrases = (phrases) =>
 
 const mean = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
-/** NutriBench's labels count fibre as carbohydrate, and our catalogue does not. */
+/** NutriBench's labels count fibre as carbohydrate, and our catalogue does not. Its WWEIA meals are American. */
 export const scoreCarbohydrate = (rows, groupField, { verbose }) => {
   const outcomes = rows.map((row) => {
-    const phrases = phrasesOf(row.text);
+    const phrases = phrasesOf(row.text, 'en', row.subset?.startsWith('wweia') ? 'US' : null);
     const total = (field) => phrases.reduce((sum, phrase) => sum + nutrientOf(phrase, field), 0);
     const carb = total('carbs100') + total('fibre100');
     const carbError = Math.abs(carb - row.carb);

@@ -1,6 +1,8 @@
 // Scores the amount that the parser reads from a line against a labelled quantity and unit.
 import { bundledFoods } from '../../model/foods/bundled.js';
-import { readText } from '../../model/parsing/reading.js';
+import { readMeal } from '../../model/parsing/learned.js';
+import { amountsAt } from '../../model/parsing/lattice/amounts.js';
+import { unitInWords } from '../../model/parsing/weigh/grams.js';
 import { outcomeLines, shareLine } from './searchScoring.js';
 
 // The labels' unit spellings, as [our unit, how many of it]. Written apart from the parser's own lists on purpose.
@@ -56,11 +58,15 @@ const labelled = (row) => {
 };
 
 const stated = ({ text, lang = 'en' }) => {
-  const { items, pieces } = readText(text, { foods: bundledFoods(), lang });
-  const amount = items.find((item) => item.amount)?.amount ?? pieces.find(({ kind }) => kind === 'amount');
+  const { items, context } = readMeal(text, { foods: bundledFoods(), lang });
+  const item = items.flatMap((one) => [one, ...one.contents]).find((one) => one.amount);
+  // An article or a number with no food is no item.
+  const amount =
+    item?.amount ?? context.tokens.flatMap((_, from) => amountsAt(context.tokens, from).slice(-1))[0]?.amount;
   if (!amount) return { quantity: NaN, unit: null };
-  const { count, unit, measure } = amount;
-  if (!measure || (unit && count !== null && !amount.isArticle)) return { quantity: count ?? 1, unit };
+  const { count, measure, isEach } = amount;
+  const unit = amount.unit ?? (item && !measure ? unitInWords(item.span, context) : null);
+  if (!measure || ((unit || !isEach) && count !== null && !amount.isArticle)) return { quantity: count ?? 1, unit };
   return inSmallerUnit({ quantity: measure.quantity * (count ?? 1), unit: measure.unit });
 };
 

@@ -3,4 +3,4 @@ import { es } from './es.js';
 import { fr } from './fr.js';
 import { nl } from './nl.js';
 
-export const LANGUAGES = { en, nl, es, fr };
+export const LANGUAGE_FILES = { en, nl, es, fr };

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { gramsPerUnit } from '../../../model/foods/portions.js';
-import { readUnit } from '../../../model/parsing/readUnit.js';
+import { readUnit } from '../../../model/parsing/text/readUnit.js';
 import { assertBetween, onlyPhrase, phrasesOf } from './meals.js';
 
 const assertAmounts = (lang, cases) => {

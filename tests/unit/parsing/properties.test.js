@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { BANDS } from '../../../model/foods/match/scores.js';
 import { LANGUAGES, shownName } from '../../../model/foods/names.js';
 import { fold, words } from '../../../model/foods/text.js';
 import { UNITS } from '../../../model/foods/units.js';
-import { LANGUAGES as LANGUAGE_FILES } from '../../../model/parsing/languages/index.js';
+import { LANGUAGE_FILES } from '../../../model/parsing/languages/index.js';
 import { MAX_MEAL_TEXT } from '../../../model/parsing/parseMeal.js';
 import { foods, parse, phrasesOf } from './meals.js';
 
@@ -95,7 +96,7 @@ test('no food word is dropped', () => {
   check(
     fc.property(meal, ({ text, names, lang }) => {
       const kept = new Set(phrasesOf(text, lang).flatMap(({ label, without }) => [label, ...without].flatMap(words)));
-      const isFoodWord = (word) => foods.lexicon.named([word], { lang }).some((name) => name.lang === lang);
+      const isFoodWord = (word) => foods.search(word, { lang })[0]?.score >= BANDS.plural.floor;
       assert.deepEqual(
         names.flatMap(words).filter((word) => !kept.has(word) && isFoodWord(word)),
         [],

@@ -44,6 +44,7 @@ const foods = ROWS.map(([popularity, en, nl, es, fr, description = '']) => {
 
 const catalogue = {
   at: (position) => foods[position],
+  positionOf: (id) => foods.findIndex((food) => food.id === id),
   byId: (id) => foods.find((food) => food.id === id) ?? null,
 };
 

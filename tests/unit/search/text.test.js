@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { shownName } from '../../../model/foods/names.js';
-import { openLists, packLists, packNumbers } from '../../../model/foods/search/packing.js';
-import { typoCount } from '../../../model/foods/search/spelling.js';
+import { openLists, packLists, packNumbers } from '../../../model/foods/match/index/packing.js';
+import { typoCount } from '../../../model/foods/match/words/spelling.js';
 import { fold, words } from '../../../model/foods/text.js';
 
 test('folding drops case, accents and ligatures, and keeps punctuation', () => {

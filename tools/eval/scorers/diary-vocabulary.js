@@ -1,5 +1,5 @@
 // These rows have no labels, so this measures coverage. Whether the food fits shows only by reading --verbose.
-import { BANDS } from '../../../model/foods/search/scores.js';
+import { BANDS } from '../../../model/foods/match/scores.js';
 import { describeResult, firstResult, outcomeLines, shareLine } from '../searchScoring.js';
 
 export default (rows, { verbose }) => {

@@ -1,0 +1,43 @@
+// The best reading's steps as items: {span, amount, step, contents, repeats, denied}. An item's `contents` are the
+// items that were added to it. `span.food` is undefined for an unknown.
+import { mergeAmounts } from '../lattice/amounts.js';
+import { ownerOf } from './steps.js';
+
+const newItem = (span, amount, step) => ({ span, amount, step, contents: [], repeats: [], denied: [] });
+
+/** Those that are eaten by themselves, in order. */
+export const itemsOf = (steps) => {
+  const items = [];
+  let leading = [];
+  let last = null;
+  for (const step of steps) {
+    const { span, role } = step;
+    const { state } = step.previous;
+    const host = items[items.length - 1];
+    if (span.kind === 'aside' || role === 'next') continue;
+    if (role === 'previous') {
+      const owner = ownerOf(state, span.amount) === state.last ? last : host;
+      owner.amount = mergeAmounts(owner.amount, span.amount);
+      continue;
+    }
+    if (role === 'another') last = newItem(host.span, span.amount, host.step);
+    else last = newItem(span, role === 'lone' ? span.amount : state.waiting, step);
+    if (role === 'leading') leading.push(last);
+    else if (role === 'added') host.contents.push(last);
+    else if (role === 'repeat') host.repeats.push(last);
+    else if (role === 'denied') host?.denied.push(last);
+    else {
+      items.push(Object.assign(last, { contents: leading }));
+      leading = [];
+    }
+  }
+  return items;
+};
+
+/** The slot and day that the asides name. A named meal beats a time of day: "a snack this morning" is a snack. */
+export const whenOf = (steps) => {
+  const said = steps.filter(({ span, previous }) => span.listing && previous.state.joiner !== 'without');
+  const first = (kind) => said.map(({ span }) => span.listing.is[kind]).find((value) => value !== undefined) ?? null;
+  const day = first('day');
+  return { slot: first('slot') ?? first('timeOfDay'), dayOffset: day === null ? null : Number(day) };
+};

@@ -1,0 +1,90 @@
+// Grows each core into the spans that it may head: {kind: 'food', from, to, food, core, modifiers, evidence}.
+import { hasTrait, isOfSort, relationOf } from '../../foods/facts.js';
+import { eachModifierBeside, modifierTable } from './modifiers.js';
+import { isExact } from './names.js';
+import { coreFeatures, isDescribedBy, modifierFeatures } from './spanFeatures.js';
+import { varietiesOf } from './varieties.js';
+
+const MOST_MODIFIERS = 5;
+const MOST_FOOD_MODIFIERS = 3;
+const ZERO_DIETS = ['alcoholFree', 'lowFat', 'sugarless'];
+
+/** A plain food cannot swallow another: "lamb steak" and "chilli cashews" may be one food, "ham roll" is no ham. */
+const mayTakeIn = (head, modifier, context) => {
+  const { food } = modifier;
+  const { catalogue } = context.foods;
+  if (!head.sort || !food.sort || modifier.isMisspelt || modifier.isBrand || food.group === head.group) return true;
+  if (isDescribedBy(head, modifier, context) || relationOf(head, food, catalogue)) return true;
+  if (hasTrait(food, 'flavour') || isOfSort(food, 'trimming', catalogue)) return true;
+  return isOfSort(head, 'made', catalogue) && (food.group !== 'dishes' || head.group === 'snacks');
+};
+
+/** What the head may be with this modifier: `[{ food, how }]`. */
+const outcomesOf = ({ food }, modifier, context) => {
+  const { foods } = context;
+  const twin = (diet) => (food.twins?.[diet] ? [{ food: foods.byId(food.twins[diet]), how: 'twin' }] : []);
+  if (modifier.diet) {
+    const diets = modifier.diet === 'zero' ? ZERO_DIETS : [modifier.diet];
+    if (diets.some((diet) => hasTrait(food, diet))) return [{ food, how: 'met' }];
+    return [diets.flatMap(twin)[0] ?? { food, how: 'unmet' }];
+  }
+  if (!modifier.food) return [{ food, how: 'same' }];
+  const replacesMeat = hasTrait(food, 'meat') && isOfSort(modifier.food, 'replacesMeat', foods.catalogue);
+  return varietiesOf(food, modifier.food, foods).concat(
+    mayTakeIn(food, modifier, context) ? { food, how: 'same' } : [],
+    replacesMeat ? twin('meatless') : [],
+  );
+};
+
+const withModifier = (span, modifier, side, link, context) =>
+  outcomesOf(span, modifier, context).map(({ food, how }) => {
+    const applied = { modifier, kind: modifier.kind, side, link, how };
+    return {
+      kind: 'food',
+      from: Math.min(span.from, modifier.from),
+      to: Math.max(span.to, modifier.to),
+      food,
+      core: span.core,
+      modifiers: span.modifiers.concat(applied),
+      evidence: span.evidence.concat({ keys: modifierFeatures(applied, food, span, context) }),
+    };
+  });
+
+/** The spans, and all that they grow into on one side. */
+const grown = (spans, side, table, context) => {
+  const all = spans.slice();
+  for (let place = 0; place < all.length; place++) {
+    const span = all[place];
+    if (span.modifiers.length >= MOST_MODIFIERS) continue;
+    const takesFood = span.modifiers.filter(({ kind }) => kind === 'food').length < MOST_FOOD_MODIFIERS;
+    eachModifierBeside(span, side, table, context.tokens, (modifier, link) => {
+      if (takesFood || !modifier.food) all.push(...withModifier(span, modifier, side, link, context));
+    });
+  }
+  return all;
+};
+
+const spansOf = (core, table, context) => {
+  const { from, to, food } = core;
+  let spans = [
+    { kind: 'food', from, to, food, core, modifiers: [], evidence: [{ keys: coreFeatures(core, context) }] },
+  ];
+  core.skipped.forEach((place) => {
+    const inside = table.after[place].find((modifier) => modifier.to === place + 1);
+    if (inside) spans = spans.flatMap((span) => withModifier(span, inside, 'inside', 'none', context));
+  });
+  const mayGrow = core.isFree && core.rank < (isExact(core) ? 1 : 2);
+  return mayGrow ? grown(grown(spans, 'before', table, context), 'after', table, context) : spans;
+};
+
+/** A meatless word is never met by meat, whether a span takes it in or only stands right after it. */
+const isMeatForMeatless = ({ from, food, modifiers }, table) =>
+  hasTrait(food, 'meat') &&
+  [...modifiers.map(({ modifier }) => modifier), ...table.before[from]].some(({ diet }) => diet === 'meatless');
+
+export const foodSpans = (context) => {
+  const table = modifierTable(context.tokens, context.cores);
+  return context.cores
+    .flatMap((core) => (core.isHidden ? [] : spansOf(core, table, context)))
+    .filter((span) => !isMeatForMeatless(span, table));
+};

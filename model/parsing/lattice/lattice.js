@@ -1,0 +1,143 @@
+// Every span of the text that could be something: a food, an amount, a listed aside or an unknown. A span is
+// {kind, from, to, evidence}, over tokens. Its evidence is lists of features, which spans share where they can.
+import { LANGUAGE_FILES } from '../languages/index.js';
+import { classOfListing, textOf } from '../text/readText.js';
+import { amountsAt } from './amounts.js';
+import { foodSpans } from './foodSpans.js';
+import { isExact } from './names.js';
+import { withPersonalSpans } from './personal.js';
+import { amountFeatures, asideFeatures, neighbourFeatures, unknownFeatures } from './spanFeatures.js';
+
+const LONGEST_UNKNOWN = 4;
+const JOINERS = ['without', 'madeOf', 'with', 'on', 'plus', 'and', 'or', 'nor', 'of', 'like', 'from'];
+const PASSED_OVER = ['the', 'one', 'descriptor', 'alteration', 'diet', 'whole', 'praise', 'shop', 'size', 'unit'];
+const ALWAYS_ASIDE = [...JOINERS, 'the', 'one'];
+const COUNTING = ['number', 'multiplier', 'fraction'];
+const MARK_JOINERS = { dash: 'comma' };
+const PARTING = ['edge', 'and', 'plus', 'with', 'one', 'number'];
+
+/** What an aside does between the foods around it; null if nothing. */
+const joinerOf = (is) => {
+  const kind = classOfListing(is);
+  return JOINERS.includes(kind)
+    ? kind
+    : is.like
+      ? 'like'
+      : is.from
+        ? 'from'
+        : PASSED_OVER.includes(kind)
+          ? null
+          : 'chatter';
+};
+
+const isParted = (tokens, place) => PARTING.includes(tokens[place]?.wordClass ?? 'edge');
+
+const endOfWord = (tokens, from) => {
+  let to = from + 1;
+  while (tokens[to]?.glue === 'compound') to += 1;
+  return to;
+};
+
+/** The longest listing is what the words are, but "no sugar" may be a diet or leave the sugar out. */
+const listedAsides = ({ listings, wordClass }, from) => {
+  const usable = listings.filter(({ to, is }) => !(wordClass === 'diet' && is.diet && to > from + 1));
+  const longest = usable.find(({ isForeign }) => !isForeign)?.to ?? 0;
+  return usable
+    .filter(({ to, is }) => to >= longest || !is.without)
+    .map((listing) => ({ from, to: listing.to, listing, joiner: joinerOf(listing.is) }));
+};
+
+/** Only what is listed can be set aside: in a language file, as an everyday word, or by its ending. */
+const asidesAt = ({ tokens, lang, isProse }, from, amounts) => {
+  const token = tokens[from];
+  const alone = { from, to: from + 1 };
+  if (token.type === 'mark') return [{ ...alone, basis: token.text, joiner: MARK_JOINERS[token.text] ?? token.text }];
+  if (token.type === 'emoji') return [];
+  if (token.type === 'percent') return [{ ...alone, basis: token.type, joiner: null }];
+  if (COUNTING.includes(token.wordClass) && amounts.length > 0) {
+    // A number is an amount, unless it has no unit and the words around it say otherwise.
+    const mayCountNothing = isProse || tokens[from - 1]?.is.clock || tokens[from - 1]?.wordClass === 'slot';
+    return mayCountNothing && !amounts[0].amount.measure
+      ? [{ from, to: amounts[0].to, basis: 'number', joiner: null }]
+      : [];
+  }
+  const listed = listedAsides(token, from);
+  if (token.glue === 'compound') return listed.filter(({ joiner }) => JOINERS.includes(joiner));
+  const to = endOfWord(tokens, from);
+  const own = listed.filter((aside) => aside.to >= to);
+  // A word with no others around it may be a food that we do not know.
+  const isAlone = isParted(tokens, from - 1) && isParted(tokens, to);
+  if (isAlone || own.some((aside) => aside.to === to && !aside.listing.isForeign)) return own;
+  const basis = token.isEveryday
+    ? 'everyday'
+    : LANGUAGE_FILES[lang].nonFoodEnding.test(textOf(tokens, from, to, '')) && 'ending';
+  return basis ? [...own, { from, to, basis, joiner: 'chatter' }] : own;
+};
+
+const unknownsAt = ({ tokens }, from) => {
+  const found = [];
+  if (tokens[from].type === 'mark' || tokens[from].type === 'emoji') return found;
+  for (let to = endOfWord(tokens, from); found.length < LONGEST_UNKNOWN; to = endOfWord(tokens, to)) {
+    found.push({ from, to });
+    if (tokens[from].wordClass === 'chatter') break;
+    if (!['unknown', 'indexed', 'everyday', 'of', 'descriptor'].includes(tokens[to]?.wordClass)) break;
+  }
+  return found;
+};
+
+/** An emoji is a food, unless it only adorns the word for it. */
+const emojiSpans = ({ tokens, foods }, cores) =>
+  tokens.flatMap(({ type, text }, from) => {
+    if (type !== 'emoji') return [];
+    const span = { from, to: from + 1, evidence: [{ keys: ['emoji:food'] }] };
+    const food = foods.byId(foods.catalogue.emoji[text] ?? '');
+    const adorns = cores.some((core) => (core.to === from || core.from === span.to) && core.food.sort === food?.sort);
+    return { ...span, ...(food && !adorns ? { kind: 'food', food, modifiers: [] } : { kind: 'aside', joiner: null }) };
+  });
+
+/** A food's own name that stands by itself in a list is never set aside, whatever else the word can be. */
+const loneNames = (cores, { tokens, lang }) => {
+  const isLone = (core) => isExact(core) && isParted(tokens, core.from - 1) && isParted(tokens, core.to);
+  const isMeant = ({ from, match }) =>
+    tokens[from].is.slot === undefined &&
+    (match.entry.lang === lang || match.entry.lang === 'brand' || tokens[from].is.definite);
+  return new Set(cores.filter((core) => isLone(core) && isMeant(core)).map(({ from, to }) => `${from} ${to}`));
+};
+
+const withFeatures = (kind, from, found, featuresOf, context) =>
+  found.map((span) => {
+    span.kind = kind;
+    span.from = from;
+    span.evidence = [{ keys: featuresOf(span, context) }];
+    return span;
+  });
+
+const otherSpansAt = (context, from, lone) => {
+  const amounts = amountsAt(context.tokens, from);
+  const { wordClass } = context.tokens[from];
+  const asides = asidesAt(context, from, amounts).filter(({ to }) => !lone.has(`${from} ${to}`));
+  // A reading can always go on by an aside, an amount or an unknown.
+  const isGrammar =
+    (ALWAYS_ASIDE.includes(wordClass) && asides.length > 0) || (COUNTING.includes(wordClass) && amounts.length > 0);
+  return withFeatures('aside', from, asides, asideFeatures, context).concat(
+    withFeatures('amount', from, amounts, amountFeatures, context),
+    withFeatures('unknown', from, isGrammar ? [] : unknownsAt(context, from), unknownFeatures, context),
+  );
+};
+
+/** A function from a token's place to the spans that start there. Places that no reading reaches cost nothing. */
+export const latticeOf = (context) => {
+  const { tokens, cores } = context;
+  const foodsFrom = tokens.map(() => []);
+  const surroundings = new Map();
+  withPersonalSpans(foodSpans(context), cores, context).forEach((span) => {
+    const key = span.from * (tokens.length + 1) + span.to;
+    if (!surroundings.has(key)) surroundings.set(key, { keys: neighbourFeatures(span, context) });
+    span.evidence = span.evidence.concat(surroundings.get(key));
+    foodsFrom[span.from].push(span);
+  });
+  emojiSpans(context, cores).forEach((span) => foodsFrom[span.from].push(span));
+  const lone = loneNames(cores, context);
+  const known = [];
+  return (from) => (known[from] ??= foodsFrom[from].concat(otherSpansAt(context, from, lone)));
+};

@@ -1,0 +1,46 @@
+// The foods that a head may become with another food as its modifier. They are found by English names and by sorts, so
+// that one catalogue name serves every language: cherry with yoghurt gives "fruit yoghurt", as does "yogur de cereza".
+import { sortFacts } from '../../foods/facts.js';
+import { remembering } from '../../foods/match/memo.js';
+import { namesJoining } from '../../foods/match/mentions.js';
+import { namesIn } from '../../foods/names.js';
+
+const NAMES_TRIED = 3;
+const MOST_VARIETIES = 2;
+
+const findVarieties = (head, modifier, { catalogue, indexes: [index] }) => {
+  const [headNames, modifierNames] = [head, modifier].map((food) => namesIn(food, 'en').slice(0, NAMES_TRIED));
+  const withSort = (names, food) => [...names, ...sortFacts(food, catalogue).words];
+  const found = namesJoining(index, withSort(headNames, head), withSort(modifierNames, modifier))
+    .filter(({ entry }) => !entry.regions)
+    .map((joined) => {
+      const [isHeadBySort, isModifierBySort] = [
+        joined.head >= headNames.length,
+        joined.modifier >= modifierNames.length,
+      ];
+      const { food } = index.named(joined.entry);
+      const staysHead = food.sort === head.sort || joined.endsInHead;
+      const how = `${isHeadBySort ? 'sort' : 'name'}+${isModifierBySort ? 'sort' : 'name'}${staysHead ? '' : ' turned'}`;
+      return { food, how, distance: 4 * !staysHead + isHeadBySort + 1.5 * isModifierBySort + joined.modifier / 10 };
+    })
+    .filter(({ food }) => food.id !== head.id && food.id !== modifier.id)
+    .sort((a, b) => a.distance - b.distance || b.food.popularity - a.food.popularity);
+  return found
+    .filter(({ food }, place) => found.findIndex((other) => other.food === food) === place)
+    .slice(0, MOST_VARIETIES);
+};
+
+const memos = new WeakMap();
+
+/** `[{ food, how }]`, nearest first. */
+export const varietiesOf = (head, modifier, foods) => {
+  if (!head.sort || !modifier.sort) return [];
+  const { catalogue } = foods;
+  if (!memos.has(catalogue)) {
+    memos.set(
+      catalogue,
+      remembering((ids) => findVarieties(...ids.split(' ').map(catalogue.byId), foods)),
+    );
+  }
+  return memos.get(catalogue)(`${head.id} ${modifier.id}`);
+};

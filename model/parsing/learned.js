@@ -1,0 +1,15 @@
+// What `npm run train` learned from the corpus.
+import learned from '../../assets/parser/weights.json' with { type: 'json' };
+import { once } from '../foods/match/memo.js';
+import { unpackWeights } from './decode/weights.js';
+import { everydayIn, prepare, readPrepared } from './reading.js';
+
+export const learnedModel = once(() => ({
+  weights: unpackWeights(learned.weights),
+  doubt: unpackWeights(learned.doubt),
+  threshold: learned.threshold,
+  everyday: everydayIn(learned.everyday),
+}));
+
+export const readMeal = (text, options) =>
+  readPrepared(prepare(text, options, learnedModel().everyday), learnedModel());

@@ -1,0 +1,151 @@
+// Items to rows: {item, food, quantity, unit, grams, amountAssumed, covers}. A row `covers` its own item and those that
+// it holds already. A dish that is split has rows as its `parts`.
+import { hasTrait, isOfSort, relationOf } from '../../foods/facts.js';
+import { isLiquid } from '../../foods/portions.js';
+import { hasQuantity, isBareArticle } from '../lattice/amounts.js';
+import { additionOf, pouredOn, timesFor } from './additions.js';
+import { assume, portionOf, weigh } from './grams.js';
+
+/** Listed contents make the whole dish when they come to this share of its usual weight. */
+const WHOLE_SHARE = 0.6;
+
+const isWeighed = ({ amount }) => hasQuantity(amount) && !isBareArticle(amount);
+
+const rowOf = (item, context, assumed = () => null) => {
+  const { span, amount } = item;
+  const stated = hasQuantity(amount) ? weigh(span, amount, context) : null;
+  // "With a tomato sauce" states no more than "with tomato sauce".
+  const isStated = stated !== null && !(isBareArticle(amount) && stated.unit === 'serving');
+  const portion = isStated ? stated : (assumed() ?? stated ?? assume(span, context));
+  return {
+    item,
+    food: span.food ?? null,
+    ...portion,
+    amountAssumed: !isStated && portion.quantity !== null,
+    covers: [item],
+  };
+};
+
+const impliedRow = (food, grams) => ({
+  food,
+  ...portionOf(food, Math.round(grams), 'g'),
+  amountAssumed: true,
+  covers: [],
+});
+
+/** The spinach of a salad or a smoothie is raw, unless the text says otherwise. */
+const asServedIn = (host, item, { foods, tokens }) => {
+  const { food, from, to } = item.span;
+  const isRaw = food.group === 'vegetables' && food.rawId && isOfSort(host.food, 'uncooked', foods.catalogue);
+  if (!isRaw || tokens.slice(from, to).some(({ is }) => is.cooked)) return item;
+  return { ...item, span: { ...item.span, food: foods.byId(food.rawId) } };
+};
+
+const contentRows = (items, host, context) =>
+  items
+    .map((item) => asServedIn(host, item, context))
+    .map((item) => rowOf(item, context, () => additionOf(item.span.food, host, context.foods.catalogue)));
+
+/** The foods in the dish's own name: the turkey of "turkey sandwich". */
+const namedContents = ({ span }, { cores }) => {
+  const inside = cores.filter(
+    ({ from, to, food, isWhole, rank, match }) =>
+      from >= span.from &&
+      to <= span.to &&
+      isWhole &&
+      rank === 0 &&
+      !match.typos &&
+      food.group !== 'dishes' &&
+      food.sort !== span.food.sort &&
+      food.sort !== 'salad',
+  );
+  const isInLonger = (core) => inside.some((other) => other !== core && other.from <= core.from && core.to <= other.to);
+  return inside.filter((core) => !isInLonger(core)).map((core) => ({ span: { ...core, modifiers: [] }, amount: null }));
+};
+
+/** The dish's parts, if what was listed could make the whole of it; else null. */
+const partsOf = (dish, context) => {
+  const { item, food } = dish;
+  const { catalogue } = context.foods;
+  const listed = [...item.contents, ...item.repeats.filter(({ span }) => span.food.sort !== food.sort)];
+  const isFilling = (row) => !isOfSort(row.food, 'trimming', catalogue);
+  const rows = contentRows(listed, dish, context);
+  // The catalogue has no "gammon sandwich", so its name lists a filling too.
+  const namesFilling =
+    food.base &&
+    item.span.modifiers.some(
+      ({ modifier, how }) =>
+        how === 'same' && modifier.food && isFilling(modifier) && !relationOf(food, modifier.food, catalogue),
+    );
+  if (
+    !hasTrait(food, 'parts') ||
+    item.amount?.measure ||
+    item.amount?.nutrients ||
+    !(namesFilling || rows.some(isFilling))
+  )
+    return null;
+  const named = contentRows(namedContents(item, context), dish, context).filter(
+    (row) => !rows.some((other) => other.food.sort === row.food.sort),
+  );
+  const base = food.base && context.foods.byId(food.base.foodId);
+  const lacksBase =
+    base &&
+    ![...rows, ...named].some((row) =>
+      ['bread', 'vegetables'].includes(base.group) ? row.food.group === base.group : row.food.sort === base.sort,
+    );
+  const bases = lacksBase ? [impliedRow(base, food.base.grams * timesFor(dish))] : [];
+  const grams = [...bases, ...rows].reduce((sum, row) => sum + row.grams, 0);
+  const couldBeWhole =
+    grams >= WHOLE_SHARE * dish.grams || namesFilling || rows.filter(isFilling).length + named.length > 1;
+  return couldBeWhole && bases.length + named.length + rows.length > 1 ? [...bases, ...named, ...rows] : null;
+};
+
+const isDish = (food) => food?.group === 'dishes' || Boolean(food?.ingredients) || hasTrait(food, 'parts');
+
+/** A dish holds what it is always made with. When it was weighed, it holds all but a side dish. */
+const holds = (dish, content, { catalogue }) => {
+  if (isWeighed(content) || !isDish(dish.food) || content.amount?.nutrients) return false;
+  const relation = relationOf(dish.food, content.span.food, catalogue);
+  const isInside =
+    relation ||
+    !isOfSort(content.span.food, 'side', catalogue) ||
+    dish.item.contents[0].step.previous.state.joiner === 'madeOf';
+  if (dish.item.amount?.measure && !isLiquid(dish.food) && isInside) return true;
+  return (
+    relation === 'held' ||
+    relation === 'same' ||
+    (relation === 'ingredient' && !isOfSort(content.span.food, 'trimming', catalogue))
+  );
+};
+
+/** A meal deal's name brings its fries and drink. */
+const withSides = (row, { foods }) => {
+  const times = row.item.amount?.unit || row.item.amount?.measure ? 1 : (row.item.amount?.count ?? 1);
+  const sides = row.food.sides.map(({ foodId, grams }) => impliedRow(foods.byId(foodId), grams * times));
+  return { ...row, parts: [{ ...row, item: undefined, covers: [] }, ...sides] };
+};
+
+const rowsOfItem = (item, meal, context) => {
+  const dish = rowOf(item, context, () => pouredOn(item.span.food, meal, context.foods.catalogue));
+  const parts = dish.food && partsOf(dish, context);
+  if (parts) return [{ ...dish, parts }];
+  const held = item.contents.filter((content) => holds(dish, content, context.foods));
+  const added = contentRows(
+    item.contents.filter((content) => !held.includes(content)),
+    dish,
+    context,
+  );
+  const whole = { ...dish, covers: [item, ...held, ...item.repeats] };
+  const own = dish.food?.sides?.length > 0 ? withSides(whole, context) : whole;
+  const isBefore = (row) => row.item.span.from < item.span.from;
+  return [...added.filter(isBefore), own, ...added.filter((row) => !isBefore(row))];
+};
+
+export const rowsOf = (items, context) => {
+  const meal = items
+    .map(({ span }) => span.food)
+    .filter(
+      (food) => isOfSort(food, 'hot', context.foods.catalogue) || isOfSort(food, 'soaked', context.foods.catalogue),
+    );
+  return items.flatMap((item) => rowsOfItem(item, meal, context));
+};

@@ -1,0 +1,138 @@
+// From a food's span and its amount to a portion: {quantity, unit, grams}.
+import { isOfSort } from '../../foods/facts.js';
+import {
+  defaultPortion,
+  gramsPerUnit,
+  isLiquid,
+  listedGrams,
+  MAX_ITEM_GRAMS,
+  plausibleRange,
+  sizeFactor,
+} from '../../foods/portions.js';
+import { COUNTED_UNITS } from '../../foods/units.js';
+import { isPlural } from './plurals.js';
+
+const LARGEST_EATEN_IN_PAIRS = 60;
+const DRINK_UNITS = ['glass', 'cup', 'mug', 'can', 'serving', 'bottle'];
+const BULK_UNITS = ['serving', 'handful', 'bowl', 'plate', 'cup', 'tbsp', 'tsp', 'packet', 'topping', 'spread'];
+/** A piece that is less than this share of the usual portion is a crumb of it: one chip, one leaf. */
+const CRUMB_SHARE = 0.22;
+/** Nobody says "an eighth" of a slice. */
+const LARGEST_SHARE_OF_WHOLE = 0.3;
+const FEWEST_GRAMS_TYPED_BARE = 15;
+const MOST_UNWEIGHED = 1e6;
+
+const round = (value, digits) => Number(value.toFixed(digits));
+const has = (food, unit) => listedGrams(food, unit) !== null;
+
+/** 'low', 'plausible' or 'high'. */
+export const plausibilityOf = (food, grams) => {
+  if (!food || grams === null) return 'plausible';
+  const [least, most] = plausibleRange(food);
+  return grams < least ? 'low' : grams > most ? 'high' : 'plausible';
+};
+
+/** No portion passes what the editor takes. */
+export const portionOf = (food, quantity, unit, gramsEach = gramsPerUnit(food, unit)) => {
+  const capped = Math.min(quantity, gramsEach > 0 ? MAX_ITEM_GRAMS / gramsEach : MOST_UNWEIGHED);
+  return { quantity: round(capped, 3), unit, grams: gramsEach === null ? null : round(capped * gramsEach, 1) };
+};
+
+/** What is counted in "3 eggs", "half a pizza" or "2 coffees". One and a half of a food count the same thing. */
+const countedUnit = (span, count, context) => {
+  const { food } = span;
+  const { catalogue } = context.foods;
+  const usual = defaultPortion(food);
+  if (!usual || isLiquid(food) || food.recipe) return usual?.unit ?? 'piece';
+  if (has(food, 'whole') && usual.unit !== 'piece') {
+    if (!isOfSort(food, 'portioned', catalogue) || (count < LARGEST_SHARE_OF_WHOLE && food.group !== 'bread'))
+      return 'whole';
+  }
+  const candidates = BULK_UNITS.includes(usual.unit) ? COUNTED_UNITS : ['piece'];
+  const unit = candidates.find((counted) => has(food, counted)) ?? usual.unit;
+  if (count > 1 || listedGrams(food, unit) >= CRUMB_SHARE * usual.grams) return unit;
+  return isOfSort(food, 'counted', catalogue) && !isPlural(span, context) ? unit : usual.unit;
+};
+
+const weighMeasure = (span, { count, isArticle, unit, measure, isEach }, context) => {
+  const { food } = span;
+  const measureUnit = measure.unit === 'oz' && isLiquid(food) ? 'floz' : measure.unit;
+  const one = portionOf(food, measure.quantity, measureUnit);
+  if (count === null || isArticle || count === 1) return one;
+  if (isEach && !unit && count < 1) return portionOf(food, measure.quantity * count, measureUnit);
+  const counted = unit ?? countedUnit(span, count, context);
+  if (one.grams === null) return portionOf(food, count, counted);
+  // "2 cans (330 ml)" weighs each, and "2 eggs (100 g)" both: whichever is nearer to the usual weight of one.
+  const distance = (grams) => Math.abs(Math.log(grams / gramsPerUnit(food, counted)));
+  const weighsEach = isEach || distance(one.grams) < distance(one.grams / count);
+  const each = weighsEach || count === 0 ? one.grams : one.grams / count;
+  // "36 g x 4" counts nothing that the food comes in.
+  if (!unit && distance(each) > Math.log(2))
+    return portionOf(food, measure.quantity * (weighsEach ? count : 1), measureUnit);
+  return portionOf(food, count, counted, each);
+};
+
+/** A food's sizes are those of its piece, or else of its usual portion; a drink's are of any glass or cup. */
+const isSizedUnit = (food, unit) =>
+  isLiquid(food)
+    ? DRINK_UNITS.includes(unit)
+    : unit === 'piece' || unit === defaultPortion(food)?.unit || (unit === 'packet' && food?.group === 'snacks');
+
+const weighSized = (food, count, unit, size, isUnitStated) => {
+  const isSized = isUnitStated ? isSizedUnit(food, unit) && unit !== 'bottle' : unit !== 'whole';
+  if (isSized && has(food, size)) return portionOf(food, count, size);
+  if (isSized && !isUnitStated && size !== 'medium') return portionOf(food, count, size);
+  const each = gramsPerUnit(food, unit);
+  return portionOf(food, count, unit, each && each * sizeFactor(size));
+};
+
+/** The unit that stands among the food's own words: "2 lime wedges", "a whole pizza". */
+export const unitInWords = ({ food, modifiers = [], from, to }, { tokens }) => {
+  const units = modifiers
+    .map(({ modifier }) => tokens[modifier.from].is)
+    .map((is) => (is.whole ? 'whole' : is.unit?.unit));
+  // A peanut butter cup is no cupful, but "une grappe de raisin" is a bunch.
+  const last = tokens[to - 1].is.unit?.unit;
+  const listed = units.concat(COUNTED_UNITS.includes(last) ? last : []).find((unit) => unit && has(food, unit));
+  return listed ?? (to > from + 2 && tokens[from + 1].is.of ? tokens[from].is.unit?.unit : null) ?? null;
+};
+
+/** A "3 egg omelette" counts what the dish is made of. */
+const countedBase = (span, count, context) => {
+  const base = span.food?.base && context.foods.byId(span.food.base.foodId);
+  const first = context.tokens[span.from].text;
+  const namesBase =
+    base &&
+    span.to > span.from + 1 &&
+    context.foods.search(first, { lang: context.lang, limit: 1 })[0]?.food.id === base.id;
+  return namesBase && count > 1 && !isPlural(span, context) && has(base, 'piece')
+    ? portionOf(span.food, count * listedGrams(base, 'piece'), 'g')
+    : null;
+};
+
+/** A bare number is a count or a weight, whichever is plausible: "20 almonds", "coke 330". */
+const weighBare = (span, count, context) => {
+  const { food } = span;
+  const counted = countedBase(span, count, context) ?? portionOf(food, count, countedUnit(span, count, context));
+  if (plausibilityOf(food, counted.grams) !== 'high' || count < FEWEST_GRAMS_TYPED_BARE) return counted;
+  const weighed = portionOf(food, count, isLiquid(food) ? 'ml' : 'g');
+  return plausibilityOf(food, weighed.grams) === 'low' ? counted : weighed;
+};
+
+export const weigh = (span, amount, context) => {
+  if (amount.measure) return weighMeasure(span, amount, context);
+  const count = amount.count ?? 1;
+  const stated = amount.unit === 'whole' && !has(span.food, 'whole') ? null : amount.unit;
+  const unit = stated ?? unitInWords(span, context);
+  if (amount.size)
+    return weighSized(span.food, count, unit ?? countedUnit(span, count, context), amount.size, unit !== null);
+  return unit ? portionOf(span.food, count, unit) : weighBare(span, count, context);
+};
+
+/** The portion of a food with no stated amount: its default, or two of something small in the plural. */
+export const assume = (span, context) => {
+  const usual = defaultPortion(span.food);
+  if (!usual) return { quantity: null, unit: null, grams: null };
+  const isSeveral = usual.unit === 'piece' && usual.grams <= LARGEST_EATEN_IN_PAIRS && isPlural(span, context);
+  return portionOf(span.food, isSeveral ? 2 : 1, usual.unit);
+};
