@@ -4,7 +4,7 @@ import Fastify from 'fastify';
 import { createHmac, randomBytes } from 'node:crypto';
 import { STATUS_CODES } from 'node:http';
 import { z } from 'zod';
-import { FeedbackPost } from '../model/diary/schemas/feedback.js';
+import { FeedbackPost } from '../model/basics/schemas/feedback.js';
 import { MealText } from '../model/replies/contract.js';
 import { openFeedbackStore } from './feedbackStore.js';
 import { createMealParser } from './mealParser.js';

@@ -1,6 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
-import { stampOf } from '../model/diary/dates.js';
+import { stampOf } from '../model/basics/dates.js';
 import { bundledFoods } from '../model/foods/bundled.js';
 import { summariseItems } from '../model/meals/figures.js';
 import { itemFigures } from '../model/nutrition/itemFigures.js';

@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { dateOf } from '../model/diary/dates.js';
+import { dateOf } from '../model/basics/dates.js';
 import { print, runCommand } from './lib/command.js';
 import { sampleBackup } from './sample/diary.js';
 

@@ -1,6 +1,6 @@
 // npm run screenshots: the README's pictures, from the web build with the sample diary.
 import { chromium } from '@playwright/test';
-import { dateOf } from '../model/diary/dates.js';
+import { dateOf } from '../model/basics/dates.js';
 import { control, describeMeal, openApp, openTab, tap } from '../tests/browser/support/actions.js';
 import { restoreBackup } from '../tests/browser/support/backup.js';
 import { PHONE, QUIET_FLAGS, ensureChromium } from './lib/chromium.js';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { handOverBackup, removeCachedBackups, withPickedFile } from '../model/device/backupFiles';
-import { dateOf, stampOf } from '../model/diary/dates.js';
-import { DEFAULT_SETTINGS } from '../model/diary/schemas/app.js';
+import { dateOf, stampOf } from '../model/basics/dates.js';
+import { DEFAULT_SETTINGS } from '../model/basics/schemas/app.js';
 import { eraseDiary, exportBackup, restoreBackup, scrubDatabase } from '../model/storage/backup.js';
 import { RefusedBackup, readBackupFile } from '../model/storage/backupFile.js';
 import { loadOverview, overviewOfBackup } from '../model/storage/overview.js';

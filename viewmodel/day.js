@@ -1,5 +1,5 @@
 import { tapHaptic } from '../model/device/haptics.js';
-import { shiftDate } from '../model/diary/dates.js';
+import { shiftDate } from '../model/basics/dates.js';
 import { summariseDay } from '../model/diary/daySummary.js';
 import { timelineOf } from '../model/diary/days.js';
 import { loadDayAndDrafts, setDayStatus } from '../model/storage/days.js';

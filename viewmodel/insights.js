@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { datesFrom, firstOfWeek, shiftDate } from '../model/diary/dates.js';
+import { datesFrom, firstOfWeek, shiftDate } from '../model/basics/dates.js';
 import { dayInsights, weekInsights } from '../model/diary/insights.js';
 import { loadDay, loadDays } from '../model/storage/days.js';
 import { diaryQuery } from './queries.js';

@@ -1,8 +1,8 @@
 import { useDeferredValue, useMemo } from 'react';
-import { dateOf } from '../model/diary/dates.js';
-import { formatWater, inDayPhrase } from '../model/diary/format.js';
+import { dateOf } from '../model/basics/dates.js';
+import { formatWater, inDayPhrase } from '../model/basics/format.js';
 import { OFFERED, activitiesToOffer, mealsToOffer, waterToOffer } from '../model/diary/logAgain.js';
-import { SLOTS } from '../model/diary/vocabulary.js';
+import { SLOTS } from '../model/basics/vocabulary.js';
 import { mealTitle } from '../model/meals/figures.js';
 import { changesBetween } from '../model/meals/recipeDifference.js';
 import { scaleItems } from '../model/meals/recipes.js';

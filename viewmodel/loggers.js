@@ -1,5 +1,5 @@
 import { newId } from '../model/device/ids.js';
-import { capitalise } from '../model/diary/format.js';
+import { capitalise } from '../model/basics/format.js';
 import { activityForm } from '../model/diary/forms/activity.js';
 import { moodForm, moodSubject } from '../model/diary/forms/mood.js';
 import { sleepForm } from '../model/diary/forms/sleep.js';

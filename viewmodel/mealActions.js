@@ -1,7 +1,7 @@
 import { newId } from '../model/device/ids.js';
-import { dateOf } from '../model/diary/dates.js';
-import { formatNumber } from '../model/diary/format.js';
-import { SLOTS } from '../model/diary/vocabulary.js';
+import { dateOf } from '../model/basics/dates.js';
+import { formatNumber } from '../model/basics/format.js';
+import { SLOTS } from '../model/basics/vocabulary.js';
 import { addItems, holdsNoFood } from '../model/meals/draft.js';
 import { itemFromFood } from '../model/meals/items.js';
 import { LabelForm } from '../model/meals/label.js';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { newId } from '../model/device/ids.js';
-import { dateOf } from '../model/diary/dates.js';
+import { dateOf } from '../model/basics/dates.js';
 import { BLANK_LABEL, foodAsLabel, labelAsFood } from '../model/meals/label.js';
 import { loadFormDraft, putFormDraft, removeFormDraft } from '../model/storage/formDrafts.js';
 import { autosave, flushAutosave } from './autosave.js';

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { regionWeekStart } from '../model/device/weekStart';
-import { DEFAULT_SETTINGS } from '../model/diary/schemas/app.js';
+import { DEFAULT_SETTINGS } from '../model/basics/schemas/app.js';
 import { changeSettings, loadSettings } from '../model/storage/settings.js';
 import { onDiaryChange, perform, readDiary } from './diary.js';
 import { showFailure } from './notice.js';

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { dateOf } from '../model/diary/dates.js';
+import { dateOf } from '../model/basics/dates.js';
 import { onDiaryReset } from './diary.js';
 
 const onToday = () => ({ today: dateOf(new Date()), homeDate: dateOf(new Date()) });

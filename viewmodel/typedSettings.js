@@ -6,7 +6,7 @@ import { AppState } from 'react-native';
 import { z } from 'zod';
 import { bodyWeightField, bodyWeightText } from '../model/diary/bodyWeight.js';
 import { glassField, waterText } from '../model/diary/waterAmount.js';
-import { fieldText } from '../model/diary/numbers.js';
+import { fieldText } from '../model/basics/numbers.js';
 import { stepGoalField } from '../model/diary/stepGoal.js';
 import { setBodyWeight } from '../model/storage/bodyWeight.js';
 import { changeSettings } from '../model/storage/settings.js';

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { capitalise } from '../model/diary/format.js';
+import { capitalise } from '../model/basics/format.js';
 import { isWorthKeeping, sameFields, startingFields, untouchedFields } from '../model/diary/forms/drafts.js';
 import { putFormDraft, removeFormDraft } from '../model/storage/formDrafts.js';
 import { autosave, flushAutosave } from './autosave.js';

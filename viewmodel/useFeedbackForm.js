@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { FeedbackForm } from '../model/diary/schemas/feedback.js';
+import { FeedbackForm } from '../model/basics/schemas/feedback.js';
 import { closeFeedback, useFeedbackSheet } from './feedbackSheet.js';
 import { queueFeedback } from './outbox.js';
 

@@ -1,7 +1,7 @@
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { newId } from '../model/device/ids.js';
-import { dateOf } from '../model/diary/dates.js';
-import { fieldText } from '../model/diary/numbers.js';
+import { dateOf } from '../model/basics/dates.js';
+import { fieldText } from '../model/basics/numbers.js';
 import { draftToEdit, newDraft } from '../model/meals/draft.js';
 import { blankRecipe, freshItems } from '../model/meals/recipes.js';
 import { addPastMeal, addRecipe } from '../model/meals/reuse.js';

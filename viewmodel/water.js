@@ -1,6 +1,6 @@
 import { newId } from '../model/device/ids.js';
-import { stampForNewEntry } from '../model/diary/dates.js';
-import { formatWater } from '../model/diary/format.js';
+import { stampForNewEntry } from '../model/basics/dates.js';
+import { formatWater } from '../model/basics/format.js';
 import { hasPresetClock, timeOf } from '../model/diary/forms/when.js';
 import { perform } from './diary.js';
 import { useSettings } from './settings.js';

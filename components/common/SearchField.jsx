@@ -1,6 +1,6 @@
 import { startTransition, useState } from 'react';
 import { View } from 'react-native';
-import { LIMITS } from '../../model/diary/vocabulary.js';
+import { LIMITS } from '../../model/basics/vocabulary.js';
 import { layout } from '../../styles/shared.js';
 import { colors } from '../../styles/tokens.js';
 import Field from './Field.jsx';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { isSmallHours, shiftDate } from '../../model/diary/dates.js';
-import { dayName, details } from '../../model/diary/format.js';
+import { isSmallHours, shiftDate } from '../../model/basics/dates.js';
+import { dayName, details } from '../../model/basics/format.js';
 import { layout } from '../../styles/shared.js';
 import { useToday } from '../../viewmodel/today.js';
 import Chip from './Chip.jsx';

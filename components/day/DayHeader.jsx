@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Text, View } from 'react-native';
-import { formatDate, formatDay, nearDayName } from '../../model/diary/format.js';
+import { formatDate, formatDay, nearDayName } from '../../model/basics/format.js';
 import { layout, type } from '../../styles/shared.js';
 import { colors } from '../../styles/tokens.js';
 import { useToday } from '../../viewmodel/today.js';

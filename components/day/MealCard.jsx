@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { clockOf } from '../../model/diary/dates.js';
-import { details, formatKcal } from '../../model/diary/format.js';
-import { SLOTS } from '../../model/diary/vocabulary.js';
+import { clockOf } from '../../model/basics/dates.js';
+import { details, formatKcal } from '../../model/basics/format.js';
+import { SLOTS } from '../../model/basics/vocabulary.js';
 import { mealTitle, summariseItems } from '../../model/meals/figures.js';
 import { allItems } from '../../model/meals/tree.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';

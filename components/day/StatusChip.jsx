@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { DAY_STATUSES } from '../../model/diary/vocabulary.js';
+import { DAY_STATUSES } from '../../model/basics/vocabulary.js';
 import { statusIcons } from '../../styles/tokens.js';
 import Chip from '../common/Chip.jsx';
 import Sheet from '../common/Sheet.jsx';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { DAY_STATUSES } from '../../model/diary/vocabulary.js';
+import { DAY_STATUSES } from '../../model/basics/vocabulary.js';
 import { layout } from '../../styles/shared.js';
 import { statusIcons } from '../../styles/tokens.js';
 import { markDay } from '../../viewmodel/day.js';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { dayName, details } from '../../model/diary/format.js';
-import { SLOTS } from '../../model/diary/vocabulary.js';
+import { dayName, details } from '../../model/basics/format.js';
+import { SLOTS } from '../../model/basics/vocabulary.js';
 import { mealTitle } from '../../model/meals/figures.js';
 import { colors } from '../../styles/tokens.js';
 import { discardFormDraft } from '../../viewmodel/day.js';

@@ -6,8 +6,8 @@ import {
   formatNumber,
   listOf,
   waterParts,
-} from '../../model/diary/format.js';
-import { CATEGORIES, ratingWord } from '../../model/diary/vocabulary.js';
+} from '../../model/basics/format.js';
+import { CATEGORIES, ratingWord } from '../../model/basics/vocabulary.js';
 import { LOGGER_ROUTES } from '../../viewmodel/routes.js';
 
 export const EMPTY_DAY = 'Nothing logged yet—tap a tile.';

@@ -1,7 +1,7 @@
 import { useController, useWatch } from 'react-hook-form';
-import { formatNumber } from '../../model/diary/format.js';
-import { MAX_FEEDBACK_TEXT } from '../../model/diary/schemas/feedback.js';
-import { ratingWord } from '../../model/diary/vocabulary.js';
+import { formatNumber } from '../../model/basics/format.js';
+import { MAX_FEEDBACK_TEXT } from '../../model/basics/schemas/feedback.js';
+import { ratingWord } from '../../model/basics/vocabulary.js';
 import Choice from '../common/Choice.jsx';
 import FormField from '../common/FormField.jsx';
 

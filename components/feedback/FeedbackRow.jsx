@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { dateOf } from '../../model/diary/dates.js';
-import { dayName, details } from '../../model/diary/format.js';
+import { dateOf } from '../../model/basics/dates.js';
+import { dayName, details } from '../../model/basics/format.js';
 import { layout, type } from '../../styles/shared.js';
 import { colors, space } from '../../styles/tokens.js';
 import { useToday } from '../../viewmodel/today.js';

@@ -1,5 +1,5 @@
 import { Text, View } from 'react-native';
-import { countOf } from '../../model/diary/format.js';
+import { countOf } from '../../model/basics/format.js';
 import { layout, type } from '../../styles/shared.js';
 import { useDayStep, useDayView } from '../../viewmodel/day.js';
 import { useReadAheadFromHome } from '../../viewmodel/home.js';

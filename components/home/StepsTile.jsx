@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 import ProgressBar from 'react-native-progress/Bar';
-import { countOf, formatNumber } from '../../model/diary/format.js';
+import { countOf, formatNumber } from '../../model/basics/format.js';
 import { layout, type } from '../../styles/shared.js';
 import { categoryColors, colors, space } from '../../styles/tokens.js';
 import IconCircle from '../common/IconCircle.jsx';

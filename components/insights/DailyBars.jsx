@@ -1,6 +1,6 @@
 import { Text, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { formatDate } from '../../model/diary/format.js';
+import { formatDate } from '../../model/basics/format.js';
 import { type } from '../../styles/shared.js';
 import { categoryColors, colors, space } from '../../styles/tokens.js';
 import BarRow from './BarRow.jsx';

@@ -1,5 +1,5 @@
 import { Text } from 'react-native';
-import { formatDate, formatDay, nearDayName } from '../../model/diary/format.js';
+import { formatDate, formatDay, nearDayName } from '../../model/basics/format.js';
 import { type } from '../../styles/shared.js';
 import { useToday } from '../../viewmodel/today.js';
 import Stepper from '../common/Stepper.jsx';

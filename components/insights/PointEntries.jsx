@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { clockOf } from '../../model/diary/dates.js';
-import { details, formatDate } from '../../model/diary/format.js';
-import { CATEGORIES, PARTS_OF_DAY, ratingWord } from '../../model/diary/vocabulary.js';
+import { clockOf } from '../../model/basics/dates.js';
+import { details, formatDate } from '../../model/basics/format.js';
+import { CATEGORIES, PARTS_OF_DAY, ratingWord } from '../../model/basics/vocabulary.js';
 import { colors } from '../../styles/tokens.js';
 import { openEntry } from '../../viewmodel/routes.js';
 import Icon from '../common/Icon.jsx';

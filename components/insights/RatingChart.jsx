@@ -1,7 +1,7 @@
 import { Fragment, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { details } from '../../model/diary/format.js';
-import { CATEGORIES } from '../../model/diary/vocabulary.js';
+import { details } from '../../model/basics/format.js';
+import { CATEGORIES } from '../../model/basics/vocabulary.js';
 import { layout, type } from '../../styles/shared.js';
 import { TARGET, categoryColors, colors, radius, space, tint } from '../../styles/tokens.js';
 import Touch from '../common/Touch.jsx';

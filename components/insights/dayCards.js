@@ -1,4 +1,4 @@
-import { formatNumber } from '../../model/diary/format.js';
+import { formatNumber } from '../../model/basics/format.js';
 import { SALT_REFERENCE_G } from '../../model/diary/insights.js';
 import { lacksText, measureWords, valueText } from './measureWords.js';
 import {

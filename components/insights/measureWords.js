@@ -8,7 +8,7 @@ import {
   formatSalt,
   formatWater,
   waterParts,
-} from '../../model/diary/format.js';
+} from '../../model/basics/format.js';
 import { SALT_REFERENCE_G } from '../../model/diary/insights.js';
 import { NUTRIENTS } from '../../model/nutrition/totals.js';
 

@@ -1,5 +1,5 @@
-import { UNKNOWN, countOf, details, formatDate } from '../../model/diary/format.js';
-import { PARTS_OF_DAY } from '../../model/diary/vocabulary.js';
+import { UNKNOWN, countOf, details, formatDate } from '../../model/basics/format.js';
+import { PARTS_OF_DAY } from '../../model/basics/vocabulary.js';
 
 export const meanText = (ratings) => ratings?.mean.toFixed(1) ?? UNKNOWN;
 

@@ -1,4 +1,4 @@
-import { UNKNOWN, details, formatDate, formatNumber } from '../../model/diary/format.js';
+import { UNKNOWN, details, formatDate, formatNumber } from '../../model/basics/format.js';
 import { SALT_REFERENCE_G } from '../../model/diary/insights.js';
 import { lacksText, measureWords, spoken, valueText } from './measureWords.js';
 import {

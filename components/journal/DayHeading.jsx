@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { dayName, details } from '../../model/diary/format.js';
-import { CATEGORIES, DAY_STATUSES } from '../../model/diary/vocabulary.js';
+import { dayName, details } from '../../model/basics/format.js';
+import { CATEGORIES, DAY_STATUSES } from '../../model/basics/vocabulary.js';
 import { layout, type } from '../../styles/shared.js';
 import { TARGET, colors, space } from '../../styles/tokens.js';
 import { useToday } from '../../viewmodel/today.js';

@@ -1,5 +1,5 @@
 import { Text } from 'react-native';
-import { INTENSITIES } from '../../model/diary/vocabulary.js';
+import { INTENSITIES } from '../../model/basics/vocabulary.js';
 import { type } from '../../styles/shared.js';
 import { ACTIVITY, useLoggedDay } from '../../viewmodel/loggers.js';
 import Card from '../common/Card.jsx';

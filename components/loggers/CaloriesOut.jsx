@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Text } from 'react-native';
 import { listedType, metOf, withKcalOut } from '../../model/diary/activities.js';
-import { UNKNOWN, formatKcal } from '../../model/diary/format.js';
+import { UNKNOWN, formatKcal } from '../../model/basics/format.js';
 import { minutesField } from '../../model/diary/forms/activity.js';
 import { type } from '../../styles/shared.js';
 import { useSettings } from '../../viewmodel/settings.js';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatDay } from '../../model/diary/format.js';
+import { formatDay } from '../../model/basics/format.js';
 import { LOGGER_ROUTES } from '../../viewmodel/routes.js';
 import { useFigureSettings } from '../../viewmodel/settings.js';
 import { useToday } from '../../viewmodel/today.js';

@@ -1,5 +1,5 @@
-import { formatNumber } from '../../model/diary/format.js';
-import { LIMITS } from '../../model/diary/vocabulary.js';
+import { formatNumber } from '../../model/basics/format.js';
+import { LIMITS } from '../../model/basics/vocabulary.js';
 import FormField from '../common/FormField.jsx';
 
 const COUNTED_FROM = LIMITS.note * 0.9;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { details } from '../../model/diary/format.js';
+import { details } from '../../model/basics/format.js';
 import { activityFields } from '../../model/diary/forms/activity.js';
-import { INTENSITIES } from '../../model/diary/vocabulary.js';
+import { INTENSITIES } from '../../model/basics/vocabulary.js';
 import { colors } from '../../styles/tokens.js';
 import { removeRegular, useRegulars } from '../../viewmodel/loggers.js';
 import Button from '../common/Button.jsx';

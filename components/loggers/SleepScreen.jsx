@@ -1,5 +1,5 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { formatDay, formatDuration } from '../../model/diary/format.js';
+import { formatDay, formatDuration } from '../../model/basics/format.js';
 import { hasWindow } from '../../model/diary/forms/sleep.js';
 import { sleepWindow } from '../../model/diary/sleepWindow.js';
 import { layout, type } from '../../styles/shared.js';

@@ -1,6 +1,6 @@
 import { useFormState } from 'react-hook-form';
-import { countOf, formatDay } from '../../model/diary/format.js';
-import { fieldText } from '../../model/diary/numbers.js';
+import { countOf, formatDay } from '../../model/basics/format.js';
+import { fieldText } from '../../model/basics/numbers.js';
 import { STEPS, useLoggedDay } from '../../viewmodel/loggers.js';
 import { useSettings } from '../../viewmodel/settings.js';
 import { useToday } from '../../viewmodel/today.js';

@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { summariseDay } from '../../model/diary/daySummary.js';
-import { formatWater } from '../../model/diary/format.js';
+import { formatWater } from '../../model/basics/format.js';
 import { BOTTLE_ML } from '../../model/diary/forms/water.js';
 import { layout, type } from '../../styles/shared.js';
 import { largeText, space } from '../../styles/tokens.js';

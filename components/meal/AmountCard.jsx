@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { formatGrams } from '../../model/diary/format.js';
-import { numberField } from '../../model/diary/numbers.js';
+import { formatGrams } from '../../model/basics/format.js';
+import { numberField } from '../../model/basics/numbers.js';
 import { isMeasure, unitLabel } from '../../model/foods/units.js';
 import {
   MIN_QUANTITY,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { LIMITS } from '../../model/diary/vocabulary.js';
+import { LIMITS } from '../../model/basics/vocabulary.js';
 import { amountText } from '../../model/meals/amounts.js';
 import { mealTitle } from '../../model/meals/figures.js';
 import { combine } from '../../viewmodel/itemActions.js';

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { Text, View } from 'react-native';
-import { formatKcal } from '../../model/diary/format.js';
-import { LIMITS } from '../../model/diary/vocabulary.js';
+import { formatKcal } from '../../model/basics/format.js';
+import { LIMITS } from '../../model/basics/vocabulary.js';
 import { shownName } from '../../model/foods/names.js';
 import { SOURCE_NAMES } from '../../model/foods/sources.js';
 import { isParent } from '../../model/meals/tree.js';

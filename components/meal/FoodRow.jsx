@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { capitalise, details, formatKcal } from '../../model/diary/format.js';
+import { capitalise, details, formatKcal } from '../../model/basics/format.js';
 import { shownName } from '../../model/foods/names.js';
 import { amountText } from '../../model/meals/amounts.js';
 import { summariseItems } from '../../model/meals/figures.js';

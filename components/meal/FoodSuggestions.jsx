@@ -1,5 +1,5 @@
 import { memo, useState } from 'react';
-import { capitalise } from '../../model/diary/format.js';
+import { capitalise } from '../../model/basics/format.js';
 import { useFoodSuggestions } from '../../viewmodel/foodSearch.js';
 import { addFood } from '../../viewmodel/mealActions.js';
 import BelowFold from '../common/BelowFold.jsx';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { countOf, details, formatKcal, formatSalt } from '../../model/diary/format.js';
+import { countOf, details, formatKcal, formatSalt } from '../../model/basics/format.js';
 import { amountText } from '../../model/meals/amounts.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { isParent } from '../../model/meals/tree.js';

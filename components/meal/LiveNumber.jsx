@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useState } from 'react';
-import { fieldText } from '../../model/diary/numbers.js';
+import { fieldText } from '../../model/basics/numbers.js';
 import { useMealDraft } from '../../viewmodel/mealDraft.js';
 import { showNotice } from '../../viewmodel/notice.js';
 import Field from '../common/Field.jsx';

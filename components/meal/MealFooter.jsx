@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Text, View } from 'react-native';
-import { countOf, formatKcal } from '../../model/diary/format.js';
+import { countOf, formatKcal } from '../../model/basics/format.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
 import { layout, type } from '../../styles/shared.js';

@@ -1,5 +1,5 @@
-import { clockOf } from '../../model/diary/dates.js';
-import { SLOTS } from '../../model/diary/vocabulary.js';
+import { clockOf } from '../../model/basics/dates.js';
+import { SLOTS } from '../../model/basics/vocabulary.js';
 import { moveDraft } from '../../model/meals/draft.js';
 import { editDraft, useMealDraft } from '../../viewmodel/mealDraft.js';
 import Choice from '../common/Choice.jsx';

@@ -1,5 +1,5 @@
 import { Text } from 'react-native';
-import { capitalise, details, formatGrams, formatSalt } from '../../model/diary/format.js';
+import { capitalise, details, formatGrams, formatSalt } from '../../model/basics/format.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { NUTRIENTS } from '../../model/nutrition/totals.js';
 import { layout, type } from '../../styles/shared.js';

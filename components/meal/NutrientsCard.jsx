@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Text, View } from 'react-native';
-import { fieldText, numberField } from '../../model/diary/numbers.js';
+import { fieldText, numberField } from '../../model/basics/numbers.js';
 import { overrideNutrient, resetNutrients } from '../../model/meals/itemEdits.js';
 import { nutrientField, nutrientLimit } from '../../model/meals/label.js';
 import { itemFigures } from '../../model/nutrition/itemFigures.js';

@@ -1,4 +1,4 @@
-import { details, formatKcal } from '../../model/diary/format.js';
+import { details, formatKcal } from '../../model/basics/format.js';
 import { gradeFood } from '../../model/nutrition/foodGrade.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
 import { useOwnFoods } from '../../viewmodel/ownFoods.js';

@@ -1,5 +1,5 @@
 import { Text, View } from 'react-native';
-import { capitalise, countOf, details } from '../../model/diary/format.js';
+import { capitalise, countOf, details } from '../../model/basics/format.js';
 import { amountText } from '../../model/meals/amounts.js';
 import { leavesOf } from '../../model/meals/tree.js';
 import { gradeBasis, itemMovers, notRatedReason, nutrientMovers } from '../../model/nutrition/gradeWords.js';

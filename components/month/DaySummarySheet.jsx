@@ -1,5 +1,5 @@
 import { Text, View } from 'react-native';
-import { details } from '../../model/diary/format.js';
+import { details } from '../../model/basics/format.js';
 import { LENSES, describeRange } from '../../model/diary/lenses.js';
 import { layout, type } from '../../styles/shared.js';
 import { useFigureSettings } from '../../viewmodel/settings.js';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { UNKNOWN } from '../../model/diary/format.js';
+import { UNKNOWN } from '../../model/basics/format.js';
 import { LENSES, shortDuration, sleepShade } from '../../model/diary/lenses.js';
 import GradeMixBar from '../common/GradeMixBar.jsx';
 import CategoryMark from './CategoryMark.jsx';

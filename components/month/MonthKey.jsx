@@ -1,7 +1,7 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { formatMonth, monthOf } from '../../model/diary/calendar.js';
 import { LENSES } from '../../model/diary/lenses.js';
-import { CATEGORIES, DAY_STATUSES } from '../../model/diary/vocabulary.js';
+import { CATEGORIES, DAY_STATUSES } from '../../model/basics/vocabulary.js';
 import { layout, type } from '../../styles/shared.js';
 import { colors, fontSize, largeText, space, statusIcons } from '../../styles/tokens.js';
 import { useToday } from '../../viewmodel/today.js';

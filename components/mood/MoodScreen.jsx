@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { choosePartOfDay } from '../../model/diary/forms/mood.js';
-import { CATEGORIES, PARTS_OF_DAY, ratingWord } from '../../model/diary/vocabulary.js';
+import { CATEGORIES, PARTS_OF_DAY, ratingWord } from '../../model/basics/vocabulary.js';
 import { categoryColors, space } from '../../styles/tokens.js';
 import { MOOD, useLoggedDay } from '../../viewmodel/loggers.js';
 import Choice from '../common/Choice.jsx';

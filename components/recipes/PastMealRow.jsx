@@ -1,7 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { memo } from 'react';
-import { dayName, details, formatKcal, formatNumber } from '../../model/diary/format.js';
-import { SLOTS } from '../../model/diary/vocabulary.js';
+import { dayName, details, formatKcal, formatNumber } from '../../model/basics/format.js';
+import { SLOTS } from '../../model/basics/vocabulary.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
 import { pastMealName } from '../../viewmodel/logAgain.js';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Text, View } from 'react-native';
-import { capitalise } from '../../model/diary/format.js';
+import { capitalise } from '../../model/basics/format.js';
 import { canScale } from '../../model/meals/amounts.js';
 import { scaleDraft } from '../../model/meals/draft.js';
 import { compareWithRecipe, differenceLine } from '../../model/meals/recipeDifference.js';

@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { View } from 'react-native';
-import { capitalise, details, formatKcal } from '../../model/diary/format.js';
+import { capitalise, details, formatKcal } from '../../model/basics/format.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { changesBetween, differenceLine } from '../../model/meals/recipeDifference.js';
 import { servingItems } from '../../model/meals/recipes.js';

@@ -1,4 +1,4 @@
-import { countOf, details, formatGrams, formatKcal, formatNumber } from '../../model/diary/format.js';
+import { countOf, details, formatGrams, formatKcal, formatNumber } from '../../model/basics/format.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { servingItems } from '../../model/meals/recipes.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';

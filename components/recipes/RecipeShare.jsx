@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { formatNumber } from '../../model/diary/format.js';
-import { numberField } from '../../model/diary/numbers.js';
+import { formatNumber } from '../../model/basics/format.js';
+import { numberField } from '../../model/basics/numbers.js';
 import { MAX_ITEM_GRAMS, MIN_QUANTITY } from '../../model/meals/amounts.js';
 import { MAX_SERVINGS, shareOfServings } from '../../model/meals/recipes.js';
 import { setRecipeShare } from '../../model/meals/reuse.js';

@@ -1,5 +1,5 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { formatKcal, formatNumber } from '../../model/diary/format.js';
+import { formatKcal, formatNumber } from '../../model/basics/format.js';
 import { changeWords } from '../../model/meals/recipeDifference.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
 import { layout, type } from '../../styles/shared.js';

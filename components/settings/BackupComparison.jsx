@@ -1,5 +1,5 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { UNKNOWN, formatNumber } from '../../model/diary/format.js';
+import { UNKNOWN, formatNumber } from '../../model/basics/format.js';
 import { layout, type } from '../../styles/shared.js';
 import { colors, largeText, space } from '../../styles/tokens.js';
 import { lossText, shortDate } from './backupWords.js';

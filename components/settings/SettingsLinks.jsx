@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatDate } from '../../model/diary/format.js';
+import { formatDate } from '../../model/basics/format.js';
 import { largeText } from '../../styles/tokens.js';
 import { useSettings } from '../../viewmodel/settings.js';
 import Card from '../common/Card.jsx';

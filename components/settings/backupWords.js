@@ -1,4 +1,4 @@
-import { countOf, formatDate } from '../../model/diary/format.js';
+import { countOf, formatDate } from '../../model/basics/format.js';
 
 /** Takes a date or a stamp. */
 export const shortDate = (moment) => formatDate(moment.slice(0, 10), 'd MMM yyyy');

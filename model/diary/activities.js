@@ -1,5 +1,5 @@
 import { ACTIVITY_METS, GENERAL_METS } from './activityMets.js';
-import { INTENSITIES } from './vocabulary.js';
+import { INTENSITIES } from '../basics/vocabulary.js';
 
 export const ACTIVITY_TYPES = Object.keys(ACTIVITY_METS);
 

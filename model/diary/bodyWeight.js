@@ -1,4 +1,4 @@
-import { fieldText, numberField } from './numbers.js';
+import { fieldText, numberField } from '../basics/numbers.js';
 
 const KG_PER_LB = 0.45359237;
 

@@ -1,7 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import { dateOf, noonOf } from './dates.js';
-import { formatDate } from './format.js';
+import { dateOf, noonOf } from '../basics/dates.js';
+import { formatDate } from '../basics/format.js';
 
 // A month is 'YYYY-MM'. Weekdays count from Sunday, which is 0.
 

@@ -1,8 +1,8 @@
 import { mealsFromRows } from '../meals/mealRows.js';
 import { leavesOf } from '../meals/tree.js';
 import { itemFigures } from '../nutrition/itemFigures.js';
-import { clockOf } from './dates.js';
-import { PART_OF_DAY_STARTS } from './vocabulary.js';
+import { clockOf } from '../basics/dates.js';
+import { PART_OF_DAY_STARTS } from '../basics/vocabulary.js';
 
 // A day is `{ date, meals, water, activities, sleep, moods, steps, status }`, each list in the order of the day.
 

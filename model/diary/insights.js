@@ -6,7 +6,7 @@ import { meanKnown, sumKnown } from '../nutrition/totals.js';
 import { countedIntensity } from './activities.js';
 import { summariseDay } from './daySummary.js';
 import { periodRatings } from './ratingInsights.js';
-import { INTENSITIES } from './vocabulary.js';
+import { INTENSITIES } from '../basics/vocabulary.js';
 
 export const SALT_REFERENCE_G = 6;
 

@@ -1,6 +1,6 @@
 import { describeGradeMix } from '../nutrition/gradeWords.js';
-import { formatDuration, formatNumber } from './format.js';
-import { CATEGORIES, ratingWord } from './vocabulary.js';
+import { formatDuration, formatNumber } from '../basics/format.js';
+import { CATEGORIES, ratingWord } from '../basics/vocabulary.js';
 
 /** "Good", or "Very low to Great" for a day whose ratings differ. */
 export const describeRange = (track, { min, max }) =>

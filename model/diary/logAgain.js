@@ -1,5 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { clockOf, noonOf } from './dates.js';
+import { clockOf, noonOf } from '../basics/dates.js';
 
 // Which earlier entries are offered again. The weights favour what is recent, frequent and usual at this time.
 

@@ -1,9 +1,9 @@
 import { WEEKDAYS, datesOfMonth, formatMonth, weekdayOf } from './calendar.js';
 import { emptyDay } from './days.js';
 import { summariseDay } from './daySummary.js';
-import { listOf } from './format.js';
+import { listOf } from '../basics/format.js';
 import { LENSES } from './lenses.js';
-import { CATEGORIES, DAY_STATUSES } from './vocabulary.js';
+import { CATEGORIES, DAY_STATUSES } from '../basics/vocabulary.js';
 
 /** A month's loaded days as `{ date, number, weekday, name, day, summary, categories }`, ready for any lens. */
 export const monthDays = (month, days) => {

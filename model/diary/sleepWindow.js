@@ -1,8 +1,8 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { parseISO } from 'date-fns/parseISO';
-import { clockOf, shiftDate } from './dates.js';
+import { clockOf, shiftDate } from '../basics/dates.js';
 import { restamp } from './forms/when.js';
-import { LIMITS, PART_OF_DAY_STARTS } from './vocabulary.js';
+import { LIMITS, PART_OF_DAY_STARTS } from '../basics/vocabulary.js';
 
 export const TOO_LONG = `Sleep can be at most ${LIMITS.sleepMinutes / 60} hours.`;
 

@@ -1,6 +1,6 @@
-import { ML_PER_FL_OZ } from './format.js';
-import { fieldText, numberField } from './numbers.js';
-import { LIMITS } from './vocabulary.js';
+import { ML_PER_FL_OZ } from '../basics/format.js';
+import { fieldText, numberField } from '../basics/numbers.js';
+import { LIMITS } from '../basics/vocabulary.js';
 
 // Water is stored in whole millilitres; ounces are for typing and showing only.
 

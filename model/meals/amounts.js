@@ -1,4 +1,4 @@
-import { formatGrams, formatNumber } from '../diary/format.js';
+import { formatGrams, formatNumber } from '../basics/format.js';
 import { gramsPerUnit, isLiquid } from '../foods/portions.js';
 import { VOLUME_UNITS, isMeasure, unitLabel } from '../foods/units.js';
 import { overrideValue } from '../nutrition/itemFigures.js';

@@ -1,4 +1,4 @@
-import { clockOf, dateOf, stampAt, stampForNewEntry } from '../diary/dates.js';
+import { clockOf, dateOf, stampAt, stampForNewEntry } from '../basics/dates.js';
 import { scaleItem } from './amounts.js';
 import { blankItem } from './items.js';
 import { allItems, copyItems, replaceItems } from './tree.js';

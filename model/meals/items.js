@@ -1,5 +1,5 @@
-import { capitalise } from '../diary/format.js';
-import { FoodSnapshot } from '../diary/schemas/meals.js';
+import { capitalise } from '../basics/format.js';
+import { FoodSnapshot } from '../basics/schemas/meals.js';
 import { shownName } from '../foods/names.js';
 import { defaultPortion } from '../foods/portions.js';
 import { tidy } from '../nutrition/totals.js';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { fieldText, numberField, textField } from '../diary/numbers.js';
-import { LIMITS } from '../diary/vocabulary.js';
+import { fieldText, numberField, textField } from '../basics/numbers.js';
+import { LIMITS } from '../basics/vocabulary.js';
 import { saltGrams, sodiumMg } from '../nutrition/salt.js';
 import { NUTRIENTS, NUTRIENT_KEYS, sumKnown, tidy } from '../nutrition/totals.js';
 import { MAX_ITEM_GRAMS } from './amounts.js';

@@ -1,5 +1,5 @@
-import { shiftDate } from '../diary/dates.js';
-import { capitalise } from '../diary/format.js';
+import { shiftDate } from '../basics/dates.js';
+import { capitalise } from '../basics/format.js';
 import { wordsKey } from '../foods/text.js';
 import { gramsOf, scaleItem, setQuantity, setUnit } from './amounts.js';
 import { forgetSpentRecipe, moveDraft } from './draft.js';

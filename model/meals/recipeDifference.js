@@ -1,4 +1,4 @@
-import { countOf, formatKcal, listOf } from '../diary/format.js';
+import { countOf, formatKcal, listOf } from '../basics/format.js';
 import { wordsKey } from '../foods/text.js';
 import { itemFigures } from '../nutrition/itemFigures.js';
 import { amountText } from './amounts.js';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { formatDate } from '../diary/format.js';
-import { numberField, textField } from '../diary/numbers.js';
-import { LIMITS } from '../diary/vocabulary.js';
+import { formatDate } from '../basics/format.js';
+import { numberField, textField } from '../basics/numbers.js';
+import { LIMITS } from '../basics/vocabulary.js';
 import { wordsKey } from '../foods/text.js';
 import { sumKnown, tidy } from '../nutrition/totals.js';
 import { gramsOf, scaleItem } from './amounts.js';

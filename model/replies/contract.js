@@ -1,6 +1,6 @@
 // What travels to and from POST /parse-meal. The app and the server both check against these.
 import { z } from 'zod';
-import { optional } from '../diary/schemas/fields.js';
+import { optional } from '../basics/schemas/fields.js';
 import { MAX_ITEM_GRAMS } from '../meals/amounts.js';
 import { MAX_MEAL_TEXT } from '../parsing/parseMeal.js';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { formatNumber } from '../diary/format.js';
-import { stamp } from '../diary/schemas/fields.js';
+import { formatNumber } from '../basics/format.js';
+import { stamp } from '../basics/schemas/fields.js';
 import { findTreeProblem } from '../meals/itemRowRules.js';
 import { wellFormedJson } from './rowSql.js';
 import { SCHEMA_VERSION } from './store.js';

@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS } from '../diary/schemas/app.js';
+import { DEFAULT_SETTINGS } from '../basics/schemas/app.js';
 
 export const loadSettings = async (session) => (await session.get('Settings', 1)) ?? DEFAULT_SETTINGS;
 

@@ -1,4 +1,4 @@
-import { FeedbackOutbox, FormDraft, Settings } from '../diary/schemas/app.js';
+import { FeedbackOutbox, FormDraft, Settings } from '../basics/schemas/app.js';
 import {
   ActivityEntry,
   DayStatus,
@@ -7,8 +7,8 @@ import {
   SleepEntry,
   StepsEntry,
   WaterEntry,
-} from '../diary/schemas/entries.js';
-import { FoodLink, Meal, MealItem, OwnFood, Recipe } from '../diary/schemas/meals.js';
+} from '../basics/schemas/entries.js';
+import { FoodLink, Meal, MealItem, OwnFood, Recipe } from '../basics/schemas/meals.js';
 
 const typeOf = (field) => (field.def.innerType ? typeOf(field.def.innerType) : field.def.type);
 

@@ -1,4 +1,4 @@
-import { datesFrom } from '../../model/diary/dates.js';
+import { datesFrom } from '../../model/basics/dates.js';
 import { entryOn } from '../support/workedWeek.js';
 import { seriousProblems } from './support/access.js';
 import { control, field, tap, text } from './support/actions.js';

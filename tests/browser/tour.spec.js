@@ -1,4 +1,4 @@
-import { dateOf } from '../../model/diary/dates.js';
+import { dateOf } from '../../model/basics/dates.js';
 import { sampleBackup } from '../../tools/sample/diary.js';
 import { seriousProblems, textOffScreen } from './support/access.js';
 import { openApp, setTextScale } from './support/actions.js';

@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { formatDate } from '../../model/diary/format.js';
+import { formatDate } from '../../model/basics/format.js';
 import { TABLES } from '../../model/storage/tables.js';
 import { sampleBackup } from '../../tools/sample/diary.js';
 import { autosave, flushAutosaves } from '../../viewmodel/autosave.js';

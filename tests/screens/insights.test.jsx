@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { firstOfWeek, shiftDate } from '../../model/diary/dates.js';
-import { formatDate } from '../../model/diary/format.js';
+import { firstOfWeek, shiftDate } from '../../model/basics/dates.js';
+import { formatDate } from '../../model/basics/format.js';
 import { changeSettings } from '../../model/storage/settings.js';
 import { WORKED_MONDAY_SPOKEN, WORKED_WEEK_SPOKEN, seedWorkedWeek } from '../support/workedWeek.js';
 import { launchApp, openTab, tap, today } from './support/app.jsx';

@@ -1,5 +1,5 @@
-import { datesFrom } from '../../model/diary/dates.js';
-import { FoodSnapshot } from '../../model/diary/schemas/meals.js';
+import { datesFrom } from '../../model/basics/dates.js';
+import { FoodSnapshot } from '../../model/basics/schemas/meals.js';
 import { newDraft } from '../../model/meals/draft.js';
 import { blankItem, weightAmount } from '../../model/meals/items.js';
 import { putMeal } from '../../model/storage/meals.js';

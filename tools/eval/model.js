@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { dateOf } from '../../model/diary/dates.js';
+import { dateOf } from '../../model/basics/dates.js';
 import { bundledFoods } from '../../model/foods/bundled.js';
 import { newDraft } from '../../model/meals/draft.js';
 import { applyParsedText } from '../../model/meals/parsedText.js';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { dateOf } from '../../model/diary/dates.js';
+import { dateOf } from '../../model/basics/dates.js';
 import { bundledFoods } from '../../model/foods/bundled.js';
 import { newDraft } from '../../model/meals/draft.js';
 import { applyParsedText } from '../../model/meals/parsedText.js';

@@ -1,4 +1,4 @@
-import { shiftDate, stampAt } from '../../model/diary/dates.js';
+import { shiftDate, stampAt } from '../../model/basics/dates.js';
 import { mealRows } from '../../model/meals/mealRows.js';
 import { SCHEMA_VERSION } from '../../model/storage/store.js';
 import { TABLES } from '../../model/storage/tables.js';

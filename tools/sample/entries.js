@@ -1,6 +1,6 @@
 import { ACTIVITY_TYPES, withKcalOut } from '../../model/diary/activities.js';
-import { noonOf, shiftDate, stampAt } from '../../model/diary/dates.js';
-import { INTENSITIES } from '../../model/diary/vocabulary.js';
+import { noonOf, shiftDate, stampAt } from '../../model/basics/dates.js';
+import { INTENSITIES } from '../../model/basics/vocabulary.js';
 import { NOTES } from './menu.js';
 
 const MOOD_HOURS = { morning: [7, 11], afternoon: [12, 17], evening: [18, 21], night: [22, 23] };

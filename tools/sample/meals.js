@@ -1,4 +1,4 @@
-import { stampAt } from '../../model/diary/dates.js';
+import { stampAt } from '../../model/basics/dates.js';
 import { bundledFoods } from '../../model/foods/bundled.js';
 import { addItems, combineItems, editItem, scaleDraft } from '../../model/meals/draft.js';
 import { mealTitle } from '../../model/meals/figures.js';

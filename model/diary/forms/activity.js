@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { listedType } from '../activities.js';
-import { fieldText, numberField, textField } from '../numbers.js';
-import { oneOf } from '../schemas/fields.js';
-import { INTENSITIES, LIMITS } from '../vocabulary.js';
+import { fieldText, numberField, textField } from '../../basics/numbers.js';
+import { oneOf } from '../../basics/schemas/fields.js';
+import { INTENSITIES, LIMITS } from '../../basics/vocabulary.js';
 import { WHEN_SHAPE, moveWhen, newWhen, timeOf, whenOf } from './when.js';
 
 export const minutesField = numberField({ min: 1, max: LIMITS.activityMinutes, whole: true, unit: 'minutes' });

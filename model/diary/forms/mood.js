@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { textField } from '../numbers.js';
-import { oneOf, rating } from '../schemas/fields.js';
-import { LIMITS, PARTS_OF_DAY, PART_OF_DAY_STARTS } from '../vocabulary.js';
+import { textField } from '../../basics/numbers.js';
+import { oneOf, rating } from '../../basics/schemas/fields.js';
+import { LIMITS, PARTS_OF_DAY, PART_OF_DAY_STARTS } from '../../basics/vocabulary.js';
 import { WHEN_SHAPE, hasPresetClock, moveWhen, newWhen, presetClock, timeOf, whenOf } from './when.js';
 
 /** The small hours are still night. */

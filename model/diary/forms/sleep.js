@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { clockOf } from '../dates.js';
-import { numberField } from '../numbers.js';
-import { date, rating } from '../schemas/fields.js';
+import { clockOf } from '../../basics/dates.js';
+import { numberField } from '../../basics/numbers.js';
+import { date, rating } from '../../basics/schemas/fields.js';
 import { TOO_LONG, sleepWindow } from '../sleepWindow.js';
-import { LIMITS } from '../vocabulary.js';
+import { LIMITS } from '../../basics/vocabulary.js';
 import { clockField } from './when.js';
 
 export const hasWindow = ({ bedtime, wakeTime }) => bedtime != null && wakeTime != null;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { fieldText, numberField } from '../numbers.js';
-import { date } from '../schemas/fields.js';
+import { fieldText, numberField } from '../../basics/numbers.js';
+import { date } from '../../basics/schemas/fields.js';
 import { stepGoalField } from '../stepGoal.js';
-import { LIMITS } from '../vocabulary.js';
+import { LIMITS } from '../../basics/vocabulary.js';
 
 const stepsField = numberField({ max: LIMITS.steps, whole: true, unit: 'steps' });
 

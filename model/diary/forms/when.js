@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { clockOf, stampAt, stampForNewEntry } from '../dates.js';
-import { date } from '../schemas/fields.js';
+import { clockOf, stampAt, stampForNewEntry } from '../../basics/dates.js';
+import { date } from '../../basics/schemas/fields.js';
 
 // A timed form holds `date`, `clock`, and the `stamp` that it opened with, which an unchanged time keeps.
 

@@ -1,6 +1,6 @@
 import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { openDatabase } from '../../../model/device/database.js';
-import { dateOf, shiftDate } from '../../../model/diary/dates.js';
+import { dateOf, shiftDate } from '../../../model/basics/dates.js';
 import { bundledFoods } from '../../../model/foods/bundled.js';
 import { loadCatalogue } from '../../../model/storage/foods.js';
 import { openStore } from '../../../model/storage/store.js';

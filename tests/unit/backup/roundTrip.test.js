@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { readFileSync, readdirSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { test } from 'node:test';
-import { DEFAULT_SETTINGS } from '../../../model/diary/schemas/app.js';
+import { DEFAULT_SETTINGS } from '../../../model/basics/schemas/app.js';
 import { bundledFoods } from '../../../model/foods/bundled.js';
 import { combineItems } from '../../../model/meals/draft.js';
 import { MAX_ITEM_DEPTH } from '../../../model/meals/itemRowRules.js';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { fieldText, readNumber } from '../../../model/diary/numbers.js';
+import { fieldText, readNumber } from '../../../model/basics/numbers.js';
 
 test('a comma and a point are the same decimal mark', () => {
   for (const typed of ['1,5', '1.5', ' 1.50 ', '１,５']) assert.deepEqual(readNumber(typed), { value: 1.5 });

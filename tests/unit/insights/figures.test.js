@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { datesFrom } from '../../../model/diary/dates.js';
+import { datesFrom } from '../../../model/basics/dates.js';
 import { emptyDay } from '../../../model/diary/days.js';
 import { dayInsights, macroSplit, weekInsights } from '../../../model/diary/insights.js';
 import { tidy } from '../../../model/nutrition/totals.js';

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { datesFrom } from '../../../model/diary/dates.js';
+import { datesFrom } from '../../../model/basics/dates.js';
 import { emptyDay } from '../../../model/diary/days.js';
 import { dayInsights, weekInsights } from '../../../model/diary/insights.js';
-import { PARTS_OF_DAY } from '../../../model/diary/vocabulary.js';
+import { PARTS_OF_DAY } from '../../../model/basics/vocabulary.js';
 
 const DATES = datesFrom('2027-01-04', 7);
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { datesFrom } from '../../../model/diary/dates.js';
+import { datesFrom } from '../../../model/basics/dates.js';
 import { noteMatches, searchTerms } from '../../../model/diary/journal.js';
 import { extendJournal, loadJournalPage } from '../../../model/storage/journal.js';
 import { putMeal } from '../../../model/storage/meals.js';

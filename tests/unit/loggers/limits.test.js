@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatWater } from '../../../model/diary/format.js';
+import { formatWater } from '../../../model/basics/format.js';
 import { activityForm } from '../../../model/diary/forms/activity.js';
 import { moodForm } from '../../../model/diary/forms/mood.js';
 import { sleepForm } from '../../../model/diary/forms/sleep.js';

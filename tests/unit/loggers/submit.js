@@ -1,5 +1,5 @@
 import { untouchedFields } from '../../../model/diary/forms/drafts.js';
-import { DEFAULT_SETTINGS } from '../../../model/diary/schemas/app.js';
+import { DEFAULT_SETTINGS } from '../../../model/basics/schemas/app.js';
 
 export const openForm = (form, given = {}) => {
   const opened = {

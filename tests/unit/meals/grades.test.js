@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatSalt } from '../../../model/diary/format.js';
+import { formatSalt } from '../../../model/basics/format.js';
 import { summariseItems } from '../../../model/meals/figures.js';
 import { overrideNutrient } from '../../../model/meals/itemEdits.js';
 import { blankItem, itemFromFood, weightAmount } from '../../../model/meals/items.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { datesOfMonth, monthGrid, shiftMonth, weekdayOf, weekdaysFrom } from '../../../model/diary/calendar.js';
-import { dateOf, stampOf } from '../../../model/diary/dates.js';
+import { dateOf, stampOf } from '../../../model/basics/dates.js';
 import { loadMonth } from '../../../model/storage/month.js';
 import { openStore } from '../../../model/storage/store.js';
 import { openSqlite } from '../../../tools/lib/sqlite.js';

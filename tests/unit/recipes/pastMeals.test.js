@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { shiftDate } from '../../../model/diary/dates.js';
+import { shiftDate } from '../../../model/basics/dates.js';
 import { mealsToOffer, waterToOffer } from '../../../model/diary/logAgain.js';
 import { mealTitle } from '../../../model/meals/figures.js';
 import { blankItem } from '../../../model/meals/items.js';

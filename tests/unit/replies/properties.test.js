@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MealItem } from '../../../model/diary/schemas/meals.js';
+import { MealItem } from '../../../model/basics/schemas/meals.js';
 import { LANGUAGES, namesIn } from '../../../model/foods/names.js';
 import { UNITS } from '../../../model/foods/units.js';
 import { newDraft } from '../../../model/meals/draft.js';
