@@ -5,7 +5,7 @@ import { loadIconFont } from './components/common/Icon.jsx';
 import StartScreen from './components/common/StartScreen.jsx';
 import RootTabs from './RootTabs.jsx';
 import { layout } from './styles/shared.js';
-import { useStart } from './viewmodel/useStart.js';
+import { useStart } from './viewmodel/common/useStart.js';
 
 const App = () => {
   const { ready, problem, retry } = useStart(loadIconFont);

@@ -32,7 +32,7 @@ import BackupScreen from './components/settings/BackupScreen.jsx';
 import CreditsScreen from './components/settings/CreditsScreen.jsx';
 import SettingsScreen from './components/settings/SettingsScreen.jsx';
 import { colors } from './styles/tokens.js';
-import { retireNotice } from './viewmodel/notice.js';
+import { retireNotice } from './viewmodel/common/notice.js';
 
 // Off in a browser, which would then keep laying out the tabs that are not in front.
 if (!screensEnabled()) enableScreens();

@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { TARGET, colors, fontSize, radius, space } from '../../styles/tokens.js';
-import { dismissNotice, useNotice } from '../../viewmodel/notice.js';
+import { dismissNotice, useNotice } from '../../viewmodel/common/notice.js';
 import IconButton from './IconButton.jsx';
 import { useSpoken } from './Problem.jsx';
 import Touch from './Touch.jsx';

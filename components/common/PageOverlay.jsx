@@ -2,8 +2,8 @@ import { useIsFocused, useRoute } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/shared.js';
 import { colors, space } from '../../styles/tokens.js';
-import { openFeedback } from '../../viewmodel/feedbackSheet.js';
-import { useNotice } from '../../viewmodel/notice.js';
+import { openFeedback } from '../../viewmodel/feedback/feedbackSheet.js';
+import { useNotice } from '../../viewmodel/common/notice.js';
 import IconButton from './IconButton.jsx';
 import NoticeBar from './NoticeBar.jsx';
 

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, Text, V
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type } from '../../styles/shared.js';
 import { colors, fontSize, space } from '../../styles/tokens.js';
-import { countSheet, retireNotice } from '../../viewmodel/notice.js';
+import { countSheet, retireNotice } from '../../viewmodel/common/notice.js';
 import IconButton from './IconButton.jsx';
 import NoticeBar from './NoticeBar.jsx';
 

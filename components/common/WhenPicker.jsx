@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { isSmallHours, shiftDate } from '../../model/basics/dates.js';
 import { dayName, details } from '../../model/basics/format.js';
 import { layout } from '../../styles/shared.js';
-import { useToday } from '../../viewmodel/today.js';
+import { useToday } from '../../viewmodel/common/today.js';
 import Chip from './Chip.jsx';
 import FieldFrame from './FieldFrame.jsx';
 import MomentInput from './MomentInput';

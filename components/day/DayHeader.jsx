@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 import { formatDate, formatDay, nearDayName } from '../../model/basics/format.js';
 import { layout, type } from '../../styles/shared.js';
 import { colors } from '../../styles/tokens.js';
-import { useToday } from '../../viewmodel/today.js';
+import { useToday } from '../../viewmodel/common/today.js';
 import Icon from '../common/Icon.jsx';
 import Stepper from '../common/Stepper.jsx';
 import Touch from '../common/Touch.jsx';

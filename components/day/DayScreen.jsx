@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { Dimensions, View } from 'react-native';
 import { layout } from '../../styles/shared.js';
-import { useDayStep, useDayView } from '../../viewmodel/day.js';
-import { useFigureSettings } from '../../viewmodel/settings.js';
+import { useDayStep, useDayView } from '../../viewmodel/day/day.js';
+import { useFigureSettings } from '../../viewmodel/settings/settings.js';
 import BelowFold from '../common/BelowFold.jsx';
 import EmptyState from '../common/EmptyState.jsx';
 import Page from '../common/Page.jsx';

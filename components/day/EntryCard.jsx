@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { openEntry } from '../../viewmodel/routes.js';
-import { useSettings } from '../../viewmodel/settings.js';
+import { openEntry } from '../../viewmodel/common/routes.js';
+import { useSettings } from '../../viewmodel/settings/settings.js';
 import Card from '../common/Card.jsx';
 import IconCircle from '../common/IconCircle.jsx';
 import ListRow from '../common/ListRow.jsx';

@@ -5,7 +5,7 @@ import { SLOTS } from '../../model/basics/vocabulary.js';
 import { mealTitle, summariseItems } from '../../model/meals/figures.js';
 import { allItems } from '../../model/meals/tree.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
-import { openEntry } from '../../viewmodel/routes.js';
+import { openEntry } from '../../viewmodel/common/routes.js';
 import Card from '../common/Card.jsx';
 import GradeBadge from '../common/GradeBadge.jsx';
 import ListRow from '../common/ListRow.jsx';

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { DAY_STATUSES } from '../../model/basics/vocabulary.js';
 import { layout } from '../../styles/shared.js';
 import { statusIcons } from '../../styles/tokens.js';
-import { markDay } from '../../viewmodel/day.js';
+import { markDay } from '../../viewmodel/day/day.js';
 import Chip from '../common/Chip.jsx';
 
 const StatusChoice = ({ date, status, onChosen }) => {

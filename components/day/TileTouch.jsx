@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { addGlass } from '../../viewmodel/day.js';
+import { addGlass } from '../../viewmodel/day/day.js';
 import Touch from '../common/Touch.jsx';
 
 /** Opens a tile's logger for the date; holding the water tile adds a glass. */

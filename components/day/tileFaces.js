@@ -8,7 +8,7 @@ import {
   waterParts,
 } from '../../model/basics/format.js';
 import { CATEGORIES, ratingWord } from '../../model/basics/vocabulary.js';
-import { LOGGER_ROUTES } from '../../viewmodel/routes.js';
+import { LOGGER_ROUTES } from '../../viewmodel/common/routes.js';
 
 export const EMPTY_DAY = 'Nothing logged yet—tap a tile.';
 

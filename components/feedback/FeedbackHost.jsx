@@ -1,6 +1,6 @@
-import { useFeedbackSheet } from '../../viewmodel/feedbackSheet.js';
-import { useFeedbackRetries } from '../../viewmodel/outbox.js';
-import { useFeedbackForm } from '../../viewmodel/useFeedbackForm.js';
+import { useFeedbackSheet } from '../../viewmodel/feedback/feedbackSheet.js';
+import { useFeedbackRetries } from '../../viewmodel/feedback/outbox.js';
+import { useFeedbackForm } from '../../viewmodel/feedback/useFeedbackForm.js';
 import FeedbackSheet from './FeedbackSheet.jsx';
 
 /** Mounted once, for as long as the app runs. */

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useOutbox } from '../../viewmodel/outbox.js';
+import { useOutbox } from '../../viewmodel/feedback/outbox.js';
 import Button from '../common/Button.jsx';
 import SectionTitle from '../common/SectionTitle.jsx';
 import FeedbackRow from './FeedbackRow.jsx';

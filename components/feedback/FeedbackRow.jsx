@@ -3,7 +3,7 @@ import { dateOf } from '../../model/basics/dates.js';
 import { dayName, details } from '../../model/basics/format.js';
 import { layout, type } from '../../styles/shared.js';
 import { colors, space } from '../../styles/tokens.js';
-import { useToday } from '../../viewmodel/today.js';
+import { useToday } from '../../viewmodel/common/today.js';
 import Icon from '../common/Icon.jsx';
 
 const STATES = {

@@ -1,7 +1,7 @@
 import { Text } from 'react-native';
 import { type } from '../../styles/shared.js';
-import { closeFeedback } from '../../viewmodel/feedbackSheet.js';
-import { canSendFeedback } from '../../viewmodel/outbox.js';
+import { closeFeedback } from '../../viewmodel/feedback/feedbackSheet.js';
+import { canSendFeedback } from '../../viewmodel/feedback/outbox.js';
 import Button from '../common/Button.jsx';
 import Sheet from '../common/Sheet.jsx';
 import FeedbackFields from './FeedbackFields.jsx';

@@ -1,10 +1,10 @@
 import { Text, View } from 'react-native';
 import { countOf } from '../../model/basics/format.js';
 import { layout, type } from '../../styles/shared.js';
-import { useDayStep, useDayView } from '../../viewmodel/day.js';
-import { useReadAheadFromHome } from '../../viewmodel/home.js';
-import { useFigureSettings } from '../../viewmodel/settings.js';
-import { showOnHome, useHomeDate, useToday } from '../../viewmodel/today.js';
+import { useDayStep, useDayView } from '../../viewmodel/day/day.js';
+import { useReadAheadFromHome } from '../../viewmodel/home/home.js';
+import { useFigureSettings } from '../../viewmodel/settings/settings.js';
+import { showOnHome, useHomeDate, useToday } from '../../viewmodel/common/today.js';
 import Chip from '../common/Chip.jsx';
 import Page from '../common/Page.jsx';
 import Swipe from '../common/Swipe.jsx';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Text } from 'react-native';
 import { type } from '../../styles/shared.js';
-import { useFigureSettings } from '../../viewmodel/settings.js';
+import { useFigureSettings } from '../../viewmodel/settings/settings.js';
 import BelowFold from '../common/BelowFold.jsx';
 import Card from '../common/Card.jsx';
 import EmptyState from '../common/EmptyState.jsx';

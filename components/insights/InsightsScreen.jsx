@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { layout } from '../../styles/shared.js';
 import { space } from '../../styles/tokens.js';
-import { useInsights } from '../../viewmodel/insights.js';
+import { useInsights } from '../../viewmodel/insights/insights.js';
 import Button from '../common/Button.jsx';
 import Page from '../common/Page.jsx';
 import Segments from '../common/Segments.jsx';

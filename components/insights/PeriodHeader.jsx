@@ -1,7 +1,7 @@
 import { Text } from 'react-native';
 import { formatDate, formatDay, nearDayName } from '../../model/basics/format.js';
 import { type } from '../../styles/shared.js';
-import { useToday } from '../../viewmodel/today.js';
+import { useToday } from '../../viewmodel/common/today.js';
 import Stepper from '../common/Stepper.jsx';
 
 const PeriodHeader = ({ span, first, last, isCurrent, onStep }) => {

@@ -4,7 +4,7 @@ import { clockOf } from '../../model/basics/dates.js';
 import { details, formatDate } from '../../model/basics/format.js';
 import { CATEGORIES, PARTS_OF_DAY, ratingWord } from '../../model/basics/vocabulary.js';
 import { colors } from '../../styles/tokens.js';
-import { openEntry } from '../../viewmodel/routes.js';
+import { openEntry } from '../../viewmodel/common/routes.js';
 import Icon from '../common/Icon.jsx';
 import ListRow from '../common/ListRow.jsx';
 import RatingIcon from '../mood/RatingIcon.jsx';

@@ -5,7 +5,7 @@ import { dayName, details } from '../../model/basics/format.js';
 import { CATEGORIES, DAY_STATUSES } from '../../model/basics/vocabulary.js';
 import { layout, type } from '../../styles/shared.js';
 import { TARGET, colors, space } from '../../styles/tokens.js';
-import { useToday } from '../../viewmodel/today.js';
+import { useToday } from '../../viewmodel/common/today.js';
 import GradeMixBar from '../common/GradeMixBar.jsx';
 import Icon from '../common/Icon.jsx';
 import Touch from '../common/Touch.jsx';

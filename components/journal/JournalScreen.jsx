@@ -1,4 +1,4 @@
-import { useJournal } from '../../viewmodel/journal.js';
+import { useJournal } from '../../viewmodel/journal/journal.js';
 import Page from '../common/Page.jsx';
 import JournalFilters from './JournalFilters.jsx';
 import JournalList from './JournalList.jsx';

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { layout } from '../../styles/shared.js';
-import { useBrowser } from '../../viewmodel/links.js';
+import { useBrowser } from '../../viewmodel/library/links.js';
 import Button from '../common/Button.jsx';
 import EmptyState from '../common/EmptyState.jsx';
 import IconButton from '../common/IconButton.jsx';

@@ -1,6 +1,6 @@
 import { hostOf } from '../../model/diary/webAddress.js';
 import { colors } from '../../styles/tokens.js';
-import { useOpenLink } from '../../viewmodel/links.js';
+import { useOpenLink } from '../../viewmodel/library/links.js';
 import Icon from '../common/Icon.jsx';
 import ListRow from '../common/ListRow.jsx';
 

@@ -1,7 +1,7 @@
 import { Text } from 'react-native';
 import { INTENSITIES } from '../../model/basics/vocabulary.js';
 import { type } from '../../styles/shared.js';
-import { ACTIVITY, useLoggedDay } from '../../viewmodel/loggers.js';
+import { ACTIVITY, useLoggedDay } from '../../viewmodel/loggers/loggers.js';
 import Card from '../common/Card.jsx';
 import Choice from '../common/Choice.jsx';
 import FormField from '../common/FormField.jsx';

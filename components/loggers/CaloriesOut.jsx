@@ -4,7 +4,7 @@ import { listedType, metOf, withKcalOut } from '../../model/diary/activities.js'
 import { UNKNOWN, formatKcal } from '../../model/basics/format.js';
 import { minutesField } from '../../model/diary/forms/activity.js';
 import { type } from '../../styles/shared.js';
-import { useSettings } from '../../viewmodel/settings.js';
+import { useSettings } from '../../viewmodel/settings/settings.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
 

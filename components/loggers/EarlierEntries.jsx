@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDay } from '../../model/basics/format.js';
-import { LOGGER_ROUTES } from '../../viewmodel/routes.js';
-import { useFigureSettings } from '../../viewmodel/settings.js';
-import { useToday } from '../../viewmodel/today.js';
+import { LOGGER_ROUTES } from '../../viewmodel/common/routes.js';
+import { useFigureSettings } from '../../viewmodel/settings/settings.js';
+import { useToday } from '../../viewmodel/common/today.js';
 import Card from '../common/Card.jsx';
 import IconCircle from '../common/IconCircle.jsx';
 import ListRow from '../common/ListRow.jsx';

@@ -1,6 +1,6 @@
 import { type } from '../../styles/shared.js';
 import { colors } from '../../styles/tokens.js';
-import { useEntryForm } from '../../viewmodel/useEntryForm.js';
+import { useEntryForm } from '../../viewmodel/loggers/useEntryForm.js';
 import Button from '../common/Button.jsx';
 import IconButton from '../common/IconButton.jsx';
 import Page from '../common/Page.jsx';

@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { useOpenedEntry } from '../../viewmodel/useOpenedEntry.js';
+import { useOpenedEntry } from '../../viewmodel/loggers/useOpenedEntry.js';
 import EmptyState from '../common/EmptyState.jsx';
 import Page from '../common/Page.jsx';
 import EntryForm from './EntryForm.jsx';

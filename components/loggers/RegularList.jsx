@@ -3,7 +3,7 @@ import { details } from '../../model/basics/format.js';
 import { activityFields } from '../../model/diary/forms/activity.js';
 import { INTENSITIES } from '../../model/basics/vocabulary.js';
 import { colors } from '../../styles/tokens.js';
-import { removeRegular, useRegulars } from '../../viewmodel/loggers.js';
+import { removeRegular, useRegulars } from '../../viewmodel/loggers/loggers.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
 import Icon from '../common/Icon.jsx';

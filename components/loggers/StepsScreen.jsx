@@ -1,9 +1,9 @@
 import { useFormState } from 'react-hook-form';
 import { countOf, formatDay } from '../../model/basics/format.js';
 import { fieldText } from '../../model/basics/numbers.js';
-import { STEPS, useLoggedDay } from '../../viewmodel/loggers.js';
-import { useSettings } from '../../viewmodel/settings.js';
-import { useToday } from '../../viewmodel/today.js';
+import { STEPS, useLoggedDay } from '../../viewmodel/loggers/loggers.js';
+import { useSettings } from '../../viewmodel/settings/settings.js';
+import { useToday } from '../../viewmodel/common/today.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
 import Field from '../common/Field.jsx';

@@ -16,7 +16,7 @@ import {
 } from '../../model/meals/amounts.js';
 import { layout, type } from '../../styles/shared.js';
 import { colors, radius } from '../../styles/tokens.js';
-import { changeItem } from '../../viewmodel/itemActions.js';
+import { changeItem } from '../../viewmodel/meal/itemActions.js';
 import Card from '../common/Card.jsx';
 import Chip from '../common/Chip.jsx';
 import IconButton from '../common/IconButton.jsx';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { LIMITS } from '../../model/basics/vocabulary.js';
 import { amountText } from '../../model/meals/amounts.js';
 import { mealTitle } from '../../model/meals/figures.js';
-import { combine } from '../../viewmodel/itemActions.js';
+import { combine } from '../../viewmodel/meal/itemActions.js';
 import Button from '../common/Button.jsx';
 import Field from '../common/Field.jsx';
 import Sheet from '../common/Sheet.jsx';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isEmptyDraft } from '../../model/meals/draft.js';
-import { deleteMeal } from '../../viewmodel/mealActions.js';
-import { useMealDraft } from '../../viewmodel/mealDraft.js';
+import { deleteMeal } from '../../viewmodel/meal/mealActions.js';
+import { useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import Button from '../common/Button.jsx';
 
 const DeleteMealButton = () => {

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { Dimensions, Keyboard } from 'react-native';
 import { isEmptyDraft } from '../../model/meals/draft.js';
 import { hasUnparsedText } from '../../model/meals/parsedText.js';
-import { parseMealText, textProblem, typeMealText } from '../../viewmodel/mealActions.js';
-import { currentDraft, useMealDraft } from '../../viewmodel/mealDraft.js';
-import { useSendsMealText } from '../../viewmodel/onlineParse.js';
+import { parseMealText, textProblem, typeMealText } from '../../viewmodel/meal/mealActions.js';
+import { currentDraft, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
+import { useSendsMealText } from '../../viewmodel/meal/onlineParse.js';
 import Button from '../common/Button.jsx';
 import Field from '../common/Field.jsx';
 

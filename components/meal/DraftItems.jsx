@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { Text } from 'react-native';
 import { allItems } from '../../model/meals/tree.js';
 import { type } from '../../styles/shared.js';
-import { useMealDraft } from '../../viewmodel/mealDraft.js';
+import { useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import Card from '../common/Card.jsx';
 import ItemList from './ItemList.jsx';
 import NutrientLine from './NutrientLine.jsx';

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { useFoodContext } from '../../viewmodel/foods.js';
+import { useFoodContext } from '../../viewmodel/meal/foods.js';
 import FoodRow from './FoodRow.jsx';
 
 /** Search hits or suggestions. With `items`, each row says whether that meal holds its food. */

@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { capitalise } from '../../model/basics/format.js';
-import { useFoodSuggestions } from '../../viewmodel/foodSearch.js';
-import { addFood } from '../../viewmodel/mealActions.js';
+import { useFoodSuggestions } from '../../viewmodel/meal/foodSearch.js';
+import { addFood } from '../../viewmodel/meal/mealActions.js';
 import BelowFold from '../common/BelowFold.jsx';
 import Card from '../common/Card.jsx';
 import Chip from '../common/Chip.jsx';

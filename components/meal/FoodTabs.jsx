@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { space } from '../../styles/tokens.js';
-import { saveObstacle } from '../../viewmodel/mealActions.js';
-import { currentDraft } from '../../viewmodel/mealDraft.js';
-import { showNotice } from '../../viewmodel/notice.js';
+import { saveObstacle } from '../../viewmodel/meal/mealActions.js';
+import { currentDraft } from '../../viewmodel/meal/mealDraft.js';
+import { showNotice } from '../../viewmodel/common/notice.js';
 import Segments from '../common/Segments.jsx';
 import DescribeTab from './DescribeTab.jsx';
 import QuickAddTab from './QuickAddTab.jsx';

@@ -8,7 +8,7 @@ import { itemFigures } from '../../model/nutrition/itemFigures.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
 import { layout, type } from '../../styles/shared.js';
 import { colors, fontSize, largeText, space } from '../../styles/tokens.js';
-import { useSettings } from '../../viewmodel/settings.js';
+import { useSettings } from '../../viewmodel/settings/settings.js';
 import GradeBadge from '../common/GradeBadge.jsx';
 import Touch from '../common/Touch.jsx';
 

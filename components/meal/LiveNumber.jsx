@@ -1,7 +1,7 @@
 import { createContext, use, useEffect, useState } from 'react';
 import { fieldText } from '../../model/basics/numbers.js';
-import { useMealDraft } from '../../viewmodel/mealDraft.js';
-import { showNotice } from '../../viewmodel/notice.js';
+import { useMealDraft } from '../../viewmodel/meal/mealDraft.js';
+import { showNotice } from '../../viewmodel/common/notice.js';
 import Field from '../common/Field.jsx';
 
 /** The set of labels of the fields that show a problem, for the screen to hold back Done. */

@@ -5,7 +5,7 @@ import { summariseItems } from '../../model/meals/figures.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
 import { layout, type } from '../../styles/shared.js';
 import { TARGET, colors, fontSize } from '../../styles/tokens.js';
-import { useMealDraft } from '../../viewmodel/mealDraft.js';
+import { useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import Button from '../common/Button.jsx';
 import GradeBadge from '../common/GradeBadge.jsx';
 import Icon from '../common/Icon.jsx';

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
-import { saveMeal } from '../../viewmodel/mealActions.js';
-import { currentDraft, useMealDraft } from '../../viewmodel/mealDraft.js';
-import { leaveToDay } from '../../viewmodel/routes.js';
-import { useOpenMeal } from '../../viewmodel/useOpenMeal.js';
+import { saveMeal } from '../../viewmodel/meal/mealActions.js';
+import { currentDraft, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
+import { leaveToDay } from '../../viewmodel/common/routes.js';
+import { useOpenMeal } from '../../viewmodel/meal/useOpenMeal.js';
 import Button from '../common/Button.jsx';
 import Page from '../common/Page.jsx';
 import WaitingPage from '../common/WaitingPage.jsx';

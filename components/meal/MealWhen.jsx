@@ -1,7 +1,7 @@
 import { clockOf } from '../../model/basics/dates.js';
 import { SLOTS } from '../../model/basics/vocabulary.js';
 import { moveDraft } from '../../model/meals/draft.js';
-import { editDraft, useMealDraft } from '../../viewmodel/mealDraft.js';
+import { editDraft, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import Choice from '../common/Choice.jsx';
 import WhenPicker from '../common/WhenPicker.jsx';
 

@@ -4,7 +4,7 @@ import { summariseItems } from '../../model/meals/figures.js';
 import { NUTRIENTS } from '../../model/nutrition/totals.js';
 import { layout, type } from '../../styles/shared.js';
 import { space } from '../../styles/tokens.js';
-import { useSettings } from '../../viewmodel/settings.js';
+import { useSettings } from '../../viewmodel/settings/settings.js';
 
 const SHOWN = ['protein', 'carbs', 'fat', 'saltG'];
 

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { LabelForm } from '../../model/meals/label.js';
 import { NUTRIENT_KEYS } from '../../model/nutrition/totals.js';
-import { deleteOwnFood, saveOwnFood, typeOwnFood, useOwnFoodForm } from '../../viewmodel/ownFoods.js';
+import { deleteOwnFood, saveOwnFood, typeOwnFood, useOwnFoodForm } from '../../viewmodel/meal/ownFoods.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
 import FormField from '../common/FormField.jsx';

@@ -1,7 +1,7 @@
 import { details, formatKcal } from '../../model/basics/format.js';
 import { gradeFood } from '../../model/nutrition/foodGrade.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
-import { useOwnFoods } from '../../viewmodel/ownFoods.js';
+import { useOwnFoods } from '../../viewmodel/meal/ownFoods.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
 import EmptyState from '../common/EmptyState.jsx';

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { Text, View } from 'react-native';
 import { type } from '../../styles/shared.js';
-import { useFoodContext } from '../../viewmodel/foods.js';
-import { asHits, useFoodSearch } from '../../viewmodel/foodSearch.js';
-import { isLinkable, relink, runnersUp } from '../../viewmodel/itemActions.js';
+import { useFoodContext } from '../../viewmodel/meal/foods.js';
+import { asHits, useFoodSearch } from '../../viewmodel/meal/foodSearch.js';
+import { isLinkable, relink, runnersUp } from '../../viewmodel/meal/itemActions.js';
 import Sheet from '../common/Sheet.jsx';
 import FoodList from './FoodList.jsx';
 import FoodSearchField from './FoodSearchField.jsx';

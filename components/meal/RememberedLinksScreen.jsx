@@ -1,5 +1,5 @@
 import { colors } from '../../styles/tokens.js';
-import { forgetLink, useRememberedLinks } from '../../viewmodel/ownFoods.js';
+import { forgetLink, useRememberedLinks } from '../../viewmodel/meal/ownFoods.js';
 import Card from '../common/Card.jsx';
 import EmptyState from '../common/EmptyState.jsx';
 import IconButton from '../common/IconButton.jsx';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isEmptyDraft } from '../../model/meals/draft.js';
-import { useMealDraft } from '../../viewmodel/mealDraft.js';
-import { useUnfinishedMeals } from '../../viewmodel/useOpenMeal.js';
+import { useMealDraft } from '../../viewmodel/meal/mealDraft.js';
+import { useUnfinishedMeals } from '../../viewmodel/meal/useOpenMeal.js';
 import UnfinishedList from '../day/UnfinishedList.jsx';
 
 const Offer = ({ openId }) => {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useFoodSearch } from '../../viewmodel/foodSearch.js';
-import { addFood } from '../../viewmodel/mealActions.js';
-import { useMealDraft } from '../../viewmodel/mealDraft.js';
+import { useFoodSearch } from '../../viewmodel/meal/foodSearch.js';
+import { addFood } from '../../viewmodel/meal/mealActions.js';
+import { useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import Card from '../common/Card.jsx';
 import EmptyState from '../common/EmptyState.jsx';
 import FoodList from './FoodList.jsx';

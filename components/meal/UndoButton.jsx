@@ -1,5 +1,5 @@
 import { colors } from '../../styles/tokens.js';
-import { undoEdit, useMealDraft } from '../../viewmodel/mealDraft.js';
+import { undoEdit, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import IconButton from '../common/IconButton.jsx';
 
 const UndoButton = () => {

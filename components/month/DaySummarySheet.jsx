@@ -2,7 +2,7 @@ import { Text, View } from 'react-native';
 import { details } from '../../model/basics/format.js';
 import { LENSES, describeRange } from '../../model/diary/lenses.js';
 import { layout, type } from '../../styles/shared.js';
-import { useFigureSettings } from '../../viewmodel/settings.js';
+import { useFigureSettings } from '../../viewmodel/settings/settings.js';
 import Button from '../common/Button.jsx';
 import GradeMixBar from '../common/GradeMixBar.jsx';
 import IconCircle from '../common/IconCircle.jsx';

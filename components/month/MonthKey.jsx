@@ -4,7 +4,7 @@ import { LENSES } from '../../model/diary/lenses.js';
 import { CATEGORIES, DAY_STATUSES } from '../../model/basics/vocabulary.js';
 import { layout, type } from '../../styles/shared.js';
 import { colors, fontSize, largeText, space, statusIcons } from '../../styles/tokens.js';
-import { useToday } from '../../viewmodel/today.js';
+import { useToday } from '../../viewmodel/common/today.js';
 import Button from '../common/Button.jsx';
 import Icon from '../common/Icon.jsx';
 import CategoryMark from './CategoryMark.jsx';

@@ -1,8 +1,8 @@
 import { useCallback, useRef, useState } from 'react';
 import { monthOf, shiftMonth } from '../../model/diary/calendar.js';
 import { layout } from '../../styles/shared.js';
-import { chooseLens, useMonthLens, useMonthView } from '../../viewmodel/month.js';
-import { useToday } from '../../viewmodel/today.js';
+import { chooseLens, useMonthLens, useMonthView } from '../../viewmodel/month/month.js';
+import { useToday } from '../../viewmodel/common/today.js';
 import BelowFold from '../common/BelowFold.jsx';
 import Button from '../common/Button.jsx';
 import Page from '../common/Page.jsx';

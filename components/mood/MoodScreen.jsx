@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { choosePartOfDay } from '../../model/diary/forms/mood.js';
 import { CATEGORIES, PARTS_OF_DAY, ratingWord } from '../../model/basics/vocabulary.js';
 import { categoryColors, space } from '../../styles/tokens.js';
-import { MOOD, useLoggedDay } from '../../viewmodel/loggers.js';
+import { MOOD, useLoggedDay } from '../../viewmodel/loggers/loggers.js';
 import Choice from '../common/Choice.jsx';
 import EarlierEntries from '../loggers/EarlierEntries.jsx';
 import EntryLogger from '../loggers/EntryLogger.jsx';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { colors, space } from '../../styles/tokens.js';
-import { logAgain } from '../../viewmodel/logAgain.js';
+import { logAgain } from '../../viewmodel/recipes/logAgain.js';
 import IconButton from '../common/IconButton.jsx';
 
 /** Logs the entry again, to today unless a `date` is given. `name` says which entry to a screen reader. */

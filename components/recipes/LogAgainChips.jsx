@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/shared.js';
 import { categoryColors, categoryIcons, largeText, space } from '../../styles/tokens.js';
-import { logAgain, openInLogger, useLogAgainOffers } from '../../viewmodel/logAgain.js';
+import { logAgain, openInLogger, useLogAgainOffers } from '../../viewmodel/recipes/logAgain.js';
 import Button from '../common/Button.jsx';
 import Chip from '../common/Chip.jsx';
 import ChipScroller from '../common/ChipScroller.jsx';

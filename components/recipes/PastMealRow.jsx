@@ -4,9 +4,9 @@ import { dayName, details, formatKcal, formatNumber } from '../../model/basics/f
 import { SLOTS } from '../../model/basics/vocabulary.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
-import { pastMealName } from '../../viewmodel/logAgain.js';
-import { useRecipes } from '../../viewmodel/recipes.js';
-import { useToday } from '../../viewmodel/today.js';
+import { pastMealName } from '../../viewmodel/recipes/logAgain.js';
+import { useRecipes } from '../../viewmodel/recipes/recipes.js';
+import { useToday } from '../../viewmodel/common/today.js';
 import Card from '../common/Card.jsx';
 import GradeBadge from '../common/GradeBadge.jsx';
 import ListRow from '../common/ListRow.jsx';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../styles/shared.js';
-import { usePastMeals } from '../../viewmodel/pastMeals.js';
+import { usePastMeals } from '../../viewmodel/recipes/pastMeals.js';
 import Button from '../common/Button.jsx';
 import EmptyState from '../common/EmptyState.jsx';
 import Page from '../common/Page.jsx';

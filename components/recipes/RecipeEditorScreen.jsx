@@ -1,9 +1,9 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { Text, View } from 'react-native';
 import { layout, type } from '../../styles/shared.js';
-import { currentDraft, setDraftAside, useMealDraft } from '../../viewmodel/mealDraft.js';
-import { recipeFormFor, saveRecipeDraft, typeRecipeFields } from '../../viewmodel/recipes.js';
-import { useOpenMeal } from '../../viewmodel/useOpenMeal.js';
+import { currentDraft, setDraftAside, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
+import { recipeFormFor, saveRecipeDraft, typeRecipeFields } from '../../viewmodel/recipes/recipes.js';
+import { useOpenMeal } from '../../viewmodel/meal/useOpenMeal.js';
 import Field from '../common/Field.jsx';
 import Page from '../common/Page.jsx';
 import DeleteMealButton from '../meal/DeleteMealButton.jsx';

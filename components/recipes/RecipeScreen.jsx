@@ -2,7 +2,7 @@ import { countOf, details, formatGrams, formatKcal, formatNumber } from '../../m
 import { summariseItems } from '../../model/meals/figures.js';
 import { servingItems } from '../../model/meals/recipes.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
-import { deleteRecipe, duplicateRecipe, useRecipe, useRecipes } from '../../viewmodel/recipes.js';
+import { deleteRecipe, duplicateRecipe, useRecipe, useRecipes } from '../../viewmodel/recipes/recipes.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
 import EmptyState from '../common/EmptyState.jsx';

@@ -5,7 +5,7 @@ import { MAX_ITEM_GRAMS, MIN_QUANTITY } from '../../model/meals/amounts.js';
 import { MAX_SERVINGS, shareOfServings } from '../../model/meals/recipes.js';
 import { setRecipeShare } from '../../model/meals/reuse.js';
 import { layout } from '../../styles/shared.js';
-import { editDraft } from '../../viewmodel/mealDraft.js';
+import { editDraft } from '../../viewmodel/meal/mealDraft.js';
 import LiveNumber from '../meal/LiveNumber.jsx';
 
 const SERVINGS = numberField({ min: MIN_QUANTITY, max: MAX_SERVINGS });

@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { openInLogger } from '../../viewmodel/logAgain.js';
-import { addFromPast } from '../../viewmodel/mealActions.js';
+import { openInLogger } from '../../viewmodel/recipes/logAgain.js';
+import { addFromPast } from '../../viewmodel/meal/mealActions.js';
 
 /** A handler that copies `{ kind, entry }` into the logger that is open below, or into a new one for the route's date. */
 export const usePickFromPast = () => {

@@ -1,8 +1,8 @@
 import { Text, View } from 'react-native';
 import { type } from '../../styles/shared.js';
 import { colors } from '../../styles/tokens.js';
-import { useBackup } from '../../viewmodel/backup.js';
-import { useSettings } from '../../viewmodel/settings.js';
+import { useBackup } from '../../viewmodel/settings/backup.js';
+import { useSettings } from '../../viewmodel/settings/settings.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
 import Page from '../common/Page.jsx';

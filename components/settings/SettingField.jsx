@@ -1,4 +1,4 @@
-import { useTypedSetting } from '../../viewmodel/typedSettings.js';
+import { useTypedSetting } from '../../viewmodel/settings/typedSettings.js';
 import FormField from '../common/FormField.jsx';
 
 const SettingField = ({ setting, unit, whole = false, hint }) => {

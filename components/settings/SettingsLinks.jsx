@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDate } from '../../model/basics/format.js';
 import { largeText } from '../../styles/tokens.js';
-import { useSettings } from '../../viewmodel/settings.js';
+import { useSettings } from '../../viewmodel/settings/settings.js';
 import Card from '../common/Card.jsx';
 import IconCircle from '../common/IconCircle.jsx';
 import ListRow from '../common/ListRow.jsx';

@@ -1,8 +1,8 @@
 import { Text } from 'react-native';
 import { type } from '../../styles/shared.js';
-import { APP_VERSION } from '../../viewmodel/appVersion.js';
-import { saveSettings, useSettings } from '../../viewmodel/settings.js';
-import { typedSettings } from '../../viewmodel/typedSettings.js';
+import { APP_VERSION } from '../../viewmodel/common/appVersion.js';
+import { saveSettings, useSettings } from '../../viewmodel/settings/settings.js';
+import { typedSettings } from '../../viewmodel/settings/typedSettings.js';
 import Card from '../common/Card.jsx';
 import Choice from '../common/Choice.jsx';
 import Page from '../common/Page.jsx';

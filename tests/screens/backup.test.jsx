@@ -6,8 +6,8 @@ import { Platform } from 'react-native';
 import { formatDate } from '../../model/basics/format.js';
 import { TABLES } from '../../model/storage/tables.js';
 import { sampleBackup } from '../../tools/sample/diary.js';
-import { autosave, flushAutosaves } from '../../viewmodel/autosave.js';
-import { diaryStore } from '../../viewmodel/diary.js';
+import { autosave, flushAutosaves } from '../../viewmodel/drafts/autosave.js';
+import { diaryStore } from '../../viewmodel/common/diary.js';
 import { daysAgo, hold, launchApp, logMeal, openTab, settle, storedRows, tap, today } from './support/app.jsx';
 import { disk } from './support/nativeSqlite.js';
 

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { OVER_TABS, TABS, navigationRef } from '../../RootTabs.jsx';
-import { noticeNewDay } from '../../viewmodel/today.js';
+import { noticeNewDay } from '../../viewmodel/common/today.js';
 import { daysAgo, launchApp, settle, storedRows, tap, today, typeInto } from './support/app.jsx';
 
 const swipe = async (translationX) => {

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import * as api from '../../model/network/api.js';
-import { APP_VERSION } from '../../viewmodel/appVersion.js';
+import { APP_VERSION } from '../../viewmodel/common/appVersion.js';
 import { startServer, startStandIn } from '../support/server.js';
 import { closeApp, launchApp, openTab, restartApp, storedRows, tap, typeInto } from './support/app.jsx';
 import { disk } from './support/nativeSqlite.js';

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { writeDiary } from '../../viewmodel/diary.js';
+import { writeDiary } from '../../viewmodel/common/diary.js';
 import { entryOn, seedWorkedWeek } from '../support/workedWeek.js';
 import { daysAgo, launchApp, openTab, settle, tap, today, typeInto } from './support/app.jsx';
 

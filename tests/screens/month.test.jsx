@@ -4,8 +4,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { formatMonth, monthOf, shiftMonth, yearOf } from '../../model/diary/calendar.js';
 import { putMeal } from '../../model/storage/meals.js';
 import { changeSettings } from '../../model/storage/settings.js';
-import { monthQuery } from '../../viewmodel/month.js';
-import { keptResult } from '../../viewmodel/queries.js';
+import { monthQuery } from '../../viewmodel/month/month.js';
+import { keptResult } from '../../viewmodel/common/queries.js';
 import { draftOf, mealOf, newId } from '../support/diary.js';
 import { hold, launchApp, openTab, restartApp, settle, storedRows, tap, today } from './support/app.jsx';
 import { disk } from './support/nativeSqlite.js';

@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act, screen } from '@testing-library/react-native';
 import { changeSettings } from '../../model/storage/settings.js';
-import * as onlineParse from '../../viewmodel/onlineParse.js';
+import * as onlineParse from '../../viewmodel/meal/onlineParse.js';
 import { heldAnswer, replyOf, startServer, startStandIn } from '../support/server.js';
 import { launchApp, settle, storedRows, tap, typeInto } from './support/app.jsx';
 import { connectTo, setOnline } from './support/network.js';

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { monthOf } from '../../model/diary/calendar.js';
 import { eraseDiary } from '../../model/storage/backup.js';
-import { replaceDiary, writeDiary } from '../../viewmodel/diary.js';
-import { monthQuery } from '../../viewmodel/month.js';
-import { keptResult } from '../../viewmodel/queries.js';
+import { replaceDiary, writeDiary } from '../../viewmodel/common/diary.js';
+import { monthQuery } from '../../viewmodel/month/month.js';
+import { keptResult } from '../../viewmodel/common/queries.js';
 import { entryOn } from '../support/workedWeek.js';
 import { daysAgo, launchApp, settle, tap, today, typeInto } from './support/app.jsx';
 import { disk } from './support/nativeSqlite.js';

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { APP_VERSION } from '../../viewmodel/appVersion.js';
+import { APP_VERSION } from '../../viewmodel/common/appVersion.js';
 import { launchApp, openTab, settle, storedRows, tap, today, typeInto } from './support/app.jsx';
 import { disk } from './support/nativeSqlite.js';
 

@@ -4,10 +4,10 @@ import { dateOf, shiftDate } from '../../../model/basics/dates.js';
 import { bundledFoods } from '../../../model/foods/bundled.js';
 import { loadCatalogue } from '../../../model/storage/foods.js';
 import { openStore } from '../../../model/storage/store.js';
-import { flushAutosaves } from '../../../viewmodel/autosave.js';
-import { diaryStore } from '../../../viewmodel/diary.js';
-import { dismissNotice } from '../../../viewmodel/notice.js';
-import { queryClient } from '../../../viewmodel/queries.js';
+import { flushAutosaves } from '../../../viewmodel/drafts/autosave.js';
+import { diaryStore } from '../../../viewmodel/common/diary.js';
+import { dismissNotice } from '../../../viewmodel/common/notice.js';
+import { queryClient } from '../../../viewmodel/common/queries.js';
 
 // A test taps faster than anyone, and the app would take two of its taps for a double tap.
 const PAUSE_BETWEEN_TAPS_MS = 500;

@@ -4,7 +4,7 @@ import { settle } from './app.jsx';
 
 /** As the phone reports it. The app listens from its first start on. */
 export const setOnline = async (isConnected) => {
-  require('../../../viewmodel/online.js');
+  require('../../../viewmodel/common/online.js');
   await act(async () => NetInfo.addEventListener.mock.calls.forEach(([listener]) => listener({ isConnected })));
   await settle();
 };

@@ -8,8 +8,8 @@ import { loadMeal, putMeal, removeMeal } from '../../../model/storage/meals.js';
 import { reverseChanges } from '../../../model/storage/session.js';
 import { openStore } from '../../../model/storage/store.js';
 import { openSqlite } from '../../../tools/lib/sqlite.js';
-import { connectDiary } from '../../../viewmodel/diary.js';
-import { currentDraft, editDraft, openDraft, undoEdit } from '../../../viewmodel/mealDraft.js';
+import { connectDiary } from '../../../viewmodel/common/diary.js';
+import { currentDraft, editDraft, openDraft, undoEdit } from '../../../viewmodel/meal/mealDraft.js';
 import { anyDraft, anyEdit } from '../../support/edits.js';
 
 const SEEDED = { seed: 2027, numRuns: 150 };

@@ -1,3 +1,0 @@
-import app from '../app.json';
-
-export const APP_VERSION = app.expo.version;

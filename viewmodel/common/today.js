@@ -1,0 +1,20 @@
+import { create } from 'zustand';
+import { dateOf } from '../../model/basics/dates.js';
+import { onDiaryReset } from './diary.js';
+
+const onToday = () => ({ today: dateOf(new Date()), homeDate: dateOf(new Date()) });
+
+const useDates = create(onToday);
+
+export const useToday = () => useDates((dates) => dates.today);
+
+export const useHomeDate = () => useDates((dates) => dates.homeDate);
+
+export const showOnHome = (homeDate) => useDates.setState({ homeDate });
+
+/** Home moves to the new day after midnight or a journey. Open loggers keep the date that they were opened for. */
+export const noticeNewDay = () => {
+  if (dateOf(new Date()) !== useDates.getState().today) useDates.setState(onToday());
+};
+
+onDiaryReset(() => useDates.setState(onToday()));

@@ -1,0 +1,46 @@
+import { tapHaptic } from '../../model/device/haptics.js';
+import { shiftDate } from '../../model/basics/dates.js';
+import { summariseDay } from '../../model/diary/daySummary.js';
+import { timelineOf } from '../../model/diary/days.js';
+import { loadDayAndDrafts, setDayStatus } from '../../model/storage/days.js';
+import { perform } from '../common/diary.js';
+import { showFailure } from '../common/notice.js';
+import { diaryQuery, readAhead } from '../common/queries.js';
+import { useSettings } from '../settings/settings.js';
+import { useToday } from '../common/today.js';
+import { useReadAhead, useStored } from '../common/useStored.js';
+import { addWater } from '../loggers/water.js';
+
+/** `{ day, summary, timeline, mealDrafts, formDrafts }`; the drafts are those of every date. */
+export const dayQuery = (date) =>
+  diaryQuery(['day', date], async (session) => {
+    const { day, ...drafts } = await loadDayAndDrafts(session, date);
+    return { day, summary: summariseDay(day), timeline: timelineOf(day), ...drafts };
+  });
+
+export const useDayView = (date) => {
+  useReadAhead([-1, 1].map((days) => dayQuery(shiftDate(date, days))));
+  return useStored(dayQuery(date));
+};
+
+/** Awaited between a save and leaving its logger, so that the day appears with the entry already in it. */
+export const readDayAhead = (date) => readAhead(dayQuery(date));
+
+/** A handler that steps `date` by calendar days, and never past today. */
+export const useDayStep = (date, show) => {
+  const today = useToday();
+  return (days) => {
+    const next = shiftDate(date, days);
+    if (days < 0 || next <= today) show(next);
+  };
+};
+
+export const markDay = (date, status) => perform((session) => setDayStatus(session, date, status));
+
+export const addGlass = async (date) => {
+  if (!(await addWater(date, useSettings.getState().glassMl))) return;
+  await tapHaptic().catch((error) => showFailure('The water was added, but the phone could not vibrate.', error));
+};
+
+export const discardFormDraft = (id) =>
+  perform((session) => session.remove('FormDraft', [id]), { done: 'Unfinished entry discarded' });

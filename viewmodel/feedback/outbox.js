@@ -1,0 +1,75 @@
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import { newId } from '../../model/device/ids.js';
+import { serverAddress } from '../../model/network/address.js';
+import { postFeedback } from '../../model/network/api.js';
+import { loadFeedback, setFeedbackState } from '../../model/storage/feedback.js';
+import { APP_VERSION } from '../common/appVersion.js';
+import { onDiaryChange, perform, readDiary, writeDiary } from '../common/diary.js';
+import { showFailure, showNotice } from '../common/notice.js';
+import { isOnline, onReconnect } from '../common/online.js';
+
+/** `rows` is all the feedback written on this device, oldest first. */
+export const useOutbox = create(() => ({ rows: [] }));
+
+export const canSendFeedback = () => serverAddress() != null;
+
+const underWay = new Set();
+
+const isWaiting = (id) => useOutbox.getState().rows.some((row) => row.id === id && row.state !== 'sent');
+
+const reload = () =>
+  readDiary(loadFeedback).then(
+    (rows) => useOutbox.setState({ rows }),
+    (error) => showFailure('Earlier feedback could not be read.', error, reload),
+  );
+
+onDiaryChange((tables) => tables.has('FeedbackOutbox') && reload());
+
+const deliver = async (row) => {
+  if (!canSendFeedback() || !isOnline() || underWay.has(row.id)) return;
+  underWay.add(row.id);
+  try {
+    const { ok } = await postFeedback(row);
+    await writeDiary((session) => setFeedbackState(session, row.id, ok ? 'sent' : 'failed'));
+  } catch (error) {
+    // The server stores an id once, so sending it again does no harm.
+    showFailure('The state of your feedback could not be stored, so it will be sent again.', error);
+  } finally {
+    underWay.delete(row.id);
+  }
+};
+
+const deliverWaiting = async () => {
+  for (const row of useOutbox.getState().rows) if (isWaiting(row.id)) await deliver(row);
+};
+
+// A device says that it is connected a moment before requests get through.
+const SECOND_TRY_MS = 4000;
+
+/** Sends queued and failed feedback when the app starts and whenever it is back online. */
+export const useFeedbackRetries = () =>
+  useEffect(() => {
+    let timer;
+    deliverWaiting();
+    const stopListening = onReconnect(() => {
+      deliverWaiting();
+      clearTimeout(timer);
+      timer = setTimeout(deliverWaiting, SECOND_TRY_MS);
+    });
+    return () => {
+      clearTimeout(timer);
+      stopListening();
+    };
+  }, []);
+
+/** Resolves once the feedback is stored as queued, or to false when it could not be. */
+export const queueFeedback = async ({ text, mood }, screen) => {
+  const createdAt = new Date().toISOString();
+  const row = { id: newId(), text, mood, screen, appVersion: APP_VERSION, createdAt, state: 'queued' };
+  const job = (session) => session.put('FeedbackOutbox', [row]);
+  if (!(await perform(job, { failed: 'Your feedback was not saved.' }))) return false;
+  showNotice(canSendFeedback() ? 'Thanks—will send when online.' : 'Kept on this device. This build cannot send it.');
+  deliver(row);
+  return true;
+};

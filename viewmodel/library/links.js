@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { showWebPage } from '../../model/device/webPages';
+import { hostOf } from '../../model/diary/webAddress.js';
+import { showNotice } from '../common/notice.js';
+import { onReconnect, useIsOnline } from '../common/online.js';
+
+const OFFLINE = 'You are offline. This link needs an internet connection.';
+const NOT_HTTPS = 'Only secure (https) pages open here.';
+const NOT_LOADED = 'This page could not be loaded.';
+
+export const useOpenLink = () => {
+  const navigation = useNavigation();
+  const online = useIsOnline();
+  return (address) => {
+    if (!hostOf(address)) showNotice(NOT_HTTPS);
+    else if (!online) showNotice(OFFLINE);
+    else showWebPage(address, (url) => navigation.navigate('Browser', { url }));
+  };
+};
+
+const allows = ({ url, isTopFrame }) => {
+  if (hostOf(url)) return true;
+  // Pages make blank and hidden frames of their own, which nobody tapped.
+  if (isTopFrame !== false && url !== 'about:blank') showNotice(NOT_HTTPS);
+  return false;
+};
+
+/** The in-app browser's state. While there is a `problem`, that is shown in place of the page. */
+export const useBrowser = (firstUrl) => {
+  const online = useIsOnline();
+  const [page, setPage] = useState({ url: firstUrl, canGoBack: false });
+  const [failed, setFailed] = useState(false);
+  useEffect(() => onReconnect(() => setFailed(false)), []);
+  const secure = hostOf(firstUrl) != null;
+  return {
+    host: hostOf(page.url) ?? hostOf(firstUrl),
+    canGoBack: page.canGoBack,
+    problem: secure ? failed && (online ? NOT_LOADED : OFFLINE) : NOT_HTTPS,
+    retry: secure ? () => setFailed(false) : null,
+    allows,
+    follow: ({ url, canGoBack }) => setPage({ url, canGoBack }),
+    fail: () => setFailed(true),
+  };
+};

@@ -1,0 +1,66 @@
+import { newId } from '../../model/device/ids.js';
+import { capitalise } from '../../model/basics/format.js';
+import { activityForm } from '../../model/diary/forms/activity.js';
+import { moodForm, moodSubject } from '../../model/diary/forms/mood.js';
+import { sleepForm } from '../../model/diary/forms/sleep.js';
+import { stepsForm } from '../../model/diary/forms/steps.js';
+import { waterForm } from '../../model/diary/forms/water.js';
+import { loadRegulars, saveActivity } from '../../model/storage/activities.js';
+import { changeSettings } from '../../model/storage/settings.js';
+import { saveSteps } from '../../model/storage/steps.js';
+import { dayQuery } from '../day/day.js';
+import { perform } from '../common/diary.js';
+import { diaryQuery } from '../common/queries.js';
+import { LOGGER_ROUTES } from '../common/routes.js';
+import { useStored } from '../common/useStored.js';
+
+// A logger is a form with its route, its table, its words, and `store(session, row, values, opened)`.
+// `keyedByDate` is for one entry a day, `addsAtOnce` for buttons that save without the form, and `clears` tells
+// when saving removes the entry.
+
+const logger = (kind, table, form, own) => ({
+  kind,
+  route: LOGGER_ROUTES[kind],
+  table,
+  form,
+  subject: () => kind,
+  deleted: `${capitalise(kind)} entry deleted`,
+  store: (session, row) => session.put(table, [row]),
+  ...own,
+});
+
+export const WATER = logger('water', 'WaterEntry', waterForm, { blankProblem: 'Enter an amount.', addsAtOnce: true });
+
+export const ACTIVITY = logger('activity', 'ActivityEntry', activityForm, {
+  blankProblem: 'Fill in any one field.',
+  store: (session, row, { regular }) => saveActivity(session, row, { newRegularId: regular ? newId() : null }),
+});
+
+export const SLEEP = logger('sleep', 'SleepEntry', sleepForm, { blankProblem: 'Fill in any one field.' });
+
+export const STEPS = logger('steps', 'StepsEntry', stepsForm, {
+  keyedByDate: true,
+  clears: (row, { entry }) => entry != null && row.steps == null,
+  blankProblem: 'Enter a number of steps, or change the goal.',
+  subject: ({ steps, goalTyped }) => (goalTyped && steps.trim() === '' ? 'goal' : 'steps'),
+  store: async (session, row, { goal, goalTyped }, { entry }) => {
+    await saveSteps(session, row, entry?.date);
+    if (goalTyped) await changeSettings(session, { stepGoal: goal });
+  },
+});
+
+export const MOOD = logger('mood', 'MoodEntry', moodForm, {
+  blankProblem: 'Choose a rating or write a note.',
+  subject: moodSubject,
+  deleted: 'Entry deleted',
+});
+
+/** What is already saved on the date that a logger logs to. */
+export const useLoggedDay = (date) => useStored(dayQuery(date))?.day;
+
+export const REGULARS = diaryQuery(['regulars'], loadRegulars, { savedOnly: true });
+
+export const useRegulars = () => useStored(REGULARS) ?? [];
+
+export const removeRegular = (id) =>
+  perform((session) => session.remove('SavedActivity', [id]), { done: 'Regular activity removed' });

@@ -1,0 +1,57 @@
+import { combineItems, editItem, removeItem, takeApart } from '../../model/meals/draft.js';
+import { ingredientParts, relinkItem, shareWeight, splitItem } from '../../model/meals/itemEdits.js';
+import { itemsOfPhrase } from '../../model/meals/parsedText.js';
+import { findItem } from '../../model/meals/tree.js';
+import { candidateFoods } from '../../model/parsing/linking.js';
+import { parseMeal } from '../../model/parsing/parseMeal.js';
+import { mealContext } from './mealActions.js';
+import { editDraft, undoEdit, useMealDraft } from './mealDraft.js';
+import { showNotice } from '../common/notice.js';
+
+const RUNNERS_UP = 6;
+
+export const useDraftItem = (id) => useMealDraft((state) => findItem(state.draft?.items ?? [], id));
+
+/** `typing` names the field when the edit is a keystroke; a null `edit` then takes back what it typed so far. */
+export const changeItem = (id, edit, typing = null) =>
+  editDraft((draft) => (edit ? editItem(draft, id, edit) : draft), typing && `${id} ${typing}`);
+
+export const relink = (id, food) => changeItem(id, (item) => relinkItem(item, food, mealContext().lang));
+
+/** A saved recipe stands for several items, so one item cannot be linked to it. */
+export const isLinkable = (food) => !food.recipe;
+
+/** The other foods that the item's words may mean, with its raw or cooked twin among the first. */
+export const runnersUp = (item, context) => {
+  const { foods } = context;
+  const linked = item.foodId && foods.byId(item.foodId);
+  const candidates = candidateFoods(item.label, { ...context, limit: RUNNERS_UP + 1 });
+  const twin = linked?.rawId ? foods.byId(linked.rawId) : linked && foods.catalogue.cookedFrom(linked.id);
+  const others = candidates.filter((food) => food !== linked && isLinkable(food));
+  return [...new Set([...others.slice(0, 1), twin, ...others].filter(Boolean))].slice(0, RUNNERS_UP);
+};
+
+export const ingredientsOf = (item) => {
+  const context = mealContext();
+  return ingredientParts(item, context.foods, context);
+};
+
+export const typedParts = (item, text) => {
+  const context = mealContext();
+  return shareWeight(
+    item,
+    parseMeal(text, context).phrases.flatMap((phrase) => itemsOfPhrase(phrase, context)),
+  );
+};
+
+export const split = (id, parts) => changeItem(id, (item) => splitItem(item, parts));
+
+export const combine = (ids, label) =>
+  editDraft((draft) => combineItems(draft, ids, { id: mealContext().newId(), label }));
+
+export const separate = (id) => editDraft((draft) => takeApart(draft, id));
+
+export const remove = (item) => {
+  editDraft((draft) => removeItem(draft, item.id));
+  showNotice(`${item.label} removed`, { label: 'Undo', run: undoEdit });
+};
