@@ -11,9 +11,11 @@ const LAYERS = [
   ['./viewmodel'],
   ['./model/storage', './model/network', './model/device'],
   ['./model/replies'],
+  ['./model/diary'],
+  ['./model/meals'],
   ['./model/parsing'],
-  ['./model/meals', './model/diary'],
   ['./model/foods', './model/nutrition'],
+  ['./model/basics'],
 ];
 const upwardImports = LAYERS.slice(1).map((target, index) => ({
   target,
@@ -63,7 +65,7 @@ module.exports = [
   },
   { files: ['model/device/**'], rules: banImports(['node:*'], 'Phones have no Node.') },
   {
-    files: ['model/{storage,replies,parsing,meals,diary,foods,nutrition}/**'],
+    files: ['model/{storage,replies,parsing,meals,diary,foods,nutrition,basics}/**'],
     rules: banImports(['react', 'react-*', '@react-*', 'expo', 'expo-*', 'node:*'], 'This code also runs in Node.'),
   },
   { files: ['*.cjs', '{server,tools,tests}/**'], languageOptions: { globals: globals.node } },

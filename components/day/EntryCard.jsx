@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { LOG_TYPES } from '../../model/diary/logTypes.js';
 import { openEntry } from '../../viewmodel/common/routes.js';
 import { useSettings } from '../../viewmodel/settings/settings.js';
 import Card from '../common/Card.jsx';
@@ -8,8 +9,6 @@ import ListRow from '../common/ListRow.jsx';
 import LogAgainButton from '../recipes/LogAgainButton.jsx';
 import { entryWords } from './entryWords.js';
 import MealCard from './MealCard.jsx';
-
-const REPEATABLE = ['water', 'activity'];
 
 /** One entry of a timeline, which opens its logger. With `brief`, a meal names its items instead of listing them. */
 const EntryCard = ({ kind, entry, brief = false }) => {
@@ -24,7 +23,7 @@ const EntryCard = ({ kind, entry, brief = false }) => {
         title={title}
         detail={detail}
         onPress={() => openEntry(navigation, kind, entry)}
-        action={REPEATABLE.includes(kind) && <LogAgainButton kind={kind} entry={entry} name={title} />}
+        action={LOG_TYPES[kind].repeatable && <LogAgainButton kind={kind} entry={entry} name={title} />}
       />
     </Card>
   );

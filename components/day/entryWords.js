@@ -1,7 +1,7 @@
 import { clockOf } from '../../model/basics/dates.js';
-import { isPartial } from '../../model/diary/days.js';
 import { countOf, details, formatDuration, formatKcal, formatWater } from '../../model/basics/format.js';
 import { INTENSITIES, PARTS_OF_DAY, ratingWord } from '../../model/basics/vocabulary.js';
+import { isPartial } from '../../model/diary/logTypes.js';
 
 const sleepWindow = ({ bedtime, wakeTime }) =>
   bedtime && wakeTime

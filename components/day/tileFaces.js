@@ -7,13 +7,12 @@ import {
   listOf,
   waterParts,
 } from '../../model/basics/format.js';
-import { CATEGORIES, ratingWord } from '../../model/basics/vocabulary.js';
-import { LOGGER_ROUTES } from '../../viewmodel/common/routes.js';
+import { ratingWord } from '../../model/basics/vocabulary.js';
+import { CATEGORIES, LOG_TYPES, kindOfCategory } from '../../model/diary/logTypes.js';
 
 export const EMPTY_DAY = 'Nothing logged yet—tap a tile.';
 
 const ratingFace = (track, ratings) => ({
-  route: LOGGER_ROUTES.mood,
   value: ratings && ratingWord(track, ratings.latest),
   rating: ratings?.latest,
 });
@@ -30,7 +29,6 @@ export const tileFaces = ({ day, summary, mealDrafts }, { waterUnit, stepGoal })
   const unfinished = mealDrafts.filter((draft) => !draft.editsRecipeId).length;
   const faces = {
     meals: {
-      route: LOGGER_ROUTES.meal,
       value: meals.total.kcal != null && formatNumber(meals.total.kcal),
       unit: 'kcal',
       detail: details(
@@ -40,19 +38,16 @@ export const tileFaces = ({ day, summary, mealDrafts }, { waterUnit, stepGoal })
       ),
     },
     water: {
-      route: LOGGER_ROUTES.water,
       value: water.ml != null && waterAmount,
       unit: waterLabel,
       tip: 'Hold: +1 glass',
     },
     activity: {
-      route: LOGGER_ROUTES.activity,
       value: activity.minutes != null && formatNumber(activity.minutes),
       unit: 'min',
       detail: activityNames(day.activities) || (activity.count > 0 && countOf(activity.count, 'entry', 'entries')),
     },
     sleep: {
-      route: LOGGER_ROUTES.sleep,
       value: sleep.minutes != null && formatDuration(sleep.minutes),
       detail:
         sleep.quality != null
@@ -62,7 +57,6 @@ export const tileFaces = ({ day, summary, mealDrafts }, { waterUnit, stepGoal })
     mood: ratingFace('mood', summary.mood),
     energy: ratingFace('energy', summary.energy),
     steps: {
-      route: LOGGER_ROUTES.steps,
       value: summary.steps != null && formatNumber(summary.steps),
       detail: summary.steps != null && stepGoal != null && `of ${formatNumber(stepGoal)}`,
     },
@@ -70,8 +64,9 @@ export const tileFaces = ({ day, summary, mealDrafts }, { waterUnit, stepGoal })
   const completed = Object.entries(faces).map(([category, face]) => {
     const said = [face.value && [face.value, face.unit].join(' ').trim(), face.detail].filter(Boolean);
     const label = [CATEGORIES[category], ...(said.length > 0 ? said : ['nothing logged'])].join(', ');
+    const { route } = LOG_TYPES[kindOfCategory(category)];
     const shown = face.value ? {} : { value: UNKNOWN, unit: null, empty: true };
-    return [category, { ...face, ...shown, category, title: CATEGORIES[category], label }];
+    return [category, { ...face, ...shown, category, route, title: CATEGORIES[category], label }];
   });
   return Object.fromEntries(completed);
 };

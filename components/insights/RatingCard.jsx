@@ -1,5 +1,5 @@
 import { Text } from 'react-native';
-import { CATEGORIES } from '../../model/basics/vocabulary.js';
+import { CATEGORIES } from '../../model/diary/logTypes.js';
 import { type } from '../../styles/shared.js';
 import Card from '../common/Card.jsx';
 import Figure from './Figure.jsx';

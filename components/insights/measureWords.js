@@ -5,12 +5,13 @@ import {
   formatGrams,
   formatKcal,
   formatNumber,
-  formatSalt,
   formatWater,
   waterParts,
 } from '../../model/basics/format.js';
+import { MACROS, NUTRIENTS } from '../../model/basics/nutrients.js';
+import { mapKeys } from '../../model/basics/objects.js';
 import { SALT_REFERENCE_G } from '../../model/diary/insights.js';
-import { NUTRIENTS } from '../../model/nutrition/totals.js';
+import { formatSalt } from '../../model/nutrition/saltWords.js';
 
 const items = (count) => `${countOf(count, 'item')} without a value`;
 const entries = (what) => (count) => `${countOf(count, 'entry', 'entries')} without ${what}`;
@@ -30,9 +31,7 @@ export const measureWords = ({ waterUnit, saltUnit }) => {
       lacks: (count) => countOf(count, 'Partial meal'),
     },
     kcalOut: { name: 'Calories out', caption: 'Out, in activity', format: formatKcal, lacks: entries('kcal') },
-    protein: macro('protein'),
-    carbs: macro('carbs'),
-    fat: macro('fat'),
+    ...mapKeys(MACROS, macro),
     salt: {
       name: saltUnit === 'sodium' ? 'Sodium' : 'Salt',
       format: salt,

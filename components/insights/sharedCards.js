@@ -1,5 +1,6 @@
 import { countOf, details } from '../../model/basics/format.js';
-import { FRUIT_VEG_PORTION_G, MACROS } from '../../model/diary/insights.js';
+import { MACROS } from '../../model/basics/nutrients.js';
+import { FRUIT_VEG_PORTION_G } from '../../model/diary/insights.js';
 import { INTENSITIES } from '../../model/basics/vocabulary.js';
 import { FOOD_GROUPS } from '../../model/foods/groups.js';
 import { sumKnown } from '../../model/nutrition/totals.js';

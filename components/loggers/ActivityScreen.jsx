@@ -39,6 +39,6 @@ const ActivityFields = ({ form }) => {
   );
 };
 
-const ActivityScreen = () => <EntryLogger logger={ACTIVITY} title="Activity" Fields={ActivityFields} />;
+const ActivityScreen = () => <EntryLogger logger={ACTIVITY} Fields={ActivityFields} />;
 
 export default ActivityScreen;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDay } from '../../model/basics/format.js';
-import { LOGGER_ROUTES } from '../../viewmodel/common/routes.js';
+import { LOG_TYPES } from '../../model/diary/logTypes.js';
 import { useFigureSettings } from '../../viewmodel/settings/settings.js';
 import { useToday } from '../../viewmodel/common/today.js';
 import Card from '../common/Card.jsx';
@@ -29,7 +29,7 @@ const EarlierEntries = ({ opened, kind, entries, markOf }) => {
               start={markOf?.(entry) ?? <IconCircle category={category} />}
               title={title}
               detail={detail}
-              onPress={() => navigation.push(LOGGER_ROUTES[kind], { date, entryId: entry.id })}
+              onPress={() => navigation.push(LOG_TYPES[kind].route, { date, entryId: entry.id })}
             />
           );
         })}

@@ -8,7 +8,7 @@ import Problem from '../common/Problem.jsx';
 import WhenPicker from '../common/WhenPicker.jsx';
 import ResumedCard from './ResumedCard.jsx';
 
-const EntryForm = ({ logger, opened, title, dateLabel, Fields }) => {
+const EntryForm = ({ logger, opened, dateLabel, Fields }) => {
   const form = useEntryForm(logger, opened);
   const footer = (
     <>
@@ -22,7 +22,7 @@ const EntryForm = ({ logger, opened, title, dateLabel, Fields }) => {
     <IconButton icon="trash-outline" label="Delete entry" color={colors.danger} onPress={form.remove} />
   );
   return (
-    <Page title={title} action={action} footer={footer}>
+    <Page title={logger.title} action={action} footer={footer}>
       {opened.draft && <ResumedCard form={form} />}
       <WhenPicker date={form.fields.date} clock={form.fields.clock} dateLabel={dateLabel} onChange={form.move} />
       <Fields form={form} />

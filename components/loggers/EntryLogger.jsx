@@ -5,13 +5,13 @@ import Page from '../common/Page.jsx';
 import EntryForm from './EntryForm.jsx';
 
 /** Opens `logger` for the route's `{ date, entryId?, prefill? }`. `Fields` gets the `form` of `useEntryForm`. */
-const EntryLogger = ({ logger, title, ...props }) => {
+const EntryLogger = ({ logger, ...props }) => {
   const opened = useOpenedEntry(logger, useRoute().params);
   if (opened && !opened.missing) {
-    return <EntryForm key={opened.key} logger={logger} opened={opened} title={title} {...props} />;
+    return <EntryForm key={opened.key} logger={logger} opened={opened} {...props} />;
   }
   return (
-    <Page title={title}>
+    <Page title={logger.title}>
       {opened && <EmptyState icon="trash-outline" text="This entry is no longer in the diary." />}
     </Page>
   );

@@ -69,7 +69,7 @@ const SleepFields = ({ form }) => {
   );
 };
 
-const SleepScreen = () => <EntryLogger logger={SLEEP} title="Sleep" dateLabel="Wake date" Fields={SleepFields} />;
+const SleepScreen = () => <EntryLogger logger={SLEEP} dateLabel="Wake date" Fields={SleepFields} />;
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: space.s },

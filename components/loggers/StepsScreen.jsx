@@ -19,8 +19,8 @@ const useStepsHint = ({ fields, opened: { entry } }) => {
     entry && elsewhere && `Saving moves this figure from ${formatDay(entry.date, today)}.`,
     elsewhere &&
       day?.date === fields.date &&
-      day.steps != null &&
-      `It replaces ${countOf(day.steps, 'step')} on this day.`,
+      day.steps.length > 0 &&
+      `It replaces ${countOf(day.steps[0].steps, 'step')} on this day.`,
   ];
   return effects.filter(Boolean).join(' ') || 'The total for the day. Blank means not recorded.';
 };
@@ -58,6 +58,6 @@ const StepsFields = ({ form }) => {
   );
 };
 
-const StepsScreen = () => <EntryLogger logger={STEPS} title="Steps" Fields={StepsFields} />;
+const StepsScreen = () => <EntryLogger logger={STEPS} Fields={StepsFields} />;
 
 export default StepsScreen;

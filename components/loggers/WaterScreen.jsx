@@ -72,7 +72,7 @@ const WaterFields = ({ form }) => {
   );
 };
 
-const WaterScreen = () => <EntryLogger logger={WATER} title="Water" Fields={WaterFields} />;
+const WaterScreen = () => <EntryLogger logger={WATER} Fields={WaterFields} />;
 
 const styles = StyleSheet.create({
   presets: { flexDirection: largeText ? 'column' : 'row', gap: space.m },

@@ -1,11 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { countOf, details, formatKcal, formatSalt } from '../../model/basics/format.js';
+import { countOf, details, formatKcal } from '../../model/basics/format.js';
 import { amountText } from '../../model/meals/amounts.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { isParent } from '../../model/meals/tree.js';
 import { itemFigures } from '../../model/nutrition/itemFigures.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
+import { formatSalt } from '../../model/nutrition/saltWords.js';
 import { layout, type } from '../../styles/shared.js';
 import { colors, fontSize, largeText, space } from '../../styles/tokens.js';
 import { useSettings } from '../../viewmodel/settings/settings.js';

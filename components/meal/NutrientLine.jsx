@@ -1,12 +1,13 @@
 import { Text } from 'react-native';
-import { capitalise, details, formatGrams, formatSalt } from '../../model/basics/format.js';
+import { capitalise, details, formatGrams } from '../../model/basics/format.js';
+import { MAIN_NUTRIENTS, NUTRIENTS } from '../../model/basics/nutrients.js';
 import { summariseItems } from '../../model/meals/figures.js';
-import { NUTRIENTS } from '../../model/nutrition/totals.js';
+import { formatSalt } from '../../model/nutrition/saltWords.js';
 import { layout, type } from '../../styles/shared.js';
 import { space } from '../../styles/tokens.js';
 import { useSettings } from '../../viewmodel/settings/settings.js';
 
-const SHOWN = ['protein', 'carbs', 'fat', 'saltG'];
+const SHOWN = MAIN_NUTRIENTS.filter((key) => key !== 'kcal');
 
 /** The items' totals, under their rows. A total that lacks an item's value says "at least". */
 const NutrientLine = ({ items }) => {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Text, View } from 'react-native';
 import { fieldText, numberField } from '../../model/basics/numbers.js';
+import { MAIN_NUTRIENTS, MORE_NUTRIENTS } from '../../model/basics/nutrients.js';
 import { overrideNutrient, resetNutrients } from '../../model/meals/itemEdits.js';
 import { nutrientField, nutrientLimit } from '../../model/meals/label.js';
 import { itemFigures } from '../../model/nutrition/itemFigures.js';
@@ -11,7 +12,7 @@ import { changeItem } from '../../viewmodel/meal/itemActions.js';
 import { useSettings } from '../../viewmodel/settings/settings.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
-import { MAIN_NUTRIENTS, MORE_NUTRIENTS, grid, nutrientLabel } from './fieldGrid.js';
+import { grid, nutrientLabel } from './fieldGrid.js';
 import LiveNumber from './LiveNumber.jsx';
 
 const rounded = (value, decimals) => value && Number(value.toFixed(decimals));

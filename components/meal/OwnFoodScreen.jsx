@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
+import { NUTRIENT_KEYS } from '../../model/basics/nutrients.js';
 import { LabelForm } from '../../model/meals/label.js';
-import { NUTRIENT_KEYS } from '../../model/nutrition/totals.js';
 import { deleteOwnFood, saveOwnFood, typeOwnFood, useOwnFoodForm } from '../../viewmodel/meal/ownFoods.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';

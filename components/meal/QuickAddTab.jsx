@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { MAIN_NUTRIENTS, MORE_NUTRIENTS } from '../../model/basics/nutrients.js';
 import { BLANK_LABEL, LABEL_BASES, LabelForm } from '../../model/meals/label.js';
 import { hasTypedLabel } from '../../model/meals/quickAdd.js';
 import { addLabel, typeQuickAdd } from '../../viewmodel/meal/mealActions.js';
@@ -11,7 +12,7 @@ import Card from '../common/Card.jsx';
 import Choice from '../common/Choice.jsx';
 import FormField from '../common/FormField.jsx';
 import ToggleRow from '../common/ToggleRow.jsx';
-import { MAIN_NUTRIENTS, MORE_NUTRIENTS, grid } from './fieldGrid.js';
+import { grid } from './fieldGrid.js';
 import { GradeFields, NumberFields, NutrientFields } from './LabelFields.jsx';
 
 const AMOUNT_FIELDS = {

@@ -1,12 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { NUTRIENTS } from '../../model/nutrition/totals.js';
+import { NUTRIENTS } from '../../model/basics/nutrients.js';
 import { largeText, space } from '../../styles/tokens.js';
 
-export const MAIN_NUTRIENTS = ['kcal', 'protein', 'carbs', 'fat', 'saltG'];
-
-export const MORE_NUTRIENTS = ['sugar', 'satFat', 'fibre'];
-
-export const nutrientLabel = (key) => (key === 'kcal' ? 'kcal' : `${NUTRIENTS[key].name} g`);
+export const nutrientLabel = (key) => (key === 'kcal' ? 'kcal' : `${NUTRIENTS[key].name} ${NUTRIENTS[key].unit}`);
 
 export const grid = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },

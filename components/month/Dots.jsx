@@ -1,6 +1,6 @@
 import { Dimensions } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { CATEGORIES } from '../../model/basics/vocabulary.js';
+import { CATEGORIES } from '../../model/diary/logTypes.js';
 import { categoryColors, colors } from '../../styles/tokens.js';
 
 // On a narrow phone, smaller dots keep one day's apart from the next day's.

@@ -1,7 +1,8 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { formatMonth, monthOf } from '../../model/diary/calendar.js';
 import { LENSES } from '../../model/diary/lenses.js';
-import { CATEGORIES, DAY_STATUSES } from '../../model/basics/vocabulary.js';
+import { DAY_STATUSES } from '../../model/basics/vocabulary.js';
+import { CATEGORIES } from '../../model/diary/logTypes.js';
 import { layout, type } from '../../styles/shared.js';
 import { colors, fontSize, largeText, space, statusIcons } from '../../styles/tokens.js';
 import { useToday } from '../../viewmodel/common/today.js';

@@ -1,7 +1,7 @@
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { countOf } from '../../model/basics/format.js';
-import { CATEGORIES } from '../../model/basics/vocabulary.js';
+import { CATEGORIES } from '../../model/diary/logTypes.js';
 import { type } from '../../styles/shared.js';
 import { TARGET, categoryColors, colors, radius, space, tint } from '../../styles/tokens.js';
 import Touch from '../common/Touch.jsx';

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { WEEKDAYS } from '../../model/diary/calendar.js';
+import { CATEGORIES } from '../../model/diary/logTypes.js';
 import { describeWeekdays } from '../../model/diary/rhythm.js';
-import { CATEGORIES } from '../../model/basics/vocabulary.js';
 import { type } from '../../styles/shared.js';
 import { categoryColors, colors, largeText } from '../../styles/tokens.js';
 import Card from '../common/Card.jsx';

@@ -1,6 +1,7 @@
 import { UNKNOWN } from '../../model/basics/format.js';
 import { SLEEP_SHADE_HOURS } from '../../model/diary/lenses.js';
-import { CATEGORIES, ratingWord } from '../../model/basics/vocabulary.js';
+import { ratingWord } from '../../model/basics/vocabulary.js';
+import { CATEGORIES } from '../../model/diary/logTypes.js';
 import { GRADE_LABELS, gradeLabel } from '../../model/nutrition/mealGrade.js';
 import GradeBadge from '../common/GradeBadge.jsx';
 import Dots from './Dots.jsx';

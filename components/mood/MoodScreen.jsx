@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { choosePartOfDay } from '../../model/diary/forms/mood.js';
-import { CATEGORIES, PARTS_OF_DAY, ratingWord } from '../../model/basics/vocabulary.js';
+import { PARTS_OF_DAY, ratingWord } from '../../model/basics/vocabulary.js';
+import { CATEGORIES } from '../../model/diary/logTypes.js';
 import { categoryColors, space } from '../../styles/tokens.js';
 import { MOOD, useLoggedDay } from '../../viewmodel/loggers/loggers.js';
 import Choice from '../common/Choice.jsx';
@@ -57,7 +58,7 @@ const MoodFields = ({ form }) => {
   );
 };
 
-const MoodScreen = () => <EntryLogger logger={MOOD} title="Mood and energy" Fields={MoodFields} />;
+const MoodScreen = () => <EntryLogger logger={MOOD} Fields={MoodFields} />;
 
 const styles = StyleSheet.create({ marks: { width: 36, alignItems: 'center', gap: space.xs } });
 

@@ -1,5 +1,4 @@
 import { format } from 'date-fns/format';
-import { sodiumMg } from '../nutrition/salt.js';
 import { noonOf, shiftDate } from './dates.js';
 
 export const UNKNOWN = '—';
@@ -38,13 +37,6 @@ export const waterParts = (ml, waterUnit) =>
   waterUnit === 'oz' ? [formatNumber(ml == null ? null : ml / ML_PER_FL_OZ, 1), 'fl oz'] : [formatNumber(ml), 'ml'];
 
 export const formatWater = (ml, waterUnit) => waterParts(ml, waterUnit).join(' ');
-
-/** Takes an item's or a total's `saltG` and `saltEstimated`. */
-export const formatSalt = ({ saltG, saltEstimated }, saltUnit) => {
-  const amount =
-    saltUnit === 'sodium' ? `${formatNumber(sodiumMg(saltG))} mg` : `${formatNumber(saltG, saltG < 10 ? 2 : 1)} g`;
-  return saltEstimated ? `≈ ${amount}` : amount;
-};
 
 export const formatDate = (date, pattern) => format(noonOf(date), pattern);
 

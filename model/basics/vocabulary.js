@@ -8,16 +8,6 @@ export const PART_OF_DAY_STARTS = { morning: '05:00', afternoon: '12:00', evenin
 
 export const DAY_STATUSES = { open: 'Day open', done: 'Day done', rest: 'Rest day' };
 
-export const CATEGORIES = {
-  meals: 'Meals',
-  water: 'Water',
-  activity: 'Activity',
-  sleep: 'Sleep',
-  mood: 'Mood',
-  energy: 'Energy',
-  steps: 'Steps',
-};
-
 const RATING_WORDS = {
   mood: ['Very low', 'Low', 'Okay', 'Good', 'Great'],
   energy: ['Drained', 'Low', 'Steady', 'Lively', 'Full'],

@@ -1,9 +1,10 @@
+import { mapKeys } from '../basics/objects.js';
 import { unitGrams } from '../meals/amounts.js';
 import { leavesOf } from '../meals/tree.js';
 import { itemFigures } from '../nutrition/itemFigures.js';
 import { gradeMix } from '../nutrition/mealGrade.js';
 import { meanKnown, sumKnown, totalOf } from '../nutrition/totals.js';
-import { isPartial } from './days.js';
+import { CATEGORIES, LOG_TYPES, isPartial, kindOfCategory } from './logTypes.js';
 
 const valuesOf = (entries, field) => entries.map((entry) => entry[field]);
 
@@ -64,16 +65,13 @@ export const summariseDay = (day) => {
     },
     mood,
     energy,
-    steps: day.steps,
+    steps: day.steps[0]?.steps ?? null,
     logged: {
-      meals: day.meals.length > 0,
+      ...mapKeys(Object.keys(CATEGORIES), (category) => day[LOG_TYPES[kindOfCategory(category)].list].length > 0),
       water: loggedMl != null || mealMl != null,
-      activity: day.activities.length > 0,
-      sleep: day.sleep.length > 0,
       // A note alone is a mood entry, and leaves the day no less logged.
       mood: mood != null || day.moods.some((entry) => isPartial('mood', entry)),
       energy: energy != null,
-      steps: day.steps != null,
     },
   };
 };

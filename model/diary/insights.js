@@ -1,3 +1,5 @@
+import { MACROS, NUTRIENTS } from '../basics/nutrients.js';
+import { mapKeys } from '../basics/objects.js';
 import { FOOD_GROUPS } from '../foods/groups.js';
 import { leavesOf } from '../meals/tree.js';
 import { itemFigures } from '../nutrition/itemFigures.js';
@@ -11,12 +13,6 @@ import { INTENSITIES } from '../basics/vocabulary.js';
 export const SALT_REFERENCE_G = 6;
 
 export const FRUIT_VEG_PORTION_G = 80;
-
-const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9 };
-
-export const MACROS = Object.keys(KCAL_PER_GRAM);
-
-const mapKeys = (keys, valueOf) => Object.fromEntries(keys.map((key) => [key, valueOf(key)]));
 
 const leavesOfDay = (day) => day.meals.flatMap((meal) => leavesOf(meal.items));
 
@@ -54,7 +50,7 @@ const measuresOf = (day) => {
 /** Whole percentages of the three macronutrients' energy, which add up to 100; null unless all three are known. */
 export const macroSplit = (measures) => {
   if (MACROS.some((key) => measures[key].value == null)) return null;
-  const kcal = mapKeys(MACROS, (key) => measures[key].value * KCAL_PER_GRAM[key]);
+  const kcal = mapKeys(MACROS, (key) => measures[key].value * NUTRIENTS[key].kcalPerGram);
   const total = sumKnown(Object.values(kcal));
   if (total === 0) return null;
   const exact = mapKeys(MACROS, (key) => (kcal[key] / total) * 100);

@@ -1,6 +1,7 @@
 import { fold } from '../foods/text.js';
 import { summariseDay } from './daySummary.js';
-import { isPartial, timelineOf } from './days.js';
+import { timelineOf } from './days.js';
+import { isPartial } from './logTypes.js';
 
 // A view of the Journal is `{ show, terms }`: one of JOURNAL_SHOWS, and the words that a note must hold.
 

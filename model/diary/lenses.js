@@ -1,6 +1,7 @@
 import { describeGradeMix } from '../nutrition/gradeWords.js';
 import { formatDuration, formatNumber } from '../basics/format.js';
-import { CATEGORIES, ratingWord } from '../basics/vocabulary.js';
+import { ratingWord } from '../basics/vocabulary.js';
+import { CATEGORIES } from './logTypes.js';
 
 /** "Good", or "Very low to Great" for a day whose ratings differ. */
 export const describeRange = (track, { min, max }) =>

@@ -3,7 +3,8 @@ import { emptyDay } from './days.js';
 import { summariseDay } from './daySummary.js';
 import { listOf } from '../basics/format.js';
 import { LENSES } from './lenses.js';
-import { CATEGORIES, DAY_STATUSES } from '../basics/vocabulary.js';
+import { DAY_STATUSES } from '../basics/vocabulary.js';
+import { CATEGORIES } from './logTypes.js';
 
 /** A month's loaded days as `{ date, number, weekday, name, day, summary, categories }`, ready for any lens. */
 export const monthDays = (month, days) => {

@@ -1,7 +1,7 @@
 import { meanKnown, sumKnown } from '../nutrition/totals.js';
 import { summariseRatings } from './daySummary.js';
-import { isPartial } from './days.js';
 import { PARTS_OF_DAY } from '../basics/vocabulary.js';
+import { isPartial } from './logTypes.js';
 
 // Everything here reads one track, mood or energy, and never looks at the other's value.
 

@@ -1,6 +1,6 @@
 import { WEEKDAYS, weekdaysFrom } from './calendar.js';
 import { countOf } from '../basics/format.js';
-import { CATEGORIES } from '../basics/vocabulary.js';
+import { CATEGORIES } from './logTypes.js';
 
 /**
  * For each category, a mark for every day so far (`recorded`), their `count`, and the same by weekday.

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { fieldText, numberField, textField } from '../basics/numbers.js';
+import { MACROS, NUTRIENTS, NUTRIENT_KEYS } from '../basics/nutrients.js';
+import { mapKeys } from '../basics/objects.js';
 import { LIMITS } from '../basics/vocabulary.js';
 import { saltGrams, sodiumMg } from '../nutrition/salt.js';
-import { NUTRIENTS, NUTRIENT_KEYS, sumKnown, tidy } from '../nutrition/totals.js';
+import { sumKnown, tidy } from '../nutrition/totals.js';
 import { MAX_ITEM_GRAMS } from './amounts.js';
 
 // A nutrition label as people type it, for Quick add and for their own foods.
@@ -22,7 +24,7 @@ const GROUP_OF_CATEGORY = { beverage: 'drinks', alcohol: 'drinks', cheese: 'dair
 
 export const BLANK_LABEL = {
   name: '',
-  ...Object.fromEntries(NUTRIENT_KEYS.map((key) => [key, ''])),
+  ...mapKeys(NUTRIENT_KEYS, () => ''),
   basis: 'eaten',
   portionGrams: '',
   eatenGrams: '',
@@ -55,14 +57,17 @@ export const labelGrams = (label) =>
 const impossibleValues = (label) => {
   const grams = labelGrams(label);
   const problems = {};
-  if (label.fat != null && label.satFat > label.fat) problems.satFat = 'This is more than the fat.';
-  if (label.carbs != null && label.sugar > label.carbs) problems.sugar = 'This is more than the carbs.';
+  for (const [key, { partOf }] of Object.entries(NUTRIENTS)) {
+    if (label[partOf] != null && label[key] > label[partOf]) {
+      problems[key] = `This is more than the ${NUTRIENTS[partOf].name.toLowerCase()}.`;
+    }
+  }
   if (grams == null) return problems;
   const tooMuch = `This is more than ${grams} g can hold.`;
   for (const key of NUTRIENT_KEYS) {
     if (label[key] > (key === 'kcal' ? (grams * MAX_KCAL100) / 100 : grams)) problems[key] = tooMuch;
   }
-  if (sumKnown([label.protein, label.carbs, label.fat]) > (grams * MAX_MACROS100) / 100) {
+  if (sumKnown(MACROS.map((key) => label[key])) > (grams * MAX_MACROS100) / 100) {
     problems.fat ??= `Protein, carbs and fat add up to more than ${grams} g.`;
   }
   return problems;
@@ -83,7 +88,7 @@ const missingValues = (label) => {
 export const LabelForm = z
   .object({
     name: textField(LIMITS.name),
-    ...Object.fromEntries(NUTRIENT_KEYS.map((key) => [key, nutrientField(key)])),
+    ...mapKeys(NUTRIENT_KEYS, nutrientField),
     basis: z.enum(Object.keys(LABEL_BASES)),
     portionGrams: weightField,
     eatenGrams: weightField,
@@ -126,7 +131,7 @@ export const labelAsFood = (label, { id, now }) => {
 export const foodAsLabel = (food) => ({
   ...BLANK_LABEL,
   name: food.nameEn,
-  ...Object.fromEntries(NUTRIENT_KEYS.map((key) => [key, fieldText(food[NUTRIENTS[key].per100])])),
+  ...mapKeys(NUTRIENT_KEYS, (key) => fieldText(food[NUTRIENTS[key].per100])),
   saltG: fieldText(saltGrams(food.sodiumMg100)),
   basis: 'per100',
   portionGrams: fieldText(food.portions[0]?.grams),

@@ -1,14 +1,12 @@
+import { MAIN_NUTRIENTS } from '../basics/nutrients.js';
+import { mapKeys } from '../basics/objects.js';
 import { wordsKey } from '../foods/text.js';
 import { itemFigures } from '../nutrition/itemFigures.js';
 import { searchTextOf } from './pastSearch.js';
 import { isParent } from './tree.js';
 
 const NO_NUTRIENTS = {
-  kcal: null,
-  protein: null,
-  carbs: null,
-  fat: null,
-  saltG: null,
+  ...mapKeys(MAIN_NUTRIENTS, () => null),
   saltEstimated: false,
   overridden: false,
   grade: null,

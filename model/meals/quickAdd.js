@@ -1,5 +1,5 @@
+import { NUTRIENT_KEYS } from '../basics/nutrients.js';
 import { fold } from '../foods/text.js';
-import { NUTRIENT_KEYS } from '../nutrition/totals.js';
 import { scaleItem } from './amounts.js';
 import { overrideNutrient } from './itemEdits.js';
 import { blankItem, itemFromFood, weightAmount } from './items.js';

@@ -1,13 +1,9 @@
-import { GRADED_CATEGORIES, nutriScore } from './nutriScore.js';
+import { UNGRADED_CATEGORIES } from '../basics/foodCategories.js';
+import { nutriScore } from './nutriScore.js';
 import { saltGrams } from './salt.js';
 
 const KJ_PER_KCAL = 4.184;
 const GRADE_INPUTS = ['kcal100', 'sugar100', 'satFat100', 'sodiumMg100', 'fibre100', 'protein100'];
-
-/** Outside the scheme: drinks over 1.2% alcohol, foods that need no label, and supplements. */
-export const UNGRADED_CATEGORIES = ['alcohol', 'unlabelled', 'special'];
-
-export const FOOD_CATEGORIES = [...GRADED_CATEGORIES, ...UNGRADED_CATEGORIES];
 
 const notRated = (reason, missing = []) => ({ score: null, grade: null, reason, missing });
 

@@ -1,5 +1,5 @@
+import { NUTRIENTS } from '../basics/nutrients.js';
 import { generalScore, gradeLabel } from './mealGrade.js';
-import { NUTRIENTS } from './totals.js';
 
 /** "2 Super Healthy, 1 Not rated" */
 export const describeGradeMix = (mix) =>

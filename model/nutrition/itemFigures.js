@@ -1,7 +1,8 @@
+import { NUTRIENTS, NUTRIENT_KEYS } from '../basics/nutrients.js';
 import { defaultPortion } from '../foods/portions.js';
 import { gradeFood } from './foodGrade.js';
 import { saltGrams, sodiumMg } from './salt.js';
-import { NUTRIENTS, NUTRIENT_KEYS, tidy } from './totals.js';
+import { tidy } from './totals.js';
 
 const LIGHT_DRINK_KCAL100 = 20;
 

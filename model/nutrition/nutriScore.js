@@ -1,3 +1,5 @@
+import { GRADED_CATEGORIES } from '../basics/foodCategories.js';
+
 // The updated Nutri-Score algorithm (foods 2022, drinks 2023). A lower score is better.
 
 const FOOD_STEPS = {
@@ -33,8 +35,6 @@ const RULES = {
   fat: { ...GENERAL, gradeLimits: [-6, 2, 10, 18], proteinCutoff: 7 },
   beverage: { ...GENERAL, steps: DRINK_STEPS, gradeLimits: [-Infinity, 2, 6, 9], proteinCutoff: Infinity },
 };
-
-export const GRADED_CATEGORIES = [...Object.keys(RULES), 'water'];
 
 const NO_POINTS = { energy: 0, sugar: 0, satFat: 0, salt: 0, sweetener: 0, protein: 0, fibre: 0, fruitVeg: 0 };
 

@@ -1,16 +1,4 @@
-/** What an item can hold, with the food value that each comes from. Salt comes from sodium. */
-export const NUTRIENTS = {
-  kcal: { name: 'Energy', unit: 'kcal', per100: 'kcal100' },
-  protein: { name: 'Protein', unit: 'g', per100: 'protein100' },
-  carbs: { name: 'Carbs', unit: 'g', per100: 'carbs100' },
-  fat: { name: 'Fat', unit: 'g', per100: 'fat100' },
-  saltG: { name: 'Salt', unit: 'g', per100: 'sodiumMg100' },
-  sugar: { name: 'Sugars', unit: 'g', per100: 'sugar100' },
-  satFat: { name: 'Saturated fat', unit: 'g', per100: 'satFat100' },
-  fibre: { name: 'Fibre', unit: 'g', per100: 'fibre100' },
-};
-
-export const NUTRIENT_KEYS = Object.keys(NUTRIENTS);
+import { NUTRIENT_KEYS } from '../basics/nutrients.js';
 
 /** Removes floating-point noise, and nothing that anyone could measure. */
 export const tidy = (value) => (value == null ? null : Math.round(value * 1e6) / 1e6);

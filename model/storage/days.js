@@ -1,4 +1,5 @@
 import { groupIntoDays } from '../diary/days.js';
+import { LOG_TYPES } from '../diary/logTypes.js';
 import { mealsFromRows } from '../meals/mealRows.js';
 import { DRAFT_MEALS, mealSelections } from './meals.js';
 import { among } from './rowSql.js';
@@ -6,12 +7,10 @@ import { among } from './rowSql.js';
 const daySelections = (dates) => {
   const [onDates, parameters] = among('date', dates);
   return {
-    ...mealSelections(`${onDates} AND status = 'saved'`, parameters),
-    water: ['WaterEntry', onDates, parameters],
-    activities: ['ActivityEntry', onDates, parameters],
-    sleep: ['SleepEntry', onDates, parameters],
-    moods: ['MoodEntry', onDates, parameters],
-    steps: ['StepsEntry', onDates, parameters],
+    ...Object.fromEntries(
+      Object.values(LOG_TYPES).map(({ list, table, saved }) => [list, [table, `${onDates} AND ${saved}`, parameters]]),
+    ),
+    items: mealSelections(`${onDates} AND ${LOG_TYPES.meal.saved}`, parameters).items,
     statuses: ['DayStatus', onDates, parameters],
   };
 };

@@ -1,17 +1,12 @@
+import { PER_100_FIELDS } from '../basics/nutrients.js';
+
 const COLUMNS = [
   'id',
   'nameEn',
   'aliases',
   'group',
   'cuisine',
-  'kcal100',
-  'protein100',
-  'carbs100',
-  'sugar100',
-  'fat100',
-  'satFat100',
-  'fibre100',
-  'sodiumMg100',
+  ...PER_100_FIELDS,
   'fruitVegPct',
   'nutriGrade',
   'popularity',

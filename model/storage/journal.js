@@ -1,5 +1,7 @@
 import { journalRows, noteMatches } from '../diary/journal.js';
+import { LOG_TYPES } from '../diary/logTypes.js';
 import { loadDays } from './days.js';
+import { TABLES } from './tables.js';
 
 const JOURNAL_PAGE_DAYS = 7;
 
@@ -9,19 +11,12 @@ const AFTER_EVERY_DATE = '9999-99-99';
 /** The tables behind each view, with the condition on their rows. model/diary/journal.js picks the same entries. */
 const SOURCES = {
   all: {
-    Meal: "status = 'saved'",
-    WaterEntry: 'true',
-    ActivityEntry: 'true',
-    SleepEntry: 'true',
-    MoodEntry: 'true',
-    StepsEntry: 'true',
+    ...Object.fromEntries(Object.values(LOG_TYPES).map(({ table, saved }) => [table, saved])),
     DayStatus: "status != 'open'",
   },
   mood: { MoodEntry: '(mood IS NOT NULL OR energy IS NULL)' },
   energy: { MoodEntry: 'energy IS NOT NULL' },
 };
-
-const TABLES_WITH_NOTES = ['MoodEntry', 'ActivityEntry'];
 
 /** Each table's date index gives its own latest dates, so the cost follows `count` and not the diary's length. */
 const entryDates = async (session, sources, before, count) => {
@@ -64,7 +59,7 @@ const journalDates = async (session, { show, terms }, before, count) => {
   const sources = Object.entries(SOURCES[show]);
   if (terms.length === 0) return entryDates(session, sources, before, count);
   const dates = [];
-  for (const source of sources.filter(([table]) => TABLES_WITH_NOTES.includes(table))) {
+  for (const source of sources.filter(([table]) => 'note' in TABLES[table].schema.shape)) {
     dates.push(...(await matchingDates(session, source, terms, before, count)));
   }
   return [...new Set(dates)].sort().reverse().slice(0, count);

@@ -1,12 +1,9 @@
+import { LOG_TYPES } from '../diary/logTypes.js';
+
 // What a diary holds, counted the same way in a backup's tables and in the database, so that the two compare.
 
 const KINDS = [
-  { label: 'Meals', table: 'Meal', status: 'saved', dated: true },
-  { label: 'Water', table: 'WaterEntry', dated: true },
-  { label: 'Activities', table: 'ActivityEntry', dated: true },
-  { label: 'Sleep', table: 'SleepEntry', dated: true },
-  { label: 'Mood and energy', table: 'MoodEntry', dated: true },
-  { label: 'Steps', table: 'StepsEntry', dated: true },
+  ...Object.values(LOG_TYPES).map(({ counted, table, saved }) => ({ label: counted, table, saved, dated: true })),
   { label: 'Marked days', table: 'DayStatus', dated: true },
   { label: 'Recipes', table: 'Recipe' },
   { label: 'Own foods', table: 'OwnFood' },
@@ -27,17 +24,17 @@ const overviewOf = (tallies) => {
 
 export const overviewOfBackup = ({ tables }) =>
   overviewOf(
-    KINDS.map(({ table, status }) => {
-      const rows = status ? tables[table].filter((row) => row.status === status) : tables[table];
+    KINDS.map(({ table }) => {
+      const rows = tables[table].filter((row) => row.status !== 'draft');
       const dates = rows.map((row) => row.date).sort();
       return { count: rows.length, first: dates[0], last: dates.at(-1) };
     }),
   );
 
-const tallySql = ({ table, status, dated }, position) =>
+const tallySql = ({ table, saved = 'true', dated }, position) =>
   `SELECT ${position} AS position, count(*) AS count,
     ${dated ? 'min(date) AS first, max(date) AS last' : 'NULL, NULL'}
-    FROM ${table} ${status ? `WHERE status = '${status}'` : ''}`;
+    FROM ${table} WHERE ${saved}`;
 
 export const loadOverview = async (session) =>
   overviewOf(await session.query(`${KINDS.map(tallySql).join(' UNION ALL ')} ORDER BY position`));

@@ -1,14 +1,7 @@
 import { FeedbackOutbox, FormDraft, Settings } from '../basics/schemas/app.js';
-import {
-  ActivityEntry,
-  DayStatus,
-  MoodEntry,
-  SavedActivity,
-  SleepEntry,
-  StepsEntry,
-  WaterEntry,
-} from '../basics/schemas/entries.js';
-import { FoodLink, Meal, MealItem, OwnFood, Recipe } from '../basics/schemas/meals.js';
+import { DayStatus, SavedActivity } from '../basics/schemas/entries.js';
+import { FoodLink, MealItem, OwnFood, Recipe } from '../basics/schemas/meals.js';
+import { LOG_TYPES } from '../diary/logTypes.js';
 
 const typeOf = (field) => (field.def.innerType ? typeOf(field.def.innerType) : field.def.type);
 
@@ -20,17 +13,12 @@ const table = (schema, key = 'id') => ({
 
 /** Every table of the person's own, parents before children. This is also what a backup holds. */
 export const TABLES = {
-  Meal: table(Meal),
+  ...Object.fromEntries(Object.values(LOG_TYPES).map((type) => [type.table, table(type.schema, type.key)])),
   MealItem: table(MealItem),
   Recipe: table(Recipe),
   OwnFood: table(OwnFood),
   FoodLink: table(FoodLink, 'words'),
-  ActivityEntry: table(ActivityEntry),
   SavedActivity: table(SavedActivity),
-  WaterEntry: table(WaterEntry),
-  SleepEntry: table(SleepEntry),
-  MoodEntry: table(MoodEntry),
-  StepsEntry: table(StepsEntry, 'date'),
   DayStatus: table(DayStatus, 'date'),
   Settings: table(Settings),
   FeedbackOutbox: table(FeedbackOutbox),

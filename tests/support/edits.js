@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { NUTRIENT_KEYS } from '../../model/basics/nutrients.js';
 import { canScale, setQuantity, setUnit, unitsFor } from '../../model/meals/amounts.js';
 import { addItems, combineItems, editItem, removeItem, scaleDraft, takeApart } from '../../model/meals/draft.js';
 import {
@@ -12,7 +13,6 @@ import {
 } from '../../model/meals/itemEdits.js';
 import { blankItem, itemFromFood } from '../../model/meals/items.js';
 import { allItems, siblingsOf } from '../../model/meals/tree.js';
-import { NUTRIENT_KEYS } from '../../model/nutrition/totals.js';
 import { describeInto, draftOf, newId, testContext } from './diary.js';
 import { anyFood } from './items.js';
 

@@ -1,7 +1,7 @@
+import { FOOD_CATEGORIES } from '../../model/basics/foodCategories.js';
 import { LANGUAGES } from '../../model/foods/names.js';
 import { FOOD_GROUPS } from '../../model/foods/groups.js';
 import { HOUSEHOLD_UNITS } from '../../model/foods/units.js';
-import { FOOD_CATEGORIES } from '../../model/nutrition/foodGrade.js';
 import { readCurationRows, splitList, splitWeights } from './curationFiles.js';
 import { distinctNames } from './names.js';
 

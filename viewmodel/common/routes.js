@@ -1,15 +1,8 @@
-// Every logger takes `{ date, entryId? }`; without an id it starts a new entry.
-export const LOGGER_ROUTES = {
-  meal: 'MealLogger',
-  water: 'Water',
-  activity: 'Activity',
-  sleep: 'Sleep',
-  mood: 'Mood',
-  steps: 'Steps',
-};
+import { LOG_TYPES } from '../../model/diary/logTypes.js';
 
+// Every logger takes `{ date, entryId? }`; without an id it starts a new entry.
 export const openEntry = (navigation, kind, entry) =>
-  navigation.navigate(LOGGER_ROUTES[kind], { date: entry.date, entryId: entry.id });
+  navigation.navigate(LOG_TYPES[kind].route, { date: entry.date, entryId: entry.id });
 
 /** Closes every logger and shows a date's Day view in the Home tab, with that meal in sight. */
 export const leaveToDay = (navigation, date, mealId) =>

@@ -5,40 +5,39 @@ import { moodForm, moodSubject } from '../../model/diary/forms/mood.js';
 import { sleepForm } from '../../model/diary/forms/sleep.js';
 import { stepsForm } from '../../model/diary/forms/steps.js';
 import { waterForm } from '../../model/diary/forms/water.js';
+import { LOG_TYPES } from '../../model/diary/logTypes.js';
 import { loadRegulars, saveActivity } from '../../model/storage/activities.js';
 import { changeSettings } from '../../model/storage/settings.js';
 import { saveSteps } from '../../model/storage/steps.js';
 import { dayQuery } from '../day/day.js';
 import { perform } from '../common/diary.js';
 import { diaryQuery } from '../common/queries.js';
-import { LOGGER_ROUTES } from '../common/routes.js';
 import { useStored } from '../common/useStored.js';
 
-// A logger is a form with its route, its table, its words, and `store(session, row, values, opened)`.
+// A logger is a log type with its form, its words, and `store(session, row, values, opened)`.
 // `keyedByDate` is for one entry a day, `addsAtOnce` for buttons that save without the form, and `clears` tells
 // when saving removes the entry.
 
-const logger = (kind, table, form, own) => ({
+const logger = (kind, form, own) => ({
+  ...LOG_TYPES[kind],
   kind,
-  route: LOGGER_ROUTES[kind],
-  table,
   form,
   subject: () => kind,
   deleted: `${capitalise(kind)} entry deleted`,
-  store: (session, row) => session.put(table, [row]),
+  store: (session, row) => session.put(LOG_TYPES[kind].table, [row]),
   ...own,
 });
 
-export const WATER = logger('water', 'WaterEntry', waterForm, { blankProblem: 'Enter an amount.', addsAtOnce: true });
+export const WATER = logger('water', waterForm, { blankProblem: 'Enter an amount.', addsAtOnce: true });
 
-export const ACTIVITY = logger('activity', 'ActivityEntry', activityForm, {
+export const ACTIVITY = logger('activity', activityForm, {
   blankProblem: 'Fill in any one field.',
   store: (session, row, { regular }) => saveActivity(session, row, { newRegularId: regular ? newId() : null }),
 });
 
-export const SLEEP = logger('sleep', 'SleepEntry', sleepForm, { blankProblem: 'Fill in any one field.' });
+export const SLEEP = logger('sleep', sleepForm, { blankProblem: 'Fill in any one field.' });
 
-export const STEPS = logger('steps', 'StepsEntry', stepsForm, {
+export const STEPS = logger('steps', stepsForm, {
   keyedByDate: true,
   clears: (row, { entry }) => entry != null && row.steps == null,
   blankProblem: 'Enter a number of steps, or change the goal.',
@@ -49,7 +48,7 @@ export const STEPS = logger('steps', 'StepsEntry', stepsForm, {
   },
 });
 
-export const MOOD = logger('mood', 'MoodEntry', moodForm, {
+export const MOOD = logger('mood', moodForm, {
   blankProblem: 'Choose a rating or write a note.',
   subject: moodSubject,
   deleted: 'Entry deleted',

@@ -3,6 +3,7 @@ import { dateOf } from '../../model/basics/dates.js';
 import { formatWater, inDayPhrase } from '../../model/basics/format.js';
 import { OFFERED, activitiesToOffer, mealsToOffer, waterToOffer } from '../../model/diary/logAgain.js';
 import { SLOTS } from '../../model/basics/vocabulary.js';
+import { LOG_TYPES } from '../../model/diary/logTypes.js';
 import { mealTitle } from '../../model/meals/figures.js';
 import { changesBetween } from '../../model/meals/recipeDifference.js';
 import { scaleItems } from '../../model/meals/recipes.js';
@@ -13,7 +14,6 @@ import { perform } from '../common/diary.js';
 import { usePersonalFoods } from '../meal/foods.js';
 import { rewordNotice } from '../common/notice.js';
 import { diaryQuery } from '../common/queries.js';
-import { LOGGER_ROUTES } from '../common/routes.js';
 import { useSettings } from '../settings/settings.js';
 import { startDraft } from '../meal/useOpenMeal.js';
 import { useStored } from '../common/useStored.js';
@@ -33,11 +33,11 @@ const reuseOf = ({ kind, entry }) => ({ [kind === 'recipe' ? 'reuseRecipeId' : '
 export const openInLogger = (navigation, offer, date) => {
   const { type, intensity, minutes, savedActivityId, ml } = offer.entry;
   if (offer.kind === 'activity') {
-    navigation.navigate(LOGGER_ROUTES.activity, { date, prefill: { type, intensity, minutes, savedActivityId } });
+    navigation.navigate(LOG_TYPES.activity.route, { date, prefill: { type, intensity, minutes, savedActivityId } });
   } else if (offer.kind === 'water') {
-    navigation.navigate(LOGGER_ROUTES.water, { date, prefill: { ml } });
+    navigation.navigate(LOG_TYPES.water.route, { date, prefill: { ml } });
   } else {
-    navigation.navigate(LOGGER_ROUTES.meal, { date, ...reuseOf(offer) });
+    navigation.navigate(LOG_TYPES.meal.route, { date, ...reuseOf(offer) });
   }
 };
 

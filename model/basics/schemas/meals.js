@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { FOOD_CATEGORIES } from '../../nutrition/foodGrade.js';
+import { FOOD_CATEGORIES } from '../foodCategories.js';
+import { MAIN_NUTRIENTS, NUTRIENT_KEYS, PER_100_FIELDS } from '../nutrients.js';
+import { mapKeys } from '../objects.js';
 import { SLOTS } from '../vocabulary.js';
 import { amount, date, flag, id, oneOf, optional, stamp, text, typedFields } from './fields.js';
 
@@ -11,15 +13,8 @@ const foodValues = {
   category: z.enum(FOOD_CATEGORIES),
   sweetener: flag,
   fruitVegPct: optional(amount.max(100)),
-  kcal100: known,
+  ...mapKeys(PER_100_FIELDS, () => known),
   kj100: known,
-  protein100: known,
-  carbs100: known,
-  sugar100: known,
-  fat100: known,
-  satFat100: known,
-  fibre100: known,
-  sodiumMg100: known,
   estimatedSodiumMg100: known,
   density: known,
   portions: z.array(z.object({ unit: text, grams: amount })),
@@ -47,27 +42,14 @@ const Item = z.object({
   quantity: known,
   unit: optional(text),
   grams: known,
-  overrides: z.object({
-    kcal: override,
-    protein: override,
-    carbs: override,
-    fat: override,
-    saltG: override,
-    sugar: override,
-    satFat: override,
-    fibre: override,
-  }),
+  overrides: z.object(mapKeys(NUTRIENT_KEYS, () => override)),
   amountAssumed: flag,
   linkUnsure: flag,
   linkChosen: flag,
   phraseKey: optional(text),
   touched: flag,
   fromRecipe: flag,
-  kcal: known,
-  protein: known,
-  carbs: known,
-  fat: known,
-  saltG: known,
+  ...mapKeys(MAIN_NUTRIENTS, () => known),
   saltEstimated: flag,
   overridden: flag,
   grade: optional(z.enum(['A', 'B', 'C', 'D', 'E'])),

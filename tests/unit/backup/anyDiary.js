@@ -1,6 +1,5 @@
 import fc from 'fast-check';
-import { UNGRADED_CATEGORIES } from '../../../model/nutrition/foodGrade.js';
-import { GRADED_CATEGORIES } from '../../../model/nutrition/nutriScore.js';
+import { GRADED_CATEGORIES, UNGRADED_CATEGORIES } from '../../../model/basics/foodCategories.js';
 import { TABLES } from '../../../model/storage/tables.js';
 
 // Rows are drawn from the schemas themselves, so a new table or column is covered without being named here.

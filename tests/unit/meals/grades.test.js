@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { formatSalt } from '../../../model/basics/format.js';
 import { summariseItems } from '../../../model/meals/figures.js';
 import { overrideNutrient } from '../../../model/meals/itemEdits.js';
 import { blankItem, itemFromFood, weightAmount } from '../../../model/meals/items.js';
 import { gradeBasis, itemMovers, mainReason, notRatedReason } from '../../../model/nutrition/gradeWords.js';
 import { itemFigures } from '../../../model/nutrition/itemFigures.js';
 import { gradeMix, mealGrade } from '../../../model/nutrition/mealGrade.js';
+import { formatSalt } from '../../../model/nutrition/saltWords.js';
 import { draftOf, testContext } from '../../support/diary.js';
 import { anyFood, foodNamed, madeUpItem } from '../../support/items.js';
 
