@@ -11,6 +11,9 @@ export const MIN_QUANTITY = 0.01;
 
 const MAX_UNWEIGHED_QUANTITY = 100;
 
+/** An amount that the person gave leaves nothing assumed and no doubt. */
+export const STATED_AMOUNT = { amountAssumed: false, amountUnsure: false };
+
 const times = (value, factor) => (value == null ? null : tidy(value * factor));
 
 export const gramsOf = (item) => sumKnown(leavesOf([item]).map((leaf) => leaf.grams));
@@ -53,7 +56,7 @@ export const scaleItem = (item, factor) => {
     ...countable,
     quantity: times(countable.quantity, factor),
     grams: times(countable.grams, factor),
-    amountAssumed: false,
+    ...STATED_AMOUNT,
     children: item.children.map((child) => scaleItem(child, factor)),
   };
 };
@@ -71,13 +74,13 @@ export const setQuantity = (item, quantity) => {
   const scalable = present > 0 || isParent(item) || Object.keys(item.overrides).length > 0;
   if (scalable) return { ...scaleItem(item, quantity / (present || 1)), quantity: tidy(quantity) };
   const unit = item.unit ?? 'serving';
-  return withAmountOnly(item, { quantity, unit, grams: times(unitGrams(item, unit), quantity), amountAssumed: false });
+  return withAmountOnly(item, { quantity, unit, grams: times(unitGrams(item, unit), quantity), ...STATED_AMOUNT });
 };
 
 /** The first weight that is typed for typed values says what they were for, and does not scale them. */
 export const typeQuantity = (item, quantity) =>
   !item.food && !isParent(item) && item.amountAssumed && isMeasure(item.unit)
-    ? withAmountOnly(item, { quantity, grams: times(unitGrams(item, item.unit), quantity), amountAssumed: false })
+    ? withAmountOnly(item, { quantity, grams: times(unitGrams(item, item.unit), quantity), ...STATED_AMOUNT })
     : setQuantity(item, quantity);
 
 const scaleToGrams = (item, grams, amount) => ({ ...scaleItem(item, grams / gramsOf(item)), ...amount });
@@ -86,8 +89,9 @@ const scaleToGrams = (item, grams, amount) => ({ ...scaleItem(item, grams / gram
  * To or from a weight or volume, the amount eaten stays and is counted anew: 2 pieces become 100 g, never 2 g.
  * Between portions the count stays: 2 slices become 2 cups.
  */
-export const setUnit = (item, unit) => {
-  if (unit === item.unit) return item;
+export const setUnit = (before, unit) => {
+  if (unit === before.unit) return before;
+  const item = { ...before, amountUnsure: false };
   const grams = gramsOf(item);
   const perUnit = unitGrams(item, unit);
   if (perUnit == null) return withAmountOnly(item, { quantity: 1, unit });

@@ -30,6 +30,7 @@ export const newDraft = ({ id, date, now, loggedSlots = [] }) => ({
   editsMealId: null,
   editsRecipeId: null,
   recipeFields: null,
+  startedFrom: null,
   createdAt: now.toISOString(),
   updatedAt: now.toISOString(),
   items: [],

@@ -18,6 +18,7 @@ export const blankItem = (id, label) => ({
   grams: null,
   overrides: {},
   amountAssumed: false,
+  amountUnsure: false,
   linkUnsure: false,
   linkChosen: false,
   phraseKey: null,

@@ -4,7 +4,7 @@ import { numberField, textField } from '../basics/numbers.js';
 import { LIMITS } from '../basics/vocabulary.js';
 import { wordsKey } from '../foods/text.js';
 import { sumKnown, tidy } from '../nutrition/totals.js';
-import { gramsOf, scaleItem } from './amounts.js';
+import { STATED_AMOUNT, gramsOf, scaleItem } from './amounts.js';
 import { itemRows, itemsFromRows } from './mealRows.js';
 import { ownFoodAsFood } from './ownFoods.js';
 import { mapItems } from './tree.js';
@@ -23,7 +23,7 @@ export const freshItems = (items, newId) =>
 
 /** Keeping items as a recipe settles what was assumed about them. */
 export const settledItems = (items, newId) =>
-  mapItems(freshItems(items, newId), () => ({ amountAssumed: false, linkUnsure: false, fromRecipe: false }));
+  mapItems(freshItems(items, newId), () => ({ ...STATED_AMOUNT, linkUnsure: false, fromRecipe: false }));
 
 const rawGrams = (items) => sumKnown(items.map(gramsOf));
 

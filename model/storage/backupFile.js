@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { formatNumber } from '../basics/format.js';
+import { mapKeys } from '../basics/objects.js';
 import { stamp } from '../basics/schemas/fields.js';
 import { findTreeProblem } from '../meals/itemRowRules.js';
+import { upgradeTables } from './migrations.js';
 import { wellFormedJson } from './rowSql.js';
 import { SCHEMA_VERSION } from './store.js';
 import { TABLES } from './tables.js';
@@ -101,7 +103,8 @@ export const readBackup = (text) => {
   checkVersion(schemaVersion);
   if (!stamp.safeParse(exportedAt).success) throw invalid('It has no valid exportedAt.');
   if (!isRecord(file.tables)) throw invalid('It has no tables.');
-  const tables = Object.fromEntries(Object.keys(TABLES).map((table) => [table, readRows(table, file.tables[table])]));
+  const upgraded = upgradeTables(file.tables, schemaVersion);
+  const tables = mapKeys(Object.keys(TABLES), (table) => readRows(table, upgraded[table]));
   const unknown = Object.keys(file.tables).find((table) => !Object.hasOwn(TABLES, table));
   if (unknown != null) throw invalid(`It has the unknown table ${quoted(unknown)}.`);
   checkReferences(tables);

@@ -1,3 +1,5 @@
+import { mapKeys } from '../basics/objects.js';
+
 const VERSION_1 = `
 CREATE TABLE Food (
   id TEXT PRIMARY KEY, nameEn TEXT NOT NULL, aliases TEXT NOT NULL, "group" TEXT NOT NULL, cuisine TEXT,
@@ -92,5 +94,25 @@ CREATE TABLE FormDraft (
   updatedAt TEXT NOT NULL
 )`;
 
-/** Migration n takes a database from version n - 1 to n. A released one is never edited: add the next. */
-export const MIGRATIONS = [VERSION_1];
+const VERSION_2 = [
+  'ALTER TABLE MealItem ADD COLUMN amountUnsure INTEGER NOT NULL DEFAULT 0',
+  `UPDATE Recipe SET items = (
+    SELECT json_group_array(json_set(value, '$.amountUnsure', json('false'))) FROM json_each(Recipe.items))`,
+  'ALTER TABLE Meal ADD COLUMN startedFrom TEXT',
+  'ALTER TABLE FormDraft ADD COLUMN startedFrom TEXT',
+];
+
+/** Migration n is the steps from version n - 1 to n. A released one is never edited: add the next. */
+export const MIGRATIONS = [[VERSION_1], VERSION_2];
+
+/**
+ * A backup's tables as the present version has them: one that a later migration creates starts empty.
+ * A field that came later needs no step here, since its schema gives the default.
+ */
+export const upgradeTables = (tables, version, migrations = MIGRATIONS) => {
+  const created = migrations
+    .slice(version)
+    .flat()
+    .flatMap((sql) => [...sql.matchAll(/CREATE TABLE (\w+)/g)].map(([, table]) => table));
+  return { ...mapKeys(created, () => []), ...tables };
+};

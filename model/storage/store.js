@@ -27,7 +27,9 @@ const migrate = async (db) => {
   }
   await db.execAsync(PRAGMAS);
   for (let version = stored + 1; version <= SCHEMA_VERSION; version++) {
-    await inTransaction(db, () => db.execAsync(`${MIGRATIONS[version - 1]}; PRAGMA user_version = ${version}`));
+    await inTransaction(db, async () => {
+      for (const sql of [...MIGRATIONS[version - 1], `PRAGMA user_version = ${version}`]) await db.execAsync(sql);
+    });
   }
 };
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../vocabulary.js';
-import { amount, date, flag, id, optional, rating, stamp, text, typedFields } from './fields.js';
+import { amount, date, flag, id, optional, rating, stamp, startedFrom, text, typedFields } from './fields.js';
 
 export const Settings = z.object({
   id: z.literal(1).default(1),
@@ -35,5 +35,6 @@ export const FormDraft = z.object({
   date,
   entryId: optional(id),
   fields: typedFields,
+  startedFrom,
   updatedAt: stamp,
 });

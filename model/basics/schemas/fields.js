@@ -21,3 +21,6 @@ export const text = z.string();
 
 /** A half-written form's fields, as they were typed. */
 export const typedFields = z.record(text, z.union([text, z.number(), z.boolean(), z.null()]));
+
+/** In a draft of changes: what was saved when they began, as text that is only ever compared. */
+export const startedFrom = optional(text);

@@ -3,7 +3,7 @@ import { FOOD_CATEGORIES } from '../foodCategories.js';
 import { MAIN_NUTRIENTS, NUTRIENT_KEYS, PER_100_FIELDS } from '../nutrients.js';
 import { mapKeys } from '../objects.js';
 import { SLOTS } from '../vocabulary.js';
-import { amount, date, flag, id, oneOf, optional, stamp, text, typedFields } from './fields.js';
+import { amount, date, flag, id, oneOf, optional, stamp, startedFrom, text, typedFields } from './fields.js';
 
 const known = optional(amount);
 
@@ -44,6 +44,7 @@ const Item = z.object({
   grams: known,
   overrides: z.object(mapKeys(NUTRIENT_KEYS, () => override)),
   amountAssumed: flag,
+  amountUnsure: flag,
   linkUnsure: flag,
   linkChosen: flag,
   phraseKey: optional(text),
@@ -73,6 +74,7 @@ export const Meal = z.object({
   editsMealId: optional(id),
   editsRecipeId: optional(id),
   recipeFields: optional(typedFields),
+  startedFrom,
   signature: optional(text),
   searchText: optional(text),
   createdAt: stamp,

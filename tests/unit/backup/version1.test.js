@@ -1,43 +1,83 @@
 // The fixtures are what version 1 stored. They are never regenerated: every later release must open them whole.
 import assert from 'node:assert/strict';
-import { copyFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { spawnSync } from 'node:child_process';
+import { copyFileSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { mapKeys } from '../../../model/basics/objects.js';
 import { summariseDay } from '../../../model/diary/daySummary.js';
-import { exportBackup, restoreBackup } from '../../../model/storage/backup.js';
+import { restoreBackup } from '../../../model/storage/backup.js';
 import { readBackup } from '../../../model/storage/backupFile.js';
-import { loadDay } from '../../../model/storage/days.js';
+import { loadDay, loadDays } from '../../../model/storage/days.js';
+import { MIGRATIONS, upgradeTables } from '../../../model/storage/migrations.js';
 import { openStore } from '../../../model/storage/store.js';
 import { openSqlite } from '../../../tools/lib/sqlite.js';
+import { scratchPath, tablesIn } from './diaries.js';
 
 const fixture = (name) => new URL(`../../fixtures/${name}`, import.meta.url);
 const BACKUP = readFileSync(fixture('version1.json'), 'utf8');
 
+// What the release of version 1 worked out for each day of the fixtures.
+const DAYS = JSON.parse(readFileSync(fixture('version1-days.json'), 'utf8'));
+
+/** A later version may add fields, but loses none. */
+const fieldsAsIn = (given, value) => {
+  if (typeof given !== 'object' || given === null || value == null) return value;
+  if (Array.isArray(given)) return value.map((part, index) => fieldsAsIn(given[index], part));
+  return mapKeys(Object.keys(given), (field) => fieldsAsIn(given[field], value[field]));
+};
+
 const assertWhole = async (store) => {
-  const { tables } = readBackup((await exportBackup(store, '2027-01-06T12:00:00Z')).join(''));
-  for (const [table, rows] of Object.entries(JSON.parse(BACKUP).tables)) {
-    // A later version may add fields, but loses none.
-    const kept = tables[table].map((row, index) =>
-      Object.fromEntries(Object.keys(rows[index]).map((field) => [field, row[field]])),
-    );
-    assert.deepEqual(kept, rows, table);
-  }
+  const tables = await tablesIn(store);
+  const released = JSON.parse(BACKUP).tables;
+  assert.deepEqual(fieldsAsIn(released, tables), released);
+  const items = [...tables.MealItem, ...tables.Recipe.flatMap((recipe) => recipe.items)];
+  assert.ok(items.every((item) => item.amountUnsure === false));
+  const days = await store.read((session) =>
+    loadDays(
+      session,
+      DAYS.map((day) => day.date),
+    ),
+  );
+  assert.deepEqual(fieldsAsIn(DAYS, days.map(summariseDay)), DAYS);
   const { meals, water, sleep, steps, mood } = summariseDay(
     await store.read((session) => loadDay(session, '2027-01-05')),
   );
   assert.deepEqual([meals.total.kcal, water.ml, sleep.minutes, steps, mood.mean], [1621, 1830, 386, 8804, 4]);
 };
 
-test('a version 1 database opens whole', async (context) => {
-  const folder = mkdtempSync(join(tmpdir(), 'version1-'));
-  copyFileSync(fixture('version1.db'), join(folder, 'diary.db'));
-  const db = openSqlite(join(folder, 'diary.db'));
-  context.after(async () => {
-    await db.closeAsync();
-    rmSync(folder, { recursive: true });
-  });
+const copyOfFixture = (context) => {
+  const path = scratchPath(context);
+  copyFileSync(fixture('version1.db'), path);
+  return path;
+};
+
+const assertOpensWhole = async (path) => {
+  const db = openSqlite(path);
   await assertWhole(await openStore(db));
+  await db.closeAsync();
+};
+
+test('a version 1 database opens whole', (context) => assertOpensWhole(copyOfFixture(context)));
+
+test('a kill after any step of the upgrade loses nothing', async (context) => {
+  const program = fileURLToPath(new URL('./killedUpgrade.js', import.meta.url));
+  let step = 1;
+  for (; ; step++) {
+    const path = copyOfFixture(context);
+    const { signal, status } = spawnSync(process.execPath, [program, path, String(step)], { stdio: 'inherit' });
+    if (status === 0) break;
+    assert.equal(signal, 'SIGKILL');
+    await assertOpensWhole(path);
+  }
+  assert.ok(step > MIGRATIONS.slice(1).flat().length);
+  context.diagnostic(`${step - 1} kills`);
+});
+
+test('a table that a later version adds starts empty in an older backup, and in no other', () => {
+  const migrations = [...MIGRATIONS, ['CREATE TABLE Pantry (id TEXT PRIMARY KEY)']];
+  assert.deepEqual(upgradeTables({ Meal: [1] }, 1, migrations).Pantry, []);
+  assert.deepEqual(upgradeTables({ Meal: [1] }, migrations.length, migrations), { Meal: [1] });
 });
 
 test('a version 1 backup restores whole', async () => {

@@ -14,6 +14,7 @@ import {
 import { blankItem } from '../../../model/meals/items.js';
 import { BLANK_LABEL, LabelForm } from '../../../model/meals/label.js';
 import { quickAddItem } from '../../../model/meals/quickAdd.js';
+import { settledItems } from '../../../model/meals/recipes.js';
 import { itemFigures } from '../../../model/nutrition/itemFigures.js';
 import { loadMeal, saveDraft } from '../../../model/storage/meals.js';
 import { openStore } from '../../../model/storage/store.js';
@@ -195,4 +196,18 @@ test('negative or impossible label values are named', () => {
   assert.match(problems({ kcal: '1700', basis: 'per100' }).kcal, /more than 100 g can hold/);
   assert.match(problems({ fat: '2', satFat: '3' }).satFat, /more than the fat/);
   assert.match(problems({ name: 'Bar', keep: true }).eatenGrams, /needs a weight/);
+});
+
+test('any edit of an amount, and keeping it in a recipe, settles the doubt about it', () => {
+  const unsure = { ...itemOf('2 eggs'), amountUnsure: true };
+  const unweighed = { ...blankItem('a', 'Stew'), amountUnsure: true };
+  const edited = [
+    setQuantity(unsure, 3),
+    typeQuantity(unsure, 2),
+    setUnit(unsure, 'g'),
+    setQuantity(unweighed, 2),
+    ...settledItems([unsure], newId),
+  ];
+  assert.ok(edited.every((item) => item.amountUnsure === false));
+  assert.equal(overrideNutrient(unsure, 'kcal', 90).amountUnsure, true);
 });
