@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens, screensEnabled } from 'react-native-screens';
 import Icon from './components/common/Icon.jsx';
+import QuestionHost from './components/common/QuestionHost.jsx';
 import ScreenBoundary from './components/common/ScreenBoundary.jsx';
 import DayScreen from './components/day/DayScreen.jsx';
 import FeedbackHost from './components/feedback/FeedbackHost.jsx';
@@ -136,6 +137,7 @@ const RootTabs = () => (
   <NavigationContainer ref={navigationRef} theme={THEME} documentTitle={{ enabled: false }}>
     {stackOf({ Tabs, ...OVER_TABS }, { id: 'Root', screenLayout: asNewTask })}
     <FeedbackHost />
+    <QuestionHost />
   </NavigationContainer>
 );
 

@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { dayName, details } from '../../model/basics/format.js';
 import { SLOTS } from '../../model/basics/vocabulary.js';
+import { LOG_TYPES } from '../../model/diary/logTypes.js';
+import { draftKey } from '../../model/meals/draft.js';
 import { mealTitle } from '../../model/meals/figures.js';
 import { colors } from '../../styles/tokens.js';
-import { discardFormDraft } from '../../viewmodel/day/day.js';
-import { discardMealDraft } from '../../viewmodel/meal/mealDraft.js';
+import { discardFormDraft, discardMealDraft } from '../../viewmodel/day/day.js';
 import { useToday } from '../../viewmodel/common/today.js';
 import Card from '../common/Card.jsx';
 import IconButton from '../common/IconButton.jsx';
 import ListRow from '../common/ListRow.jsx';
 
 const PREVIEW_LENGTH = 80;
-const FORM_TITLES = { Mood: 'Mood and energy', OwnFood: 'My food' };
+const FORM_TITLES = {
+  ...Object.fromEntries(Object.values(LOG_TYPES).map(({ route, title }) => [route, title])),
+  OwnFood: 'My food',
+};
 
 const mealRow = (draft) => ({
   id: draft.id,
@@ -19,8 +23,8 @@ const mealRow = (draft) => ({
   title: draft.editsMealId ? `Changes to ${SLOTS[draft.slot].toLowerCase()}` : SLOTS[draft.slot],
   preview: (mealTitle(draft.items) || draft.sourceText || '').slice(0, PREVIEW_LENGTH),
   route: 'MealLogger',
-  params: { date: draft.date, draftId: draft.id },
-  discard: discardMealDraft,
+  params: { date: draft.date, draftId: draftKey(draft) },
+  discard: () => discardMealDraft(draft),
 });
 
 const recipeRow = (draft) => ({
@@ -28,16 +32,16 @@ const recipeRow = (draft) => ({
   date: null,
   title: draft.recipeFields?.name || 'Recipe',
   route: 'RecipeEditor',
-  params: { asRecipe: true, draftId: draft.id },
+  params: { asRecipe: true, draftId: draftKey(draft) },
 });
 
-const formRow = ({ id, date, form, entryId }) => ({
-  id,
-  date,
-  title: FORM_TITLES[form] ?? form,
-  route: form,
-  params: { date, entryId: entryId ?? undefined },
-  discard: discardFormDraft,
+const formRow = (draft) => ({
+  id: draft.id,
+  date: draft.date,
+  title: FORM_TITLES[draft.form] ?? draft.form,
+  route: draft.form,
+  params: { date: draft.date, entryId: draft.entryId ?? undefined },
+  discard: () => discardFormDraft(draft),
 });
 
 /** Drafts to resume or discard. They count in no total. */
@@ -65,7 +69,7 @@ const UnfinishedList = ({ mealDrafts, formDrafts = [], onResume }) => {
               size={20}
               color={colors.muted}
               label={`Discard unfinished ${row.title.toLowerCase()}`}
-              onPress={() => row.discard(row.id)}
+              onPress={row.discard}
             />
           }
         />

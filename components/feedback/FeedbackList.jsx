@@ -8,7 +8,7 @@ import FeedbackRow from './FeedbackRow.jsx';
 const PAGE_SIZE = 20;
 
 const FeedbackList = () => {
-  const rows = useOutbox((outbox) => outbox.rows);
+  const rows = useOutbox();
   const [shown, setShown] = useState(PAGE_SIZE);
   if (rows.length === 0) return null;
   const latest = rows.slice(-shown).reverse();

@@ -5,16 +5,14 @@ import Button from '../common/Button.jsx';
 import IconButton from '../common/IconButton.jsx';
 import Page from '../common/Page.jsx';
 import Problem from '../common/Problem.jsx';
+import ResumedCard from '../common/ResumedCard.jsx';
 import WhenPicker from '../common/WhenPicker.jsx';
-import ResumedCard from './ResumedCard.jsx';
 
 const EntryForm = ({ logger, opened, dateLabel, Fields }) => {
   const form = useEntryForm(logger, opened);
   const footer = (
     <>
-      {form.problem && (
-        <Problem text={opened.entry ? `${form.problem} Or delete this entry.` : form.problem} style={type.centred} />
-      )}
+      {form.problem && <Problem text={form.problem} style={type.centred} />}
       <Button title={form.saveTitle} onPress={form.save} />
     </>
   );
@@ -23,7 +21,12 @@ const EntryForm = ({ logger, opened, dateLabel, Fields }) => {
   );
   return (
     <Page title={logger.title} action={action} footer={footer}>
-      {opened.draft && <ResumedCard form={form} />}
+      <ResumedCard
+        draft={opened.draft}
+        changes={opened.entry != null}
+        onDiscarded={form.afterDiscard}
+        onStartNew={form.canStartNew && form.startNew}
+      />
       <WhenPicker date={form.fields.date} clock={form.fields.clock} dateLabel={dateLabel} onChange={form.move} />
       <Fields form={form} />
     </Page>

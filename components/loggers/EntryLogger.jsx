@@ -1,4 +1,3 @@
-import { useRoute } from '@react-navigation/native';
 import { useOpenedEntry } from '../../viewmodel/loggers/useOpenedEntry.js';
 import EmptyState from '../common/EmptyState.jsx';
 import Page from '../common/Page.jsx';
@@ -6,9 +5,9 @@ import EntryForm from './EntryForm.jsx';
 
 /** Opens `logger` for the route's `{ date, entryId?, prefill? }`. `Fields` gets the `form` of `useEntryForm`. */
 const EntryLogger = ({ logger, ...props }) => {
-  const opened = useOpenedEntry(logger, useRoute().params);
+  const opened = useOpenedEntry(logger);
   if (opened && !opened.missing) {
-    return <EntryForm key={opened.key} logger={logger} opened={opened} {...props} />;
+    return <EntryForm logger={logger} opened={opened} {...props} />;
   }
   return (
     <Page title={logger.title}>

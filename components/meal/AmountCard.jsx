@@ -1,15 +1,19 @@
+import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { formatGrams } from '../../model/basics/format.js';
 import { numberField } from '../../model/basics/numbers.js';
 import { isMeasure, unitLabel } from '../../model/foods/units.js';
 import {
+  MAX_ITEM_GRAMS,
   MIN_QUANTITY,
   amountText,
+  gramsOf,
   maxQuantity,
   quantityOf,
   setQuantity,
   setUnit,
   stepQuantity,
+  tooHeavy,
   typeQuantity,
   unitGrams,
   unitsFor,
@@ -17,9 +21,11 @@ import {
 import { layout, type } from '../../styles/shared.js';
 import { colors, radius } from '../../styles/tokens.js';
 import { changeItem } from '../../viewmodel/meal/itemActions.js';
+import { useMeal } from '../../viewmodel/meal/mealDraft.js';
 import Card from '../common/Card.jsx';
 import Chip from '../common/Chip.jsx';
 import IconButton from '../common/IconButton.jsx';
+import Problem from '../common/Problem.jsx';
 import LiveNumber from './LiveNumber.jsx';
 
 const unitTitle = (item, unit) => {
@@ -28,19 +34,28 @@ const unitTitle = (item, unit) => {
 };
 
 const AmountCard = ({ item }) => {
+  const meal = useMeal();
   const quantity = quantityOf(item);
   const max = maxQuantity(item);
   const changeTo = (next) => ({
     disabled: next < MIN_QUANTITY || next > max,
-    onPress: () => changeItem(item.id, (present) => setQuantity(present, next)),
+    onPress: () => changeItem(meal, item.id, (present) => setQuantity(present, next)),
   });
   // With no amount yet, half and double count from one.
   const scaleBy = (factor) => changeTo((quantity || 1) * factor);
-  const handleType = (typed) => changeItem(item.id, typed && ((present) => typeQuantity(present, typed)), 'amount');
+  const handleType = (typed) =>
+    changeItem(meal, item.id, typed && ((present) => typeQuantity(present, typed)), 'amount');
+  const [refused, setRefused] = useState(null);
+  const handleUnit = (unit) => {
+    const grams = gramsOf(setUnit(item, unit));
+    if (grams > Math.max(MAX_ITEM_GRAMS, gramsOf(item))) setRefused({ item, problem: tooHeavy(grams) });
+    else changeItem(meal, item.id, (present) => setUnit(present, unit));
+  };
   return (
     <Card title="Amount" action={<Text style={[type.muted, layout.shrink]}>{amountText(item)}</Text>}>
       <View style={[layout.wrap, styles.top]}>
         <IconButton
+          repeats
           icon="remove"
           label="Decrease amount"
           style={styles.stepper}
@@ -55,7 +70,13 @@ const AmountCard = ({ item }) => {
           style={styles.number}
           inputStyle={type.centred}
         />
-        <IconButton icon="add" label="Increase amount" style={styles.stepper} {...changeTo(stepQuantity(item, 1))} />
+        <IconButton
+          repeats
+          icon="add"
+          label="Increase amount"
+          style={styles.stepper}
+          {...changeTo(stepQuantity(item, 1))}
+        />
         <View style={layout.row}>
           <Chip title="½×" label="Halve" {...scaleBy(0.5)} />
           <Chip title="2×" label="Double" {...scaleBy(2)} />
@@ -67,10 +88,11 @@ const AmountCard = ({ item }) => {
             key={unit}
             title={unitTitle(item, unit)}
             selected={unit === item.unit}
-            onPress={() => changeItem(item.id, (present) => setUnit(present, unit))}
+            onPress={() => handleUnit(unit)}
           />
         ))}
       </View>
+      {refused?.item === item && <Problem text={refused.problem} />}
     </Card>
   );
 };

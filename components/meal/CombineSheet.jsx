@@ -4,18 +4,20 @@ import { LIMITS } from '../../model/basics/vocabulary.js';
 import { amountText } from '../../model/meals/amounts.js';
 import { mealTitle } from '../../model/meals/figures.js';
 import { combine } from '../../viewmodel/meal/itemActions.js';
+import { useMeal } from '../../viewmodel/meal/mealDraft.js';
 import Button from '../common/Button.jsx';
 import Field from '../common/Field.jsx';
 import Sheet from '../common/Sheet.jsx';
 import ToggleRow from '../common/ToggleRow.jsx';
 
 const CombineSheet = ({ item, siblings, onClose, onCombined }) => {
+  const meal = useMeal();
   const [ids, setIds] = useState([item.id]);
   const [name, setName] = useState('');
   const suggested = mealTitle(siblings.filter((sibling) => ids.includes(sibling.id)));
   const handleToggle = (id, picked) => setIds(picked ? [...ids, id] : ids.filter((other) => other !== id));
   const handleCombine = () => {
-    combine(ids, name.trim() || suggested);
+    combine(meal, ids, name.trim() || suggested);
     onClose();
     onCombined();
   };

@@ -4,7 +4,7 @@ import { Dimensions, Keyboard } from 'react-native';
 import { isEmptyDraft } from '../../model/meals/draft.js';
 import { hasUnparsedText } from '../../model/meals/parsedText.js';
 import { parseMealText, textProblem, typeMealText } from '../../viewmodel/meal/mealActions.js';
-import { currentDraft, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
+import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import { useSendsMealText } from '../../viewmodel/meal/onlineParse.js';
 import Button from '../common/Button.jsx';
 import Field from '../common/Field.jsx';
@@ -12,21 +12,22 @@ import Field from '../common/Field.jsx';
 const SHORT_SCREEN = 760;
 
 const DescribeTab = ({ onNeedRoom }) => {
+  const meal = useMeal();
   const navigation = useNavigation();
-  const writesRecipe = useMealDraft((state) => state.draft.editsRecipeId != null);
-  const text = useMealDraft((state) => state.draft.sourceText) ?? '';
+  const writesRecipe = useMealDraft((draft) => draft.editsRecipeId != null);
+  const text = useMealDraft((draft) => draft.sourceText) ?? '';
   const noFoodFound = useMealDraft(
-    ({ draft }) => text.trim() !== '' && !hasUnparsedText(draft) && draft.phraseKeys.length === 0,
+    (draft) => text.trim() !== '' && !hasUnparsedText(draft) && draft.phraseKeys.length === 0,
   );
-  const [startsEmpty] = useState(() => navigation.isFocused() && isEmptyDraft(currentDraft()) && !writesRecipe);
+  const [startsEmpty] = useState(() => navigation.isFocused() && isEmptyDraft(meal.current()) && !writesRecipe);
   const sendsText = useSendsMealText() && !writesRecipe;
   const problem = textProblem(text);
   const handleParse = () => {
     Keyboard.dismiss();
-    const before = currentDraft();
-    parseMealText();
+    const before = meal.current();
+    parseMealText(meal);
     // A slot or day that the text has just set must stay in sight.
-    const sameWhen = ['slot', 'date'].every((field) => currentDraft()[field] === before[field]);
+    const sameWhen = ['slot', 'date'].every((field) => meal.current()[field] === before[field]);
     if (sameWhen && Dimensions.get('window').height < SHORT_SCREEN) requestAnimationFrame(onNeedRoom);
   };
   return (
@@ -38,7 +39,7 @@ const DescribeTab = ({ onNeedRoom }) => {
         multiline
         autoFocus={startsEmpty}
         value={text}
-        onChangeText={typeMealText}
+        onChangeText={(typed) => typeMealText(meal, typed)}
         problem={problem ?? (noFoodFound ? 'This names no food. Add one, or save it as it is.' : null)}
         hint={
           sendsText

@@ -3,19 +3,20 @@ import { useCallback, useState } from 'react';
 import { Text } from 'react-native';
 import { allItems } from '../../model/meals/tree.js';
 import { type } from '../../styles/shared.js';
-import { useMealDraft } from '../../viewmodel/meal/mealDraft.js';
+import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import Card from '../common/Card.jsx';
 import ItemList from './ItemList.jsx';
 import NutrientLine from './NutrientLine.jsx';
 import RelinkSheet from './RelinkSheet.jsx';
 
 const DraftItems = () => {
+  const meal = useMeal();
   const navigation = useNavigation();
-  const items = useMealDraft((state) => state.draft.items);
+  const items = useMealDraft((draft) => draft.items);
   const [relinking, setRelinking] = useState(null);
   const handleOpen = useCallback(
-    (item) => navigation.navigate('MealItem', { itemId: item.id, keepDraft: true }),
-    [navigation],
+    (item) => navigation.navigate('MealItem', { itemId: item.id, heldId: meal.id }),
+    [navigation, meal],
   );
   if (items.length === 0) return null;
   return (

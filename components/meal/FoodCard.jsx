@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { Text, View } from 'react-native';
 import { formatKcal } from '../../model/basics/format.js';
+import { textField } from '../../model/basics/numbers.js';
 import { LIMITS } from '../../model/basics/vocabulary.js';
 import { shownName } from '../../model/foods/names.js';
 import { SOURCE_NAMES } from '../../model/foods/sources.js';
@@ -8,14 +9,18 @@ import { isParent } from '../../model/meals/tree.js';
 import { layout, type } from '../../styles/shared.js';
 import { useFoodContext } from '../../viewmodel/meal/foods.js';
 import { changeItem, relink, runnersUp } from '../../viewmodel/meal/itemActions.js';
+import { useMeal } from '../../viewmodel/meal/mealDraft.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
 import Chip from '../common/Chip.jsx';
 import ChipScroller from '../common/ChipScroller.jsx';
-import Field from '../common/Field.jsx';
+import { LiveField } from './LiveNumber.jsx';
 import RelinkSheet from './RelinkSheet.jsx';
 
+const NAME = textField(LIMITS.name).refine((name) => name != null, 'Enter a name.');
+
 const RunnersUp = ({ id, label, foodId }) => {
+  const meal = useMeal();
   const context = useFoodContext();
   const foods = useMemo(() => runnersUp({ label, foodId }, context), [label, foodId, context]);
   if (foods.length === 0) return null;
@@ -29,7 +34,7 @@ const RunnersUp = ({ id, label, foodId }) => {
             icon="swap-horizontal"
             title={name}
             label={`Link to ${name}`}
-            onPress={() => relink(id, food)}
+            onPress={() => relink(meal, id, food)}
           />
         );
       })}
@@ -39,10 +44,11 @@ const RunnersUp = ({ id, label, foodId }) => {
 
 /** What the item is: its food with the likely others, or a name to edit where it has none. */
 const FoodCard = ({ item }) => {
+  const meal = useMeal();
   const [relinking, setRelinking] = useState(false);
   const { food } = item;
-  const handleRename = (label) => changeItem(item.id, (present) => ({ ...present, label }), 'name');
-  const nameField = <Field label="Name" value={item.label} maxLength={LIMITS.name} onChangeText={handleRename} />;
+  const handleRename = (label) => changeItem(meal, item.id, label && ((present) => ({ ...present, label })), 'name');
+  const nameField = <LiveField label="Name" text={item.label} schema={NAME} onValue={handleRename} />;
   if (isParent(item)) return <Card>{nameField}</Card>;
   return (
     <Card>

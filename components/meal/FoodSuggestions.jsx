@@ -1,7 +1,6 @@
 import { memo, useState } from 'react';
 import { capitalise } from '../../model/basics/format.js';
 import { useFoodSuggestions } from '../../viewmodel/meal/foodSearch.js';
-import { addFood } from '../../viewmodel/meal/mealActions.js';
 import BelowFold from '../common/BelowFold.jsx';
 import Card from '../common/Card.jsx';
 import Chip from '../common/Chip.jsx';
@@ -11,14 +10,14 @@ import FoodList from './FoodList.jsx';
 
 const cuisineName = (cuisine) => cuisine.split('-').map(capitalise).join(' ');
 
-const FoodSuggestions = ({ items }) => {
+const FoodSuggestions = ({ items, onPick }) => {
   const [cuisine, setCuisine] = useState(null);
   const { recent, popular, cuisines } = useFoodSuggestions(cuisine);
   return (
     <>
       {recent.length > 0 && (
         <Card list title="Recent">
-          <FoodList hits={recent} items={items} verb="Add" onPick={addFood} />
+          <FoodList hits={recent} items={items} verb="Add" onPick={onPick} />
         </Card>
       )}
       <BelowFold>
@@ -35,7 +34,7 @@ const FoodSuggestions = ({ items }) => {
         </ChipScroller>
         {popular.length > 0 && (
           <Card list>
-            <FoodList hits={popular} items={items} verb="Add" onPick={addFood} />
+            <FoodList hits={popular} items={items} verb="Add" onPick={onPick} />
           </Card>
         )}
       </BelowFold>

@@ -2,8 +2,8 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { space } from '../../styles/tokens.js';
 import { saveObstacle } from '../../viewmodel/meal/mealActions.js';
-import { currentDraft } from '../../viewmodel/meal/mealDraft.js';
 import { showNotice } from '../../viewmodel/common/notice.js';
+import { useMeal } from '../../viewmodel/meal/mealDraft.js';
 import Segments from '../common/Segments.jsx';
 import DescribeTab from './DescribeTab.jsx';
 import QuickAddTab from './QuickAddTab.jsx';
@@ -19,10 +19,11 @@ const OBSTACLES = {
 
 /** `readyToSave()` opens the tab that holds Save back, if one does, and says why. */
 export const useFoodTabs = () => {
-  const [tab, setTab] = useState(() => (currentDraft().quickAdd ? 'quickAdd' : 'describe'));
+  const meal = useMeal();
+  const [tab, setTab] = useState(() => (meal.current().quickAdd ? 'quickAdd' : 'describe'));
   const [refusals, setRefusals] = useState(0);
   const readyToSave = () => {
-    const obstacle = saveObstacle(currentDraft());
+    const obstacle = saveObstacle(meal.current());
     if (!obstacle) return true;
     showNotice(OBSTACLES[obstacle]);
     if (obstacle in TABS) setTab(obstacle);

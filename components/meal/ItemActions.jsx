@@ -5,7 +5,7 @@ import { siblingsOf } from '../../model/meals/tree.js';
 import { layout, type } from '../../styles/shared.js';
 import { colors, largeText, space } from '../../styles/tokens.js';
 import { changeItem, separate } from '../../viewmodel/meal/itemActions.js';
-import { useMealDraft } from '../../viewmodel/meal/mealDraft.js';
+import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import Icon from '../common/Icon.jsx';
 import Touch from '../common/Touch.jsx';
 import CombineSheet from './CombineSheet.jsx';
@@ -19,17 +19,22 @@ const Action = ({ icon, title, ...props }) => (
 );
 
 const ItemActions = ({ item, onRemove, onCombined }) => {
+  const meal = useMeal();
   const [sheet, setSheet] = useState(null);
-  const siblings = useMealDraft((state) => siblingsOf(state.draft.items, item.id));
+  const siblings = useMealDraft((draft) => siblingsOf(draft.items, item.id));
   const handleClose = () => setSheet(null);
   return (
     <View style={styles.actions}>
       {item.kind === 'food' && <Action icon="git-branch-outline" title="Split" onPress={() => setSheet('split')} />}
       {item.kind === 'split' && (
-        <Action icon="return-up-back-outline" title="Undo split" onPress={() => changeItem(item.id, unsplitItem)} />
+        <Action
+          icon="return-up-back-outline"
+          title="Undo split"
+          onPress={() => changeItem(meal, item.id, unsplitItem)}
+        />
       )}
       {item.kind === 'combined' && (
-        <Action icon="git-branch-outline" title="Take apart" onPress={() => separate(item.id)} />
+        <Action icon="git-branch-outline" title="Take apart" onPress={() => separate(meal, item.id)} />
       )}
       {siblings.length > 1 && <Action icon="git-merge-outline" title="Combine" onPress={() => setSheet('combine')} />}
       <Action icon="trash-outline" title="Remove" onPress={onRemove} />

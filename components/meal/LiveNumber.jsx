@@ -18,11 +18,11 @@ export const useLiveFields = () => {
 };
 
 /**
- * A number that changes the draft as it is typed. `onValue` gets the number, null for blank,
- * or undefined while the text has a problem. Any other edit, Undo included, shows the draft's value again.
+ * A field that changes the draft as it is typed. `onValue` gets what `schema` reads, or undefined while the text has
+ * a problem. Any other edit, Undo included, shows the draft's `text` again.
  */
-const LiveNumber = ({ value, schema, onValue, ...props }) => {
-  const revision = useMealDraft((state) => state.revision);
+export const LiveField = ({ text: shown, schema, onValue, ...props }) => {
+  const revision = useMealDraft((_, state) => state.revision);
   const [lastTyped, setTyped] = useState(null);
   const typed = lastTyped?.revision === revision ? lastTyped : null;
   const problem = typed?.problem;
@@ -39,9 +39,7 @@ const LiveNumber = ({ value, schema, onValue, ...props }) => {
   };
   return (
     <Field
-      inputMode="decimal"
-      selectTextOnFocus
-      value={typed?.text ?? fieldText(value)}
+      value={typed?.text ?? shown}
       onChangeText={handleChange}
       onBlur={() => !problem && setTyped(null)}
       problem={problem}
@@ -49,5 +47,9 @@ const LiveNumber = ({ value, schema, onValue, ...props }) => {
     />
   );
 };
+
+const LiveNumber = ({ value, ...props }) => (
+  <LiveField inputMode="decimal" selectTextOnFocus text={fieldText(value)} {...props} />
+);
 
 export default LiveNumber;

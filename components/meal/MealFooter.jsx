@@ -48,7 +48,7 @@ const Totals = ({ items }) => {
 };
 
 const MealFooter = ({ title, onSave }) => {
-  const items = useMealDraft((state) => state.draft.items);
+  const items = useMealDraft((draft) => draft.items);
   return (
     <>
       {items.length > 0 && <Totals items={items} />}

@@ -1,12 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { typedValues } from '../../model/meals/itemEdits.js';
 import { isParent } from '../../model/meals/tree.js';
 import { layout } from '../../styles/shared.js';
 import { remove, useDraftItem } from '../../viewmodel/meal/itemActions.js';
+import { confirmKcal } from '../../viewmodel/meal/labelQuestions.js';
 import { deleteMeal, saveMeal } from '../../viewmodel/meal/mealActions.js';
-import { currentDraft, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
-import { useOpenMeal } from '../../viewmodel/meal/useOpenMeal.js';
+import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
 import Page from '../common/Page.jsx';
@@ -18,39 +19,45 @@ import ItemList from './ItemList.jsx';
 import { FieldsInError, useLiveFields } from './LiveNumber.jsx';
 import NutrientLine from './NutrientLine.jsx';
 import NutrientsCard from './NutrientsCard.jsx';
+import OpenMeal from './OpenMeal.jsx';
 import UndoButton from './UndoButton.jsx';
 
-/** Opened from the logger it edits that draft. Opened from Day view, with the meal's `entryId`, it also saves. */
-const MealItemScreen = ({ navigation, route }) => {
-  const opened = useOpenMeal(route.params);
-  const item = useDraftItem(opened?.itemId);
-  const closed = useMealDraft((state) => state.closed);
+const ItemEditor = ({ opened }) => {
+  const navigation = useNavigation();
+  const route = useRoute();
+  const meal = useMeal();
+  const item = useDraftItem(route.params.itemId ?? opened.itemId);
+  const [overridesAtFirst] = useState(item?.overrides);
+  const closed = useMealDraft((_, state) => state.closed);
   const inFront = useIsFocused();
   const saves = route.params.entryId != null;
   const { fields, allValid } = useLiveFields();
 
-  const gone = opened != null && item == null && inFront && !closed;
+  const gone = item == null && inFront && !closed;
   // For when the meal has changed around this item.
   const showWholeMeal = useCallback(
-    () => (saves ? navigation.replace('MealLogger', { keepDraft: true }) : navigation.goBack()),
-    [saves, navigation],
+    () => (saves ? navigation.replace('MealLogger', { heldId: meal.id }) : navigation.goBack()),
+    [saves, navigation, meal],
   );
   useEffect(() => {
     if (gone) showWholeMeal();
   }, [gone, showWholeMeal]);
 
   const handleOpenPart = useCallback(
-    (part) => navigation.push('MealItem', { itemId: part.id, keepDraft: true }),
-    [navigation],
+    (part) => navigation.push('MealItem', { itemId: part.id, heldId: meal.id }),
+    [navigation, meal],
   );
   if (!item) return <Page title="Item" />;
 
   const handleDone = async () => {
-    if (allValid() && (!saves || (await saveMeal()))) navigation.goBack();
+    if (!allValid()) return;
+    const typed = { ...typedValues(item), category: item.food?.category };
+    if (item.overrides !== overridesAtFirst && !(await confirmKcal(typed))) return;
+    if (!saves || (await saveMeal(meal))) navigation.goBack();
   };
   const handleRemove = async () => {
-    remove(item);
-    if (saves && (await (currentDraft().items.length > 0 ? saveMeal(`${item.label} removed`) : deleteMeal())))
+    remove(meal, item);
+    if (saves && (await (meal.current().items.length > 0 ? saveMeal(meal, `${item.label} removed`) : deleteMeal(meal))))
       navigation.goBack();
   };
   const footer = (
@@ -78,5 +85,8 @@ const MealItemScreen = ({ navigation, route }) => {
     </Page>
   );
 };
+
+/** Opened from the logger it edits that draft. Opened from Day view, with the meal's `entryId`, it also saves. */
+const MealItemScreen = () => <OpenMeal title="Item" Editor={ItemEditor} />;
 
 export default MealItemScreen;

@@ -1,11 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
+import { draftKey } from '../../model/meals/draft.js';
 import { saveMeal } from '../../viewmodel/meal/mealActions.js';
-import { currentDraft, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
+import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import { leaveToDay } from '../../viewmodel/common/routes.js';
-import { useOpenMeal } from '../../viewmodel/meal/useOpenMeal.js';
 import Button from '../common/Button.jsx';
 import Page from '../common/Page.jsx';
-import WaitingPage from '../common/WaitingPage.jsx';
+import ResumedCard from '../common/ResumedCard.jsx';
 import RecipePanel from '../recipes/RecipePanel.jsx';
 import DeleteMealButton from './DeleteMealButton.jsx';
 import DraftItems from './DraftItems.jsx';
@@ -13,20 +14,23 @@ import FoodTabs, { useFoodTabs } from './FoodTabs.jsx';
 import { FieldsInError, useLiveFields } from './LiveNumber.jsx';
 import MealFooter from './MealFooter.jsx';
 import MealWhen from './MealWhen.jsx';
+import OpenMeal from './OpenMeal.jsx';
 import ResumeOffer from './ResumeOffer.jsx';
 
 const titleFor = (savedMealId) => (savedMealId ? 'Edit meal' : 'Log a meal');
 
-const Logger = ({ navigation }) => {
-  const savedMealId = useMealDraft((state) => state.draft.editsMealId);
+const Logger = () => {
+  const navigation = useNavigation();
+  const meal = useMeal();
+  const savedMealId = useMealDraft((draft) => draft.editsMealId);
   const scrollRef = useRef(null);
   const tabs = useFoodTabs();
   const { fields, allValid } = useLiveFields();
   const handleSave = async () => {
-    if (allValid() && tabs.readyToSave() && (await saveMeal()))
-      leaveToDay(navigation, currentDraft().date, savedMealId ?? currentDraft().id);
+    if (allValid() && tabs.readyToSave() && (await saveMeal(meal)))
+      leaveToDay(navigation, meal.current().date, draftKey(meal.current()));
   };
-  const handlePastMeals = () => navigation.push('PastMeals', { date: currentDraft().date, intoDraft: true });
+  const handlePastMeals = () => navigation.push('PastMeals', { date: meal.current().date, heldId: meal.id });
   return (
     <Page
       title={titleFor(savedMealId)}
@@ -34,6 +38,7 @@ const Logger = ({ navigation }) => {
       action={<Button kind="link" title="Past meals" onPress={handlePastMeals} />}
       footer={<MealFooter title="Save meal" onSave={handleSave} />}
     >
+      <ResumedCard draft={meal} changes={savedMealId != null} onDiscarded={navigation.goBack} />
       <MealWhen />
       <FoodTabs tabs={tabs} scrollRef={scrollRef} />
       <ResumeOffer />
@@ -46,15 +51,6 @@ const Logger = ({ navigation }) => {
   );
 };
 
-const MealLoggerScreen = ({ navigation, route }) => {
-  const opened = useOpenMeal(route.params);
-  // While a recipe is written on a screen above, the open draft is that one's.
-  const draftId = useMealDraft(({ draft }) => (draft?.editsRecipeId ? null : draft?.id));
-  return opened && draftId ? (
-    <Logger key={draftId} navigation={navigation} />
-  ) : (
-    <WaitingPage title={titleFor(route.params.entryId)} />
-  );
-};
+const MealLoggerScreen = ({ route }) => <OpenMeal title={titleFor(route.params.entryId)} Editor={Logger} />;
 
 export default MealLoggerScreen;

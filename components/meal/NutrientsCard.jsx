@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { Text, View } from 'react-native';
 import { fieldText, numberField } from '../../model/basics/numbers.js';
-import { MAIN_NUTRIENTS, MORE_NUTRIENTS } from '../../model/basics/nutrients.js';
-import { overrideNutrient, resetNutrients } from '../../model/meals/itemEdits.js';
-import { nutrientField, nutrientLimit } from '../../model/meals/label.js';
+import { MAIN_NUTRIENTS, MORE_NUTRIENTS, NUTRIENTS } from '../../model/basics/nutrients.js';
+import { overrideNutrient, resetNutrients, typedValues } from '../../model/meals/itemEdits.js';
+import { impossibleValues, nutrientLimit } from '../../model/meals/label.js';
 import { itemFigures } from '../../model/nutrition/itemFigures.js';
 import { saltGrams, sodiumMg } from '../../model/nutrition/salt.js';
 import { type } from '../../styles/shared.js';
 import { colors } from '../../styles/tokens.js';
 import { changeItem } from '../../viewmodel/meal/itemActions.js';
+import { useMeal } from '../../viewmodel/meal/mealDraft.js';
 import { useSettings } from '../../viewmodel/settings/settings.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
@@ -21,22 +22,30 @@ const asShown = (item, key, saltUnit) => {
   // An assumed weight is no reason to refuse what a label says.
   const grams = item.amountAssumed ? null : item.grams;
   const value = itemFigures(item)[key];
-  if (key !== 'saltG' || saltUnit === 'salt')
-    return {
-      label: nutrientLabel(key),
-      value: rounded(value, key === 'saltG' ? 3 : 1),
-      schema: nutrientField(key, grams),
-    };
-  const schema = numberField({ max: sodiumMg(nutrientLimit(key, grams)), unit: 'mg' }).transform(saltGrams);
-  return { label: 'Sodium mg', value: rounded(sodiumMg(value), 0), schema };
+  const max = nutrientLimit(key, grams);
+  const possible = (field) =>
+    field.superRefine((typed, context) => {
+      const before = impossibleValues({ ...typedValues(item), [key]: null }, grams);
+      const after = impossibleValues({ ...typedValues(item), [key]: typed }, grams);
+      // A value that was impossible already must not hold back the others.
+      const message = after[key] ?? Object.values(after).find((found) => !Object.values(before).includes(found));
+      if (message) context.addIssue({ code: 'custom', message });
+    });
+  if (key === 'saltG' && saltUnit === 'sodium') {
+    const schema = possible(numberField({ max: sodiumMg(max), unit: 'mg' }).transform(saltGrams));
+    return { label: 'Sodium mg', value: rounded(sodiumMg(value), 0), schema };
+  }
+  const schema = possible(numberField({ max, unit: NUTRIENTS[key].unit }));
+  return { label: nutrientLabel(key), value: rounded(value, key === 'saltG' ? 3 : 1), schema };
 };
 
 const NutrientsCard = ({ item }) => {
+  const meal = useMeal();
   const saltUnit = useSettings((settings) => settings.saltUnit);
   const [more, setMore] = useState(() => MORE_NUTRIENTS.some((key) => item.overrides[key]));
   const { overridden, saltEstimated } = itemFigures(item);
   const reset = overridden && item.food && (
-    <Button kind="link" title="Reset" onPress={() => changeItem(item.id, resetNutrients)} />
+    <Button kind="link" title="Reset" onPress={() => changeItem(meal, item.id, resetNutrients)} />
   );
   return (
     <Card title="Nutrients" action={reset}>
@@ -46,7 +55,7 @@ const NutrientsCard = ({ item }) => {
           const estimated = key === 'saltG' && saltEstimated;
           const typedOver = item.food && item.overrides[key];
           const handleValue = (typed) =>
-            changeItem(item.id, typed !== undefined && ((present) => overrideNutrient(present, key, typed)), key);
+            changeItem(meal, item.id, typed !== undefined && ((present) => overrideNutrient(present, key, typed)), key);
           return (
             <LiveNumber
               key={key}

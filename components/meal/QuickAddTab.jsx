@@ -3,10 +3,11 @@ import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { MAIN_NUTRIENTS, MORE_NUTRIENTS } from '../../model/basics/nutrients.js';
-import { BLANK_LABEL, LABEL_BASES, LabelForm } from '../../model/meals/label.js';
+import { mapKeys } from '../../model/basics/objects.js';
+import { AMOUNTS_OF_BASIS, BLANK_LABEL, LABEL_BASES, QuickAddForm } from '../../model/meals/label.js';
 import { hasTypedLabel } from '../../model/meals/quickAdd.js';
 import { addLabel, typeQuickAdd } from '../../viewmodel/meal/mealActions.js';
-import { currentDraft, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
+import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
 import Choice from '../common/Choice.jsx';
@@ -15,11 +16,7 @@ import ToggleRow from '../common/ToggleRow.jsx';
 import { grid } from './fieldGrid.js';
 import { GradeFields, NumberFields, NutrientFields } from './LabelFields.jsx';
 
-const AMOUNT_FIELDS = {
-  eaten: { eatenGrams: 'Amount eaten g' },
-  per100: { eatenGrams: 'Amount eaten g' },
-  portion: { portionGrams: 'One portion g', portions: 'Portions eaten' },
-};
+const AMOUNT_LABELS = { eatenGrams: 'Amount eaten g', portionGrams: 'One portion g', portions: 'Portions eaten' };
 
 const ALWAYS_SHOWN = ['name', ...MAIN_NUTRIENTS];
 
@@ -33,7 +30,7 @@ const WholeLabel = ({ control }) => {
     <>
       <NutrientFields control={control} nutrients={MORE_NUTRIENTS} />
       <Choice label="These values are for" options={LABEL_BASES} value={basis.value} onChange={basis.onChange} />
-      <NumberFields control={control} fields={AMOUNT_FIELDS[basis.value]} />
+      <NumberFields control={control} fields={mapKeys(AMOUNTS_OF_BASIS[basis.value], (name) => AMOUNT_LABELS[name])} />
       <GradeFields control={control} />
       <ToggleRow
         title="Keep in My foods"
@@ -45,24 +42,25 @@ const WholeLabel = ({ control }) => {
   );
 };
 
-const QuickAddForm = ({ refusals }) => {
-  const [defaultValues] = useState(() => ({ ...BLANK_LABEL, ...currentDraft().quickAdd }));
-  const { control, handleSubmit, subscribe, trigger } = useForm({ defaultValues, resolver: zodResolver(LabelForm) });
+const QuickAddFields = ({ refusals }) => {
+  const meal = useMeal();
+  const [defaultValues] = useState(() => ({ ...BLANK_LABEL, ...meal.current().quickAdd }));
+  const { control, handleSubmit, subscribe, trigger } = useForm({ defaultValues, resolver: zodResolver(QuickAddForm) });
   const [more, setMore] = useState(() => usesMore(defaultValues));
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => typeQuickAdd(hasTypedLabel(values) ? { ...values } : null),
+        callback: ({ values }) => typeQuickAdd(meal, hasTypedLabel(values) ? { ...values } : null),
       }),
-    [subscribe],
+    [meal, subscribe],
   );
   useEffect(() => {
-    if (refusals > 0 && currentDraft().quickAdd) trigger();
-  }, [refusals, trigger]);
+    if (refusals > 0 && meal.current().quickAdd) trigger();
+  }, [meal, refusals, trigger]);
   const handleAdd = (label) => {
     Keyboard.dismiss();
-    return addLabel(label);
+    return addLabel(meal, label);
   };
   return (
     <Card>
@@ -80,7 +78,7 @@ const QuickAddForm = ({ refusals }) => {
 
 /** The draft holds what is typed, so the form starts again from it after any other edit, Undo included. */
 const QuickAddTab = ({ refusals }) => (
-  <QuickAddForm key={useMealDraft((state) => state.revision)} refusals={refusals} />
+  <QuickAddFields key={useMealDraft((_, state) => state.revision)} refusals={refusals} />
 );
 
 export default QuickAddTab;

@@ -4,17 +4,19 @@ import { type } from '../../styles/shared.js';
 import { useFoodContext } from '../../viewmodel/meal/foods.js';
 import { asHits, useFoodSearch } from '../../viewmodel/meal/foodSearch.js';
 import { isLinkable, relink, runnersUp } from '../../viewmodel/meal/itemActions.js';
+import { useMeal } from '../../viewmodel/meal/mealDraft.js';
 import Sheet from '../common/Sheet.jsx';
 import FoodList from './FoodList.jsx';
 import FoodSearchField from './FoodSearchField.jsx';
 
 const RelinkSheet = ({ item, onClose }) => {
+  const meal = useMeal();
   const context = useFoodContext();
   const [query, setQuery] = useState('');
   const likely = useMemo(() => asHits(runnersUp(item, context), context.lang), [item, context]);
   const hits = useFoodSearch(query)?.filter(({ food }) => isLinkable(food)) ?? likely;
   const handlePick = (food) => {
-    relink(item.id, food);
+    relink(meal, item.id, food);
     onClose();
   };
   return (

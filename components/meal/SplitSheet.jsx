@@ -4,18 +4,20 @@ import { amountText } from '../../model/meals/amounts.js';
 import { layout, type } from '../../styles/shared.js';
 import { ingredientsOf, split, typedParts } from '../../viewmodel/meal/itemActions.js';
 import { textProblem } from '../../viewmodel/meal/mealActions.js';
+import { useMeal } from '../../viewmodel/meal/mealDraft.js';
 import Button from '../common/Button.jsx';
 import Field from '../common/Field.jsx';
 import Sheet from '../common/Sheet.jsx';
 
 const SplitSheet = ({ item, onClose }) => {
-  const [ingredients] = useState(() => ingredientsOf(item));
+  const meal = useMeal();
+  const [ingredients] = useState(() => ingredientsOf(meal, item));
   const [text, setText] = useState('');
   const problem = textProblem(text);
   const typed = text.trim() !== '';
-  const parts = problem ? [] : typed ? typedParts(item, text) : ingredients;
+  const parts = problem ? [] : typed ? typedParts(meal, item, text) : ingredients;
   const handleSplit = () => {
-    split(item.id, parts);
+    split(meal, item.id, parts);
     onClose();
   };
   const footer = (

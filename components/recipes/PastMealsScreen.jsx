@@ -13,7 +13,7 @@ import RecipeList from './RecipeList.jsx';
 
 const renderMeal = ({ item }) => <PastMealRow meal={item.meal} times={item.times} />;
 
-/** Opened with the `date` that it logs to, and with `intoDraft` from the logger. */
+/** Opened with the `date` that it logs to, and from the logger with the `heldId` of its draft. */
 const PastMealsScreen = ({ navigation }) => {
   const [query, setQuery] = useState('');
   const { families, meals, loadMore } = usePastMeals(query);

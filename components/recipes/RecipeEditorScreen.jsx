@@ -1,25 +1,28 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { Text, View } from 'react-native';
 import { layout, type } from '../../styles/shared.js';
-import { currentDraft, setDraftAside, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
+import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import { recipeFormFor, saveRecipeDraft, typeRecipeFields } from '../../viewmodel/recipes/recipes.js';
-import { useOpenMeal } from '../../viewmodel/meal/useOpenMeal.js';
 import Field from '../common/Field.jsx';
 import Page from '../common/Page.jsx';
+import ResumedCard from '../common/ResumedCard.jsx';
 import DeleteMealButton from '../meal/DeleteMealButton.jsx';
 import DraftItems from '../meal/DraftItems.jsx';
 import FoodTabs, { useFoodTabs } from '../meal/FoodTabs.jsx';
 import MealFooter from '../meal/MealFooter.jsx';
+import OpenMeal from '../meal/OpenMeal.jsx';
 
 const checkFields = ({ editsRecipeId, recipeFields }) => recipeFormFor(editsRecipeId).safeParse(recipeFields);
 
 const RecipeFields = ({ showProblems }) => {
-  const fields = useMealDraft((state) => state.draft.recipeFields);
-  const editsRecipeId = useMealDraft((state) => state.draft.editsRecipeId);
+  const meal = useMeal();
+  const fields = useMealDraft((draft) => draft.recipeFields);
+  const editsRecipeId = useMealDraft((draft) => draft.editsRecipeId);
   const issues = showProblems ? checkFields({ editsRecipeId, recipeFields: fields }).error?.issues : null;
   const bind = (name) => ({
     value: fields[name],
-    onChangeText: (text) => typeRecipeFields({ ...fields, [name]: text }),
+    onChangeText: (text) => typeRecipeFields(meal, { ...fields, [name]: text }),
     problem: issues?.find((issue) => issue.path[0] === name)?.message,
   });
   return (
@@ -46,19 +49,22 @@ const RecipeFields = ({ showProblems }) => {
   );
 };
 
-const Editor = ({ title, onDone }) => {
+const Editor = ({ title }) => {
+  const navigation = useNavigation();
+  const meal = useMeal();
   const scrollRef = useRef(null);
   const tabs = useFoodTabs();
   const [refused, setRefused] = useState(false);
   const handleSave = async () => {
-    const { data: fields } = checkFields(currentDraft());
+    const { data: fields } = checkFields(meal.current());
     if (!fields) {
       setRefused(true);
       scrollRef.current.scrollTo({ y: 0 });
-    } else if (tabs.readyToSave() && (await saveRecipeDraft(fields))) onDone();
+    } else if (tabs.readyToSave() && (await saveRecipeDraft(meal, fields))) navigation.goBack();
   };
   return (
     <Page title={title} scrollRef={scrollRef} footer={<MealFooter title="Save recipe" onSave={handleSave} />}>
+      <ResumedCard draft={meal} changes={meal.original != null} onDiscarded={navigation.goBack} />
       <RecipeFields showProblems={refused} />
       <FoodTabs tabs={tabs} scrollRef={scrollRef} />
       <DraftItems />
@@ -67,14 +73,9 @@ const Editor = ({ title, onDone }) => {
   );
 };
 
-/** The meal editor, writing a recipe. A meal that is open below waits until this closes. */
-const RecipeEditorScreen = ({ navigation, route }) => {
-  // Before useOpenMeal's own layout effect puts the recipe in the draft's place.
-  useLayoutEffect(setDraftAside, []);
-  const opened = useOpenMeal(route.params);
-  const isRecipe = useMealDraft((state) => state.draft?.editsRecipeId != null);
-  const title = route.params.recipeId ? 'Edit recipe' : route.params.draftId ? 'Recipe' : 'New recipe';
-  return opened && isRecipe ? <Editor title={title} onDone={() => navigation.goBack()} /> : <Page title={title} />;
-};
+/** The meal editor, writing a recipe. */
+const RecipeEditorScreen = ({ route: { params } }) => (
+  <OpenMeal title={params.recipeId ? 'Edit recipe' : params.draftId ? 'Recipe' : 'New recipe'} Editor={Editor} />
+);
 
 export default RecipeEditorScreen;

@@ -6,7 +6,7 @@ import { scaleDraft } from '../../model/meals/draft.js';
 import { compareWithRecipe, differenceLine } from '../../model/meals/recipeDifference.js';
 import { layout, type } from '../../styles/shared.js';
 import { takeInText } from '../../viewmodel/meal/mealActions.js';
-import { editDraft, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
+import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import { useRecipe } from '../../viewmodel/recipes/recipes.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
@@ -23,14 +23,15 @@ const SCALES = [
 
 /** Under the logger's rows: the amount of the whole meal, and keeping it as a recipe. */
 const RecipePanel = () => {
-  const items = useMealDraft((state) => state.draft.items);
-  const recipeShare = useMealDraft((state) => state.draft.recipeShare);
-  const recipe = useRecipe(useMealDraft((state) => state.draft.recipeId));
+  const meal = useMeal();
+  const items = useMealDraft((draft) => draft.items);
+  const recipeShare = useMealDraft((draft) => draft.recipeShare);
+  const recipe = useRecipe(useMealDraft((draft) => draft.recipeId));
   const [tweaking, setTweaking] = useState(false);
   if (items.length === 0) return null;
   const comparison = recipe && compareWithRecipe({ items, recipeShare }, recipe);
   const handleTweak = () => {
-    takeInText();
+    takeInText(meal);
     setTweaking(true);
   };
   return (
@@ -46,7 +47,7 @@ const RecipePanel = () => {
             title={title}
             label={`Whole meal times ${factor}`}
             disabled={!items.every((item) => canScale(item, factor))}
-            onPress={() => editDraft((draft) => scaleDraft(draft, factor))}
+            onPress={() => meal.edit((draft) => scaleDraft(draft, factor))}
           />
         ))}
       </View>

@@ -1,11 +1,12 @@
 import { View } from 'react-native';
 import { formatNumber } from '../../model/basics/format.js';
 import { numberField } from '../../model/basics/numbers.js';
-import { MAX_ITEM_GRAMS, MIN_QUANTITY } from '../../model/meals/amounts.js';
+import { MAX_ITEM_GRAMS, MIN_QUANTITY, tooHeavy } from '../../model/meals/amounts.js';
 import { MAX_SERVINGS, shareOfServings } from '../../model/meals/recipes.js';
 import { setRecipeShare } from '../../model/meals/reuse.js';
+import { leavesOf } from '../../model/meals/tree.js';
 import { layout } from '../../styles/shared.js';
-import { editDraft } from '../../viewmodel/meal/mealDraft.js';
+import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import LiveNumber from '../meal/LiveNumber.jsx';
 
 const SERVINGS = numberField({ min: MIN_QUANTITY, max: MAX_SERVINGS });
@@ -13,24 +14,30 @@ const GRAMS = numberField({ min: 1, max: MAX_ITEM_GRAMS, unit: 'g' });
 
 /** How much of the recipe was eaten, in servings and, where its cooked weight is known, in grams. */
 const RecipeShare = ({ recipe, share }) => {
-  const bind = (label, shareOfOne) => ({
+  const meal = useMeal();
+  const heaviest = useMealDraft((draft) =>
+    Math.max(0, ...leavesOf(draft.items).map((leaf) => (leaf.fromRecipe ? leaf.grams : 0))),
+  );
+  const bind = (label, field, shareOfOne) => ({
     label,
+    schema: field.superRefine((typed, context) => {
+      const grams = (heaviest * typed * shareOfOne) / share;
+      if (grams > Math.max(MAX_ITEM_GRAMS, heaviest)) context.addIssue({ code: 'custom', message: tooHeavy(grams) });
+    }),
     value: share / shareOfOne,
-    onValue: (typed) => editDraft((draft) => (typed ? setRecipeShare(draft, typed * shareOfOne) : draft), label),
+    onValue: (typed) => meal.edit((draft) => (typed ? setRecipeShare(draft, typed * shareOfOne) : draft), label),
     style: layout.fill,
   });
   return (
     <View style={[layout.row, { alignItems: 'flex-start' }]}>
       <LiveNumber
-        schema={SERVINGS}
         hint={recipe.servings && `of ${formatNumber(recipe.servings, 1)}`}
-        {...bind('Servings eaten', shareOfServings(recipe, 1))}
+        {...bind('Servings eaten', SERVINGS, shareOfServings(recipe, 1))}
       />
       {recipe.cookedGrams && (
         <LiveNumber
-          schema={GRAMS}
           hint={`of ${formatNumber(recipe.cookedGrams)} g cooked`}
-          {...bind('Grams eaten', 1 / recipe.cookedGrams)}
+          {...bind('Grams eaten', GRAMS, 1 / recipe.cookedGrams)}
         />
       )}
     </View>

@@ -16,6 +16,9 @@ export const STATED_AMOUNT = { amountAssumed: false, amountUnsure: false };
 
 const times = (value, factor) => (value == null ? null : tidy(value * factor));
 
+export const tooHeavy = (grams) =>
+  `That would be ${formatNumber(grams / 1000, 1)} kg, and an item can weigh at most ${MAX_ITEM_GRAMS / 1000} kg.`;
+
 export const gramsOf = (item) => sumKnown(leavesOf([item]).map((leaf) => leaf.grams));
 
 /** Grams in one of `unit`. The unit in use keeps its weight, which may be a stated size or a server's estimate. */

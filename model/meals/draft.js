@@ -1,7 +1,7 @@
 import { clockOf, dateOf, stampAt, stampForNewEntry } from '../basics/dates.js';
 import { scaleItem } from './amounts.js';
 import { blankItem } from './items.js';
-import { allItems, copyItems, replaceItems } from './tree.js';
+import { allItems, copyItems, mapItems, replaceItems } from './tree.js';
 
 // A draft is a Meal row with a tree of `items`. Every edit gives a new draft, so Undo is the one before.
 
@@ -44,6 +44,35 @@ export const draftToEdit = (meal, newId) => ({
   editsMealId: meal.id,
   items: copyItems(meal.items, newId),
 });
+
+/** The id of the meal or recipe that the draft will be saved as. */
+export const draftKey = (draft) => draft.editsMealId ?? draft.editsRecipeId ?? draft.id;
+
+/** What the draft says, without ids or traces of how it came about. A recipe has no date. */
+export const draftContent = ({
+  date,
+  slot,
+  time,
+  sourceText,
+  quickAdd,
+  recipeId,
+  recipeShare,
+  recipeFields,
+  items,
+}) => ({
+  ...(recipeFields ?? { date, slot, time, recipeId, recipeShare }),
+  sourceText,
+  quickAdd,
+  items: mapItems(items, () => ({ id: null, touched: false })),
+});
+
+/** The words that were typed into the draft, rather than picked. */
+export const draftTexts = ({ sourceText, quickAdd, recipeFields, items }) => [
+  sourceText,
+  quickAdd?.name,
+  recipeFields?.name,
+  ...allItems(items).map((item) => (item.foodId == null ? item.label : null)),
+];
 
 export const holdsNoFood = (draft) => draft.items.length === 0 && !draft.sourceText?.trim() && !draft.quickAdd;
 

@@ -1,6 +1,8 @@
+import { mapKeys } from '../basics/objects.js';
 import { shownName } from '../foods/names.js';
 import { gramsPerUnit } from '../foods/portions.js';
 import { isMeasure } from '../foods/units.js';
+import { overrideValue } from '../nutrition/itemFigures.js';
 import { sumKnown, tidy } from '../nutrition/totals.js';
 import { gramsOf, measuredQuantity, withAmountOnly } from './amounts.js';
 import { defaultAmount, itemFromFood, linkTo, weightAmount } from './items.js';
@@ -13,6 +15,9 @@ export const overrideNutrient = (item, key, value) => {
   const typed = value == null ? {} : { [key]: { value, grams: item.grams, quantity: item.quantity } };
   return { ...item, overrides: { ...others, ...typed } };
 };
+
+/** What was typed for the item, at its present amount. */
+export const typedValues = (item) => mapKeys(Object.keys(item.overrides), (key) => overrideValue(item, key));
 
 export const resetNutrients = (item) => ({ ...item, overrides: {} });
 

@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { formatGrams } from '../basics/format.js';
 import { fieldText, numberField, textField } from '../basics/numbers.js';
 import { MACROS, NUTRIENTS, NUTRIENT_KEYS } from '../basics/nutrients.js';
 import { mapKeys } from '../basics/objects.js';
 import { LIMITS } from '../basics/vocabulary.js';
 import { saltGrams, sodiumMg } from '../nutrition/salt.js';
 import { sumKnown, tidy } from '../nutrition/totals.js';
-import { MAX_ITEM_GRAMS } from './amounts.js';
+import { MAX_ITEM_GRAMS, tooHeavy } from './amounts.js';
 
 // A nutrition label as people type it, for Quick add and for their own foods.
 
@@ -41,12 +42,14 @@ const MAX_NUTRIENT_GRAMS = 2000;
 const MAX_KCAL100 = 950;
 const MAX_MACROS100 = 105;
 
-/** The most of a nutrient that one item can hold, given its weight where that is known. */
-export const nutrientLimit = (key, grams) =>
-  key === 'kcal' ? Math.max(MAX_KCAL, ((grams ?? 0) * MAX_KCAL100) / 100) : (grams ?? MAX_NUTRIENT_GRAMS);
+// Sweeteners, fibre and alcohol make a label's kcal differ from what its macronutrients give.
+const KCAL_LEEWAY = { share: 0.35, kcal: 25 };
 
-export const nutrientField = (key, grams = null) =>
-  numberField({ max: nutrientLimit(key, grams), unit: NUTRIENTS[key].unit });
+/** The most of a nutrient that can be typed for one item. What its weight can hold is checked by `impossibleValues`. */
+export const nutrientLimit = (key, grams = 0) =>
+  key === 'kcal' ? Math.max(MAX_KCAL, (grams * MAX_KCAL100) / 100) : Math.max(MAX_NUTRIENT_GRAMS, grams);
+
+const nutrientField = (key) => numberField({ max: nutrientLimit(key), unit: NUTRIENTS[key].unit });
 
 const weightField = numberField({ min: 0.1, max: MAX_ITEM_GRAMS, unit: 'g' });
 
@@ -54,8 +57,8 @@ const weightField = numberField({ min: 0.1, max: MAX_ITEM_GRAMS, unit: 'g' });
 export const labelGrams = (label) =>
   ({ eaten: label.eatenGrams, per100: 100, portion: label.portionGrams })[label.basis];
 
-const impossibleValues = (label) => {
-  const grams = labelGrams(label);
+/** By nutrient, why its value cannot be true of `grams`, which is null when the weight is not known. */
+export const impossibleValues = (label, grams) => {
   const problems = {};
   for (const [key, { partOf }] of Object.entries(NUTRIENTS)) {
     if (label[partOf] != null && label[key] > label[partOf]) {
@@ -63,15 +66,31 @@ const impossibleValues = (label) => {
     }
   }
   if (grams == null) return problems;
-  const tooMuch = `This is more than ${grams} g can hold.`;
+  const tooMuch = `This is more than ${formatGrams(grams)} can hold.`;
   for (const key of NUTRIENT_KEYS) {
     if (label[key] > (key === 'kcal' ? (grams * MAX_KCAL100) / 100 : grams)) problems[key] = tooMuch;
   }
   if (sumKnown(MACROS.map((key) => label[key])) > (grams * MAX_MACROS100) / 100) {
-    problems.fat ??= `Protein, carbs and fat add up to more than ${grams} g.`;
+    const last = MACROS.findLast((key) => label[key] != null);
+    problems[last] ??= `Protein, carbs and fat add up to more than ${formatGrams(grams)}.`;
   }
   return problems;
 };
+
+/** The kcal that the macronutrients come to, where the stated kcal cannot go with them; otherwise null. */
+export const contradictedKcal = (values) => {
+  const known = MACROS.filter((key) => values[key] != null);
+  if (values.kcal == null || known.length === 0) return null;
+  const expected = Math.round(sumKnown(known.map((key) => values[key] * NUTRIENTS[key].kcalPerGram)));
+  const leeway = expected * KCAL_LEEWAY.share + KCAL_LEEWAY.kcal;
+  const hasNoOtherEnergy = known.length === MACROS.length && values.category !== 'alcohol';
+  return values.kcal < expected - leeway || (hasNoOtherEnergy && values.kcal > expected + leeway) ? expected : null;
+};
+
+const excessEaten = ({ basis, portionGrams, portions }) =>
+  basis === 'portion' && portionGrams * portions > MAX_ITEM_GRAMS
+    ? { portions: tooHeavy(portionGrams * portions) }
+    : {};
 
 const missingValues = (label) => {
   const problems = {};
@@ -99,10 +118,31 @@ export const LabelForm = z
     keep: z.boolean(),
   })
   .superRefine((label, context) => {
-    for (const [field, message] of Object.entries({ ...impossibleValues(label), ...missingValues(label) })) {
+    for (const [field, message] of Object.entries({
+      ...impossibleValues(label, labelGrams(label)),
+      ...excessEaten(label),
+      ...missingValues(label),
+    })) {
       context.addIssue({ code: 'custom', path: [field], message });
     }
   });
+
+/** The amounts that Quick add shows for each basis. */
+export const AMOUNTS_OF_BASIS = {
+  eaten: ['eatenGrams'],
+  per100: ['eatenGrams'],
+  portion: ['portionGrams', 'portions'],
+};
+
+/** What is typed in a field that is out of sight neither counts nor stands in the way. */
+export const shownFields = (fields) => {
+  const hidden = Object.values(AMOUNTS_OF_BASIS)
+    .flat()
+    .filter((name) => !AMOUNTS_OF_BASIS[fields.basis]?.includes(name));
+  return { ...fields, ...mapKeys(hidden, () => '') };
+};
+
+export const QuickAddForm = z.preprocess(shownFields, LabelForm);
 
 /** An OwnFood row from a label whose weight is known. */
 export const labelAsFood = (label, { id, now }) => {

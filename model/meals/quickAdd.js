@@ -1,14 +1,13 @@
 import { NUTRIENT_KEYS } from '../basics/nutrients.js';
-import { fold } from '../foods/text.js';
 import { scaleItem } from './amounts.js';
 import { overrideNutrient } from './itemEdits.js';
 import { blankItem, itemFromFood, weightAmount } from './items.js';
-import { BLANK_LABEL, labelAsFood, labelGrams } from './label.js';
+import { BLANK_LABEL, labelAsFood, labelGrams, shownFields } from './label.js';
 import { ownFoodAsFood } from './ownFoods.js';
 
 /** True when something was typed; a choice alone is not an entry. */
 export const hasTypedLabel = (fields) =>
-  Object.keys(BLANK_LABEL).some((name) => BLANK_LABEL[name] === '' && fields[name].trim() !== '');
+  Object.keys(BLANK_LABEL).some((name) => BLANK_LABEL[name] === '' && shownFields(fields)[name].trim() !== '');
 
 const typedItem = (label, id) =>
   NUTRIENT_KEYS.reduce((item, key) => overrideNutrient(item, key, label[key]), {
@@ -21,12 +20,10 @@ const typedItem = (label, id) =>
  * The item for a checked label, and the OwnFood row to store when it is to be kept.
  * With a weight the label is a food like any other; without one its values are typed values.
  */
-export const quickAddItem = (label, { newId, lang, now, ownFoods = [] }) => {
+export const quickAddItem = (label, { newId, lang, now }) => {
   const portions = label.basis === 'portion' ? (label.portions ?? 1) : 1;
   if (labelGrams(label) == null) return { item: scaleItem(typedItem(label, newId()), portions), ownFood: null };
-  // Keeping a name again corrects that food, since search could not tell two apart.
-  const namesake = ownFoods.find((food) => !food.recipe && fold(food.nameEn) === fold(label.name ?? ''));
-  const ownFood = labelAsFood(label, { id: namesake?.id ?? `own:${newId()}`, now });
+  const ownFood = labelAsFood(label, { id: label.replacesId ?? `own:${newId()}`, now });
   const serving = { ...itemFromFood(ownFoodAsFood(ownFood), { newId, lang }), foodId: label.keep ? ownFood.id : null };
   const weighed =
     label.eatenGrams == null ? serving : { ...serving, ...weightAmount(label.eatenGrams), amountAssumed: false };

@@ -68,7 +68,8 @@ export const blankRecipe = (id, now) => ({
 
 const nameKey = (name) => wordsKey(name) || name.trim();
 
-const isTaken = (name, recipes) => recipes.some((recipe) => nameKey(recipe.name) === nameKey(name));
+/** The one of `named` whose name differs from this one in no more than case, accents and punctuation. */
+export const namesakeOf = (name, named) => named.find((other) => nameKey(other.name) === nameKey(name));
 
 /** The name, shortened to fit and numbered if it is in use. */
 export const freeName = (wanted, recipes) => {
@@ -77,7 +78,7 @@ export const freeName = (wanted, recipes) => {
     .join('')
     .trim();
   let name = stem;
-  for (let number = 2; isTaken(name, recipes); number++) name = `${stem} ${number}`;
+  for (let number = 2; namesakeOf(name, recipes); number++) name = `${stem} ${number}`;
   return name;
 };
 
@@ -88,7 +89,7 @@ export const suggestedName = ({ date, slot }) => `${formatDate(date, 'EEEE')} ${
 export const recipeNameField = (others) =>
   textField(LIMITS.name)
     .refine((name) => name != null, 'Enter a name.')
-    .refine((name) => name == null || !isTaken(name, others), 'Another recipe has this name.');
+    .refine((name) => name == null || !namesakeOf(name, others), 'Another recipe has this name.');
 
 export const MAX_SERVINGS = 100;
 

@@ -9,10 +9,10 @@ export const loadFormDraft = async (session, form, key) => (await session.select
 
 export const removeFormDraft = (session, form, key) => session.removeWhere(...draftsOf(form, key));
 
-export const putFormDraft = async (session, { form, key, fields, now }) => {
+export const putFormDraft = async (session, { form, key, date, fields, startedFrom, now }) => {
   await removeFormDraft(session, form, key);
   await session.put('FormDraft', [
-    { id: `${form}:${key}`, form, date: fields.date, entryId: key, fields, updatedAt: now.toISOString() },
+    { id: `${form}:${key}`, form, date, entryId: key, fields, startedFrom, updatedAt: now.toISOString() },
   ]);
 };
 

@@ -75,12 +75,3 @@ export const loadJournalPage = async (session, view, before = AFTER_EVERY_DATE) 
     next: found.length > dates.length ? dates.at(-1) : null,
   };
 };
-
-/** Adds to `pages` until there are `wanted` of them or the diary ends. Those given are not read again. */
-export const extendJournal = async (session, view, pages, wanted) => {
-  const extended = [...pages];
-  while (extended.length < wanted && extended.at(-1)?.next !== null) {
-    extended.push(await loadJournalPage(session, view, extended.at(-1)?.next));
-  }
-  return extended;
-};

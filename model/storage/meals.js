@@ -1,5 +1,5 @@
+import { draftKey } from '../meals/draft.js';
 import { mealRows, mealsFromRows } from '../meals/mealRows.js';
-import { among } from './rowSql.js';
 
 export const mealSelections = (clause, parameters) => ({
   meals: ['Meal', clause, parameters],
@@ -16,7 +16,10 @@ export const loadMeal = async (session, id) => (await loadMeals(session, 'WHERE 
 
 export const DRAFT_MEALS = "WHERE status = 'draft' ORDER BY updatedAt DESC";
 
-export const loadMealDrafts = (session) => loadMeals(session, DRAFT_MEALS, []);
+const DRAFT_OF_KEY = "WHERE status = 'draft' AND coalesce(editsMealId, editsRecipeId, id) = ?";
+
+/** `key` is a `draftKey`. */
+export const loadMealDraft = async (session, key) => (await loadMeals(session, DRAFT_OF_KEY, [key]))[0] ?? null;
 
 /** Stores the meal as it is, draft or saved, in place of any with its id. */
 export const putMeal = async (session, meal) => {
@@ -26,33 +29,24 @@ export const putMeal = async (session, meal) => {
   await session.put('MealItem', rows.items);
 };
 
-/** Removes the meal with its items, and any unfinished edit of it. */
-export const removeMeal = async (session, id) => {
-  const edits = await session.query("SELECT id FROM Meal WHERE status = 'draft' AND editsMealId = ?", [id]);
-  const ids = [id, ...edits.map((edit) => edit.id)];
+const removeMeals = async (session, clause, parameters) => {
   // The cascade would remove the items too, but unseen by Undo.
-  await session.removeWhere('MealItem', ...among('mealId', ids));
-  await session.remove('Meal', ids);
+  await session.removeWhere(...mealSelections(clause, parameters).items);
+  await session.removeWhere('Meal', clause, parameters);
 };
 
-/** Undo brings back the draft of a new meal. It takes an edit back wholly, so that draft goes unnoted. */
-const removeDraft = async (session, { id, editsMealId }) => {
-  const noted = session.changes.length;
-  await removeMeal(session, id);
-  if (editsMealId) session.changes.length = noted;
+export const removeMeal = (session, id) => removeMeals(session, 'WHERE id = ?', [id]);
+
+export const removeMealDraft = (session, key) => removeMeals(session, DRAFT_OF_KEY, [key]);
+
+export const putMealDraft = async (session, draft) => {
+  await removeMealDraft(session, draftKey(draft));
+  await putMeal(session, draft);
 };
 
-/** The draft becomes a saved meal, or replaces the contents of the one that it edits. */
-export const saveDraft = async (session, draft) => {
-  await removeDraft(session, draft);
-  await putMeal(session, { ...draft, id: draft.editsMealId ?? draft.id, editsMealId: null, status: 'saved' });
-};
-
-/** Removes the draft, and the saved meal that it edits. */
-export const deleteDraftedMeal = async (session, draft) => {
-  await removeDraft(session, draft);
-  if (draft.editsMealId) await removeMeal(session, draft.editsMealId);
-};
+/** Stores the draft as a saved meal, or as the contents of the one that it edits. */
+export const saveDraft = (session, draft) =>
+  putMeal(session, { ...draft, id: draftKey(draft), editsMealId: null, startedFrom: null, status: 'saved' });
 
 export const loadLoggedSlots = async (session, date) =>
   (await session.query("SELECT slot FROM Meal WHERE status = 'saved' AND date = ?", [date])).map((meal) => meal.slot);

@@ -1,5 +1,4 @@
 import { recipeFromRow, recipeRow } from '../meals/recipes.js';
-import { removeMeal } from './meals.js';
 
 /** Last used or made first. */
 export const loadRecipes = async (session) =>
@@ -12,12 +11,8 @@ export const loadRecipe = async (session, id) => {
 
 export const putRecipe = (session, recipe) => session.put('Recipe', [recipeRow(recipe)]);
 
-/** Meals hold copies of its items and variants hold their own, so only an unfinished edit of it goes with it. */
-export const removeRecipe = async (session, id) => {
-  const edits = await session.query("SELECT id FROM Meal WHERE status = 'draft' AND editsRecipeId = ?", [id]);
-  for (const edit of edits) await removeMeal(session, edit.id);
-  await session.remove('Recipe', [id]);
-};
+/** Meals hold copies of its items and variants hold their own, so nothing goes with it. */
+export const removeRecipe = (session, id) => session.remove('Recipe', [id]);
 
 export const markRecipeUsed = async (session, id, now) => {
   const row = id && (await session.get('Recipe', id));

@@ -56,7 +56,13 @@ export const createSession = (db) => {
 
   const remove = (table, keys) => removeWhere(table, ...byKey(table, keys));
 
-  return { changes, query, run, select, selectMany, get, put, remove, removeWhere };
+  const withoutUndo = async (job) => {
+    const noted = changes.length;
+    await job();
+    changes.length = noted;
+  };
+
+  return { withoutUndo, changes, query, run, select, selectMany, get, put, remove, removeWhere };
 };
 
 export const reverseChanges = async (session, changes) => {

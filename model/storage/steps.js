@@ -1,5 +1,3 @@
-/** One figure a day: 0 is a record and null is none. `from` is the date that the figure had before, if any. */
-export const saveSteps = async (session, { date, steps }, from = null) => {
-  if (from != null && (from !== date || steps == null)) await session.remove('StepsEntry', [from]);
-  if (steps != null) await session.put('StepsEntry', [{ date, steps }]);
-};
+/** One figure a day: 0 is a record and null is none. */
+export const saveSteps = (session, { date, steps }) =>
+  steps == null ? session.remove('StepsEntry', [date]) : session.put('StepsEntry', [{ date, steps }]);

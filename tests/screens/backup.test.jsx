@@ -166,10 +166,10 @@ test('an export that cannot be shared says why, and notes no date', async () => 
 test('what is still being typed goes into an export, and does not outlive deleting all data', async () => {
   await launchApp();
   await openBackup();
-  autosave('typing', draftJob);
+  autosave('typing', { job: draftJob });
   expect(JSON.parse(await exportWith('Export a backup')).tables.FormDraft).toMatchObject([{ id: 'typing' }]);
   await tap('Delete all data');
-  autosave('typing', draftJob);
+  autosave('typing', { job: draftJob });
   await tap('Delete everything');
   await screen.findByText('All data deleted');
   await act(flushAutosaves);

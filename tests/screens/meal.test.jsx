@@ -164,7 +164,7 @@ test('a bad value gets its message, changes nothing and holds back Save', async 
   await tap(/^Rice, /);
   await typeInto('Protein g', '10');
   await typeInto('Protein g', '101');
-  expect(screen.getByText('Enter 0 to 100 g.')).toBeOnTheScreen();
+  expect(screen.getByText('This is more than 100 g can hold.')).toBeOnTheScreen();
   await tap('Save');
   expect(screen.getByText('Correct the marked value first.')).toBeOnTheScreen();
   expect(screen.queryByText('overridden')).toBeNull();

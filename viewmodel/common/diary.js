@@ -61,13 +61,19 @@ export const writeDiary = async (job, { draftsOnly = false } = {}) => {
 };
 
 /**
- * One user action: `job(session)` as one transaction. With `done`, says so and offers Undo.
+ * One user action: `job(session)` as one transaction. With `done`, says so and offers Undo, and then says `undone`.
  * Resolves to false, after saying why, when nothing was stored.
  */
-export const perform = async (job, { done, failed = 'This was not saved.' } = {}) => {
+export const perform = async (job, { done, undone, failed = 'This was not saved.' } = {}) => {
   try {
     const changes = await writeDiary(job);
-    const undo = () => perform((session) => reverseChanges(session, changes), { failed: 'This could not be undone.' });
+    const undo = async () => {
+      const reversed = await perform((session) => reverseChanges(session, changes), {
+        failed: 'This could not be undone.',
+      });
+      if (reversed && undone) showNotice(undone);
+      return reversed;
+    };
     // An older Undo would put back rows from before this action.
     if (done) showNotice(done, { label: 'Undo', run: undo });
     else dismissNotice();

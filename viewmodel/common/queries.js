@@ -1,4 +1,4 @@
-import { QueryCache, QueryClient, notifyManager } from '@tanstack/react-query';
+import { QueryCache, QueryClient, notifyManager, useQuery } from '@tanstack/react-query';
 import { hasPendingAutosave } from '../drafts/autosave.js';
 import { isWriting, onDiaryChange, onDiaryReset, readDiary } from './diary.js';
 import { showFailure } from './notice.js';
@@ -7,8 +7,9 @@ import { showFailure } from './notice.js';
 
 const KEEP_UNUSED_MS = 5 * 60 * 1000;
 
-const handleError = (error) =>
-  showFailure('The diary could not be read.', error, () => queryClient.refetchQueries({ type: 'active' }));
+const readFailedAgain = () => queryClient.refetchQueries({ predicate: ({ state }) => state.status === 'error' });
+
+const handleError = (error) => showFailure('The diary could not be read.', error, readFailedAgain);
 
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({ onError: handleError }),
@@ -29,6 +30,28 @@ export const diaryQuery = (key, load, { savedOnly = false, ...options } = {}) =>
   ...options,
 });
 
+/** As `diaryQuery`, in pages. `loadPage(session, from)` gives a page with the `next` one's `from`, or null at the end. */
+export const pagedQuery = (key, loadPage) => ({
+  queryKey: key,
+  queryFn: ({ pageParam }) => readDiary((session) => loadPage(session, pageParam)),
+  initialPageParam: undefined,
+  getNextPageParam: (page) => page.next,
+  meta: { savedOnly: true },
+});
+
+const standingQueries = [];
+
+/** A query that is always at hand, also outside screens: it is read at the start, and when one of `tables` changes. */
+export const standingQuery = (name, read, { tables, initialData }) => {
+  const query = { queryKey: [name], queryFn: read, initialData, gcTime: Infinity, meta: { tables } };
+  standingQueries.push(query);
+  return {
+    current: () => queryClient.getQueryData(query.queryKey) ?? initialData,
+    useResult: (select) => useQuery({ ...query, select }, queryClient).data,
+    showAtOnce: (change) => queryClient.setQueryData(query.queryKey, change),
+  };
+};
+
 /** The query's result if it is at hand and nothing is about to change it. */
 export const keptResult = ({ queryKey }) => {
   const state = queryClient.getQueryState(queryKey);
@@ -36,14 +59,27 @@ export const keptResult = ({ queryKey }) => {
 };
 
 /** Resolves once the result is kept, or `handleError` has shown its failure, or a change has cancelled it. */
-export const readAhead = (query) => Promise.allSettled([queryClient.query(query)]);
+export const readAhead = (query) =>
+  Promise.allSettled([query.getNextPageParam ? queryClient.infiniteQuery(query) : queryClient.query(query)]);
+
+const followsEveryChange = ({ meta }) => meta?.tables == null;
+
+const dropUnwatched = (predicate) =>
+  queryClient.removeQueries({
+    predicate: (query) => query.getObserversCount() === 0 && followsEveryChange(query) && predicate(query),
+  });
 
 onDiaryChange((tables) => {
   const savedChanged = [...tables].some((table) => table !== 'Settings');
   // A first read that is still under way stands behind the change in the queue, and will see it.
-  const outdated = ({ meta, state }) => state.data !== undefined && (savedChanged || !meta.savedOnly);
-  queryClient.removeQueries({ type: 'inactive', predicate: outdated });
-  return queryClient.invalidateQueries({ predicate: (query) => outdated(query) || query.state.status === 'error' });
+  const outdated = (query) =>
+    followsEveryChange(query) && query.state.data !== undefined && (savedChanged || !query.meta.savedOnly);
+  dropUnwatched(outdated);
+  const standing = standingQueries.filter(({ meta }) => meta.tables.some((table) => tables.has(table)));
+  return Promise.all([
+    ...standing.map((query) => readAhead({ ...query, staleTime: 0 })),
+    queryClient.invalidateQueries({ predicate: (query) => outdated(query) || query.state.status === 'error' }),
+  ]);
 });
 
-onDiaryReset(() => queryClient.removeQueries({ type: 'inactive' }));
+onDiaryReset(() => dropUnwatched(() => true));

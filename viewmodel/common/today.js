@@ -8,11 +8,13 @@ const useDates = create(onToday);
 
 export const useToday = () => useDates((dates) => dates.today);
 
+export const presentDate = () => useDates.getState().today;
+
 export const useHomeDate = () => useDates((dates) => dates.homeDate);
 
 export const showOnHome = (homeDate) => useDates.setState({ homeDate });
 
-/** Home moves to the new day after midnight or a journey. Open loggers keep the date that they were opened for. */
+/** Home moves to the new day after midnight or a journey. A logger that was begun keeps its date. */
 export const noticeNewDay = () => {
   if (dateOf(new Date()) !== useDates.getState().today) useDates.setState(onToday());
 };

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { hashKey, keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { hashKey, keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { onDiaryChange } from './diary.js';
 import { queryClient, readAhead } from './queries.js';
 
@@ -16,6 +16,15 @@ const BEHIND = { queryKey: ['behind'], queryFn: skipToken };
  */
 export const useStored = (query) =>
   useQuery({ ...(useIsFocused() ? query : BEHIND), placeholderData: keepPreviousData }, queryClient).data;
+
+/** As `useStored`, for a `pagedQuery`. Behind another screen it keeps its pages, and so the list keeps its place. */
+export const useStoredPages = (query) => {
+  const options = { ...query, enabled: useIsFocused(), placeholderData: keepPreviousData };
+  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery(options, queryClient);
+  const rows = useMemo(() => data?.pages.flatMap((page) => page.rows), [data]);
+  const loadMore = () => hasNextPage && fetchNextPage({ cancelRefetch: false });
+  return { rows, lastPage: data?.pages.at(-1), loadMore };
+};
 
 /** While the screen is in front, reads what its next tap may need, one query at a time. */
 export const useReadAhead = (queries) => {

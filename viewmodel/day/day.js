@@ -2,14 +2,18 @@ import { tapHaptic } from '../../model/device/haptics.js';
 import { shiftDate } from '../../model/basics/dates.js';
 import { summariseDay } from '../../model/diary/daySummary.js';
 import { timelineOf } from '../../model/diary/days.js';
+import { draftKey } from '../../model/meals/draft.js';
 import { loadDayAndDrafts, setDayStatus } from '../../model/storage/days.js';
+import { keyOfDraft } from '../../model/storage/formDrafts.js';
 import { perform } from '../common/diary.js';
 import { showFailure } from '../common/notice.js';
 import { diaryQuery, readAhead } from '../common/queries.js';
-import { useSettings } from '../settings/settings.js';
 import { useToday } from '../common/today.js';
 import { useReadAhead, useStored } from '../common/useStored.js';
+import { discardDraft } from '../drafts/lifecycle.js';
+import { formPlace, mealPlace } from '../drafts/places.js';
 import { addWater } from '../loggers/water.js';
+import { currentSettings } from '../settings/settings.js';
 
 /** `{ day, summary, timeline, mealDrafts, formDrafts }`; the drafts are those of every date. */
 export const dayQuery = (date) =>
@@ -38,9 +42,10 @@ export const useDayStep = (date, show) => {
 export const markDay = (date, status) => perform((session) => setDayStatus(session, date, status));
 
 export const addGlass = async (date) => {
-  if (!(await addWater(date, useSettings.getState().glassMl))) return;
+  if (!(await addWater(date, currentSettings().glassMl))) return;
   await tapHaptic().catch((error) => showFailure('The water was added, but the phone could not vibrate.', error));
 };
 
-export const discardFormDraft = (id) =>
-  perform((session) => session.remove('FormDraft', [id]), { done: 'Unfinished entry discarded' });
+export const discardFormDraft = (row) => discardDraft(formPlace(row.form, keyOfDraft(row)));
+
+export const discardMealDraft = (row) => discardDraft(mealPlace(draftKey(row)));

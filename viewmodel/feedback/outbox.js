@@ -1,30 +1,25 @@
 import { useEffect } from 'react';
-import { create } from 'zustand';
+import { AppState } from 'react-native';
 import { newId } from '../../model/device/ids.js';
 import { serverAddress } from '../../model/network/address.js';
 import { postFeedback } from '../../model/network/api.js';
 import { loadFeedback, setFeedbackState } from '../../model/storage/feedback.js';
 import { APP_VERSION } from '../common/appVersion.js';
-import { onDiaryChange, perform, readDiary, writeDiary } from '../common/diary.js';
+import { perform, readDiary, writeDiary } from '../common/diary.js';
 import { showFailure, showNotice } from '../common/notice.js';
 import { isOnline, onReconnect } from '../common/online.js';
+import { standingQuery } from '../common/queries.js';
 
-/** `rows` is all the feedback written on this device, oldest first. */
-export const useOutbox = create(() => ({ rows: [] }));
+const OUTBOX = standingQuery('outbox', () => readDiary(loadFeedback), { tables: ['FeedbackOutbox'], initialData: [] });
+
+/** All the feedback written on this device, oldest first. */
+export const useOutbox = OUTBOX.useResult;
 
 export const canSendFeedback = () => serverAddress() != null;
 
 const underWay = new Set();
 
-const isWaiting = (id) => useOutbox.getState().rows.some((row) => row.id === id && row.state !== 'sent');
-
-const reload = () =>
-  readDiary(loadFeedback).then(
-    (rows) => useOutbox.setState({ rows }),
-    (error) => showFailure('Earlier feedback could not be read.', error, reload),
-  );
-
-onDiaryChange((tables) => tables.has('FeedbackOutbox') && reload());
+const isWaiting = (id) => OUTBOX.current().some((row) => row.id === id && row.state !== 'sent');
 
 const deliver = async (row) => {
   if (!canSendFeedback() || !isOnline() || underWay.has(row.id)) return;
@@ -41,17 +36,18 @@ const deliver = async (row) => {
 };
 
 const deliverWaiting = async () => {
-  for (const row of useOutbox.getState().rows) if (isWaiting(row.id)) await deliver(row);
+  for (const row of OUTBOX.current()) if (isWaiting(row.id)) await deliver(row);
 };
 
 // A device says that it is connected a moment before requests get through.
 const SECOND_TRY_MS = 4000;
 
-/** Sends queued and failed feedback when the app starts and whenever it is back online. */
+/** Sends queued and failed feedback when the app starts, comes to the front or is back online. */
 export const useFeedbackRetries = () =>
   useEffect(() => {
     let timer;
     deliverWaiting();
+    const appState = AppState.addEventListener('change', (state) => state === 'active' && deliverWaiting());
     const stopListening = onReconnect(() => {
       deliverWaiting();
       clearTimeout(timer);
@@ -59,6 +55,7 @@ export const useFeedbackRetries = () =>
     });
     return () => {
       clearTimeout(timer);
+      appState.remove();
       stopListening();
     };
   }, []);

@@ -15,8 +15,9 @@ import { diaryQuery } from '../common/queries.js';
 import { useStored } from '../common/useStored.js';
 
 // A logger is a log type with its form, its words, and `store(session, row, values, opened)`.
-// `keyedByDate` is for one entry a day, `addsAtOnce` for buttons that save without the form, and `clears` tells
-// when saving removes the entry.
+// `savedOf(entry)` is the part of an entry that its form can overwrite. `makeRoom(row, opened)` resolves to the ids of
+// the entries that the row replaces, or to null when it is not to be saved. `addsAtOnce` is for buttons that save
+// without the form, and `clears` tells when saving removes the entry.
 
 const logger = (kind, form, own) => ({
   ...LOG_TYPES[kind],
@@ -25,6 +26,8 @@ const logger = (kind, form, own) => ({
   subject: () => kind,
   deleted: `${capitalise(kind)} entry deleted`,
   store: (session, row) => session.put(LOG_TYPES[kind].table, [row]),
+  savedOf: (entry) => entry,
+  makeRoom: () => [],
   ...own,
 });
 
@@ -32,18 +35,18 @@ export const WATER = logger('water', waterForm, { blankProblem: 'Enter an amount
 
 export const ACTIVITY = logger('activity', activityForm, {
   blankProblem: 'Fill in any one field.',
+  savedOf: ({ kcalOut, weightKg, ...entry }) => entry,
   store: (session, row, { regular }) => saveActivity(session, row, { newRegularId: regular ? newId() : null }),
 });
 
 export const SLEEP = logger('sleep', sleepForm, { blankProblem: 'Fill in any one field.' });
 
 export const STEPS = logger('steps', stepsForm, {
-  keyedByDate: true,
   clears: (row, { entry }) => entry != null && row.steps == null,
   blankProblem: 'Enter a number of steps, or change the goal.',
   subject: ({ steps, goalTyped }) => (goalTyped && steps.trim() === '' ? 'goal' : 'steps'),
-  store: async (session, row, { goal, goalTyped }, { entry }) => {
-    await saveSteps(session, row, entry?.date);
+  store: async (session, row, { goal, goalTyped }) => {
+    await saveSteps(session, row);
     if (goalTyped) await changeSettings(session, { stepGoal: goal });
   },
 });
@@ -55,7 +58,10 @@ export const MOOD = logger('mood', moodForm, {
 });
 
 /** What is already saved on the date that a logger logs to. */
-export const useLoggedDay = (date) => useStored(dayQuery(date))?.day;
+export const useLoggedDay = (date) => {
+  const day = useStored(dayQuery(date))?.day;
+  return day?.date === date ? day : undefined;
+};
 
 export const REGULARS = diaryQuery(['regulars'], loadRegulars, { savedOnly: true });
 

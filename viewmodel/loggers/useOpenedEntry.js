@@ -1,57 +1,48 @@
-import { useEffect, useState } from 'react';
+import { useMemo } from 'react';
 import { newId } from '../../model/device/ids.js';
+import { formRules, untouchedFields } from '../../model/diary/forms/drafts.js';
 import { keyOfDraft, loadFormDraft, loadLatestNewDraft } from '../../model/storage/formDrafts.js';
-import { flushAutosaves } from '../drafts/autosave.js';
-import { readDiary } from '../common/diary.js';
-import { showFailure } from '../common/notice.js';
 import { diaryQuery, keptResult } from '../common/queries.js';
-import { useSettings } from '../settings/settings.js';
+import { openDraft } from '../drafts/lifecycle.js';
+import { formPlace, unfinishedForm } from '../drafts/places.js';
+import { useOpenDraft } from '../drafts/useOpenDraft.js';
+import { currentSettings } from '../settings/settings.js';
 
-const findEntry = async (session, { route, table, keyedByDate }, { date, entryId, prefill }) => {
-  const key = entryId ?? (keyedByDate ? date : null);
+const findEntry = async (session, { route, table, key: keyField }, { date, entryId, prefill }) => {
+  const key = entryId ?? (keyField === 'date' ? date : null);
   if (key != null) {
-    const [entry, draft] = [await session.get(table, key), await loadFormDraft(session, route, key)];
-    return { key, entry, draft, missing: !entry && !draft && !keyedByDate };
+    const [entry, stored] = [await session.get(table, key), await loadFormDraft(session, route, key)];
+    return { key, entry, stored, missing: !entry && !stored && keyField !== 'date' };
   }
   // A prefilled form is an entry of its own, and leaves an unfinished one as it is.
-  const draft = prefill ? null : await loadLatestNewDraft(session, route, table, date);
-  return { key: draft && keyOfDraft(draft), entry: null, draft, missing: false };
+  const stored = prefill ? null : await loadLatestNewDraft(session, route, table, date);
+  return { key: stored && keyOfDraft(stored), entry: null, stored, missing: false };
 };
 
 export const openingQuery = (logger, params) =>
   diaryQuery(['opening', logger.route, params], (session) => findEntry(session, logger, params));
 
-const asOpened = (found, params) => ({
-  ...found,
-  key: found.key ?? newId(),
-  params,
-  date: params.date,
-  prefill: params.prefill,
-  settings: useSettings.getState(),
-  now: new Date(),
+/** `key` is fixed from here on, so saving twice still makes one entry. `typed` came along from another date. */
+const openFound = ({ route, form, savedOf }, { key, entry, stored, missing }, { date, prefill, typed }) => {
+  if (missing) return { missing };
+  const opened = { key: key ?? newId(), entry, date, prefill, settings: currentSettings(), now: new Date() };
+  const original = untouchedFields(form, opened);
+  const draft = openDraft({
+    place: formPlace(route, opened.key, (fields) => form.dayOf?.(fields, opened) ?? fields.date),
+    rules: formRules(form, opened),
+    original,
+    saved: entry && savedOf(entry),
+    unfinished: unfinishedForm(stored, original),
+    start: typed ? { ...original, ...typed } : original,
+  });
+  return { ...opened, draft };
+};
+
+export const entryOpener = (logger) => ({
+  atOnce: (params) => keptResult(openingQuery(logger, params)),
+  find: (session, params) => findEntry(session, logger, params),
+  open: (found, params) => openFound(logger, found, params),
 });
 
-/** What a logger opens with, read once. `key` is fixed from here on, so saving twice still makes one entry. */
-export const useOpenedEntry = (logger, params) => {
-  const [opened, setOpened] = useState(() => {
-    const kept = keptResult(openingQuery(logger, params));
-    return kept && asOpened(kept, params);
-  });
-  const isOpen = opened?.params === params;
-  useEffect(() => {
-    if (isOpen) return undefined;
-    let wanted = true;
-    const open = async () => {
-      await flushAutosaves();
-      await readDiary((session) => findEntry(session, logger, params)).then(
-        (found) => wanted && setOpened(asOpened(found, params)),
-        (error) => showFailure('The diary could not be read.', error, open),
-      );
-    };
-    open();
-    return () => {
-      wanted = false;
-    };
-  }, [isOpen, logger, params]);
-  return opened;
-};
+/** What a logger opens with, read once: a form's `opened`, with its `draft`. */
+export const useOpenedEntry = (logger) => useOpenDraft(useMemo(() => entryOpener(logger), [logger]));

@@ -3,13 +3,13 @@ import { stampForNewEntry } from '../../model/basics/dates.js';
 import { formatWater } from '../../model/basics/format.js';
 import { hasPresetClock, timeOf } from '../../model/diary/forms/when.js';
 import { perform } from '../common/diary.js';
-import { useSettings } from '../settings/settings.js';
+import { currentSettings } from '../settings/settings.js';
 
 /** Without a `time`, today's water gets the present one. */
 export const addWater = (date, ml, time = stampForNewEntry(date, new Date())) => {
   const entry = { id: newId(), date, time, ml, createdAt: new Date().toISOString() };
   return perform((session) => session.put('WaterEntry', [entry]), {
-    done: `${formatWater(ml, useSettings.getState().waterUnit)} of water added`,
+    done: `${formatWater(ml, currentSettings().waterUnit)} of water added`,
   });
 };
 

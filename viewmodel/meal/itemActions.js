@@ -5,18 +5,19 @@ import { findItem } from '../../model/meals/tree.js';
 import { candidateFoods } from '../../model/parsing/linking.js';
 import { parseMeal } from '../../model/parsing/parseMeal.js';
 import { mealContext } from './mealActions.js';
-import { editDraft, undoEdit, useMealDraft } from './mealDraft.js';
+import { useMealDraft } from './mealDraft.js';
 import { showNotice } from '../common/notice.js';
 
 const RUNNERS_UP = 6;
 
-export const useDraftItem = (id) => useMealDraft((state) => findItem(state.draft?.items ?? [], id));
+export const useDraftItem = (id) => useMealDraft((draft) => findItem(draft.items, id));
 
 /** `typing` names the field when the edit is a keystroke; a null `edit` then takes back what it typed so far. */
-export const changeItem = (id, edit, typing = null) =>
-  editDraft((draft) => (edit ? editItem(draft, id, edit) : draft), typing && `${id} ${typing}`);
+export const changeItem = (meal, id, edit, typing = null) =>
+  meal.edit((draft) => (edit ? editItem(draft, id, edit) : draft), typing && `${id} ${typing}`);
 
-export const relink = (id, food) => changeItem(id, (item) => relinkItem(item, food, mealContext().lang));
+export const relink = (meal, id, food) =>
+  changeItem(meal, id, (item) => relinkItem(item, food, mealContext(meal).lang));
 
 /** A saved recipe stands for several items, so one item cannot be linked to it. */
 export const isLinkable = (food) => !food.recipe;
@@ -31,27 +32,27 @@ export const runnersUp = (item, context) => {
   return [...new Set([...others.slice(0, 1), twin, ...others].filter(Boolean))].slice(0, RUNNERS_UP);
 };
 
-export const ingredientsOf = (item) => {
-  const context = mealContext();
+export const ingredientsOf = (meal, item) => {
+  const context = mealContext(meal);
   return ingredientParts(item, context.foods, context);
 };
 
-export const typedParts = (item, text) => {
-  const context = mealContext();
+export const typedParts = (meal, item, text) => {
+  const context = mealContext(meal);
   return shareWeight(
     item,
     parseMeal(text, context).phrases.flatMap((phrase) => itemsOfPhrase(phrase, context)),
   );
 };
 
-export const split = (id, parts) => changeItem(id, (item) => splitItem(item, parts));
+export const split = (meal, id, parts) => changeItem(meal, id, (item) => splitItem(item, parts));
 
-export const combine = (ids, label) =>
-  editDraft((draft) => combineItems(draft, ids, { id: mealContext().newId(), label }));
+export const combine = (meal, ids, label) =>
+  meal.edit((draft) => combineItems(draft, ids, { id: mealContext(meal).newId(), label }));
 
-export const separate = (id) => editDraft((draft) => takeApart(draft, id));
+export const separate = (meal, id) => meal.edit((draft) => takeApart(draft, id));
 
-export const remove = (item) => {
-  editDraft((draft) => removeItem(draft, item.id));
-  showNotice(`${item.label} removed`, { label: 'Undo', run: undoEdit });
+export const remove = (meal, item) => {
+  meal.edit((draft) => removeItem(draft, item.id));
+  showNotice(`${item.label} removed`, { label: 'Undo', run: meal.undo });
 };

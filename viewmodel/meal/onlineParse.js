@@ -3,9 +3,8 @@ import { serverAddress } from '../../model/network/address.js';
 import { postMealText } from '../../model/network/api.js';
 import { mergeReply } from '../../model/replies/mergeReply.js';
 import { foodContext } from './foods.js';
-import { currentDraft, editDraft } from './mealDraft.js';
 import { isOnline } from '../common/online.js';
-import { useSettings } from '../settings/settings.js';
+import { currentSettings, useSettings } from '../settings/settings.js';
 
 const sendsMealText = (settings) => !settings.parseOnDeviceOnly && serverAddress() != null;
 
@@ -15,12 +14,11 @@ export const useSendsMealText = () => useSettings(sendsMealText);
  * Asks the server about the text that Parse has just turned into `phrases`. The device's draft is already whole,
  * so a failure changes nothing and is not shown.
  */
-export const refineOnline = async (phrases) => {
-  const asked = currentDraft();
-  if (!asked?.sourceText?.trim() || !sendsMealText(useSettings.getState()) || !isOnline()) return;
+export const refineOnline = async (meal, phrases) => {
+  const asked = meal.current();
+  if (!asked.sourceText?.trim() || !sendsMealText(currentSettings()) || !isOnline()) return;
   const { ok, reply } = await postMealText(asked.sourceText);
   if (!ok) return;
-  const isAsAsked = (draft) =>
-    draft.id === asked.id && draft.sourceText === asked.sourceText && draft.parsedText === asked.sourceText;
-  editDraft((draft) => (isAsAsked(draft) ? mergeReply(draft, phrases, reply, { ...foodContext(), newId }) : draft));
+  const isAsAsked = (draft) => draft.sourceText === asked.sourceText && draft.parsedText === asked.sourceText;
+  meal.edit((draft) => (isAsAsked(draft) ? mergeReply(draft, phrases, reply, { ...foodContext(), newId }) : draft));
 };

@@ -1,68 +1,56 @@
-import { useEffect, useState } from 'react';
 import { newId } from '../../model/device/ids.js';
-import { dateOf } from '../../model/basics/dates.js';
 import { BLANK_LABEL, foodAsLabel, labelAsFood } from '../../model/meals/label.js';
-import { loadFormDraft, putFormDraft, removeFormDraft } from '../../model/storage/formDrafts.js';
-import { autosave, flushAutosave } from '../drafts/autosave.js';
+import { loadFormDraft } from '../../model/storage/formDrafts.js';
+import { putOwnFood, removeOwnFood } from '../../model/storage/ownFoods.js';
 import { perform } from '../common/diary.js';
 import { diaryQuery } from '../common/queries.js';
 import { useStored } from '../common/useStored.js';
+import { openDraft } from '../drafts/lifecycle.js';
+import { formPlace, unfinishedForm } from '../drafts/places.js';
+import { useOpenDraft } from '../drafts/useOpenDraft.js';
+import { settleLabel } from './labelQuestions.js';
 
-const loadOwnFoods = (session) => session.select('OwnFood', 'ORDER BY nameEn COLLATE NOCASE');
+const loadFoodsByName = (session) => session.select('OwnFood', 'ORDER BY nameEn COLLATE NOCASE');
 const loadLinks = (session) => session.select('FoodLink', 'ORDER BY words');
 
-export const useOwnFoods = () => useStored(diaryQuery(['own foods'], loadOwnFoods));
+export const useOwnFoods = () => useStored(diaryQuery(['own foods'], loadFoodsByName));
 
 export const useRememberedLinks = () => useStored(diaryQuery(['links'], loadLinks));
 
 const FORM = 'OwnFood';
 const NEW_FOOD = { ...BLANK_LABEL, basis: 'per100', keep: true };
 
-/** `{ id, food, fields }`: the stored food, if there is one, and its form as it was last left. */
-export const useOwnFoodForm = (entryId) => {
-  const [id] = useState(() => entryId ?? `own:${newId()}`);
-  useEffect(() => () => void flushAutosave(id), [id]);
-  return useStored(
-    diaryQuery(
-      ['own food', id],
-      async (session) => {
-        const food = await session.get('OwnFood', id);
-        const draft = await loadFormDraft(session, FORM, id);
-        return { id, food, fields: { ...(food ? foodAsLabel(food) : NEW_FOOD), ...draft?.fields } };
-      },
-      // A form takes its fields once, so it must not start from a kept result.
-      { gcTime: 0 },
-    ),
-  );
-};
+const RULES = { contentOf: (fields) => fields, isBlank: () => false, textsOf: ({ name }) => [name] };
 
-export const typeOwnFood = (id, fields) => {
-  const now = new Date();
-  autosave(id, (session) =>
-    putFormDraft(session, { form: FORM, key: id, fields: { ...fields, date: dateOf(now) }, now }),
-  );
-};
-
-const closeForm = async (id, job, done) => {
-  await flushAutosave(id);
-  return perform(
-    async (session) => {
-      await removeFormDraft(session, FORM, id);
-      await job(session);
-    },
-    { done },
-  );
-};
-
-export const saveOwnFood = (id, label) =>
-  closeForm(
+export const OWN_FOOD_OPENER = {
+  find: async (session, { entryId: id = `own:${newId()}` }) => ({
     id,
-    (session) => session.put('OwnFood', [labelAsFood(label, { id, now: new Date() })]),
-    `${label.name} saved`,
-  );
+    food: await session.get('OwnFood', id),
+    stored: await loadFormDraft(session, FORM, id),
+  }),
+  open: ({ id, food, stored }) => {
+    const original = food ? foodAsLabel(food) : NEW_FOOD;
+    const unfinished = unfinishedForm(stored, original);
+    return {
+      id,
+      food,
+      draft: openDraft({ place: formPlace(FORM, id), rules: RULES, original, saved: food, unfinished }),
+    };
+  },
+};
 
-export const deleteOwnFood = (food) =>
-  closeForm(food.id, (session) => session.remove('OwnFood', [food.id]), `${food.nameEn} deleted`);
+/** `{ id, food, draft }`, where `food` is the stored one, if there is one. */
+export const useOpenOwnFood = () => useOpenDraft(OWN_FOOD_OPENER);
+
+export const saveOwnFood = async ({ id, draft }, typed) => {
+  const label = await settleLabel(typed, id);
+  if (!label) return false;
+  const food = labelAsFood(label, { id: label.replacesId ?? id, now: new Date() });
+  return draft.save((session) => putOwnFood(session, food, id), { done: `${label.name} saved` });
+};
+
+export const deleteOwnFood = ({ food, draft }) =>
+  draft.deleteSaved((session) => removeOwnFood(session, food.id), { done: `${food.nameEn} deleted` });
 
 export const forgetLink = (link) =>
   perform((session) => session.remove('FoodLink', [link.words]), { done: `Link for “${link.words}” removed` });

@@ -1,20 +1,20 @@
-import { useEffect, useLayoutEffect, useState } from 'react';
 import { newId } from '../../model/device/ids.js';
 import { dateOf } from '../../model/basics/dates.js';
 import { fieldText } from '../../model/basics/numbers.js';
-import { draftToEdit, newDraft } from '../../model/meals/draft.js';
+import { draftContent, draftKey, draftTexts, draftToEdit, isEmptyDraft, newDraft } from '../../model/meals/draft.js';
 import { blankRecipe, freshItems } from '../../model/meals/recipes.js';
 import { addPastMeal, addRecipe } from '../../model/meals/reuse.js';
 import { allItems } from '../../model/meals/tree.js';
-import { loadLoggedSlots, loadMeal, loadMealDrafts } from '../../model/storage/meals.js';
+import { loadLoggedSlots, loadMeal, loadMealDraft } from '../../model/storage/meals.js';
 import { loadRecipe } from '../../model/storage/recipes.js';
-import { flushAutosaves } from '../drafts/autosave.js';
 import { dayQuery } from '../day/day.js';
-import { readDiary } from '../common/diary.js';
-import { openDraft } from './mealDraft.js';
-import { showFailure } from '../common/notice.js';
 import { keptResult } from '../common/queries.js';
 import { useStored } from '../common/useStored.js';
+import { openDraft } from '../drafts/lifecycle.js';
+import { mealPlace } from '../drafts/places.js';
+import { useOpenDraft } from '../drafts/useOpenDraft.js';
+
+const RULES = { contentOf: draftContent, isBlank: isEmptyDraft, textsOf: draftTexts };
 
 const mustExist = (found) => {
   if (!found) throw new Error('It is no longer in the diary.');
@@ -30,9 +30,8 @@ export const startDraft = async (session, { date, reuseMealId, reuseRecipeId }) 
   return reuseRecipeId ? addRecipe(draft, mustExist(await loadRecipe(session, reuseRecipeId)), newId) : draft;
 };
 
-const startRecipeDraft = async (session, recipeId) => {
+const draftOfRecipe = (recipe) => {
   const now = new Date();
-  const recipe = recipeId ? mustExist(await loadRecipe(session, recipeId)) : blankRecipe(newId(), now);
   return {
     ...newDraft({ id: newId(), date: dateOf(now), now }),
     editsRecipeId: recipe.id,
@@ -45,27 +44,38 @@ const startRecipeDraft = async (session, recipeId) => {
   };
 };
 
-const findDraft = async (session, wanted) => {
-  const { entryId, draftId, recipeId, itemPlace } = wanted;
-  if (entryId || draftId || recipeId) {
-    const unfinished = (await loadMealDrafts(session)).find(
-      (draft) => draft.id === draftId || draft.editsMealId === entryId || draft.editsRecipeId === recipeId,
-    );
-    if (unfinished) return { draft: unfinished, stored: true };
+const loadSavedAsDraft = async (session, key, asRecipe) => {
+  if (asRecipe) {
+    const recipe = await loadRecipe(session, key);
+    return recipe && draftOfRecipe(recipe);
   }
-  if (wanted.asRecipe) return { draft: await startRecipeDraft(session, recipeId) };
-  if (!entryId) return { draft: await startDraft(session, wanted) };
-  const meal = mustExist(await loadMeal(session, entryId));
-  const draft = draftToEdit(meal, newId);
-  return { draft, itemId: allItems(draft.items)[itemPlace]?.id };
+  const meal = await loadMeal(session, key);
+  return meal?.status === 'saved' ? draftToEdit(meal, newId) : null;
+};
+
+/**
+ * What a route's params ask for: a new meal (see `startDraft`), an edit of the saved meal `entryId`, the unfinished
+ * one whose key is `draftId`, or with `asRecipe` a new recipe or an edit of `recipeId`.
+ */
+const find = async (session, params) => {
+  const key = params.entryId ?? params.recipeId ?? params.draftId;
+  if (key == null) {
+    return {
+      original: params.asRecipe ? draftOfRecipe(blankRecipe(newId(), new Date())) : await startDraft(session, params),
+    };
+  }
+  const original = await loadSavedAsDraft(session, key, params.asRecipe);
+  const stored = await loadMealDraft(session, key);
+  mustExist(original ?? stored);
+  return { original, stored, isSaved: original != null };
 };
 
 /** The commonest case, a blank meal for the day in view, needs no read. */
-const findAtOnce = ({ date, ...more }) => {
+const atOnce = ({ date, ...more }) => {
   const kept = Object.keys(more).length === 0 && keptResult(dayQuery(date));
   return (
     kept && {
-      draft: blankDraft(
+      original: blankDraft(
         date,
         kept.day.meals.map((meal) => meal.slot),
       ),
@@ -73,36 +83,20 @@ const findAtOnce = ({ date, ...more }) => {
   );
 };
 
-/**
- * Opens the draft that a route's params ask for: a new one (see `startDraft`), an edit of the saved meal `entryId`,
- * the unfinished `draftId`, or with `asRecipe` a new recipe or an edit of `recipeId`. With `keepDraft` the one that
- * is open already stays. Null until it is open; then `itemId` is that of the draft's item at `itemPlace`,
- * unless an earlier unfinished edit was resumed instead.
- */
-export const useOpenMeal = (params) => {
-  const [opened, setOpened] = useState(null);
-  useLayoutEffect(() => {
-    if (params.keepDraft) return undefined;
-    let wanted = true;
-    const open = (found) => {
-      if (!wanted) return;
-      openDraft(found.draft, found);
-      setOpened({ itemId: found.itemId });
-    };
-    const found = findAtOnce(params);
-    if (found) open(found);
-    else {
-      flushAutosaves()
-        .then(() => readDiary((session) => findDraft(session, params)))
-        .then(open, (error) => showFailure('This could not be opened.', error));
-    }
-    return () => {
-      wanted = false;
-    };
-  }, [params]);
-  // Leaving stores the draft at once, so that Home can list it.
-  useEffect(() => () => void flushAutosaves(), []);
-  return params.keepDraft ? params : opened;
-};
+/** `itemId` is that of the saved meal's item at `itemPlace`, which a resumed draft does not hold. */
+const open = ({ original, stored, isSaved }, { itemPlace }) => ({
+  draft: openDraft({
+    place: mealPlace(draftKey(original ?? stored)),
+    rules: RULES,
+    original,
+    saved: isSaved ? draftContent(original) : null,
+    unfinished: stored && { value: stored, startedFrom: stored.startedFrom },
+  }),
+  itemId: original && allItems(original.items)[itemPlace]?.id,
+});
+
+export const MEAL_OPENER = { find, atOnce, open };
+
+export const useOpenMeal = () => useOpenDraft(MEAL_OPENER);
 
 export const useUnfinishedMeals = (date) => useStored(dayQuery(date))?.mealDrafts ?? [];

@@ -4,7 +4,7 @@ import { blankMonthDays, hasRecords } from '../../model/diary/monthDays.js';
 import { rhythmOf } from '../../model/diary/rhythm.js';
 import { loadMonth } from '../../model/storage/month.js';
 import { diaryQuery } from '../common/queries.js';
-import { saveSettings, useSettings, useWeekStart } from '../settings/settings.js';
+import { showAndSaveSettings, useSettings, useWeekStart } from '../settings/settings.js';
 import { useToday } from '../common/today.js';
 import { useReadAhead, useStored } from '../common/useStored.js';
 
@@ -33,8 +33,4 @@ export const useMonthView = (wanted) => {
 
 export const useMonthLens = () => useSettings((settings) => settings.monthLens);
 
-/** Shows the lens at once, and then remembers it. */
-export const chooseLens = (monthLens) => {
-  useSettings.setState({ monthLens });
-  saveSettings({ monthLens });
-};
+export const chooseLens = (monthLens) => showAndSaveSettings({ monthLens });

@@ -11,10 +11,10 @@ import { saveDraft } from '../../model/storage/meals.js';
 import { loadMealsById, loadRecentEntries } from '../../model/storage/pastMeals.js';
 import { markRecipeUsed } from '../../model/storage/recipes.js';
 import { perform } from '../common/diary.js';
-import { usePersonalFoods } from '../meal/foods.js';
 import { rewordNotice } from '../common/notice.js';
 import { diaryQuery } from '../common/queries.js';
-import { useSettings } from '../settings/settings.js';
+import { usePersonalFoods } from '../meal/personalFoods.js';
+import { currentSettings, useSettings } from '../settings/settings.js';
 import { startDraft } from '../meal/useOpenMeal.js';
 import { useStored } from '../common/useStored.js';
 import { addWater } from '../loggers/water.js';
@@ -48,7 +48,7 @@ export const logAgain = (navigation, offer, date = dateOf(new Date())) => {
   if (offer.kind === 'activity') return openInLogger(navigation, offer, date);
   if (offer.kind === 'water') {
     return addWater(date, offer.entry.ml).then((added) => {
-      if (added) rewordNotice(`${formatWater(offer.entry.ml, useSettings.getState().waterUnit)} of water ${forDay}`);
+      if (added) rewordNotice(`${formatWater(offer.entry.ml, currentSettings().waterUnit)} of water ${forDay}`);
     });
   }
   return perform(

@@ -1,17 +1,13 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { holdsTerms, searchTerms, searchTextOf } from '../../model/meals/pastSearch.js';
 import { inFamilies } from '../../model/meals/recipes.js';
 import { loadPastMeals } from '../../model/storage/pastMeals.js';
-import { readDiary } from '../common/diary.js';
-import { usePersonalFoods } from '../meal/foods.js';
-import { showFailure } from '../common/notice.js';
-import { diaryQuery } from '../common/queries.js';
-import { useReadAhead, useStored } from '../common/useStored.js';
+import { pagedQuery } from '../common/queries.js';
+import { useReadAhead, useStoredPages } from '../common/useStored.js';
+import { usePersonalFoods } from '../meal/personalFoods.js';
 
 export const pastMealsQuery = (search = { terms: [], recipeIds: [] }) =>
-  diaryQuery(['past meals', search], async (session) => ({ ...(await loadPastMeals(session, search)), search }), {
-    savedOnly: true,
-  });
+  pagedQuery(['past meals', search], (session, after) => loadPastMeals(session, { ...search, after }));
 
 // A search that finds nothing reads every meal's words, and leaves them in SQLite's memory for the first real one.
 const WARM_UP = pastMealsQuery({ terms: ['\n'], recipeIds: [] });
@@ -30,16 +26,7 @@ export const usePastMeals = (query) => {
     [recipes, search],
   );
 
-  const first = useStored(pastMealsQuery(search));
+  const { rows, loadMore } = useStoredPages(pastMealsQuery(search));
   useReadAhead([WARM_UP]);
-  // Later pages belong to the first page that they followed, and go when it is read again.
-  const [extended, setExtended] = useState(null);
-  const shown = first && extended?.first === first ? extended : first;
-  const loadMore = () =>
-    shown?.next &&
-    readDiary((session) => loadPastMeals(session, { ...first.search, after: shown.next })).then(
-      (page) => setExtended({ first, rows: [...shown.rows, ...page.rows], next: page.next }),
-      (error) => showFailure('Older meals could not be read.', error, loadMore),
-    );
-  return { recipes, families, meals: shown?.rows, loadMore };
+  return { recipes, families, meals: rows, loadMore };
 };

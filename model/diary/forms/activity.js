@@ -24,6 +24,7 @@ export const activityForm = {
   }),
   fieldsOf: ({ entry }) => ({ ...whenOf(entry), ...activityFields(entry), note: entry.note ?? '', regular: false }),
   move: moveWhen,
+  textsOf: ({ type, note }) => [listedType(type) ? null : type, note],
   isBlank: ({ type, intensity, minutes, note }) => intensity == null && `${type}${minutes}${note}`.trim() === '',
   schema: () =>
     z

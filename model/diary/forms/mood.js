@@ -42,6 +42,7 @@ export const moodForm = {
     note: entry.note ?? '',
   }),
   move,
+  textsOf: ({ note }) => [note],
   // A part of day that the clock preset is not something that the person wrote.
   isBlank: (fields, { entry }) =>
     moodSubject(fields) === 'entry' &&

@@ -12,7 +12,6 @@ const fieldsOf = (entry) => ({ date: entry.date, steps: fieldText(entry.steps), 
 export const stepsForm = {
   newFields: (opened) => fieldsOf({ date: opened.date }),
   fieldsOf: ({ entry }) => fieldsOf(entry),
-  move: (_fields, picked) => ({ date: picked.date }),
   // Clearing a stored figure is a change: blank is no record.
   isBlank: (fields, { entry }) => !entry && fields.steps.trim() === '' && !fields.goalTyped,
   schema: () => z.object({ date, steps: stepsField, goal: stepGoalField, goalTyped: z.boolean() }),

@@ -5,7 +5,7 @@ import { bundledFoods } from '../../../model/foods/bundled.js';
 import { draftToEdit } from '../../../model/meals/draft.js';
 import { eraseDiary } from '../../../model/storage/backup.js';
 import { loadCatalogue } from '../../../model/storage/foods.js';
-import { putMeal, saveDraft } from '../../../model/storage/meals.js';
+import { putMeal, removeMealDraft, saveDraft } from '../../../model/storage/meals.js';
 import { openStore } from '../../../model/storage/store.js';
 import { openSqlite } from '../../../tools/lib/sqlite.js';
 import { describeInto, mealOf, newId } from '../../support/diary.js';
@@ -52,7 +52,11 @@ const SAVED = mealOf('2 eggs, toast and coffee', '2027-01-06');
 const EDIT = describeInto(draftToEdit(SAVED, newId), '3 eggs, toast and tea');
 
 const ACTIONS = {
-  'saving an edited meal': (store) => store.write((session) => saveDraft(session, EDIT)),
+  'saving an edited meal': (store) =>
+    store.write(async (session) => {
+      await removeMealDraft(session, SAVED.id);
+      await saveDraft(session, EDIT);
+    }),
   'a restore': (store) => restoreText(store, JSON.stringify(sampleOf(5, '2020-06-01'))),
   erasing: eraseDiary,
 };

@@ -5,8 +5,7 @@ import { summariseItems } from '../../../model/meals/figures.js';
 import { recipeFromRow } from '../../../model/meals/recipes.js';
 import { gradeFood } from '../../../model/nutrition/foodGrade.js';
 import { RefusedBackup } from '../../../model/storage/backupFile.js';
-import { loadDays } from '../../../model/storage/days.js';
-import { loadMealDrafts } from '../../../model/storage/meals.js';
+import { loadDayAndDrafts, loadDays } from '../../../model/storage/days.js';
 import { TABLES } from '../../../model/storage/tables.js';
 import { chanceFrom } from '../../../tools/sample/chance.js';
 import { exportText, restoreText, runs, sampleOf, storeWith, tablesIn } from './diaries.js';
@@ -87,7 +86,7 @@ const assertReadable = async (session, tables) => {
   tables.OwnFood.forEach(gradeFood);
   const dates = Object.values(tables).flatMap((rows) => rows.flatMap((row) => row.date ?? []));
   (await loadDays(session, [...new Set(dates)])).forEach(summariseDay);
-  await loadMealDrafts(session);
+  await loadDayAndDrafts(session, '2020-06-01');
   tables.Recipe.forEach((row) => summariseItems(recipeFromRow(row).items));
   assert.deepEqual(await session.query('PRAGMA foreign_key_check'), []);
 };

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { datesFrom } from '../../../model/basics/dates.js';
 import { noteMatches, searchTerms } from '../../../model/diary/journal.js';
-import { extendJournal, loadJournalPage } from '../../../model/storage/journal.js';
+import { loadJournalPage } from '../../../model/storage/journal.js';
 import { putMeal } from '../../../model/storage/meals.js';
 import { openStore } from '../../../model/storage/store.js';
 import { openSqlite } from '../../../tools/lib/sqlite.js';
@@ -17,6 +17,11 @@ const storeWith = async (seed, db = openSqlite()) => {
   return store;
 };
 
+const allPages = async (session, view, before) => {
+  const page = await loadJournalPage(session, view, before);
+  return [page, ...(page.next ? await allPages(session, view, page.next) : [])];
+};
+
 const withNotes = (notes, db) => {
   const dates = datesFrom('2020-01-01', notes.length);
   const rows = notes.map((note, at) => entryOn(dates[at], { mood: 3, energy: 3, note }));
@@ -24,7 +29,7 @@ const withNotes = (notes, db) => {
 };
 
 const allRows = async (store, ...view) =>
-  (await store.read((session) => extendJournal(session, viewOf(...view), [], Infinity))).flatMap((page) => page.rows);
+  (await store.read((session) => allPages(session, viewOf(...view)))).flatMap((page) => page.rows);
 
 const outline = (rows) => rows.map(({ kind, key }) => (kind === 'day' ? key.slice(5) : kind)).join(' ');
 
@@ -92,7 +97,7 @@ test('pages join without a gap or a repeat, and the last one says so', async () 
     [21, [7, 7, 7]],
   ]) {
     const notes = Array.from({ length: days }, (_, at) => `Day ${at}`);
-    const pages = await (await withNotes(notes)).read((session) => extendJournal(session, viewOf(), [], Infinity));
+    const pages = await (await withNotes(notes)).read((session) => allPages(session, viewOf()));
     assert.deepEqual(
       pages.map((page) => notesOf(page.rows).length),
       sizes,
@@ -107,9 +112,9 @@ test('one more page takes two statements however deep it is, and neither scans a
   const getAllAsync = (...statement) => statements.push(statement) && db.getAllAsync(...statement);
   const store = await withNotes(Array(200).fill('Fine'), { ...db, getAllAsync });
   for (const show of ['all', 'mood', 'energy']) {
-    const earlier = await store.read((session) => extendJournal(session, viewOf(show), [], 20));
+    const earlier = await store.read((session) => allPages(session, viewOf(show)));
     statements.length = 0;
-    await store.read((session) => extendJournal(session, viewOf(show), earlier, 21));
+    await store.read((session) => loadJournalPage(session, viewOf(show), earlier[19].next));
     assert.equal(statements.length, 2);
     for (const [sql, parameters] of statements) {
       const plan = await db.getAllAsync(`EXPLAIN QUERY PLAN ${sql}`, parameters);

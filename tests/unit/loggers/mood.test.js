@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { summariseDay } from '../../../model/diary/daySummary.js';
-import { isWorthKeeping } from '../../../model/diary/forms/drafts.js';
+import { formRules } from '../../../model/diary/forms/drafts.js';
 import { choosePartOfDay, moodForm, partOfDayAt } from '../../../model/diary/forms/mood.js';
 import { loadDay } from '../../../model/storage/days.js';
 import { openStore } from '../../../model/storage/store.js';
@@ -61,7 +61,7 @@ test('another part of day drops a preset time, but never a picked or stored one'
 
 test('a draft is kept for anything written, and not for presets or spaces', () => {
   const { fields, opened } = openForm(moodForm);
-  const kept = (typed) => isWorthKeeping(moodForm, { ...fields, ...typed }, opened);
+  const kept = (typed) => !formRules(moodForm, opened).isBlank({ ...fields, ...typed });
   assert.deepEqual([{}, { note: '  ' }, { partOfDay: null }].map(kept), [false, false, false]);
   assert.deepEqual([{ mood: 1 }, { energy: 5 }, { note: 'a' }].map(kept), [true, true, true]);
 });

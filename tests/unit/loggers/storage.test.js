@@ -89,16 +89,12 @@ test('a regular needs a name', () => {
   );
 });
 
-test('steps are one figure a day, which can be 0, moved or cleared', async () => {
-  const save = (date, steps, from) => store.write((session) => saveSteps(session, { date, steps }, from));
+test('steps are one figure a day, which can be 0 or cleared', async () => {
+  const save = (date, steps) => store.write((session) => saveSteps(session, { date, steps }));
   await save('2027-01-05', 900);
   await save('2027-01-06', 0);
   await save('2027-01-05', null);
-  assert.equal((await rows('StepsEntry')).length, 2);
-  await save('2027-01-05', 0, '2027-01-06');
-  assert.deepEqual(await rows('StepsEntry'), [{ date: '2027-01-05', steps: 0 }]);
-  await save('2027-01-05', null, '2027-01-05');
-  assert.deepEqual(await rows('StepsEntry'), []);
+  assert.deepEqual(await rows('StepsEntry'), [{ date: '2027-01-06', steps: 0 }]);
 });
 
 test('drafts of one day stand side by side, and an edit is never resumed as a new entry', async () => {
@@ -106,7 +102,7 @@ test('drafts of one day stand side by side, and an edit is never resumed as a ne
   await log('saved', RIDE);
   await store.write(async (session) => {
     for (const [second, key] of ['first', 'second', 'second', 'saved'].entries()) {
-      await putFormDraft(session, { form: 'Activity', key, fields: { date }, now: new Date(second * 1000) });
+      await putFormDraft(session, { form: 'Activity', key, date, fields: { date }, now: new Date(second * 1000) });
     }
   });
   assert.equal((await rows('FormDraft')).length, 3);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { combineItems, takeApart } from '../../../model/meals/draft.js';
+import { combineItems, draftContent, takeApart } from '../../../model/meals/draft.js';
 import { summariseItems } from '../../../model/meals/figures.js';
 import { itemRows } from '../../../model/meals/mealRows.js';
 import { loadMeal, putMeal, removeMeal } from '../../../model/storage/meals.js';
@@ -9,7 +9,8 @@ import { reverseChanges } from '../../../model/storage/session.js';
 import { openStore } from '../../../model/storage/store.js';
 import { openSqlite } from '../../../tools/lib/sqlite.js';
 import { connectDiary } from '../../../viewmodel/common/diary.js';
-import { currentDraft, editDraft, openDraft, undoEdit } from '../../../viewmodel/meal/mealDraft.js';
+import { openDraft } from '../../../viewmodel/drafts/lifecycle.js';
+import { mealPlace } from '../../../viewmodel/drafts/places.js';
 import { anyDraft, anyEdit } from '../../support/edits.js';
 
 const SEEDED = { seed: 2027, numRuns: 150 };
@@ -39,16 +40,18 @@ test('Undo restores the exact draft, edit by edit', async () => {
   await connectDiary(await openStore(openSqlite()));
   fc.assert(
     fc.property(anyDraft, fc.array(anyEdit, { maxLength: 10 }), (draft, edits) => {
-      openDraft(draft);
+      const rules = { contentOf: draftContent, isBlank: () => true };
+      const meal = openDraft({ place: mealPlace(draft.id), rules, original: draft });
+      meal.hold();
       const earlier = [];
       for (const edit of edits) {
-        const [before, copy] = [currentDraft(), structuredClone(currentDraft())];
-        editDraft(edit);
-        if (currentDraft() !== before) earlier.push(copy);
+        const [before, copy] = [meal.current(), structuredClone(meal.current())];
+        meal.edit(edit);
+        if (meal.current() !== before) earlier.push(copy);
       }
       for (const copy of earlier.toReversed()) {
-        undoEdit();
-        assert.deepEqual(currentDraft(), copy);
+        meal.undo();
+        assert.deepEqual(meal.current(), copy);
       }
     }),
     SEEDED,

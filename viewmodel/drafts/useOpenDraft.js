@@ -1,0 +1,55 @@
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { readDiary } from '../common/diary.js';
+import { showFailure } from '../common/notice.js';
+import { presentDate, useToday } from '../common/today.js';
+import { flushAutosaves } from './autosave.js';
+import { heldDraft } from './lifecycle.js';
+
+/** A logger that was opened for today and not yet touched moves on with the day. */
+const useFollowingDay = (opened, params) => {
+  const navigation = useNavigation();
+  const inFront = useIsFocused();
+  const today = useToday();
+  useEffect(() => {
+    const wasForToday = opened?.params === params && params.date === opened.today && !params.entryId;
+    if (inFront && wasForToday && today !== params.date && opened.draft?.isUntouched()) {
+      navigation.setParams({ date: today });
+    }
+  }, [inFront, navigation, opened, params, today]);
+};
+
+/**
+ * Opens, and holds, the draft that the route asks for: `{ draft, params }` and what else `opener.open(found, params)`
+ * gives. Null until then. `found` comes from `opener.find(session, params)`, unless `opener.atOnce(params)` has it.
+ * With `heldId`, the screen shares a draft that is open already.
+ */
+export const useOpenDraft = (opener) => {
+  const { params } = useRoute();
+  const [opened, setOpened] = useState(() => {
+    const draft = heldDraft(params.heldId);
+    return draft ? { draft, params, shared: true } : null;
+  });
+  const isOpen = opened != null && (opened.params === params || (opened.shared && params.heldId === opened.draft.id));
+
+  useLayoutEffect(() => {
+    if (isOpen) return undefined;
+    let wanted = true;
+    const open = (found) => wanted && setOpened({ ...opener.open(found, params), params, today: presentDate() });
+    const read = () =>
+      flushAutosaves()
+        .then(() => readDiary((session) => opener.find(session, params)))
+        .then(open, (error) => showFailure('This could not be opened.', error, read));
+    const found = opener.atOnce?.(params);
+    if (found) open(found);
+    else read();
+    return () => {
+      wanted = false;
+    };
+  }, [isOpen, opener, params]);
+
+  const draft = opened?.draft;
+  useLayoutEffect(() => draft?.hold(), [draft]);
+  useFollowingDay(opened, params);
+  return opened;
+};

@@ -1,0 +1,39 @@
+import { formatKcal } from '../../model/basics/format.js';
+import { contradictedKcal } from '../../model/meals/label.js';
+import { freeName, namesakeOf } from '../../model/meals/recipes.js';
+import { ask } from '../common/question.js';
+import { personalFoods } from './personalFoods.js';
+
+/** Resolves to false when the person goes back to correct kcal that the macronutrients contradict. */
+export const confirmKcal = async (values) => {
+  const expected = contradictedKcal(values);
+  if (expected == null) return true;
+  const answer = await ask({
+    title: `Is ${formatKcal(values.kcal)} right?`,
+    text: `The protein, carbs and fat that you entered come to about ${formatKcal(expected)}.`,
+    answers: { keep: `Keep ${formatKcal(values.kcal)}` },
+  });
+  return answer != null;
+};
+
+/** Search could not tell two foods of one name apart. */
+const settleName = async (label, ownId) => {
+  const others = personalFoods()
+    .ownFoods.filter((food) => !food.recipe && food.id !== ownId)
+    .map(({ id, nameEn }) => ({ id, name: nameEn }));
+  const namesake = namesakeOf(label.name, others);
+  if (!namesake) return label;
+  const name = freeName(label.name, others);
+  const answer = await ask({
+    title: `${namesake.name} is in My foods already`,
+    text: 'Replacing it changes no meal that you have saved.',
+    answers: { both: `Keep both, this one as ${name}`, replace: 'Replace it' },
+  });
+  return answer && (answer === 'both' ? { ...label, name } : { ...label, replacesId: namesake.id });
+};
+
+/** The label once its questions are answered, with `replacesId` if it takes a food's place; null to go back. */
+export const settleLabel = async (label, ownId = null) => {
+  if (!(await confirmKcal(label))) return null;
+  return label.keep ? settleName(label, ownId) : label;
+};
