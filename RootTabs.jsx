@@ -7,6 +7,7 @@ import { enableScreens, screensEnabled } from 'react-native-screens';
 import Icon from './components/common/Icon.jsx';
 import QuestionHost from './components/common/QuestionHost.jsx';
 import ScreenBoundary from './components/common/ScreenBoundary.jsx';
+import Touch from './components/common/Touch.jsx';
 import DayScreen from './components/day/DayScreen.jsx';
 import FeedbackHost from './components/feedback/FeedbackHost.jsx';
 import HomeScreen from './components/home/HomeScreen.jsx';
@@ -101,10 +102,14 @@ const stackOf = (screens, options) => (
   </Stack.Navigator>
 );
 
+// A tap that closes a logger must not go on to the tab that comes to lie under it.
+const tabButton = ({ href, hoverEffect, pressOpacity, ...props }) => <Touch {...props} />;
+
 const Tabs = () => {
   const insets = useSafeAreaInsets();
   const options = {
     headerShown: false,
+    tabBarButton: tabButton,
     tabBarHideOnKeyboard: true,
     tabBarAllowFontScaling: false,
     tabBarActiveTintColor: colors.active,

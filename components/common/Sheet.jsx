@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type } from '../../styles/shared.js';
 import { colors, fontSize, space } from '../../styles/tokens.js';
 import { countSheet, retireNotice } from '../../viewmodel/common/notice.js';
+import { isSecondTap } from './doubleTap.js';
 import IconButton from './IconButton.jsx';
 import NoticeBar from './NoticeBar.jsx';
 
@@ -21,7 +22,7 @@ const Sheet = ({ title, subtitle, onClose, footer, children }) => {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={(event) => isSecondTap(event) || onClose()}
           style={[styles.outside, { minHeight: insets.top + space.xl }]}
         />
         <View style={[styles.sheet, { paddingBottom: insets.bottom + space.l }]}>

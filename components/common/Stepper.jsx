@@ -4,9 +4,9 @@ import IconButton from './IconButton.jsx';
 /** Arrows to the previous and next day, week or month (`unit`), around its name. */
 const Stepper = ({ unit, onStep, atEnd, children }) => (
   <View style={styles.row}>
-    <IconButton icon="chevron-back" label={`Previous ${unit}`} onPress={() => onStep(-1)} />
+    <IconButton repeats icon="chevron-back" label={`Previous ${unit}`} onPress={() => onStep(-1)} />
     <View style={styles.name}>{children}</View>
-    <IconButton icon="chevron-forward" label={`Next ${unit}`} disabled={atEnd} onPress={() => onStep(1)} />
+    <IconButton repeats icon="chevron-forward" label={`Next ${unit}`} disabled={atEnd} onPress={() => onStep(1)} />
   </View>
 );
 

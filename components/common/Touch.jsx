@@ -1,18 +1,7 @@
 import { useLayoutEffect, useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { isSecondTap } from './doubleTap.js';
 import { selectedProps } from './selectedProps';
-
-const DOUBLE_TAP_MS = 350;
-
-// Shared, because the first tap may move the rows, and the second then lands on another control.
-let lastOnceAt = -Infinity;
-
-const isSecondTap = () => {
-  const now = performance.now();
-  if (Math.abs(now - lastOnceAt) < DOUBLE_TAP_MS) return true;
-  lastOnceAt = now;
-  return false;
-};
 
 const stayBusyDuring = async (busy, onPress) => {
   const outcome = onPress();
@@ -25,18 +14,20 @@ const stayBusyDuring = async (busy, onPress) => {
 };
 
 /**
- * Under every control. While a promise from `onPress` is pending, further taps are ignored;
- * `once` also ignores the second half of a double tap, for controls that add an entry and stay on screen.
+ * Under every control. A double tap acts once, and so do taps while a promise from `onPress` is pending,
+ * unless the control `repeats`.
  */
-const Touch = ({ label, selected, once = false, disabled = false, onPress, onLongPress, style, ...props }) => {
+const Touch = ({ label, selected, repeats = false, disabled = false, onPress, onLongPress, style, ...props }) => {
   const busy = useRef(false);
   // Lists make new handlers whenever they are drawn, which is no reason to draw each control again.
   const latest = useRef(null);
   useLayoutEffect(() => {
     latest.current = { onPress, onLongPress };
   });
-  const handlePress = () =>
-    busy.current || (once && isSecondTap()) ? undefined : stayBusyDuring(busy, latest.current.onPress);
+  const handlePress = (event) =>
+    (busy.current && !repeats) || isSecondTap(event, repeats)
+      ? undefined
+      : stayBusyDuring(busy, latest.current.onPress);
   const handleLongPress = () => latest.current.onLongPress();
   return (
     <Pressable

@@ -16,12 +16,13 @@ import Timeline from './Timeline.jsx';
 import UnfinishedList from './UnfinishedList.jsx';
 
 const DayScreen = ({ navigation, route }) => {
-  const { date, mealId } = route.params;
+  const { date: wanted, mealId } = route.params;
   const scrollRef = useRef(null);
   const scrolledFor = useRef(null);
-  const view = useDayView(date);
+  const view = useDayView(wanted);
+  const date = view?.date ?? wanted;
   const settings = useFigureSettings();
-  const handleStep = useDayStep(date, (next) => navigation.setParams({ date: next, mealId: undefined }));
+  const handleStep = useDayStep(wanted, (next) => navigation.setParams({ date: next, mealId: undefined }));
   const onDate = (draft) => draft.date === date;
   const handleSavedMealPlaced = ({ nativeEvent: { layout: place } }) => {
     if (scrolledFor.current === route.params) return;

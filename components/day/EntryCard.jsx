@@ -10,12 +10,12 @@ import LogAgainButton from '../recipes/LogAgainButton.jsx';
 import { entryWords } from './entryWords.js';
 import MealCard from './MealCard.jsx';
 
-/** One entry of a timeline, which opens its logger. With `brief`, a meal names its items instead of listing them. */
+/** One entry of a timeline, which opens its logger. With `brief`, a meal names its items and a note is shortened. */
 const EntryCard = ({ kind, entry, brief = false }) => {
   const navigation = useNavigation();
   const waterUnit = useSettings((settings) => settings.waterUnit);
   if (kind === 'meal') return <MealCard meal={entry} brief={brief} />;
-  const { category, title, detail } = entryWords(kind, entry, { waterUnit });
+  const { category, title, detail } = entryWords(kind, entry, { waterUnit, brief });
   return (
     <Card list>
       <ListRow

@@ -9,7 +9,14 @@ const TileTouch = ({ face, date, ...props }) => {
     onLongPress: () => addGlass(date),
     accessibilityHint: 'Hold to add a glass',
   };
-  return <Touch label={face.label} onPress={() => navigation.navigate(face.route, { date })} {...holding} {...props} />;
+  return (
+    <Touch
+      label={face.label}
+      onPress={() => navigation.navigate(face.route, { date, ...face.params })}
+      {...holding}
+      {...props}
+    />
+  );
 };
 
 export default TileTouch;

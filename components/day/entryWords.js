@@ -37,9 +37,22 @@ const WORDS = {
   steps: (entry) => ({ category: 'steps', title: countOf(entry.steps, 'step'), facts: [] }),
 };
 
-/** How any entry but a meal reads in a list. */
-export const entryWords = (kind, entry, settings) => {
+const BRIEF_NOTE_LENGTH = 140;
+
+const shortened = (note) => {
+  const letters = [...note.replace(/\s+/g, ' ')];
+  return letters.length > BRIEF_NOTE_LENGTH
+    ? `${letters.slice(0, BRIEF_NOTE_LENGTH).join('').trimEnd()}…`
+    : letters.join('');
+};
+
+/** How any entry but a meal reads in a list. With `brief`, a long note is shortened. */
+export const entryWords = (kind, entry, { brief, ...settings }) => {
   const { category, title, facts } = WORDS[kind](entry, settings);
   const summary = details(clockOf(entry.time), ...facts, isPartial(kind, entry) && 'Partial');
-  return { category, title, detail: [summary, entry.note].filter(Boolean).join('\n') };
+  return {
+    category,
+    title,
+    detail: [summary, brief && entry.note ? shortened(entry.note) : entry.note].filter(Boolean).join('\n'),
+  };
 };

@@ -1,3 +1,4 @@
+import { clockOf } from '../../model/basics/dates.js';
 import {
   UNKNOWN,
   countOf,
@@ -8,14 +9,27 @@ import {
   waterParts,
 } from '../../model/basics/format.js';
 import { ratingWord } from '../../model/basics/vocabulary.js';
+import { latestRating } from '../../model/diary/daySummary.js';
 import { CATEGORIES, LOG_TYPES, kindOfCategory } from '../../model/diary/logTypes.js';
+import { isOpenNight } from '../../model/diary/sleepClashes.js';
+import { waterIn } from '../../model/diary/waterAmount.js';
 
 export const EMPTY_DAY = 'Nothing logged yet—tap a tile.';
 
-const ratingFace = (track, ratings) => ({
-  value: ratings && ratingWord(track, ratings.latest),
-  rating: ratings?.latest,
-});
+const ratingFace = (track, entries, hour) => {
+  const rating = latestRating(entries, track, hour);
+  return { value: rating && ratingWord(track, rating), rating };
+};
+
+/** A bedtime that waits for its wake time is what the tile opens. */
+const sleepFace = (sleep, entries, tonight) => {
+  const value = sleep.minutes != null && formatDuration(sleep.minutes);
+  const waiting = entries.find(isOpenNight);
+  if (tonight) return { value, detail: `Bed at ${clockOf(tonight.bedtime)}`, params: { entryId: tonight.id } };
+  if (waiting) return { value, detail: 'Add wake time', params: { entryId: waiting.id } };
+  const partial = sleep.count > 0 && sleep.minutes == null;
+  return { value, detail: sleep.quality != null ? `Quality ${formatNumber(sleep.quality, 1)}` : partial && 'Partial' };
+};
 
 const activityNames = (activities) => {
   const types = [...new Set(activities.map((activity) => activity.type).filter(Boolean))];
@@ -23,10 +37,11 @@ const activityNames = (activities) => {
 };
 
 /** What each tile says about a day, on Home and in Day view. */
-export const tileFaces = ({ day, summary, mealDrafts }, { waterUnit, stepGoal }) => {
-  const { meals, water, activity, sleep } = summary;
+export const tileFaces = ({ day, summary, mealDrafts = [], nextNight, hour }, { waterUnit, stepGoal }) => {
+  const { meals, activity, sleep } = summary;
+  const water = waterIn(waterUnit, summary.water);
   const [waterAmount, waterLabel] = waterParts(water.ml, waterUnit);
-  const unfinished = mealDrafts.filter((draft) => !draft.editsRecipeId).length;
+  const unfinished = mealDrafts.filter((draft) => draft.date === day.date && !draft.editsRecipeId).length;
   const faces = {
     meals: {
       value: meals.total.kcal != null && formatNumber(meals.total.kcal),
@@ -47,15 +62,9 @@ export const tileFaces = ({ day, summary, mealDrafts }, { waterUnit, stepGoal })
       unit: 'min',
       detail: activityNames(day.activities) || (activity.count > 0 && countOf(activity.count, 'entry', 'entries')),
     },
-    sleep: {
-      value: sleep.minutes != null && formatDuration(sleep.minutes),
-      detail:
-        sleep.quality != null
-          ? `Quality ${formatNumber(sleep.quality, 1)}`
-          : sleep.count > 0 && sleep.minutes == null && 'Partial',
-    },
-    mood: ratingFace('mood', summary.mood),
-    energy: ratingFace('energy', summary.energy),
+    sleep: sleepFace(sleep, day.sleep, hour && nextNight),
+    mood: ratingFace('mood', day.moods, hour),
+    energy: ratingFace('energy', day.moods, hour),
     steps: {
       value: summary.steps != null && formatNumber(summary.steps),
       detail: summary.steps != null && stepGoal != null && `of ${formatNumber(stepGoal)}`,

@@ -17,13 +17,14 @@ import Quadrants from './Quadrants.jsx';
 import StepsTile from './StepsTile.jsx';
 
 const HomeScreen = ({ navigation }) => {
-  const date = useHomeDate();
+  const wanted = useHomeDate();
   const today = useToday();
-  const view = useDayView(date);
-  useReadAheadFromHome(date, today);
+  const view = useDayView(wanted);
+  useReadAheadFromHome(wanted, today);
   const settings = useFigureSettings();
-  const handleStep = useDayStep(date, showOnHome);
+  const handleStep = useDayStep(wanted, showOnHome);
   if (!view) return <Page />;
+  const { date } = view;
   const faces = tileFaces(view, settings);
   const entryCount = view.timeline.length;
   return (

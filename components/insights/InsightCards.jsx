@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { Text } from 'react-native';
+import { withWaterIn } from '../../model/diary/insights.js';
 import { type } from '../../styles/shared.js';
 import { useFigureSettings } from '../../viewmodel/settings/settings.js';
 import BelowFold from '../common/BelowFold.jsx';
@@ -22,7 +23,7 @@ const cardsOf = (cards) => cards.map((card) => <FigureCard key={card.title} {...
 
 const InsightCards = ({ span, first, insights }) => {
   const settings = useFigureSettings();
-  const { calories, food, habits } = CARDS[span](insights, settings);
+  const { calories, food, habits } = CARDS[span](withWaterIn(settings.waterUnit, insights), settings);
   return (
     <>
       {insights.empty && <EmptyState icon="stats-chart-outline" text={NOTHING_LOGGED[span]} />}

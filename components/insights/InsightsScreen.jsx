@@ -11,13 +11,13 @@ import PeriodHeader from './PeriodHeader.jsx';
 const SPANS = { day: 'Day', week: 'Week' };
 
 const InsightsScreen = ({ navigation }) => {
-  const { span, setSpan, date, first, last, isCurrent, shown, step, showToday } = useInsights();
+  const { span, setSpan, date, heading, shown, step, showToday } = useInsights();
   const month = <Button kind="link" title="Month" onPress={() => navigation.navigate('Month', { date })} />;
   return (
     <Page title="Insights" action={month}>
       <Segments options={SPANS} value={span} onChange={setSpan} />
-      <PeriodHeader span={span} first={first} last={last} isCurrent={isCurrent} onStep={step} />
-      {!isCurrent && (
+      <PeriodHeader {...heading} onStep={step} />
+      {!heading.isCurrent && (
         <View style={[layout.row, { justifyContent: 'center', marginVertical: -space.s }]}>
           <Button kind="link" title={span === 'day' ? 'Back to today' : 'Back to this week'} onPress={showToday} />
         </View>

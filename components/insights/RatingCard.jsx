@@ -11,6 +11,7 @@ const RatingCard = ({ track, span, first, period }) => {
   const { ratings, byDay } = period;
   const name = CATEGORIES[track];
   const coverage = span === 'week' && `daily average over ${ratings?.recordedDays ?? 0} of ${byDay.length} days`;
+  const hasNotes = byDay.some(({ entries }) => entries.length > 0);
   return (
     <Card title={name}>
       <Figure
@@ -26,7 +27,7 @@ const RatingCard = ({ track, span, first, period }) => {
       <Text style={type.muted}>
         {ratings
           ? 'A dot is the average, from 1 to 5, and a band is the range. Tap one for its entries.'
-          : `No ${track} was recorded.`}
+          : `No ${track} was recorded.${hasNotes ? ' Tap a note to read it.' : ''}`}
       </Text>
       {span === 'week' && ratings && (
         <>

@@ -11,10 +11,10 @@ import PointEntries from './PointEntries.jsx';
 import { RatingAxis, RatingColumn, RatingLine } from './RatingMarks.jsx';
 import { meanText } from './ratingWords.js';
 
-/** A point with ratings is a button. A gap is only described, since there is nothing behind it. */
+/** A point with ratings or notes is a button. A gap is only described, since there is nothing behind it. */
 const Point = ({ track, point, selected, onToggle, style, children }) => {
   const label = spoken(`${CATEGORIES[track]}, ${point.name}`, meanText(point.ratings), point.detail);
-  if (!point.ratings) {
+  if (point.entries.length === 0) {
     return (
       <View accessible role="img" aria-label={label} style={style}>
         {children}
@@ -37,7 +37,7 @@ const RatingChart = ({ track, periodKey, points, inRows = false, dated = false }
   const columns = useColumns();
   const [tapped, setTapped] = useState(null);
   const openKey = tapped?.periodKey === periodKey ? tapped.key : null;
-  const open = points.find((point) => point.key === openKey && point.ratings);
+  const open = points.find((point) => point.key === openKey && point.entries.length > 0);
   const entries = open && <PointEntries track={track} point={open} dated={dated} />;
   const color = categoryColors[track];
   const handleToggle = (key) => setTapped(key === openKey ? null : { periodKey, key });
@@ -52,7 +52,7 @@ const RatingChart = ({ track, periodKey, points, inRows = false, dated = false }
             <Point key={place} {...propsOf(point)} style={[chart.column, styles.column]}>
               <RatingColumn ratings={point.ratings} color={color} />
               <Text maxFontSizeMultiplier={COLUMN_TEXT_SCALE} style={[chart.label, point.ratings && chart.value]}>
-                {meanText(point.ratings)}
+                {point.ratings || point.entries.length === 0 ? meanText(point.ratings) : 'Note'}
               </Text>
               <Text maxFontSizeMultiplier={COLUMN_TEXT_SCALE} style={chart.label}>
                 {point.short}

@@ -11,6 +11,9 @@ export const spreadText = (ratings) =>
     countOf(ratings.count, 'entry', 'entries'),
   );
 
+const pointText = ({ ratings, entries }) =>
+  spreadText(ratings) ?? (entries.length > 0 && countOf(entries.length, 'note'));
+
 // A chart's point also has a `key`, a `short` label for its column, a full `name`, and a `detail`.
 
 export const dayPoints = ({ byDay }) =>
@@ -19,20 +22,20 @@ export const dayPoints = ({ byDay }) =>
     key: point.date,
     short: formatDate(point.date, 'EEE'),
     name: formatDate(point.date, 'EEEE d MMMM'),
-    detail: spreadText(point.ratings),
+    detail: pointText(point),
   }));
 
 /** The four parts always, and unassigned entries beside them when there are any. */
 export const partPoints = ({ byPart, byDay }) =>
   byPart
-    .filter(({ part, ratings }) => part != null || ratings)
+    .filter(({ part, entries }) => part != null || entries.length > 0)
     .map((point) => ({
       ...point,
       key: point.part ?? 'unassigned',
       short: PARTS_OF_DAY[point.part] ?? 'Not set',
       name: PARTS_OF_DAY[point.part] ?? 'No part of day',
       detail: details(
-        spreadText(point.ratings),
+        pointText(point),
         byDay.length > 1 && point.ratings && countOf(point.ratings.recordedDays, 'day'),
       ),
     }));

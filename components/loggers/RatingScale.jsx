@@ -21,6 +21,7 @@ const RatingScale = ({ title, color, wordOf, markOf, value, onChange }) => {
           return (
             <Touch
               key={rating}
+              repeats
               label={`${title}, ${wordOf(rating).toLowerCase()}, ${rating} of 5`}
               selected={selected}
               onPress={() => onChange(selected ? null : rating)}

@@ -2,6 +2,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { summariseDay } from '../../model/diary/daySummary.js';
 import { formatWater } from '../../model/basics/format.js';
 import { BOTTLE_ML } from '../../model/diary/forms/water.js';
+import { waterIn } from '../../model/diary/waterAmount.js';
 import { layout, type } from '../../styles/shared.js';
 import { largeText, space } from '../../styles/tokens.js';
 import { WATER, useLoggedDay } from '../../viewmodel/loggers/loggers.js';
@@ -16,7 +17,7 @@ import EntryLogger from './EntryLogger.jsx';
 
 const DayTotal = ({ day }) => {
   const { waterUnit } = useSettings();
-  const { ml, mealMl } = day ? summariseDay(day).water : {};
+  const { ml, mealMl } = day ? waterIn(waterUnit, summariseDay(day).water) : {};
   const inMeals = mealMl == null ? '' : `, of which ${formatWater(mealMl, waterUnit)} in meals`;
   return (
     <Text style={[type.body, type.centred]}>
@@ -36,7 +37,7 @@ const Presets = ({ when }) => {
       {presets.map(({ name, icon, ml }) => (
         <Touch
           key={name}
-          once
+          repeats
           label={`Add a ${name.toLowerCase()}, ${formatWater(ml, waterUnit)}`}
           onPress={() => addWaterAt(when, ml)}
           style={[layout.card, styles.preset]}

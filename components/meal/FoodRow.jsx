@@ -33,7 +33,6 @@ const FoodRow = ({ food, matchedName, lang, divided, verb, added, onPick }) => {
   ].filter(Boolean);
   return (
     <ListRow
-      once
       divided={divided}
       label={`${verb} ${[title, ...detail].join(', ')}`}
       title={title}

@@ -1,4 +1,5 @@
 import { colors } from '../../styles/tokens.js';
+import { useFoodContext } from '../../viewmodel/meal/foods.js';
 import { forgetLink, useRememberedLinks } from '../../viewmodel/meal/ownFoods.js';
 import Card from '../common/Card.jsx';
 import EmptyState from '../common/EmptyState.jsx';
@@ -7,11 +8,11 @@ import ListRow from '../common/ListRow.jsx';
 import Page from '../common/Page.jsx';
 import PageList from '../common/PageList.jsx';
 
-const renderLink = ({ item: link }) => (
+const LinkCard = ({ link, works }) => (
   <Card list>
     <ListRow
       title={`“${link.words}”`}
-      detail={`Links to ${link.foodName}`}
+      detail={works ? `Links to ${link.foodName}` : `Not in use: ${link.foodName} no longer exists`}
       action={
         <IconButton
           icon="trash-outline"
@@ -27,6 +28,8 @@ const renderLink = ({ item: link }) => (
 
 const RememberedLinksScreen = () => {
   const links = useRememberedLinks();
+  const { foods } = useFoodContext();
+  const renderLink = ({ item: link }) => <LinkCard link={link} works={foods.byId(link.foodId) != null} />;
   return (
     <Page title="Remembered links" scroll={false}>
       <PageList

@@ -37,7 +37,11 @@ const SplitSheet = ({ item, onClose }) => {
   return (
     <Sheet
       title={`Split ${item.label}`}
-      subtitle={!typed && ingredients.length > 0 ? 'Its usual ingredients' : 'Parts with no amount share its weight'}
+      subtitle={
+        !typed && ingredients.length > 0
+          ? 'Its usual ingredients'
+          : 'Parts share its weight, and any values that you typed'
+      }
       onClose={onClose}
       footer={footer}
     >

@@ -15,7 +15,6 @@ const DayCell = ({ monthDay, lens, alone, today, viewed, onOpen, onHold }) => {
   const handleHold = () => onHold(date);
   return (
     <Touch
-      once
       label={speakDay(monthDay, lens, today)}
       selected={viewed}
       disabled={date > today}

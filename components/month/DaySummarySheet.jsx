@@ -11,14 +11,14 @@ import StatusChoice from '../day/StatusChoice.jsx';
 import { tileFaces } from '../day/tileFaces.js';
 
 /** The words of Day's tiles, but a whole day's range of ratings where a tile has the latest. */
-const describe = (summary, { category, empty, value, unit, detail }) => {
+const describe = (summary, { category, empty, value, unit, detail, params }) => {
   if (category === 'mood' || category === 'energy') return describeRange(category, LENSES[category].read(summary));
   const amount = !empty && [value, unit].filter(Boolean).join(' ');
-  return (category === 'steps' ? amount : details(amount, detail)) || 'Logged';
+  return (category === 'steps' || params ? amount : details(amount, detail)) || 'Logged';
 };
 
 const DaySummarySheet = ({ monthDay: { date, name, day, summary, categories }, onOpen, onClose }) => {
-  const faces = tileFaces({ day, summary, mealDrafts: [] }, useFigureSettings());
+  const faces = tileFaces({ day, summary }, useFigureSettings());
   const mix = LENSES.grades.read(summary);
   return (
     <Sheet title={name} onClose={onClose} footer={<Button title="Open day" onPress={() => onOpen(date)} />}>

@@ -8,7 +8,6 @@ const LogAgainButton = ({ kind, entry, name, date }) => {
   const navigation = useNavigation();
   return (
     <IconButton
-      once
       icon="repeat"
       color={colors.action}
       label={`Log again, ${name}`}

@@ -26,7 +26,6 @@ const LogAgainChips = ({ date }) => {
           {offers.map((offer) => (
             <Chip
               key={offer.key}
-              once
               title={offer.title}
               label={`Log again: ${offer.title}${offer.kind === 'water' ? ' of water' : ''}`}
               accessibilityHint="Hold to change it first"

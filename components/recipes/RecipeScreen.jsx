@@ -59,7 +59,7 @@ const RecipeScreen = ({ navigation, route }) => {
         </Card>
       )}
       <Button kind="secondary" title="Edit or rename" onPress={handleEdit} />
-      <Button once kind="secondary" title="Duplicate" onPress={() => duplicateRecipe(recipe)} />
+      <Button kind="secondary" title="Duplicate" onPress={() => duplicateRecipe(recipe)} />
       <Button kind="danger" title="Delete recipe" onPress={handleDelete} />
     </Page>
   );

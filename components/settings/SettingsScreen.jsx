@@ -10,12 +10,10 @@ import ToggleRow from '../common/ToggleRow.jsx';
 import SettingField from './SettingField.jsx';
 import SettingsLinks from './SettingsLinks.jsx';
 import WeekStartChoice from './WeekStartChoice.jsx';
+import WeightCorrection from './WeightCorrection.jsx';
 
-const WEIGHT_UNITS = { kg: 'kg', lb: 'lb' };
-const WATER_UNITS = { ml: 'ml', oz: 'fl oz' };
 const SALT_UNITS = { salt: 'Salt (g)', sodium: 'Sodium (mg)' };
 
-// A field is keyed by its unit, so that what was typed in one unit is never read in the other.
 const SettingsScreen = () => {
   const settings = useSettings();
   const { weight, stepGoal, glass } = typedSettings(settings);
@@ -23,21 +21,18 @@ const SettingsScreen = () => {
   return (
     <Page title="Settings">
       <Card title="Weight and steps">
-        <Choice label="Weight unit" options={WEIGHT_UNITS} {...choiceOf('weightUnit')} />
         <SettingField
-          key={settings.weightUnit}
           setting={weight}
-          unit={settings.weightUnit}
+          unitLabel="Weight unit"
           hint="Optional, and used only for calories out. A first weight fills in earlier activities; a later change rewrites none."
         />
+        <WeightCorrection />
         <SettingField setting={stepGoal} whole hint="Leave it blank for no goal." />
       </Card>
       <Card title="Units and week">
-        <Choice label="Water unit" options={WATER_UNITS} {...choiceOf('waterUnit')} />
         <SettingField
-          key={settings.waterUnit}
           setting={glass}
-          unit={WATER_UNITS[settings.waterUnit]}
+          unitLabel="Water unit"
           whole={settings.waterUnit === 'ml'}
           hint="What holding the water tile adds."
         />

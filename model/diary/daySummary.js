@@ -1,10 +1,12 @@
 import { mapKeys } from '../basics/objects.js';
+import { PART_OF_DAY_STARTS } from '../basics/vocabulary.js';
 import { unitGrams } from '../meals/amounts.js';
 import { leavesOf } from '../meals/tree.js';
 import { itemFigures } from '../nutrition/itemFigures.js';
 import { gradeMix } from '../nutrition/mealGrade.js';
 import { meanKnown, sumKnown, totalOf } from '../nutrition/totals.js';
-import { CATEGORIES, LOG_TYPES, isPartial, kindOfCategory } from './logTypes.js';
+import { CATEGORIES, LOG_TYPES, isNoteAlone, isPartial, kindOfCategory } from './logTypes.js';
+import { asShownInOunces } from './waterAmount.js';
 
 const valuesOf = (entries, field) => entries.map((entry) => entry[field]);
 
@@ -17,8 +19,14 @@ export const summariseRatings = (entries, track) => {
     min: Math.min(...ratings),
     max: Math.max(...ratings),
     count: ratings.length,
-    latest: ratings.at(-1),
   };
+};
+
+/** The last rating of the day, but not one for a part of day that is still to come at `clock`, if there is another. */
+export const latestRating = (entries, track, clock) => {
+  const rated = entries.filter((entry) => entry[track] != null);
+  const isToCome = (entry) => clock != null && entry.time == null && PART_OF_DAY_STARTS[entry.partOfDay] > clock;
+  return (rated.findLast((entry) => !isToCome(entry)) ?? rated[0])?.[track];
 };
 
 /** Weighted by duration; ratings without one count only when no rated entry has one. */
@@ -35,12 +43,17 @@ const waterInMeals = (leaves) =>
       .map((leaf) => Math.round(leaf.grams / unitGrams(leaf, 'ml'))),
   );
 
+const waterOf = (loggedMls, mealMl) => ({
+  ml: sumKnown([...loggedMls, mealMl]),
+  loggedMl: sumKnown(loggedMls),
+  mealMl,
+});
+
 /** The figures that Home, Day, Insights, Journal and Month all show for a day. Unknown is null, never 0. */
 export const summariseDay = (day) => {
   const leaves = day.meals.flatMap((meal) => leavesOf(meal.items));
   const figures = leaves.map(itemFigures);
-  const loggedMl = sumKnown(valuesOf(day.water, 'ml'));
-  const mealMl = waterInMeals(leaves);
+  const water = waterOf(valuesOf(day.water, 'ml'), waterInMeals(leaves));
   const mood = summariseRatings(day.moods, 'mood');
   const energy = summariseRatings(day.moods, 'energy');
   return {
@@ -52,7 +65,10 @@ export const summariseDay = (day) => {
       total: totalOf(figures),
       gradeMix: gradeMix(figures),
     },
-    water: { ml: sumKnown([loggedMl, mealMl]), loggedMl, mealMl },
+    water: {
+      ...water,
+      byOunces: waterOf(valuesOf(day.water, 'ml').map(asShownInOunces), asShownInOunces(water.mealMl)),
+    },
     activity: {
       count: day.activities.length,
       minutes: sumKnown(valuesOf(day.activities, 'minutes')),
@@ -68,9 +84,9 @@ export const summariseDay = (day) => {
     steps: day.steps[0]?.steps ?? null,
     logged: {
       ...mapKeys(Object.keys(CATEGORIES), (category) => day[LOG_TYPES[kindOfCategory(category)].list].length > 0),
-      water: loggedMl != null || mealMl != null,
+      water: water.ml != null,
       // A note alone is a mood entry, and leaves the day no less logged.
-      mood: mood != null || day.moods.some((entry) => isPartial('mood', entry)),
+      mood: mood != null || day.moods.some(isNoteAlone),
       energy: energy != null,
     },
   };

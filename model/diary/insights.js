@@ -21,6 +21,8 @@ const lacking = (entries, field) => entries.filter((entry) => entry[field] == nu
 const fruitVegGrams = ({ food, grams }) =>
   food?.fruitVegPct == null || grams == null ? null : (grams * food.fruitVegPct) / 100;
 
+const waterMeasure = ({ ml, loggedMl, mealMl }) => ({ value: ml, missing: 0, loggedMl, mealMl });
+
 /** Each figure of a day as `{ value, missing }`, where `missing` counts the meals, items or entries that it lacks. */
 const measuresOf = (day) => {
   const { meals, water, activity, sleep, steps } = summariseDay(day);
@@ -39,7 +41,8 @@ const measuresOf = (day) => {
       salt: { ...nutrient('saltG'), estimated: meals.total.saltEstimated },
       fruitVeg: { value: sumKnown(portions), missing: portions.filter((part) => part == null).length + unlisted },
       activity: { value: activity.minutes, missing: lacking(day.activities, 'minutes') },
-      water: { value: water.ml, missing: 0, loggedMl: water.loggedMl, mealMl: water.mealMl },
+      water: waterMeasure(water),
+      waterByOunces: waterMeasure(water.byOunces),
       sleep: { value: sleep.minutes, missing: lacking(day.sleep, 'minutes') },
       sleepQuality: { value: sleep.quality, missing: 0 },
       steps: { value: steps, missing: 0 },
@@ -93,6 +96,12 @@ const periodOf = (days, { measures, gradeMix }) => ({
   mood: periodRatings(days, 'mood'),
   energy: periodRatings(days, 'energy'),
 });
+
+/** The insights with their water as the sum of its rows in this unit. */
+export const withWaterIn = (unit, insights) =>
+  unit === 'oz'
+    ? { ...insights, measures: { ...insights.measures, water: insights.measures.waterByOunces } }
+    : insights;
 
 export const dayInsights = (day) => periodOf([day], measuresOf(day));
 

@@ -1,7 +1,7 @@
 import { fold } from '../foods/text.js';
 import { summariseDay } from './daySummary.js';
 import { timelineOf } from './days.js';
-import { isPartial } from './logTypes.js';
+import { isNoteAlone } from './logTypes.js';
 
 // A view of the Journal is `{ show, terms }`: one of JOURNAL_SHOWS, and the words that a note must hold.
 
@@ -18,7 +18,7 @@ export const noteMatches = (note, terms) => {
 // A note alone counts as mood, as it does in a day's summary.
 const SHOWN = {
   all: () => true,
-  mood: (kind, entry) => kind === 'mood' && (entry.mood != null || isPartial(kind, entry)),
+  mood: (kind, entry) => kind === 'mood' && (entry.mood != null || isNoteAlone(entry)),
   energy: (kind, entry) => kind === 'mood' && entry.energy != null,
 };
 

@@ -102,3 +102,6 @@ export const CATEGORIES = Object.assign({}, ...Object.values(LOG_TYPES).map((typ
 export const kindOfCategory = (category) => LOG_KINDS.find((kind) => category in LOG_TYPES[kind].categories);
 
 export const isPartial = (kind, entry) => LOG_TYPES[kind].isPartial(entry);
+
+/** Unlike a part of day alone, which is on neither track, this is listed with mood. */
+export const isNoteAlone = (entry) => isPartial('mood', entry) && entry.note != null;

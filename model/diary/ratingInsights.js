@@ -1,7 +1,7 @@
 import { meanKnown, sumKnown } from '../nutrition/totals.js';
 import { summariseRatings } from './daySummary.js';
 import { PARTS_OF_DAY } from '../basics/vocabulary.js';
-import { isPartial } from './logTypes.js';
+import { isNoteAlone } from './logTypes.js';
 
 // Everything here reads one track, mood or energy, and never looks at the other's value.
 
@@ -21,7 +21,7 @@ const overDays = (entriesByDay, track) => {
 /** A point of a chart. Its entries are those that it rests on, and any notes that stand alone beside them. */
 const pointOf = (entriesByDay, track) => ({
   ratings: overDays(entriesByDay, track),
-  entries: entriesByDay.flat().filter((entry) => entry[track] != null || isPartial('mood', entry)),
+  entries: entriesByDay.flat().filter((entry) => entry[track] != null || isNoteAlone(entry)),
 });
 
 /** One track over some days: as a whole, by day, and by part of day, where the part null holds unassigned entries. */

@@ -24,3 +24,9 @@ export const glassField = (unit) =>
   WATER_FIELDS[unit]
     .refine((amount) => amount != null, 'Enter the size of your glass.')
     .transform((amount) => waterMl({ amount, unit }));
+
+/** The millilitres that a row stands for once it is rounded to the tenth of an ounce that it shows. */
+export const asShownInOunces = (ml) => (ml == null ? null : inOunces(ml) * ML_PER_FL_OZ);
+
+/** A day's water as the sum of its rows in this unit: eight glasses of 8 fl oz are 64. */
+export const waterIn = (unit, water) => (unit === 'oz' ? water.byOunces : water);

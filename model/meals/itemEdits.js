@@ -1,11 +1,14 @@
+import { NUTRIENT_KEYS } from '../basics/nutrients.js';
 import { mapKeys } from '../basics/objects.js';
 import { shownName } from '../foods/names.js';
 import { gramsPerUnit } from '../foods/portions.js';
 import { isMeasure } from '../foods/units.js';
-import { overrideValue } from '../nutrition/itemFigures.js';
+import { itemFigures, overrideValue } from '../nutrition/itemFigures.js';
 import { sumKnown, tidy } from '../nutrition/totals.js';
 import { gramsOf, measuredQuantity, withAmountOnly } from './amounts.js';
+import { summariseItems } from './figures.js';
 import { defaultAmount, itemFromFood, linkTo, weightAmount } from './items.js';
+import { leavesOf, replaceItems } from './tree.js';
 
 // Each edit takes an item and gives a new one.
 
@@ -23,9 +26,10 @@ export const resetNutrients = (item) => ({ ...item, overrides: {} });
 
 const amountFor = (item, food) => {
   if (item.amountAssumed || item.quantity == null) return defaultAmount(food);
-  // "2 x 125 g" states a weight of its own, which no food's portion replaces.
+  // The weight eaten stays, unless it was only the portion of a doubtful food. "2 x 125 g" states its own.
   const usualGrams = (gramsPerUnit(item.food, item.unit) ?? 0) * item.quantity;
-  if (!isMeasure(item.unit) && item.grams != null && Math.abs(item.grams - usualGrams) > 0.5) return {};
+  const restsOnDoubt = item.linkUnsure && Math.abs(item.grams - usualGrams) <= 0.5;
+  if (!isMeasure(item.unit) && item.grams != null && !restsOnDoubt) return {};
   const unit =
     item.unit ?? (food.portions.some((portion) => portion.unit === 'piece') ? 'piece' : defaultAmount(food).unit);
   const perUnit = gramsPerUnit(food, unit);
@@ -57,11 +61,21 @@ export const ingredientParts = (item, foods, context) => {
   }));
 };
 
-/** Parts with no stated amount share what the others leave of the item's weight, in proportion to their portions. */
+/** The weight that is left for the `open` parts: of the item's, or else as much as holds the kcal that are left. */
+const weightLeft = (item, open, stated) => {
+  if (item.grams != null) return item.grams - (sumKnown(stated.map(gramsOf)) ?? 0);
+  const { kcal, grams } = summariseItems(open);
+  return kcal > 0 ? (grams * (itemFigures(item).kcal - summariseItems(stated).kcal)) / kcal : 0;
+};
+
+/** Parts with no stated amount share what the others leave of the item, in proportion to their portions. */
 export const shareWeight = (item, parts) => {
   const open = parts.filter((part) => part.amountAssumed && part.grams > 0);
-  const stated = sumKnown(parts.filter((part) => !open.includes(part)).map(gramsOf)) ?? 0;
-  const remaining = (item.grams ?? 0) - stated;
+  const remaining = weightLeft(
+    item,
+    open,
+    parts.filter((part) => !open.includes(part)),
+  );
   if (remaining <= 0) return parts;
   const usual = sumKnown(open.map((part) => part.grams));
   return parts.map((part) =>
@@ -69,8 +83,52 @@ export const shareWeight = (item, parts) => {
   );
 };
 
-/** The item keeps its food, amount and typed values, unused, so that the split can be undone later. */
-export const splitItem = (item, parts) => ({ ...item, kind: 'split', children: parts });
+/** `total` in proportion to `own` values. Where some are unknown, those share what the others leave. */
+const sharesOf = (total, own) => {
+  const known = sumKnown(own) ?? 0;
+  const unknown = own.filter((value) => value == null).length;
+  if (unknown > 0 && known <= total) return own.map((value) => value ?? (total - known) / unknown);
+  return own.map((value) => (known > 0 ? (total * value) / known : total / own.length));
+};
+
+/** Whole numbers with the same sum. */
+const roundedShares = (shares) => {
+  const upTo = (count) => Math.round(sumKnown(shares.slice(0, count)));
+  return shares.map((_, index) => upTo(index + 1) - upTo(index));
+};
+
+const shareNutrient = (parts, key, total) => {
+  const leaves = leavesOf(parts);
+  const exact = sharesOf(
+    total,
+    leaves.map((leaf) => itemFigures(leaf)[key]),
+  );
+  const shares = key === 'kcal' ? roundedShares(exact) : exact.map(tidy);
+  return replaceItems(
+    parts,
+    (part) => leaves.includes(part),
+    (leaf) => {
+      const share = shares[leaves.indexOf(leaf)];
+      return [share === itemFigures(leaf)[key] ? leaf : overrideNutrient(leaf, key, share)];
+    },
+  );
+};
+
+/**
+ * What the person typed for the whole, here or on a label, is shared among the parts. The item keeps its food, amount
+ * and typed values, unused, so that the split can be undone later.
+ */
+export const splitItem = (item, parts) => {
+  const figures = itemFigures(item);
+  const typed = NUTRIENT_KEYS.filter(
+    (key) => figures[key] != null && (item.overrides[key] || item.food?.table === 'own'),
+  );
+  return {
+    ...item,
+    kind: 'split',
+    children: typed.reduce((shared, key) => shareNutrient(shared, key, figures[key]), parts),
+  };
+};
 
 export const unsplitItem = (item) => {
   const whole = { ...item, kind: 'food', children: [] };

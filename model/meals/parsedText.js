@@ -1,6 +1,7 @@
 import { shiftDate } from '../basics/dates.js';
 import { capitalise } from '../basics/format.js';
 import { wordsKey } from '../foods/text.js';
+import { isMeasure } from '../foods/units.js';
 import { gramsOf, scaleItem, setQuantity, setUnit } from './amounts.js';
 import { forgetSpentRecipe, moveDraft } from './draft.js';
 import { itemFromPhrase, phraseAmount } from './items.js';
@@ -24,11 +25,13 @@ const sameFood = (one, other) =>
   one.food ? one.food.id === other.food?.id && !one.food.recipe : wordsKey(one.label) === wordsKey(other.label);
 
 /** A corrected item whose phrase now has another amount: the amount follows the text, the corrections stay. */
-const followAmount = (item, phrase) => {
+const followAmount = (item, phrase, earlier) => {
   const rekeyed = { ...item, phraseKey: phrase.key, label: item.labelTyped ? capitalise(phrase.label) : item.label };
-  if (phrase.amountAssumed || phrase.quantity == null) return rekeyed;
-  if (item.foodId === phrase.food?.id && phrase.grams != null && gramsOf(item) > 0) {
-    return { ...scaleItem(rekeyed, phrase.grams / gramsOf(item)), ...phraseAmount(phrase) };
+  if ((phrase.amountAssumed && earlier.amountAssumed) || phrase.quantity == null) return rekeyed;
+  // A count is of the whole, whatever the parts that it was split into weigh.
+  const grams = isMeasure(phrase.unit) ? gramsOf(item) : item.grams;
+  if (item.foodId === phrase.food?.id && phrase.grams != null && grams > 0) {
+    return { ...scaleItem(rekeyed, phrase.grams / grams), ...phraseAmount(phrase) };
   }
   return setQuantity(setUnit(rekeyed, phrase.unit ?? item.unit), phrase.quantity);
 };
@@ -75,7 +78,8 @@ const mergePhrases = (draft, phrases, before, context) => {
     const corrected = allItems(items).find((item) => item.touched && earlierKeys.includes(item.phraseKey));
     if (corrected) {
       const isCorrected = (item) => item === corrected;
-      items = replaceItems(items, isCorrected, (item) => [followAmount(item, phrase)]);
+      const earlier = dropped.find(({ key }) => key === corrected.phraseKey);
+      items = replaceItems(items, isCorrected, (item) => [followAmount(item, phrase, earlier)]);
       return;
     }
     const added = itemsOfPhrase(phrase, context).map((item) => ({ ...item, phraseKey: phrase.key }));

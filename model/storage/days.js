@@ -1,5 +1,7 @@
+import { shiftDate } from '../basics/dates.js';
 import { groupIntoDays } from '../diary/days.js';
 import { LOG_TYPES } from '../diary/logTypes.js';
+import { isOpenNight } from '../diary/sleepClashes.js';
 import { mealsFromRows } from '../meals/mealRows.js';
 import { DRAFT_MEALS, mealSelections } from './meals.js';
 import { among } from './rowSql.js';
@@ -20,13 +22,15 @@ export const loadDays = async (session, dates) => groupIntoDays(dates, await ses
 
 export const loadDay = async (session, date) => (await loadDays(session, [date]))[0];
 
-/** A day with the drafts of every date, latest first, also from one statement. */
+/** A day with the night that begins on it and the drafts of every date, latest first, also from one statement. */
 export const loadDayAndDrafts = async (session, date) => {
   const { meals: draftMeals, items: draftItems } = mealSelections(DRAFT_MEALS);
   const formDrafts = ['FormDraft', 'ORDER BY updatedAt DESC'];
-  const rows = await session.selectMany({ ...daySelections([date]), draftMeals, draftItems, formDrafts });
+  const nextSleep = ['SleepEntry', 'WHERE date = ?', [shiftDate(date, 1)]];
+  const rows = await session.selectMany({ ...daySelections([date]), nextSleep, draftMeals, draftItems, formDrafts });
   return {
     day: groupIntoDays([date], rows)[0],
+    nextNight: rows.nextSleep.find(isOpenNight) ?? null,
     mealDrafts: mealsFromRows(rows.draftMeals, rows.draftItems),
     formDrafts: rows.formDrafts,
   };

@@ -14,7 +14,7 @@ const SOURCES = {
     ...Object.fromEntries(Object.values(LOG_TYPES).map(({ table, saved }) => [table, saved])),
     DayStatus: "status != 'open'",
   },
-  mood: { MoodEntry: '(mood IS NOT NULL OR energy IS NULL)' },
+  mood: { MoodEntry: '(mood IS NOT NULL OR (energy IS NULL AND note IS NOT NULL))' },
   energy: { MoodEntry: 'energy IS NOT NULL' },
 };
 

@@ -1,6 +1,6 @@
 import { WORKED_MONDAY_SPOKEN, WORKED_WEEK_SPOKEN } from '../support/workedWeek.js';
 import { seriousProblems } from './support/access.js';
-import { control, field, openApp, openTab, tap, text } from './support/actions.js';
+import { control, field, openApp, openTab, tap, text, tapOn } from './support/actions.js';
 import { expect, test } from './support/test.js';
 import { openAfterWorkedWeek } from './support/workedWeek.js';
 
@@ -40,7 +40,7 @@ test('mood and energy: a point opens its entries, and changing mood there leaves
   await openWorkedWeek(page);
   await tap(page, 'Mood, Wednesday 30 December: 5.0, 1 entry');
   await tap(page, /^Great, 5 of 5/);
-  await page.getByLabel(/^Mood, low, 2 of 5/).click();
+  await tapOn(page.getByLabel(/^Mood, low, 2 of 5/));
   await tap(page, /^Save/);
   await expectSpoken(page, [
     'Mood: 2.3, daily average over 3 of 7 days, range 1 to 4, 6 entries',

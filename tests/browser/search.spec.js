@@ -1,4 +1,4 @@
-import { control, field, openApp, tap } from './support/actions.js';
+import { control, field, openApp, tap, tapOn } from './support/actions.js';
 import { expect, test } from './support/test.js';
 
 test.use({ locale: 'fr-FR' });
@@ -11,7 +11,7 @@ test('on a first launch, Search offers popular foods and names them in the phone
   await expect(control(page, /^Add /)).toHaveCount(15);
   await field(page, 'Search foods').fill('apple');
   await expect(control(page, /^Add /).first()).toHaveAccessibleName(/^Add Apple, Pomme, /);
-  await control(page, /^Add /).first().click();
+  await tapOn(control(page, /^Add /).first());
   await expect(control(page, 'Relink Pomme')).toBeVisible();
   await expect(field(page, 'Search foods')).toHaveValue('apple');
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -8,7 +8,19 @@ import { TABLES } from '../../model/storage/tables.js';
 import { sampleBackup } from '../../tools/sample/diary.js';
 import { autosave, flushAutosaves } from '../../viewmodel/drafts/autosave.js';
 import { diaryStore } from '../../viewmodel/common/diary.js';
-import { daysAgo, hold, launchApp, logMeal, openTab, settle, storedRows, tap, today } from './support/app.jsx';
+import {
+  daysAgo,
+  hold,
+  launchApp,
+  logMeal,
+  openTab,
+  press,
+  settle,
+  storedRows,
+  tap,
+  today,
+  typeInto,
+} from './support/app.jsx';
 import { disk } from './support/nativeSqlite.js';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -145,8 +157,8 @@ test('a restore shows that it is working, and one that fails says so and can be 
 
   let release;
   diaryStore().read(() => new Promise((resolve) => (release = resolve)));
-  fireEvent.press(screen.getByRole('button', { name: 'Replace my diary' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  press(screen.getByRole('button', { name: 'Replace my diary' }));
+  press(screen.getByRole('button', { name: 'Close' }));
   expect(await screen.findByText('Restoring the backup…')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Replace my diary' })).toBeDisabled();
   await act(async () => release());
@@ -186,4 +198,17 @@ test('when the file cannot be cleaned after deleting, the app says so and offers
   disk.failure = null;
   await tap('Retry');
   expect(await screen.findByText('All data deleted')).toBeOnTheScreen();
+});
+
+test('deleting all data also clears half-typed feedback', async () => {
+  await launchApp();
+  await tap('Send feedback');
+  await typeInto('Your feedback', 'Something private');
+  await tap('Close');
+  await openBackup();
+  await tap('Delete all data');
+  await tap('Delete everything');
+  await screen.findByText('All data deleted');
+  await tap('Send feedback');
+  expect(screen.getByLabelText('Your feedback')).toHaveDisplayValue('');
 });

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import * as api from '../../model/network/api.js';
 import { APP_VERSION } from '../../viewmodel/common/appVersion.js';
 import { startServer, startStandIn } from '../support/server.js';
@@ -134,4 +135,14 @@ test('a build with no server address says that it cannot send, and keeps the fee
   await tap('Keep on this device');
   expect(screen.queryByText(THANKS)).toBeNull();
   expect(await states()).toEqual(['queued']);
+});
+
+test('failed feedback is tried again on returning to the app', async () => {
+  const server = connectTo(await startStandIn(() => (server.requests.length < 2 ? { status: 503, json: {} } : OK)));
+  AppState.addEventListener.mockClear();
+  await launchApp();
+  await send('Hello');
+  await listed('Failed, will try again');
+  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+  await listed('Sent');
 });

@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { putMeal } from '../../model/storage/meals.js';
 import { writeDiary } from '../../viewmodel/common/diary.js';
+import { mealOf } from '../support/diary.js';
 import { entryOn, seedWorkedWeek } from '../support/workedWeek.js';
-import { daysAgo, launchApp, openTab, settle, tap, today, typeInto } from './support/app.jsx';
+import { button, daysAgo, launchApp, openTab, settle, tap, today, typeInto } from './support/app.jsx';
 
 // The list draws rows beyond its first screen on a timer, which would fire between a test's steps.
 jest.mock('react-native/Libraries/Lists/FlatList', () => {
@@ -71,4 +73,29 @@ test('mood and energy: notes are searched whatever their case and accents', asyn
   expect(screen.getByText(/^No energy entry has a note with these words/)).toBeOnTheScreen();
   await tap('Clear search');
   expect(screen.getByText(/Long meeting/)).toBeOnTheScreen();
+});
+
+test('a long note is shortened here, and whole in Day view', async () => {
+  const note = `${'A long day. '.repeat(100)}The end.`;
+  await openJournal((session) => session.put('MoodEntry', [entryOn(today(), { mood: 3, note })]));
+  expect(screen.getByText(/A long day.*…$/s).props.children.length).toBeLessThan(200);
+  await tap('Today, open day');
+  expect(screen.getByText(/The end\.$/)).toBeOnTheScreen();
+});
+
+test('after saving a meal, Back returns to the Journal with the pages that it had', async () => {
+  await openJournal(async (session) => {
+    await putMeal(session, mealOf('apple', daysAgo(1)));
+    await session.put(
+      'WaterEntry',
+      Array.from({ length: 16 }, (_, at) => entryOn(daysAgo(at + 2), { ml: 100 })),
+    );
+  });
+  await tap('Show earlier days');
+  await tap(/Breakfast, \d+ kcal/);
+  await tap('Lunch');
+  await tap('Save meal');
+  await tap('Back');
+  expect(button(/Lunch, \d+ kcal/)).toBeOnTheScreen();
+  expect(listed()).toHaveLength(28);
 });

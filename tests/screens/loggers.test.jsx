@@ -1,8 +1,21 @@
 import { screen } from '@testing-library/react-native';
 import { changeSettings } from '../../model/storage/settings.js';
-import { daysAgo, hold, launchApp, pickMoment, restartApp, storedRows, tap, today, typeInto } from './support/app.jsx';
-
-const at = (hour, minute) => new Date(Date.UTC(2001, 0, 15, hour, minute));
+import {
+  button,
+  clockMoment,
+  daysAgo,
+  hold,
+  launchApp,
+  openTab,
+  pickMoment,
+  restartApp,
+  setClock,
+  settle,
+  storedRows,
+  tap,
+  today,
+  typeInto,
+} from './support/app.jsx';
 
 test('acceptance 8: a regular activity prefills type, intensity and minutes', async () => {
   await launchApp((session) => changeSettings(session, { weightKg: 70 }));
@@ -29,11 +42,11 @@ test('acceptance 9: bedtime 23:30 and wake time 07:00 give 7 h 30 m', async () =
   // A date with no clock change anywhere, so that this holds on any day.
   await tap(/change date$/);
   await pickMoment('Wake date', new Date(2025, 5, 11, 12));
-  await pickMoment('Bedtime', at(23, 30));
-  await pickMoment('Wake time', at(23, 30));
+  await pickMoment('Bedtime', clockMoment(23, 30));
+  await pickMoment('Wake time', clockMoment(23, 30));
   await tap('Save sleep');
   expect(screen.getByText('Bedtime and wake time are the same.')).toBeOnTheScreen();
-  await pickMoment('Wake time', at(7, 0));
+  await pickMoment('Wake time', clockMoment(7, 0));
   expect(screen.getByText('7 h 30 m')).toBeOnTheScreen();
   await tap('Quality, good, 4 of 5');
   await tap('Save sleep');
@@ -123,4 +136,31 @@ test('a tap on the tile never mixes an unfinished edit into a new entry', async 
   expect(screen.getByText('These changes are not saved yet.')).toBeOnTheScreen();
   await tap('Save activity');
   expect(await storedRows('ActivityEntry')).toMatchObject([{ id: 'walk', minutes: 25 }]);
+});
+
+test('eight glasses of 8 fl oz are 64 in the logger, on Home and in Insights', async () => {
+  await launchApp((session) => changeSettings(session, { waterUnit: 'oz', glassMl: 237 }));
+  await tap(/^Water, /);
+  for (let glass = 0; glass < 8; glass++) await tap('Add a glass, 8 fl oz');
+  expect(screen.getByText('64 fl oz on this day')).toBeOnTheScreen();
+  await tap('Done');
+  expect(button('Water, 64 fl oz')).toBeOnTheScreen();
+  await openTab('Insights');
+  expect(await screen.findByLabelText('Water: 64 fl oz')).toBeOnTheScreen();
+});
+
+test('an untouched logger follows the day, and one that was opened for another day does not', async () => {
+  setClock(new Date(2027, 5, 10, 23, 50));
+  await launchApp();
+  await tap(/^Water, /);
+  setClock(new Date(2027, 5, 11, 7, 0));
+  await settle();
+  await tap(/^Add a glass/);
+  await tap('Done');
+  await tap('Previous day');
+  await tap(/^Water, /);
+  setClock(new Date(2027, 5, 12, 7, 0));
+  await settle();
+  await tap(/^Add a glass/);
+  expect((await storedRows('WaterEntry')).map((entry) => entry.date)).toEqual(['2027-06-11', '2027-06-10']);
 });

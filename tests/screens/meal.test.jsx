@@ -1,13 +1,15 @@
 import NetInfo from '@react-native-community/netinfo';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { putMeal } from '../../model/storage/meals.js';
 import { mealOf } from '../support/diary.js';
 import {
+  button,
   daysAgo,
   describeMeal,
   launchApp,
   logMeal,
   openTab,
+  press,
   restartApp,
   settle,
   storedRows,
@@ -17,7 +19,6 @@ import {
 } from './support/app.jsx';
 import { disk } from './support/nativeSqlite.js';
 
-const button = (name) => screen.getByRole('button', { name });
 const sumOfItems = async () => (await storedRows('MealItem')).reduce((sum, item) => sum + (item.kcal ?? 0), 0);
 const storedItem = async (label) => (await storedRows('MealItem')).find((item) => item.label === label);
 
@@ -91,8 +92,8 @@ test('Save takes in text that was not parsed and a quick add that was not added,
   await typeInto('Describe your meal', 'banana, laptop');
   await tap('Quick add', 'tab');
   await typeInto('kcal', '2,5');
-  fireEvent.press(button('Save meal'));
-  fireEvent.press(button('Save meal'));
+  press(button('Save meal'));
+  press(button('Save meal'));
   expect((await storedRows('MealItem')).map(({ label, foodId }) => [label, foodId != null])).toEqual([
     ['Banana', true],
     ['Laptop', false],

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { formatMonth, monthOf, shiftMonth, yearOf } from '../../model/diary/calendar.js';
@@ -7,7 +7,7 @@ import { changeSettings } from '../../model/storage/settings.js';
 import { monthQuery } from '../../viewmodel/month/month.js';
 import { keptResult } from '../../viewmodel/common/queries.js';
 import { draftOf, mealOf, newId } from '../support/diary.js';
-import { hold, launchApp, openTab, restartApp, settle, storedRows, tap, today } from './support/app.jsx';
+import { hold, launchApp, openTab, press, restartApp, settle, storedRows, tap, today } from './support/app.jsx';
 import { disk } from './support/nativeSqlite.js';
 
 const entry = (day, fields) => ({ id: newId(), date: `2021-03-${day}`, createdAt: '2021-03-01T12:00:00Z', ...fields });
@@ -57,7 +57,7 @@ const expectMonth = (name) => expect(screen.getByLabelText(`${name}, choose a mo
 const lensChip = (name) => within(screen.getByLabelText('Lens')).getByRole('button', { name });
 
 const chooseLens = async (name) => {
-  await act(async () => fireEvent.press(lensChip(name)));
+  await act(async () => press(lensChip(name)));
   await settle();
 };
 
@@ -188,7 +188,7 @@ test('the next month is read ahead, in one statement, and another lens reads not
   const reads = [];
   disk.failure = (sql) => void (sql.includes('FROM StepsEntry') && reads.push(sql));
   await chooseLens('Mood');
-  fireEvent.press(button('Next month'));
+  press(button('Next month'));
   expectMonth('April 2021');
   expect(reads).toHaveLength(0);
   await readAhead('2021-05');

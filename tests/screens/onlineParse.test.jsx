@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act, screen } from '@testing-library/react-native';
 import { changeSettings } from '../../model/storage/settings.js';
+import { flushAutosaves } from '../../viewmodel/drafts/autosave.js';
 import * as onlineParse from '../../viewmodel/meal/onlineParse.js';
 import { heldAnswer, replyOf, startServer, startStandIn } from '../support/server.js';
 import { launchApp, settle, storedRows, tap, typeInto } from './support/app.jsx';
@@ -137,4 +138,13 @@ test.each([
   expect(rowNames()).toHaveLength(3);
   expect(sent).not.toHaveBeenCalled();
   sent.mockRestore();
+});
+
+test('a reply that arrives after Back and Discard does not bring the draft back', async () => {
+  const answer = await parseAndHold();
+  await tap('Back');
+  await tap(/^Discard unfinished/);
+  await answer(TWO_TOASTS);
+  await act(flushAutosaves);
+  expect(await storedRows('Meal')).toEqual([]);
 });

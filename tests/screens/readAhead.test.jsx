@@ -5,7 +5,7 @@ import { replaceDiary, writeDiary } from '../../viewmodel/common/diary.js';
 import { monthQuery } from '../../viewmodel/month/month.js';
 import { keptResult } from '../../viewmodel/common/queries.js';
 import { entryOn } from '../support/workedWeek.js';
-import { daysAgo, launchApp, settle, tap, today, typeInto } from './support/app.jsx';
+import { daysAgo, launchApp, press, settle, tap, today, typeInto } from './support/app.jsx';
 import { disk } from './support/nativeSqlite.js';
 
 const addWater = (date, ml) => (session) => session.put('WaterEntry', [entryOn(date, { ml })]);
@@ -17,7 +17,7 @@ const launchAndReadAhead = async (seed) => {
 };
 
 /** Leaves no time for a read, so what the screen shows next is its first drawing. */
-const pressAtOnce = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const pressAtOnce = (name) => press(screen.getByRole('button', { name }));
 
 const button = (name) => screen.queryByRole('button', { name });
 

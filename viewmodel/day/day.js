@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { tapHaptic } from '../../model/device/haptics.js';
 import { shiftDate } from '../../model/basics/dates.js';
 import { summariseDay } from '../../model/diary/daySummary.js';
@@ -8,23 +9,29 @@ import { keyOfDraft } from '../../model/storage/formDrafts.js';
 import { perform } from '../common/diary.js';
 import { showFailure } from '../common/notice.js';
 import { diaryQuery, readAhead } from '../common/queries.js';
-import { useToday } from '../common/today.js';
+import { useHourOn, useToday } from '../common/today.js';
 import { useReadAhead, useStored } from '../common/useStored.js';
 import { discardDraft } from '../drafts/lifecycle.js';
 import { formPlace, mealPlace } from '../drafts/places.js';
 import { addWater } from '../loggers/water.js';
 import { currentSettings } from '../settings/settings.js';
 
-/** `{ day, summary, timeline, mealDrafts, formDrafts }`; the drafts are those of every date. */
+/** `{ day, summary, timeline, nextNight, mealDrafts, formDrafts }`; the drafts are those of every date. */
 export const dayQuery = (date) =>
   diaryQuery(['day', date], async (session) => {
-    const { day, ...drafts } = await loadDayAndDrafts(session, date);
-    return { day, summary: summariseDay(day), timeline: timelineOf(day), ...drafts };
+    const { day, ...more } = await loadDayAndDrafts(session, date);
+    return { day, summary: summariseDay(day), timeline: timelineOf(day), ...more };
   });
 
-export const useDayView = (date) => {
-  useReadAhead([-1, 1].map((days) => dayQuery(shiftDate(date, days))));
-  return useStored(dayQuery(date));
+/**
+ * The day before stays, under its own `date`, until the `wanted` one is read. `hour` is the clock's while the day is
+ * today, and otherwise null.
+ */
+export const useDayView = (wanted) => {
+  useReadAhead([-1, 1].map((days) => dayQuery(shiftDate(wanted, days))));
+  const stored = useStored(dayQuery(wanted));
+  const hour = useHourOn(stored?.day.date);
+  return useMemo(() => stored && { ...stored, date: stored.day.date, hour }, [stored, hour]);
 };
 
 /** Awaited between a save and leaving its logger, so that the day appears with the entry already in it. */

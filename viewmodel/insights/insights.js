@@ -30,7 +30,6 @@ export const useInsights = () => {
   const [picked, setPicked] = useState(null);
   const date = picked != null && picked < today ? picked : today;
   const first = span === 'week' ? firstOfWeek(date, weekStart) : date;
-  const last = shiftDate(first, DAYS_IN[span] - 1);
   const shown = useStored(insightsQuery(span, first));
   useReadAhead([
     insightsQuery(span, shiftDate(first, -DAYS_IN[span])),
@@ -41,5 +40,9 @@ export const useInsights = () => {
     const next = shiftDate(date, direction * DAYS_IN[span]);
     setPicked(next < today ? next : null);
   };
-  return { span, setSpan, date, first, last, isCurrent: last >= today, shown, step, showToday: () => setPicked(null) };
+  // The heading stays with the figures under it.
+  const period = shown ?? { span, first };
+  const last = shiftDate(period.first, DAYS_IN[period.span] - 1);
+  const heading = { span: period.span, first: period.first, last, isCurrent: last >= today };
+  return { span, setSpan, date, heading, shown, step, showToday: () => setPicked(null) };
 };

@@ -13,6 +13,7 @@ import { dayQuery } from '../day/day.js';
 import { perform } from '../common/diary.js';
 import { diaryQuery } from '../common/queries.js';
 import { useStored } from '../common/useStored.js';
+import { roomForSleep } from './roomForSleep.js';
 
 // A logger is a log type with its form, its words, and `store(session, row, values, opened)`.
 // `savedOf(entry)` is the part of an entry that its form can overwrite. `makeRoom(row, opened)` resolves to the ids of
@@ -39,7 +40,7 @@ export const ACTIVITY = logger('activity', activityForm, {
   store: (session, row, { regular }) => saveActivity(session, row, { newRegularId: regular ? newId() : null }),
 });
 
-export const SLEEP = logger('sleep', sleepForm, { blankProblem: 'Fill in any one field.' });
+export const SLEEP = logger('sleep', sleepForm, { blankProblem: 'Fill in any one field.', makeRoom: roomForSleep });
 
 export const STEPS = logger('steps', stepsForm, {
   clears: (row, { entry }) => entry != null && row.steps == null,

@@ -28,7 +28,7 @@ const openFound = ({ route, form, savedOf }, { key, entry, stored, missing }, { 
   const opened = { key: key ?? newId(), entry, date, prefill, settings: currentSettings(), now: new Date() };
   const original = untouchedFields(form, opened);
   const draft = openDraft({
-    place: formPlace(route, opened.key, (fields) => form.dayOf?.(fields, opened) ?? fields.date),
+    place: formPlace(route, opened.key, (fields) => form.dayOf?.(fields) ?? fields.date),
     rules: formRules(form, opened),
     original,
     saved: entry && savedOf(entry),

@@ -6,31 +6,41 @@ import { AppState } from 'react-native';
 import { z } from 'zod';
 import { bodyWeightField, bodyWeightText } from '../../model/diary/bodyWeight.js';
 import { glassField, waterText } from '../../model/diary/waterAmount.js';
-import { fieldText } from '../../model/basics/numbers.js';
+import { fieldText, readNumber } from '../../model/basics/numbers.js';
 import { stepGoalField } from '../../model/diary/stepGoal.js';
 import { setBodyWeight } from '../../model/storage/bodyWeight.js';
 import { changeSettings } from '../../model/storage/settings.js';
 import { perform } from '../common/diary.js';
 import { showNotice } from '../common/notice.js';
+import { saveSettings } from './settings.js';
 
-/** The settings that are typed: each one's `text` as stored, the `field` that reads it and the job that stores it. */
+/**
+ * The settings that are typed: each one's `text` as stored, `fieldIn(unit)` to read it and the job that stores it.
+ * One with `units` has its `unit` in the setting `unitName`.
+ */
 export const typedSettings = ({ weightKg, weightUnit, stepGoal, glassMl, waterUnit }) => ({
   weight: {
     title: 'Body weight',
     text: bodyWeightText(weightKg, weightUnit),
-    field: bodyWeightField(weightUnit),
+    fieldIn: bodyWeightField,
+    unit: weightUnit,
+    unitName: 'weightUnit',
+    units: { kg: 'kg', lb: 'lb' },
     store: setBodyWeight,
   },
   stepGoal: {
     title: 'Step goal',
     text: fieldText(stepGoal),
-    field: stepGoalField,
+    fieldIn: () => stepGoalField,
     store: (session, steps) => changeSettings(session, { stepGoal: steps }),
   },
   glass: {
     title: 'Glass size',
     text: waterText(glassMl, waterUnit),
-    field: glassField(waterUnit),
+    fieldIn: glassField,
+    unit: waterUnit,
+    unitName: 'waterUnit',
+    units: { ml: 'ml', oz: 'fl oz' },
     store: (session, ml) => changeSettings(session, { glassMl: ml }),
   },
 });
@@ -39,10 +49,10 @@ export const typedSettings = ({ weightKg, weightUnit, stepGoal, glassMl, waterUn
  * A form of one field, `typed`, that is stored when the field, the screen or the app is left.
  * Not while typing: a first weight fills in earlier activities, and 20 is on the way to 200.
  */
-export const useTypedSetting = ({ title, text, field, store }) => {
+export const useTypedSetting = ({ title, text, fieldIn, unit, unitName, units, store }) => {
   const form = useForm({
     values: { typed: text },
-    resolver: zodResolver(z.object({ typed: field })),
+    resolver: zodResolver(z.object({ typed: fieldIn(unit) })),
     // Or a refused value would pull the focus back each time that the field is left.
     shouldFocusError: false,
   });
@@ -52,17 +62,52 @@ export const useTypedSetting = ({ title, text, field, store }) => {
     settled.current = text;
   }, [text]);
 
+  // Until the screen is left, the number last typed may still get its unit, and what storing it wrote may be redone.
+  const visit = useRef({});
+  const storeValue = async (session, value) => {
+    visit.current.written = await store(session, value, visit.current.written);
+  };
+
   const commit = async (onRefused) => {
     const typed = form.getValues('typed');
     if (typed === settled.current) return;
     const before = settled.current;
     settled.current = typed;
+    visit.current.number = readNumber(typed).value;
     let stored = false;
     await form.handleSubmit(async ({ typed: value }) => {
       const done = `${title} ${value == null ? 'removed' : 'saved'}`;
-      stored = await perform((session) => store(session, value), { done, failed: `${title} was not saved.` });
+      stored = await perform((session) => storeValue(session, value), { done, failed: `${title} was not saved.` });
     }, onRefused)();
     if (!stored) settled.current = before;
+  };
+
+  /** A number that was just typed keeps its digits, if it can be meant in that unit. Any other is converted. */
+  const changeUnit = async (chosen) => {
+    if (chosen === unit) return;
+    const typed = form.getValues('typed');
+    const number = readNumber(typed).value;
+    const { data: value } = fieldIn(chosen).safeParse(typed);
+    if (value == null || (typed === settled.current && number !== visit.current.number)) {
+      await commit();
+      visit.current.number = null;
+      await saveSettings({ [unitName]: chosen });
+      return;
+    }
+    const job = async (session) => {
+      await changeSettings(session, { [unitName]: chosen });
+      await storeValue(session, value);
+    };
+    if (
+      !(await perform(job, {
+        done: `${title} saved as ${typed.trim()} ${units[chosen]}`,
+        failed: `${title} was not saved.`,
+      }))
+    )
+      return;
+    settled.current = typed;
+    visit.current.number = number;
+    form.clearErrors();
   };
 
   const leave = useRef(null);
@@ -74,10 +119,10 @@ export const useTypedSetting = ({ title, text, field, store }) => {
       const appState = AppState.addEventListener('change', (state) => state !== 'active' && leave.current());
       return () => {
         appState.remove();
-        leave.current();
+        leave.current().then(() => (visit.current = {}));
       };
     }, []),
   );
 
-  return { control: form.control, commit: () => commit() };
+  return { control: form.control, commit: () => commit(), changeUnit };
 };

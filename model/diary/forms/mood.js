@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { shiftDate } from '../../basics/dates.js';
 import { textField } from '../../basics/numbers.js';
 import { oneOf, rating } from '../../basics/schemas/fields.js';
 import { LIMITS, PARTS_OF_DAY, PART_OF_DAY_STARTS } from '../../basics/vocabulary.js';
@@ -10,16 +11,27 @@ export const partOfDayAt = (clock) => {
   return Object.keys(PART_OF_DAY_STARTS).findLast((part) => PART_OF_DAY_STARTS[part] <= clock) ?? 'night';
 };
 
-/** A new entry about another part of the day drops its preset time, which would put it in the wrong place. */
+const isSmallHoursClock = (clock) => clock != null && clock < PART_OF_DAY_STARTS.morning;
+
+const PAST_IN_SMALL_HOURS = ['afternoon', 'evening'];
+
+/**
+ * An entry about another part of the day drops the time that it opened with, which would put it in the wrong place.
+ * In the small hours, afternoon and evening are those just past.
+ */
 export const choosePartOfDay = (fields, partOfDay, { entry }) => {
-  if (entry || (fields.clock != null && !hasPresetClock(fields))) return { partOfDay };
-  const preset = presetClock(fields, fields.date);
-  return { partOfDay, clock: partOfDay == null || partOfDay === partOfDayAt(preset) ? preset : null };
+  const chosen = { partOfDay, partChosen: !entry && partOfDay != null };
+  if (fields.clock != null && !hasPresetClock(fields)) return chosen;
+  const date = fields.movedBack ? shiftDate(fields.date, 1) : fields.date;
+  const preset = presetClock(fields, date);
+  const movedBack = isSmallHoursClock(preset) && PAST_IN_SMALL_HOURS.includes(partOfDay);
+  const clock = partOfDay == null || partOfDay === partOfDayAt(preset) ? preset : null;
+  return { ...chosen, clock, movedBack, date: movedBack ? shiftDate(date, -1) : date };
 };
 
 /** A part of day that went with the old time goes with the new one; one that was chosen apart from it stays. */
 const move = (fields, picked, opened) => {
-  const when = moveWhen(fields, picked, opened);
+  const when = { ...moveWhen(fields, picked, opened), movedBack: false };
   const newTime = when.clock !== fields.clock && (when.clock != null || when.date !== fields.date);
   const follows = newTime && fields.partOfDay === partOfDayAt(fields.clock);
   return follows ? { ...when, partOfDay: partOfDayAt(when.clock) } : when;
@@ -29,13 +41,24 @@ const move = (fields, picked, opened) => {
 export const moodSubject = (fields) =>
   ['mood', 'energy'].filter((track) => fields[track] != null).join(' and ') || (fields.note.trim() ? 'note' : 'entry');
 
+// `partChosen` tells a tapped part of day from the clock's, and `movedBack` a date that the part of day set.
+const UNCHOSEN = { partChosen: false, movedBack: false };
+
+/** A part of day alone is an entry when it was chosen, and not when it is the clock's or is left over from one. */
+const isPartAlone = (fields, entry) => {
+  if (fields.partOfDay == null) return false;
+  if (!entry) return fields.partChosen || fields.partOfDay !== partOfDayAt(fields.clock);
+  return (entry.mood ?? entry.energy ?? entry.note) == null;
+};
+
 export const moodForm = {
   newFields: ({ date, now }) => {
     const when = newWhen(date, now);
-    return { ...when, mood: null, energy: null, partOfDay: partOfDayAt(when.clock), note: '' };
+    return { ...when, ...UNCHOSEN, mood: null, energy: null, partOfDay: partOfDayAt(when.clock), note: '' };
   },
   fieldsOf: ({ entry }) => ({
     ...whenOf(entry),
+    ...UNCHOSEN,
     mood: entry.mood,
     energy: entry.energy,
     partOfDay: entry.partOfDay,
@@ -43,10 +66,7 @@ export const moodForm = {
   }),
   move,
   textsOf: ({ note }) => [note],
-  // A part of day that the clock preset is not something that the person wrote.
-  isBlank: (fields, { entry }) =>
-    moodSubject(fields) === 'entry' &&
-    (fields.partOfDay == null || (!entry && fields.partOfDay === partOfDayAt(fields.clock))),
+  isBlank: (fields, { entry }) => moodSubject(fields) === 'entry' && !isPartAlone(fields, entry),
   schema: () =>
     z.object({
       ...WHEN_SHAPE,

@@ -1,3 +1,5 @@
+import { setTimeout as wait } from 'node:timers/promises';
+
 // Screens behind the front one stay in the page, so everything here looks at what is visible only.
 
 const matching = (name) => ({ name, exact: typeof name === 'string' });
@@ -9,7 +11,17 @@ export const text = (page, words) =>
 
 export const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
 
-export const tap = (page, name, role) => control(page, name, role).click();
+// A test taps faster than anyone, and the app takes two quick taps on one spot for a double tap.
+const DOUBLE_TAP_MS = 370;
+let lastTapAt = 0;
+
+export const tapOn = async (target, options) => {
+  await wait(Math.max(0, lastTapAt + DOUBLE_TAP_MS - Date.now()));
+  await target.click(options);
+  lastTapAt = Date.now();
+};
+
+export const tap = (page, name, role) => tapOn(control(page, name, role));
 
 export const hold = (page, name) => control(page, name).click({ delay: 800 });
 

@@ -1,4 +1,4 @@
-import { control, openTab, tap, text } from './actions.js';
+import { control, openTab, tap, text, tapOn } from './actions.js';
 
 // Years of diary on a busy machine.
 const PATIENT = { timeout: 90000 };
@@ -8,7 +8,7 @@ export const openBackupScreen = async (page) => {
   await openTab(page, 'Settings');
   const entry = control(page, /^Backup and restore/);
   await entry.or(control(page, 'Export a backup')).first().waitFor();
-  if (await entry.isVisible()) await entry.click();
+  if (await entry.isVisible()) await tapOn(entry);
 };
 
 /** On the Backup screen. `file` is a path, or Playwright's `{ name, mimeType, buffer }`. */
@@ -18,7 +18,7 @@ export const chooseBackup = async (page, file) => {
 };
 
 export const confirmRestore = async (page) => {
-  await control(page, 'Replace my diary').click(PATIENT);
+  await tapOn(control(page, 'Replace my diary'), PATIENT);
   await text(page, 'Backup restored').waitFor(PATIENT);
 };
 

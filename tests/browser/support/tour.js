@@ -1,6 +1,6 @@
-import { control, field, hold, openTab, tap } from './actions.js';
+import { control, field, hold, openTab, tap, tapOn } from './actions.js';
 
-const tapFirst = (page, name) => control(page, name).first().click();
+const tapFirst = (page, name) => tapOn(control(page, name).first());
 
 const meal = async (page, show) => {
   await show('meal-logger-empty', /^Meals, /, 'Parse');

@@ -4,6 +4,7 @@ import { dateOf, shiftDate } from '../../../model/basics/dates.js';
 import { bundledFoods } from '../../../model/foods/bundled.js';
 import { loadCatalogue } from '../../../model/storage/foods.js';
 import { openStore } from '../../../model/storage/store.js';
+import { noticeNewDay } from '../../../viewmodel/common/today.js';
 import { flushAutosaves } from '../../../viewmodel/drafts/autosave.js';
 import { diaryStore } from '../../../viewmodel/common/diary.js';
 import { dismissNotice } from '../../../viewmodel/common/notice.js';
@@ -61,14 +62,37 @@ export const restartApp = async () => {
   await launchApp();
 };
 
+/** A single tap that waits for nothing. */
+export const press = (control) => {
+  pause();
+  fireEvent.press(control);
+};
+
 export const tap = async (name, role = 'button') => {
   const control = await screen.findByRole(role, { name });
-  pause();
-  await act(async () => {
-    fireEvent.press(control);
-  });
+  await act(async () => press(control));
   await settle();
 };
+
+/** Two taps on one spot, 100 ms apart; the second lands on what `second()` finds there once the first has acted. */
+export const doubleTap = async (name, second = () => button(name)) => {
+  pause();
+  const timeStamp = performance.now();
+  await act(async () => void fireEvent.press(button(name), { timeStamp }));
+  await settle();
+  await act(async () => void fireEvent.press(second(), { timeStamp: timeStamp + 100 }));
+  await settle();
+};
+
+/** Moves the clock alone; timers keep running. */
+export const setClock = (now) => {
+  const timers = ['Timeout', 'Interval', 'Immediate'].flatMap((timer) => [`set${timer}`, `clear${timer}`]);
+  const others = ['nextTick', 'queueMicrotask', 'performance', 'requestAnimationFrame', 'cancelAnimationFrame'];
+  jest.useFakeTimers({ now, doNotFake: [...timers, ...others] });
+  act(noticeNewDay);
+};
+
+export const button = (name) => screen.getByRole('button', { name });
 
 export const hold = async (name) => {
   fireEvent(await screen.findByRole('button', { name }), 'longPress');
@@ -76,7 +100,7 @@ export const hold = async (name) => {
 };
 
 export const openTab = async (title) => {
-  fireEvent.press(screen.getByLabelText(title));
+  press(screen.getByLabelText(title));
   // The tab bar ends its change of tab on a timer.
   await act(() => new Promise((resolve) => setTimeout(resolve, 60)));
   await settle();
@@ -86,6 +110,9 @@ export const typeInto = async (label, text) => {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await settle();
 };
+
+/** A time of day as the phone's picker gives it. */
+export const clockMoment = (hour, minute) => new Date(Date.UTC(2001, 0, 15, hour, minute));
 
 /** Picks `moment`, a Date, in the phone's picker behind a date or time field. */
 export const pickMoment = async (label, moment) => {

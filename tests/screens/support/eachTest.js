@@ -5,6 +5,8 @@ import { disk } from './nativeSqlite.js';
 configure({ asyncUtilTimeout: 10000 });
 
 afterEach(async () => {
+  disk.failure = null;
   await closeApp();
-  Object.assign(disk, { database: null, failure: null });
+  jest.useRealTimers();
+  disk.database = null;
 });

@@ -5,7 +5,7 @@ import { copyFileSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { mapKeys } from '../../../model/basics/objects.js';
-import { summariseDay } from '../../../model/diary/daySummary.js';
+import { latestRating, summariseDay } from '../../../model/diary/daySummary.js';
 import { restoreBackup } from '../../../model/storage/backup.js';
 import { readBackup } from '../../../model/storage/backupFile.js';
 import { loadDay, loadDays } from '../../../model/storage/days.js';
@@ -27,6 +27,12 @@ const fieldsAsIn = (given, value) => {
   return mapKeys(Object.keys(given), (field) => fieldsAsIn(given[field], value[field]));
 };
 
+const figuresOf = (day) => {
+  const summary = summariseDay(day);
+  const withLatest = (track) => summary[track] && { ...summary[track], latest: latestRating(day.moods, track) };
+  return { ...summary, ...mapKeys(['mood', 'energy'], withLatest) };
+};
+
 const assertWhole = async (store) => {
   const tables = await tablesIn(store);
   const released = JSON.parse(BACKUP).tables;
@@ -39,7 +45,7 @@ const assertWhole = async (store) => {
       DAYS.map((day) => day.date),
     ),
   );
-  assert.deepEqual(fieldsAsIn(DAYS, days.map(summariseDay)), DAYS);
+  assert.deepEqual(fieldsAsIn(DAYS, days.map(figuresOf)), DAYS);
   const { meals, water, sleep, steps, mood } = summariseDay(
     await store.read((session) => loadDay(session, '2027-01-05')),
   );

@@ -28,6 +28,12 @@ const WORKED = {
   fruitVeg: { daily: [3.5, _, 0, _, _, 0, _], average: 1.166667, missing: [1, 0, 1, 1, 0, 0, 0] },
   activity: { daily: [50, _, 40, _, _, _, _], average: 45, missing: [1, 0, 0, 0, 0, 0, 0] },
   water: { daily: [950, _, 1050, _, _, _, _], average: 1000, missing: [0, 0, 0, 0, 0, 0, 0] },
+  // 8.5 + 16.9 + 6.8 and 35.5 fl oz.
+  waterByOunces: {
+    daily: [952.267652, _, 1049.860299, _, _, _, _],
+    average: 1001.063976,
+    missing: [0, 0, 0, 0, 0, 0, 0],
+  },
   sleep: { daily: [480, _, _, _, _, 390, _], average: 435, missing: [0, 0, 1, 0, 0, 0, 0] },
   sleepQuality: { daily: [3.75, _, 3, _, _, _, _], average: 3.375, missing: [0, 0, 0, 0, 0, 0, 0] },
   steps: { daily: [9000, _, 0, _, _, 6000, _], average: 5000, missing: [0, 0, 0, 0, 0, 0, 0] },

@@ -37,7 +37,7 @@ test('part of day and time are preset for today alone', () => {
   const earlier = openForm(moodForm, { date: '2027-01-05' }).fields;
   assert.deepEqual([earlier.clock, earlier.partOfDay], [null, null]);
   const moved = moodForm.move(fields, { date: '2027-01-05', clock: '14:05' }, opened);
-  assert.deepEqual(moved, { date: '2027-01-05', clock: null, partOfDay: null });
+  assert.deepEqual(moved, { date: '2027-01-05', clock: null, partOfDay: null, movedBack: false });
   const back = moodForm.move({ ...fields, ...moved }, { date: DATE, clock: null }, opened);
   assert.deepEqual({ ...fields, ...back }, fields);
 });
@@ -51,12 +51,30 @@ test('part of day follows a new time, unless it was chosen or cleared', () => {
   assert.deepEqual(['afternoon', 'night', null].map(partAt8), ['morning', 'night', null]);
 });
 
-test('another part of day drops a preset time, but never a picked or stored one', () => {
-  const { fields, opened } = openForm(moodForm);
-  assert.deepEqual(choosePartOfDay(fields, 'morning', opened), { partOfDay: 'morning', clock: null });
-  assert.equal(choosePartOfDay({ ...fields, clock: null }, 'afternoon', opened).clock, '14:05');
-  assert.deepEqual(choosePartOfDay({ ...fields, clock: '13:00' }, 'morning', opened), { partOfDay: 'morning' });
-  assert.deepEqual(choosePartOfDay(fields, 'morning', { entry: {} }), { partOfDay: 'morning' });
+const choose = ({ fields, opened }, ...parts) => {
+  const { date, clock } = parts.reduce(
+    (before, part) => ({ ...before, ...choosePartOfDay(before, part, opened) }),
+    fields,
+  );
+  return [date, clock];
+};
+
+test('another part of day drops the time that a new or saved entry opened with, but never a picked one', () => {
+  const saved = openForm(moodForm, { entry: entryOf('a', { mood: 3 }) });
+  for (const form of [openForm(moodForm), saved]) {
+    assert.deepEqual(choose(form, 'morning'), [DATE, null]);
+    assert.deepEqual(choose(form, 'morning', 'afternoon'), [DATE, '14:05']);
+    assert.deepEqual(choose({ ...form, fields: { ...form.fields, clock: '13:00' } }, 'morning'), [DATE, '13:00']);
+  }
+});
+
+test('before 05:00, afternoon and evening are those just past', () => {
+  const at = (hour, minute) => openForm(moodForm, { now: new Date(2027, 0, 6, hour, minute) });
+  assert.deepEqual(choose(at(4, 59), 'evening'), ['2027-01-05', null]);
+  assert.deepEqual(choose(at(0, 2), 'evening', 'afternoon'), ['2027-01-05', null]);
+  assert.deepEqual(choose(at(0, 2), 'evening', 'night'), [DATE, '00:02']);
+  assert.deepEqual(choose(at(4, 30), 'morning'), [DATE, null]);
+  assert.deepEqual(choose(at(5, 0), 'evening'), [DATE, null]);
 });
 
 test('a draft is kept for anything written, and not for presets or spaces', () => {
@@ -85,8 +103,8 @@ test('mood 4, energy 1 and mood 2 give mood 3.0 from 2 entries and energy 1.0 fr
   ];
   await store.write((session) => session.put('MoodEntry', rows));
   const { mood, energy } = await summaryOf(store);
-  assert.deepEqual(mood, { mean: 3, min: 2, max: 4, count: 2, latest: 2 });
-  assert.deepEqual(energy, { mean: 1, min: 1, max: 1, count: 1, latest: 1 });
+  assert.deepEqual(mood, { mean: 3, min: 2, max: 4, count: 2 });
+  assert.deepEqual(energy, { mean: 1, min: 1, max: 1, count: 1 });
 });
 
 for (const [track, other] of [
