@@ -13,7 +13,7 @@ const EntryForm = ({ logger, opened, dateLabel, Fields }) => {
   const footer = (
     <>
       {form.problem && <Problem text={form.problem} style={type.centred} />}
-      <Button title={form.saveTitle} onPress={form.save} />
+      <Button title={form.saveTitle} disabled={!form.isCurrent} onPress={form.save} />
     </>
   );
   const action = form.remove && (

@@ -95,7 +95,7 @@ export const LOG_TYPES = {
   }),
 };
 
-export const LOG_KINDS = Object.keys(LOG_TYPES);
+const LOG_KINDS = Object.keys(LOG_TYPES);
 
 export const CATEGORIES = Object.assign({}, ...Object.values(LOG_TYPES).map((type) => type.categories));
 

@@ -99,3 +99,31 @@ test('no logger has a serious accessibility fault', async ({ page }) => {
     await tap(page, 'Back');
   }
 });
+
+test('a double tap on Save sleep stays on Home, and a quick tap elsewhere still counts', async ({ page }) => {
+  await openApp(page);
+  await tap(page, /^Sleep, /);
+  await field(page, 'Hours').fill('7:30');
+  await expect(text(page, 'That is 7 h 30 m.')).toBeVisible();
+  const { x, y, width, height } = await control(page, 'Save sleep').boundingBox();
+  const devtools = await page.context().newCDPSession(page);
+  // Each press carries its own time, so that a busy machine cannot pull the two apart.
+  const pressAt = async (timestamp) => {
+    for (const type of ['mousePressed', 'mouseReleased']) {
+      await devtools.send('Input.dispatchMouseEvent', {
+        type,
+        timestamp,
+        x: x + width / 2,
+        y: y + height / 2,
+        button: 'left',
+        clickCount: 1,
+      });
+    }
+  };
+  const seconds = Date.now() / 1000;
+  await pressAt(seconds);
+  await control(page, 'Sleep, 7 h 30 m').waitFor();
+  await pressAt(seconds + 0.1);
+  await control(page, /^Water, /).click();
+  await expect(control(page, /^Add a glass/)).toBeVisible();
+});

@@ -64,6 +64,11 @@ export const readAhead = (query) =>
 
 const followsEveryChange = ({ meta }) => meta?.tables == null;
 
+const readAgain = (query) => {
+  queryClient.invalidateQueries({ queryKey: query.queryKey, refetchType: 'none' });
+  return readAhead(query);
+};
+
 const dropUnwatched = (predicate) =>
   queryClient.removeQueries({
     predicate: (query) => query.getObserversCount() === 0 && followsEveryChange(query) && predicate(query),
@@ -77,7 +82,7 @@ onDiaryChange((tables) => {
   dropUnwatched(outdated);
   const standing = standingQueries.filter(({ meta }) => meta.tables.some((table) => tables.has(table)));
   return Promise.all([
-    ...standing.map((query) => readAhead({ ...query, staleTime: 0 })),
+    ...standing.map(readAgain),
     queryClient.invalidateQueries({ predicate: (query) => outdated(query) || query.state.status === 'error' }),
   ]);
 });

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { capitalise } from '../../model/basics/format.js';
@@ -17,6 +17,7 @@ export const useEntryForm = (logger, opened) => {
   const { form } = logger;
   const { key, entry, draft } = opened;
   const navigation = useNavigation();
+  const { params } = useRoute();
   const schema = useMemo(() => form.schema(opened), [form, opened]);
   const { control, handleSubmit, setValue, trigger } = useDraftForm(draft, schema);
   const fields = useStore(draft.store, (state) => state.value);
@@ -34,14 +35,7 @@ export const useEntryForm = (logger, opened) => {
     if (askedToSave) trigger();
   };
 
-  /** Opens that date's entry. Only what was just typed goes along. */
-  const openDate = (date) => {
-    if (date === fields.date) return;
-    const typed = Object.entries(fields).filter(([name, value]) => name !== 'date' && value !== draft.original[name]);
-    const goesAlong = !draft.resumed && typed.length > 0;
-    if (goesAlong) draft.edit(() => draft.original);
-    navigation.setParams({ date, entryId: undefined, typed: goesAlong ? Object.fromEntries(typed) : undefined });
-  };
+  const openDate = (date) => navigation.setParams({ date, entryId: undefined, carryFrom: draft.id });
 
   const store = async (values) => {
     const row = { id: key, createdAt: new Date().toISOString(), ...entry, ...form.rowOf(values, opened) };
@@ -82,6 +76,8 @@ export const useEntryForm = (logger, opened) => {
     saveTitle: finished ? 'Done' : `Save ${logger.subject(fields)}`,
     problem: askedToSave && blank && !finished && !entry ? logger.blankProblem : null,
     save,
+    // Until another date is read, the form still holds the one before.
+    isCurrent: opened.params === params,
     remove: entry && remove,
     startNew,
     canStartNew,

@@ -3,7 +3,7 @@ import { newId } from '../../model/device/ids.js';
 import { formRules, untouchedFields } from '../../model/diary/forms/drafts.js';
 import { keyOfDraft, loadFormDraft, loadLatestNewDraft } from '../../model/storage/formDrafts.js';
 import { diaryQuery, keptResult } from '../common/queries.js';
-import { openDraft } from '../drafts/lifecycle.js';
+import { heldDraft, openDraft } from '../drafts/lifecycle.js';
 import { formPlace, unfinishedForm } from '../drafts/places.js';
 import { useOpenDraft } from '../drafts/useOpenDraft.js';
 import { currentSettings } from '../settings/settings.js';
@@ -22,11 +22,20 @@ const findEntry = async (session, { route, table, key: keyField }, { date, entry
 export const openingQuery = (logger, params) =>
   diaryQuery(['opening', logger.route, params], (session) => findEntry(session, logger, params));
 
-/** `key` is fixed from here on, so saving twice still makes one entry. `typed` came along from another date. */
-const openFound = ({ route, form, savedOf }, { key, entry, stored, missing }, { date, prefill, typed }) => {
+/** What was just typed goes along to a date that is picked, and leaves the date before as it was. */
+const takeTyped = (from) => {
+  if (!from || from.resumed || from.isUntouched()) return null;
+  const typed = Object.entries(from.current()).filter(([name, value]) => value !== from.original[name]);
+  from.edit(() => from.original);
+  return Object.fromEntries(typed);
+};
+
+/** `key` is fixed from here on, so saving twice still makes one entry. */
+const openFound = ({ route, form, savedOf }, { key, entry, stored, missing }, { date, prefill, carryFrom }) => {
   if (missing) return { missing };
   const opened = { key: key ?? newId(), entry, date, prefill, settings: currentSettings(), now: new Date() };
   const original = untouchedFields(form, opened);
+  const typed = takeTyped(heldDraft(carryFrom));
   const draft = openDraft({
     place: formPlace(route, opened.key, (fields) => form.dayOf?.(fields) ?? fields.date),
     rules: formRules(form, opened),
