@@ -5,7 +5,9 @@ import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens, screensEnabled } from 'react-native-screens';
 import Icon from './components/common/Icon.jsx';
+import QuestionHost from './components/common/QuestionHost.jsx';
 import ScreenBoundary from './components/common/ScreenBoundary.jsx';
+import Touch from './components/common/Touch.jsx';
 import DayScreen from './components/day/DayScreen.jsx';
 import FeedbackHost from './components/feedback/FeedbackHost.jsx';
 import HomeScreen from './components/home/HomeScreen.jsx';
@@ -32,7 +34,7 @@ import BackupScreen from './components/settings/BackupScreen.jsx';
 import CreditsScreen from './components/settings/CreditsScreen.jsx';
 import SettingsScreen from './components/settings/SettingsScreen.jsx';
 import { colors } from './styles/tokens.js';
-import { retireNotice } from './viewmodel/notice.js';
+import { retireNotice } from './viewmodel/common/notice.js';
 
 // Off in a browser, which would then keep laying out the tabs that are not in front.
 if (!screensEnabled()) enableScreens();
@@ -100,10 +102,14 @@ const stackOf = (screens, options) => (
   </Stack.Navigator>
 );
 
+// A tap that closes a logger must not go on to the tab that comes to lie under it.
+const tabButton = ({ href, hoverEffect, pressOpacity, ...props }) => <Touch {...props} />;
+
 const Tabs = () => {
   const insets = useSafeAreaInsets();
   const options = {
     headerShown: false,
+    tabBarButton: tabButton,
     tabBarHideOnKeyboard: true,
     tabBarAllowFontScaling: false,
     tabBarActiveTintColor: colors.active,
@@ -136,6 +142,7 @@ const RootTabs = () => (
   <NavigationContainer ref={navigationRef} theme={THEME} documentTitle={{ enabled: false }}>
     {stackOf({ Tabs, ...OVER_TABS }, { id: 'Root', screenLayout: asNewTask })}
     <FeedbackHost />
+    <QuestionHost />
   </NavigationContainer>
 );
 

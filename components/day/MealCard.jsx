@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { clockOf } from '../../model/diary/dates.js';
-import { details, formatKcal } from '../../model/diary/format.js';
-import { SLOTS } from '../../model/diary/vocabulary.js';
+import { clockOf } from '../../model/basics/dates.js';
+import { details, formatKcal } from '../../model/basics/format.js';
+import { SLOTS } from '../../model/basics/vocabulary.js';
 import { mealTitle, summariseItems } from '../../model/meals/figures.js';
 import { allItems } from '../../model/meals/tree.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
-import { openEntry } from '../../viewmodel/routes.js';
+import { openEntry } from '../../viewmodel/common/routes.js';
 import Card from '../common/Card.jsx';
 import GradeBadge from '../common/GradeBadge.jsx';
 import ListRow from '../common/ListRow.jsx';

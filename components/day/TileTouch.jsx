@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { addGlass } from '../../viewmodel/day.js';
+import { addGlass } from '../../viewmodel/day/day.js';
 import Touch from '../common/Touch.jsx';
 
 /** Opens a tile's logger for the date; holding the water tile adds a glass. */
@@ -9,7 +9,14 @@ const TileTouch = ({ face, date, ...props }) => {
     onLongPress: () => addGlass(date),
     accessibilityHint: 'Hold to add a glass',
   };
-  return <Touch label={face.label} onPress={() => navigation.navigate(face.route, { date })} {...holding} {...props} />;
+  return (
+    <Touch
+      label={face.label}
+      onPress={() => navigation.navigate(face.route, { date, ...face.params })}
+      {...holding}
+      {...props}
+    />
+  );
 };
 
 export default TileTouch;

@@ -1,3 +1,4 @@
+import { clockOf } from '../../model/basics/dates.js';
 import {
   UNKNOWN,
   countOf,
@@ -6,17 +7,29 @@ import {
   formatNumber,
   listOf,
   waterParts,
-} from '../../model/diary/format.js';
-import { CATEGORIES, ratingWord } from '../../model/diary/vocabulary.js';
-import { LOGGER_ROUTES } from '../../viewmodel/routes.js';
+} from '../../model/basics/format.js';
+import { ratingWord } from '../../model/basics/vocabulary.js';
+import { latestRating } from '../../model/diary/daySummary.js';
+import { CATEGORIES, LOG_TYPES, kindOfCategory } from '../../model/diary/logTypes.js';
+import { isOpenNight } from '../../model/diary/sleepClashes.js';
+import { waterIn } from '../../model/diary/waterAmount.js';
 
 export const EMPTY_DAY = 'Nothing logged yet—tap a tile.';
 
-const ratingFace = (track, ratings) => ({
-  route: LOGGER_ROUTES.mood,
-  value: ratings && ratingWord(track, ratings.latest),
-  rating: ratings?.latest,
-});
+const ratingFace = (track, entries, hour) => {
+  const rating = latestRating(entries, track, hour);
+  return { value: rating && ratingWord(track, rating), rating };
+};
+
+/** A bedtime that waits for its wake time is what the tile opens. */
+const sleepFace = (sleep, entries, tonight) => {
+  const value = sleep.minutes != null && formatDuration(sleep.minutes);
+  const waiting = entries.find(isOpenNight);
+  if (tonight) return { value, detail: `Bed at ${clockOf(tonight.bedtime)}`, params: { entryId: tonight.id } };
+  if (waiting) return { value, detail: 'Add wake time', params: { entryId: waiting.id } };
+  const partial = sleep.count > 0 && sleep.minutes == null;
+  return { value, detail: sleep.quality != null ? `Quality ${formatNumber(sleep.quality, 1)}` : partial && 'Partial' };
+};
 
 const activityNames = (activities) => {
   const types = [...new Set(activities.map((activity) => activity.type).filter(Boolean))];
@@ -24,13 +37,13 @@ const activityNames = (activities) => {
 };
 
 /** What each tile says about a day, on Home and in Day view. */
-export const tileFaces = ({ day, summary, mealDrafts }, { waterUnit, stepGoal }) => {
-  const { meals, water, activity, sleep } = summary;
+export const tileFaces = ({ day, summary, mealDrafts = [], nextNight, hour }, { waterUnit, stepGoal }) => {
+  const { meals, activity, sleep } = summary;
+  const water = waterIn(waterUnit, summary.water);
   const [waterAmount, waterLabel] = waterParts(water.ml, waterUnit);
-  const unfinished = mealDrafts.filter((draft) => !draft.editsRecipeId).length;
+  const unfinished = mealDrafts.filter((draft) => draft.date === day.date && !draft.editsRecipeId).length;
   const faces = {
     meals: {
-      route: LOGGER_ROUTES.meal,
       value: meals.total.kcal != null && formatNumber(meals.total.kcal),
       unit: 'kcal',
       detail: details(
@@ -40,29 +53,19 @@ export const tileFaces = ({ day, summary, mealDrafts }, { waterUnit, stepGoal })
       ),
     },
     water: {
-      route: LOGGER_ROUTES.water,
       value: water.ml != null && waterAmount,
       unit: waterLabel,
       tip: 'Hold: +1 glass',
     },
     activity: {
-      route: LOGGER_ROUTES.activity,
       value: activity.minutes != null && formatNumber(activity.minutes),
       unit: 'min',
       detail: activityNames(day.activities) || (activity.count > 0 && countOf(activity.count, 'entry', 'entries')),
     },
-    sleep: {
-      route: LOGGER_ROUTES.sleep,
-      value: sleep.minutes != null && formatDuration(sleep.minutes),
-      detail:
-        sleep.quality != null
-          ? `Quality ${formatNumber(sleep.quality, 1)}`
-          : sleep.count > 0 && sleep.minutes == null && 'Partial',
-    },
-    mood: ratingFace('mood', summary.mood),
-    energy: ratingFace('energy', summary.energy),
+    sleep: sleepFace(sleep, day.sleep, hour && nextNight),
+    mood: ratingFace('mood', day.moods, hour),
+    energy: ratingFace('energy', day.moods, hour),
     steps: {
-      route: LOGGER_ROUTES.steps,
       value: summary.steps != null && formatNumber(summary.steps),
       detail: summary.steps != null && stepGoal != null && `of ${formatNumber(stepGoal)}`,
     },
@@ -70,8 +73,9 @@ export const tileFaces = ({ day, summary, mealDrafts }, { waterUnit, stepGoal })
   const completed = Object.entries(faces).map(([category, face]) => {
     const said = [face.value && [face.value, face.unit].join(' ').trim(), face.detail].filter(Boolean);
     const label = [CATEGORIES[category], ...(said.length > 0 ? said : ['nothing logged'])].join(', ');
+    const { route } = LOG_TYPES[kindOfCategory(category)];
     const shown = face.value ? {} : { value: UNKNOWN, unit: null, empty: true };
-    return [category, { ...face, ...shown, category, title: CATEGORIES[category], label }];
+    return [category, { ...face, ...shown, category, route, title: CATEGORIES[category], label }];
   });
   return Object.fromEntries(completed);
 };

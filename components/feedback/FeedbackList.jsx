@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useOutbox } from '../../viewmodel/outbox.js';
+import { useOutbox } from '../../viewmodel/feedback/outbox.js';
 import Button from '../common/Button.jsx';
 import SectionTitle from '../common/SectionTitle.jsx';
 import FeedbackRow from './FeedbackRow.jsx';
@@ -8,7 +8,7 @@ import FeedbackRow from './FeedbackRow.jsx';
 const PAGE_SIZE = 20;
 
 const FeedbackList = () => {
-  const rows = useOutbox((outbox) => outbox.rows);
+  const rows = useOutbox();
   const [shown, setShown] = useState(PAGE_SIZE);
   if (rows.length === 0) return null;
   const latest = rows.slice(-shown).reverse();

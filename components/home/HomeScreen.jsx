@@ -1,10 +1,10 @@
 import { Text, View } from 'react-native';
-import { countOf } from '../../model/diary/format.js';
+import { countOf } from '../../model/basics/format.js';
 import { layout, type } from '../../styles/shared.js';
-import { useDayStep, useDayView } from '../../viewmodel/day.js';
-import { useReadAheadFromHome } from '../../viewmodel/home.js';
-import { useFigureSettings } from '../../viewmodel/settings.js';
-import { showOnHome, useHomeDate, useToday } from '../../viewmodel/today.js';
+import { useDayStep, useDayView } from '../../viewmodel/day/day.js';
+import { useReadAheadFromHome } from '../../viewmodel/home/home.js';
+import { useFigureSettings } from '../../viewmodel/settings/settings.js';
+import { showOnHome, useHomeDate, useToday } from '../../viewmodel/common/today.js';
 import Chip from '../common/Chip.jsx';
 import Page from '../common/Page.jsx';
 import Swipe from '../common/Swipe.jsx';
@@ -17,13 +17,14 @@ import Quadrants from './Quadrants.jsx';
 import StepsTile from './StepsTile.jsx';
 
 const HomeScreen = ({ navigation }) => {
-  const date = useHomeDate();
+  const wanted = useHomeDate();
   const today = useToday();
-  const view = useDayView(date);
-  useReadAheadFromHome(date, today);
+  const view = useDayView(wanted);
+  useReadAheadFromHome(wanted, today);
   const settings = useFigureSettings();
-  const handleStep = useDayStep(date, showOnHome);
+  const handleStep = useDayStep(wanted, showOnHome);
   if (!view) return <Page />;
+  const { date } = view;
   const faces = tileFaces(view, settings);
   const entryCount = view.timeline.length;
   return (

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { clockOf } from '../../model/diary/dates.js';
-import { details, formatDate } from '../../model/diary/format.js';
-import { CATEGORIES, PARTS_OF_DAY, ratingWord } from '../../model/diary/vocabulary.js';
+import { clockOf } from '../../model/basics/dates.js';
+import { details, formatDate } from '../../model/basics/format.js';
+import { PARTS_OF_DAY, ratingWord } from '../../model/basics/vocabulary.js';
+import { CATEGORIES } from '../../model/diary/logTypes.js';
 import { colors } from '../../styles/tokens.js';
-import { openEntry } from '../../viewmodel/routes.js';
+import { openEntry } from '../../viewmodel/common/routes.js';
 import Icon from '../common/Icon.jsx';
 import ListRow from '../common/ListRow.jsx';
 import RatingIcon from '../mood/RatingIcon.jsx';

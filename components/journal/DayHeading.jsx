@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { dayName, details } from '../../model/diary/format.js';
-import { CATEGORIES, DAY_STATUSES } from '../../model/diary/vocabulary.js';
+import { dayName, details } from '../../model/basics/format.js';
+import { DAY_STATUSES } from '../../model/basics/vocabulary.js';
+import { CATEGORIES } from '../../model/diary/logTypes.js';
 import { layout, type } from '../../styles/shared.js';
 import { TARGET, colors, space } from '../../styles/tokens.js';
-import { useToday } from '../../viewmodel/today.js';
+import { useToday } from '../../viewmodel/common/today.js';
 import GradeMixBar from '../common/GradeMixBar.jsx';
 import Icon from '../common/Icon.jsx';
 import Touch from '../common/Touch.jsx';

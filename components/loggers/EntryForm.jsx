@@ -1,29 +1,32 @@
 import { type } from '../../styles/shared.js';
 import { colors } from '../../styles/tokens.js';
-import { useEntryForm } from '../../viewmodel/useEntryForm.js';
+import { useEntryForm } from '../../viewmodel/loggers/useEntryForm.js';
 import Button from '../common/Button.jsx';
 import IconButton from '../common/IconButton.jsx';
 import Page from '../common/Page.jsx';
 import Problem from '../common/Problem.jsx';
+import ResumedCard from '../common/ResumedCard.jsx';
 import WhenPicker from '../common/WhenPicker.jsx';
-import ResumedCard from './ResumedCard.jsx';
 
-const EntryForm = ({ logger, opened, title, dateLabel, Fields }) => {
+const EntryForm = ({ logger, opened, dateLabel, Fields }) => {
   const form = useEntryForm(logger, opened);
   const footer = (
     <>
-      {form.problem && (
-        <Problem text={opened.entry ? `${form.problem} Or delete this entry.` : form.problem} style={type.centred} />
-      )}
-      <Button title={form.saveTitle} onPress={form.save} />
+      {form.problem && <Problem text={form.problem} style={type.centred} />}
+      <Button title={form.saveTitle} disabled={!form.isCurrent} onPress={form.save} />
     </>
   );
   const action = form.remove && (
     <IconButton icon="trash-outline" label="Delete entry" color={colors.danger} onPress={form.remove} />
   );
   return (
-    <Page title={title} action={action} footer={footer}>
-      {opened.draft && <ResumedCard form={form} />}
+    <Page title={logger.title} action={action} footer={footer}>
+      <ResumedCard
+        draft={opened.draft}
+        changes={opened.entry != null}
+        onDiscarded={form.afterDiscard}
+        onStartNew={form.canStartNew && form.startNew}
+      />
       <WhenPicker date={form.fields.date} clock={form.fields.clock} dateLabel={dateLabel} onChange={form.move} />
       <Fields form={form} />
     </Page>

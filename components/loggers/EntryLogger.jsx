@@ -1,17 +1,16 @@
-import { useRoute } from '@react-navigation/native';
-import { useOpenedEntry } from '../../viewmodel/useOpenedEntry.js';
+import { useOpenedEntry } from '../../viewmodel/loggers/useOpenedEntry.js';
 import EmptyState from '../common/EmptyState.jsx';
 import Page from '../common/Page.jsx';
 import EntryForm from './EntryForm.jsx';
 
 /** Opens `logger` for the route's `{ date, entryId?, prefill? }`. `Fields` gets the `form` of `useEntryForm`. */
-const EntryLogger = ({ logger, title, ...props }) => {
-  const opened = useOpenedEntry(logger, useRoute().params);
+const EntryLogger = ({ logger, ...props }) => {
+  const opened = useOpenedEntry(logger);
   if (opened && !opened.missing) {
-    return <EntryForm key={opened.key} logger={logger} opened={opened} title={title} {...props} />;
+    return <EntryForm logger={logger} opened={opened} {...props} />;
   }
   return (
-    <Page title={title}>
+    <Page title={logger.title}>
       {opened && <EmptyState icon="trash-outline" text="This entry is no longer in the diary." />}
     </Page>
   );

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { Text, View } from 'react-native';
-import { countOf, formatKcal } from '../../model/diary/format.js';
+import { countOf, formatKcal } from '../../model/basics/format.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
 import { layout, type } from '../../styles/shared.js';
 import { TARGET, colors, fontSize } from '../../styles/tokens.js';
-import { useMealDraft } from '../../viewmodel/mealDraft.js';
+import { useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import Button from '../common/Button.jsx';
 import GradeBadge from '../common/GradeBadge.jsx';
 import Icon from '../common/Icon.jsx';
@@ -48,7 +48,7 @@ const Totals = ({ items }) => {
 };
 
 const MealFooter = ({ title, onSave }) => {
-  const items = useMealDraft((state) => state.draft.items);
+  const items = useMealDraft((draft) => draft.items);
   return (
     <>
       {items.length > 0 && <Totals items={items} />}

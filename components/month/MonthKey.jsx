@@ -1,10 +1,11 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { formatMonth, monthOf } from '../../model/diary/calendar.js';
 import { LENSES } from '../../model/diary/lenses.js';
-import { CATEGORIES, DAY_STATUSES } from '../../model/diary/vocabulary.js';
+import { DAY_STATUSES } from '../../model/basics/vocabulary.js';
+import { CATEGORIES } from '../../model/diary/logTypes.js';
 import { layout, type } from '../../styles/shared.js';
 import { colors, fontSize, largeText, space, statusIcons } from '../../styles/tokens.js';
-import { useToday } from '../../viewmodel/today.js';
+import { useToday } from '../../viewmodel/common/today.js';
 import Button from '../common/Button.jsx';
 import Icon from '../common/Icon.jsx';
 import CategoryMark from './CategoryMark.jsx';

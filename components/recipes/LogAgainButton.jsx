@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { colors, space } from '../../styles/tokens.js';
-import { logAgain } from '../../viewmodel/logAgain.js';
+import { logAgain } from '../../viewmodel/recipes/logAgain.js';
 import IconButton from '../common/IconButton.jsx';
 
 /** Logs the entry again, to today unless a `date` is given. `name` says which entry to a screen reader. */
@@ -8,7 +8,6 @@ const LogAgainButton = ({ kind, entry, name, date }) => {
   const navigation = useNavigation();
   return (
     <IconButton
-      once
       icon="repeat"
       color={colors.action}
       label={`Log again, ${name}`}

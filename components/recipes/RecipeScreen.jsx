@@ -1,8 +1,8 @@
-import { countOf, details, formatGrams, formatKcal, formatNumber } from '../../model/diary/format.js';
+import { countOf, details, formatGrams, formatKcal, formatNumber } from '../../model/basics/format.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { servingItems } from '../../model/meals/recipes.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
-import { deleteRecipe, duplicateRecipe, useRecipe, useRecipes } from '../../viewmodel/recipes.js';
+import { deleteRecipe, duplicateRecipe, useRecipe, useRecipes } from '../../viewmodel/recipes/recipes.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
 import EmptyState from '../common/EmptyState.jsx';
@@ -59,7 +59,7 @@ const RecipeScreen = ({ navigation, route }) => {
         </Card>
       )}
       <Button kind="secondary" title="Edit or rename" onPress={handleEdit} />
-      <Button once kind="secondary" title="Duplicate" onPress={() => duplicateRecipe(recipe)} />
+      <Button kind="secondary" title="Duplicate" onPress={() => duplicateRecipe(recipe)} />
       <Button kind="danger" title="Delete recipe" onPress={handleDelete} />
     </Page>
   );

@@ -1,3 +1,5 @@
+import { MACROS, NUTRIENTS } from '../basics/nutrients.js';
+import { mapKeys } from '../basics/objects.js';
 import { FOOD_GROUPS } from '../foods/groups.js';
 import { leavesOf } from '../meals/tree.js';
 import { itemFigures } from '../nutrition/itemFigures.js';
@@ -6,17 +8,11 @@ import { meanKnown, sumKnown } from '../nutrition/totals.js';
 import { countedIntensity } from './activities.js';
 import { summariseDay } from './daySummary.js';
 import { periodRatings } from './ratingInsights.js';
-import { INTENSITIES } from './vocabulary.js';
+import { INTENSITIES } from '../basics/vocabulary.js';
 
 export const SALT_REFERENCE_G = 6;
 
 export const FRUIT_VEG_PORTION_G = 80;
-
-const KCAL_PER_GRAM = { protein: 4, carbs: 4, fat: 9 };
-
-export const MACROS = Object.keys(KCAL_PER_GRAM);
-
-const mapKeys = (keys, valueOf) => Object.fromEntries(keys.map((key) => [key, valueOf(key)]));
 
 const leavesOfDay = (day) => day.meals.flatMap((meal) => leavesOf(meal.items));
 
@@ -24,6 +20,8 @@ const lacking = (entries, field) => entries.filter((entry) => entry[field] == nu
 
 const fruitVegGrams = ({ food, grams }) =>
   food?.fruitVegPct == null || grams == null ? null : (grams * food.fruitVegPct) / 100;
+
+const waterMeasure = ({ ml, loggedMl, mealMl }) => ({ value: ml, missing: 0, loggedMl, mealMl });
 
 /** Each figure of a day as `{ value, missing }`, where `missing` counts the meals, items or entries that it lacks. */
 const measuresOf = (day) => {
@@ -43,7 +41,8 @@ const measuresOf = (day) => {
       salt: { ...nutrient('saltG'), estimated: meals.total.saltEstimated },
       fruitVeg: { value: sumKnown(portions), missing: portions.filter((part) => part == null).length + unlisted },
       activity: { value: activity.minutes, missing: lacking(day.activities, 'minutes') },
-      water: { value: water.ml, missing: 0, loggedMl: water.loggedMl, mealMl: water.mealMl },
+      water: waterMeasure(water),
+      waterByOunces: waterMeasure(water.byOunces),
       sleep: { value: sleep.minutes, missing: lacking(day.sleep, 'minutes') },
       sleepQuality: { value: sleep.quality, missing: 0 },
       steps: { value: steps, missing: 0 },
@@ -54,7 +53,7 @@ const measuresOf = (day) => {
 /** Whole percentages of the three macronutrients' energy, which add up to 100; null unless all three are known. */
 export const macroSplit = (measures) => {
   if (MACROS.some((key) => measures[key].value == null)) return null;
-  const kcal = mapKeys(MACROS, (key) => measures[key].value * KCAL_PER_GRAM[key]);
+  const kcal = mapKeys(MACROS, (key) => measures[key].value * NUTRIENTS[key].kcalPerGram);
   const total = sumKnown(Object.values(kcal));
   if (total === 0) return null;
   const exact = mapKeys(MACROS, (key) => (kcal[key] / total) * 100);
@@ -97,6 +96,12 @@ const periodOf = (days, { measures, gradeMix }) => ({
   mood: periodRatings(days, 'mood'),
   energy: periodRatings(days, 'energy'),
 });
+
+/** The insights with their water as the sum of its rows in this unit. */
+export const withWaterIn = (unit, insights) =>
+  unit === 'oz'
+    ? { ...insights, measures: { ...insights.measures, water: insights.measures.waterByOunces } }
+    : insights;
 
 export const dayInsights = (day) => periodOf([day], measuresOf(day));
 

@@ -1,6 +1,6 @@
-import { ML_PER_FL_OZ } from './format.js';
-import { fieldText, numberField } from './numbers.js';
-import { LIMITS } from './vocabulary.js';
+import { ML_PER_FL_OZ } from '../basics/format.js';
+import { fieldText, numberField } from '../basics/numbers.js';
+import { LIMITS } from '../basics/vocabulary.js';
 
 // Water is stored in whole millilitres; ounces are for typing and showing only.
 
@@ -24,3 +24,9 @@ export const glassField = (unit) =>
   WATER_FIELDS[unit]
     .refine((amount) => amount != null, 'Enter the size of your glass.')
     .transform((amount) => waterMl({ amount, unit }));
+
+/** The millilitres that a row stands for once it is rounded to the tenth of an ounce that it shows. */
+export const asShownInOunces = (ml) => (ml == null ? null : inOunces(ml) * ML_PER_FL_OZ);
+
+/** A day's water as the sum of its rows in this unit: eight glasses of 8 fl oz are 64. */
+export const waterIn = (unit, water) => (unit === 'oz' ? water.byOunces : water);

@@ -1,4 +1,7 @@
+import { shiftDate } from '../basics/dates.js';
 import { groupIntoDays } from '../diary/days.js';
+import { LOG_TYPES } from '../diary/logTypes.js';
+import { isOpenNight } from '../diary/sleepClashes.js';
 import { mealsFromRows } from '../meals/mealRows.js';
 import { DRAFT_MEALS, mealSelections } from './meals.js';
 import { among } from './rowSql.js';
@@ -6,12 +9,10 @@ import { among } from './rowSql.js';
 const daySelections = (dates) => {
   const [onDates, parameters] = among('date', dates);
   return {
-    ...mealSelections(`${onDates} AND status = 'saved'`, parameters),
-    water: ['WaterEntry', onDates, parameters],
-    activities: ['ActivityEntry', onDates, parameters],
-    sleep: ['SleepEntry', onDates, parameters],
-    moods: ['MoodEntry', onDates, parameters],
-    steps: ['StepsEntry', onDates, parameters],
+    ...Object.fromEntries(
+      Object.values(LOG_TYPES).map(({ list, table, saved }) => [list, [table, `${onDates} AND ${saved}`, parameters]]),
+    ),
+    items: mealSelections(`${onDates} AND ${LOG_TYPES.meal.saved}`, parameters).items,
     statuses: ['DayStatus', onDates, parameters],
   };
 };
@@ -21,13 +22,15 @@ export const loadDays = async (session, dates) => groupIntoDays(dates, await ses
 
 export const loadDay = async (session, date) => (await loadDays(session, [date]))[0];
 
-/** A day with the drafts of every date, latest first, also from one statement. */
+/** A day with the night that begins on it and the drafts of every date, latest first, also from one statement. */
 export const loadDayAndDrafts = async (session, date) => {
   const { meals: draftMeals, items: draftItems } = mealSelections(DRAFT_MEALS);
   const formDrafts = ['FormDraft', 'ORDER BY updatedAt DESC'];
-  const rows = await session.selectMany({ ...daySelections([date]), draftMeals, draftItems, formDrafts });
+  const nextSleep = ['SleepEntry', 'WHERE date = ?', [shiftDate(date, 1)]];
+  const rows = await session.selectMany({ ...daySelections([date]), nextSleep, draftMeals, draftItems, formDrafts });
   return {
     day: groupIntoDays([date], rows)[0],
+    nextNight: rows.nextSleep.find(isOpenNight) ?? null,
     mealDrafts: mealsFromRows(rows.draftMeals, rows.draftItems),
     formDrafts: rows.formDrafts,
   };

@@ -1,14 +1,26 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { formatDate } from '../../model/diary/format.js';
+import { formatDate } from '../../model/basics/format.js';
 import { TABLES } from '../../model/storage/tables.js';
 import { sampleBackup } from '../../tools/sample/diary.js';
-import { autosave, flushAutosaves } from '../../viewmodel/autosave.js';
-import { diaryStore } from '../../viewmodel/diary.js';
-import { daysAgo, hold, launchApp, logMeal, openTab, settle, storedRows, tap, today } from './support/app.jsx';
+import { autosave, flushAutosaves } from '../../viewmodel/drafts/autosave.js';
+import { diaryStore } from '../../viewmodel/common/diary.js';
+import {
+  daysAgo,
+  hold,
+  launchApp,
+  logMeal,
+  openTab,
+  press,
+  settle,
+  storedRows,
+  tap,
+  today,
+  typeInto,
+} from './support/app.jsx';
 import { disk } from './support/nativeSqlite.js';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -145,8 +157,8 @@ test('a restore shows that it is working, and one that fails says so and can be 
 
   let release;
   diaryStore().read(() => new Promise((resolve) => (release = resolve)));
-  fireEvent.press(screen.getByRole('button', { name: 'Replace my diary' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  press(screen.getByRole('button', { name: 'Replace my diary' }));
+  press(screen.getByRole('button', { name: 'Close' }));
   expect(await screen.findByText('Restoring the backup…')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Replace my diary' })).toBeDisabled();
   await act(async () => release());
@@ -166,10 +178,10 @@ test('an export that cannot be shared says why, and notes no date', async () => 
 test('what is still being typed goes into an export, and does not outlive deleting all data', async () => {
   await launchApp();
   await openBackup();
-  autosave('typing', draftJob);
+  autosave('typing', { job: draftJob });
   expect(JSON.parse(await exportWith('Export a backup')).tables.FormDraft).toMatchObject([{ id: 'typing' }]);
   await tap('Delete all data');
-  autosave('typing', draftJob);
+  autosave('typing', { job: draftJob });
   await tap('Delete everything');
   await screen.findByText('All data deleted');
   await act(flushAutosaves);
@@ -186,4 +198,17 @@ test('when the file cannot be cleaned after deleting, the app says so and offers
   disk.failure = null;
   await tap('Retry');
   expect(await screen.findByText('All data deleted')).toBeOnTheScreen();
+});
+
+test('deleting all data also clears half-typed feedback', async () => {
+  await launchApp();
+  await tap('Send feedback');
+  await typeInto('Your feedback', 'Something private');
+  await tap('Close');
+  await openBackup();
+  await tap('Delete all data');
+  await tap('Delete everything');
+  await screen.findByText('All data deleted');
+  await tap('Send feedback');
+  expect(screen.getByLabelText('Your feedback')).toHaveDisplayValue('');
 });

@@ -1,0 +1,54 @@
+import { newId } from '../../model/device/ids.js';
+import { phoneLanguage } from '../../model/device/locale.js';
+import { summariseItems } from '../../model/meals/figures.js';
+import { itemsOfPhrase } from '../../model/meals/parsedText.js';
+import { candidateFoods } from '../../model/parsing/linking.js';
+import { parseMeal } from '../../model/parsing/parseMeal.js';
+import { loadCatalogue } from '../../model/storage/foods.js';
+import { announceChange, diaryStore } from '../common/diary.js';
+import { showFailure } from '../common/notice.js';
+import { personalFoods, usePersonalFoods } from './personalFoods.js';
+
+// Required on first use, so that the catalogue is not read before Home shows.
+const bundledFoods = () => require('../../model/foods/bundled.js').bundledFoods();
+
+const contexts = new WeakMap();
+
+/** `{ foods, ownFoods, links, lang }`: the catalogue with the person's own foods and choices, for search and the parser. */
+export const foodContext = (personal = personalFoods()) => {
+  if (!contexts.has(personal)) {
+    const foods = bundledFoods().withPersonal(personal);
+    contexts.set(personal, { foods, ownFoods: personal.ownFoods, links: personal.links, lang: phoneLanguage() });
+  }
+  return contexts.get(personal);
+};
+
+export const useFoodContext = () => foodContext(usePersonalFoods());
+
+const pause = () => new Promise((resolve) => setTimeout(resolve));
+
+// The first use of each part of the parser and search is slow. Spent here in small steps, no tap has to wait for it.
+const WARM_UP_TEXTS = [
+  '',
+  'tea',
+  '2 slices of bread with ham',
+  'boterham met kaas',
+  'pan con tomate',
+  'un café au laitt',
+];
+
+export const prepareCatalogue = async () => {
+  try {
+    const { catalogue } = bundledFoods();
+    for (const text of WARM_UP_TEXTS) {
+      await pause();
+      const context = { ...foodContext(), newId };
+      summariseItems(parseMeal(text, context).phrases.flatMap((phrase) => itemsOfPhrase(phrase, context)));
+      await pause();
+      candidateFoods(text, context);
+    }
+    if (await loadCatalogue(diaryStore(), catalogue)) await announceChange();
+  } catch (error) {
+    showFailure('The lists of popular foods could not be prepared.', error, prepareCatalogue);
+  }
+};

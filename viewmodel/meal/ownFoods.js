@@ -1,0 +1,56 @@
+import { newId } from '../../model/device/ids.js';
+import { BLANK_LABEL, foodAsLabel, labelAsFood } from '../../model/meals/label.js';
+import { loadFormDraft } from '../../model/storage/formDrafts.js';
+import { putOwnFood, removeOwnFood } from '../../model/storage/ownFoods.js';
+import { perform } from '../common/diary.js';
+import { diaryQuery } from '../common/queries.js';
+import { useStored } from '../common/useStored.js';
+import { openDraft } from '../drafts/lifecycle.js';
+import { formPlace, unfinishedForm } from '../drafts/places.js';
+import { useOpenDraft } from '../drafts/useOpenDraft.js';
+import { settleLabel } from './labelQuestions.js';
+
+const loadFoodsByName = (session) => session.select('OwnFood', 'ORDER BY nameEn COLLATE NOCASE');
+const loadLinks = (session) => session.select('FoodLink', 'ORDER BY words');
+
+export const useOwnFoods = () => useStored(diaryQuery(['own foods'], loadFoodsByName));
+
+export const useRememberedLinks = () => useStored(diaryQuery(['links'], loadLinks));
+
+const FORM = 'OwnFood';
+const NEW_FOOD = { ...BLANK_LABEL, basis: 'per100', keep: true };
+
+const RULES = { contentOf: (fields) => fields, isBlank: () => false, textsOf: ({ name }) => [name] };
+
+export const OWN_FOOD_OPENER = {
+  find: async (session, { entryId: id = `own:${newId()}` }) => ({
+    id,
+    food: await session.get('OwnFood', id),
+    stored: await loadFormDraft(session, FORM, id),
+  }),
+  open: ({ id, food, stored }) => {
+    const original = food ? foodAsLabel(food) : NEW_FOOD;
+    const unfinished = unfinishedForm(stored, original);
+    return {
+      id,
+      food,
+      draft: openDraft({ place: formPlace(FORM, id), rules: RULES, original, saved: food, unfinished }),
+    };
+  },
+};
+
+/** `{ id, food, draft }`, where `food` is the stored one, if there is one. */
+export const useOpenOwnFood = () => useOpenDraft(OWN_FOOD_OPENER);
+
+export const saveOwnFood = async ({ id, draft }, typed) => {
+  const label = await settleLabel(typed, id);
+  if (!label) return false;
+  const food = labelAsFood(label, { id: label.replacesId ?? id, now: new Date() });
+  return draft.save((session) => putOwnFood(session, food, id), { done: `${label.name} saved` });
+};
+
+export const deleteOwnFood = ({ food, draft }) =>
+  draft.deleteSaved((session) => removeOwnFood(session, food.id), { done: `${food.nameEn} deleted` });
+
+export const forgetLink = (link) =>
+  perform((session) => session.remove('FoodLink', [link.words]), { done: `Link for “${link.words}” removed` });
