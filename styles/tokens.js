@@ -11,6 +11,7 @@ export const colors = {
   active: '#2C3E50',
   action: '#0069D9',
   actionTint: '#EAF2FC',
+  doubt: '#FDF0D0',
   danger: '#C23B2B',
   onDark: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.35)',

@@ -3,8 +3,8 @@ import { StyleSheet, Text, View } from 'react-native';
 import { formatGrams } from '../../model/basics/format.js';
 import { numberField } from '../../model/basics/numbers.js';
 import { isMeasure, unitLabel } from '../../model/foods/units.js';
+import { MAX_ITEM_GRAMS } from '../../model/foods/portions.js';
 import {
-  MAX_ITEM_GRAMS,
   MIN_QUANTITY,
   amountText,
   gramsOf,

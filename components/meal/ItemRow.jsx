@@ -35,6 +35,7 @@ const ItemRow = ({ item, depth, divided, onOpen, onRelink }) => {
     item.label,
     food ?? 'no food linked',
     item.amountAssumed ? `${amount?.replace('?', '')}, assumed` : (amount ?? 'no amount'),
+    item.amountUnsure && 'unsure amount',
     result,
     estimate,
     edited && 'overridden',
@@ -72,7 +73,7 @@ const ItemRow = ({ item, depth, divided, onOpen, onRelink }) => {
         {!relinks && <View style={styles.name}>{name}</View>}
         <View style={styles.figures}>
           <View style={styles.numbers}>
-            <Text style={[styles.amount, item.amountAssumed && styles.assumed]}>{amount ?? 'Amount'}</Text>
+            <Text style={[styles.amount, item.amountAssumed && styles.assumed, item.amountUnsure && styles.unsure]}>{amount ?? 'Amount'}</Text>
             <Text style={[type.muted, styles.result]}>{result}</Text>
             {estimate && <Text style={[type.muted, styles.result]}>{estimate}</Text>}
             {edited && <Text style={[type.muted, styles.result, styles.choose]}>overridden</Text>}
@@ -117,6 +118,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.well,
   },
+  unsure: { fontWeight: '700', backgroundColor: colors.doubt },
   assumed: { fontStyle: 'italic' },
   result: { fontSize: fontSize(13), textAlign: largeText ? 'left' : 'right' },
 });

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { formatNumber } from '../../model/basics/format.js';
 import { numberField } from '../../model/basics/numbers.js';
-import { MAX_ITEM_GRAMS, MIN_QUANTITY, tooHeavy } from '../../model/meals/amounts.js';
+import { MAX_ITEM_GRAMS } from '../../model/foods/portions.js';
+import { MIN_QUANTITY, tooHeavy } from '../../model/meals/amounts.js';
 import { MAX_SERVINGS, shareOfServings } from '../../model/meals/recipes.js';
 import { setRecipeShare } from '../../model/meals/reuse.js';
 import { leavesOf } from '../../model/meals/tree.js';

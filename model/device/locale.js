@@ -6,3 +6,6 @@ export const phoneLanguage = () => {
   const { languageCode } = getLocales()[0];
   return LANGUAGES.includes(languageCode) ? languageCode : 'en';
 };
+
+/** The country that settles words and portions, or null. */
+export const phoneRegion = () => getLocales()[0].regionCode ?? null;

@@ -5,7 +5,7 @@ import { openFoods } from './foods.js';
 import { remembering } from './match/memo.js';
 import { REGIONS } from './regions.js';
 
-const foodsIn = remembering((region) => openFoods(openCatalogue(foodsAsset, region), indexAsset));
+const foodsIn = remembering((region) => openFoods(openCatalogue(foodsAsset, region), indexAsset, foodsIn));
 
 /**
  * The foods that ship with the app, as they are called and portioned in a country. Import this file lazily: it holds

@@ -1,11 +1,9 @@
 import { formatGrams, formatNumber } from '../basics/format.js';
-import { gramsPerUnit, isLiquid } from '../foods/portions.js';
+import { gramsPerUnit, isLiquid, MAX_ITEM_GRAMS } from '../foods/portions.js';
 import { VOLUME_UNITS, isMeasure, unitLabel } from '../foods/units.js';
 import { overrideValue } from '../nutrition/itemFigures.js';
 import { sumKnown, tidy } from '../nutrition/totals.js';
 import { isParent, leavesOf } from './tree.js';
-
-export const MAX_ITEM_GRAMS = 20000;
 
 export const MIN_QUANTITY = 0.01;
 
@@ -131,13 +129,13 @@ export const stepQuantity = (item, direction) => {
 const weightText = (item, grams) =>
   isLiquid(item.food) && !isParent(item) ? `${formatNumber(grams / unitGrams(item, 'ml'))} ml` : formatGrams(grams);
 
-/** "2 pieces · 100 g", with "?" after an assumed amount; null when there is no amount. */
+/** "2 pieces · 100 g", with "?" after an assumed or unsure amount; null when there is no amount. */
 export const amountText = (item) => {
   const quantity = quantityOf(item);
   const grams = gramsOf(item);
   if (quantity == null) return grams == null ? null : formatGrams(grams);
   const count = `${formatNumber(quantity, quantity < 10 ? 2 : 0)} ${unitLabel(item.unit, quantity)}`.trim();
-  const stated = item.amountAssumed ? `${count}?` : count;
+  const stated = item.amountAssumed || item.amountUnsure ? `${count}?` : count;
   const saysItself = grams == null || item.unit === 'g' || VOLUME_UNITS.includes(item.unit);
   return saysItself ? stated : `${stated} · ${weightText(item, grams)}`;
 };

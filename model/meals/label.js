@@ -6,7 +6,8 @@ import { mapKeys } from '../basics/objects.js';
 import { LIMITS } from '../basics/vocabulary.js';
 import { saltGrams, sodiumMg } from '../nutrition/salt.js';
 import { sumKnown, tidy } from '../nutrition/totals.js';
-import { MAX_ITEM_GRAMS, tooHeavy } from './amounts.js';
+import { MAX_ITEM_GRAMS } from '../foods/portions.js';
+import { tooHeavy } from './amounts.js';
 
 // A nutrition label as people type it, for Quick add and for their own foods.
 

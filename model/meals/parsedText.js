@@ -20,9 +20,12 @@ export const keyedPhrases = (phrases) => {
   });
 };
 
-/** "1 egg" and "2 eggs" are about the same food. A recipe is many, and is written out afresh. */
+const contentsOf = ({ parts, nutrients }) => JSON.stringify([parts.map(({ key }) => key), nutrients]);
+
+/** "1 egg" and "2 eggs" are about the same food. A recipe, or a dish with other parts, is written out afresh. */
 const sameFood = (one, other) =>
-  one.food ? one.food.id === other.food?.id && !one.food.recipe : wordsKey(one.label) === wordsKey(other.label);
+  contentsOf(one) === contentsOf(other) &&
+  (one.food ? one.food.id === other.food?.id && !one.food.recipe : wordsKey(one.label) === wordsKey(other.label));
 
 /** A corrected item whose phrase now has another amount: the amount follows the text, the corrections stay. */
 const followAmount = (item, phrase, earlier) => {

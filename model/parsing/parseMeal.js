@@ -78,6 +78,7 @@ const phraseOf = (anyRow, reading) => {
     key: keyOf(label, item?.amount, without, parts),
     ...{ label, food, quantity, unit, grams, amountAssumed, without, parts },
     isTyped: Boolean(item),
+    isLocal: Boolean(item?.span.core?.match.entry.regions & context.foods.indexes[0].region),
     nutrients: item?.amount?.nutrients ?? {},
     linkUnsure: Boolean(item && food) && parts.length === 0 && doubtOf(item).isUnsure,
     amountUnsure: isImplausible(row, context),

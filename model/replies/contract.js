@@ -1,7 +1,7 @@
 // What travels to and from POST /parse-meal. The app and the server both check against these.
 import { z } from 'zod';
 import { optional } from '../basics/schemas/fields.js';
-import { MAX_ITEM_GRAMS } from '../meals/amounts.js';
+import { MAX_ITEM_GRAMS } from '../foods/portions.js';
 import { MAX_MEAL_TEXT } from '../parsing/parseMeal.js';
 
 export const MealText = z.object({

@@ -10,9 +10,16 @@ import { amountFor, hasStatedAmount, readReply, sameCount, sameWeight } from './
 
 const PERSONAL_TABLES = ['own', 'saved'];
 
-/** The one row of a phrase, if it is still the parser's own work and holds nothing that the person taught the app. */
+/** The server knows neither what the person taught the app, nor where they live, nor nutrients that the text states. */
+const knowsBetter = (phrase, context) =>
+  PERSONAL_TABLES.includes(phrase.food?.source.table) ||
+  rememberedFood(phrase.label, context) ||
+  phrase.isLocal ||
+  Object.keys(phrase.nutrients).length > 0;
+
+/** The one row of a phrase, if it is still the parser's own work and a reply could improve on it. */
 const openRow = (draft, phrase, context) => {
-  if (PERSONAL_TABLES.includes(phrase.food?.source.table) || rememberedFood(phrase.label, context)) return null;
+  if (knowsBetter(phrase, context)) return null;
   const rows = allItems(draft.items).filter((item) => item.phraseKey === phrase.key);
   const [row] = rows;
   const isOpen = rows.length === 1 && !row.touched && !isParent(row) && !PERSONAL_TABLES.includes(row.food?.table);
@@ -36,10 +43,11 @@ const linkedByReply = (row, food, lang, linkUnsure) => ({
 const withReplyFood = (row, phrase, item, { lang }) =>
   namesBetterFood(phrase, item) && item.food.id !== row.foodId ? linkedByReply(row, item.food, lang, true) : row;
 
-/** Not for a stated amount, a splash or spread that the text implies, or an amount of some other food. */
+/** Not for a stated amount, a regional portion, a splash or spread that the text implies, or an amount of some other food. */
 const takesAmount = (row, phrase, item) =>
   row.food != null &&
   !hasStatedAmount(phrase) &&
+  !phrase.food?.hasRegionalPortions &&
   !ADDITION_UNITS.includes(phrase.unit) &&
   (item.food?.id === row.foodId || sameLabel(phrase, item));
 

@@ -1,5 +1,5 @@
 // What the meal parser knows about foods: curation/sorts.psv and curation/facts.
-import { DIETS, FOOD_TRAITS, SORT_TRAITS } from '../../model/foods/facts.js';
+import { FOOD_TRAITS, SORT_TRAITS, TWIN_KINDS } from '../../model/foods/facts.js';
 import { readCurationFile, readCurationRows, splitList, splitWeights } from './curationFiles.js';
 
 const unknownAmong = (what, list, known) =>
@@ -35,7 +35,7 @@ const problemsOf = ({ sort, traits, twins, base, range }, entry, sorts) =>
   [
     ...unknownAmong('sort', [sort], Object.keys(sorts)),
     ...unknownAmong('trait', traits, FOOD_TRAITS),
-    ...unknownAmong('diet', Object.keys(twins), DIETS),
+    ...unknownAmong('twin', Object.keys(twins), TWIN_KINDS),
     ...Object.entries(twins).map(([diet, id]) => !id && `the ${diet} twin is no catalogue food`),
     base && !(base.foodId && base.grams > 0) && 'the base needs a catalogue food and its grams',
     !(range.length === 2 && range[0] <= entry.portions[0].grams && entry.portions[0].grams <= range[1]) &&

@@ -16,7 +16,7 @@ const GROUPS = {
     yogur yogurt, desnatado descremado, semidesnatado semidescremado, pudin budin, remolacha betabel betarraga,
     cerdo puerco chancho, beicon bacon, brocoli brecol, lata conserva enlatado, loncha lonja, tomate jitomate`,
   fr: `yaourt yogourt, conserve boite appertise, surgele congele, cacahuete arachide, myrtille bleuet,
-    canneberge cranberry, chocolat choco`,
+    canneberge cranberry, chocolat choco, saint st, sainte ste`,
 };
 
 /** [{lang, words}] */

@@ -1,6 +1,6 @@
 // Entries made from the catalogue: its names with slips, lists with amounts, dishes with their ingredients, diet twins.
 import { bundledFoods } from '../../model/foods/bundled.js';
-import { hasTrait, isOfSort } from '../../model/foods/facts.js';
+import { DIETS, hasTrait, isOfSort } from '../../model/foods/facts.js';
 import { BANDS } from '../../model/foods/match/scores.js';
 import { LANGUAGES, namesIn } from '../../model/foods/names.js';
 import { isLiquid } from '../../model/foods/portions.js';
@@ -14,6 +14,8 @@ const MODIFYING_SORTS = ['fruit', 'berry', 'vegetable', 'fish', 'nut', 'cheese']
 
 const first = (list) => list.split(',')[0].trim();
 const itemsOf = (list) => list.split(',').map((item) => item.trim());
+
+const dietTwinsOf = ({ twins }) => Object.entries(twins).filter(([kind]) => DIETS.includes(kind));
 
 const SLIPS = [
   (word, at) => word.slice(0, at) + word.slice(at + 1),
@@ -82,7 +84,7 @@ const writerFor = (lang, chance, varieties) => {
   const counted = () => chance.pick(AMOUNTS)(chance.pick(common));
   const dishes = all.filter((food) => hasTrait(food, 'parts') && food.ingredients?.length > 2);
   const twinned = common.filter(
-    (food) => Object.keys(food.twins).length > 0 && namesIn(food, lang)[0].split(' ').length < 3,
+    (food) => dietTwinsOf(food).length > 0 && namesIn(food, lang)[0].split(' ').length < 3,
   );
   const staples = all.filter((food) => food.popularity >= 80 && !hasTrait(food, 'flavour') && food.group !== 'dishes');
   const breads = common.filter(({ sort }) => sort === 'bread');
@@ -108,6 +110,7 @@ const writerFor = (lang, chance, varieties) => {
       () => some(4, () => `${chance.pick(['', '', '{2} ', '{3} ', '{1} '])}${marked(chance.pick(staples))}`).join(' '),
     ],
     [120, variety],
+    [15, () => some(3, () => RARER_AMOUNTS[0](chance.pick(staples))).join(' ')],
     [60, () => listOf(some(4, counted))],
     [120, () => chance.pick(RARER_AMOUNTS)(chance.pick(common))],
     [
@@ -120,7 +123,7 @@ const writerFor = (lang, chance, varieties) => {
     [
       60,
       (food = chance.pick(twinned)) => {
-        const [diet, id] = chance.pick(Object.entries(food.twins));
+        const [diet, id] = chance.pick(dietTwinsOf(food));
         const both = [chance.pick(itemsOf(words.diets[diet])), nameOf(food)];
         return marked(bundledFoods().byId(id), '', (words.headFirst ? both.reverse() : both).join(' '));
       },

@@ -1,5 +1,5 @@
 import { newId } from '../../model/device/ids.js';
-import { phoneLanguage } from '../../model/device/locale.js';
+import { phoneLanguage, phoneRegion } from '../../model/device/locale.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { itemsOfPhrase } from '../../model/meals/parsedText.js';
 import { candidateFoods } from '../../model/parsing/linking.js';
@@ -10,15 +10,15 @@ import { showFailure } from '../common/notice.js';
 import { personalFoods, usePersonalFoods } from './personalFoods.js';
 
 // Required on first use, so that the catalogue is not read before Home shows.
-const bundledFoods = () => require('../../model/foods/bundled.js').bundledFoods();
+const bundledFoods = () => require('../../model/foods/bundled.js').bundledFoods(phoneRegion());
 
 const contexts = new WeakMap();
 
-/** `{ foods, ownFoods, links, lang }`: the catalogue with the person's own foods and choices, for search and the parser. */
+/** `{ foods, links, lang }`: the catalogue with the person's own foods and choices, for search and the parser. */
 export const foodContext = (personal = personalFoods()) => {
   if (!contexts.has(personal)) {
     const foods = bundledFoods().withPersonal(personal);
-    contexts.set(personal, { foods, ownFoods: personal.ownFoods, links: personal.links, lang: phoneLanguage() });
+    contexts.set(personal, { foods, links: personal.links, lang: phoneLanguage() });
   }
   return contexts.get(personal);
 };

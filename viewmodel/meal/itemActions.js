@@ -1,7 +1,7 @@
 import { combineItems, editItem, removeItem, takeApart } from '../../model/meals/draft.js';
 import { ingredientParts, relinkItem, shareWeight, splitItem } from '../../model/meals/itemEdits.js';
 import { itemsOfPhrase } from '../../model/meals/parsedText.js';
-import { findItem } from '../../model/meals/tree.js';
+import { findItem, leavesOf } from '../../model/meals/tree.js';
 import { candidateFoods } from '../../model/parsing/linking.js';
 import { parseMeal } from '../../model/parsing/parseMeal.js';
 import { mealContext } from './mealActions.js';
@@ -28,7 +28,7 @@ export const runnersUp = (item, context) => {
   const linked = item.foodId && foods.byId(item.foodId);
   const candidates = candidateFoods(item.label, { ...context, limit: RUNNERS_UP + 1 });
   const twin = linked?.rawId ? foods.byId(linked.rawId) : linked && foods.catalogue.cookedFrom(linked.id);
-  const others = candidates.filter((food) => food !== linked && isLinkable(food));
+  const others = candidates.filter((food) => food.id !== linked?.id && isLinkable(food));
   return [...new Set([...others.slice(0, 1), twin, ...others].filter(Boolean))].slice(0, RUNNERS_UP);
 };
 
@@ -41,7 +41,7 @@ export const typedParts = (meal, item, text) => {
   const context = mealContext(meal);
   return shareWeight(
     item,
-    parseMeal(text, context).phrases.flatMap((phrase) => itemsOfPhrase(phrase, context)),
+    leavesOf(parseMeal(text, context).phrases.flatMap((phrase) => itemsOfPhrase(phrase, context))),
   );
 };
 

@@ -10,8 +10,7 @@ import { quickAddItem } from '../../model/meals/quickAdd.js';
 import { addPastMeal, addRecipe } from '../../model/meals/reuse.js';
 import { allItems, mapItems } from '../../model/meals/tree.js';
 import { linkKey } from '../../model/parsing/linking.js';
-import { MAX_MEAL_TEXT } from '../../model/parsing/parseMeal.js';
-import { parseWithRecipes } from '../../model/parsing/withRecipes.js';
+import { MAX_MEAL_TEXT, parseMeal } from '../../model/parsing/parseMeal.js';
 import { removeMeal, saveDraft } from '../../model/storage/meals.js';
 import { putOwnFood } from '../../model/storage/ownFoods.js';
 import { markRecipeUsed } from '../../model/storage/recipes.js';
@@ -24,7 +23,8 @@ import { refineOnline } from './onlineParse.js';
 /** All that the meal rules need from outside. */
 export const mealContext = (meal) => {
   const now = new Date();
-  return { ...foodContext(), newId, now, today: dateOf(now), raw: meal.current().editsRecipeId != null };
+  const insideRecipeId = meal.current().editsRecipeId;
+  return { ...foodContext(), newId, now, today: dateOf(now), insideRecipeId, raw: insideRecipeId != null };
 };
 
 export const textProblem = (text) =>
@@ -37,8 +37,8 @@ export const typeMealText = (meal, text) => meal.edit((draft) => ({ ...draft, so
 const parseOnDevice = (meal) => {
   const context = mealContext(meal);
   const { sourceText, parsedText } = meal.current();
-  const parsed = parseWithRecipes(sourceText, context);
-  const before = parseWithRecipes(parsedText ?? '', context);
+  const parsed = parseMeal(sourceText, context);
+  const before = parseMeal(parsedText ?? '', context);
   meal.edit((draft) => applyParsedText(draft, parsed, before, context));
   return parsed.phrases;
 };

@@ -7,20 +7,31 @@ import { varietiesOf } from './varieties.js';
 
 const MOST_MODIFIERS = 5;
 const MOST_FOOD_MODIFIERS = 3;
+const LEAST_SAUCE_GRAMS = 25;
+const FILLING_GROUPS = ['meat', 'fish', 'eggs', 'dishes', 'pulses'];
 const ZERO_DIETS = ['alcoholFree', 'lowFat', 'sugarless'];
 
-/** A plain food cannot swallow another: "lamb steak" and "chilli cashews" may be one food, "ham roll" is no ham. */
-const mayTakeIn = (head, modifier, context) => {
+/** A food cannot swallow just any other: "lamb steak" and "chilli cashews" may be one food, but "ham roll" is no ham. */
+const mayTakeIn = (head, { modifier, side, link }, context) => {
   const { food } = modifier;
-  const { catalogue } = context.foods;
+  const is = (one, trait) => isOfSort(one, trait, context.foods.catalogue);
   if (!head.sort || !food.sort || modifier.isMisspelt || modifier.isBrand || food.group === head.group) return true;
-  if (isDescribedBy(head, modifier, context) || relationOf(head, food, catalogue)) return true;
-  if (hasTrait(food, 'flavour') || isOfSort(food, 'trimming', catalogue)) return true;
-  return isOfSort(head, 'made', catalogue) && (food.group !== 'dishes' || head.group === 'snacks');
+  if (isDescribedBy(head, modifier, context)) return true;
+  // In "fraises à la chantilly" the cream is not what was eaten.
+  if (side === 'before' && link === 'of') return false;
+  if (relationOf(head, food, context.foods.catalogue) || hasTrait(food, 'flavour')) return true;
+  if (is(food, 'trimming')) return link !== 'on' || is(head, 'made') || food.portions[0].grams < LEAST_SAUCE_GRAMS;
+  if (head.group === 'bread') return !FILLING_GROUPS.includes(food.group);
+  return is(head, 'made') && (food.group !== 'dishes' || head.group === 'snacks');
 };
 
+/** "Tajine de légumes" has no meat, but "lubina al hinojo" is still a fish. */
+const replacesMeat = (head, { food }, { catalogue }) =>
+  hasTrait(head, 'meat') && isOfSort(food, 'replacesMeat', catalogue) && (isOfSort(head, 'made', catalogue) || food.sort === 'meatSubstitute');
+
 /** What the head may be with this modifier: `[{ food, how }]`. */
-const outcomesOf = ({ food }, modifier, context) => {
+const outcomesOf = ({ food }, placed, context) => {
+  const { modifier } = placed;
   const { foods } = context;
   const twin = (diet) => (food.twins?.[diet] ? [{ food: foods.byId(food.twins[diet]), how: 'twin' }] : []);
   if (modifier.diet) {
@@ -29,15 +40,14 @@ const outcomesOf = ({ food }, modifier, context) => {
     return [diets.flatMap(twin)[0] ?? { food, how: 'unmet' }];
   }
   if (!modifier.food) return [{ food, how: 'same' }];
-  const replacesMeat = hasTrait(food, 'meat') && isOfSort(modifier.food, 'replacesMeat', foods.catalogue);
   return varietiesOf(food, modifier.food, foods).concat(
-    mayTakeIn(food, modifier, context) ? { food, how: 'same' } : [],
-    replacesMeat ? twin('meatless') : [],
+    mayTakeIn(food, placed, context) ? { food, how: 'same' } : [],
+    replacesMeat(food, modifier, foods) ? twin('meatless') : [],
   );
 };
 
 const withModifier = (span, modifier, side, link, context) =>
-  outcomesOf(span, modifier, context).map(({ food, how }) => {
+  outcomesOf(span, { modifier, side, link }, context).map(({ food, how }) => {
     const applied = { modifier, kind: modifier.kind, side, link, how };
     return {
       kind: 'food',

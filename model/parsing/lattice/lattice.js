@@ -100,6 +100,7 @@ const loneNames = (cores, { tokens, lang }) => {
   const isLone = (core) => isExact(core) && isParted(tokens, core.from - 1) && isParted(tokens, core.to);
   const isMeant = ({ from, match }) =>
     tokens[from].is.slot === undefined &&
+    !(tokens[from].is.chatter && tokens[from + 1]?.text === 'colon') &&
     (match.entry.lang === lang || match.entry.lang === 'brand' || tokens[from].is.definite);
   return new Set(cores.filter((core) => isLone(core) && isMeant(core)).map(({ from, to }) => `${from} ${to}`));
 };

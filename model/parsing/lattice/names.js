@@ -3,6 +3,7 @@
 import { foodsNamedInPart, namesAmong } from '../../foods/match/mentions.js';
 import { BANDS } from '../../foods/match/scores.js';
 import { words } from '../../foods/text.js';
+import { LANGUAGE_FILES } from '../languages/index.js';
 import { listedAs, numberSpellings } from '../text/phrasebook.js';
 import { DESCRIBING } from './modifiers.js';
 
@@ -89,10 +90,13 @@ const canHoldMarks = ({ from, to }, tokens, nameOf) => {
 };
 
 /** "Strawberries and ice cream" is no strawberry ice cream, and "frietjes zonder" no name if something follows. */
-const joinsAsNamed = ({ from, to }, tokens, entry, index) => {
+const joinsAsNamed = ({ from, to, used }, tokens, entry, index) => {
+  const holds = (wordClass) => tokens.slice(from + 1, to - 1).some((token) => token.wordClass === wordClass);
+  // A link says which word heads the name: "brocolis à la crème" is no "crème de brocolis", nor "jam on a biscuit" a biscuit.
+  const opensAlike = () => index.formIds(tokens[from].text).includes(entry.wordIds[0]) || !tokens[from].isIndexed;
+  if (used.length > 1 && (holds('on') || (LANGUAGE_FILES[entry.lang]?.headFirst && holds('of'))) && !opensAlike()) return false;
   if (OPEN_ENDS.includes(tokens[to - 1].wordClass) && (tokens[to]?.type ?? 'mark') !== 'mark') return false;
-  const hasAnd = tokens.slice(from + 1, to - 1).some(({ wordClass }) => wordClass === 'and' || wordClass === 'plus');
-  if (!hasAnd) return true;
+  if (!holds('and') && !holds('plus')) return true;
   const { name, food } = index.named(entry);
   const isJoiner = (text) => ['and', 'with'].some((kind) => listedAs([{ type: 'word', text }], 0).is[kind]);
   return (entry.size > 2 && food.group === 'dishes') || /[&+]/.test(name) || words(name).some(isJoiner);
@@ -108,7 +112,7 @@ const canSpanIn = (tokens, index) => (mention, entry) => {
   // Only a name that is typed with nothing else between its words reaches over "and" or "with".
   const isJoined = () => tokens.slice(mention.from, mention.to).some(({ wordClass }) => JOINING.includes(wordClass));
   const canSkip = (place) =>
-    SKIPPABLE.includes(tokens[place].wordClass) && (DESCRIBING.includes(tokens[place].wordClass) || !isJoined());
+    SKIPPABLE.includes(tokens[place].wordClass) && !tokens[place].is.without && (DESCRIBING.includes(tokens[place].wordClass) || !isJoined());
   return (
     skipped.length <= MOST_SKIPPED &&
     skipped.every(canSkip) &&
@@ -197,14 +201,25 @@ const exactNamesOver = (wholes, { tokens, lang }) => {
 const isGrammarWord = ({ from, to, match }, { tokens, lang }) =>
   to === from + 1 && GRAMMAR.includes(tokens[from].wordClass) && !tokens[from].is.definite && match.entry.lang !== lang;
 
+/** The pizza of "Pizza Hut" was not eaten. */
+const isInShopName = (core, tokens) =>
+  [0, 1, 2].some((back) =>
+    tokens[core.from - back]?.listings.some(({ is, to }) => is.shop && isInside(core, { from: core.from - back, to })),
+  );
+
+/** Words from several of a food's names make that food only if it is like one that they name themselves. */
+const isFarFetched = (core, wholes) => {
+  if (core.isWhole || core.match.extraWords !== null || core.used.length < 2) return false;
+  const named = wholes.filter((whole) => whole.food && isExact(whole) && isInside(whole, core));
+  return named.length > 0 && !named.some(({ food }) => food.sort === core.food.sort);
+};
+
 /**
  * A part of an exact name is offered as it stands, since the words may be a list, but it neither takes modifiers nor is
  * one (`isFree`). Inside a name that stands alone it `isHidden`: no span, but still a food that the name mentions.
  */
 export const coresOf = (context) => {
-  const wholes = wholeNames(context, typedWords(context.tokens, context.foods.indexes)).filter(
-    (whole) => !isGrammarWord(whole, context),
-  );
+  const wholes = wholeNames(context, typedWords(context.tokens, context.foods.indexes)).filter((whole) => !isGrammarWord(whole, context));
   const over = exactNamesOver(wholes, context);
   const isInExact = (stretch) => over[stretch.from].some((name) => isInside(stretch, name));
   const cutsExact = ({ from, to }) =>
@@ -214,7 +229,7 @@ export const coresOf = (context) => {
   wholes.forEach((whole) => (isFoodWord[whole.from] ||= whole.to === whole.from + 1 && isExact(whole)));
   const kept = wholes.filter((whole) => isExact(whole) || !isInExact(whole));
   return ranked(kept.concat(partialNames(context, wholes, isInExact)))
-    .filter((core) => core.rank === 0 || !isInExact(core))
+    .filter((core) => (core.rank === 0 || !isInExact(core)) && !isInShopName(core, context.tokens) && !isFarFetched(core, wholes))
     .map((core) => {
       core.foodsInside = isFoodWord.slice(core.from, core.to).filter(Boolean).length;
       core.isHidden = over[core.from].some((name) => name.standsAlone && isInside(core, name));

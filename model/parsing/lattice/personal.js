@@ -89,9 +89,11 @@ const personalStretches = (cores, context) => {
 export const withPersonalSpans = (spans, cores, context) => {
   const stretches = personalStretches(cores, context);
   const isHere = (one, { from, to }) => one.from === from && one.to === to;
+  const isRuledOut = ({ food, core }) => food.recipe.id === context.insideRecipeId || isExact(core);
   // Where the catalogue has the very name, the person's food takes the place and the score of the catalogue's.
   const replaced = spans.flatMap((span) => {
-    if (span.food.recipe && span.food.recipe.id === context.insideRecipeId) return [];
+    // A recipe that was ruled out above must not come back as a loose match.
+    if (span.food.recipe && isRuledOut(span)) return [];
     const stretch = stretches.find((one) => isHere(one, span.core));
     if (!stretch || !span.modifiers.every(({ kind }) => PLAIN_MODIFIERS.includes(kind))) return [span];
     if (span.core.match.index.own || (stretch.isLink && span.modifiers.length > 0)) return stretch.isLink ? [span] : [];

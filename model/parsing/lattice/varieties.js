@@ -34,8 +34,8 @@ const memos = new WeakMap();
 
 /** `[{ food, how }]`, nearest first. */
 export const varietiesOf = (head, modifier, foods) => {
-  if (!head.sort || !modifier.sort) return [];
   const { catalogue } = foods;
+  if (!catalogue.byId(head.id) || !catalogue.byId(modifier.id)) return [];
   if (!memos.has(catalogue)) {
     memos.set(
       catalogue,

@@ -86,7 +86,9 @@ export const listingsAt = (tokens, from, lang) => {
       const own = byLanguage[lang] ?? byLanguage[EVERY_LANGUAGE];
       found.unshift({ to: place, is: own ?? Object.values(byLanguage)[0], isForeign: !own, byLanguage });
     }
-    if (tokens[place]?.type === 'mark' && tokens[place].text === 'dot') place += 1;
+    const between = tokens[place];
+    // The dot of "fl. oz" and the sign of "M&S"
+    if (between?.type === 'mark' ? between.text === 'dot' : between?.text === '&' && !node.byLanguage?.[lang]) place += 1;
   }
   return found;
 };

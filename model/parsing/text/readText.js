@@ -69,7 +69,7 @@ export const readText = (typed, { foods, lang: phoneLanguage }, everyday) => {
   const literals = literalNames(text, foods.ownFoods);
   const whole = withLiterals(tokenize(text).filter(isMeaningful), literals);
   const isKnown = (word) => isListed(word) || isIndexed(word, indexes) || LANGUAGES.some((one) => everyday(word, one));
-  const tokens = withWordsCut(whole, text, indexes, isKnown);
+  const tokens = withWordsCut(whole, text, { indexes, lang: phoneLanguage, isKnown });
   const lang = detectLanguage(tokens, indexes[0], phoneLanguage, everyday);
   tokens.forEach((token, place) => {
     token.listings = listingsAt(tokens, place, lang);

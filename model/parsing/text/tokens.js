@@ -11,9 +11,9 @@ const CLOCK = '\\d{1,2}:\\d\\d(?!\\d)|\\d{1,2}[hu]\\d\\d(?!\\d)|\\d{1,2}/\\d{1,2
 const PRICE = `[€$£] ?${DECIMAL}|${DECIMAL} ?[€£](?! ?\\d)|${DECIMAL}\\$`;
 const TOKEN = new RegExp(
   [
-    `(${CLOCK}|${PRICE}|${DECIMAL}(?:["”″]|''))`,
+    `(${CLOCK}|${PRICE}|${DECIMAL}(?:["”″º°ª]|''|in\\b)|\\d+/1(?!\\d)|\\d\\d/\\d\\d ?gr?\\b)`,
     `(${DECIMAL}\\s*%|[1-6][058]\\+(?! ?\\d)|\\d\\d/\\d\\d?(?=\\s+[a-z]{4})(?<!/[2-4])|0[.,]0(?!\\d))`, // 2%, 30+, 80/20
-    `(\\d\\d?[/⁄]\\d\\d?(?!\\d)(?:rds?|ths?)?|[${FRACTION_SIGNS}])`,
+    `((?:\\d\\d?[/⁄]\\d\\d?|(?<![\\dx])1 ?/ ?[2-4])(?!\\d)(?:rds?|ths?)?|[${FRACTION_SIGNS}])`,
     `(${DECIMAL}|(?<!\\S)\\.\\d+|^,\\d+)`,
     `(\\b[a-wyz]\\d{1,2}\\b(?![.,/]?\\d)|[${LETTER}]{3,}?(?=x\\d)|[${LETTER}]+(?:['’ʼ´\`](?:s|m|d|t|ve|ll|re)(?![${LETTER}]))?)(?:\\((?:s|e|es|x|n|en)\\))?`,
     '([\\ud83c-\\ud83e][\\udc00-\\udfff]|\\u2615)',

@@ -33,17 +33,19 @@ const impliedRow = (food, grams) => ({
   covers: [],
 });
 
-/** The spinach of a salad or a smoothie is raw, unless the text says otherwise. */
+/** The spinach of a salad is raw and the turkey on bread is sliced, unless the text says how they were cooked. */
 const asServedIn = (host, item, { foods, tokens }) => {
-  const { food, from, to } = item.span;
-  const isRaw = food.group === 'vegetables' && food.rawId && isOfSort(host.food, 'uncooked', foods.catalogue);
-  if (!isRaw || tokens.slice(from, to).some(({ is }) => is.cooked)) return item;
-  return { ...item, span: { ...item.span, food: foods.byId(food.rawId) } };
+  const { food, from, to, isPersonal } = item.span;
+  if (!food || isPersonal || tokens.slice(from, to).some(({ is }) => is.cooked)) return item;
+  const isRaw = food.group === 'vegetables' && isOfSort(host, 'uncooked', foods.catalogue);
+  const isSliced = item.amount?.unit === 'slice' || (host?.group === 'bread' && !item.amount?.measure);
+  const id = (isRaw && food.rawId) || (isSliced && food.twins?.sliced);
+  return id ? { ...item, span: { ...item.span, food: foods.byId(id) } } : item;
 };
 
 const contentRows = (items, host, context) =>
   items
-    .map((item) => asServedIn(host, item, context))
+    .map((item) => asServedIn(host.food, item, context))
     .map((item) => rowOf(item, context, () => additionOf(item.span.food, host, context.foods.catalogue)));
 
 /** The foods in the dish's own name: the turkey of "turkey sandwich". */
@@ -85,7 +87,7 @@ const partsOf = (dish, context) => {
   )
     return null;
   const named = contentRows(namedContents(item, context), dish, context).filter(
-    (row) => !rows.some((other) => other.food.sort === row.food.sort),
+    (row) => !rows.some((other) => other.food.id === row.food.id || (other.food.sort === row.food.sort && row.food.group !== 'vegetables')),
   );
   const base = food.base && context.foods.byId(food.base.foodId);
   const lacksBase =
@@ -147,5 +149,5 @@ export const rowsOf = (items, context) => {
     .filter(
       (food) => isOfSort(food, 'hot', context.foods.catalogue) || isOfSort(food, 'soaked', context.foods.catalogue),
     );
-  return items.flatMap((item) => rowsOfItem(item, meal, context));
+  return items.flatMap((item) => rowsOfItem(asServedIn(null, item, context), meal, context));
 };

@@ -19,6 +19,7 @@ const BULK_UNITS = ['serving', 'handful', 'bowl', 'plate', 'cup', 'tbsp', 'tsp',
 const CRUMB_SHARE = 0.22;
 /** Nobody says "an eighth" of a slice. */
 const LARGEST_SHARE_OF_WHOLE = 0.3;
+const MOST_PORTIONS_COUNTED = 4;
 const FEWEST_GRAMS_TYPED_BARE = 15;
 const MOST_UNWEIGHED = 1e6;
 
@@ -50,8 +51,10 @@ const countedUnit = (span, count, context) => {
   }
   const candidates = BULK_UNITS.includes(usual.unit) ? COUNTED_UNITS : ['piece'];
   const unit = candidates.find((counted) => has(food, counted)) ?? usual.unit;
-  if (count > 1 || listedGrams(food, unit) >= CRUMB_SHARE * usual.grams) return unit;
-  return isOfSort(food, 'counted', catalogue) && !isPlural(span, context) ? unit : usual.unit;
+  if (listedGrams(food, unit) >= CRUMB_SHARE * usual.grams) return unit;
+  if (isOfSort(food, 'counted', catalogue)) return count > 1 || !isPlural(span, context) ? unit : usual.unit;
+  // "2 fries" are two portions, and "20 fries" twenty chips.
+  return count > MOST_PORTIONS_COUNTED ? unit : usual.unit;
 };
 
 const weighMeasure = (span, { count, isArticle, unit, measure, isEach }, context) => {

@@ -49,7 +49,8 @@ const OTHER_ENDINGS = {
   en: [],
   nl: [
     dutchEnding('e'),
-    ...['je', 'tje', 'pje', 'jes', 'tjes', 'pjes'].map((suffix) => ending(suffix)),
+    ...['je', 'tje', 'pje', 'jes', 'tjes', 'pjes', 'ke', 'kes', 'ske', 'skes'].map((suffix) => ending(suffix)),
+    ...['atje', 'atjes'].map((suffix) => ending(suffix, '', /a$/)),
     dutchEnding('etje'),
     dutchEnding('etjes'),
   ],
