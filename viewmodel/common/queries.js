@@ -42,12 +42,12 @@ export const pagedQuery = (key, loadPage) => ({
 const standingQueries = [];
 
 /** A query that is always at hand, also outside screens: it is read at the start, and when one of `tables` changes. */
-export const standingQuery = (name, read, { tables, initialData }) => {
-  const query = { queryKey: [name], queryFn: read, initialData, gcTime: Infinity, meta: { tables } };
+export const standingQuery = (name, read, { tables, untilRead }) => {
+  const query = { queryKey: [name], queryFn: read, gcTime: Infinity, meta: { tables } };
   standingQueries.push(query);
   return {
-    current: () => queryClient.getQueryData(query.queryKey) ?? initialData,
-    useResult: (select) => useQuery({ ...query, select }, queryClient).data,
+    current: () => queryClient.getQueryData(query.queryKey) ?? untilRead,
+    useResult: (select) => useQuery({ ...query, select, placeholderData: untilRead }, queryClient).data,
     showAtOnce: (change) => queryClient.setQueryData(query.queryKey, change),
   };
 };

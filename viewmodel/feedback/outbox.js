@@ -10,7 +10,7 @@ import { showFailure, showNotice } from '../common/notice.js';
 import { isOnline, onReconnect } from '../common/online.js';
 import { standingQuery } from '../common/queries.js';
 
-const OUTBOX = standingQuery('outbox', () => readDiary(loadFeedback), { tables: ['FeedbackOutbox'], initialData: [] });
+const OUTBOX = standingQuery('outbox', () => readDiary(loadFeedback), { tables: ['FeedbackOutbox'], untilRead: [] });
 
 /** All the feedback written on this device, oldest first. */
 export const useOutbox = OUTBOX.useResult;

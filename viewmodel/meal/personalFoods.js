@@ -21,7 +21,7 @@ const readAfterScreens = () => new Promise((resolve) => setTimeout(resolve)).the
 
 const PERSONAL_FOODS = standingQuery('personal foods', readAfterScreens, {
   tables: ['OwnFood', 'Recipe', 'FoodLink', 'Meal'],
-  initialData: { ownFoods: [], recipes: [], links: new Map(), usage: new Map() },
+  untilRead: { ownFoods: [], recipes: [], links: new Map(), usage: new Map() },
 });
 
 /** What the person has taught the app. `usage` maps food ids to times eaten lately, latest first. */

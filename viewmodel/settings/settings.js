@@ -6,7 +6,7 @@ import { standingQuery } from '../common/queries.js';
 
 const SETTINGS = standingQuery('settings', () => readDiary(loadSettings), {
   tables: ['Settings'],
-  initialData: DEFAULT_SETTINGS,
+  untilRead: DEFAULT_SETTINGS,
 });
 
 /** The Settings row, or what `select` picks from it. */
