@@ -30,4 +30,5 @@ const assemble = (catalogue, catalogueIndex, inRegion, { ownFoods = [], usage = 
  * matcher: the catalogue's first) and `withPersonal({ownFoods, usage})`, where usage maps a food id to times logged.
  * `inRegion(region)` gives the catalogue's foods alone, as another region has them.
  */
-export const openFoods = (catalogue, indexAsset, inRegion) => assemble(catalogue, openIndex(indexAsset, catalogue), inRegion, {});
+export const openFoods = (catalogue, indexAsset, inRegion) =>
+  assemble(catalogue, openIndex(indexAsset, catalogue), inRegion, {});

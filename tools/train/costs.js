@@ -4,7 +4,7 @@ import { differClearly } from '../../model/foods/facts.js';
 import { isExact } from '../../model/parsing/lattice/names.js';
 
 const WRONG = 1.5;
-const UNLINKED = 1.2;
+const UNLINKED = 1.5;
 const SLIGHT = 0.15;
 const FOOD_WORDS = ['indexed', 'unknown', 'emoji'];
 const TAIL_WORDS = ['with', 'madeOf', 'on', 'edge'];

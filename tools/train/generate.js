@@ -83,9 +83,7 @@ const writerFor = (lang, chance, varieties) => {
   const some = (most, make) => Array.from({ length: chance.between(2, most) }, make);
   const counted = () => chance.pick(AMOUNTS)(chance.pick(common));
   const dishes = all.filter((food) => hasTrait(food, 'parts') && food.ingredients?.length > 2);
-  const twinned = common.filter(
-    (food) => dietTwinsOf(food).length > 0 && namesIn(food, lang)[0].split(' ').length < 3,
-  );
+  const twinned = common.filter((food) => dietTwinsOf(food).length > 0 && namesIn(food, lang)[0].split(' ').length < 3);
   const staples = all.filter((food) => food.popularity >= 80 && !hasTrait(food, 'flavour') && food.group !== 'dishes');
   const breads = common.filter(({ sort }) => sort === 'bread');
   const fillings = common.filter(({ sort }) => ['cheese', 'coldCut', 'sweetSpread'].includes(sort));

@@ -43,7 +43,7 @@ const scoredSpans = (spans, weights, known, bias) => {
 };
 
 const amountKey = (amount) => (amount ? `${amount.count}${amount.unit}${amount.measure?.quantity}${amount.size}` : '');
-const itemKey = (item) => (item ? `${item.span.food?.id}${item.role}${amountKey(item.amount)}` : '');
+const itemKey = (item) => (item ? `${item.span.food?.id}${item.role}${item.isListed}${amountKey(item.amount)}` : '');
 
 /** Readings with one key go on alike, so only the best of them has to. */
 const keyOf = ({ last, host, joiner, article, waiting }) =>

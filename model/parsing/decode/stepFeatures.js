@@ -40,6 +40,7 @@ const pairFeatures = (state, span, joiner, context) => {
   keys.push(
     `host:${sortOf(host)}:${sortOf(food)}`,
     `host:${sortOf(host)}:${joiner}`,
+    `relatedIn:${relation}:${food?.group}:${joiner}:${Boolean(state.host.amount?.measure)}`,
     `hostGroups:${host?.group}:${food?.group}:${joiner}`,
     `hostOfParts:${hasTrait(host, 'parts')}:${joiner}:${state.last.role}`,
     `amounts:${shapeOf(state.host.amount)}:${amount}:${joiner}`,
@@ -64,7 +65,11 @@ export const foodStepFeatures = (state, span, context) => {
     `foodAdds:${ADDITION_UNITS.some((unit) => listedGrams(food, unit) !== null)}:${joiner}`,
   ];
   if (joiner !== 'apart')
-    keys.push(`joinWord:${state.joinWord}:${joiner}`, `follows:${state.last?.role}:${joiner}:${context.isProse}`);
+    keys.push(
+      `joinWord:${state.joinWord}:${joiner}`,
+      `follows:${state.last?.role}:${joiner}:${context.isProse}`,
+      `inList:${state.last?.isListed}:${joiner}:${shapeOf(state.host?.amount)}`,
+    );
   if (state.last?.role === 'leading') keys.push(`led:${sortOf(foodOf(state.last))}:${sort}`, `led:${sort}:${joiner}`);
   else if (state.host) keys.push(...pairFeatures(state, span, joiner, context));
   if (state.waiting)

@@ -1,6 +1,7 @@
 // A reading is a path of steps, each of which gives one span a role. This says which roles a span may take after what
 // was read so far, and what must be remembered for the next.
 import { isOfSort, relationOf } from '../../foods/facts.js';
+import { isLiquid, listedGrams } from '../../foods/portions.js';
 import { BANDS } from '../../foods/match/scores.js';
 import { canMerge, isBareArticle, mergeAmounts } from '../lattice/amounts.js';
 
@@ -17,12 +18,13 @@ export const AMOUNT_ROLES = ['next', 'previous', 'another', 'lone'];
 export const START = { last: null, host: null, joiner: 'stop', joinWord: '', article: '', waiting: null };
 
 const WEAK_TO_STRONG = 'none of chatter close comma plus and or nor like from colon open on with madeOf'.split(' ');
+const LIST_OPENERS = ['with', 'madeOf', 'on', 'of', 'open', 'colon', 'like', 'chatter'];
 const PARTING = ['plus', 'and', 'with', 'stop'];
 
 export const foodOf = (item) => item.span.like ?? item.span.food;
 
 /** After "with", a comma goes on with the list. Otherwise what follows it stands by itself, as after a full stop. */
-const isInList = ({ last }) => last?.role === 'added' || last?.role === 'repeat';
+const isInList = ({ last }) => Boolean(last?.isListed);
 
 export const standsApart = (state) => state.joiner === 'stop' || (state.joiner === 'comma' && !isInList(state));
 
@@ -61,19 +63,24 @@ const leadsOn = ({ to }, { tokens }) =>
 
 /** A food gets no row only if the one before can have it in it already. */
 const mayRepeat = (state, food, { foods: { catalogue } }) => {
+  const { joiner, waiting } = state;
   const host = foodOf(state.host);
   const relation = relationOf(host, food, catalogue);
   if (relation === 'same' || relation === 'kin') return true;
   // After "and" comes one more food, unless it goes on with a list of contents.
-  if (!isInList(state) && ['and', 'plus', 'comma', 'stop'].includes(state.joiner)) return false;
-  if (relation || relationOf(food, host, catalogue)) return true;
-  const isMadeWith = state.joiner === 'madeOf' || state.last.role === 'repeat' || Boolean(state.host.amount?.measure);
-  return (
-    isMadeWith &&
-    state.joiner !== 'stop' &&
-    (isOfSort(host, 'made', catalogue) || isOfSort(food, 'trimming', catalogue))
-  );
+  if (joiner === 'stop' || (!isInList(state) && ['and', 'plus', 'comma'].includes(joiner))) return false;
+  if (relation === 'ingredient') return true;
+  if (waiting && !isBareArticle(waiting)) return false;
+  const isMadeWith = joiner === 'madeOf' || state.last.role === 'repeat' || Boolean(state.host.amount?.measure);
+  const isInside = isOfSort(host, 'made', catalogue) && (!isLiquid(host) || isLiquid(food) || joiner === 'madeOf');
+  return (relation === 'held' && isInside) || (isMadeWith && (isInside || isOfSort(food, 'trimming', catalogue)));
 };
+
+/** "Bread + cheese + pear" puts the cheese on the bread, but not the pear. */
+const mayBeAdded = (state, food, { foods: { catalogue } }) =>
+  state.joiner === 'plus' && !isInList(state)
+    ? isOfSort(food, 'trimming', catalogue) || ['spread', 'splash'].some((unit) => listedGrams(food, unit))
+    : !standsApart(state);
 
 export const foodRoles = (state, span, context) => {
   const { host, last } = state;
@@ -84,14 +91,15 @@ export const foodRoles = (state, span, context) => {
   if (span.kind === 'unknown' || span.food.recipe) return roles;
   if (leadsOn(span, context) && !span.isOnlyAdded) roles.push('leading');
   if (!host || last.role === 'leading') return roles;
-  if (!standsApart(state)) roles.push('added');
+  if (mayBeAdded(state, span.food, context)) roles.push('added');
   if (host.span.food && (context.isProse || !standsApart(state)) && mayRepeat(state, span.food, context))
     roles.push('repeat');
   return roles;
 };
 
 export const afterFood = (state, span, role) => {
-  const last = { span, role, amount: state.waiting };
+  const isListed = role !== 'item' && role !== 'leading' && (isInList(state) || LIST_OPENERS.includes(state.joiner));
+  const last = { span, role, amount: state.waiting, isListed };
   return { last, host: role === 'item' ? last : state.host, joiner: 'none', joinWord: '', article: '', waiting: null };
 };
 

@@ -91,7 +91,7 @@ export const fr = {
     meatless: 'végétarien, végétarienne, végétariens, végétariennes, végé, vegan, végane, végétalien, sans viande',
     sugarless: 'sans sucre, sans sucres, zéro, non sucré',
     alcoholFree: 'sans alcool',
-    lowFat: 'allégé, allégée, light, maigre, sans matière grasse, sans gras',
+    lowFat: 'demi-écrémé, écrémé, allégé, allégée, light, maigre, sans matière grasse, sans gras',
     decaf: 'déca, décaféiné, sans caféine',
     glutenFree: 'sans gluten',
     wholegrain: 'complet, complets, complète, complètes',

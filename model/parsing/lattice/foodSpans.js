@@ -3,7 +3,7 @@ import { hasTrait, isOfSort, relationOf } from '../../foods/facts.js';
 import { eachModifierBeside, modifierTable } from './modifiers.js';
 import { isExact } from './names.js';
 import { coreFeatures, isDescribedBy, modifierFeatures } from './spanFeatures.js';
-import { varietiesOf } from './varieties.js';
+import { preparedAs, varietiesOf } from './varieties.js';
 
 const MOST_MODIFIERS = 5;
 const MOST_FOOD_MODIFIERS = 3;
@@ -15,7 +15,7 @@ const ZERO_DIETS = ['alcoholFree', 'lowFat', 'sugarless'];
 const mayTakeIn = (head, { modifier, side, link }, context) => {
   const { food } = modifier;
   const is = (one, trait) => isOfSort(one, trait, context.foods.catalogue);
-  if (!head.sort || !food.sort || modifier.isMisspelt || modifier.isBrand || food.group === head.group) return true;
+  if (!head.sort || !food.sort || modifier.isFarSlip || modifier.isBrand || food.group === head.group) return true;
   if (isDescribedBy(head, modifier, context)) return true;
   // In "fraises à la chantilly" the cream is not what was eaten.
   if (side === 'before' && link === 'of') return false;
@@ -27,7 +27,9 @@ const mayTakeIn = (head, { modifier, side, link }, context) => {
 
 /** "Tajine de légumes" has no meat, but "lubina al hinojo" is still a fish. */
 const replacesMeat = (head, { food }, { catalogue }) =>
-  hasTrait(head, 'meat') && isOfSort(food, 'replacesMeat', catalogue) && (isOfSort(head, 'made', catalogue) || food.sort === 'meatSubstitute');
+  hasTrait(head, 'meat') &&
+  isOfSort(food, 'replacesMeat', catalogue) &&
+  (isOfSort(head, 'made', catalogue) || food.sort === 'meatSubstitute');
 
 /** What the head may be with this modifier: `[{ food, how }]`. */
 const outcomesOf = ({ food }, placed, context) => {
@@ -39,7 +41,8 @@ const outcomesOf = ({ food }, placed, context) => {
     if (diets.some((diet) => hasTrait(food, diet))) return [{ food, how: 'met' }];
     return [diets.flatMap(twin)[0] ?? { food, how: 'unmet' }];
   }
-  if (!modifier.food) return [{ food, how: 'same' }];
+  if (!modifier.food)
+    return [{ food, how: 'same' }].concat(modifier.isPreparation ? preparedAs(food, modifier.text, foods) : []);
   return varietiesOf(food, modifier.food, foods).concat(
     mayTakeIn(food, placed, context) ? { food, how: 'same' } : [],
     replacesMeat(food, modifier, foods) ? twin('meatless') : [],
@@ -83,7 +86,7 @@ const spansOf = (core, table, context) => {
     const inside = table.after[place].find((modifier) => modifier.to === place + 1);
     if (inside) spans = spans.flatMap((span) => withModifier(span, inside, 'inside', 'none', context));
   });
-  const mayGrow = core.isFree && core.rank < (isExact(core) ? 1 : 2);
+  const mayGrow = core.isFree && core.rank < (isExact(core) && context.tokens[to]?.wordClass !== 'of' ? 1 : 2);
   return mayGrow ? grown(grown(spans, 'before', table, context), 'after', table, context) : spans;
 };
 

@@ -14,7 +14,7 @@ const PASSED_OVER = ['the', 'one', 'descriptor', 'alteration', 'diet', 'whole', 
 const ALWAYS_ASIDE = [...JOINERS, 'the', 'one'];
 const COUNTING = ['number', 'multiplier', 'fraction'];
 const MARK_JOINERS = { dash: 'comma' };
-const PARTING = ['edge', 'and', 'plus', 'with', 'one', 'number'];
+const PARTING = ['edge', 'and', 'plus', 'with', 'on', 'one', 'number'];
 
 /** What an aside does between the foods around it; null if nothing. */
 const joinerOf = (is) => {
@@ -66,7 +66,8 @@ const asidesAt = ({ tokens, lang, isProse }, from, amounts) => {
   const to = endOfWord(tokens, from);
   const own = listed.filter((aside) => aside.to >= to);
   // A word with no others around it may be a food that we do not know.
-  const isAlone = isParted(tokens, from - 1) && isParted(tokens, to);
+  const isAlone =
+    isParted(tokens, from - 1) && isParted(tokens, to) && !['one', 'number'].includes(tokens[to]?.wordClass);
   if (isAlone || own.some((aside) => aside.to === to && !aside.listing.isForeign)) return own;
   const basis = token.isEveryday
     ? 'everyday'
@@ -74,11 +75,13 @@ const asidesAt = ({ tokens, lang, isProse }, from, amounts) => {
   return basis ? [...own, { from, to, basis, joiner: 'chatter' }] : own;
 };
 
-const unknownsAt = ({ tokens }, from) => {
+/** An unknown never takes in a word that names a food by itself. */
+const unknownsAt = ({ tokens }, from, isNamed) => {
   const found = [];
   if (tokens[from].type === 'mark' || tokens[from].type === 'emoji') return found;
   for (let to = endOfWord(tokens, from); found.length < LONGEST_UNKNOWN; to = endOfWord(tokens, to)) {
     found.push({ from, to });
+    if (isNamed[to]) break;
     if (tokens[from].wordClass === 'chatter') break;
     if (!['unknown', 'indexed', 'everyday', 'of', 'descriptor'].includes(tokens[to]?.wordClass)) break;
   }
@@ -105,6 +108,14 @@ const loneNames = (cores, { tokens, lang }) => {
   return new Set(cores.filter((core) => isLone(core) && isMeant(core)).map(({ from, to }) => `${from} ${to}`));
 };
 
+const isOwnWord = ({ core, modifiers, from, to }, { tokens, lang }) =>
+  core &&
+  modifiers.length === 0 &&
+  isExact(core) &&
+  core.match.entry.lang === lang &&
+  !tokens[from].isEveryday &&
+  tokens[to]?.glue !== 'compound';
+
 const withFeatures = (kind, from, found, featuresOf, context) =>
   found.map((span) => {
     span.kind = kind;
@@ -113,7 +124,7 @@ const withFeatures = (kind, from, found, featuresOf, context) =>
     return span;
   });
 
-const otherSpansAt = (context, from, lone) => {
+const otherSpansAt = (context, from, lone, isNamed) => {
   const amounts = amountsAt(context.tokens, from);
   const { wordClass } = context.tokens[from];
   const asides = asidesAt(context, from, amounts).filter(({ to }) => !lone.has(`${from} ${to}`));
@@ -122,7 +133,13 @@ const otherSpansAt = (context, from, lone) => {
     (ALWAYS_ASIDE.includes(wordClass) && asides.length > 0) || (COUNTING.includes(wordClass) && amounts.length > 0);
   return withFeatures('aside', from, asides, asideFeatures, context).concat(
     withFeatures('amount', from, amounts, amountFeatures, context),
-    withFeatures('unknown', from, isGrammar ? [] : unknownsAt(context, from), unknownFeatures, context),
+    withFeatures(
+      'unknown',
+      from,
+      isGrammar || isNamed[from] ? [] : unknownsAt(context, from, isNamed),
+      unknownFeatures,
+      context,
+    ),
   );
 };
 
@@ -139,6 +156,7 @@ export const latticeOf = (context) => {
   });
   emojiSpans(context, cores).forEach((span) => foodsFrom[span.from].push(span));
   const lone = loneNames(cores, context);
+  const isNamed = foodsFrom.map((spans) => spans.some((span) => isOwnWord(span, context)));
   const known = [];
-  return (from) => (known[from] ??= foodsFrom[from].concat(otherSpansAt(context, from, lone)));
+  return (from) => (known[from] ??= foodsFrom[from].concat(otherSpansAt(context, from, lone, isNamed)));
 };

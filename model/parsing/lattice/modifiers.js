@@ -1,9 +1,11 @@
 // The words beside a core that may belong to it: "fresh", "Tesco", "vegan" or "mango" before, "à la plancha" after.
 // A modifier is {from, to, kind, text}, with the `food` that it names or the `diet` that it asks for.
 import { BRAND } from '../../foods/match/index/layout.js';
+import { PLAIN_SLIP_COST } from '../../foods/match/words/spelling.js';
 import { classOfListing, textOf } from '../text/readText.js';
 
 const MOST_LINK_WORDS = 2;
+const NO_CORE = {};
 export const DESCRIBING = ['descriptor', 'alteration', 'diet', 'whole', 'part', 'percent'];
 const LISTED = [...DESCRIBING, 'shop', 'praise', 'unit', 'size', 'slot', 'nutrient'];
 const UNLISTED = ['indexed', 'unknown', 'everyday', 'percent', 'number', 'without'];
@@ -24,23 +26,18 @@ const modifiersAt = (tokens, from, cores, isInName) => {
   const found = [];
   const add = (to, kind, diet, core) => {
     const text = to === from + 1 ? token.text : textOf(tokens, from, to);
-    found.push({
-      from,
-      to,
-      kind,
-      text,
-      diet,
-      food: core?.food,
-      isBrand: core?.match.entry.lang === BRAND,
-      isMisspelt: core?.match.typos > 0,
-    });
+    const { food, match } = core ?? NO_CORE;
+    const isPreparation =
+      kind !== 'diet' && to === from + 1 && Boolean(token.is.cooked || token.is.uncooked || token.is.alteration);
+    const [isBrand, isFarSlip] = [match?.entry.lang === BRAND, match?.typos > PLAIN_SLIP_COST];
+    found.push({ from, to, kind, text, diet, food, isBrand, isFarSlip, isPreparation });
   };
   cores.forEach((core) => (core.to > from + 1 || token.wordClass !== 'unit') && add(core.to, 'food', undefined, core));
   for (const { to, is, isForeign } of token.listings) {
     const kind = is.diet ? 'diet' : classOfListing(is);
     if (LISTED.includes(kind) && !(isForeign && cores.length > 0)) add(to, kind, is.diet);
   }
-  const isCovered = isInName || found.some(({ to, isMisspelt }) => to === from + 1 && !isMisspelt);
+  const isCovered = isInName || found.some(({ to, isFarSlip }) => to === from + 1 && !isFarSlip);
   const kind = token.wordClass === 'chatter' && token.isIndexed ? 'everyday' : token.wordClass;
   if (!isCovered && !token.isLink && UNLISTED.includes(kind))
     add(from + 1, kind, kind === 'percent' && token.text === '0' ? 'zero' : undefined);

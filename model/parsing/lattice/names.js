@@ -18,7 +18,8 @@ const SKIPPABLE = [...DESCRIBING, 'indexed', 'unknown', 'shop', 'praise', 'size'
 const GRAMMAR = ['of', 'the', 'one', 'and', 'with', 'on', 'or', 'unit', 'size', 'times'];
 const EDGE = { wordClass: 'edge' };
 const OPEN_ENDS = ['without', 'with'];
-const JOINING = ['and', 'plus', 'with'];
+const JOINING = ['and', 'plus', 'with', 'madeOf'];
+const LINKING = ['of', 'with', 'madeOf'];
 /** A rival whose match is this much weaker than the best of its stretch is none. */
 const RIVAL_SCORE_GAP = 0.09;
 
@@ -72,7 +73,7 @@ const skippedIn = ({ from, to, used }, tokens) => {
   for (let place = from + 1; place < to - 1; place++) {
     const { isLink, type, wordClass } = tokens[place];
     const isUsed = used.some((word) => word.from <= place && place < word.to);
-    if (!isUsed && !isLink && type !== 'mark' && wordClass !== 'of') skipped.push(place);
+    if (!isUsed && !isLink && type !== 'mark' && !LINKING.includes(wordClass)) skipped.push(place);
   }
   return skipped;
 };
@@ -94,7 +95,8 @@ const joinsAsNamed = ({ from, to, used }, tokens, entry, index) => {
   const holds = (wordClass) => tokens.slice(from + 1, to - 1).some((token) => token.wordClass === wordClass);
   // A link says which word heads the name: "brocolis à la crème" is no "crème de brocolis", nor "jam on a biscuit" a biscuit.
   const opensAlike = () => index.formIds(tokens[from].text).includes(entry.wordIds[0]) || !tokens[from].isIndexed;
-  if (used.length > 1 && (holds('on') || (LANGUAGE_FILES[entry.lang]?.headFirst && holds('of'))) && !opensAlike()) return false;
+  if (used.length > 1 && (holds('on') || (LANGUAGE_FILES[entry.lang]?.headFirst && holds('of'))) && !opensAlike())
+    return false;
   if (OPEN_ENDS.includes(tokens[to - 1].wordClass) && (tokens[to]?.type ?? 'mark') !== 'mark') return false;
   if (!holds('and') && !holds('plus')) return true;
   const { name, food } = index.named(entry);
@@ -112,7 +114,9 @@ const canSpanIn = (tokens, index) => (mention, entry) => {
   // Only a name that is typed with nothing else between its words reaches over "and" or "with".
   const isJoined = () => tokens.slice(mention.from, mention.to).some(({ wordClass }) => JOINING.includes(wordClass));
   const canSkip = (place) =>
-    SKIPPABLE.includes(tokens[place].wordClass) && !tokens[place].is.without && (DESCRIBING.includes(tokens[place].wordClass) || !isJoined());
+    SKIPPABLE.includes(tokens[place].wordClass) &&
+    !tokens[place].is.without &&
+    (DESCRIBING.includes(tokens[place].wordClass) || !isJoined());
   return (
     skipped.length <= MOST_SKIPPED &&
     skipped.every(canSkip) &&
@@ -211,7 +215,8 @@ const isInShopName = (core, tokens) =>
 const isFarFetched = (core, wholes) => {
   if (core.isWhole || core.match.extraWords !== null || core.used.length < 2) return false;
   const named = wholes.filter((whole) => whole.food && isExact(whole) && isInside(whole, core));
-  return named.length > 0 && !named.some(({ food }) => food.sort === core.food.sort);
+  const isOutdone = named.some(({ from, to }) => to - from > 1);
+  return isOutdone || (named.length > 0 && !named.some(({ food }) => food.sort === core.food.sort));
 };
 
 /**
@@ -219,7 +224,9 @@ const isFarFetched = (core, wholes) => {
  * one (`isFree`). Inside a name that stands alone it `isHidden`: no span, but still a food that the name mentions.
  */
 export const coresOf = (context) => {
-  const wholes = wholeNames(context, typedWords(context.tokens, context.foods.indexes)).filter((whole) => !isGrammarWord(whole, context));
+  const wholes = wholeNames(context, typedWords(context.tokens, context.foods.indexes)).filter(
+    (whole) => !isGrammarWord(whole, context),
+  );
   const over = exactNamesOver(wholes, context);
   const isInExact = (stretch) => over[stretch.from].some((name) => isInside(stretch, name));
   const cutsExact = ({ from, to }) =>
@@ -229,7 +236,10 @@ export const coresOf = (context) => {
   wholes.forEach((whole) => (isFoodWord[whole.from] ||= whole.to === whole.from + 1 && isExact(whole)));
   const kept = wholes.filter((whole) => isExact(whole) || !isInExact(whole));
   return ranked(kept.concat(partialNames(context, wholes, isInExact)))
-    .filter((core) => (core.rank === 0 || !isInExact(core)) && !isInShopName(core, context.tokens) && !isFarFetched(core, wholes))
+    .filter(
+      (core) =>
+        (core.rank === 0 || !isInExact(core)) && !isInShopName(core, context.tokens) && !isFarFetched(core, wholes),
+    )
     .map((core) => {
       core.foodsInside = isFoodWord.slice(core.from, core.to).filter(Boolean).length;
       core.isHidden = over[core.from].some((name) => name.standsAlone && isInside(core, name));

@@ -91,7 +91,7 @@ const pairFeatures = ({ modifier, side, link, how }, outcome, span, place, conte
     `pairHeadWord:${span.core.used[0].text}:${span.core.used.length}:${side}`,
     `pairModifier:${food.sort}:${toward}:${isSame}`,
     `pairPlural:${isPluralWord(text, context)}:${place}:${context.order}`,
-    `pairNamed:${modifier.isMisspelt}:${modifier.isBrand}:${isSame}:${side}`,
+    `pairNamed:${modifier.isFarSlip}:${modifier.isBrand}:${isSame}:${side}`,
     `pairMeat:${hasTrait(food, 'meat')}:${hasTrait(outcome, 'meat')}:${isSame}`,
   ];
   if (!isSame)

@@ -30,17 +30,29 @@ const findVarieties = (head, modifier, { catalogue, indexes: [index] }) => {
     .slice(0, MOST_VARIETIES);
 };
 
+const findPrepared = (head, word, { indexes: [index] }) =>
+  namesJoining(index, namesIn(head, 'en').slice(0, NAMES_TRIED), [word])
+    .map(({ entry }) => ({ food: index.named(entry).food, how: 'prepared' }))
+    .filter(({ food }) => food.id !== head.id)
+    .slice(0, 1);
+
 const memos = new WeakMap();
 
-/** `[{ food, how }]`, nearest first. */
-export const varietiesOf = (head, modifier, foods) => {
-  const { catalogue } = foods;
-  if (!catalogue.byId(head.id) || !catalogue.byId(modifier.id)) return [];
-  if (!memos.has(catalogue)) {
+/** Only the catalogue's foods have varieties. */
+const remembered = (head, key, { catalogue }, find) => {
+  if (!memos.has(catalogue))
     memos.set(
       catalogue,
-      remembering((ids) => findVarieties(...ids.split(' ').map(catalogue.byId), foods)),
+      remembering(() => ({})),
     );
-  }
-  return memos.get(catalogue)(`${head.id} ${modifier.id}`);
+  return catalogue.byId(head.id) ? (memos.get(catalogue)(`${head.id} ${key}`).found ??= find()) : [];
 };
+
+/** `[{ food, how }]`, nearest first. */
+export const varietiesOf = (head, modifier, foods) =>
+  foods.catalogue.byId(modifier.id)
+    ? remembered(head, modifier.id, foods, () => findVarieties(head, modifier, foods))
+    : [];
+
+/** The same for a word such as "tinned", where the head was typed by a name that the word does not go with. */
+export const preparedAs = (head, word, foods) => remembered(head, word, foods, () => findPrepared(head, word, foods));

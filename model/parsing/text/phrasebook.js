@@ -88,7 +88,8 @@ export const listingsAt = (tokens, from, lang) => {
     }
     const between = tokens[place];
     // The dot of "fl. oz" and the sign of "M&S"
-    if (between?.type === 'mark' ? between.text === 'dot' : between?.text === '&' && !node.byLanguage?.[lang]) place += 1;
+    if (between?.type === 'mark' ? between.text === 'dot' : between?.text === '&' && !node.byLanguage?.[lang])
+      place += 1;
   }
   return found;
 };

@@ -1,7 +1,7 @@
 // Cuts run-together words into tokens of their own. The lattice still offers the whole word, so a cut is only a guess.
 import { looseSplits, splitCompound } from '../../foods/match/words/compounds.js';
 import { isLinkingWord } from '../../foods/match/words/grammar.js';
-import { corrections } from '../../foods/match/words/spelling.js';
+import { corrections, PLAIN_SLIP_COST } from '../../foods/match/words/spelling.js';
 import { foodCountWith } from '../../foods/match/words/terms.js';
 import { words } from '../../foods/text.js';
 import { LANGUAGE_FILES } from '../languages/index.js';
@@ -10,7 +10,6 @@ import { isListed } from './phrasebook.js';
 const HUMP = /([a-z\u00df-\u00ff])([A-Z\u00c0-\u00de])|([A-Z])([A-Z][a-z]{2})/g;
 const SHORTEST_COMPOUND = 5;
 const SHORTEST_TELLING_PART = 4;
-const PLAIN_SLIP_COST = 0.9;
 
 export const isIndexed = (text, indexes) => indexes.some((index) => index.formIds(text).length > 0);
 
@@ -25,7 +24,9 @@ const partsOf = (text, indexes, lang) => {
   // Short or unknown parts turn up by chance in any long word. Only Dutch and English make such words freely.
   if (LANGUAGE_FILES[lang]?.headFirst || corrections(indexes[0], text)[0]?.cost <= PLAIN_SLIP_COST) return null;
   // The last part of a compound says what it is.
-  return parts?.filter((part) => !isLong(part)).length <= 1 || lang === 'nl' && parts?.length === 2 ? parts : looseSplits(text, foodCount).at(-1);
+  return parts?.filter((part) => !isLong(part)).length <= 1 || (lang === 'nl' && parts?.length === 2)
+    ? parts
+    : looseSplits(text, foodCount).at(-1);
 };
 
 /** Each part but the first has `glue`, which says how it was found: 'hump' in "SpagBol", or else 'compound'. */
@@ -50,5 +51,7 @@ export const withWordsCut = (tokens, text, { indexes, lang, isKnown }) => {
     const typed = text.slice(start, end);
     return typed.search(HUMP) < 0 ? null : words(typed.replace(HUMP, '$1$3 $2$4'));
   };
-  return tokens.flatMap(cutting('hump', humpsIn)).flatMap(cutting('compound', (token) => partsOf(token.text, indexes, lang)));
+  return tokens
+    .flatMap(cutting('hump', humpsIn))
+    .flatMap(cutting('compound', (token) => partsOf(token.text, indexes, lang)));
 };

@@ -1,6 +1,7 @@
 // Items to rows: {item, food, quantity, unit, grams, amountAssumed, covers}. A row `covers` its own item and those that
 // it holds already. A dish that is split has rows as its `parts`.
 import { hasTrait, isOfSort, relationOf } from '../../foods/facts.js';
+import { BRAND } from '../../foods/match/index/layout.js';
 import { isLiquid } from '../../foods/portions.js';
 import { hasQuantity, isBareArticle } from '../lattice/amounts.js';
 import { additionOf, pouredOn, timesFor } from './additions.js';
@@ -8,6 +9,9 @@ import { assume, portionOf, weigh } from './grams.js';
 
 /** Listed contents make the whole dish when they come to this share of its usual weight. */
 const WHOLE_SHARE = 0.6;
+
+/** Any food of these groups can stand in for a base of that group. */
+const SHARED_BASES = ['bread', 'vegetables'];
 
 const isWeighed = ({ amount }) => hasQuantity(amount) && !isBareArticle(amount);
 
@@ -56,7 +60,7 @@ const namedContents = ({ span }, { cores }) => {
       to <= span.to &&
       isWhole &&
       rank === 0 &&
-      !match.typos &&
+      match.entry.lang !== BRAND &&
       food.group !== 'dishes' &&
       food.sort !== span.food.sort &&
       food.sort !== 'salad',
@@ -77,7 +81,11 @@ const partsOf = (dish, context) => {
     food.base &&
     item.span.modifiers.some(
       ({ modifier, how }) =>
-        how === 'same' && modifier.food && isFilling(modifier) && !relationOf(food, modifier.food, catalogue),
+        how === 'same' &&
+        modifier.food &&
+        !modifier.isBrand &&
+        isFilling(modifier) &&
+        !relationOf(food, modifier.food, catalogue),
     );
   if (
     !hasTrait(food, 'parts') ||
@@ -87,19 +95,28 @@ const partsOf = (dish, context) => {
   )
     return null;
   const named = contentRows(namedContents(item, context), dish, context).filter(
-    (row) => !rows.some((other) => other.food.id === row.food.id || (other.food.sort === row.food.sort && row.food.group !== 'vegetables')),
+    (row) =>
+      !rows.some(
+        (other) =>
+          other.food.id === row.food.id || (other.food.sort === row.food.sort && row.food.group !== 'vegetables'),
+      ),
   );
   const base = food.base && context.foods.byId(food.base.foodId);
-  const lacksBase =
-    base &&
-    ![...rows, ...named].some((row) =>
-      ['bread', 'vegetables'].includes(base.group) ? row.food.group === base.group : row.food.sort === base.sort,
-    );
-  const bases = lacksBase ? [impliedRow(base, food.base.grams * timesFor(dish))] : [];
+  const isBase = (row) =>
+    base && (SHARED_BASES.includes(base.group) ? row.food.group === base.group : row.food.sort === base.sort);
+  const baseGrams = base && food.base.grams * timesFor(dish);
+  const bases = base && ![...rows, ...named].some(isBase) ? [impliedRow(base, baseGrams)] : [];
+  // Bread that is named with no amount is as much as the dish cannot lack.
+  const asBase = (row) =>
+    isBase(row) && base.group !== 'vegetables' && row.amountAssumed
+      ? { ...row, ...portionOf(row.food, baseGrams, 'g') }
+      : row;
   const grams = [...bases, ...rows].reduce((sum, row) => sum + row.grams, 0);
   const couldBeWhole =
     grams >= WHOLE_SHARE * dish.grams || namesFilling || rows.filter(isFilling).length + named.length > 1;
-  return couldBeWhole && bases.length + named.length + rows.length > 1 ? [...bases, ...named, ...rows] : null;
+  return couldBeWhole && bases.length + named.length + rows.length > 1
+    ? [...bases, ...named, ...rows].map(asBase)
+    : null;
 };
 
 const isDish = (food) => food?.group === 'dishes' || Boolean(food?.ingredients) || hasTrait(food, 'parts');

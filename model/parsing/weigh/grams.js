@@ -20,6 +20,7 @@ const CRUMB_SHARE = 0.22;
 /** Nobody says "an eighth" of a slice. */
 const LARGEST_SHARE_OF_WHOLE = 0.3;
 const MOST_PORTIONS_COUNTED = 4;
+const COUNTED_IN_PORTIONS = ['snacks', 'starches'];
 const FEWEST_GRAMS_TYPED_BARE = 15;
 const MOST_UNWEIGHED = 1e6;
 
@@ -54,7 +55,7 @@ const countedUnit = (span, count, context) => {
   if (listedGrams(food, unit) >= CRUMB_SHARE * usual.grams) return unit;
   if (isOfSort(food, 'counted', catalogue)) return count > 1 || !isPlural(span, context) ? unit : usual.unit;
   // "2 fries" are two portions, and "20 fries" twenty chips.
-  return count > MOST_PORTIONS_COUNTED ? unit : usual.unit;
+  return count > (COUNTED_IN_PORTIONS.includes(food.group) ? MOST_PORTIONS_COUNTED : 1) ? unit : usual.unit;
 };
 
 const weighMeasure = (span, { count, isArticle, unit, measure, isEach }, context) => {
@@ -82,7 +83,14 @@ const isSizedUnit = (food, unit) =>
     : unit === 'piece' || unit === defaultPortion(food)?.unit || (unit === 'packet' && food?.group === 'snacks');
 
 const weighSized = (food, count, unit, size, isUnitStated) => {
-  const isSized = isUnitStated ? isSizedUnit(food, unit) && unit !== 'bottle' : unit !== 'whole';
+  // A large piece of pizza is no large pizza.
+  const isPartOfWhole =
+    has(food, 'whole') &&
+    (unit === 'piece' || unit === 'slice') &&
+    listedGrams(food, size) > 2 * gramsPerUnit(food, unit);
+  const isSized = isUnitStated
+    ? isSizedUnit(food, unit) && unit !== 'bottle' && !isPartOfWhole
+    : unit !== 'whole' || has(food, size);
   if (isSized && has(food, size)) return portionOf(food, count, size);
   if (isSized && !isUnitStated && size !== 'medium') return portionOf(food, count, size);
   const each = gramsPerUnit(food, unit);

@@ -4,6 +4,9 @@ import { isNeighbourSlip } from './keyboard.js';
 import { letterSet } from '../index/layout.js';
 import { skeletonOf, soundCode, soundOf } from './sounds.js';
 
+/** A slip of this cost or less is nearly always what it looks like. */
+export const PLAIN_SLIP_COST = 0.9;
+
 const SHORTEST_WORD = 3;
 const LONGEST_WORD = 30;
 const SHORTEST_UNFINISHED_WORD = 5;
