@@ -2,7 +2,7 @@
 // Dutch, Spanish and French names, portions, ingredients, the id of the source row where that is not the food's own,
 // facts, portions by region, local names, ...PLAIN_FIELDS]. It ships as its JSON in plain ASCII, which a phone loads
 // without work and stores in one byte a letter.
-import { withPortionsFirst } from './portions.js';
+import { reweighed, withPortionsFirst } from './portions.js';
 import { wordsKey } from './text.js';
 
 const PLAIN_FIELDS = [
@@ -114,7 +114,9 @@ const unpackFood = (row, medianSodiumMg, region) => {
   food.estimatedSodiumMg100 = food.sodiumMg100 === null ? (medianSodiumMg[food.group] ?? null) : null;
   food.source = sourceOfId(rowId ?? id);
   const regional = region && split(byRegion, '|').find((text) => text.startsWith(region));
-  food.portions = unpackPortions(regional ? regional.slice(region.length) : portions);
+  food.portions = regional
+    ? reweighed(unpackPortions(portions), unpackPortions(regional.slice(region.length)))
+    : unpackPortions(portions);
   food.hasRegionalPortions = Boolean(regional);
   food.ingredients = ingredients && unpackPairs(ingredients, 'foodId', 'share');
   return Object.assign(food, unpackFacts(facts));
@@ -153,5 +155,18 @@ export const openCatalogue = ({ version, medianSodiumMg, sorts, retired, emoji, 
   };
 
   const all = () => rows.map((_, position) => at(position));
-  return { version, region, sorts, emoji, size: rows.length, at, positionOf, byId, localName, cookedFrom, all };
+  return {
+    version,
+    region,
+    sorts,
+    retired,
+    emoji,
+    size: rows.length,
+    at,
+    positionOf,
+    byId,
+    localName,
+    cookedFrom,
+    all,
+  };
 };

@@ -3,8 +3,8 @@
 /** A food that has a diet as its trait is of that diet, and its `twins` name the like food of each diet. */
 export const DIETS = ['meatless', 'sugarless', 'alcoholFree', 'lowFat', 'decaf', 'glutenFree', 'wholegrain'];
 
-/** Beside the diets, `sliced` is what the food's name means by the slice or on bread. */
-export const TWIN_KINDS = [...DIETS, 'sliced'];
+/** Beside the diets: what the food's name means by the slice or on bread, and as a flavour of another food. */
+export const TWIN_KINDS = [...DIETS, 'sliced', 'flavour'];
 
 export const FOOD_TRAITS = ['flavour', 'meat', 'parts', ...DIETS];
 

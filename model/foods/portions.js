@@ -1,4 +1,4 @@
-import { GRAMS_PER_WEIGHT_UNIT, ML_PER_VOLUME_UNIT } from './units.js';
+import { GRAMS_PER_WEIGHT_UNIT, ML_PER_VOLUME_UNIT, SIZE_UNITS } from './units.js';
 
 export const MAX_ITEM_GRAMS = 20000;
 
@@ -74,9 +74,19 @@ export const plausibleRange = (food) => {
   return [usual * OWN_RANGE.leastShare, Math.max(usual * OWN_RANGE.mostTimes, OWN_RANGE.mostGrams)];
 };
 
+/** Weights change in place and new units go last, so that a food's default unit is the same everywhere. */
+export const reweighed = (portions, changes) => [
+  ...portions.map((portion) => changes.find(({ unit }) => unit === portion.unit) ?? portion),
+  ...changes.filter(({ unit }) => !portions.some((portion) => portion.unit === unit)),
+];
+
 /** A product's own portions come before those of its generic food, and widen what is plausible. */
 export const withPortionsFirst = (food, portions) => {
-  const others = food.portions.filter(({ unit }) => !portions.some((portion) => portion.unit === unit));
+  const isOwn = (unit) => portions.some((portion) => portion.unit === unit);
+  // The generic food's sizes are not the product's, and neither is its piece of a bar.
+  const isMisleading = (unit) =>
+    portions.length > 0 && (SIZE_UNITS.includes(unit) || (unit === 'piece' && isOwn('bar')));
+  const others = food.portions.filter(({ unit }) => !isOwn(unit) && !(isMisleading(unit) && !isLiquid(food)));
   const weights = [...food.range, ...portions.map(({ grams }) => grams)];
   return { ...food, portions: [...portions, ...others], range: [Math.min(...weights), Math.max(...weights)] };
 };

@@ -80,7 +80,7 @@ const phraseOf = (anyRow, reading) => {
     isTyped: Boolean(item),
     isLocal: Boolean(item?.span.core?.match.entry.regions & context.foods.indexes[0].region),
     nutrients: item?.amount?.nutrients ?? {},
-    linkUnsure: Boolean(item && food) && parts.length === 0 && doubtOf(item).isUnsure,
+    linkUnsure: Boolean(item && food) && parts.length === 0 && row.covers.some((one) => doubtOf(one).isUnsure),
     amountUnsure: isImplausible(row, context),
   };
 };
@@ -92,3 +92,6 @@ export const parseMeal = (text, options) => {
   const { items, context, slot, dayOffset } = reading;
   return { phrases: withPlatesShared(rowsOf(items, context)).map((row) => phraseOf(row, reading)), slot, dayOffset };
 };
+
+/** The phrases that are summed: a split dish gives its parts. */
+export const leafPhrases = (phrases) => phrases.flatMap((phrase) => (phrase.parts.length > 0 ? phrase.parts : phrase));

@@ -52,9 +52,9 @@ test('acceptance 5: a sandwich splits into bread and cheese, each editable', asy
 });
 
 test('acceptance 6: a food with no sodium value shows salt with ≈', async ({ page }) => {
-  await logMeal(page, '100 g doner kebab');
+  await logMeal(page, '100 g sherbet sweets');
   await expect(text(page, /^salt ≈ [\d.]+ g$/)).toBeVisible();
-  await tap(page, /^Doner kebab, .*Not rated/);
+  await tap(page, /^Sherbet sweets, .*Not rated/);
   await expect(text(page, 'No value for salt')).toBeVisible();
 });
 

@@ -81,8 +81,8 @@ test('acceptance 5: a sandwich splits into two parts that are edited on their ow
 
 test('acceptance 6: a food with no sodium value shows salt with ≈ and is not rated', async () => {
   await launchApp();
-  await logMeal('100 g doner kebab');
-  expect(button(/^Doner kebab, .*Not rated, salt ≈ [\d.]+ g$/)).toBeOnTheScreen();
+  await logMeal('100 g sherbet sweets');
+  expect(button(/^Sherbet sweets, .*Not rated, salt ≈ [\d.]+ g$/)).toBeOnTheScreen();
   expect(screen.getByText(/Salt\s≈\s[\d.]+\sg/)).toBeOnTheScreen();
 });
 

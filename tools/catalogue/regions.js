@@ -1,4 +1,5 @@
 // curation/regions.psv: what words mean, and what portions weigh, in one country and not in another.
+import { listedGrams, reweighed } from '../../model/foods/portions.js';
 import { REGIONS } from '../../model/foods/regions.js';
 import { SIZE_UNITS } from '../../model/foods/units.js';
 import { readCurationFile, splitList, splitWeights } from './curationFiles.js';
@@ -27,23 +28,18 @@ export const readRegions = ({ folder, report, idOf }, sorts) =>
     return { ...row, covers: ({ id, sort }) => [ANY_FOOD, id, sort].some((target) => targets.includes(target)) };
   });
 
-/** Weights change in place and new units go last, so that a food's default unit is the same everywhere. */
-const reweighed = (portions, changes) => [
-  ...portions.map((portion) => changes.find(({ unit }) => unit === portion.unit) ?? portion),
-  ...changes.filter(({ unit }) => !portions.some((portion) => portion.unit === unit)),
-];
-
 const changesOf = (row, food, tableRow) =>
   row.portions === SURVEY
     ? surveyPortions(food, tableRow)
     : splitWeights(row.portions).map(({ name, grams }) => ({ unit: name, grams }));
 
-/** The food's portions in each region where they differ, and its `range` widened to hold them. A later row wins. */
+/** The portions that differ in each region, and its `range` widened to hold them. A later row wins. */
 export const portionsByRegion = (food, tableRow, rows) => {
   const inRegion = (region) =>
     rows
       .filter((row) => row.covers?.(food) && row.regions.includes(region))
       .reduce((portions, row) => reweighed(portions, changesOf(row, food, tableRow)), food.portions);
+  const isChanged = ({ unit, grams }) => listedGrams(food, unit) !== grams;
   const differing = REGIONS.map((region) => [region, inRegion(region)]).filter(
     ([, portions]) => JSON.stringify(portions) !== JSON.stringify(food.portions),
   );
@@ -51,7 +47,7 @@ export const portionsByRegion = (food, tableRow, rows) => {
     portions.filter(({ unit }, place) => place === 0 || SIZE_UNITS.includes(unit)).map(({ grams }) => grams),
   );
   return {
-    portionsByRegion: Object.fromEntries(differing),
+    portionsByRegion: Object.fromEntries(differing.map(([region, portions]) => [region, portions.filter(isChanged)])),
     range: [Math.min(food.range[0], ...eatenAtOnce), Math.max(food.range[1], ...eatenAtOnce)],
   };
 };

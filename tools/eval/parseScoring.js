@@ -1,15 +1,12 @@
 // What the parser's scorers share.
 import { bundledFoods } from '../../model/foods/bundled.js';
-import { parseMeal } from '../../model/parsing/parseMeal.js';
+import { leafPhrases, parseMeal } from '../../model/parsing/parseMeal.js';
 import { outcomeLines, shareLine, shareLinesBy } from './searchScoring.js';
 
 const CARB_TOLERANCE_G = 7.5;
 
-/** The phrases that are summed: a split dish gives its parts. */
 export const phrasesOf = (text, lang = 'en', region = null) =>
-  parseMeal(text, { foods: bundledFoods(region), lang }).phrases.flatMap((phrase) =>
-    phrase.parts.length > 0 ? phrase.parts : phrase,
-  );
+  leafPhrases(parseMeal(text, { foods: bundledFoods(region), lang }).phrases);
 
 export const nutrientOf = ({ food, grams }, field) => ((food?.[field] ?? 0) * (grams ?? 0)) / 100;
 

@@ -3,7 +3,7 @@ import { bundledFoods } from '../../model/foods/bundled.js';
 import { LANGUAGES } from '../../model/foods/names.js';
 import { words } from '../../model/foods/text.js';
 import { LANGUAGE_FILES } from '../../model/parsing/languages/index.js';
-import { everydayIn, prepare } from '../../model/parsing/reading.js';
+import { prepare } from '../../model/parsing/reading.js';
 import { isListed } from '../../model/parsing/text/phrasebook.js';
 import { tokenize } from '../../model/parsing/text/tokens.js';
 import { costsOf } from './costs.js';
@@ -42,10 +42,8 @@ export const everydayLists = (entries) =>
   Object.fromEntries(LANGUAGES.map((lang) => [lang, everydayWords(lang, entries).join(' ')]));
 
 /** Each entry with its lattice and its costs. */
-export const examplesOf = (entries, lists) => {
-  const everyday = everydayIn(lists);
-  return entries.map((entry) => {
+export const examplesOf = (entries, everyday) =>
+  entries.map((entry) => {
     const prepared = prepare(entry.text, { foods: entry.foods, lang: entry.lang }, everyday);
     return { ...prepared, entry, costs: costsOf(entry, prepared.context.tokens) };
   });
-};

@@ -1,6 +1,7 @@
 // npm run train: learns the parser's weights from the corpus, and writes assets/parser/weights.json.
 import { writeFileSync } from 'node:fs';
 import { packWeights } from '../../model/parsing/decode/weights.js';
+import { everydayIn } from '../../model/parsing/reading.js';
 import { readCorpus, readEntry } from './corpus.js';
 import { everydayLists, examplesOf } from './examples.js';
 import { generatedLines } from './generate.js';
@@ -13,7 +14,7 @@ const ASSET = new URL('../../assets/parser/weights.json', import.meta.url);
 const corpus = readCorpus();
 const everyday = everydayLists(corpus.learn);
 const [written, generated, keptAside] = [corpus.learn, generatedLines().map(readEntry), corpus.keptAside].map(
-  (entries) => examplesOf(entries, everyday),
+  (entries) => examplesOf(entries, everydayIn(everyday)),
 );
 console.log(`Learning from ${written.length} written and ${generated.length} generated entries...`);
 

@@ -4,14 +4,14 @@ import { eachStep, searchReadings } from '../../model/parsing/decode/beam.js';
 import { chanceFrom } from '../sample/chance.js';
 import { SET_WEIGHTS } from './setWeights.js';
 
-const ROUNDS = Number(process.env.ROUNDS ?? 4);
-const RATE = Number(process.env.RATE ?? 0.3);
-const DAMPING = Number(process.env.DAMP ?? 1);
+const ROUNDS = 4;
+const RATE = 0.3;
+const DAMPING = 1;
 /** How hard the labels pull in the search for the right reading, and how far ahead it should end up. */
 const PULL = 14;
-const MARGIN = Number(process.env.MARGIN ?? 1.5);
+const MARGIN = 1.5;
 const LEAST_LIKELIHOOD = 0.003;
-const LEAST_WEIGHT = Number(process.env.LEAST ?? 0.12);
+const LEAST_WEIGHT = 0.2;
 const SNAPSHOTS = 20;
 const SEED = 'order of entries';
 

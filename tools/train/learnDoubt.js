@@ -4,15 +4,15 @@ import { chanceFrom } from '../sample/chance.js';
 import { adaGrad, learnWeights, shuffled, tidied } from './learn.js';
 import { judge, summarise } from './measure.js';
 
-const FOLDS = Number(process.env.FOLDS ?? 3);
+const FOLDS = 2;
 const ROUNDS = 4;
 const RATE = 0.12;
 const LEAST_WEIGHT = 0.05;
 const SEED = 'order of links';
 /** A link that is only the nearest deserves some doubt, though it is right. */
-const DOUBT_OF_NEAREST = 0.4;
+const DOUBT_OF_NEAREST = 0.5;
 /** The corpus is harder than a diary, in which the same threshold marks fewer right entries. */
-const MOST_NEEDLESS_PERCENT = Number(process.env.NEEDLESS ?? 22);
+const MOST_NEEDLESS_PERCENT = 20;
 const NO_DOUBT = { doubt: {}, threshold: Infinity };
 
 const unseenLinks = (written, generated) =>
@@ -26,7 +26,7 @@ const unseenLinks = (written, generated) =>
 export const learnDoubt = (written, generated) => {
   const weights = {};
   const move = adaGrad(RATE);
-  const links = unseenLinks(written, generated);
+  const links = unseenLinks(written, generated).filter(({ keys }) => keys.length > 0);
   const chance = chanceFrom(SEED);
   for (let round = 0; round < ROUNDS; round++) {
     for (const { keys, isWrong, isNear } of shuffled(links, chance)) {
@@ -44,7 +44,7 @@ export const tuneThreshold = (keptAside, { weights, doubt }) => {
     summarise(
       outcomes.map(({ isRight, isUnlinked, links }) => ({
         isRight,
-        isMarked: isUnlinked || links.some(({ keys }) => sumOf(keys, doubt) > threshold),
+        isMarked: isUnlinked || links.some(({ keys }) => keys.length > 0 && sumOf(keys, doubt) > threshold),
       })),
     ).needless;
   let tenths = -40;

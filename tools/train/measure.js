@@ -8,8 +8,8 @@ export const judge = (example, model) => {
   const { costs } = example;
   const isWrong = (step) => costs.ofStep(step) >= LEAST_FAULT;
   const counted = steps.filter(({ role }) => ['item', 'added', 'leading'].includes(role));
-  const linked = counted.filter(({ span }) => span.food);
-  const isUnlinked = linked.length < counted.length || steps.some(({ role }) => role === 'lone');
+  const linked = steps.filter(({ span, role }) => span.food && role !== 'denied');
+  const isUnlinked = counted.some(({ span }) => !span.food) || steps.some(({ role }) => role === 'lone');
   return {
     steps,
     isRight: !steps.some(isWrong),

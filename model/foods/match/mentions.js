@@ -42,7 +42,15 @@ const memoOf = (index) => {
       termsOf: remembering((name) =>
         words(name).flatMap((text) => (isLinkingWord(text) ? [] : termOf(index, { text }))),
       ),
-      wordIdsOf: remembering((position) => new Set(index.entriesOf(position).flatMap((id) => index.entry(id).wordIds))),
+      wordIdsOf: remembering(
+        (position) =>
+          new Set(
+            index
+              .entriesOf(position)
+              .map(index.entry)
+              .flatMap(({ regions, wordIds }) => (regions ? [] : wordIds)),
+          ),
+      ),
     });
   }
   return memos.get(index.vocabulary);
@@ -117,7 +125,7 @@ export const foodsNamedInPart = (indexes, typed, lang) => {
   return results.best();
 };
 
-/** Whether any name of the food at this position, or its table's description, has the word. */
+/** Whether a generic name of the food at this position, or its table's description, has the word. */
 export const describesFood = (index, position, text) => {
   const ids = memoOf(index).wordIdsOf(position);
   return index.formIds(text).some((id) => ids.has(id));

@@ -4,6 +4,7 @@ import { BRAND, EXTRA_WORD_COST } from './index/layout.js';
 import { BANDS, foodMerit, MERIT, nameMerit, scoreIn, SPLIT_COST } from './scores.js';
 import { bestFit, FIT } from './words/terms.js';
 
+const LONGEST_CHANCE_START = 3;
 const MOST_TYPO_COST_OF_FOREIGN = 1;
 
 // "Sugar" is no good match for "sugar-free gum", unless the denial was typed too.
@@ -87,7 +88,12 @@ export const rankName = (index, entry, terms, { lang, respacing }) => {
   const isNative = entry.lang === lang || index.own || (entry.lang === BRAND && !isElsewhere);
   // Four languages hold so many words that a far-fetched correction nearly always fits one of the other three.
   if (!isNative && pairing.worst > FIT.typo + MOST_TYPO_COST_OF_FOREIGN) return null;
-  const band = bandOf(pairing, entry, terms, { isNative, isElsewhere, respacing });
+  const bandAsTyped = bandOf(pairing, entry, terms, { isNative, isElsewhere, respacing });
+  // The mere start of a product's name is no better a guess than a slip of a generic one.
+  const band =
+    entry.regions && bandAsTyped === BANDS.prefix && terms.length === 1 && terms[0].text.length <= LONGEST_CHANCE_START
+      ? BANDS.typo
+      : bandAsTyped;
   const language = band === BANDS.typo ? MERIT.languageOfTypo : MERIT.language;
   const merit =
     foodMerit(index, entry.position) +

@@ -1,9 +1,14 @@
 // A link is in doubt when a rival reading with clearly other nutrients scores nearly as well, or when it was made in a
 // way that often goes wrong. A second set of learned weights puts the two together.
-import { differClearly } from '../../foods/facts.js';
+import { differClearly, relationOf } from '../../foods/facts.js';
+import { BRAND } from '../../foods/match/index/layout.js';
+import { isExact } from '../lattice/names.js';
+import { isDescribedBy } from '../lattice/spanFeatures.js';
+import { textOf } from '../text/readText.js';
 import { eachStep } from './beam.js';
 
 const FARTHEST_RIVAL = 6;
+const PLAIN_NAME_MARGIN = 1.5;
 
 /** For each token, the steps over it that are near the best reading, as `{ step, behind }`. */
 const nearSteps = (graph, length) => {
@@ -28,9 +33,35 @@ const differenceOf = (chosen, rival) => {
   return differClearly(span.food, other.food) ? 'food' : 'near food';
 };
 
+/** Whether the foods that the span's words name are in the food that it became: no salami is in a ham baguette. */
+const lackFeatures = ({ from, to, food, core }, coresFrom, context) => {
+  const source = core?.match.entry.regions ? (core.match.entry.lang === BRAND ? 'brand' : 'local') : 'generic';
+  const keys = [`source:${source}:${food.group}`];
+  for (const inner of coresFrom.slice(from, to).flat()) {
+    if (inner.to > to || inner.to - inner.from === to - from || inner.food.id === food.id) continue;
+    const text = textOf(context.tokens, inner.from, inner.to);
+    if (isDescribedBy(food, { text }, context) || food.ingredients?.some(({ foodId }) => foodId === inner.food.id))
+      continue;
+    const relation = relationOf(food, inner.food, context.foods.catalogue);
+    keys.push(`lacks:${source}:${relation}`, `lacks:${inner.food.group}:${relation === 'kin'}`);
+  }
+  return keys;
+};
+
+/** A generic name, typed as it is, is doubted only for a close rival. */
+const isPlainName = ({ core, modifiers }, { lang }) =>
+  !core ||
+  (modifiers.length === 0 &&
+    core.isWhole &&
+    isExact(core) &&
+    core.match.entry.lang === lang &&
+    !core.match.entry.regions);
+
 /** For each food of the best reading, a Map from its step to `{ keys, rivals }`: doubt's features, and other foods. */
-export const doubtsOf = (graph, steps, { tokens }) => {
-  const near = nearSteps(graph, tokens.length);
+export const doubtsOf = (graph, steps, context) => {
+  const near = nearSteps(graph, context.tokens.length);
+  const coresFrom = context.tokens.map(() => []);
+  context.cores.forEach((core) => core.isWhole && core.rank === 0 && coresFrom[core.from].push(core));
   return new Map(
     steps
       .filter(({ span }) => span.kind === 'food')
@@ -53,12 +84,19 @@ export const doubtsOf = (graph, steps, { tokens }) => {
           ...Array.from({ length: Math.ceil(2 * (FARTHEST_RIVAL - least)) }, (_, closeness) => `margin:${closeness}`),
           ...[...margins].map(([kind, behind]) => `rival:${kind}:${Math.floor(behind / 2)}`),
           ...step.span.evidence.flatMap((features) => features.keys),
+          ...lackFeatures(step.span, coresFrom, context),
           `role:${step.role}:${step.previous.state.joiner}`,
         ];
         const rivals = others
           .map((other) => other.step.span.food)
           .filter((food) => food && food.id !== step.span.food.id);
-        return [step, { keys, rivals: [...new Set(rivals)] }];
+        return [
+          step,
+          {
+            keys: isPlainName(step.span, context) && least > PLAIN_NAME_MARGIN ? [] : keys,
+            rivals: [...new Set(rivals)],
+          },
+        ];
       }),
   );
 };

@@ -1,9 +1,10 @@
 // A reading is a path of steps, each of which gives one span a role. This says which roles a span may take after what
 // was read so far, and what must be remembered for the next.
-import { isOfSort, relationOf } from '../../foods/facts.js';
+import { isOfSort, relationOf, sortFacts } from '../../foods/facts.js';
 import { isLiquid, listedGrams } from '../../foods/portions.js';
 import { BANDS } from '../../foods/match/scores.js';
 import { canMerge, isBareArticle, mergeAmounts } from '../lattice/amounts.js';
+import { isDescribedBy } from '../lattice/spanFeatures.js';
 
 /** A food is eaten by itself, added to the one before, added to the next, said again, or left out. */
 export const FOOD_ROLES = ['item', 'added', 'leading', 'repeat', 'denied'];
@@ -18,7 +19,8 @@ export const AMOUNT_ROLES = ['next', 'previous', 'another', 'lone'];
 export const START = { last: null, host: null, joiner: 'stop', joinWord: '', article: '', waiting: null };
 
 const WEAK_TO_STRONG = 'none of chatter close comma plus and or nor like from colon open on with madeOf'.split(' ');
-const LIST_OPENERS = ['with', 'madeOf', 'on', 'of', 'open', 'colon', 'like', 'chatter'];
+const LIST_OPENERS = ['with', 'madeOf', 'open', 'colon', 'like', 'chatter'];
+const SEPARATING = ['comma', 'stop', 'and', 'plus', 'with', 'chatter'];
 const PARTING = ['plus', 'and', 'with', 'stop'];
 
 export const foodOf = (item) => item.span.like ?? item.span.food;
@@ -61,12 +63,26 @@ const mayBeDenied = ({ joiner, last, waiting }) =>
 const leadsOn = ({ to }, { tokens }) =>
   to < tokens.length && !['edge', 'with', 'madeOf'].includes(tokens[to].wordClass);
 
+/** "Coke Zero, a diet cola" is one drink, but "an apple, a pear" two fruits. */
+const namesSortOf = (food, { core }, context) =>
+  Boolean(core) &&
+  core.used.every(
+    ({ text }) =>
+      sortFacts(food, context.foods.catalogue).words.includes(text) || isDescribedBy(food, { text }, context),
+  );
+
 /** A food gets no row only if the one before can have it in it already. */
-const mayRepeat = (state, food, { foods: { catalogue } }) => {
+const mayRepeat = (state, span, context) => {
+  const { food } = span;
+  const { catalogue } = context.foods;
   const { joiner, waiting } = state;
   const host = foodOf(state.host);
   const relation = relationOf(host, food, catalogue);
-  if (relation === 'same' || relation === 'kin') return true;
+  if (relation === 'same') return true;
+  if (relation === 'kin')
+    return (
+      !SEPARATING.includes(joiner) || namesSortOf(host, span, context) || namesSortOf(food, state.host.span, context)
+    );
   // After "and" comes one more food, unless it goes on with a list of contents.
   if (joiner === 'stop' || (!isInList(state) && ['and', 'plus', 'comma'].includes(joiner))) return false;
   if (relation === 'ingredient') return true;
@@ -92,7 +108,7 @@ export const foodRoles = (state, span, context) => {
   if (leadsOn(span, context) && !span.isOnlyAdded) roles.push('leading');
   if (!host || last.role === 'leading') return roles;
   if (mayBeAdded(state, span.food, context)) roles.push('added');
-  if (host.span.food && (context.isProse || !standsApart(state)) && mayRepeat(state, span.food, context))
+  if (host.span.food && (context.isProse || !standsApart(state)) && mayRepeat(state, span, context))
     roles.push('repeat');
   return roles;
 };
@@ -110,11 +126,11 @@ export const ownerOf = ({ last, host, joiner }, amount) => {
   return passesOn && host && canMerge(host.amount, amount) ? host : last;
 };
 
-export const amountRoles = (state, { amount, to }, { tokens }) => {
+export const amountRoles = (state, { amount, to, endsInFood }, { tokens }) => {
   const { last, host, waiting, joiner } = state;
   if (waiting) return canMerge(waiting, amount) ? ['next'] : [];
   const isLed = last?.role === 'leading';
-  const roles = isBareArticle(amount) || isLed ? ['next'] : ['next', 'lone'];
+  const roles = isBareArticle(amount) || isLed || endsInFood ? ['next'] : ['next', 'lone'];
   if (last && !isBareArticle(amount) && (joiner === 'open' || canMerge(ownerOf(state, amount).amount, amount)))
     roles.push('previous');
   // "Two with cheese and one with ham"

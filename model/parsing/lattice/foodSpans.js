@@ -58,6 +58,7 @@ const withModifier = (span, modifier, side, link, context) =>
       to: Math.max(span.to, modifier.to),
       food,
       core: span.core,
+      isOnlyAdded: span.isOnlyAdded,
       modifiers: span.modifiers.concat(applied),
       evidence: span.evidence.concat({ keys: modifierFeatures(applied, food, span, context) }),
     };
@@ -80,7 +81,16 @@ const grown = (spans, side, table, context) => {
 const spansOf = (core, table, context) => {
   const { from, to, food } = core;
   let spans = [
-    { kind: 'food', from, to, food, core, modifiers: [], evidence: [{ keys: coreFeatures(core, context) }] },
+    {
+      kind: 'food',
+      from,
+      to,
+      food,
+      core,
+      modifiers: [],
+      isOnlyAdded: core.isFlavour,
+      evidence: [{ keys: coreFeatures(core, context) }],
+    },
   ];
   core.skipped.forEach((place) => {
     const inside = table.after[place].find((modifier) => modifier.to === place + 1);

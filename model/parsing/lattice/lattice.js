@@ -1,5 +1,7 @@
 // Every span of the text that could be something: a food, an amount, a listed aside or an unknown. A span is
 // {kind, from, to, evidence}, over tokens. Its evidence is lists of features, which spans share where they can.
+import { BRAND } from '../../foods/match/index/layout.js';
+import { COUNTED_UNITS } from '../../foods/units.js';
 import { LANGUAGE_FILES } from '../languages/index.js';
 import { classOfListing, textOf } from '../text/readText.js';
 import { amountsAt } from './amounts.js';
@@ -124,8 +126,41 @@ const withFeatures = (kind, from, found, featuresOf, context) =>
     return span;
   });
 
-const otherSpansAt = (context, from, lone, isNamed) => {
-  const amounts = amountsAt(context.tokens, from);
+const isLiteralName = ({ core, modifiers }, { tokens, lang }) =>
+  core &&
+  modifiers.length === 0 &&
+  core.isWhole &&
+  isExact(core) &&
+  [lang, BRAND].includes(core.match.entry.lang) &&
+  core.match.index.wordId(tokens[core.to - 1].text) === core.match.entry.wordIds.at(-1);
+
+/** No amount takes the first word of a name: "3 cheese pizza", "1 strip steak". "1 cup noodles" is a cupful. */
+const amountSpansAt = (context, from, foodsFrom) => {
+  const opensName = (place) =>
+    foodsFrom[place].some(
+      (span) => span.to > place + 1 && isLiteralName(span, context) && !context.tokens[place + 1].isLink,
+    );
+  const takesNameStart = ({ to, amount }) =>
+    context.tokens
+      .slice(from, to)
+      .some(
+        ({ is }, at) => (is.multiplier || (is.unit && COUNTED_UNITS.includes(amount.unit))) && opensName(from + at),
+      );
+  if (context.tokens[from].wordClass === 'number' && opensName(from)) return [];
+  return amountsAt(context.tokens, from)
+    .filter((span) => !takesNameStart(span))
+    .map((span) =>
+      Object.assign(span, {
+        endsInFood:
+          span.to > from + 1 &&
+          !span.amount.measure &&
+          foodsFrom[span.to - 1].some(({ core }) => core && isExact(core)),
+      }),
+    );
+};
+
+const otherSpansAt = (context, from, { foodsFrom, lone, isNamed }) => {
+  const amounts = amountSpansAt(context, from, foodsFrom);
   const { wordClass } = context.tokens[from];
   const asides = asidesAt(context, from, amounts).filter(({ to }) => !lone.has(`${from} ${to}`));
   // A reading can always go on by an aside, an amount or an unknown.
@@ -156,7 +191,7 @@ export const latticeOf = (context) => {
   });
   emojiSpans(context, cores).forEach((span) => foodsFrom[span.from].push(span));
   const lone = loneNames(cores, context);
-  const isNamed = foodsFrom.map((spans) => spans.some((span) => isOwnWord(span, context)));
+  const isNamed = foodsFrom.map((spans) => spans.some((span) => isOwnWord(span, context) && !span.isOnlyAdded));
   const known = [];
-  return (from) => (known[from] ??= foodsFrom[from].concat(otherSpansAt(context, from, lone, isNamed)));
+  return (from) => (known[from] ??= foodsFrom[from].concat(otherSpansAt(context, from, { foodsFrom, lone, isNamed })));
 };

@@ -27,14 +27,14 @@ export const isExact = ({ match }) => match.band.floor >= BANDS.foreignPlural.fl
 
 const isContent = ({ wordClass, isLink }) => !isLink && (wordClass === 'indexed' || wordClass === 'unknown');
 
-/** An everyday word is taken for a slip only outside a sentence: "tuna stake". */
-const asWord = ({ text, wordClass, isIndexed }, from, inSentence) => {
-  const mayBeMisspelt = wordClass === 'unknown' || (wordClass === 'everyday' && !isIndexed && !inSentence);
-  return { from, to: from + 1, text, mayBeMisspelt };
-};
+const asWord = ({ text, wordClass }, from) => ({ from, to: from + 1, text, mayBeMisspelt: wordClass === 'unknown' });
 
-const isSentence = (tokens) =>
-  tokens.filter(({ wordClass }) => wordClass === 'chatter' || wordClass === 'everyday').length > 1;
+/** An everyday word is taken for a slip only when it ends a food's name: "tuna stake". */
+const mayBeSlip = (tokens, place) =>
+  tokens[place].wordClass === 'everyday' &&
+  !tokens[place].isIndexed &&
+  isContent(tokens[place - 1] ?? EDGE) &&
+  !tokens[place + 1]?.isEveryday;
 
 const neverJoins = ({ isLink, wordClass }) => isLink || ['one', 'the', 'chatter'].includes(wordClass);
 
@@ -57,12 +57,12 @@ const joinedWordsAt = (tokens, from, indexes) => {
   return found;
 };
 
-const typedWords = (tokens, indexes, inSentence = isSentence(tokens)) =>
+const typedWords = (tokens, indexes) =>
   tokens.map((token, from) =>
     token.type === 'mark' || token.type === 'emoji'
       ? []
       : [
-          asWord(token, from, inSentence),
+          mayBeSlip(tokens, from) ? { ...asWord(token, from), mayBeMisspelt: true } : asWord(token, from),
           ...numberSpellings(token.text).map((text) => ({ from, to: from + 1, text })),
           ...joinedWordsAt(tokens, from, indexes),
         ],
@@ -98,6 +98,13 @@ const joinsAsNamed = ({ from, to, used }, tokens, entry, index) => {
   if (used.length > 1 && (holds('on') || (LANGUAGE_FILES[entry.lang]?.headFirst && holds('of'))) && !opensAlike())
     return false;
   if (OPEN_ENDS.includes(tokens[to - 1].wordClass) && (tokens[to]?.type ?? 'mark') !== 'mark') return false;
+  // "A crisp apple" is no apple crisp.
+  const isTurned =
+    used.length > 1 &&
+    tokens[from].wordClass === 'descriptor' &&
+    entry.lang === 'en' &&
+    index.wordId(tokens[from].text) === entry.wordIds.at(-1);
+  if (isTurned) return false;
   if (!holds('and') && !holds('plus')) return true;
   const { name, food } = index.named(entry);
   const isJoiner = (text) => ['and', 'with'].some((kind) => listedAs([{ type: 'word', text }], 0).is[kind]);
@@ -153,7 +160,7 @@ const partialNames = ({ tokens, lang, foods }, wholes, isInExact) => {
       const token = tokens[to - 1];
       if (!mayBeInName(token) && !['of', 'on'].includes(token.wordClass)) break;
       if (token.isLink) continue;
-      used.push(asWord(token, to - 1, true));
+      used.push(asWord(token, to - 1));
       if (isInExact({ from, to }) || stretches.has(`${from} ${to}`) || !tokens.slice(from, to).some(isContent))
         continue;
       const matches = foodsNamedInPart(foods.indexes, used, lang);
@@ -205,10 +212,12 @@ const exactNamesOver = (wholes, { tokens, lang }) => {
 const isGrammarWord = ({ from, to, match }, { tokens, lang }) =>
   to === from + 1 && GRAMMAR.includes(tokens[from].wordClass) && !tokens[from].is.definite && match.entry.lang !== lang;
 
-/** The pizza of "Pizza Hut" was not eaten. */
-const isInShopName = (core, tokens) =>
+/** Neither the pizza of "Pizza Hut" nor the café of "cuillère à café" was eaten. */
+const isInListing = (core, tokens) =>
   [0, 1, 2].some((back) =>
-    tokens[core.from - back]?.listings.some(({ is, to }) => is.shop && isInside(core, { from: core.from - back, to })),
+    tokens[core.from - back]?.listings.some(({ is, to, isForeign }) =>
+      is.shop ? isInside(core, { from: core.from - back, to }) : is.unit && !isForeign && back > 0 && core.from < to,
+    ),
   );
 
 /** Words from several of a food's names make that food only if it is like one that they name themselves. */
@@ -217,6 +226,12 @@ const isFarFetched = (core, wholes) => {
   const named = wholes.filter((whole) => whole.food && isExact(whole) && isInside(whole, core));
   const isOutdone = named.some(({ from, to }) => to - from > 1);
   return isOutdone || (named.length > 0 && !named.some(({ food }) => food.sort === core.food.sort));
+};
+
+/** Beside another food, "chilli" is the pepper and not the dish. */
+const withFlavourSense = (core, { foods }) => {
+  const id = core.used.length === 1 && core.rank === 0 && core.food.twins?.flavour;
+  return id ? [core, { ...core, food: foods.byId(id), isFlavour: true }] : core;
 };
 
 /**
@@ -238,12 +253,13 @@ export const coresOf = (context) => {
   return ranked(kept.concat(partialNames(context, wholes, isInExact)))
     .filter(
       (core) =>
-        (core.rank === 0 || !isInExact(core)) && !isInShopName(core, context.tokens) && !isFarFetched(core, wholes),
+        (core.rank === 0 || !isInExact(core)) && !isInListing(core, context.tokens) && !isFarFetched(core, wholes),
     )
     .map((core) => {
       core.foodsInside = isFoodWord.slice(core.from, core.to).filter(Boolean).length;
       core.isHidden = over[core.from].some((name) => name.standsAlone && isInside(core, name));
       core.isFree = !isInExact(core) && (isExact(core) || !cutsExact(core));
       return core;
-    });
+    })
+    .flatMap((core) => withFlavourSense(core, context));
 };

@@ -99,7 +99,8 @@ export const withPersonalSpans = (spans, cores, context) => {
     if (span.core.match.index.own || (stretch.isLink && span.modifiers.length > 0)) return stretch.isLink ? [span] : [];
     const own = { ...span, food: stretch.food, like: span.food, isPersonal: true };
     // Beside another food the words may still be a mere ingredient: the chili of "eggs with chili".
-    const asIngredient = stretch.food.recipe ? [{ ...span, isOnlyAdded: true }] : [];
+    const isMine = context.tokens[span.from - 1]?.is.definite;
+    const asIngredient = stretch.food.recipe && span.core.isFlavour && !isMine ? [span] : [];
     return span.core === stretch.rival ? [own, ...asIngredient] : asIngredient;
   });
   const added = stretches

@@ -44,6 +44,7 @@ export const coreFeatures = (core, context) => {
     `tier:${tierOf(food)}:${isWhole}`,
     `rank:${rank}:${isWhole}`,
     `sort:${food.sort}`,
+    ...(core.isFlavour ? ['sense:flavour'] : []),
     `inWord:${placeInWord(core, context.tokens)}:${length}:${match.typos > 0}`,
   ];
   if (match.typos > 0)

@@ -92,6 +92,8 @@ const weighSized = (food, count, unit, size, isUnitStated) => {
     ? isSizedUnit(food, unit) && unit !== 'bottle' && !isPartOfWhole
     : unit !== 'whole' || has(food, size);
   if (isSized && has(food, size)) return portionOf(food, count, size);
+  // The usual bag of crisps is the small one.
+  if (unit === 'packet' && size === 'small' && food?.group === 'snacks') return portionOf(food, count, unit);
   if (isSized && !isUnitStated && size !== 'medium') return portionOf(food, count, size);
   const each = gramsPerUnit(food, unit);
   return portionOf(food, count, unit, each && each * sizeFactor(size));

@@ -6,13 +6,15 @@ import { dirname, join } from 'node:path';
 import { after, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { openCatalogue } from '../../../model/foods/catalogue.js';
-import { FOOD_LINES, INGREDIENT_LINES, SOURCE_FILES } from './madeUpSources.js';
+import { openFoods } from '../../../model/foods/foods.js';
+import { CURATION_FILES, FOOD_LINES, INGREDIENT_LINES, SOURCE_FILES } from './madeUpSources.js';
 
 const BUILDER = fileURLToPath(new URL('../../../tools/catalogue/build.js', import.meta.url));
 const scratch = mkdtempSync(join(tmpdir(), 'catalogue-'));
 after(() => rmSync(scratch, { recursive: true }));
 
-const build = ({ foods = FOOD_LINES, moreFoods = [], ingredients = INGREDIENT_LINES, flags = [] } = {}) => {
+const build = ({ foods = FOOD_LINES, moreFoods = [], ingredients = INGREDIENT_LINES, flags = [], more = {} } = {}) => {
+  const ids = [...new Set([...foods, ...moreFoods].map((line) => line.split('|')[0]))].sort();
   const folder = mkdtempSync(join(scratch, 'run-'));
   const foodFile = (lines) => ['id|en|nl|es|fr|group|category|tier|portions|extras', ...lines].join('\n');
   const files = {
@@ -20,6 +22,9 @@ const build = ({ foods = FOOD_LINES, moreFoods = [], ingredients = INGREDIENT_LI
     'foods/a.psv': foodFile(foods),
     'foods/b.psv': foodFile(moreFoods),
     'ingredients/a.psv': ['id|ingredients', ...ingredients].join('\n'),
+    'facts/a.psv': ['id|sort|traits|twins|base|range', ...ids.map((id) => `${id}|dish||||5-500`)].join('\n'),
+    ...CURATION_FILES,
+    ...more,
   };
   for (const [name, text] of Object.entries(files)) {
     mkdirSync(dirname(join(folder, name)), { recursive: true });
@@ -67,6 +72,12 @@ test('a food joins its curated line to its table row', () => {
     density: null,
     rawId: null,
     ingredients: null,
+    hasRegionalPortions: false,
+    sort: 'dish',
+    traits: [],
+    twins: {},
+    base: null,
+    range: [5, 500],
   });
 });
 
@@ -190,5 +201,50 @@ test('every error is listed at once with its place, and nothing is written', () 
     /ingredients\/a.psv:2: the ingredients of Cheese sandwich give 66 kcal/,
     /ingredients\/a.psv:4: ingredient recipe:loop .* contains this dish/,
     /ingredients\/a.psv:5: unknown ingredient "ham"/,
+  ].forEach((error) => assert.match(stderr, error));
+});
+
+test('a region has its own portions, meanings and products, and a retired id leads to its successor', () => {
+  const [asset, index] = ['foods.json', 'index.json'].map((name) => JSON.parse(built.read(name)));
+  const foodsIn = (region) => openFoods(openCatalogue(asset, region), index);
+  const usualGrams = (region, id) => foodsIn(region).byId(id).portions[0].grams;
+  assert.deepEqual(
+    [usualGrams(null, 'fndds:1'), usualGrams('US', 'fndds:1'), usualGrams('MX', 'swiss:7')],
+    [35, 28, 300],
+  );
+  assert.deepEqual(
+    ['GB', 'US'].map((region) => foodsIn(region).search('crackers')[0].food.nameEn),
+    ['Bread', 'Crackers'],
+  );
+  const [{ food, matchedName }] = foodsIn('IE').search('lunch box');
+  assert.deepEqual(
+    [matchedName, food.portions[0].grams, food.sides],
+    ['Lunch Box', 150, [{ foodId: 'swiss:7', grams: 200 }]],
+  );
+  assert.equal(catalogue.byId('ciqual:9').id, 'ciqual:10');
+});
+
+test('wrong facts, names and regions are refused with their place', () => {
+  const { stderr } = build({
+    more: {
+      'facts/a.psv': 'id|sort|traits|twins|base|range\nciqual:10|gadget|shiny|meatless=Tofu||30-10',
+      'names/gb-ie.psv': 'names|lang|food|portions|sides\nbread|en|Cheese||\nNosh|de|Pie|bucket:1|',
+      'regions.psv': 'regions|names|lang|food|portions\nXX|||sort:gadget|cup:1',
+      'retired.psv': 'id|successor\nfndds:1|fndds:9',
+    },
+  });
+  [
+    /facts\/a.psv:2: unknown sort "gadget"/,
+    /facts\/a.psv:2: unknown trait "shiny"/,
+    /facts\/a.psv:2: the meatless twin is no catalogue food/,
+    /facts\/a.psv:2: the range must be/,
+    /foods\/a.psv:4: fndds:1 has no row in facts/,
+    /names\/gb-ie.psv:2: name clash: "bread"/,
+    /names\/gb-ie.psv:3: unknown language "de"/,
+    /names\/gb-ie.psv:3: unknown food "Pie"/,
+    /regions.psv:2: unknown region "XX"/,
+    /regions.psv:2: unknown food "gadget"/,
+    /retired.psv:2: fndds:1 is retired/,
+    /retired.psv:2: fndds:9 is not/,
   ].forEach((error) => assert.match(stderr, error));
 });

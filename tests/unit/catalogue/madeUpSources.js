@@ -79,3 +79,11 @@ export const FOOD_LINES = [
 ];
 
 export const INGREDIENT_LINES = ['fndds:2|bread:70;hard cheese:35', 'recipe:toast|bread:30;soft cheese:10'];
+
+export const CURATION_FILES = {
+  'sorts.psv': 'sort|words|holds|traits\ndish|||made',
+  'regions.psv': 'regions|names|lang|food|portions\nUS|||*|fndds\nMX|||Apple juice|glass:300\nGB|crackers|en|Bread|',
+  'names/gb-ie.psv': 'names|lang|food|portions|sides\nLunch Box|brand|Cheese sandwich|piece:150|Apple juice:200',
+  'retired.psv': 'id|successor\nciqual:9|ciqual:10',
+  'emoji.psv': 'emoji|food\n🧀|Cheese',
+};

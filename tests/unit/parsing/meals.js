@@ -1,7 +1,7 @@
 // What the parser's tests share. They run on the bundled catalogue, as the app does.
 import assert from 'node:assert/strict';
 import { bundledFoods } from '../../../model/foods/bundled.js';
-import { parseMeal } from '../../../model/parsing/parseMeal.js';
+import { leafPhrases, parseMeal } from '../../../model/parsing/parseMeal.js';
 
 export const foods = bundledFoods();
 
@@ -26,3 +26,5 @@ export const assertFoods = (text, lang, patterns, options) => {
 
 export const assertBetween = (value, least, most) =>
   assert.ok(value >= least && value <= most, `${value} is not between ${least} and ${most}`);
+
+export const summedPhrases = (text, lang, options) => leafPhrases(phrasesOf(text, lang, options));

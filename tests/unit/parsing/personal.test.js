@@ -73,3 +73,25 @@ test('candidates start with the link, and hold no food twice', () => {
   assert.equal(candidates[0], onlyPhrase('blorf cheese').food);
   assert.equal(new Set(candidates).size, 5);
 });
+
+const knowing = (...names) => ({
+  foods: foods.withPersonal({ ownFoods: names.map((name) => ({ ...recipe(name, 300), recipe: { id: name } })) }),
+});
+
+test('any name that the app accepts can be typed, with an amount before or after it', () => {
+  const odd = ['Chili, with tofu', 'Chicken and rice', 'Soup (big batch)', 'No-bake bars', '7:30 shake', '£3 lunch'];
+  for (const name of [...odd, '50/50 toast', 'Half & half', 'Oma’s stoofpot 2', '寿司', '???', '🍕🍕', 'For lunch']) {
+    for (const text of [`300 g ${name}`, `${name} 300 g`, `tea, ${name} (300 g)`]) {
+      const { food, grams } = phrasesOf(text, 'en', knowing('Chili', name)).at(-1);
+      assert.deepEqual([text, food?.nameEn, grams], [text, name, 300]);
+    }
+  }
+});
+
+test('a recipe is no ingredient of another food, nor of itself', () => {
+  assertFoods('2 eggs with chili', 'en', [/egg/, /pepper/], knowing('Chili'));
+  assertFoods('2 chilies', 'en', [/pepper/], { ...knowing('Chili'), insideRecipeId: 'Chili' });
+  assertFoods('chili', 'en', [/^Chili$/], knowing('Chili'));
+  assertFoods('rice with my chili', 'en', [/rice/, /^Chili$/], knowing('Chili'));
+  assertFoods('chili con carne', 'en', [/^Chilli con carne/], knowing('Chili'));
+});

@@ -32,11 +32,11 @@ test('two swapped letters are one typo', () => {
 });
 
 test('packed lists survive JSON, and a number that does not fit is refused', () => {
-  const lists = Array.from({ length: 100 }, (_, place) => (place % 7 === 0 ? [] : [0, place, 59, 550 * place]));
+  const lists = Array.from({ length: 100 }, (_, place) => (place % 7 === 0 ? [] : [0, place, 59, 630 * place]));
   const listAt = openLists(JSON.parse(JSON.stringify(packLists(lists))));
   assert.deepEqual(
     lists.map((_, place) => listAt(place)),
     lists,
   );
-  assert.throws(() => packNumbers([60000]), RangeError);
+  assert.throws(() => packNumbers([70000]), RangeError);
 });

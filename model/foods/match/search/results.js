@@ -25,7 +25,8 @@ export const createResults = ({ lang, limit }) => {
 
   return {
     isEmpty: () => bestPerFood.size === 0,
-    countFrom: (band) => [...bestPerFood.values()].filter(({ score }) => score >= band.floor).length,
+    genericCountFrom: (band) =>
+      [...bestPerFood.values()].filter(({ score, entry }) => score >= band.floor && !entry.regions).length,
     reaches: (band) => topScore >= band.floor,
 
     /** Adds the foods that match every term. */

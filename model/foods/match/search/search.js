@@ -76,7 +76,7 @@ const addGuesses = (results, indexes, queryWords, asTyped) => {
 const mayBeSlip = (results, queryWords) =>
   queryWords.length === 1 &&
   queryWords[0].length <= LONGEST_CHANCE_PREFIX &&
-  results.countFrom(BANDS.prefix) < FEW_RESULTS &&
+  results.genericCountFrom(BANDS.prefix) < FEW_RESULTS &&
   !results.reaches(BANDS.wholeWord);
 
 /** [{food, matchedName, score}], best first and each food once. Scores run from 0.6 to 1. */
