@@ -123,6 +123,31 @@ test('steps that were just typed go along to the picked date, and say what they 
   expect(await storedRows('FormDraft')).toEqual([]);
 });
 
+test('an emptied Steps field does not go along, so it cannot delete the picked date’s figure', async () => {
+  await launchApp((session) => session.put('StepsEntry', TWO_DAYS_OF_STEPS));
+  await tap(/^Steps, 900/);
+  await typeInto('Number of steps', ' ');
+  await pickYesterday();
+  expect(screen.getByLabelText('Number of steps')).toHaveDisplayValue('4000');
+  await tap('Save steps');
+  expect(await storedRows('StepsEntry')).toEqual(TWO_DAYS_OF_STEPS);
+});
+
+test('typed steps never take the place of the picked date’s unfinished ones', async () => {
+  await launchApp();
+  await tap(/^Steps, /);
+  await pickYesterday();
+  await typeInto('Number of steps', '4500');
+  await tap('Back');
+  await tap(/^Steps, /);
+  await typeInto('Number of steps', '7000');
+  await pickYesterday();
+  expect(screen.getByLabelText('Number of steps')).toHaveDisplayValue('4500');
+  await restartApp();
+  const drafts = (await storedRows('FormDraft')).map(({ date, fields }) => [date, fields.steps]);
+  expect(Object.fromEntries(drafts)).toEqual({ [daysAgo(1)]: '4500', [today()]: '7000' });
+});
+
 test('a tap on the tile never mixes an unfinished edit into a new entry', async () => {
   const walk = { id: 'walk', date: today(), type: 'Walking', minutes: 20, createdAt: '2027-01-06T08:00:00Z' };
   await launchApp((session) => session.put('ActivityEntry', [walk]));

@@ -35,7 +35,8 @@ export const useEntryForm = (logger, opened) => {
     if (askedToSave) trigger();
   };
 
-  const openDate = (date) => navigation.setParams({ date, entryId: undefined, carryFrom: draft.id });
+  const openDate = (date) =>
+    date !== fields.date && navigation.setParams({ date, entryId: undefined, carryFrom: draft.id });
 
   const store = async (values) => {
     const row = { id: key, createdAt: new Date().toISOString(), ...entry, ...form.rowOf(values, opened) };

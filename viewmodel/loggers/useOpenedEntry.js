@@ -22,12 +22,14 @@ const findEntry = async (session, { route, table, key: keyField }, { date, entry
 export const openingQuery = (logger, params) =>
   diaryQuery(['opening', logger.route, params], (session) => findEntry(session, logger, params));
 
-/** What was just typed goes along to a date that is picked, and leaves the date before as it was. */
+/** What was just typed goes along to a picked date, and leaves the date before as it was. An emptied field does not. */
 const takeTyped = (from) => {
   if (!from || from.resumed || from.isUntouched()) return null;
-  const typed = Object.entries(from.current()).filter(([name, value]) => value !== from.original[name]);
+  const typed = Object.entries(from.current()).filter(
+    ([name, value]) => value !== from.original[name] && String(value).trim() !== '',
+  );
   from.edit(() => from.original);
-  return Object.fromEntries(typed);
+  return typed.length > 0 ? Object.fromEntries(typed) : null;
 };
 
 /** `key` is fixed from here on, so saving twice still makes one entry. */
@@ -35,7 +37,8 @@ const openFound = ({ route, form, savedOf }, { key, entry, stored, missing }, { 
   if (missing) return { missing };
   const opened = { key: key ?? newId(), entry, date, prefill, settings: currentSettings(), now: new Date() };
   const original = untouchedFields(form, opened);
-  const typed = takeTyped(heldDraft(carryFrom));
+  // It would take the place of that date's unfinished entry, so each then stays on its own date.
+  const typed = stored ? null : takeTyped(heldDraft(carryFrom));
   const draft = openDraft({
     place: formPlace(route, opened.key, (fields) => form.dayOf?.(fields) ?? fields.date),
     rules: formRules(form, opened),
