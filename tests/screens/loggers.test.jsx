@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { putFormDraft } from '../../model/storage/formDrafts.js';
 import { changeSettings } from '../../model/storage/settings.js';
 import {
   button,
@@ -146,6 +147,18 @@ test('typed steps never take the place of the picked date’s unfinished ones', 
   await restartApp();
   const drafts = (await storedRows('FormDraft')).map(({ date, fields }) => [date, fields.steps]);
   expect(Object.fromEntries(drafts)).toEqual({ [daysAgo(1)]: '4500', [today()]: '7000' });
+});
+
+test('version 1 steps that were moved to another date name, and delete, that date’s figure alone', async () => {
+  const fields = { date: daysAgo(1), steps: '8100', goal: '', goalTyped: false };
+  await launchApp(async (session) => {
+    await session.put('StepsEntry', TWO_DAYS_OF_STEPS);
+    await putFormDraft(session, { form: 'Steps', key: today(), date: fields.date, fields, now: new Date() });
+  });
+  await tap(/Resume: Steps/);
+  expect(screen.getByText('Saving replaces 4,000 steps on this day.')).toBeOnTheScreen();
+  await tap('Delete entry');
+  expect(await storedRows('StepsEntry')).toEqual([TWO_DAYS_OF_STEPS[1]]);
 });
 
 test('a tap on the tile never mixes an unfinished edit into a new entry', async () => {

@@ -54,7 +54,7 @@ export const useEntryForm = (logger, opened) => {
 
   const remove = async () => {
     const messages = { done: logger.deleted, failed: 'This was not deleted.' };
-    if (await draft.deleteSaved((session) => session.remove(logger.table, [key]), messages)) leave();
+    if (await draft.deleteSaved((session) => session.remove(logger.table, [entry[logger.key]]), messages)) leave();
   };
 
   const save = async () => {

@@ -11,7 +11,9 @@ import { currentSettings } from '../settings/settings.js';
 const findEntry = async (session, { route, table, key: keyField }, { date, entryId, prefill }) => {
   const key = entryId ?? (keyField === 'date' ? date : null);
   if (key != null) {
-    const [entry, stored] = [await session.get(table, key), await loadFormDraft(session, route, key)];
+    const stored = await loadFormDraft(session, route, key);
+    // Version 1 kept a draft under the date that it was begun on, also once another was picked.
+    const entry = await session.get(table, keyField === 'date' ? (stored?.date ?? key) : key);
     return { key, entry, stored, missing: !entry && !stored && keyField !== 'date' };
   }
   // A prefilled form is an entry of its own, and leaves an unfinished one as it is.
