@@ -146,7 +146,7 @@ export const openDraft = ({ place, rules, original, saved = null, unfinished: st
     // Each of these resolves to false, and leaves the draft open as it was, when nothing was stored.
     save: (job, messages) => close(async () => (!outdated || (await ask(OUTDATED)) != null) && finish(job, messages)),
     deleteSaved: (job, messages) => close(() => finish(job, messages)),
-    discard: () => close(() => discardDraft(place)),
+    discard: () => close(() => discardDraft(place, { undone: 'Undone. It is back under Unfinished.' })),
   };
   return draft;
 };
