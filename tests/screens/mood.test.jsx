@@ -172,6 +172,7 @@ test('at 00:02 Evening is the one just past, and a part of day still to come is 
   setClock(new Date(2027, 5, 10, 0, 2));
   await launchApp();
   await logMood('Mood, low, 2 of 5', 'Evening');
+  expect(screen.getByText('Mood saved for yesterday')).toBeOnTheScreen();
   expect(await storedRows('MoodEntry')).toMatchObject([{ date: '2027-06-09', partOfDay: 'evening', time: null }]);
   setClock(new Date(2027, 5, 10, 9, 2));
   await logMood(GOOD);

@@ -1,8 +1,9 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { capitalise } from '../../model/basics/format.js';
+import { capitalise, inDayPhrase } from '../../model/basics/format.js';
 import { ask } from '../common/question.js';
+import { presentDate } from '../common/today.js';
 import { readDayAhead } from '../day/day.js';
 import { useDraftForm } from '../drafts/useDraftForm.js';
 
@@ -46,7 +47,10 @@ export const useEntryForm = (logger, opened) => {
       if (replaced.length > 0) await session.remove(logger.table, replaced);
       await logger.store(session, row, values, opened);
     };
-    const done = logger.clears?.(row, opened) ? logger.deleted : `${capitalise(logger.subject(draft.current()))} saved`;
+    // The day that comes back into view will not show an entry of another.
+    const day = row.date === opened.date ? '' : ` ${inDayPhrase(row.date, presentDate())}`;
+    const saved = `${capitalise(logger.subject(draft.current()))} saved${day}`;
+    const done = logger.clears?.(row, opened) ? logger.deleted : saved;
     if (!(await draft.save(job, { done }))) return;
     await readDayAhead(opened.date);
     leave();
