@@ -68,7 +68,7 @@ const TypedDuration = ({ form: { control, fields } }) => {
 
 const SleepFields = ({ form }) => {
   const { fields, change, opened } = form;
-  const isTonight = wakeDateOf(fields) !== fields.date;
+  const isTonight = wakeDateOf(fields) > useToday();
   const day = useLoggedDay(fields.date);
   return (
     <>

@@ -37,6 +37,21 @@ test('a bedtime alone in the evening is tonight’s, and the tile offers to fini
   expect(await storedRows('SleepEntry')).toMatchObject([{ date: '2027-06-11', minutes: 450 }]);
 });
 
+test('tonight’s bedtime says so when it is opened again, and takes no sleep that is still to come', async () => {
+  setClock(june(10, 23, 30));
+  await launchApp();
+  await logSleep({ bedtime: NIGHT.bedtime });
+  await logSleep({ hours: '7' });
+  expect(screen.getByText('This night is still to come')).toBeOnTheScreen();
+  await tap('Go back');
+  expect(screen.getByText(/^This is tonight’s bedtime/)).toBeOnTheScreen();
+  await tap('Log other sleep instead');
+  await typeInto('Hours', '7');
+  await tap('Save sleep');
+  const nights = (await storedRows('SleepEntry')).map(({ date, minutes }) => [date, minutes]);
+  expect(Object.fromEntries(nights)).toEqual({ '2027-06-10': 420, '2027-06-11': null });
+});
+
 test.each([
   ['left unfinished', () => restartApp().then(() => tap(/^Sleep, /))],
   ['left open', settle],

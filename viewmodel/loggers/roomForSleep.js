@@ -1,10 +1,20 @@
-import { clockOf, datesFrom, shiftDate } from '../../model/basics/dates.js';
+import { clockOf, dateOf, datesFrom, shiftDate } from '../../model/basics/dates.js';
 import { formatDuration, listOf } from '../../model/basics/format.js';
-import { DAY_MINUTES, sameSleep, sleepClashes } from '../../model/diary/sleepClashes.js';
+import { DAY_MINUTES, isOpenNight, sameSleep, sleepClashes } from '../../model/diary/sleepClashes.js';
 import { loadDays } from '../../model/storage/days.js';
 import { readDiary } from '../common/diary.js';
 import { showFailure } from '../common/notice.js';
 import { ask } from '../common/question.js';
+
+const STILL_TO_COME = {
+  title: 'This night is still to come',
+  text: 'Its wake time or duration can be added tomorrow. Log earlier sleep as an entry of its own.',
+  answers: {},
+};
+
+// After a journey west, sleep that is over may be dated tomorrow, and can still be corrected.
+const isStillToCome = (row, entry) =>
+  row.date > dateOf(new Date()) && !isOpenNight(row) && (!entry || isOpenNight(entry));
 
 const describe = ({ minutes, bedtime, wakeTime }) =>
   [
@@ -35,6 +45,7 @@ const askAbout = async ({ overlapping, certain, minutes }) => {
 /** The sleep logger's `makeRoom`. An entry whose times stay as they were is never questioned. */
 export const roomForSleep = (row, { entry }) => {
   if (entry && sameSleep(row, entry)) return [];
+  if (isStillToCome(row, entry)) return ask(STILL_TO_COME);
   return readDiary((session) => loadDays(session, datesFrom(shiftDate(row.date, -1), 3))).then(
     (days) =>
       askAbout(
