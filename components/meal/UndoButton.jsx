@@ -7,6 +7,7 @@ const UndoButton = () => {
   const canUndo = useMealDraft((_, state) => state.history.length > 0);
   return (
     <IconButton
+      repeats
       icon="arrow-undo-outline"
       label="Undo last edit"
       color={colors.action}

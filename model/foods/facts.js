@@ -31,12 +31,23 @@ export const sortFacts = (food, { sorts }) => (food?.sort ? sorts[food.sort] : N
 
 export const isOfSort = (food, trait, catalogue) => sortFacts(food, catalogue).traits.includes(trait);
 
+const ingredientSorts = new WeakMap();
+
+const sortsIn = ({ ingredients }, catalogue) => {
+  if (!ingredientSorts.has(ingredients))
+    ingredientSorts.set(
+      ingredients,
+      ingredients.map(({ foodId }) => catalogue.byId(foodId).sort),
+    );
+  return ingredientSorts.get(ingredients);
+};
+
 /** How far `dish` has `food` in it already: 'same', 'kin' (of one sort), 'ingredient', 'held' (by its sort) or null. */
 export const relationOf = (dish, food, catalogue) => {
   if (!dish?.sort || !food?.sort) return null;
   if (dish.id === food.id) return 'same';
   if (dish.sort === food.sort) return 'kin';
-  if (dish.ingredients?.some(({ foodId }) => catalogue.byId(foodId).sort === food.sort)) return 'ingredient';
+  if (dish.ingredients && sortsIn(dish, catalogue).includes(food.sort)) return 'ingredient';
   return sortFacts(dish, catalogue).holds.includes(food.sort) ? 'held' : null;
 };
 

@@ -6,7 +6,7 @@ import { doubtsOf, missesDiet } from './decode/doubt.js';
 import { itemsOf, whenOf } from './decode/items.js';
 import { sumOf } from './decode/weights.js';
 import { latticeOf } from './lattice/lattice.js';
-import { coresOf } from './lattice/names.js';
+import { coresOf } from './lattice/cores.js';
 import { readText } from './text/readText.js';
 
 /** From a sorted list of words for each language, with spaces between, to a function that asks for one. */

@@ -108,6 +108,19 @@ const writerFor = (lang, chance, varieties) => {
       () => some(4, () => `${chance.pick(['', '', '{2} ', '{3} ', '{1} '])}${marked(chance.pick(staples))}`).join(' '),
     ],
     [120, variety],
+    [
+      15,
+      (drink = chance.pick(staples.filter(isLiquid))) =>
+        `${marked(drink)}, ${marked(chance.pick(staples.filter(({ group }) => group === 'sweets')))} ${first(words.with)} ${chance.pick(itemsOf(words.definite))} ${marked(drink, '^', namesIn(drink, lang)[0])}`,
+    ],
+    [
+      25,
+      (dish = chance.pick(all.filter(({ twins }) => twins.flavour))) => {
+        const host = chance.pick(staples.filter(({ group }) => ['eggs', 'fish', 'vegetables'].includes(group)));
+        const word = namesIn(dish, lang).find((name) => !name.includes(' ')) ?? nameOf(dish);
+        return `{2} ${marked(host)} ${first(words.with)} ${marked(bundledFoods().byId(dish.twins.flavour), '+', word)}`;
+      },
+    ],
     [15, () => some(3, () => RARER_AMOUNTS[0](chance.pick(staples))).join(' ')],
     [60, () => listOf(some(4, counted))],
     [120, () => chance.pick(RARER_AMOUNTS)(chance.pick(common))],

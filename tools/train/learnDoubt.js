@@ -4,7 +4,7 @@ import { chanceFrom } from '../sample/chance.js';
 import { adaGrad, learnWeights, shuffled, tidied } from './learn.js';
 import { judge, summarise } from './measure.js';
 
-const FOLDS = 2;
+const FOLDS = 3;
 const ROUNDS = 4;
 const RATE = 0.12;
 const LEAST_WEIGHT = 0.05;
@@ -12,7 +12,7 @@ const SEED = 'order of links';
 /** A link that is only the nearest deserves some doubt, though it is right. */
 const DOUBT_OF_NEAREST = 0.5;
 /** The corpus is harder than a diary, in which the same threshold marks fewer right entries. */
-const MOST_NEEDLESS_PERCENT = 20;
+const MOST_NEEDLESS_PERCENT = 19;
 const NO_DOUBT = { doubt: {}, threshold: Infinity };
 
 const unseenLinks = (written, generated) =>

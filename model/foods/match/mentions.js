@@ -5,6 +5,7 @@ import { remembering } from './memo.js';
 import { rankName } from './rankName.js';
 import { createResults } from './search/results.js';
 import { isLinkingWord } from './words/grammar.js';
+import { PLAIN_SLIP_COST } from './words/spelling.js';
 import { FIT, termFor, withCorrections } from './words/terms.js';
 
 const SHORTEST_CUT_OFF = 3;
@@ -59,6 +60,10 @@ const memoOf = (index) => {
 // A typed word is `{ from, to, text, mayBeMisspelt }`, where `from` and `to` are its places in the text's words.
 
 const termOf = (index, { text, mayBeMisspelt }) => memoOf(index)[mayBeMisspelt ? 'respelt' : 'asTyped'](text);
+
+/** Whether a word that no index holds is nearly sure to be a slip for one that it does. */
+export const isPlainSlip = (index, text) =>
+  [...memoOf(index).respelt(text).fits.values()].some((fit) => fit >= FIT.typo && fit <= FIT.typo + PLAIN_SLIP_COST);
 
 /** A name's words without its linking ones. */
 const keyIdsOf = ({ vocabulary }, { size, wordIds }) =>

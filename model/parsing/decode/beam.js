@@ -15,18 +15,16 @@ import {
 import { sumOf } from './weights.js';
 
 const MOST_NODES = 4;
-const BEAM = 6;
+const BEAM = 5.5;
 /** How much a step's own features may be hoped to add to its span's. */
 const STEP_HOPE = 3;
 const FOODS_PER_STRETCH = 4;
+const STUCK_COST = 12;
 const NO_KEYS = [];
 
 /** The spans of one token that are worth a step, best first. */
 const scoredSpans = (spans, weights, known, bias) => {
-  const scoreOf = (features) => {
-    if (!known.has(features)) known.set(features, sumOf(features.keys, weights));
-    return known.get(features);
-  };
+  const scoreOf = (features) => known.get(features) ?? known.set(features, sumOf(features.keys, weights)).get(features);
   const taken = new Map();
   return spans
     .map((span) => ({
@@ -43,14 +41,15 @@ const scoredSpans = (spans, weights, known, bias) => {
 };
 
 const amountKey = (amount) => (amount ? `${amount.count}${amount.unit}${amount.measure?.quantity}${amount.size}` : '');
-const itemKey = (item) => (item ? `${item.span.food?.id}${item.role}${item.isListed}${amountKey(item.amount)}` : '');
+const itemKey = (item) =>
+  item ? (item.key ??= `${item.span.food?.id}${item.role}${item.isListed}${amountKey(item.amount)}`) : '';
 
 /** Readings with one key go on alike, so only the best of them has to. */
 const keyOf = ({ last, host, joiner, article, waiting }) =>
   `${itemKey(last)} ${host === last ? '' : itemKey(host)} ${joiner}${article} ${waiting && amountKey(waiting)}`;
 
 const survivors = (nodes) => {
-  const sorted = [...nodes.values()].sort((a, b) => b.score - a.score);
+  const sorted = nodes.slice().sort((a, b) => b.score - a.score);
   // A reading with nothing pending can always go on.
   const settled = sorted.find(({ state }) => isSettled(state));
   return sorted.filter(
@@ -67,21 +66,24 @@ KINDS.unknown = KINDS.food;
 /** The nodes that end the text. The trainer's `bias` adds `ofSpan(span)` and `ofRole(span, role)` to the scores. */
 export const searchReadings = (lattice, context, weights, bias = null) => {
   const { length } = context.tokens;
-  const nodesAt = Array.from({ length: length + 1 }, () => new Map());
+  const nodesAt = Array.from({ length: length + 1 }, () => []);
   const bestSettled = nodesAt.map(() => -Infinity);
   const known = new Map();
-  nodesAt[0].set('', { state: START, score: 0, steps: [] });
+  let farthest = 0;
+  nodesAt[0].push({ state: START, score: 0, steps: [] });
 
   const isHopeless = (score, to) => score < bestSettled[to] - BEAM;
   const arrive = (step, state) => {
     const { to } = step.span;
     const score = step.previous.score + step.score;
     const key = keyOf(state);
-    const node = nodesAt[to].get(key) ?? { state, score, steps: [], best: step };
-    if (score > node.score) Object.assign(node, { state, score, best: step });
-    node.steps.push(step);
-    nodesAt[to].set(key, node);
-    if (score > bestSettled[to] && isSettled(state)) bestSettled[to] = score;
+    const node = nodesAt[to].find((other) => other.key === key);
+    if (!node) nodesAt[to].push({ key, state, score, steps: [step], best: step });
+    node?.steps.push(step);
+    if (score > node?.score) Object.assign(node, { state, score, best: step });
+    if (!isSettled(state)) return;
+    bestSettled[to] = Math.max(bestSettled[to], score);
+    farthest = Math.max(farthest, to);
   };
 
   const advance = (previous, span, spanScore) => {
@@ -104,14 +106,22 @@ export const searchReadings = (lattice, context, weights, bias = null) => {
   };
 
   for (let from = 0; from < length; from++) {
-    if (nodesAt[from].size === 0) continue;
+    if (nodesAt[from].length === 0) continue;
     const nodes = survivors(nodesAt[from]);
     scoredSpans(lattice(from), weights, known, bias).forEach(({ span, score }) =>
       nodes.forEach((node) => isHopeless(node.score + score + STEP_HOPE, span.to) || advance(node, span, score)),
     );
+    // Whatever the text, some reading gets past this token.
+    const isStuck = farthest === from;
+    if (isStuck)
+      advance(
+        nodes.find(({ state }) => isSettled(state)),
+        { kind: 'unknown', from, to: from + 1, evidence: [] },
+        -STUCK_COST,
+      );
   }
-  const ends = [...nodesAt[length].values()].filter(({ state }) => isSettled(state));
-  return { nodes: nodesAt.flatMap((nodes) => [...nodes.values()]), ends };
+  const ends = nodesAt[length].filter(({ state }) => isSettled(state));
+  return { nodes: nodesAt.flat(), ends };
 };
 
 export const bestSteps = ({ ends }) => {

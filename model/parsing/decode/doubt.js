@@ -2,10 +2,11 @@
 // way that often goes wrong. A second set of learned weights puts the two together.
 import { differClearly, relationOf } from '../../foods/facts.js';
 import { BRAND } from '../../foods/match/index/layout.js';
-import { isExact } from '../lattice/names.js';
+import { isContent, isExact } from '../lattice/names.js';
 import { isDescribedBy } from '../lattice/spanFeatures.js';
 import { textOf } from '../text/readText.js';
 import { eachStep } from './beam.js';
+import { standsApart } from './steps.js';
 
 const FARTHEST_RIVAL = 6;
 const PLAIN_NAME_MARGIN = 1.5;
@@ -48,14 +49,16 @@ const lackFeatures = ({ from, to, food, core }, coresFrom, context) => {
   return keys;
 };
 
-/** A generic name, typed as it is, is doubted only for a close rival. */
-const isPlainName = ({ core, modifiers }, { lang }) =>
+/** A generic name, typed as it is and by itself, is doubted only for a close rival or a food like it before it. */
+const isPlainName = ({ core, modifiers, from, to }, { lang, tokens }) =>
   !core ||
   (modifiers.length === 0 &&
     core.isWhole &&
     isExact(core) &&
     core.match.entry.lang === lang &&
-    !core.match.entry.regions);
+    !core.match.entry.regions &&
+    !isContent(tokens[from - 1]) &&
+    !isContent(tokens[to]));
 
 /** For each food of the best reading, a Map from its step to `{ keys, rivals }`: doubt's features, and other foods. */
 export const doubtsOf = (graph, steps, context) => {
@@ -79,12 +82,14 @@ export const doubtsOf = (graph, steps, context) => {
           FARTHEST_RIVAL,
           ...[...margins].map(([kind, behind]) => (kind === 'near food' ? Infinity : behind)),
         );
+        const related = step.keys.filter((key) => key.startsWith('related:') && !key.startsWith('related:null'));
         const keys = [
           'doubt:any',
           ...Array.from({ length: Math.ceil(2 * (FARTHEST_RIVAL - least)) }, (_, closeness) => `margin:${closeness}`),
           ...[...margins].map(([kind, behind]) => `rival:${kind}:${Math.floor(behind / 2)}`),
           ...step.span.evidence.flatMap((features) => features.keys),
           ...lackFeatures(step.span, coresFrom, context),
+          ...related.map((key) => `${key}:${step.role}`),
           `role:${step.role}:${step.previous.state.joiner}`,
         ];
         const rivals = others
@@ -93,7 +98,12 @@ export const doubtsOf = (graph, steps, context) => {
         return [
           step,
           {
-            keys: isPlainName(step.span, context) && least > PLAIN_NAME_MARGIN ? [] : keys,
+            keys:
+              isPlainName(step.span, context) &&
+              least > PLAIN_NAME_MARGIN &&
+              (related.length === 0 || standsApart(step.previous.state))
+                ? []
+                : keys,
             rivals: [...new Set(rivals)],
           },
         ];

@@ -1,6 +1,6 @@
 // A reading is a path of steps, each of which gives one span a role. This says which roles a span may take after what
 // was read so far, and what must be remembered for the next.
-import { isOfSort, relationOf, sortFacts } from '../../foods/facts.js';
+import { hasTrait, isOfSort, relationOf, sortFacts } from '../../foods/facts.js';
 import { isLiquid, listedGrams } from '../../foods/portions.js';
 import { BANDS } from '../../foods/match/scores.js';
 import { canMerge, isBareArticle, mergeAmounts } from '../lattice/amounts.js';
@@ -78,13 +78,15 @@ const mayRepeat = (state, span, context) => {
   const { joiner, waiting } = state;
   const host = foodOf(state.host);
   const relation = relationOf(host, food, catalogue);
+  const isOneMore = ['and', 'plus'].includes(joiner) && !isInList(state) && state.article !== 'definite';
+  if (isOneMore) return false;
   if (relation === 'same') return true;
   if (relation === 'kin')
     return (
       !SEPARATING.includes(joiner) || namesSortOf(host, span, context) || namesSortOf(food, state.host.span, context)
     );
   // After "and" comes one more food, unless it goes on with a list of contents.
-  if (joiner === 'stop' || (!isInList(state) && ['and', 'plus', 'comma'].includes(joiner))) return false;
+  if (joiner === 'stop' || (!isInList(state) && joiner === 'comma')) return false;
   if (relation === 'ingredient') return true;
   if (waiting && !isBareArticle(waiting)) return false;
   const isMadeWith = joiner === 'madeOf' || state.last.role === 'repeat' || Boolean(state.host.amount?.measure);
@@ -107,14 +109,20 @@ export const foodRoles = (state, span, context) => {
   if (span.kind === 'unknown' || span.food.recipe) return roles;
   if (leadsOn(span, context) && !span.isOnlyAdded) roles.push('leading');
   if (!host || last.role === 'leading') return roles;
-  if (mayBeAdded(state, span.food, context)) roles.push('added');
+  // The apple of "toast with butter and an apple with cheese" is eaten by itself.
+  const hasOwnList = state.waiting && state.joiner === 'and' && context.tokens[span.to]?.wordClass === 'with';
+  if (!hasOwnList && mayBeAdded(state, span.food, context)) roles.push('added');
   if (host.span.food && (context.isProse || !standsApart(state)) && mayRepeat(state, span, context))
     roles.push('repeat');
   return roles;
 };
 
+/** "A smoothie from milk, apples and honey" lists its contents too, but "a burger in a bun, crisps" does not. */
+const opensList = ({ joiner, host }) =>
+  LIST_OPENERS.includes(joiner) || (['of', 'from'].includes(joiner) && hasTrait(host?.span.food, 'parts'));
+
 export const afterFood = (state, span, role) => {
-  const isListed = role !== 'item' && role !== 'leading' && (isInList(state) || LIST_OPENERS.includes(state.joiner));
+  const isListed = role !== 'item' && role !== 'leading' && (isInList(state) || opensList(state));
   const last = { span, role, amount: state.waiting, isListed };
   return { last, host: role === 'item' ? last : state.host, joiner: 'none', joinWord: '', article: '', waiting: null };
 };
@@ -150,7 +158,7 @@ export const afterAmount = (state, { amount }, role) => {
   if (role === 'lone') return START;
   if (role === 'another') return afterFood({ ...state, waiting: amount }, state.host.span, 'item');
   const owner = ownerOf(state, amount);
-  const weighed = { ...owner, amount: mergeAmounts(owner.amount, amount), hasAmountAfter: true };
+  const weighed = { ...owner, amount: mergeAmounts(owner.amount, amount), hasAmountAfter: true, key: null };
   const [last, host] = [state.last, state.host].map((item) => (item === owner ? weighed : item));
   return { ...state, last, host, joiner: 'none', joinWord: '' };
 };

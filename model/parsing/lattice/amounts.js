@@ -8,6 +8,7 @@ const MOST_PIECES = 14;
 const UNITS_WITHOUT_THOUSANDS = ['kg', 'l', 'lb'];
 const AMOUNT_KINDS = ['number', 'multiplier', 'fraction', 'one', 'unit', 'size', 'times', 'point', 'whole', 'nutrient'];
 const SMALLER_UNITS = { lb: ['oz'], kg: ['g'], l: ['ml', 'cl'], pint: ['floz', 'oz'] };
+const CONTAINERS = ['plate', 'bowl', 'serving', 'packet', 'pot'];
 const KJ_PER_KCAL = 4.184;
 const WATER = { density: 1 };
 
@@ -23,7 +24,10 @@ const pieceAt = (tokens, from) => {
   const token = tokens[from];
   if (token.type === 'number') return { ...token, is: { number: token.value }, isDigits: true, to: from + 1 };
   if (token.type === 'mark') return { is: { [token.text]: true }, to: from + 1 };
-  const listing = token.glue === 'compound' ? null : (token.listings.find(isOfAmount) ?? token.listings[0]);
+  // The "mille" of "mille-feuille" counts nothing.
+  const opensWord = token.is.multiplier && tokens[from + 1]?.isHyphenated && !tokens[from + 1].listings.length;
+  const listing =
+    token.glue === 'compound' || opensWord ? null : (token.listings.find(isOfAmount) ?? token.listings[0]);
   // "L", "el" and "g" are units only after a number.
   return { is: {}, to: from + 1, ...listing, isShort: token.text.length <= 2 && listing?.to === from + 1 };
 };
@@ -173,6 +177,8 @@ export const mergeAmounts = (first, second) => {
   if (!first) return second;
   // An amount in brackets may say the first again in other units.
   if (!canMerge(first, second)) return first;
+  // In "a plate of 2 eggs" it is the eggs that are counted.
+  if (CONTAINERS.includes(first.unit) && !(first.count > 1) && second.count > 1 && !second.isEach) return second;
   const counted = first.count === null || (first.isArticle && second.count !== null) ? second : first;
   const isTimes = ({ isEach, count, measure }) => isEach && (count !== null || !measure);
   return {

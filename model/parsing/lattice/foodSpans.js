@@ -15,6 +15,9 @@ const ZERO_DIETS = ['alcoholFree', 'lowFat', 'sugarless'];
 const mayTakeIn = (head, { modifier, side, link }, context) => {
   const { food } = modifier;
   const is = (one, trait) => isOfSort(one, trait, context.foods.catalogue);
+  // "Lomo de pollo empanado" is no breaded pork.
+  if (side === 'inside' && hasTrait(food, 'meat') && food.sort !== head.sort)
+    return isDescribedBy(head, modifier, context);
   if (!head.sort || !food.sort || modifier.isFarSlip || modifier.isBrand || food.group === head.group) return true;
   if (isDescribedBy(head, modifier, context)) return true;
   // In "fraises à la chantilly" the cream is not what was eaten.

@@ -14,6 +14,7 @@ const LONGEST_UNKNOWN = 4;
 const JOINERS = ['without', 'madeOf', 'with', 'on', 'plus', 'and', 'or', 'nor', 'of', 'like', 'from'];
 const PASSED_OVER = ['the', 'one', 'descriptor', 'alteration', 'diet', 'whole', 'praise', 'shop', 'size', 'unit'];
 const ALWAYS_ASIDE = [...JOINERS, 'the', 'one'];
+const OF_A_FOOD = ['shop', 'descriptor', 'alteration', 'diet'];
 const COUNTING = ['number', 'multiplier', 'fraction'];
 const MARK_JOINERS = { dash: 'comma' };
 const PARTING = ['edge', 'and', 'plus', 'with', 'on', 'one', 'number'];
@@ -32,7 +33,7 @@ const joinerOf = (is) => {
           : 'chatter';
 };
 
-const isParted = (tokens, place) => PARTING.includes(tokens[place]?.wordClass ?? 'edge');
+const isParted = (tokens, place) => PARTING.includes(tokens[place]?.wordClass ?? 'edge') || tokens[place].is.and;
 
 const endOfWord = (tokens, from) => {
   let to = from + 1;
@@ -50,7 +51,7 @@ const listedAsides = ({ listings, wordClass }, from) => {
 };
 
 /** Only what is listed can be set aside: in a language file, as an everyday word, or by its ending. */
-const asidesAt = ({ tokens, lang, isProse }, from, amounts) => {
+const asidesAt = ({ tokens, cores, lang, isProse }, from, amounts) => {
   const token = tokens[from];
   const alone = { from, to: from + 1 };
   if (token.type === 'mark') return [{ ...alone, basis: token.text, joiner: MARK_JOINERS[token.text] ?? token.text }];
@@ -63,6 +64,8 @@ const asidesAt = ({ tokens, lang, isProse }, from, amounts) => {
       ? [{ from, to: amounts[0].to, basis: 'number', joiner: null }]
       : [];
   }
+  // With no food in the text, "Popeyes" or "fat free" is all that says what was eaten.
+  if (cores.length === 0 && OF_A_FOOD.includes(token.wordClass) && !isProse) return [];
   const listed = listedAsides(token, from);
   if (token.glue === 'compound') return listed.filter(({ joiner }) => JOINERS.includes(joiner));
   const to = endOfWord(tokens, from);
@@ -126,42 +129,49 @@ const withFeatures = (kind, from, found, featuresOf, context) =>
     return span;
   });
 
-const isLiteralName = ({ core, modifiers }, { tokens, lang }) =>
-  core &&
-  modifiers.length === 0 &&
-  core.isWhole &&
-  isExact(core) &&
-  [lang, BRAND].includes(core.match.entry.lang) &&
-  core.match.index.wordId(tokens[core.to - 1].text) === core.match.entry.wordIds.at(-1);
+/** Whether a name of several words starts here, typed as it is. */
+const opensName = (place, { tokens, lang }, foodsFrom) =>
+  foodsFrom[place].some(({ core, modifiers, to }) => {
+    if (!core?.isWhole || modifiers.length > 0 || to === place + 1 || tokens[place + 1].isLink || !isExact(core))
+      return false;
+    const { index, entry } = core.match;
+    const goesOn = tokens[place].wordClass === 'one' && !isParted(tokens, to);
+    return [lang, BRAND].includes(entry.lang) && index.wordId(tokens[to - 1].text) === entry.wordIds.at(-1) && !goesOn;
+  });
 
-/** No amount takes the first word of a name: "3 cheese pizza", "1 strip steak". "1 cup noodles" is a cupful. */
+/**
+ * An amount stops early only where a food could start, and never takes the first word of a name such as "strip steak".
+ * "1 cup noodles" is still a cupful.
+ */
 const amountSpansAt = (context, from, foodsFrom) => {
-  const opensName = (place) =>
-    foodsFrom[place].some(
-      (span) => span.to > place + 1 && isLiteralName(span, context) && !context.tokens[place + 1].isLink,
-    );
+  const isFoodAt = (place) => foodsFrom[place].some(({ core }) => core?.from === place && isExact(core));
   const takesNameStart = ({ to, amount }) =>
     context.tokens
       .slice(from, to)
-      .some(
-        ({ is }, at) => (is.multiplier || (is.unit && COUNTED_UNITS.includes(amount.unit))) && opensName(from + at),
-      );
-  if (context.tokens[from].wordClass === 'number' && opensName(from)) return [];
+      .some(({ is }, at) => is.unit && COUNTED_UNITS.includes(amount.unit) && opensName(from + at, context, foodsFrom));
+  const hasFoodIn = (start, end) => foodsFrom.slice(start, end).some((_, at) => isFoodAt(start + at));
+  // "Rice 100 g + 30 g cheese" may hold a sum or two amounts.
+  const mayStop = ({ to, amount }, next) =>
+    amount.nutrients ||
+    next.amount.nutrients ||
+    hasFoodIn(to, next.to) ||
+    context.tokens[to].type === 'mark' ||
+    context.tokens[to].is.plus ||
+    context.tokens[to].is.and ||
+    context.tokens[to].is.times;
   return amountsAt(context.tokens, from)
     .filter((span) => !takesNameStart(span))
+    .filter((span, place, all) => !all[place + 1] || mayStop(span, all[place + 1]))
     .map((span) =>
-      Object.assign(span, {
-        endsInFood:
-          span.to > from + 1 &&
-          !span.amount.measure &&
-          foodsFrom[span.to - 1].some(({ core }) => core && isExact(core)),
-      }),
+      Object.assign(span, { endsInFood: span.to > from + 1 && !span.amount.measure && isFoodAt(span.to - 1) }),
     );
 };
 
 const otherSpansAt = (context, from, { foodsFrom, lone, isNamed }) => {
-  const amounts = amountSpansAt(context, from, foodsFrom);
   const { wordClass } = context.tokens[from];
+  // "3 cheese pizza" and "un chocolat" are names.
+  if ((wordClass === 'number' || wordClass === 'one') && opensName(from, context, foodsFrom)) return [];
+  const amounts = amountSpansAt(context, from, foodsFrom);
   const asides = asidesAt(context, from, amounts).filter(({ to }) => !lone.has(`${from} ${to}`));
   // A reading can always go on by an aside, an amount or an unknown.
   const isGrammar =

@@ -1,7 +1,7 @@
 // The language files, compiled into one table. A listing is a word or a few, and what it `is` in each language.
+import shops from '../../../assets/parser/shops.json' with { type: 'json' };
 import { fold, words } from '../../foods/text.js';
 import { LANGUAGE_FILES } from '../languages/index.js';
-import { shops } from '../languages/shops.js';
 
 const SAME_NAMED_LISTS = `point range times one whole percent clock and or with madeOf on from like without nor of the
   some definite cooked uncooked praise chatter`.split(/\s+/);
@@ -64,7 +64,7 @@ const compile = () => {
   Object.entries(LANGUAGE_FILES).forEach(([lang, language]) =>
     eachListing(language, (text, kind, value) => add(words(text), lang, kind, value)),
   );
-  itemsOf(shops).forEach((shop) => add(words(shop), EVERY_LANGUAGE, 'shop', true));
+  shops.forEach((shop) => add(shop.split(' '), EVERY_LANGUAGE, 'shop', true));
   add(['&'], EVERY_LANGUAGE, 'and', true);
   add(['+'], EVERY_LANGUAGE, 'plus', true);
   return root;

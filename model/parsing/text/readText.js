@@ -77,6 +77,7 @@ export const readText = (typed, { foods, lang: phoneLanguage }, everyday) => {
     token.isIndexed = token.type === 'word' && isIndexed(token.text, indexes);
     token.isEveryday = !token.glue && everyday(token.text, lang);
     token.wordClass = classOf(token);
+    token.isHyphenated = text[token.start - 1] === '-';
     token.isLink = token.type === 'word' && (isLinkingWord(token.text) || token.text === '&' || token.text === '+');
   });
   const isProse = tokens.some(({ wordClass }) => wordClass === 'chatter' || wordClass === 'everyday');

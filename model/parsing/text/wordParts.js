@@ -1,7 +1,7 @@
 // Cuts run-together words into tokens of their own. The lattice still offers the whole word, so a cut is only a guess.
+import { isPlainSlip } from '../../foods/match/mentions.js';
 import { looseSplits, splitCompound } from '../../foods/match/words/compounds.js';
 import { isLinkingWord } from '../../foods/match/words/grammar.js';
-import { corrections, PLAIN_SLIP_COST } from '../../foods/match/words/spelling.js';
 import { foodCountWith } from '../../foods/match/words/terms.js';
 import { words } from '../../foods/text.js';
 import { LANGUAGE_FILES } from '../languages/index.js';
@@ -20,9 +20,10 @@ const partsOf = (text, indexes, lang) => {
   if (spaced || text.length < SHORTEST_COMPOUND) return spaced;
   const foodCount = (part) => foodCountWith(indexes, part);
   const parts = splitCompound(text, (part) => foodCount(part) || Number(isListed(part) || isIndexed(part, indexes)));
+  if (parts && isLinkingWord(parts.at(-1))) return null;
   if (parts?.every(isLong)) return parts;
   // Short or unknown parts turn up by chance in any long word. Only Dutch and English make such words freely.
-  if (LANGUAGE_FILES[lang]?.headFirst || corrections(indexes[0], text)[0]?.cost <= PLAIN_SLIP_COST) return null;
+  if (LANGUAGE_FILES[lang]?.headFirst || isPlainSlip(indexes[0], text)) return null;
   // The last part of a compound says what it is.
   return parts?.filter((part) => !isLong(part)).length <= 1 || (lang === 'nl' && parts?.length === 2)
     ? parts

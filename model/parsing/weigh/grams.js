@@ -1,4 +1,5 @@
 // From a food's span and its amount to a portion: {quantity, unit, grams}.
+import { BANDS } from '../../foods/match/scores.js';
 import { isOfSort } from '../../foods/facts.js';
 import {
   defaultPortion,
@@ -21,6 +22,8 @@ const CRUMB_SHARE = 0.22;
 const LARGEST_SHARE_OF_WHOLE = 0.3;
 const MOST_PORTIONS_COUNTED = 4;
 const COUNTED_IN_PORTIONS = ['snacks', 'starches'];
+/** USDA's bags of crisps. The usual bag is the small one, so sizes cannot be taken as shares of it. */
+const SNACK_BAG_GRAMS = { mini: 18, small: 28, medium: 57, large: 85 };
 const FEWEST_GRAMS_TYPED_BARE = 15;
 const MOST_UNWEIGHED = 1e6;
 
@@ -92,8 +95,7 @@ const weighSized = (food, count, unit, size, isUnitStated) => {
     ? isSizedUnit(food, unit) && unit !== 'bottle' && !isPartOfWhole
     : unit !== 'whole' || has(food, size);
   if (isSized && has(food, size)) return portionOf(food, count, size);
-  // The usual bag of crisps is the small one.
-  if (unit === 'packet' && size === 'small' && food?.group === 'snacks') return portionOf(food, count, unit);
+  if (unit === 'packet' && food?.sort === 'crisps') return portionOf(food, count, unit, SNACK_BAG_GRAMS[size]);
   if (isSized && !isUnitStated && size !== 'medium') return portionOf(food, count, size);
   const each = gramsPerUnit(food, unit);
   return portionOf(food, count, unit, each && each * sizeFactor(size));
@@ -107,7 +109,10 @@ export const unitInWords = ({ food, modifiers = [], from, to }, { tokens }) => {
   // A peanut butter cup is no cupful, but "une grappe de raisin" is a bunch.
   const last = tokens[to - 1].is.unit?.unit;
   const listed = units.concat(COUNTED_UNITS.includes(last) ? last : []).find((unit) => unit && has(food, unit));
-  return listed ?? (to > from + 2 && tokens[from + 1].is.of ? tokens[from].is.unit?.unit : null) ?? null;
+  const first = to > from + 1 ? tokens[from].is.unit?.unit : null;
+  return (
+    listed ?? (first && (tokens[from + 1].is.of || (COUNTED_UNITS.includes(first) && has(food, first))) ? first : null)
+  );
 };
 
 /** A "3 egg omelette" counts what the dish is made of. */
@@ -142,10 +147,13 @@ export const weigh = (span, amount, context) => {
   return unit ? portionOf(span.food, count, unit) : weighBare(span, count, context);
 };
 
-/** The portion of a food with no stated amount: its default, or two of something small in the plural. */
+/** The portion of a food with no stated amount: its default, or two of a drink or a small thing in the plural. */
 export const assume = (span, context) => {
   const usual = defaultPortion(span.food);
   if (!usual) return { quantity: null, unit: null, grams: null };
-  const isSeveral = usual.unit === 'piece' && usual.grams <= LARGEST_EATEN_IN_PAIRS && isPlural(span, context);
+  const comesInPairs =
+    (usual.unit === 'piece' && usual.grams <= LARGEST_EATEN_IN_PAIRS) ||
+    (isLiquid(span.food) && span.core?.match.band === BANDS.plural && !span.core.match.entry.regions);
+  const isSeveral = comesInPairs && isPlural(span, context);
   return portionOf(span.food, isSeveral ? 2 : 1, usual.unit);
 };

@@ -46,7 +46,7 @@ test('English amounts', () =>
     ['half a pizza', 0.5, 'whole'],
     ['2 pizzas', 2, 'whole'],
     ['an almond', 1, 'piece'],
-    ['1 pineapple', 1, 'serving'],
+    ['1 pineapple', 1, 'whole'],
     ['a plate of 2 sausages', 2, 'piece'],
     ['2 large eggs', 2, 'large'],
   ]));

@@ -6,7 +6,7 @@ import { LANGUAGES, shownName } from '../../../model/foods/names.js';
 import { fold, words } from '../../../model/foods/text.js';
 import { UNITS } from '../../../model/foods/units.js';
 import { LANGUAGE_FILES } from '../../../model/parsing/languages/index.js';
-import { MAX_MEAL_TEXT } from '../../../model/parsing/parseMeal.js';
+import { leafPhrases, MAX_MEAL_TEXT } from '../../../model/parsing/parseMeal.js';
 import { foods, parse, phrasesOf } from './meals.js';
 
 const check = (property, numRuns = 400) => fc.assert(property, { seed: 20270106, numRuns });
@@ -69,7 +69,7 @@ test('case, spacing and accents change no result', () => {
     return {
       slot,
       dayOffset,
-      phrases: phrases.map((phrase) => ({
+      phrases: leafPhrases(phrases).map((phrase) => ({
         ...phrase,
         food: phrase.food?.id,
         label: words(phrase.label),
@@ -95,7 +95,11 @@ test('case, spacing and accents change no result', () => {
 test('no food word is dropped', () => {
   check(
     fc.property(meal, ({ text, names, lang }) => {
-      const kept = new Set(phrasesOf(text, lang).flatMap(({ label, without }) => [label, ...without].flatMap(words)));
+      const kept = new Set(
+        phrasesOf(text, lang)
+          .flatMap((phrase) => [phrase, ...phrase.parts])
+          .flatMap(({ label, without }) => [label, ...without].flatMap(words)),
+      );
       const isFoodWord = (word) => foods.search(word, { lang })[0]?.score >= BANDS.plural.floor;
       assert.deepEqual(
         names.flatMap(words).filter((word) => !kept.has(word) && isFoodWord(word)),
