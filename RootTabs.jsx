@@ -33,7 +33,8 @@ import RecipeScreen from './components/recipes/RecipeScreen.jsx';
 import BackupScreen from './components/settings/BackupScreen.jsx';
 import CreditsScreen from './components/settings/CreditsScreen.jsx';
 import SettingsScreen from './components/settings/SettingsScreen.jsx';
-import { colors } from './styles/tokens.js';
+import { useTheme } from './styles/theme.js';
+import { useReducedMotion } from './viewmodel/common/appearance.js';
 import { retireNotice } from './viewmodel/common/notice.js';
 
 // Off in a browser, which would then keep laying out the tabs that are not in front.
@@ -80,7 +81,19 @@ export const navigationRef = createNavigationContainerRef();
 const Tab = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
-const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page, border: colors.line } };
+const navigationTheme = ({ dark, colors }) => ({
+  ...DefaultTheme,
+  dark,
+  colors: {
+    primary: colors.action,
+    background: colors.page,
+    card: colors.card,
+    text: colors.text,
+    border: colors.line,
+    notification: colors.danger,
+  },
+});
+
 const TAB_BAR_HEIGHT = 56;
 // iOS 26 would take any swipe to the right for Back, also one to the day or month before.
 const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
@@ -94,8 +107,12 @@ const NewTask = ({ children }) => {
 
 const asNewTask = ({ children }) => <NewTask>{children}</NewTask>;
 
-const stackOf = (screens, options) => (
-  <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={guarded} {...options}>
+const Screens = ({ screens, ...options }) => (
+  <Stack.Navigator
+    screenOptions={{ ...STACK_OPTIONS, animation: useReducedMotion() ? 'none' : 'default' }}
+    screenLayout={guarded}
+    {...options}
+  >
     {Object.entries(screens).map(([name, component]) => (
       <Stack.Screen key={name} name={name} component={component} />
     ))}
@@ -106,6 +123,7 @@ const stackOf = (screens, options) => (
 const tabButton = ({ href, hoverEffect, pressOpacity, ...props }) => <Touch {...props} />;
 
 const Tabs = () => {
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const options = {
     headerShown: false,
@@ -131,7 +149,7 @@ const Tabs = () => {
             ),
           }}
         >
-          {() => stackOf(screens)}
+          {() => <Screens screens={screens} />}
         </Tab.Screen>
       ))}
     </Tab.Navigator>
@@ -139,8 +157,8 @@ const Tabs = () => {
 };
 
 const RootTabs = () => (
-  <NavigationContainer ref={navigationRef} theme={THEME} documentTitle={{ enabled: false }}>
-    {stackOf({ Tabs, ...OVER_TABS }, { id: 'Root', screenLayout: asNewTask })}
+  <NavigationContainer ref={navigationRef} theme={navigationTheme(useTheme())} documentTitle={{ enabled: false }}>
+    <Screens id="Root" screens={{ Tabs, ...OVER_TABS }} screenLayout={asNewTask} />
     <FeedbackHost />
     <QuestionHost />
   </NavigationContainer>

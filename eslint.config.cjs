@@ -32,6 +32,15 @@ const APP_CODE = ['*.{js,jsx}', '{components,styles,viewmodel,model}/**/*.{js,js
 const banImports = (group, message) => ({ 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] });
 const missingOnHermes = (name) => ({ ...name, message: 'The phones’ JavaScript engine lacks this.' });
 
+const COLOUR = '/#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})\\b|\\b(rgb|hsl|hwb)a?\\(/i';
+const COLOUR_NAME = '/(^c|C)olor$|^(fill|stroke)$/';
+const COLOURS_OUTSIDE_THEME = [
+  `Literal[value=${COLOUR}]`,
+  `TemplateElement[value.raw=${COLOUR}]`,
+  `:matches(Property[key.name=${COLOUR_NAME}], JSXAttribute[name.name=${COLOUR_NAME}]) > Literal[value=/^(?!none$)[a-z]+$/i]`,
+  'ImportDeclaration[source.value=/palettes/]',
+].map((selector) => ({ selector, message: 'Colours come from useTheme() or makeStyles().' }));
+
 module.exports = [
   { ignores: ['build/', 'data/', '.expo/', 'test-results/', 'ios/', 'android/', '**/node_modules/'] },
   ...expo,
@@ -62,6 +71,11 @@ module.exports = [
       ],
       'no-restricted-globals': ['error', missingOnHermes({ name: 'Iterator' })],
     },
+  },
+  {
+    files: APP_CODE,
+    ignores: ['styles/{palettes,theme}.js'],
+    rules: { 'no-restricted-syntax': ['error', ...COLOURS_OUTSIDE_THEME] },
   },
   { files: ['model/device/**'], rules: banImports(['node:*'], 'Phones have no Node.') },
   {

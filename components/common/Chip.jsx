@@ -1,10 +1,13 @@
-import { StyleSheet, Text } from 'react-native';
-import { TARGET, colors, fontSize, radius, space } from '../../styles/tokens.js';
+import { Text } from 'react-native';
+import { makeStyles, useTheme } from '../../styles/theme.js';
+import { TARGET, radius, space } from '../../styles/tokens.js';
 import Icon from './Icon.jsx';
 import Touch from './Touch.jsx';
 
 const Chip = ({ title, icon, iconColor, endIcon, selected, lines, style, ...props }) => {
-  const ink = selected ? colors.onDark : colors.text;
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const ink = selected ? colors.onFill : colors.text;
   // One child, which stays the same object when only the handlers change.
   const face = (
     <>
@@ -22,7 +25,7 @@ const Chip = ({ title, icon, iconColor, endIcon, selected, lines, style, ...prop
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors, fontSize }) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -39,7 +42,7 @@ const styles = StyleSheet.create({
   },
   selected: { backgroundColor: colors.active, borderColor: colors.active },
   title: { fontSize: fontSize(15), flexShrink: 1, color: colors.text },
-  selectedTitle: { color: colors.onDark },
-});
+  selectedTitle: { color: colors.onFill },
+}));
 
 export default Chip;

@@ -1,29 +1,19 @@
-import { Text, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import { StyleSheet, Text, View } from 'react-native';
 import { describeGradeMix } from '../../model/nutrition/gradeWords.js';
-import { layout, type } from '../../styles/shared.js';
-import { colors, gradeColors, space } from '../../styles/tokens.js';
-
-const percent = (share) => `${share * 100}%`;
+import { layout } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
+import { space } from '../../styles/tokens.js';
 
 /** The one drawing of a grade mix. `bare` leaves out the key and the spoken label, for a cell that has its own. */
 const GradeMixBar = ({ mix, height = 12, bare = false }) => {
+  const { colors, gradeColors, type } = useTheme();
   const present = Object.entries(mix).filter(([, count]) => count > 0);
-  const countUpTo = (end) => present.slice(0, end).reduce((sum, [, count]) => sum + count, 0);
-  const total = countUpTo(present.length);
   const bar = (
-    <View style={{ height, borderRadius: height / 3, overflow: 'hidden', backgroundColor: colors.well }}>
-      <Svg width="100%" height={height}>
-        {present.map(([grade, count], index) => (
-          <Rect
-            key={grade}
-            x={percent(countUpTo(index) / total)}
-            width={percent(count / total)}
-            height={height}
-            fill={grade === 'unrated' ? '#C4C4C4' : gradeColors[grade].fill}
-          />
-        ))}
-      </Svg>
+    <View style={[styles.bar, { height }, present.length === 0 && { backgroundColor: colors.well }]}>
+      {present.map(([grade, count]) => {
+        const { fill, edge } = gradeColors[grade];
+        return <View key={grade} style={[styles.share, { flex: count, backgroundColor: fill, borderColor: edge }]} />;
+      })}
     </View>
   );
   if (bare) return bar;
@@ -41,5 +31,10 @@ const GradeMixBar = ({ mix, height = 12, bare = false }) => {
     </View>
   );
 };
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: 1, borderRadius: 3 },
+  share: { borderWidth: 1, borderRadius: 3 },
+});
 
 export default GradeMixBar;

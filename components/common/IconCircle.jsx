@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { categoryColors, categoryIcons, colors, tint } from '../../styles/tokens.js';
+import { useTheme } from '../../styles/theme.js';
+import { categoryIcons, tint } from '../../styles/tokens.js';
 import Icon from './Icon.jsx';
 
 /** A log category's icon in its colour, or any `icon` in the neutral one. */
 const IconCircle = ({ category, icon = categoryIcons[category], size = 36 }) => {
+  const { categoryColors, colors } = useTheme();
   const color = categoryColors[category] ?? colors.active;
   return (
     <View style={[styles.circle, { width: size, height: size, borderRadius: size / 2, backgroundColor: tint(color) }]}>

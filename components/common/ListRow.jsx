@@ -1,11 +1,13 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { layout, type } from '../../styles/shared.js';
-import { colors, space } from '../../styles/tokens.js';
+import { layout } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
+import { space } from '../../styles/tokens.js';
 import Icon from './Icon.jsx';
 import Touch from './Touch.jsx';
 
 /** A row of a list card. `start` and `end` are inside the tap target; `action` is a control of its own beside it. */
 const ListRow = ({ title, detail, start, end, action, divided = false, onPress, ...props }) => {
+  const { colors, surface, type } = useTheme();
   const content = (
     <>
       {start}
@@ -16,7 +18,7 @@ const ListRow = ({ title, detail, start, end, action, divided = false, onPress, 
       {end ?? (onPress && !action && <Icon name="chevron-forward" size={18} color={colors.muted} />)}
     </>
   );
-  const style = [styles.row, action ? layout.fill : divided && layout.divided];
+  const style = [styles.row, action ? layout.fill : divided && surface.divided];
   const row = onPress ? (
     <Touch style={style} onPress={onPress} {...props}>
       {content}
@@ -25,7 +27,7 @@ const ListRow = ({ title, detail, start, end, action, divided = false, onPress, 
     <View style={style}>{content}</View>
   );
   return action ? (
-    <View style={[layout.row, divided && layout.divided]}>
+    <View style={[layout.row, divided && surface.divided]}>
       {row}
       {action}
     </View>

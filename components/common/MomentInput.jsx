@@ -4,9 +4,8 @@ import { memo, useState } from 'react';
 import { Platform, StyleSheet, Text } from 'react-native';
 import { dateOf, noonOf } from '../../model/basics/dates.js';
 import { formatDate } from '../../model/basics/format.js';
-import { type } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 import Button from './Button.jsx';
-import { INPUT_BOX } from './FieldFrame.jsx';
 import Sheet from './Sheet.jsx';
 import Touch from './Touch.jsx';
 
@@ -30,6 +29,7 @@ AndroidDialog.displayName = 'AndroidDialog';
 
 /** The phone's own picker for a 'YYYY-MM-DD' date or an 'HH:mm' time. With no value it opens on `usual`. */
 const MomentInput = ({ mode, label, value, usual = '12:00', latest, onChange }) => {
+  const { dark, surface, type } = useTheme();
   const { toMoment, fromMoment, show, timeZoneName } = MODES[mode];
   const [picking, setPicking] = useState(null);
   const handleClose = () => setPicking(null);
@@ -47,7 +47,11 @@ const MomentInput = ({ mode, label, value, usual = '12:00', latest, onChange }) 
   const shown = value ? show(value) : 'Not set';
   return (
     <>
-      <Touch label={`${label}, ${shown}`} onPress={() => setPicking(toMoment(value ?? usual))} style={styles.box}>
+      <Touch
+        label={`${label}, ${shown}`}
+        onPress={() => setPicking(toMoment(value ?? usual))}
+        style={[surface.input, styles.box]}
+      >
         <Text style={value ? type.body : type.muted}>{shown}</Text>
       </Touch>
       {picking && Platform.OS === 'android' && (
@@ -58,7 +62,7 @@ const MomentInput = ({ mode, label, value, usual = '12:00', latest, onChange }) 
           <DateTimePicker
             {...picker}
             display="spinner"
-            themeVariant="light"
+            themeVariant={dark ? 'dark' : 'light'}
             onValueChange={(_, moment) => setPicking(moment)}
           />
         </Sheet>
@@ -67,7 +71,6 @@ const MomentInput = ({ mode, label, value, usual = '12:00', latest, onChange }) 
   );
 };
 
-const { color: _ink, fontSize: _size, ...box } = INPUT_BOX;
-const styles = StyleSheet.create({ box: { ...box, justifyContent: 'center' } });
+const styles = StyleSheet.create({ box: { justifyContent: 'center' } });
 
 export default MomentInput;

@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { INPUT_BOX } from './FieldFrame.jsx';
+import { useTheme } from '../../styles/theme.js';
 
-const STYLE = { ...INPUT_BOX, width: '100%', boxSizing: 'border-box', borderStyle: 'solid', fontFamily: 'system-ui' };
+const STYLE = { width: '100%', boxSizing: 'border-box', borderStyle: 'solid', fontFamily: 'system-ui' };
 
 /** datetimepicker draws nothing in a browser, which has inputs of its own. */
 const MomentInput = ({ mode, label, value, latest, onChange }) => {
+  const { surface, type } = useTheme();
   // A date that is half typed or out of range stays in the box, and never reaches the form.
   const [unfinished, setUnfinished] = useState(null);
   const handleChange = ({ target }) => {
@@ -21,7 +22,7 @@ const MomentInput = ({ mode, label, value, latest, onChange }) => {
       max={latest}
       onChange={handleChange}
       onBlur={() => setUnfinished(null)}
-      style={STYLE}
+      style={{ ...surface.input, ...type.input, ...STYLE }}
     />
   );
 };

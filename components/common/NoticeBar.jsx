@@ -1,5 +1,6 @@
-import { StyleSheet, Text, View } from 'react-native';
-import { TARGET, colors, fontSize, radius, space } from '../../styles/tokens.js';
+import { Text, View } from 'react-native';
+import { makeStyles, useTheme } from '../../styles/theme.js';
+import { TARGET, radius, space } from '../../styles/tokens.js';
 import { dismissNotice, useNotice } from '../../viewmodel/common/notice.js';
 import IconButton from './IconButton.jsx';
 import { useSpoken } from './Problem.jsx';
@@ -9,6 +10,8 @@ import Touch from './Touch.jsx';
 const MAX_SCALE = 1.3;
 
 const NoticeBar = ({ style }) => {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const notice = useNotice((state) => state.notice);
   useSpoken(notice?.text);
   if (!notice) return null;
@@ -28,12 +31,12 @@ const NoticeBar = ({ style }) => {
           </Text>
         </Touch>
       )}
-      {notice.failure && <IconButton icon="close" label="Dismiss" color={colors.onDark} onPress={dismissNotice} />}
+      {notice.failure && <IconButton icon="close" label="Dismiss" color={colors.onFill} onPress={dismissNotice} />}
     </View>
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors, fontSize }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -48,10 +51,10 @@ const styles = StyleSheet.create({
     fontSize: fontSize(14, MAX_SCALE),
     paddingVertical: space.s,
     paddingRight: space.xs,
-    color: colors.onDark,
+    color: colors.onFill,
   },
   action: { minHeight: TARGET, justifyContent: 'center', paddingHorizontal: space.m },
-  actionText: { fontSize: fontSize(16, MAX_SCALE), fontWeight: '600', color: colors.onDark },
-});
+  actionText: { fontSize: fontSize(16, MAX_SCALE), fontWeight: '600', color: colors.onFill },
+}));
 
 export default NoticeBar;

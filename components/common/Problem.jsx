@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Text } from 'react-native';
-import { type } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 
 /** On phones a role alone makes a screen reader say nothing. */
 export const useSpoken = (text) =>
@@ -10,6 +10,7 @@ export const useSpoken = (text) =>
 
 /** What is wrong, shown and spoken. */
 const Problem = ({ text, style }) => {
+  const { type } = useTheme();
   useSpoken(text);
   return (
     <Text role="alert" style={[type.problem, style]}>

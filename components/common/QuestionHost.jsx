@@ -1,5 +1,5 @@
 import { Text } from 'react-native';
-import { type } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 import { answerQuestion, useQuestion } from '../../viewmodel/common/question.js';
 import Button from './Button.jsx';
 import Sheet from './Sheet.jsx';
@@ -8,6 +8,7 @@ const handleClose = () => answerQuestion(null);
 
 /** Mounted once: shows what a view-model asks before it goes on. */
 const QuestionHost = () => {
+  const { type } = useTheme();
   const question = useQuestion((state) => state.question);
   if (!question) return null;
   const footer = (

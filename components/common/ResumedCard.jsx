@@ -1,6 +1,7 @@
-import { StyleSheet, Text, View } from 'react-native';
-import { layout, type } from '../../styles/shared.js';
-import { colors, radius, space } from '../../styles/tokens.js';
+import { Text, View } from 'react-native';
+import { layout } from '../../styles/shared.js';
+import { makeStyles, useTheme } from '../../styles/theme.js';
+import { radius, space } from '../../styles/tokens.js';
 import Button from '../common/Button.jsx';
 
 const wordsFor = ({ outdated }, changes) => {
@@ -10,6 +11,8 @@ const wordsFor = ({ outdated }, changes) => {
 
 /** Says that a draft was resumed, so that nothing is added to one unawares. With `changes`, it is of something saved. */
 const ResumedCard = ({ draft, changes, onDiscarded, onStartNew }) => {
+  const { type } = useTheme();
+  const styles = useStyles();
   if (!draft.resumed) return null;
   const handleDiscard = async () => (await draft.discard()) && onDiscarded();
   return (
@@ -25,7 +28,7 @@ const ResumedCard = ({ draft, changes, onDiscarded, onStartNew }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   card: {
     paddingHorizontal: space.l,
     paddingTop: space.m,
@@ -34,6 +37,6 @@ const styles = StyleSheet.create({
   },
   actions: { columnGap: space.xl, rowGap: 0 },
   long: { maxWidth: '100%' },
-});
+}));
 
 export default ResumedCard;

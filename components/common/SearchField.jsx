@@ -2,12 +2,13 @@ import { startTransition, useState } from 'react';
 import { View } from 'react-native';
 import { LIMITS } from '../../model/basics/vocabulary.js';
 import { layout } from '../../styles/shared.js';
-import { colors } from '../../styles/tokens.js';
+import { useTheme } from '../../styles/theme.js';
 import Field from './Field.jsx';
 import IconButton from './IconButton.jsx';
 
 /** Holds its own text, so that a keystroke draws the field alone. `onSearch` follows, and never holds typing up. */
 const SearchField = ({ onSearch, ...props }) => {
+  const { colors } = useTheme();
   const [typed, setTyped] = useState('');
   const handleChange = (text) => {
     setTyped(text);

@@ -1,10 +1,13 @@
 import { Text } from 'react-native';
-import { type } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 
-const SectionTitle = ({ children }) => (
-  <Text role="heading" aria-level={2} style={type.strong}>
-    {children}
-  </Text>
-);
+const SectionTitle = ({ children }) => {
+  const { type } = useTheme();
+  return (
+    <Text role="heading" aria-level={2} style={type.strong}>
+      {children}
+    </Text>
+  );
+};
 
 export default SectionTitle;

@@ -1,27 +1,31 @@
-import { StyleSheet, Text, View } from 'react-native';
-import { type } from '../../styles/shared.js';
-import { TARGET, colors, fontSize, largeText, radius } from '../../styles/tokens.js';
+import { Text, View } from 'react-native';
+import { makeStyles, useTheme } from '../../styles/theme.js';
+import { TARGET, radius } from '../../styles/tokens.js';
 import Touch from './Touch.jsx';
 
 /** Tabs within a screen; `options` is an object of value to title. */
-const Segments = ({ options, value, onChange }) => (
-  <View role="tablist" style={styles.track}>
-    {Object.entries(options).map(([option, title]) => (
-      <Touch
-        key={option}
-        role="tab"
-        aria-selected={option === value}
-        onPress={() => onChange(option)}
-        style={[styles.segment, option === value && styles.current]}
-      >
-        <Text style={[styles.title, type.centred, option === value && styles.currentTitle]}>{title}</Text>
-      </Touch>
-    ))}
-  </View>
-);
+const Segments = ({ options, value, onChange }) => {
+  const { type } = useTheme();
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.track}>
+      {Object.entries(options).map(([option, title]) => (
+        <Touch
+          key={option}
+          role="tab"
+          aria-selected={option === value}
+          onPress={() => onChange(option)}
+          style={[styles.segment, option === value && styles.current]}
+        >
+          <Text style={[styles.title, type.centred, option === value && styles.currentTitle]}>{title}</Text>
+        </Touch>
+      ))}
+    </View>
+  );
+};
 
-const styles = StyleSheet.create({
-  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control, backgroundColor: '#EBEBEB' },
+const useStyles = makeStyles(({ colors, fontSize, largeText }) => ({
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control, backgroundColor: colors.track },
   segment: {
     flexGrow: 1,
     flexBasis: largeText ? 'auto' : 0,
@@ -30,11 +34,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
     borderRadius: radius.control,
     borderWidth: 3,
-    borderColor: '#EBEBEB',
+    borderColor: colors.track,
   },
-  current: { backgroundColor: colors.card },
+  current: { backgroundColor: colors.thumb },
   title: { fontSize: fontSize(15), color: colors.text },
   currentTitle: { fontWeight: '600' },
-});
+}));
 
 export default Segments;

@@ -1,60 +1,93 @@
 import { useEffect } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { type } from '../../styles/shared.js';
-import { colors, fontSize, space } from '../../styles/tokens.js';
+import { layout } from '../../styles/shared.js';
+import { makeStyles, useTheme } from '../../styles/theme.js';
+import { BAR_TEXT_SCALE, space } from '../../styles/tokens.js';
 import { countSheet, retireNotice } from '../../viewmodel/common/notice.js';
+import { InBar } from './Button.jsx';
 import { isSecondTap } from './doubleTap.js';
 import IconButton from './IconButton.jsx';
 import NoticeBar from './NoticeBar.jsx';
+import { useSheetMotion } from './useSheetMotion.js';
 
-/** Open while it is mounted. The content scrolls, and `footer` stays above the keyboard. */
-const Sheet = ({ title, subtitle, onClose, footer, children }) => {
+/**
+ * Open while it is mounted. The content scrolls, and `footer` stays above the keyboard.
+ * It closes by its cross, Back, a tap outside or a drag on its title, unless it is `locked`.
+ */
+const Sheet = ({ title, subtitle, onClose, locked = false, footer, children }) => {
+  const { type } = useTheme();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { drop, dim, drag, close } = useSheetMotion(onClose, locked);
   useEffect(() => {
     retireNotice();
     countSheet(1);
     return () => countSheet(-1);
   }, []);
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.scrim}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={(event) => isSecondTap(event) || onClose()}
-          style={[styles.outside, { minHeight: insets.top + space.xl }]}
-        />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom + space.l }]}>
-          <View style={styles.header}>
-            <Text role="heading" aria-level={2} maxFontSizeMultiplier={1.4} style={[type.title, styles.title]}>
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" onPress={onClose} />
-          </View>
-          <ScrollView
-            tabIndex={0}
-            style={styles.scroll}
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={close}>
+      <GestureHandlerRootView style={layout.fill}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity: dim }]} />
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={layout.fill}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={(event) => isSecondTap(event) || close()}
+            style={[styles.outside, { minHeight: insets.top + space.xl }]}
+          />
+          <Animated.View
+            style={[styles.sheet, { paddingBottom: insets.bottom + space.l, transform: [{ translateY: drop }] }]}
           >
-            {subtitle ? <Text style={type.muted}>{subtitle}</Text> : null}
-            {children}
-          </ScrollView>
-          <View style={styles.footer}>
-            <NoticeBar />
-            {footer}
-          </View>
-        </View>
-      </KeyboardAvoidingView>
+            <GestureDetector gesture={drag}>
+              <View collapsable={false} style={styles.header}>
+                <View style={styles.handle} />
+                <Text
+                  role="heading"
+                  aria-level={2}
+                  maxFontSizeMultiplier={BAR_TEXT_SCALE}
+                  style={[type.title, styles.title]}
+                >
+                  {title}
+                </Text>
+                <IconButton icon="close" label="Close" onPress={close} />
+              </View>
+            </GestureDetector>
+            <ScrollView
+              tabIndex={0}
+              style={styles.scroll}
+              contentContainerStyle={styles.content}
+              keyboardShouldPersistTaps="handled"
+            >
+              {subtitle ? <Text style={type.muted}>{subtitle}</Text> : null}
+              <InBar value={false}>{children}</InBar>
+            </ScrollView>
+            <View style={styles.footer}>
+              <NoticeBar />
+              <InBar value>{footer}</InBar>
+            </View>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 };
 
-const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
+const useStyles = makeStyles(({ colors, fontSize }) => ({
+  scrim: { backgroundColor: colors.scrim },
   outside: { flexGrow: 1 },
   sheet: { flexShrink: 1, borderTopLeftRadius: 20, borderTopRightRadius: 20, backgroundColor: colors.card },
+  handle: {
+    position: 'absolute',
+    top: 6,
+    left: '50%',
+    width: 36,
+    height: 4,
+    marginLeft: -8,
+    borderRadius: 2,
+    backgroundColor: colors.fieldLine,
+  },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -62,10 +95,10 @@ const styles = StyleSheet.create({
     paddingRight: space.xs,
     paddingTop: space.m,
   },
-  title: { flex: 1, fontSize: fontSize(18, 1.4) },
+  title: { flex: 1, fontSize: fontSize(18, BAR_TEXT_SCALE) },
   scroll: { flexGrow: 0, outlineWidth: 0 },
   content: { paddingHorizontal: space.l, paddingBottom: space.s, gap: space.m },
   footer: { paddingHorizontal: space.l, paddingTop: space.xs, gap: space.s },
-});
+}));
 
 export default Sheet;

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import IconButton from './IconButton.jsx';
 
-/** Arrows to the previous and next day, week or month (`unit`), around its name. */
-const Stepper = ({ unit, onStep, atEnd, children }) => (
+/** Arrows to the previous and next day, week or month (`unit`), around its name or after it. */
+const Stepper = ({ unit, onStep, atEnd, arrowsAtEnd = false, children }) => (
   <View style={styles.row}>
+    {arrowsAtEnd && <View style={styles.name}>{children}</View>}
     <IconButton repeats icon="chevron-back" label={`Previous ${unit}`} onPress={() => onStep(-1)} />
-    <View style={styles.name}>{children}</View>
+    {!arrowsAtEnd && <View style={styles.name}>{children}</View>}
     <IconButton repeats icon="chevron-forward" label={`Next ${unit}`} disabled={atEnd} onPress={() => onStep(1)} />
   </View>
 );

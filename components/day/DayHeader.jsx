@@ -1,34 +1,49 @@
 import { useNavigation } from '@react-navigation/native';
 import { Text, View } from 'react-native';
 import { formatDate, formatDay, nearDayName } from '../../model/basics/format.js';
-import { layout, type } from '../../styles/shared.js';
-import { colors } from '../../styles/tokens.js';
+import { layout } from '../../styles/shared.js';
+import { makeStyles, useTheme } from '../../styles/theme.js';
+import { BAR_TEXT_SCALE, TARGET, space } from '../../styles/tokens.js';
 import { useToday } from '../../viewmodel/common/today.js';
 import Icon from '../common/Icon.jsx';
 import Stepper from '../common/Stepper.jsx';
 import Touch from '../common/Touch.jsx';
 
-const DayHeader = ({ date, onStep }) => {
+/** The day's name and arrows, in the page's header. `besideBack` moves both arrows away from Back. */
+const DayHeader = ({ date, onStep, besideBack = false }) => {
+  const { colors, type } = useTheme();
+  const styles = useStyles();
   const navigation = useNavigation();
   const today = useToday();
   const name = nearDayName(date, today) ?? formatDate(date, 'EEEE');
+  const shortDate = formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'EEE d MMM' : 'd MMM yyyy');
   return (
-    <Stepper unit="day" onStep={onStep} atEnd={date >= today}>
+    <Stepper unit="day" onStep={onStep} atEnd={date >= today} arrowsAtEnd={besideBack}>
       <Touch
         label={`${name}, ${formatDay(date, today)}, open Month`}
         onPress={() => navigation.navigate('Month', { date }, { pop: true })}
-        style={{ alignItems: 'center', maxWidth: '100%' }}
+        style={[styles.day, !besideBack && styles.centred]}
       >
-        <Text maxFontSizeMultiplier={1.5} style={type.display}>
+        <Text numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE} style={[type.title, styles.name]}>
           {name}
         </Text>
-        <View style={[layout.row, { maxWidth: '100%' }]}>
-          <Text style={[type.muted, type.centred, layout.shrink]}>{formatDay(date, today)}</Text>
-          <Icon name="calendar-outline" size={15} color={colors.muted} />
+        <View style={[layout.row, styles.dateRow]}>
+          <Text maxFontSizeMultiplier={BAR_TEXT_SCALE} style={[type.muted, layout.shrink, styles.date]}>
+            {besideBack ? shortDate : formatDay(date, today)}
+          </Text>
+          <Icon name="calendar-outline" size={13} color={colors.muted} />
         </View>
       </Touch>
     </Stepper>
   );
 };
+
+const useStyles = makeStyles(({ fontSize }) => ({
+  day: { alignSelf: 'stretch', justifyContent: 'center', minHeight: TARGET },
+  centred: { alignItems: 'center' },
+  name: { fontSize: fontSize(18, BAR_TEXT_SCALE) },
+  dateRow: { maxWidth: '100%', gap: space.xs },
+  date: { fontSize: fontSize(13, BAR_TEXT_SCALE) },
+}));
 
 export default DayHeader;

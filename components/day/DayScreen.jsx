@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { Dimensions, View } from 'react-native';
 import { layout } from '../../styles/shared.js';
+import { scrollPage } from '../../viewmodel/common/appearance.js';
 import { useDayStep, useDayView } from '../../viewmodel/day/day.js';
 import { useFigureSettings } from '../../viewmodel/settings/settings.js';
 import BelowFold from '../common/BelowFold.jsx';
@@ -27,12 +28,11 @@ const DayScreen = ({ navigation, route }) => {
   const handleSavedMealPlaced = ({ nativeEvent: { layout: place } }) => {
     if (scrolledFor.current === route.params) return;
     scrolledFor.current = route.params;
-    if (place.y > Dimensions.get('window').height / 2) scrollRef.current?.scrollTo({ y: place.y });
+    if (place.y > Dimensions.get('window').height / 2) scrollPage(scrollRef, place.y);
   };
   return (
-    <Page title="Day" scrollRef={scrollRef}>
+    <Page title="Day" header={<DayHeader date={date} onStep={handleStep} besideBack />} scrollRef={scrollRef}>
       <Swipe testID="day-swipe" onStep={handleStep} style={layout.stack}>
-        <DayHeader date={date} onStep={handleStep} />
         {view && (
           <>
             <DayTiles faces={tileFaces(view, settings)} date={date} />

@@ -1,25 +1,29 @@
-import { StyleSheet, Text, View } from 'react-native';
-import { layout, type } from '../../styles/shared.js';
-import { categoryColors, categoryIcons, fontSize, largeText, space } from '../../styles/tokens.js';
+import { Text, View } from 'react-native';
+import { makeStyles, useTheme } from '../../styles/theme.js';
+import { categoryIcons, space } from '../../styles/tokens.js';
 import Icon from '../common/Icon.jsx';
 import TileTouch from './TileTouch.jsx';
 
 /** Home's tiles in little room, so that the timeline starts on the first screen. */
-const DayTiles = ({ faces, date }) => (
-  <View style={styles.tiles}>
-    {Object.values(faces).map((face) => (
-      <TileTouch key={face.category} face={face} date={date} style={[layout.card, styles.tile]}>
-        <View style={styles.name}>
-          <Icon name={categoryIcons[face.category]} size={14} color={categoryColors[face.category]} />
-          <Text style={[type.muted, styles.title]}>{face.title}</Text>
-        </View>
-        <Text style={[type.strong, styles.value]}>{[face.value, face.unit].join(' ').trim()}</Text>
-      </TileTouch>
-    ))}
-  </View>
-);
+const DayTiles = ({ faces, date }) => {
+  const { categoryColors, surface, type } = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={styles.tiles}>
+      {Object.values(faces).map((face) => (
+        <TileTouch key={face.category} face={face} date={date} style={[surface.card, styles.tile]}>
+          <View style={styles.name}>
+            <Icon name={categoryIcons[face.category]} size={14} color={categoryColors[face.category]} />
+            <Text style={[type.muted, styles.title]}>{face.title}</Text>
+          </View>
+          <Text style={[type.strong, styles.value]}>{[face.value, face.unit].join(' ').trim()}</Text>
+        </TileTouch>
+      ))}
+    </View>
+  );
+};
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ fontSize, largeText }) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   tile: {
     flexGrow: 1,
@@ -32,6 +36,6 @@ const styles = StyleSheet.create({
   name: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   title: { fontSize: fontSize(13) },
   value: { fontSize: fontSize(14), textAlign: 'center' },
-});
+}));
 
 export default DayTiles;

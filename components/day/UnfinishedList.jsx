@@ -4,7 +4,7 @@ import { SLOTS } from '../../model/basics/vocabulary.js';
 import { LOG_TYPES } from '../../model/diary/logTypes.js';
 import { draftKey } from '../../model/meals/draft.js';
 import { mealTitle } from '../../model/meals/figures.js';
-import { colors } from '../../styles/tokens.js';
+import { useTheme } from '../../styles/theme.js';
 import { discardFormDraft, discardMealDraft } from '../../viewmodel/day/day.js';
 import { useToday } from '../../viewmodel/common/today.js';
 import Card from '../common/Card.jsx';
@@ -46,6 +46,7 @@ const formRow = (draft) => ({
 
 /** Drafts to resume or discard. They count in no total. */
 const UnfinishedList = ({ mealDrafts, formDrafts = [], onResume }) => {
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const today = useToday();
   const rows = [

@@ -1,8 +1,9 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { dateOf } from '../../model/basics/dates.js';
 import { dayName, details } from '../../model/basics/format.js';
-import { layout, type } from '../../styles/shared.js';
-import { colors, space } from '../../styles/tokens.js';
+import { layout } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
+import { space } from '../../styles/tokens.js';
 import { useToday } from '../../viewmodel/common/today.js';
 import Icon from '../common/Icon.jsx';
 
@@ -13,10 +14,11 @@ const STATES = {
 };
 
 const FeedbackRow = ({ row, divided }) => {
+  const { colors, surface, type } = useTheme();
   const today = useToday();
   const { icon, words } = STATES[row.state];
   return (
-    <View style={[layout.row, styles.row, divided && layout.divided]}>
+    <View style={[layout.row, styles.row, divided && surface.divided]}>
       <Icon name={icon} size={20} color={colors.muted} />
       <View style={layout.fill}>
         <Text style={type.body} numberOfLines={3}>

@@ -1,5 +1,5 @@
 import { Text } from 'react-native';
-import { type } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 import { closeFeedback } from '../../viewmodel/feedback/feedbackSheet.js';
 import { canSendFeedback } from '../../viewmodel/feedback/outbox.js';
 import Button from '../common/Button.jsx';
@@ -11,6 +11,7 @@ import FeedbackList from './FeedbackList.jsx';
 const screenTitle = (name) => name.replace(/(?!^)[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
 
 const FeedbackSheet = ({ screen, control, onSend }) => {
+  const { type } = useTheme();
   const canSend = canSendFeedback();
   return (
     <Sheet

@@ -1,6 +1,7 @@
 import { Text, View } from 'react-native';
 import { countOf } from '../../model/basics/format.js';
-import { layout, type } from '../../styles/shared.js';
+import { layout } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 import { useDayStep, useDayView } from '../../viewmodel/day/day.js';
 import { useReadAheadFromHome } from '../../viewmodel/home/home.js';
 import { useFigureSettings } from '../../viewmodel/settings/settings.js';
@@ -17,20 +18,20 @@ import Quadrants from './Quadrants.jsx';
 import StepsTile from './StepsTile.jsx';
 
 const HomeScreen = ({ navigation }) => {
+  const { type } = useTheme();
   const wanted = useHomeDate();
   const today = useToday();
   const view = useDayView(wanted);
   useReadAheadFromHome(wanted, today);
   const settings = useFigureSettings();
   const handleStep = useDayStep(wanted, showOnHome);
-  if (!view) return <Page />;
+  if (!view) return <Page title="Home" header={<DayHeader date={wanted} onStep={handleStep} />} />;
   const { date } = view;
   const faces = tileFaces(view, settings);
   const entryCount = view.timeline.length;
   return (
-    <Page>
+    <Page title="Home" header={<DayHeader date={date} onStep={handleStep} />}>
       <Swipe testID="home-swipe" onStep={handleStep} style={layout.stack}>
-        <DayHeader date={date} onStep={handleStep} />
         <Quadrants faces={faces} date={date} />
         <StepsTile face={faces.steps} date={date} steps={view.summary.steps} goal={settings.stepGoal} />
         {entryCount === 0 && <Text style={[type.muted, type.centred]}>{EMPTY_DAY}</Text>}

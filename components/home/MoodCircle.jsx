@@ -1,31 +1,35 @@
-import { StyleSheet, Text, View } from 'react-native';
-import { layout, type } from '../../styles/shared.js';
-import { categoryColors, categoryIcons, colors, fontSize, largeText, space } from '../../styles/tokens.js';
+import { Text, View } from 'react-native';
+import { makeStyles, useTheme } from '../../styles/theme.js';
+import { categoryIcons, space } from '../../styles/tokens.js';
 import Icon from '../common/Icon.jsx';
 import TileTouch from '../day/TileTouch.jsx';
 import RatingIcon from '../mood/RatingIcon.jsx';
 
 const DIAMETER = 148;
 
-const MoodCircle = ({ faces, date }) => (
-  <View style={largeText ? [layout.card, styles.card] : styles.circle}>
-    {[faces.mood, faces.energy].map((face, index) => (
-      <TileTouch key={face.category} face={face} date={date} style={styles.half}>
-        <View style={[styles.words, index > 0 && styles.second]}>
-          {face.empty ? (
-            <Icon name={categoryIcons[face.category]} size={24} color={categoryColors[face.category]} />
-          ) : (
-            <RatingIcon track={face.category} rating={face.rating} size={24} />
-          )}
-          <Text style={[type.strong, type.centred, styles.value]}>{face.value}</Text>
-          <Text style={[type.muted, styles.title]}>{face.title}</Text>
-        </View>
-      </TileTouch>
-    ))}
-  </View>
-);
+const MoodCircle = ({ faces, date }) => {
+  const { categoryColors, largeText, surface, type } = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={largeText ? [surface.card, styles.card] : styles.circle}>
+      {[faces.mood, faces.energy].map((face, index) => (
+        <TileTouch key={face.category} face={face} date={date} style={styles.half}>
+          <View style={[styles.words, index > 0 && styles.second]}>
+            {face.empty ? (
+              <Icon name={categoryIcons[face.category]} size={24} color={categoryColors[face.category]} />
+            ) : (
+              <RatingIcon track={face.category} rating={face.rating} size={24} />
+            )}
+            <Text style={[type.strong, type.centred, styles.value]}>{face.value}</Text>
+            <Text style={[type.muted, styles.title]}>{face.title}</Text>
+          </View>
+        </TileTouch>
+      ))}
+    </View>
+  );
+};
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors, fontSize }) => ({
   circle: {
     position: 'absolute',
     top: '50%',
@@ -46,6 +50,6 @@ const styles = StyleSheet.create({
   second: { borderLeftWidth: 1, borderLeftColor: colors.line },
   value: { fontSize: fontSize(14) },
   title: { fontSize: fontSize(13) },
-});
+}));
 
 export default MoodCircle;

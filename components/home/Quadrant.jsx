@@ -1,15 +1,18 @@
-import { StyleSheet, Text, View } from 'react-native';
-import { layout, type } from '../../styles/shared.js';
-import { colors, largeText, space } from '../../styles/tokens.js';
+import { Text, View } from 'react-native';
+import { layout } from '../../styles/shared.js';
+import { makeStyles, useTheme } from '../../styles/theme.js';
+import { space } from '../../styles/tokens.js';
 import IconCircle from '../common/IconCircle.jsx';
 import TileTouch from '../day/TileTouch.jsx';
 
 /** The name sits in the outer corner, and the words keep away from the circle in the middle. */
 const Quadrant = ({ face, date, right = false, bottom = false }) => {
+  const { largeText, surface, type } = useTheme();
+  const styles = useStyles();
   const mirrored = right && !largeText;
   const align = { textAlign: mirrored ? 'right' : 'left' };
   return (
-    <TileTouch face={face} date={date} style={[layout.card, styles.tile, bottom && !largeText && styles.bottom]}>
+    <TileTouch face={face} date={date} style={[surface.card, styles.tile, bottom && !largeText && styles.bottom]}>
       <View style={[layout.row, mirrored && styles.mirrored]}>
         <IconCircle category={face.category} />
         <Text style={type.strong}>{face.title}</Text>
@@ -27,12 +30,12 @@ const Quadrant = ({ face, date, right = false, bottom = false }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors, largeText }) => ({
   tile: { flex: largeText ? undefined : 1, gap: space.s, padding: space.m },
   bottom: { flexDirection: 'column-reverse' },
   mirrored: { flexDirection: 'row-reverse' },
   empty: { color: colors.muted, fontWeight: '400' },
   unit: { fontWeight: '400' },
-});
+}));
 
 export default Quadrant;

@@ -1,32 +1,36 @@
 import { StyleSheet, Text, View } from 'react-native';
 import ProgressBar from 'react-native-progress/Bar';
 import { countOf, formatNumber } from '../../model/basics/format.js';
-import { layout, type } from '../../styles/shared.js';
-import { categoryColors, colors, space } from '../../styles/tokens.js';
+import { layout } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
+import { space } from '../../styles/tokens.js';
 import IconCircle from '../common/IconCircle.jsx';
 import TileTouch from '../day/TileTouch.jsx';
 
-const StepsTile = ({ face, date, steps, goal }) => (
-  <TileTouch face={face} date={date} style={[layout.card, styles.tile]}>
-    <IconCircle category="steps" />
-    <View style={styles.words}>
-      <View style={layout.spread}>
-        <Text style={type.strong}>{steps == null ? 'Steps' : countOf(steps, 'step')}</Text>
-        {goal != null && <Text style={type.muted}>{`${steps == null ? 'Goal' : 'of'} ${formatNumber(goal)}`}</Text>}
+const StepsTile = ({ face, date, steps, goal }) => {
+  const { categoryColors, colors, surface, type } = useTheme();
+  return (
+    <TileTouch face={face} date={date} style={[surface.card, styles.tile]}>
+      <IconCircle category="steps" />
+      <View style={styles.words}>
+        <View style={layout.spread}>
+          <Text style={type.strong}>{steps == null ? 'Steps' : countOf(steps, 'step')}</Text>
+          {goal != null && <Text style={type.muted}>{`${steps == null ? 'Goal' : 'of'} ${formatNumber(goal)}`}</Text>}
+        </View>
+        {goal != null && (
+          <ProgressBar
+            progress={Math.min((steps ?? 0) / goal, 1)}
+            animated={false}
+            width={null}
+            borderWidth={0}
+            color={categoryColors.steps}
+            unfilledColor={colors.line}
+          />
+        )}
       </View>
-      {goal != null && (
-        <ProgressBar
-          progress={Math.min((steps ?? 0) / goal, 1)}
-          animated={false}
-          width={null}
-          borderWidth={0}
-          color={categoryColors.steps}
-          unfilledColor={colors.line}
-        />
-      )}
-    </View>
-  </TileTouch>
-);
+    </TileTouch>
+  );
+};
 
 const styles = StyleSheet.create({
   tile: { flexDirection: 'row', alignItems: 'center', gap: space.m, padding: space.m, minHeight: 66 },

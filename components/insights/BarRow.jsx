@@ -1,7 +1,8 @@
 import { Text, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { layout, type } from '../../styles/shared.js';
-import { colors, space } from '../../styles/tokens.js';
+import { layout } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
+import { space } from '../../styles/tokens.js';
 import { spoken } from './measureWords.js';
 
 const BAR = { y: 2, height: 10, rx: 4 };
@@ -11,6 +12,7 @@ const BAR = { y: 2, height: 10, rx: 4 };
  * `said` is spoken where `value` alone does not describe the bar.
  */
 const BarRow = ({ label, value, amount, scale, mark, color, said = value }) => {
+  const { colors, type } = useTheme();
   const along = (part) => `${(part / scale) * 100}%`;
   return (
     <View accessible role="img" aria-label={spoken(label, said)} style={{ gap: space.xs / 2 }}>

@@ -1,10 +1,10 @@
 import { Text, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { formatDate } from '../../model/basics/format.js';
-import { type } from '../../styles/shared.js';
-import { categoryColors, colors, space } from '../../styles/tokens.js';
+import { useTheme } from '../../styles/theme.js';
+import { space } from '../../styles/tokens.js';
 import BarRow from './BarRow.jsx';
-import { COLUMN_TEXT_SCALE, chart, useColumns } from './chartLayout.js';
+import { COLUMN_TEXT_SCALE, useChart, useColumns } from './chartLayout.js';
 
 const HEIGHT = 72;
 const WIDTH = 22;
@@ -14,6 +14,8 @@ const SLIVER = 2;
 const dayLabel = ({ date, flag }) => formatDate(date, 'EEE') + flag;
 
 const Column = ({ day, scale, mark, color }) => {
+  const { colors } = useTheme();
+  const chart = useChart();
   const height = Math.max(SLIVER, (day.amount / scale) * HEIGHT);
   return (
     <View style={chart.column}>
@@ -34,6 +36,7 @@ const Column = ({ day, scale, mark, color }) => {
 
 /** A bar for each of `days`, spoken as one `summary`. `mark` draws a line at a reference, and `note` explains flags. */
 const DailyBars = ({ caption, summary, days, scale, mark, note, category }) => {
+  const { categoryColors, type } = useTheme();
   const columns = useColumns();
   const drawing = { scale, mark, color: categoryColors[category] };
   // Keyed by place, so that another week reuses the views.

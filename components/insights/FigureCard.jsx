@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, Text, View } from 'react-native';
-import { layout, type } from '../../styles/shared.js';
-import { categoryColors, largeText, space } from '../../styles/tokens.js';
+import { Text, View } from 'react-native';
+import { layout } from '../../styles/shared.js';
+import { makeStyles, useTheme } from '../../styles/theme.js';
+import { space } from '../../styles/tokens.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
 import BarRow from './BarRow.jsx';
@@ -10,6 +11,8 @@ import Figure from './Figure.jsx';
 
 /** Lays out one card of dayCards.js or weekCards.js. */
 const FigureCard = ({ title, category, figures = [], charts = [], bars = [], notes = [], needsWeight = false }) => {
+  const { categoryColors, type } = useTheme();
+  const styles = useStyles();
   const navigation = useNavigation();
   const color = categoryColors[category];
   return (
@@ -43,9 +46,9 @@ const FigureCard = ({ title, category, figures = [], charts = [], bars = [], not
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ largeText }) => ({
   figures: { alignItems: 'flex-start', columnGap: space.l },
   figure: { flexGrow: 1, flexBasis: largeText ? '100%' : '40%' },
-});
+}));
 
 export default FigureCard;

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Text } from 'react-native';
 import { withWaterIn } from '../../model/diary/insights.js';
-import { type } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 import { useFigureSettings } from '../../viewmodel/settings/settings.js';
 import BelowFold from '../common/BelowFold.jsx';
 import Card from '../common/Card.jsx';
@@ -22,6 +22,7 @@ const NOTHING_LOGGED = {
 const cardsOf = (cards) => cards.map((card) => <FigureCard key={card.title} {...card} />);
 
 const InsightCards = ({ span, first, insights }) => {
+  const { type } = useTheme();
   const settings = useFigureSettings();
   const { calories, food, habits } = CARDS[span](withWaterIn(settings.waterUnit, insights), settings);
   return (

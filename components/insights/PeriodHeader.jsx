@@ -1,10 +1,11 @@
 import { Text } from 'react-native';
 import { formatDate, formatDay, nearDayName } from '../../model/basics/format.js';
-import { type } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 import { useToday } from '../../viewmodel/common/today.js';
 import Stepper from '../common/Stepper.jsx';
 
 const PeriodHeader = ({ span, first, last, isCurrent, onStep }) => {
+  const { type } = useTheme();
   const today = useToday();
   const [name, dates] =
     span === 'day'

@@ -4,7 +4,7 @@ import { clockOf } from '../../model/basics/dates.js';
 import { details, formatDate } from '../../model/basics/format.js';
 import { PARTS_OF_DAY, ratingWord } from '../../model/basics/vocabulary.js';
 import { CATEGORIES } from '../../model/diary/logTypes.js';
-import { colors } from '../../styles/tokens.js';
+import { useTheme } from '../../styles/theme.js';
 import { openEntry } from '../../viewmodel/common/routes.js';
 import Icon from '../common/Icon.jsx';
 import ListRow from '../common/ListRow.jsx';
@@ -12,6 +12,7 @@ import RatingIcon from '../mood/RatingIcon.jsx';
 
 /** The entries and notes behind a point of one track. Each opens in its logger. */
 const PointEntries = ({ track, point, dated }) => {
+  const { colors } = useTheme();
   const navigation = useNavigation();
   return (
     <View role="group" aria-label={`${CATEGORIES[track]} entries, ${point.name}`}>

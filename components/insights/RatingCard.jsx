@@ -1,6 +1,6 @@
 import { Text } from 'react-native';
 import { CATEGORIES } from '../../model/diary/logTypes.js';
-import { type } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 import Card from '../common/Card.jsx';
 import Figure from './Figure.jsx';
 import RatingChart from './RatingChart.jsx';
@@ -8,6 +8,7 @@ import { dayPoints, meanText, partPoints, spreadText } from './ratingWords.js';
 
 /** One track, mood or energy. The two never share a card, a chart or a figure. */
 const RatingCard = ({ track, span, first, period }) => {
+  const { type } = useTheme();
   const { ratings, byDay } = period;
   const name = CATEGORIES[track];
   const coverage = span === 'week' && `daily average over ${ratings?.recordedDays ?? 0} of ${byDay.length} days`;

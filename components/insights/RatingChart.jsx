@@ -2,10 +2,11 @@ import { Fragment, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { details } from '../../model/basics/format.js';
 import { CATEGORIES } from '../../model/diary/logTypes.js';
-import { layout, type } from '../../styles/shared.js';
-import { TARGET, categoryColors, colors, radius, space, tint } from '../../styles/tokens.js';
+import { layout } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
+import { TARGET, radius, space, tint } from '../../styles/tokens.js';
 import Touch from '../common/Touch.jsx';
-import { COLUMN_TEXT_SCALE, chart, useColumns } from './chartLayout.js';
+import { COLUMN_TEXT_SCALE, useChart, useColumns } from './chartLayout.js';
 import { spoken } from './measureWords.js';
 import PointEntries from './PointEntries.jsx';
 import { RatingAxis, RatingColumn, RatingLine } from './RatingMarks.jsx';
@@ -13,6 +14,7 @@ import { meanText } from './ratingWords.js';
 
 /** A point with ratings or notes is a button. A gap is only described, since there is nothing behind it. */
 const Point = ({ track, point, selected, onToggle, style, children }) => {
+  const { categoryColors } = useTheme();
   const label = spoken(`${CATEGORIES[track]}, ${point.name}`, meanText(point.ratings), point.detail);
   if (point.entries.length === 0) {
     return (
@@ -34,6 +36,8 @@ const Point = ({ track, point, selected, onToggle, style, children }) => {
  * until the `periodKey` changes. Points are keyed by place, so that another period reuses the views.
  */
 const RatingChart = ({ track, periodKey, points, inRows = false, dated = false }) => {
+  const { categoryColors, colors, type } = useTheme();
+  const chart = useChart();
   const columns = useColumns();
   const [tapped, setTapped] = useState(null);
   const openKey = tapped?.periodKey === periodKey ? tapped.key : null;

@@ -4,8 +4,9 @@ import { StyleSheet, Text, View } from 'react-native';
 import { dayName, details } from '../../model/basics/format.js';
 import { DAY_STATUSES } from '../../model/basics/vocabulary.js';
 import { CATEGORIES } from '../../model/diary/logTypes.js';
-import { layout, type } from '../../styles/shared.js';
-import { TARGET, colors, space } from '../../styles/tokens.js';
+import { layout } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
+import { TARGET, space } from '../../styles/tokens.js';
 import { useToday } from '../../viewmodel/common/today.js';
 import GradeMixBar from '../common/GradeMixBar.jsx';
 import Icon from '../common/Icon.jsx';
@@ -14,6 +15,7 @@ import { meanText, spreadText } from '../insights/ratingWords.js';
 
 /** A day's name, with its grade mix, or with the one track that the Journal is narrowed to. A search shows neither. */
 const DayHeading = ({ summary, show, searching }) => {
+  const { colors, type } = useTheme();
   const navigation = useNavigation();
   const name = dayName(summary.date, useToday());
   const status = summary.status === 'open' ? null : DAY_STATUSES[summary.status];

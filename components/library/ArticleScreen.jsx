@@ -1,12 +1,13 @@
-import { StyleSheet, Text } from 'react-native';
+import { Text } from 'react-native';
 import { ARTICLES } from '../../assets/articles/index.js';
-import { type } from '../../styles/shared.js';
-import { fontSize } from '../../styles/tokens.js';
+import { makeStyles, useTheme } from '../../styles/theme.js';
 import Card from '../common/Card.jsx';
 import Page from '../common/Page.jsx';
 import LinkRow from './LinkRow.jsx';
 
 const ArticleScreen = ({ route }) => {
+  const { type } = useTheme();
+  const styles = useStyles();
   const { title, sections, links } = ARTICLES.find(({ id }) => id === route.params?.id) ?? ARTICLES[0];
   return (
     <Page title={title}>
@@ -30,6 +31,6 @@ const ArticleScreen = ({ route }) => {
   );
 };
 
-const styles = StyleSheet.create({ paragraph: { lineHeight: fontSize(24) } });
+const useStyles = makeStyles(({ fontSize }) => ({ paragraph: { lineHeight: fontSize(24) } }));
 
 export default ArticleScreen;

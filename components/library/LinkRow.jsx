@@ -1,10 +1,11 @@
 import { hostOf } from '../../model/diary/webAddress.js';
-import { colors } from '../../styles/tokens.js';
+import { useTheme } from '../../styles/theme.js';
 import { useOpenLink } from '../../viewmodel/library/links.js';
 import Icon from '../common/Icon.jsx';
 import ListRow from '../common/ListRow.jsx';
 
 const LinkRow = ({ title, url, divided }) => {
+  const { colors } = useTheme();
   const openLink = useOpenLink();
   return (
     <ListRow

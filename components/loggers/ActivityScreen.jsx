@@ -1,6 +1,6 @@
 import { Text } from 'react-native';
 import { INTENSITIES } from '../../model/basics/vocabulary.js';
-import { type } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 import { ACTIVITY, useLoggedDay } from '../../viewmodel/loggers/loggers.js';
 import Card from '../common/Card.jsx';
 import Choice from '../common/Choice.jsx';
@@ -14,6 +14,7 @@ import NoteField from './NoteField.jsx';
 import RegularList from './RegularList.jsx';
 
 const ActivityFields = ({ form }) => {
+  const { type } = useTheme();
   const { fields, change } = form;
   const day = useLoggedDay(fields.date);
   return (

@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 import { listedType, metOf, withKcalOut } from '../../model/diary/activities.js';
 import { UNKNOWN, formatKcal } from '../../model/basics/format.js';
 import { minutesField } from '../../model/diary/forms/activity.js';
-import { type } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 import { useSettings } from '../../viewmodel/settings/settings.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
@@ -20,6 +20,7 @@ const explain = (activity) => {
 
 /** The figure that saving the form would store. */
 const CaloriesOut = ({ form: { fields, opened } }) => {
+  const { type } = useTheme();
   const navigation = useNavigation();
   const { weightKg } = useSettings();
   const minutes = minutesField.safeParse(fields.minutes).data ?? null;

@@ -1,5 +1,4 @@
-import { type } from '../../styles/shared.js';
-import { colors } from '../../styles/tokens.js';
+import { useTheme } from '../../styles/theme.js';
 import { useEntryForm } from '../../viewmodel/loggers/useEntryForm.js';
 import Button from '../common/Button.jsx';
 import IconButton from '../common/IconButton.jsx';
@@ -9,6 +8,7 @@ import ResumedCard from '../common/ResumedCard.jsx';
 import WhenPicker from '../common/WhenPicker.jsx';
 
 const EntryForm = ({ logger, opened, dateLabel, Fields }) => {
+  const { colors, type } = useTheme();
   const form = useEntryForm(logger, opened);
   const footer = (
     <>

@@ -1,6 +1,6 @@
-import { StyleSheet, Text, View, useWindowDimensions } from 'react-native';
-import { type } from '../../styles/shared.js';
-import { TARGET, colors, fontSize, radius, space } from '../../styles/tokens.js';
+import { Text, View, useWindowDimensions } from 'react-native';
+import { makeStyles, useTheme } from '../../styles/theme.js';
+import { TARGET, radius, space } from '../../styles/tokens.js';
 import Card from '../common/Card.jsx';
 import Touch from '../common/Touch.jsx';
 
@@ -10,8 +10,10 @@ const ROW_WIDTH = 315;
 
 /** Five steps with a word and a `markOf(rating, ink)` each. Nothing is preselected, and a second tap clears. */
 const RatingScale = ({ title, color, wordOf, markOf, value, onChange }) => {
-  const { width, fontScale } = useWindowDimensions();
-  const stacked = width < ROW_WIDTH * fontScale * fontSize(1);
+  const { colors, textScale, type } = useTheme();
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const stacked = width < ROW_WIDTH * textScale;
   const hint = <Text style={type.muted}>{value == null ? 'Not recorded' : 'Tap again to clear'}</Text>;
   return (
     <Card title={title} action={hint}>
@@ -27,7 +29,7 @@ const RatingScale = ({ title, color, wordOf, markOf, value, onChange }) => {
               onPress={() => onChange(selected ? null : rating)}
               style={[styles.step, stacked ? styles.wide : styles.narrow, selected && { backgroundColor: color }]}
             >
-              {markOf(rating, selected ? colors.onDark : color)}
+              {markOf(rating, selected ? colors.onFill : color)}
               <Text style={[styles.word, type.centred, selected && styles.chosen]}>{wordOf(rating)}</Text>
             </Touch>
           );
@@ -37,7 +39,7 @@ const RatingScale = ({ title, color, wordOf, markOf, value, onChange }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors, fontSize }) => ({
   scale: { gap: space.xs },
   row: { flexDirection: 'row' },
   stack: { marginTop: space.s },
@@ -45,7 +47,7 @@ const styles = StyleSheet.create({
   narrow: { flex: 1, gap: 6, paddingVertical: space.m },
   wide: { flexDirection: 'row', gap: space.m, paddingHorizontal: space.m, paddingVertical: space.s },
   word: { fontSize: fontSize(12), color: colors.text },
-  chosen: { color: colors.onDark, fontWeight: '600' },
-});
+  chosen: { color: colors.onFill, fontWeight: '600' },
+}));
 
 export default RatingScale;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { details } from '../../model/basics/format.js';
 import { activityFields } from '../../model/diary/forms/activity.js';
 import { INTENSITIES } from '../../model/basics/vocabulary.js';
-import { colors } from '../../styles/tokens.js';
+import { useTheme } from '../../styles/theme.js';
 import { removeRegular, useRegulars } from '../../viewmodel/loggers/loggers.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
@@ -14,6 +14,7 @@ import ListRow from '../common/ListRow.jsx';
 const SHOWN_AT_FIRST = 3;
 
 const RegularList = ({ form }) => {
+  const { colors } = useTheme();
   const regulars = useRegulars();
   const [showingAll, setShowingAll] = useState(false);
   if (regulars.length === 0) return null;

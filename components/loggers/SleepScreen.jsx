@@ -3,8 +3,9 @@ import { formatDay, formatDuration } from '../../model/basics/format.js';
 import { hasWindow, pickBedtime, pickWakeTime, typedDuration, wakeDateOf } from '../../model/diary/forms/sleep.js';
 import { isOpenNight } from '../../model/diary/sleepClashes.js';
 import { sleepWindow } from '../../model/diary/sleepWindow.js';
-import { layout, type } from '../../styles/shared.js';
-import { categoryColors, space } from '../../styles/tokens.js';
+import { layout } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
+import { space } from '../../styles/tokens.js';
 import { SLEEP, useLoggedDay } from '../../viewmodel/loggers/loggers.js';
 import { useToday } from '../../viewmodel/common/today.js';
 import Button from '../common/Button.jsx';
@@ -19,6 +20,7 @@ import RatingScale from './RatingScale.jsx';
 const QUALITY_WORDS = ['Very poor', 'Poor', 'Fair', 'Good', 'Very good'];
 
 const WindowDuration = ({ form }) => {
+  const { type } = useTheme();
   const today = useToday();
   const { minutes, problem, bedtime } = sleepWindow(form.fields, form.opened.entry);
   return (
@@ -43,6 +45,7 @@ const durationWords = (fields) => {
 };
 
 const TypedDuration = ({ form: { control, fields } }) => {
+  const { type } = useTheme();
   const words = durationWords(fields);
   return (
     <>
@@ -67,6 +70,7 @@ const TypedDuration = ({ form: { control, fields } }) => {
 };
 
 const SleepFields = ({ form }) => {
+  const { categoryColors, type } = useTheme();
   const { fields, change, opened } = form;
   const isTonight = wakeDateOf(fields) !== fields.date;
   const day = useLoggedDay(fields.date);

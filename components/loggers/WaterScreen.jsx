@@ -1,10 +1,10 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { summariseDay } from '../../model/diary/daySummary.js';
 import { formatWater } from '../../model/basics/format.js';
 import { BOTTLE_ML } from '../../model/diary/forms/water.js';
 import { waterIn } from '../../model/diary/waterAmount.js';
-import { layout, type } from '../../styles/shared.js';
-import { largeText, space } from '../../styles/tokens.js';
+import { makeStyles, useTheme } from '../../styles/theme.js';
+import { space } from '../../styles/tokens.js';
 import { WATER, useLoggedDay } from '../../viewmodel/loggers/loggers.js';
 import { useSettings } from '../../viewmodel/settings/settings.js';
 import { addWaterAt } from '../../viewmodel/loggers/water.js';
@@ -16,6 +16,7 @@ import EarlierEntries from './EarlierEntries.jsx';
 import EntryLogger from './EntryLogger.jsx';
 
 const DayTotal = ({ day }) => {
+  const { type } = useTheme();
   const { waterUnit } = useSettings();
   const { ml, mealMl } = day ? waterIn(waterUnit, summariseDay(day).water) : {};
   const inMeals = mealMl == null ? '' : `, of which ${formatWater(mealMl, waterUnit)} in meals`;
@@ -27,6 +28,8 @@ const DayTotal = ({ day }) => {
 };
 
 const Presets = ({ when }) => {
+  const { surface, type } = useTheme();
+  const styles = useStyles();
   const { glassMl, waterUnit } = useSettings();
   const presets = [
     { name: 'Glass', icon: 'pint-outline', ml: glassMl },
@@ -40,7 +43,7 @@ const Presets = ({ when }) => {
           repeats
           label={`Add a ${name.toLowerCase()}, ${formatWater(ml, waterUnit)}`}
           onPress={() => addWaterAt(when, ml)}
-          style={[layout.card, styles.preset]}
+          style={[surface.card, styles.preset]}
         >
           <IconCircle category="water" icon={icon} size={48} />
           <Text style={type.title}>+ {name}</Text>
@@ -75,9 +78,9 @@ const WaterFields = ({ form }) => {
 
 const WaterScreen = () => <EntryLogger logger={WATER} Fields={WaterFields} />;
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ largeText }) => ({
   presets: { flexDirection: largeText ? 'column' : 'row', gap: space.m },
   preset: { flex: largeText ? undefined : 1, alignItems: 'center', gap: space.xs, padding: space.l },
-});
+}));
 
 export default WaterScreen;

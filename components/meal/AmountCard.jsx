@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { formatGrams } from '../../model/basics/format.js';
 import { numberField } from '../../model/basics/numbers.js';
 import { isMeasure, unitLabel } from '../../model/foods/units.js';
@@ -18,8 +18,9 @@ import {
   unitGrams,
   unitsFor,
 } from '../../model/meals/amounts.js';
-import { layout, type } from '../../styles/shared.js';
-import { colors, radius } from '../../styles/tokens.js';
+import { layout } from '../../styles/shared.js';
+import { makeStyles, useTheme } from '../../styles/theme.js';
+import { radius } from '../../styles/tokens.js';
 import { changeItem } from '../../viewmodel/meal/itemActions.js';
 import { useMeal } from '../../viewmodel/meal/mealDraft.js';
 import Card from '../common/Card.jsx';
@@ -34,6 +35,8 @@ const unitTitle = (item, unit) => {
 };
 
 const AmountCard = ({ item }) => {
+  const { type } = useTheme();
+  const styles = useStyles();
   const meal = useMeal();
   const quantity = quantityOf(item);
   const max = maxQuantity(item);
@@ -97,10 +100,10 @@ const AmountCard = ({ item }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   top: { alignItems: 'flex-start' },
   stepper: { borderRadius: radius.control, backgroundColor: colors.well },
   number: { flexGrow: 1, flexBasis: 76 },
-});
+}));
 
 export default AmountCard;

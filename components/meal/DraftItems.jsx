@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { Text } from 'react-native';
 import { allItems } from '../../model/meals/tree.js';
-import { type } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import Card from '../common/Card.jsx';
 import ItemList from './ItemList.jsx';
@@ -10,6 +10,7 @@ import NutrientLine from './NutrientLine.jsx';
 import RelinkSheet from './RelinkSheet.jsx';
 
 const DraftItems = () => {
+  const { type } = useTheme();
   const meal = useMeal();
   const navigation = useNavigation();
   const items = useMealDraft((draft) => draft.items);

@@ -6,7 +6,8 @@ import { LIMITS } from '../../model/basics/vocabulary.js';
 import { shownName } from '../../model/foods/names.js';
 import { SOURCE_NAMES } from '../../model/foods/sources.js';
 import { isParent } from '../../model/meals/tree.js';
-import { layout, type } from '../../styles/shared.js';
+import { layout } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 import { useFoodContext } from '../../viewmodel/meal/foods.js';
 import { changeItem, relink, runnersUp } from '../../viewmodel/meal/itemActions.js';
 import { useMeal } from '../../viewmodel/meal/mealDraft.js';
@@ -44,6 +45,7 @@ const RunnersUp = ({ id, label, foodId }) => {
 
 /** What the item is: its food with the likely others, or a name to edit where it has none. */
 const FoodCard = ({ item }) => {
+  const { type } = useTheme();
   const meal = useMeal();
   const [relinking, setRelinking] = useState(false);
   const { food } = item;

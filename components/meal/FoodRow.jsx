@@ -7,7 +7,7 @@ import { blankItem, defaultAmount } from '../../model/meals/items.js';
 import { servingItems } from '../../model/meals/recipes.js';
 import { itemFigures } from '../../model/nutrition/itemFigures.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
-import { colors } from '../../styles/tokens.js';
+import { useTheme } from '../../styles/theme.js';
 import GradeBadge from '../common/GradeBadge.jsx';
 import Icon from '../common/Icon.jsx';
 import ListRow from '../common/ListRow.jsx';
@@ -22,6 +22,7 @@ const usualPortion = (food) => {
 
 /** A food under the name that matched, with its default portion. `added` counts how often the meal holds it. */
 const FoodRow = ({ food, matchedName, lang, divided, verb, added, onPick }) => {
+  const { colors } = useTheme();
   const { amount, kcal, grade } = usualPortion(food);
   const name = shownName(food, lang);
   const title = capitalise(matchedName);

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { space } from '../../styles/tokens.js';
+import { scrollPage } from '../../viewmodel/common/appearance.js';
 import { saveObstacle } from '../../viewmodel/meal/mealActions.js';
 import { showNotice } from '../../viewmodel/common/notice.js';
 import { useMeal } from '../../viewmodel/meal/mealDraft.js';
@@ -37,7 +38,7 @@ export const useFoodTabs = () => {
 const FoodTabs = ({ tabs: { tab, setTab, refusals }, scrollRef }) => {
   const top = useRef(0);
   // A keyboard or a short screen leaves little room, and the results need it.
-  const handleNeedRoom = () => scrollRef.current?.scrollTo({ y: top.current - space.s });
+  const handleNeedRoom = () => scrollPage(scrollRef, top.current - space.s);
   return (
     <>
       <View onLayout={({ nativeEvent }) => (top.current = nativeEvent.layout.y)}>

@@ -5,8 +5,7 @@ import { isParent } from '../../model/meals/tree.js';
 import { gradeBasis, mainReason, notRatedReason } from '../../model/nutrition/gradeWords.js';
 import { itemFigures } from '../../model/nutrition/itemFigures.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
-import { type } from '../../styles/shared.js';
-import { colors, largeText } from '../../styles/tokens.js';
+import { useTheme } from '../../styles/theme.js';
 import Card from '../common/Card.jsx';
 import GradeBadge from '../common/GradeBadge.jsx';
 import Icon from '../common/Icon.jsx';
@@ -14,6 +13,7 @@ import ListRow from '../common/ListRow.jsx';
 import WhySheet from './WhySheet.jsx';
 
 const GradeCard = ({ item }) => {
+  const { colors, largeText, type } = useTheme();
   const [explaining, setExplaining] = useState(false);
   const { grade, rating } = isParent(item) ? summariseItems([item]) : itemFigures(item);
   const reason = grade ? (isParent(item) ? gradeBasis : mainReason) : notRatedReason;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { unsplitItem } from '../../model/meals/itemEdits.js';
 import { siblingsOf } from '../../model/meals/tree.js';
-import { layout, type } from '../../styles/shared.js';
-import { colors, largeText, space } from '../../styles/tokens.js';
+import { makeStyles, useTheme } from '../../styles/theme.js';
+import { space } from '../../styles/tokens.js';
 import { changeItem, separate } from '../../viewmodel/meal/itemActions.js';
 import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import Icon from '../common/Icon.jsx';
@@ -11,14 +11,19 @@ import Touch from '../common/Touch.jsx';
 import CombineSheet from './CombineSheet.jsx';
 import SplitSheet from './SplitSheet.jsx';
 
-const Action = ({ icon, title, ...props }) => (
-  <Touch style={[layout.card, styles.action]} {...props}>
-    <Icon name={icon} />
-    <Text style={[type.muted, type.centred, styles.title]}>{title}</Text>
-  </Touch>
-);
+const Action = ({ icon, title, ...props }) => {
+  const { surface, type } = useTheme();
+  const styles = useStyles();
+  return (
+    <Touch style={[surface.card, styles.action]} {...props}>
+      <Icon name={icon} />
+      <Text style={[type.muted, type.centred, styles.title]}>{title}</Text>
+    </Touch>
+  );
+};
 
 const ItemActions = ({ item, onRemove, onCombined }) => {
+  const styles = useStyles();
   const meal = useMeal();
   const [sheet, setSheet] = useState(null);
   const siblings = useMealDraft((draft) => siblingsOf(draft.items, item.id));
@@ -46,10 +51,10 @@ const ItemActions = ({ item, onRemove, onCombined }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors, largeText }) => ({
   actions: { flexDirection: largeText ? 'column' : 'row', gap: space.s },
   action: { flex: largeText ? undefined : 1, alignItems: 'center', gap: space.xs, paddingVertical: space.m },
   title: { color: colors.text },
-});
+}));
 
 export default ItemActions;

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { countOf, details, formatKcal } from '../../model/basics/format.js';
 import { amountText } from '../../model/meals/amounts.js';
 import { summariseItems } from '../../model/meals/figures.js';
@@ -7,8 +7,8 @@ import { isParent } from '../../model/meals/tree.js';
 import { itemFigures } from '../../model/nutrition/itemFigures.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
 import { formatSalt } from '../../model/nutrition/saltWords.js';
-import { layout, type } from '../../styles/shared.js';
-import { colors, fontSize, largeText, space } from '../../styles/tokens.js';
+import { makeStyles, useTheme } from '../../styles/theme.js';
+import { space } from '../../styles/tokens.js';
 import { useSettings } from '../../viewmodel/settings/settings.js';
 import GradeBadge from '../common/GradeBadge.jsx';
 import Touch from '../common/Touch.jsx';
@@ -23,6 +23,8 @@ const foodWords = (item) => {
 
 /** A tap opens the item. With `onRelink`, a tap on the food's name goes straight to choosing another. */
 const ItemRow = ({ item, depth, divided, onOpen, onRelink }) => {
+  const { surface, type } = useTheme();
+  const styles = useStyles();
   const figures = isParent(item) ? summariseItems([item]) : itemFigures(item);
   const { kcal, grade, overridden, saltEstimated } = figures;
   const saltUnit = useSettings((settings) => settings.saltUnit);
@@ -50,7 +52,7 @@ const ItemRow = ({ item, depth, divided, onOpen, onRelink }) => {
     <View
       style={[
         styles.row,
-        divided && layout.divided,
+        divided && surface.divided,
         depth > 0 && styles.part,
         { marginLeft: Math.min(depth, DEEPEST_INDENT) * space.s },
       ]}
@@ -67,7 +69,7 @@ const ItemRow = ({ item, depth, divided, onOpen, onRelink }) => {
       <Touch
         label={spoken.filter(Boolean).join(', ')}
         onPress={() => onOpen(item)}
-        style={relinks ? styles.figuresTouch : styles.whole}
+        style={relinks ? styles.figuresTouch : [styles.row, styles.whole]}
       >
         {!relinks && <View style={styles.name}>{name}</View>}
         <View style={styles.figures}>
@@ -84,10 +86,9 @@ const ItemRow = ({ item, depth, divided, onOpen, onRelink }) => {
   );
 };
 
-const side = largeText ? {} : { flexDirection: 'row', gap: space.xs };
-const styles = StyleSheet.create({
-  row: side,
-  whole: { ...side, flexGrow: 1, flexShrink: 1 },
+const useStyles = makeStyles(({ colors, fontSize, largeText }) => ({
+  row: largeText ? {} : { flexDirection: 'row', gap: space.xs },
+  whole: { flexGrow: 1, flexShrink: 1 },
   part: { paddingLeft: space.m, borderLeftWidth: 2, borderLeftColor: colors.line },
   partLabel: { fontWeight: '400' },
   name: {
@@ -119,6 +120,6 @@ const styles = StyleSheet.create({
   },
   assumed: { fontStyle: 'italic' },
   result: { fontSize: fontSize(13), textAlign: largeText ? 'left' : 'right' },
-});
+}));
 
 export default memo(ItemRow);

@@ -4,17 +4,20 @@ import { LABEL_CATEGORIES } from '../../model/meals/label.js';
 import Choice from '../common/Choice.jsx';
 import FormField from '../common/FormField.jsx';
 import ToggleRow from '../common/ToggleRow.jsx';
-import { grid, nutrientLabel } from './fieldGrid.js';
+import { useGrid, nutrientLabel } from './fieldGrid.js';
 
 // The parts of a nutrition label's form that Quick add and an own food share.
 
-export const NumberFields = ({ control, fields }) => (
-  <View style={grid.fields}>
-    {Object.entries(fields).map(([name, label]) => (
-      <FormField key={name} control={control} name={name} label={label} inputMode="decimal" style={grid.cell} />
-    ))}
-  </View>
-);
+export const NumberFields = ({ control, fields }) => {
+  const grid = useGrid();
+  return (
+    <View style={grid.fields}>
+      {Object.entries(fields).map(([name, label]) => (
+        <FormField key={name} control={control} name={name} label={label} inputMode="decimal" style={grid.cell} />
+      ))}
+    </View>
+  );
+};
 
 export const NutrientFields = ({ control, nutrients }) => (
   <NumberFields control={control} fields={Object.fromEntries(nutrients.map((key) => [key, nutrientLabel(key)]))} />

@@ -3,8 +3,9 @@ import { Text, View } from 'react-native';
 import { countOf, formatKcal } from '../../model/basics/format.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
-import { layout, type } from '../../styles/shared.js';
-import { TARGET, colors, fontSize } from '../../styles/tokens.js';
+import { layout } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
+import { TARGET } from '../../styles/tokens.js';
 import { useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import Button from '../common/Button.jsx';
 import GradeBadge from '../common/GradeBadge.jsx';
@@ -15,13 +16,14 @@ import WhySheet from './WhySheet.jsx';
 
 // The footer never scrolls, so its text grows less than the page's.
 const MAX_SCALE = 1.3;
-const sized = (style, points) => ({
-  maxFontSizeMultiplier: MAX_SCALE,
-  style: [style, { fontSize: fontSize(points, MAX_SCALE) }],
-});
 
 const Totals = ({ items }) => {
+  const { colors, fontSize, type } = useTheme();
   const [explaining, setExplaining] = useState(false);
+  const sized = (style, points) => ({
+    maxFontSizeMultiplier: MAX_SCALE,
+    style: [style, { fontSize: fontSize(points, MAX_SCALE) }],
+  });
   const { kcal, grade, unknown } = summariseItems(items);
   return (
     <View style={layout.spread}>

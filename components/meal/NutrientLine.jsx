@@ -3,7 +3,7 @@ import { capitalise, details, formatGrams } from '../../model/basics/format.js';
 import { MAIN_NUTRIENTS, NUTRIENTS } from '../../model/basics/nutrients.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { formatSalt } from '../../model/nutrition/saltWords.js';
-import { layout, type } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
 import { useSettings } from '../../viewmodel/settings/settings.js';
 
@@ -11,6 +11,7 @@ const SHOWN = MAIN_NUTRIENTS.filter((key) => key !== 'kcal');
 
 /** The items' totals, under their rows. A total that lacks an item's value says "at least". */
 const NutrientLine = ({ items }) => {
+  const { surface, type } = useTheme();
   const saltUnit = useSettings((settings) => settings.saltUnit);
   const total = summariseItems(items);
   const parts = SHOWN.filter((key) => total[key] != null).map((key) => {
@@ -22,7 +23,7 @@ const NutrientLine = ({ items }) => {
     return `${name} ${total.unknown[key] > 0 ? 'at least ' : ''}${amount}`.replaceAll(' ', '\u00A0');
   });
   if (parts.length === 0) return null;
-  return <Text style={[type.muted, layout.divided, { paddingVertical: space.m }]}>{details(...parts)}</Text>;
+  return <Text style={[type.muted, surface.divided, { paddingVertical: space.m }]}>{details(...parts)}</Text>;
 };
 
 export default NutrientLine;

@@ -6,14 +6,13 @@ import { overrideNutrient, resetNutrients, typedValues } from '../../model/meals
 import { impossibleValues, nutrientLimit } from '../../model/meals/label.js';
 import { itemFigures } from '../../model/nutrition/itemFigures.js';
 import { saltGrams, sodiumMg } from '../../model/nutrition/salt.js';
-import { type } from '../../styles/shared.js';
-import { colors } from '../../styles/tokens.js';
+import { useTheme } from '../../styles/theme.js';
 import { changeItem } from '../../viewmodel/meal/itemActions.js';
 import { useMeal } from '../../viewmodel/meal/mealDraft.js';
 import { useSettings } from '../../viewmodel/settings/settings.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
-import { grid, nutrientLabel } from './fieldGrid.js';
+import { useGrid, nutrientLabel } from './fieldGrid.js';
 import LiveNumber from './LiveNumber.jsx';
 
 const rounded = (value, decimals) => value && Number(value.toFixed(decimals));
@@ -40,6 +39,8 @@ const asShown = (item, key, saltUnit) => {
 };
 
 const NutrientsCard = ({ item }) => {
+  const { colors, type } = useTheme();
+  const grid = useGrid();
   const meal = useMeal();
   const saltUnit = useSettings((settings) => settings.saltUnit);
   const [more, setMore] = useState(() => MORE_NUTRIENTS.some((key) => item.overrides[key]));

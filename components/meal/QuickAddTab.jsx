@@ -13,7 +13,7 @@ import Card from '../common/Card.jsx';
 import Choice from '../common/Choice.jsx';
 import FormField from '../common/FormField.jsx';
 import ToggleRow from '../common/ToggleRow.jsx';
-import { grid } from './fieldGrid.js';
+import { useGrid } from './fieldGrid.js';
 import { GradeFields, NumberFields, NutrientFields } from './LabelFields.jsx';
 
 const AMOUNT_LABELS = { eatenGrams: 'Amount eaten g', portionGrams: 'One portion g', portions: 'Portions eaten' };
@@ -43,6 +43,7 @@ const WholeLabel = ({ control }) => {
 };
 
 const QuickAddFields = ({ refusals }) => {
+  const grid = useGrid();
   const meal = useMeal();
   const [defaultValues] = useState(() => ({ ...BLANK_LABEL, ...meal.current().quickAdd }));
   const { control, handleSubmit, subscribe, trigger } = useForm({ defaultValues, resolver: zodResolver(QuickAddForm) });

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { Text, View } from 'react-native';
-import { type } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 import { useFoodContext } from '../../viewmodel/meal/foods.js';
 import { asHits, useFoodSearch } from '../../viewmodel/meal/foodSearch.js';
 import { isLinkable, relink, runnersUp } from '../../viewmodel/meal/itemActions.js';
@@ -10,6 +10,7 @@ import FoodList from './FoodList.jsx';
 import FoodSearchField from './FoodSearchField.jsx';
 
 const RelinkSheet = ({ item, onClose }) => {
+  const { type } = useTheme();
   const meal = useMeal();
   const context = useFoodContext();
   const [query, setQuery] = useState('');

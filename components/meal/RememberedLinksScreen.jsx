@@ -1,4 +1,4 @@
-import { colors } from '../../styles/tokens.js';
+import { useTheme } from '../../styles/theme.js';
 import { useFoodContext } from '../../viewmodel/meal/foods.js';
 import { forgetLink, useRememberedLinks } from '../../viewmodel/meal/ownFoods.js';
 import Card from '../common/Card.jsx';
@@ -8,23 +8,26 @@ import ListRow from '../common/ListRow.jsx';
 import Page from '../common/Page.jsx';
 import PageList from '../common/PageList.jsx';
 
-const LinkCard = ({ link, works }) => (
-  <Card list>
-    <ListRow
-      title={`“${link.words}”`}
-      detail={works ? `Links to ${link.foodName}` : `Not in use: ${link.foodName} no longer exists`}
-      action={
-        <IconButton
-          icon="trash-outline"
-          size={20}
-          color={colors.muted}
-          label={`Remove the link for ${link.words}`}
-          onPress={() => forgetLink(link)}
-        />
-      }
-    />
-  </Card>
-);
+const LinkCard = ({ link, works }) => {
+  const { colors } = useTheme();
+  return (
+    <Card list>
+      <ListRow
+        title={`“${link.words}”`}
+        detail={works ? `Links to ${link.foodName}` : `Not in use: ${link.foodName} no longer exists`}
+        action={
+          <IconButton
+            icon="trash-outline"
+            size={20}
+            color={colors.muted}
+            label={`Remove the link for ${link.words}`}
+            onPress={() => forgetLink(link)}
+          />
+        }
+      />
+    </Card>
+  );
+};
 
 const RememberedLinksScreen = () => {
   const links = useRememberedLinks();

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { Text, View } from 'react-native';
 import { amountText } from '../../model/meals/amounts.js';
-import { layout, type } from '../../styles/shared.js';
+import { layout } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 import { ingredientsOf, split, typedParts } from '../../viewmodel/meal/itemActions.js';
 import { textProblem } from '../../viewmodel/meal/mealActions.js';
 import { useMeal } from '../../viewmodel/meal/mealDraft.js';
@@ -10,6 +11,7 @@ import Field from '../common/Field.jsx';
 import Sheet from '../common/Sheet.jsx';
 
 const SplitSheet = ({ item, onClose }) => {
+  const { type } = useTheme();
   const meal = useMeal();
   const [ingredients] = useState(() => ingredientsOf(meal, item));
   const [text, setText] = useState('');

@@ -1,8 +1,9 @@
-import { colors } from '../../styles/tokens.js';
+import { useTheme } from '../../styles/theme.js';
 import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import IconButton from '../common/IconButton.jsx';
 
 const UndoButton = () => {
+  const { colors } = useTheme();
   const meal = useMeal();
   const canUndo = useMealDraft((_, state) => state.history.length > 0);
   return (

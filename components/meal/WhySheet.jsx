@@ -5,7 +5,8 @@ import { leavesOf } from '../../model/meals/tree.js';
 import { gradeBasis, itemMovers, notRatedReason, nutrientMovers } from '../../model/nutrition/gradeWords.js';
 import { itemFigures } from '../../model/nutrition/itemFigures.js';
 import { gradeLabel, mealGrade } from '../../model/nutrition/mealGrade.js';
-import { layout, type } from '../../styles/shared.js';
+import { layout } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 import GradeBadge from '../common/GradeBadge.jsx';
 import ListRow from '../common/ListRow.jsx';
 import SectionTitle from '../common/SectionTitle.jsx';
@@ -22,6 +23,7 @@ const Section = ({ title, children }) =>
   );
 
 const FoodReasons = ({ figures }) => {
+  const { type } = useTheme();
   if (!figures.grade) return <Text style={type.body}>{notRatedReason(figures.rating)}.</Text>;
   if (figures.water) return <Text style={type.body}>Plain water is always A.</Text>;
   return (
@@ -45,6 +47,7 @@ const FoodReasons = ({ figures }) => {
 };
 
 const MealReasons = ({ leaves, rating }) => {
+  const { type } = useTheme();
   const row = (figures, detail) => {
     const leaf = leaves.find((item) => itemFigures(item) === figures);
     return (
@@ -81,6 +84,7 @@ const MealReasons = ({ leaves, rating }) => {
 
 /** What moved a grade: the nutrients of one food, or the items of a meal. */
 const WhySheet = ({ items, onClose }) => {
+  const { type } = useTheme();
   const leaves = leavesOf(items);
   const rating = mealGrade(leaves.map(itemFigures));
   return (

@@ -1,7 +1,8 @@
 import { memo } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { speakDay } from '../../model/diary/monthDays.js';
-import { colors, fontSize, radius, statusIcons } from '../../styles/tokens.js';
+import { makeStyles, useTheme } from '../../styles/theme.js';
+import { radius, statusIcons } from '../../styles/tokens.js';
 import Icon from '../common/Icon.jsx';
 import Touch from '../common/Touch.jsx';
 import { CELL } from './gridLayout.js';
@@ -11,6 +12,8 @@ import { SMALL_SCALE } from './smallType.js';
 const HOLD_ACTION = [{ name: 'longpress', label: 'Summary and status' }];
 
 const DayCell = ({ monthDay, lens, alone, today, viewed, onOpen, onHold }) => {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const { date, number, summary } = monthDay;
   const handleHold = () => onHold(date);
   return (
@@ -41,14 +44,14 @@ const DayCell = ({ monthDay, lens, alone, today, viewed, onOpen, onHold }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors, fontSize }) => ({
   cell: {
     width: `${100 / 7}%`,
     justifyContent: 'center',
     gap: CELL.gap,
     borderRadius: radius.control,
     borderWidth: 1,
-    borderColor: 'transparent',
+    borderColor: colors.clear,
     userSelect: 'none',
   },
   viewed: { borderColor: colors.active },
@@ -61,10 +64,10 @@ const styles = StyleSheet.create({
     borderRadius: CELL.number / 2,
     overflow: 'hidden',
     backgroundColor: colors.active,
-    color: colors.onDark,
+    color: colors.onFill,
     fontWeight: '600',
   },
   mark: { height: CELL.mark, alignItems: 'center', justifyContent: 'center' },
-});
+}));
 
 export default memo(DayCell);

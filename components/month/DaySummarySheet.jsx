@@ -1,7 +1,8 @@
 import { Text, View } from 'react-native';
 import { details } from '../../model/basics/format.js';
 import { LENSES, describeRange } from '../../model/diary/lenses.js';
-import { layout, type } from '../../styles/shared.js';
+import { layout } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 import { useFigureSettings } from '../../viewmodel/settings/settings.js';
 import Button from '../common/Button.jsx';
 import GradeMixBar from '../common/GradeMixBar.jsx';
@@ -18,6 +19,7 @@ const describe = (summary, { category, empty, value, unit, detail, params }) => 
 };
 
 const DaySummarySheet = ({ monthDay: { date, name, day, summary, categories }, onOpen, onClose }) => {
+  const { type } = useTheme();
   const faces = tileFaces({ day, summary }, useFigureSettings());
   const mix = LENSES.grades.read(summary);
   return (

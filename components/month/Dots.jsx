@@ -1,7 +1,7 @@
 import { Dimensions } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { CATEGORIES } from '../../model/diary/logTypes.js';
-import { categoryColors, colors } from '../../styles/tokens.js';
+import { useTheme } from '../../styles/theme.js';
 
 // On a narrow phone, smaller dots keep one day's apart from the next day's.
 const SIZE = Dimensions.get('window').width < 360 ? 6 : 7;
@@ -18,6 +18,7 @@ const dotsPath = (days, { right, down }) => days.map(({ x, y }) => `M${x + right
 
 /** The dots of `days`, each `{ x, y, logged }`, as one path a colour. A view a dot would be 217 views in a month. */
 export const DotPaths = ({ days }) => {
+  const { categoryColors, colors } = useTheme();
   const where = ({ category }, filled) => days.filter(({ logged }) => Boolean(logged[category]) === filled);
   const layers = [
     ['open', colors.line, PLACES.map((place) => dotsPath(where(place, false), place)).join('')],

@@ -1,22 +1,25 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { WEEKDAYS, monthGrid, weekdaysFrom } from '../../model/diary/calendar.js';
 import { layout } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
 import { useWeekStart } from '../../viewmodel/settings/settings.js';
 import { useToday } from '../../viewmodel/common/today.js';
 import DayCell from './DayCell.jsx';
 import GridDots from './GridDots.jsx';
 import { GRID_HEIGHT, GRID_PADDING } from './gridLayout.js';
-import { SMALL_SCALE, smallType } from './smallType.js';
+import { SMALL_SCALE, useSmallType } from './smallType.js';
 
 /** The calendar card; `children` is its key. Cells are keyed by place, so another month reuses their views. */
 const MonthGrid = ({ view, lens, alone, viewedDate, onOpen, onHold, children }) => {
+  const { surface } = useTheme();
+  const smallType = useSmallType();
   const today = useToday();
   const weekStart = useWeekStart();
   const days = new Map(view.days.map((day) => [day.date, day]));
   const weeks = monthGrid(view.month, weekStart).map((week) => week.map((date) => days.get(date)));
   return (
-    <View style={[layout.card, styles.card]}>
+    <View style={[surface.card, styles.card]}>
       <View aria-hidden style={styles.weekdays}>
         {weekdaysFrom(weekStart).map((weekday) => (
           <Text key={weekday} maxFontSizeMultiplier={SMALL_SCALE} style={[smallType.label, layout.fill]}>

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { formatMonth } from '../../model/diary/calendar.js';
-import { layout, type } from '../../styles/shared.js';
-import { TARGET, fontSize, space } from '../../styles/tokens.js';
+import { layout } from '../../styles/shared.js';
+import { makeStyles, useTheme } from '../../styles/theme.js';
+import { TARGET, space } from '../../styles/tokens.js';
 import Icon from '../common/Icon.jsx';
 import Stepper from '../common/Stepper.jsx';
 import Touch from '../common/Touch.jsx';
@@ -12,6 +13,8 @@ import MonthPicker from './MonthPicker.jsx';
 const MAX_SCALE = 1.1;
 
 const MonthHeader = ({ month, onStep, onShow, children }) => {
+  const { type } = useTheme();
+  const styles = useStyles();
   const [picking, setPicking] = useState(false);
   const name = formatMonth(month);
   const handlePick = (picked) => {
@@ -39,10 +42,10 @@ const MonthHeader = ({ month, onStep, onShow, children }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ fontSize }) => ({
   header: { marginTop: -space.s, gap: space.xs },
   name: { minHeight: TARGET, maxWidth: '100%', gap: space.xs },
   title: { fontSize: fontSize(20, MAX_SCALE) },
-});
+}));
 
 export default MonthHeader;

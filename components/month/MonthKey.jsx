@@ -1,10 +1,11 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { formatMonth, monthOf } from '../../model/diary/calendar.js';
 import { LENSES } from '../../model/diary/lenses.js';
 import { DAY_STATUSES } from '../../model/basics/vocabulary.js';
 import { CATEGORIES } from '../../model/diary/logTypes.js';
-import { layout, type } from '../../styles/shared.js';
-import { colors, fontSize, largeText, space, statusIcons } from '../../styles/tokens.js';
+import { layout } from '../../styles/shared.js';
+import { makeStyles, useTheme } from '../../styles/theme.js';
+import { space, statusIcons } from '../../styles/tokens.js';
 import { useToday } from '../../viewmodel/common/today.js';
 import Button from '../common/Button.jsx';
 import Icon from '../common/Icon.jsx';
@@ -16,18 +17,23 @@ const explainEmpty = (month, today) =>
     ? `${formatMonth(month)} is still to come.`
     : `Nothing logged in ${formatMonth(month)}. Tap a date to open that day; what you log there shows here.`;
 
-const STATUS_KEY = (
-  <View style={[layout.wrap, { justifyContent: 'center', columnGap: space.l }]}>
-    {['done', 'rest'].map((status) => (
-      <View key={status} style={[layout.row, { gap: space.xs }]}>
-        <Icon name={statusIcons[status]} size={14} color={colors.active} />
-        <Text style={type.muted}>{DAY_STATUSES[status]}</Text>
-      </View>
-    ))}
-  </View>
-);
+const StatusKey = () => {
+  const { colors, type } = useTheme();
+  return (
+    <View style={[layout.wrap, { justifyContent: 'center', columnGap: space.l }]}>
+      {['done', 'rest'].map((status) => (
+        <View key={status} style={[layout.row, { gap: space.xs }]}>
+          <Icon name={statusIcons[status]} size={14} color={colors.active} />
+          <Text style={type.muted}>{DAY_STATUSES[status]}</Text>
+        </View>
+      ))}
+    </View>
+  );
+};
 
 const LensKey = ({ lens, days }) => {
+  const { largeText } = useTheme();
+  const styles = useStyles();
   const { items, note, none } = LENS_KEYS[lens];
   return (
     <>
@@ -44,33 +50,39 @@ const LensKey = ({ lens, days }) => {
   );
 };
 
-const AloneKey = ({ category, onShowAll }) => (
-  <View style={[layout.spread, styles.alone]}>
-    <View style={layout.row}>
-      <CategoryMark category={category} />
-      <Text style={type.strong}>{CATEGORIES[category]} only</Text>
+const AloneKey = ({ category, onShowAll }) => {
+  const { type } = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={[layout.spread, styles.alone]}>
+      <View style={layout.row}>
+        <CategoryMark category={category} />
+        <Text style={type.strong}>{CATEGORIES[category]} only</Text>
+      </View>
+      <Button kind="link" title="Show all" onPress={onShowAll} />
     </View>
-    <Button kind="link" title="Show all" onPress={onShowAll} />
-  </View>
-);
+  );
+};
 
 /** Under the grid: how to read it, or why it is blank. */
 const MonthKey = ({ view, lens, alone, onShowAll }) => {
+  const { surface, type } = useTheme();
+  const styles = useStyles();
   const today = useToday();
   return (
-    <View testID="month-key" style={[layout.divided, styles.key, view.empty && !alone && styles.blank]}>
+    <View testID="month-key" style={[surface.divided, styles.key, view.empty && !alone && styles.blank]}>
       {alone && <AloneKey category={alone} onShowAll={onShowAll} />}
       {!alone && !view.empty && <LensKey lens={lens} days={view.days} />}
       {view.empty ? (
         <Text style={[type.muted, type.centred, styles.alone]}>{explainEmpty(view.month, today)}</Text>
       ) : (
-        STATUS_KEY
+        <StatusKey />
       )}
     </View>
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors, fontSize, largeText }) => ({
   // As high as the tallest key, so that a change of lens moves nothing either.
   key: { minHeight: 114, justifyContent: 'space-evenly', gap: space.xs, paddingTop: space.s },
   blank: { minHeight: 0, paddingTop: space.m },
@@ -80,6 +92,6 @@ const styles = StyleSheet.create({
   title: { fontSize: fontSize(11), color: colors.muted, textAlign: 'center' },
   note: { fontSize: fontSize(13), color: colors.muted, textAlign: 'center' },
   alone: { paddingHorizontal: space.m },
-});
+}));
 
 export default MonthKey;

@@ -1,6 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 import { monthOf, shiftMonth } from '../../model/diary/calendar.js';
 import { layout } from '../../styles/shared.js';
+import { scrollPage } from '../../viewmodel/common/appearance.js';
 import { chooseLens, useMonthLens, useMonthView } from '../../viewmodel/month/month.js';
 import { useToday } from '../../viewmodel/common/today.js';
 import BelowFold from '../common/BelowFold.jsx';
@@ -48,7 +49,7 @@ const MonthScreen = ({ navigation, route }) => {
   const handleAlone = useCallback((category) => {
     setAlone(category);
     // The grid is what changes, and on most phones it has scrolled out of sight.
-    if (category) scrollRef.current.scrollTo({ y: 0 });
+    if (category) scrollPage(scrollRef, 0);
   }, []);
 
   return (

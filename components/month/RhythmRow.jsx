@@ -1,9 +1,9 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { countOf } from '../../model/basics/format.js';
 import { CATEGORIES } from '../../model/diary/logTypes.js';
-import { type } from '../../styles/shared.js';
-import { TARGET, categoryColors, colors, radius, space, tint } from '../../styles/tokens.js';
+import { makeStyles, useTheme } from '../../styles/theme.js';
+import { TARGET, radius, space, tint } from '../../styles/tokens.js';
 import Touch from '../common/Touch.jsx';
 
 const PITCH = 10;
@@ -14,6 +14,8 @@ const marksPath = (length, wanted, stroke) =>
   Array.from({ length }, (_, index) => (wanted(index) ? `M${(index + 0.5) * PITCH} ${stroke}` : '')).join('');
 
 const RhythmRow = ({ strip: { category, recorded, count }, length, selected, onPress }) => {
+  const { categoryColors, colors, type } = useTheme();
+  const styles = useStyles();
   const color = categoryColors[category];
   const days = countOf(count, 'day');
   const layers = [
@@ -43,7 +45,7 @@ const RhythmRow = ({ strip: { category, recorded, count }, length, selected, onP
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   row: {
     minHeight: TARGET,
     justifyContent: 'center',
@@ -56,6 +58,6 @@ const styles = StyleSheet.create({
   words: { flexDirection: 'row', justifyContent: 'space-between' },
   name: { color: colors.text },
   selected: { fontWeight: '700' },
-});
+}));
 
 export default RhythmRow;

@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { choosePartOfDay } from '../../model/diary/forms/mood.js';
 import { PARTS_OF_DAY, ratingWord } from '../../model/basics/vocabulary.js';
 import { CATEGORIES } from '../../model/diary/logTypes.js';
-import { categoryColors, space } from '../../styles/tokens.js';
+import { useTheme } from '../../styles/theme.js';
+import { space } from '../../styles/tokens.js';
 import { MOOD, useLoggedDay } from '../../viewmodel/loggers/loggers.js';
 import Choice from '../common/Choice.jsx';
 import EarlierEntries from '../loggers/EarlierEntries.jsx';
@@ -25,16 +26,19 @@ const markOf = (entry) => {
   );
 };
 
-const TrackScale = ({ track, value, onChange }) => (
-  <RatingScale
-    title={CATEGORIES[track]}
-    color={categoryColors[track]}
-    wordOf={(rating) => ratingWord(track, rating)}
-    markOf={(rating, color) => <RatingIcon track={track} rating={rating} color={color} size={30} />}
-    value={value}
-    onChange={(rating) => onChange({ [track]: rating })}
-  />
-);
+const TrackScale = ({ track, value, onChange }) => {
+  const { categoryColors } = useTheme();
+  return (
+    <RatingScale
+      title={CATEGORIES[track]}
+      color={categoryColors[track]}
+      wordOf={(rating) => ratingWord(track, rating)}
+      markOf={(rating, color) => <RatingIcon track={track} rating={rating} color={color} size={30} />}
+      value={value}
+      onChange={(rating) => onChange({ [track]: rating })}
+    />
+  );
+};
 
 const MoodFields = ({ form }) => {
   const { fields, change, opened } = form;

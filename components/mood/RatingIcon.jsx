@@ -1,5 +1,5 @@
 import Svg, { Path } from 'react-native-svg';
-import { categoryColors } from '../../styles/tokens.js';
+import { useTheme } from '../../styles/theme.js';
 
 const LEVELS = [1, 2, 3, 4, 5];
 
@@ -23,12 +23,15 @@ const bars = (rating) => [
 ];
 
 /** A face for mood and bars for energy, from 1 to 5. Every rating has the same colour: a low one is no error. */
-const RatingIcon = ({ track, rating, size = 28, color }) => (
-  <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
-    {(track === 'mood' ? face : bars)(rating).map((line, index) => (
-      <Path key={index} {...line} stroke={color ?? categoryColors[track]} strokeLinecap="round" fill="none" />
-    ))}
-  </Svg>
-);
+const RatingIcon = ({ track, rating, size = 28, color }) => {
+  const { categoryColors } = useTheme();
+  return (
+    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
+      {(track === 'mood' ? face : bars)(rating).map((line, index) => (
+        <Path key={index} {...line} stroke={color ?? categoryColors[track]} strokeLinecap="round" fill="none" />
+      ))}
+    </Svg>
+  );
+};
 
 export default RatingIcon;

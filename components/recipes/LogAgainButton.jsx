@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { colors, space } from '../../styles/tokens.js';
+import { useTheme } from '../../styles/theme.js';
+import { space } from '../../styles/tokens.js';
 import { logAgain } from '../../viewmodel/recipes/logAgain.js';
 import IconButton from '../common/IconButton.jsx';
 
 /** Logs the entry again, to today unless a `date` is given. `name` says which entry to a screen reader. */
 const LogAgainButton = ({ kind, entry, name, date }) => {
+  const { colors } = useTheme();
   const navigation = useNavigation();
   return (
     <IconButton

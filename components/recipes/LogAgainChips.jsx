@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { layout } from '../../styles/shared.js';
-import { categoryColors, categoryIcons, largeText, space } from '../../styles/tokens.js';
+import { makeStyles, useTheme } from '../../styles/theme.js';
+import { categoryIcons, space } from '../../styles/tokens.js';
 import { logAgain, openInLogger, useLogAgainOffers } from '../../viewmodel/recipes/logAgain.js';
 import Button from '../common/Button.jsx';
 import Chip from '../common/Chip.jsx';
@@ -12,6 +13,8 @@ import SectionTitle from '../common/SectionTitle.jsx';
 const CATEGORY_OF = { meal: 'meals', recipe: 'meals', activity: 'activity', water: 'water' };
 
 const LogAgainChips = ({ date }) => {
+  const { categoryColors } = useTheme();
+  const styles = useStyles();
   const navigation = useNavigation();
   const lines = useLogAgainOffers(date);
   if (lines.length === 0) return null;
@@ -43,10 +46,10 @@ const LogAgainChips = ({ date }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ largeText }) => ({
   section: { gap: space.s },
   heading: { marginVertical: -space.s },
   chip: { maxWidth: largeText ? 280 : 220 },
-});
+}));
 
 export default memo(LogAgainChips);

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Text, View } from 'react-native';
-import { layout, type } from '../../styles/shared.js';
+import { layout } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
+import { scrollPage } from '../../viewmodel/common/appearance.js';
 import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import { recipeFormFor, saveRecipeDraft, typeRecipeFields } from '../../viewmodel/recipes/recipes.js';
 import Field from '../common/Field.jsx';
@@ -16,6 +18,7 @@ import OpenMeal from '../meal/OpenMeal.jsx';
 const checkFields = ({ editsRecipeId, recipeFields }) => recipeFormFor(editsRecipeId).safeParse(recipeFields);
 
 const RecipeFields = ({ showProblems }) => {
+  const { type } = useTheme();
   const meal = useMeal();
   const fields = useMealDraft((draft) => draft.recipeFields);
   const editsRecipeId = useMealDraft((draft) => draft.editsRecipeId);
@@ -59,7 +62,7 @@ const Editor = ({ title }) => {
     const { data: fields } = checkFields(meal.current());
     if (!fields) {
       setRefused(true);
-      scrollRef.current.scrollTo({ y: 0 });
+      scrollPage(scrollRef, 0);
     } else if (tabs.readyToSave() && (await saveRecipeDraft(meal, fields))) navigation.goBack();
   };
   return (

@@ -1,6 +1,6 @@
 import { memo, useState } from 'react';
 import { Text } from 'react-native';
-import { type } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
 import SectionTitle from '../common/SectionTitle.jsx';
@@ -9,6 +9,7 @@ import RecipeRow from './RecipeRow.jsx';
 const FIRST_SHOWN = 4;
 
 const RecipeList = ({ families, searching }) => {
+  const { type } = useTheme();
   const [all, setAll] = useState(false);
   const shown = all ? families : families.slice(0, FIRST_SHOWN);
   return (

@@ -4,7 +4,8 @@ import { capitalise } from '../../model/basics/format.js';
 import { canScale } from '../../model/meals/amounts.js';
 import { scaleDraft } from '../../model/meals/draft.js';
 import { compareWithRecipe, differenceLine } from '../../model/meals/recipeDifference.js';
-import { layout, type } from '../../styles/shared.js';
+import { layout } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 import { takeInText } from '../../viewmodel/meal/mealActions.js';
 import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import { useRecipe } from '../../viewmodel/recipes/recipes.js';
@@ -23,6 +24,7 @@ const SCALES = [
 
 /** Under the logger's rows: the amount of the whole meal, and keeping it as a recipe. */
 const RecipePanel = () => {
+  const { type } = useTheme();
   const meal = useMeal();
   const items = useMealDraft((draft) => draft.items);
   const recipeShare = useMealDraft((draft) => draft.recipeShare);

@@ -5,7 +5,8 @@ import { summariseItems } from '../../model/meals/figures.js';
 import { changesBetween, differenceLine } from '../../model/meals/recipeDifference.js';
 import { servingItems } from '../../model/meals/recipes.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
-import { colors, space } from '../../styles/tokens.js';
+import { useTheme } from '../../styles/theme.js';
+import { space } from '../../styles/tokens.js';
 import GradeBadge from '../common/GradeBadge.jsx';
 import IconButton from '../common/IconButton.jsx';
 import ListRow from '../common/ListRow.jsx';
@@ -13,6 +14,7 @@ import { usePickFromPast } from './usePickFromPast.js';
 
 /** A tap copies a serving into the logger. A variant says how it differs from its `original`. */
 const RecipeRow = ({ recipe, original, depth = 0, divided }) => {
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const { params } = useRoute();
   const pick = usePickFromPast();

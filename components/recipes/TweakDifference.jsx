@@ -2,55 +2,60 @@ import { StyleSheet, Text, View } from 'react-native';
 import { formatKcal, formatNumber } from '../../model/basics/format.js';
 import { changeWords } from '../../model/meals/recipeDifference.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
-import { layout, type } from '../../styles/shared.js';
-import { categoryColors, colors, space } from '../../styles/tokens.js';
+import { layout } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
+import { space } from '../../styles/tokens.js';
 import GradeBadge from '../common/GradeBadge.jsx';
 
-const CHANGED = { sign: '~', said: 'Changed', color: colors.action };
+const CHANGED = { sign: '~', said: 'Changed' };
 const MARKS = {
-  added: { sign: '+', said: 'Added', color: categoryColors.activity },
-  removed: { sign: '−', said: 'Removed', color: colors.danger },
+  added: { sign: '+', said: 'Added' },
+  removed: { sign: '−', said: 'Removed' },
   swapped: { ...CHANGED, said: 'Swapped' },
 };
 
-const TweakDifference = ({ changes, before, after }) => (
-  <View>
-    {changes.map((change, index) => {
-      const { what, amounts } = changeWords(change);
-      const { sign, said, color } = MARKS[change.kind] ?? CHANGED;
-      return (
-        <View
-          key={index}
-          accessible
-          role="group"
-          aria-label={`${said}: ${what}, ${amounts}`}
-          style={[styles.row, index > 0 && layout.divided]}
-        >
-          <Text style={[type.strong, styles.sign, { color }]}>{sign}</Text>
-          <View style={[layout.spread, layout.fill]}>
-            <Text style={[type.body, layout.shrink]}>{what}</Text>
-            <Text style={type.muted}>{amounts}</Text>
+const TweakDifference = ({ changes, before, after }) => {
+  const { categoryColors, colors, surface, type } = useTheme();
+  return (
+    <View>
+      {changes.map((change, index) => {
+        const { what, amounts } = changeWords(change);
+        const { sign, said } = MARKS[change.kind] ?? CHANGED;
+        const color = { added: categoryColors.activity, removed: colors.danger }[change.kind] ?? colors.action;
+        return (
+          <View
+            key={index}
+            accessible
+            role="group"
+            aria-label={`${said}: ${what}, ${amounts}`}
+            style={[styles.row, index > 0 && surface.divided]}
+          >
+            <Text style={[type.strong, styles.sign, { color }]}>{sign}</Text>
+            <View style={[layout.spread, layout.fill]}>
+              <Text style={[type.body, layout.shrink]}>{what}</Text>
+              <Text style={type.muted}>{amounts}</Text>
+            </View>
           </View>
+        );
+      })}
+      <View style={[layout.spread, styles.totals]}>
+        <Text style={type.body}>
+          {formatNumber(before.kcal)} → <Text style={type.strong}>{formatKcal(after.kcal)}</Text>
+        </Text>
+        <View
+          accessible
+          role="img"
+          aria-label={`Grade before: ${gradeLabel(before.grade)}, after: ${gradeLabel(after.grade)}`}
+          style={layout.row}
+        >
+          <GradeBadge grade={before.grade} />
+          <Text style={type.body}>→</Text>
+          <GradeBadge grade={after.grade} />
         </View>
-      );
-    })}
-    <View style={[layout.spread, styles.totals]}>
-      <Text style={type.body}>
-        {formatNumber(before.kcal)} → <Text style={type.strong}>{formatKcal(after.kcal)}</Text>
-      </Text>
-      <View
-        accessible
-        role="img"
-        aria-label={`Grade before: ${gradeLabel(before.grade)}, after: ${gradeLabel(after.grade)}`}
-        style={layout.row}
-      >
-        <GradeBadge grade={before.grade} />
-        <Text style={type.body}>→</Text>
-        <GradeBadge grade={after.grade} />
       </View>
     </View>
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s, paddingVertical: space.m },

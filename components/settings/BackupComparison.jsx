@@ -1,7 +1,7 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { UNKNOWN, formatNumber } from '../../model/basics/format.js';
-import { layout, type } from '../../styles/shared.js';
-import { colors, largeText, space } from '../../styles/tokens.js';
+import { makeStyles, useTheme } from '../../styles/theme.js';
+import { space } from '../../styles/tokens.js';
 import { lossText, shortDate } from './backupWords.js';
 
 const rowsOf = ({ first, last, counts }) => [
@@ -12,6 +12,8 @@ const rowsOf = ({ first, last, counts }) => [
 
 /** What the file holds, beside what the diary holds now. */
 const BackupComparison = ({ file, present }) => {
+  const { largeText, surface, type } = useTheme();
+  const styles = useStyles();
   const loss = lossText(file, present);
   const presentRows = rowsOf(present);
   return (
@@ -32,7 +34,7 @@ const BackupComparison = ({ file, present }) => {
               accessible
               role="group"
               aria-label={`${label}: ${inFile} in the backup, ${now} now`}
-              style={[styles.row, layout.divided]}
+              style={[styles.row, surface.divided]}
             >
               <Text style={[type.muted, styles.label]}>{label}</Text>
               <Text style={[type.muted, styles.cell]}>{inFile}</Text>
@@ -46,12 +48,12 @@ const BackupComparison = ({ file, present }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors, largeText }) => ({
   loss: { color: colors.danger },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s, paddingVertical: space.xs },
   label: largeText ? { width: '100%' } : { flex: 1 },
   cell: { flex: 1, textAlign: 'right', color: colors.text },
   heading: { fontWeight: '600' },
-});
+}));
 
 export default BackupComparison;

@@ -1,6 +1,6 @@
 import { ActivityIndicator, Text, View } from 'react-native';
-import { layout, type } from '../../styles/shared.js';
-import { colors } from '../../styles/tokens.js';
+import { layout } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 
 const STEPS = {
   export: 'Making the backup…',
@@ -9,11 +9,14 @@ const STEPS = {
   erase: 'Deleting all data…',
 };
 
-const BackupProgress = ({ step }) => (
-  <View accessible role="status" style={layout.row}>
-    <ActivityIndicator aria-hidden color={colors.action} />
-    <Text style={[type.body, layout.shrink]}>{STEPS[step]}</Text>
-  </View>
-);
+const BackupProgress = ({ step }) => {
+  const { colors, type } = useTheme();
+  return (
+    <View accessible role="status" style={layout.row}>
+      <ActivityIndicator aria-hidden color={colors.action} />
+      <Text style={[type.body, layout.shrink]}>{STEPS[step]}</Text>
+    </View>
+  );
+};
 
 export default BackupProgress;

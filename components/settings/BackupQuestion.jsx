@@ -7,6 +7,7 @@ const BackupQuestion = ({ confirm, onConfirm, backup: { working, exportBackup, c
   <Sheet
     {...sheet}
     onClose={cancel}
+    locked={working != null}
     footer={
       <>
         {working && <BackupProgress step={working} />}

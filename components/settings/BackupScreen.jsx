@@ -1,6 +1,5 @@
 import { Text, View } from 'react-native';
-import { type } from '../../styles/shared.js';
-import { colors } from '../../styles/tokens.js';
+import { useTheme } from '../../styles/theme.js';
 import { useBackup } from '../../viewmodel/settings/backup.js';
 import { useSettings } from '../../viewmodel/settings/settings.js';
 import Button from '../common/Button.jsx';
@@ -13,6 +12,7 @@ import BackupQuestion from './BackupQuestion.jsx';
 import { contentsText, entriesText, shortDate } from './backupWords.js';
 
 const BackupScreen = () => {
+  const { colors, type } = useTheme();
   const backup = useBackup();
   const { present, working, question, refusal } = backup;
   const lastExportAt = useSettings((settings) => settings.lastExportAt);

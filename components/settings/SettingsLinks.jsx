@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDate } from '../../model/basics/format.js';
-import { largeText } from '../../styles/tokens.js';
+import { useTheme } from '../../styles/theme.js';
 import { useSettings } from '../../viewmodel/settings/settings.js';
 import Card from '../common/Card.jsx';
 import IconCircle from '../common/IconCircle.jsx';
@@ -10,6 +10,7 @@ const lastBackup = (stamp) =>
   stamp ? `Last backup ${formatDate(stamp.slice(0, 10), 'd MMMM yyyy')}` : 'No backup made yet';
 
 const SettingsLinks = () => {
+  const { largeText } = useTheme();
   const navigation = useNavigation();
   const lastExportAt = useSettings((settings) => settings.lastExportAt);
   const links = [

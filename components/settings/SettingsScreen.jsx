@@ -1,5 +1,5 @@
 import { Text } from 'react-native';
-import { type } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 import { APP_VERSION } from '../../viewmodel/common/appVersion.js';
 import { saveSettings, useSettings } from '../../viewmodel/settings/settings.js';
 import { typedSettings } from '../../viewmodel/settings/typedSettings.js';
@@ -12,14 +12,19 @@ import SettingsLinks from './SettingsLinks.jsx';
 import WeekStartChoice from './WeekStartChoice.jsx';
 import WeightCorrection from './WeightCorrection.jsx';
 
+const THEMES = { system: 'System', light: 'Light', dark: 'Dark' };
 const SALT_UNITS = { salt: 'Salt (g)', sodium: 'Sodium (mg)' };
 
 const SettingsScreen = () => {
+  const { type } = useTheme();
   const settings = useSettings();
   const { weight, stepGoal, glass } = typedSettings(settings);
   const choiceOf = (name) => ({ value: settings[name], onChange: (value) => saveSettings({ [name]: value }) });
   return (
     <Page title="Settings">
+      <Card title="Appearance">
+        <Choice label="Theme" options={THEMES} {...choiceOf('theme')} />
+      </Card>
       <Card title="Weight and steps">
         <SettingField
           setting={weight}

@@ -98,6 +98,8 @@ const VERSION_2 = [
   'ALTER TABLE MealItem ADD COLUMN amountUnsure INTEGER NOT NULL DEFAULT 0',
   `UPDATE Recipe SET items = (
     SELECT json_group_array(json_set(value, '$.amountUnsure', json('false'))) FROM json_each(Recipe.items))`,
+  "ALTER TABLE Settings ADD COLUMN energyUnit TEXT NOT NULL DEFAULT 'kcal'",
+  "ALTER TABLE Settings ADD COLUMN theme TEXT NOT NULL DEFAULT 'system'",
   'ALTER TABLE Meal ADD COLUMN startedFrom TEXT',
   'ALTER TABLE FormDraft ADD COLUMN startedFrom TEXT',
 ];

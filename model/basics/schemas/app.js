@@ -10,6 +10,8 @@ export const Settings = z.object({
   waterUnit: z.enum(['ml', 'oz']).default('ml'),
   glassMl: z.int().min(1).max(LIMITS.waterMl).default(250),
   saltUnit: z.enum(['salt', 'sodium']).default('salt'),
+  energyUnit: z.enum(['kcal', 'kJ', 'hidden']).default('kcal'),
+  theme: z.enum(['system', 'light', 'dark']).default('system'),
   // Counted from Sunday; null follows the phone's region.
   weekStart: optional(z.int().min(0).max(6)),
   parseOnDeviceOnly: flag,

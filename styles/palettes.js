@@ -1,0 +1,108 @@
+// Every colour of the app. Screens get them from `useTheme()` and `makeStyles()`.
+
+const LIGHT = {
+  dark: false,
+  colors: {
+    page: '#F8F8F8',
+    card: '#FFFFFF',
+    line: '#E6E6E6',
+    fieldLine: '#8C8C8C',
+    well: '#F0F0F0',
+    track: '#EBEBEB',
+    thumb: '#FFFFFF',
+    floating: '#FFFFFF',
+    text: '#333333',
+    muted: '#666666',
+    active: '#2C3E50',
+    action: '#0069D9',
+    actionTint: '#EDF4FD',
+    doubt: '#FDF0D0',
+    danger: '#C23B2B',
+    onFill: '#FFFFFF',
+    scrim: 'rgba(0, 0, 0, 0.35)',
+    clear: 'transparent',
+  },
+  categoryColors: {
+    meals: '#C2571A',
+    water: '#1773B8',
+    activity: '#2B7F45',
+    sleep: '#5B54B8',
+    mood: '#B23F78',
+    energy: '#9A6B00',
+    steps: '#12787A',
+  },
+  macroColors: { protein: '#8A4FA8', carbs: '#3D78A8', fat: '#A8731A' },
+  // An `edge` outlines a fill that is too pale to be seen as a mark by itself.
+  gradeColors: {
+    A: { fill: '#1E7A46', edge: '#1E7A46', ink: '#FFFFFF' },
+    B: { fill: '#9CCB5B', edge: '#648F28', ink: '#222222' },
+    C: { fill: '#F4CB4B', edge: '#A38010', ink: '#222222' },
+    D: { fill: '#EE9A4D', edge: '#C26F22', ink: '#222222' },
+    E: { fill: '#C23B2B', edge: '#C23B2B', ink: '#FFFFFF' },
+    unrated: { fill: '#E6E6E6', edge: '#858585', ink: '#333333' },
+  },
+  // Five steps of a category's colour, each with the name of the ink that keeps 4.5:1 on it.
+  shades: [
+    [0.1, 'text'],
+    [0.25, 'text'],
+    [0.42, 'text'],
+    [0.6, 'text'],
+    [1, 'onFill'],
+  ],
+  // The strongest wash of a category's colour on which `text` keeps 4.5:1.
+  fullWash: 0.5,
+  shadows: { card: '0 2px 6px rgba(0, 0, 0, 0.08)', floating: '0 1px 5px rgba(0, 0, 0, 0.3)' },
+};
+
+const DARK = {
+  dark: true,
+  colors: {
+    page: '#111418',
+    card: '#1C2127',
+    line: '#2E353D',
+    fieldLine: '#737D88',
+    well: '#2A3038',
+    track: '#2A3038',
+    thumb: '#111418',
+    floating: '#2A3038',
+    text: '#E8EAED',
+    muted: '#A3ABB5',
+    active: '#CBD9E8',
+    action: '#6CB2FF',
+    actionTint: '#1D3047',
+    doubt: '#3A3018',
+    danger: '#FF8F80',
+    onFill: '#111418',
+    scrim: 'rgba(0, 0, 0, 0.6)',
+    clear: 'transparent',
+  },
+  categoryColors: {
+    meals: '#F0955C',
+    water: '#62B3F0',
+    activity: '#67C587',
+    sleep: '#A9A3F5',
+    mood: '#EE8BB9',
+    energy: '#F2B84B',
+    steps: '#4FC3C5',
+  },
+  macroColors: { protein: '#C79BE0', carbs: '#86B6DE', fat: '#DDB166' },
+  gradeColors: {
+    A: { fill: '#1E7A46', edge: '#3FA56C', ink: '#FFFFFF' },
+    B: { fill: '#9CCB5B', edge: '#9CCB5B', ink: '#222222' },
+    C: { fill: '#F4CB4B', edge: '#F4CB4B', ink: '#222222' },
+    D: { fill: '#EE9A4D', edge: '#EE9A4D', ink: '#222222' },
+    E: { fill: '#C23B2B', edge: '#E2614F', ink: '#FFFFFF' },
+    unrated: { fill: '#3A424C', edge: '#7F8994', ink: '#E8EAED' },
+  },
+  shades: [
+    [0.1, 'text'],
+    [0.24, 'text'],
+    [0.42, 'text'],
+    [0.75, 'onFill'],
+    [1, 'onFill'],
+  ],
+  fullWash: 0.42,
+  shadows: { card: '0 2px 6px rgba(0, 0, 0, 0.3)', floating: '0 1px 5px rgba(0, 0, 0, 0.6)' },
+};
+
+export const PALETTES = { light: LIGHT, dark: DARK };
