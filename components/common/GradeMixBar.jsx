@@ -4,15 +4,33 @@ import { layout } from '../../styles/shared.js';
 import { useTheme } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
 
-/** The one drawing of a grade mix. `bare` leaves out the key and the spoken label, for a cell that has its own. */
-const GradeMixBar = ({ mix, height = 12, bare = false }) => {
+/**
+ * The one drawing of a grade mix. `bare` leaves out the key and the spoken label, for a control that has its own.
+ * `lettered` puts each grade's letter on its share.
+ */
+const GradeMixBar = ({ mix, height = 12, bare = false, lettered = false }) => {
   const { colors, gradeColors, type } = useTheme();
   const present = Object.entries(mix).filter(([, count]) => count > 0);
   const bar = (
     <View style={[styles.bar, { height }, present.length === 0 && { backgroundColor: colors.well }]}>
       {present.map(([grade, count]) => {
-        const { fill, edge } = gradeColors[grade];
-        return <View key={grade} style={[styles.share, { flex: count, backgroundColor: fill, borderColor: edge }]} />;
+        const { fill, edge, ink } = gradeColors[grade];
+        return (
+          <View
+            key={grade}
+            style={[
+              styles.share,
+              lettered && styles.lettered,
+              { flex: count, backgroundColor: fill, borderColor: edge },
+            ]}
+          >
+            {lettered && (
+              <Text allowFontScaling={false} style={[styles.letter, { color: ink }]}>
+                {grade === 'unrated' ? '–' : grade}
+              </Text>
+            )}
+          </View>
+        );
       })}
     </View>
   );
@@ -35,6 +53,8 @@ const GradeMixBar = ({ mix, height = 12, bare = false }) => {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: 1, borderRadius: 3 },
   share: { borderWidth: 1, borderRadius: 3 },
+  lettered: { minWidth: 14, justifyContent: 'center' },
+  letter: { fontSize: 11, lineHeight: 13, fontWeight: '700', textAlign: 'center' },
 });
 
 export default GradeMixBar;

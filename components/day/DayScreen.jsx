@@ -2,8 +2,9 @@ import { useRef } from 'react';
 import { Dimensions, View } from 'react-native';
 import { layout } from '../../styles/shared.js';
 import { scrollPage } from '../../viewmodel/common/appearance.js';
+import { useFormat } from '../../viewmodel/common/format.js';
 import { useDayStep, useDayView } from '../../viewmodel/day/day.js';
-import { useFigureSettings } from '../../viewmodel/settings/settings.js';
+import { useStepGoal } from '../../viewmodel/settings/settings.js';
 import BelowFold from '../common/BelowFold.jsx';
 import EmptyState from '../common/EmptyState.jsx';
 import Page from '../common/Page.jsx';
@@ -22,7 +23,8 @@ const DayScreen = ({ navigation, route }) => {
   const scrolledFor = useRef(null);
   const view = useDayView(wanted);
   const date = view?.date ?? wanted;
-  const settings = useFigureSettings();
+  const format = useFormat();
+  const stepGoal = useStepGoal();
   const handleStep = useDayStep(wanted, (next) => navigation.setParams({ date: next, mealId: undefined }));
   const onDate = (draft) => draft.date === date;
   const handleSavedMealPlaced = ({ nativeEvent: { layout: place } }) => {
@@ -35,7 +37,7 @@ const DayScreen = ({ navigation, route }) => {
       <Swipe testID="day-swipe" onStep={handleStep} style={layout.stack}>
         {view && (
           <>
-            <DayTiles faces={tileFaces(view, settings)} date={date} />
+            <DayTiles faces={tileFaces(view, format, stepGoal)} date={date} />
             <UnfinishedList mealDrafts={view.mealDrafts.filter(onDate)} formDrafts={view.formDrafts.filter(onDate)} />
             {view.timeline.length === 0 && <EmptyState icon="sunny-outline" text={EMPTY_DAY} />}
             <Timeline entries={view.timeline} watchedId={mealId} onPlaced={handleSavedMealPlaced} />

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { clockOf } from '../../model/basics/dates.js';
-import { details, formatKcal } from '../../model/basics/format.js';
+import { details } from '../../model/basics/format.js';
 import { SLOTS } from '../../model/basics/vocabulary.js';
 import { mealTitle, summariseItems } from '../../model/meals/figures.js';
 import { allItems } from '../../model/meals/tree.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
+import { useFormat } from '../../viewmodel/common/format.js';
 import { openEntry } from '../../viewmodel/common/routes.js';
 import Card from '../common/Card.jsx';
 import GradeBadge from '../common/GradeBadge.jsx';
@@ -15,6 +16,7 @@ import LogAgainButton from '../recipes/LogAgainButton.jsx';
 
 const MealCard = ({ meal, brief }) => {
   const navigation = useNavigation();
+  const format = useFormat();
   const { kcal, grade, partial } = summariseItems(meal.items);
   const facts = details(clockOf(meal.time), meal.recipeName, gradeLabel(grade), partial && 'Partial');
   const names = brief || meal.items.length === 0 ? mealTitle(meal.items) || meal.sourceText : null;
@@ -24,7 +26,7 @@ const MealCard = ({ meal, brief }) => {
     <Card list>
       <ListRow
         start={<GradeBadge grade={grade} size={36} />}
-        title={`${SLOTS[meal.slot]}, ${formatKcal(kcal)}`}
+        title={[SLOTS[meal.slot], format.energy(kcal)].filter(Boolean).join(', ')}
         detail={[names, facts].filter(Boolean).join('\n')}
         onPress={() => openEntry(navigation, 'meal', meal)}
         action={<LogAgainButton kind="meal" entry={meal} name={SLOTS[meal.slot]} />}

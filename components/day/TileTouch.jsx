@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { describeGradeMix } from '../../model/nutrition/gradeWords.js';
 import { addGlass } from '../../viewmodel/day/day.js';
 import Touch from '../common/Touch.jsx';
 
@@ -13,6 +14,7 @@ const TileTouch = ({ face, date, ...props }) => {
     <Touch
       label={face.label}
       onPress={() => navigation.navigate(face.route, { date, ...face.params })}
+      accessibilityHint={face.mix && !face.alsoSaid ? describeGradeMix(face.mix) : undefined}
       {...holding}
       {...props}
     />

@@ -1,5 +1,5 @@
 import { clockOf } from '../../model/basics/dates.js';
-import { countOf, details, formatDuration, formatKcal, formatWater } from '../../model/basics/format.js';
+import { countOf, details, formatDuration } from '../../model/basics/format.js';
 import { INTENSITIES, PARTS_OF_DAY, ratingWord } from '../../model/basics/vocabulary.js';
 import { isPartial } from '../../model/diary/logTypes.js';
 
@@ -9,17 +9,17 @@ const sleepWindow = ({ bedtime, wakeTime }) =>
     : (bedtime && `From ${clockOf(bedtime)}`) || (wakeTime && `Until ${clockOf(wakeTime)}`);
 
 const WORDS = {
-  water: (entry, { waterUnit }) => ({
+  water: (entry, format) => ({
     category: 'water',
-    title: `Water, ${formatWater(entry.ml, waterUnit)}`,
+    title: `Water, ${format.water(entry.ml)}`,
     facts: [],
   }),
-  activity: (entry) => ({
+  activity: (entry, format) => ({
     category: 'activity',
     title: [entry.type ?? 'Activity', entry.minutes && `${entry.minutes} min`].filter(Boolean).join(', '),
     facts: [
       INTENSITIES[entry.intensity] ?? (entry.kcalOut != null && 'Counted as moderate'),
-      `${formatKcal(entry.kcalOut)} out`,
+      format.energy(entry.kcalOut, 'out'),
     ],
   }),
   sleep: (entry) => ({
@@ -47,8 +47,8 @@ const shortened = (note) => {
 };
 
 /** How any entry but a meal reads in a list. With `brief`, a long note is shortened. */
-export const entryWords = (kind, entry, { brief, ...settings }) => {
-  const { category, title, facts } = WORDS[kind](entry, settings);
+export const entryWords = (kind, entry, format, brief = false) => {
+  const { category, title, facts } = WORDS[kind](entry, format);
   const summary = details(clockOf(entry.time), ...facts, isPartial(kind, entry) && 'Partial');
   return {
     category,

@@ -2,9 +2,10 @@ import { Text, View } from 'react-native';
 import { countOf } from '../../model/basics/format.js';
 import { layout } from '../../styles/shared.js';
 import { useTheme } from '../../styles/theme.js';
+import { useFormat } from '../../viewmodel/common/format.js';
 import { useDayStep, useDayView } from '../../viewmodel/day/day.js';
 import { useReadAheadFromHome } from '../../viewmodel/home/home.js';
-import { useFigureSettings } from '../../viewmodel/settings/settings.js';
+import { useStepGoal } from '../../viewmodel/settings/settings.js';
 import { showOnHome, useHomeDate, useToday } from '../../viewmodel/common/today.js';
 import Chip from '../common/Chip.jsx';
 import Page from '../common/Page.jsx';
@@ -23,17 +24,18 @@ const HomeScreen = ({ navigation }) => {
   const today = useToday();
   const view = useDayView(wanted);
   useReadAheadFromHome(wanted, today);
-  const settings = useFigureSettings();
+  const format = useFormat();
+  const stepGoal = useStepGoal();
   const handleStep = useDayStep(wanted, showOnHome);
   if (!view) return <Page title="Home" header={<DayHeader date={wanted} onStep={handleStep} />} />;
   const { date } = view;
-  const faces = tileFaces(view, settings);
+  const faces = tileFaces(view, format, stepGoal);
   const entryCount = view.timeline.length;
   return (
     <Page title="Home" header={<DayHeader date={date} onStep={handleStep} />}>
       <Swipe testID="home-swipe" onStep={handleStep} style={layout.stack}>
         <Quadrants faces={faces} date={date} />
-        <StepsTile face={faces.steps} date={date} steps={view.summary.steps} goal={settings.stepGoal} />
+        <StepsTile face={faces.steps} date={date} steps={view.summary.steps} goal={stepGoal} />
         {entryCount === 0 && <Text style={[type.muted, type.centred]}>{EMPTY_DAY}</Text>}
       </Swipe>
       <LogAgainChips date={date} />

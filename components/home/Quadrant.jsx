@@ -1,41 +1,54 @@
 import { Text, View } from 'react-native';
 import { layout } from '../../styles/shared.js';
 import { makeStyles, useTheme } from '../../styles/theme.js';
-import { space } from '../../styles/tokens.js';
-import IconCircle from '../common/IconCircle.jsx';
+import { categoryIcons, space } from '../../styles/tokens.js';
+import GradeMixBar from '../common/GradeMixBar.jsx';
+import Icon from '../common/Icon.jsx';
 import TileTouch from '../day/TileTouch.jsx';
 
-/** The name sits in the outer corner, and the words keep away from the circle in the middle. */
-const Quadrant = ({ face, date, right = false, bottom = false }) => {
-  const { largeText, surface, type } = useTheme();
+/** A name, a figure and a detail, in the outer corner, away from the circle. An `action` takes the detail's place. */
+const Quadrant = ({ face, date, right = false, bottom = false, action }) => {
+  const { categoryColors, largeText, surface, type } = useTheme();
   const styles = useStyles();
   const mirrored = right && !largeText;
   const align = { textAlign: mirrored ? 'right' : 'left' };
   return (
-    <TileTouch face={face} date={date} style={[surface.card, styles.tile, bottom && !largeText && styles.bottom]}>
-      <View style={[layout.row, mirrored && styles.mirrored]}>
-        <IconCircle category={face.category} />
-        <Text style={type.strong}>{face.title}</Text>
-      </View>
-      <View>
+    <View style={[surface.card, !largeText && layout.fill]}>
+      <TileTouch face={face} date={date} style={[styles.tile, bottom && styles.bottom]}>
+        <View style={[layout.row, mirrored && styles.mirrored]}>
+          <Icon name={categoryIcons[face.category]} size={20} color={categoryColors[face.category]} />
+          <Text style={type.strong}>{face.title}</Text>
+        </View>
         <Text style={[type.figure, align, face.empty && styles.empty]}>
           {face.value}
           {face.unit && <Text style={[type.muted, styles.unit]}> {face.unit}</Text>}
         </Text>
-        <Text numberOfLines={bottom && !largeText ? 1 : 2} style={[type.muted, align]}>
-          {face.detail || face.tip || (face.empty ? 'Tap to add' : ' ')}
-        </Text>
-      </View>
-    </TileTouch>
+        {face.mix && <GradeMixBar bare lettered mix={face.mix} height={16} />}
+        {!action && (
+          <Text
+            numberOfLines={largeText ? undefined : bottom ? 1 : 3}
+            style={[type.muted, align, !bottom && styles.besideCircle]}
+          >
+            {face.detail || (face.empty ? 'Tap to add' : ' ')}
+          </Text>
+        )}
+      </TileTouch>
+      {action && <View style={styles.action}>{action}</View>}
+    </View>
   );
 };
 
-const useStyles = makeStyles(({ colors, largeText }) => ({
-  tile: { flex: largeText ? undefined : 1, gap: space.s, padding: space.m },
-  bottom: { flexDirection: 'column-reverse' },
-  mirrored: { flexDirection: 'row-reverse' },
+const useStyles = makeStyles(({ colors, largeText, textScale }) => ({
+  tile: { flexGrow: 1, gap: space.xs, padding: space.m },
+  bottom: { justifyContent: 'flex-end' },
+  mirrored: { justifyContent: 'flex-end' },
   empty: { color: colors.muted, fontWeight: '400' },
   unit: { fontWeight: '400' },
+  besideCircle: largeText ? {} : { marginRight: 44 },
+  // Over the tile, so that all the rest of the tile still opens its logger.
+  action: largeText
+    ? { alignItems: 'flex-start', paddingHorizontal: space.m, paddingBottom: space.m }
+    : { position: 'absolute', top: 20 + 50 * textScale, right: space.m },
 }));
 
 export default Quadrant;

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { layout } from '../../styles/shared.js';
 import { makeStyles } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
+import AddGlassChip from './AddGlassChip.jsx';
 import MoodCircle from './MoodCircle.jsx';
 import Quadrant from './Quadrant.jsx';
 
@@ -12,7 +13,7 @@ const Quadrants = ({ faces, date }) => {
     <View style={layout.stack}>
       <View style={styles.pair}>
         <Quadrant face={faces.meals} date={date} />
-        <Quadrant face={faces.water} date={date} right />
+        <Quadrant face={faces.water} date={date} right action={<AddGlassChip date={date} />} />
       </View>
       <View style={styles.pair}>
         <Quadrant face={faces.activity} date={date} bottom />
@@ -23,8 +24,8 @@ const Quadrants = ({ faces, date }) => {
   );
 };
 
-const useStyles = makeStyles(({ largeText }) => ({
-  pair: largeText ? { gap: space.m } : { flexDirection: 'row', gap: space.m, height: 176 },
+const useStyles = makeStyles(({ largeText, textScale }) => ({
+  pair: largeText ? { gap: space.m } : { flexDirection: 'row', gap: space.m, height: 176 * Math.max(1, textScale) },
 }));
 
 export default Quadrants;

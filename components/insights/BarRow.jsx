@@ -9,7 +9,7 @@ const BAR = { y: 2, height: 10, rx: 4 };
 
 /**
  * A named bar of `amount` out of `scale`, blank when the amount is unknown. `mark` draws a line at a reference, and
- * `said` is spoken where `value` alone does not describe the bar.
+ * `said` is spoken where `value` alone does not describe the bar. Without a `scale` there are only the words.
  */
 const BarRow = ({ label, value, amount, scale, mark, color, said = value }) => {
   const { colors, type } = useTheme();
@@ -20,11 +20,13 @@ const BarRow = ({ label, value, amount, scale, mark, color, said = value }) => {
         <Text style={[type.muted, layout.shrink, { color: colors.text }]}>{label}</Text>
         <Text style={[type.muted, layout.shrink]}>{value}</Text>
       </View>
-      <Svg width="100%" height={14}>
-        <Rect {...BAR} width="100%" fill={colors.well} />
-        {amount > 0 && <Rect {...BAR} width={along(amount)} fill={color} />}
-        {mark != null && <Rect x={along(mark)} width={2} height={14} fill={colors.text} />}
-      </Svg>
+      {scale != null && (
+        <Svg width="100%" height={14}>
+          <Rect {...BAR} width="100%" fill={colors.well} />
+          {amount > 0 && <Rect {...BAR} width={along(amount)} fill={color} />}
+          {mark != null && <Rect x={along(mark)} width={2} height={14} fill={colors.text} />}
+        </Svg>
+      )}
     </View>
   );
 };

@@ -10,8 +10,17 @@ import DailyBars from './DailyBars.jsx';
 import Figure from './Figure.jsx';
 
 /** Lays out one card of dayCards.js or weekCards.js. */
-const FigureCard = ({ title, category, figures = [], charts = [], bars = [], notes = [], needsWeight = false }) => {
-  const { categoryColors, type } = useTheme();
+const FigureCard = ({
+  title,
+  category,
+  figures = [],
+  charts = [],
+  bars = [],
+  lines = [],
+  notes = [],
+  needsWeight = false,
+}) => {
+  const { categoryColors, macroColors, type } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
   const color = categoryColors[category];
@@ -27,8 +36,11 @@ const FigureCard = ({ title, category, figures = [], charts = [], bars = [], not
       {charts.map((daily) => (
         <DailyBars key={daily.name} {...daily} />
       ))}
-      {bars.map((bar) => (
-        <BarRow key={bar.label} color={color} {...bar} />
+      {bars.map(({ macro, ...bar }) => (
+        <BarRow key={bar.label} color={macroColors[macro] ?? color} {...bar} />
+      ))}
+      {lines.map((line) => (
+        <BarRow key={line.label} {...line} />
       ))}
       {notes.filter(Boolean).map((note) => (
         <Text key={note} style={type.muted}>

@@ -2,7 +2,8 @@ import { memo } from 'react';
 import { Text } from 'react-native';
 import { withWaterIn } from '../../model/diary/insights.js';
 import { useTheme } from '../../styles/theme.js';
-import { useFigureSettings } from '../../viewmodel/settings/settings.js';
+import { useFormat } from '../../viewmodel/common/format.js';
+import { useSettings } from '../../viewmodel/settings/settings.js';
 import BelowFold from '../common/BelowFold.jsx';
 import Card from '../common/Card.jsx';
 import EmptyState from '../common/EmptyState.jsx';
@@ -23,21 +24,23 @@ const cardsOf = (cards) => cards.map((card) => <FigureCard key={card.title} {...
 
 const InsightCards = ({ span, first, insights }) => {
   const { type } = useTheme();
-  const settings = useFigureSettings();
-  const { calories, food, habits } = CARDS[span](withWaterIn(settings.waterUnit, insights), settings);
+  const format = useFormat();
+  const settings = useSettings(({ stepGoal, weightKg }) => ({ stepGoal, weightKg }));
+  const { calories, food, habits } = CARDS[span](withWaterIn(format.waterUnit, insights), format, settings);
   return (
     <>
       {insights.empty && <EmptyState icon="stats-chart-outline" text={NOTHING_LOGGED[span]} />}
-      {cardsOf(calories)}
+      {format.showsEnergy && cardsOf(calories)}
       <Card title="Grade mix">
         <GradeMixBar mix={insights.gradeMix} height={16} />
         <Text style={type.muted}>Logged foods by grade, without plain water.</Text>
       </Card>
+      {cardsOf(food.slice(0, 1))}
       <BelowFold>
+        {cardsOf(food.slice(1))}
         {['mood', 'energy'].map((track) => (
           <RatingCard key={track} track={track} span={span} first={first} period={insights[track]} />
         ))}
-        {cardsOf(food)}
         {cardsOf(habits)}
       </BelowFold>
     </>

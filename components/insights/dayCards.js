@@ -14,9 +14,9 @@ import {
 } from './sharedCards.js';
 
 /** A day's figures as the cards that FigureCard lays out. */
-export const dayCards = (insights, settings) => {
+export const dayCards = (insights, format, settings) => {
   const { measures } = insights;
-  const words = measureWords(settings);
+  const words = measureWords(format);
   const lacks = (key) => lacksText(words[key], measures[key]);
   const figure = (key) => ({
     name: words[key].name,
@@ -40,7 +40,7 @@ export const dayCards = (insights, settings) => {
       },
     ],
     food: [
-      macroCard(insights, words, lacks, 'Percentages are shares of the energy from these three.'),
+      macroCard(insights, words, lacks, 'Percentages are shares of the energy from protein, carbs and fat.'),
       card('salt', 'meals', {
         bars: [against('salt', 'Daily reference', words.salt.reference, SALT_REFERENCE_G)],
         notes: [measures.salt.estimated && ESTIMATE_NOTE],

@@ -1,39 +1,30 @@
-import {
-  UNKNOWN,
-  countOf,
-  formatDuration,
-  formatGrams,
-  formatKcal,
-  formatNumber,
-  formatWater,
-  waterParts,
-} from '../../model/basics/format.js';
-import { MACROS, NUTRIENTS } from '../../model/basics/nutrients.js';
+import { UNKNOWN, countOf, formatDuration, formatGrams, formatNumber } from '../../model/basics/format.js';
+import { MACROS, MORE_NUTRIENTS, NUTRIENTS } from '../../model/basics/nutrients.js';
 import { mapKeys } from '../../model/basics/objects.js';
 import { SALT_REFERENCE_G } from '../../model/diary/insights.js';
-import { formatSalt } from '../../model/nutrition/saltWords.js';
 
 const items = (count) => `${countOf(count, 'item')} without a value`;
 const entries = (what) => (count) => `${countOf(count, 'entry', 'entries')} without ${what}`;
-const macro = (key) => ({ name: NUTRIENTS[key].name, format: formatGrams, lacks: items });
+const nutrient = (key) => ({ name: NUTRIENTS[key].name, format: formatGrams, lacks: items });
 
 /**
  * How each measure reads in the person's units: `format` in full, `short` above a daily bar, and `lacks` for what a
  * total leaves out.
  */
-export const measureWords = ({ waterUnit, saltUnit }) => {
-  const salt = (saltG, saltEstimated) => formatSalt({ saltG, saltEstimated }, saltUnit);
+export const measureWords = (format) => {
+  const salt = (saltG, saltEstimated) => format.salt({ saltG, saltEstimated });
+  const energy = { format: (kcal) => format.energy(kcal), short: format.energyNumber };
   return {
     kcalIn: {
       name: 'Calories in',
       caption: 'In, from meals',
-      format: formatKcal,
+      ...energy,
       lacks: (count) => countOf(count, 'Partial meal'),
     },
-    kcalOut: { name: 'Calories out', caption: 'Out, in activity', format: formatKcal, lacks: entries('kcal') },
-    ...mapKeys(MACROS, macro),
+    kcalOut: { name: 'Calories out', caption: 'Out, in activity', ...energy, lacks: entries(format.energyUnit) },
+    ...mapKeys([...MACROS, ...MORE_NUTRIENTS], nutrient),
     salt: {
-      name: saltUnit === 'sodium' ? 'Sodium' : 'Salt',
+      name: format.saltUnit === 'sodium' ? 'Sodium' : 'Salt',
       format: salt,
       short: (saltG, estimated) => salt(saltG, estimated).replace(/ |m?g/g, ''),
       lacks: items,
@@ -47,7 +38,7 @@ export const measureWords = ({ waterUnit, saltUnit }) => {
       lacks: items,
     },
     activity: { name: 'Activity', format: (minutes) => `${formatNumber(minutes)} min`, lacks: entries('minutes') },
-    water: { name: 'Water', format: (ml) => formatWater(ml, waterUnit), short: (ml) => waterParts(ml, waterUnit)[0] },
+    water: { name: 'Water', format: format.water, short: (ml) => format.waterParts(ml)[0] },
     sleep: {
       name: 'Sleep',
       format: formatDuration,

@@ -1,5 +1,5 @@
 import { countOf, details } from '../../model/basics/format.js';
-import { MACROS } from '../../model/basics/nutrients.js';
+import { MACROS, MORE_NUTRIENTS } from '../../model/basics/nutrients.js';
 import { FRUIT_VEG_PORTION_G } from '../../model/diary/insights.js';
 import { INTENSITIES } from '../../model/basics/vocabulary.js';
 import { FOOD_GROUPS } from '../../model/foods/groups.js';
@@ -32,6 +32,11 @@ export const macroCard = ({ measures, macroSplit }, words, detailOf, note) => ({
     value: details(valueText(words[key], measures[key]), macroSplit && `${macroSplit[key]}%`, detailOf(key)),
     amount: macroSplit?.[key],
     scale: 100,
+    macro: key,
+  })),
+  lines: MORE_NUTRIENTS.map((key) => ({
+    label: words[key].name,
+    value: details(valueText(words[key], measures[key]), detailOf(key)),
   })),
   notes: [macroSplit && note],
 });

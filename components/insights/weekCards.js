@@ -39,9 +39,9 @@ const dailyChart = (word, { daily }) => {
 };
 
 /** A week's figures as the cards that FigureCard lays out. */
-export const weekCards = (insights, settings) => {
+export const weekCards = (insights, format, settings) => {
   const { measures } = insights;
-  const words = measureWords(settings);
+  const words = measureWords(format);
   const amounts = (key) => measures[key].daily.map((day) => day.value);
   const lacks = (key) => lacksText(words[key], measures[key]);
   const figure = (key) => ({
@@ -80,7 +80,7 @@ export const weekCards = (insights, settings) => {
         insights,
         words,
         (key) => details(coverage(measures[key]), lacks(key)),
-        'Daily averages. Percentages are shares of the energy from these three.',
+        'Daily averages. Percentages are shares of the energy from protein, carbs and fat.',
       ),
       {
         ...card('salt', 'meals', { mark: SALT_REFERENCE_G, scale: scalePast(SALT_REFERENCE_G, amounts('salt')) }),

@@ -1,5 +1,6 @@
 import { Text } from 'react-native';
 import { INTENSITIES } from '../../model/basics/vocabulary.js';
+import { minutesField } from '../../model/diary/forms/activity.js';
 import { useTheme } from '../../styles/theme.js';
 import { ACTIVITY, useLoggedDay } from '../../viewmodel/loggers/loggers.js';
 import Card from '../common/Card.jsx';
@@ -8,10 +9,13 @@ import FormField from '../common/FormField.jsx';
 import ToggleRow from '../common/ToggleRow.jsx';
 import ActivityTypeField from './ActivityTypeField.jsx';
 import CaloriesOut from './CaloriesOut.jsx';
+import DurationChips from './DurationChips.jsx';
 import EarlierEntries from './EarlierEntries.jsx';
 import EntryLogger from './EntryLogger.jsx';
 import NoteField from './NoteField.jsx';
 import RegularList from './RegularList.jsx';
+
+const USUAL_MINUTES = [15, 30, 45, 60];
 
 const ActivityFields = ({ form }) => {
   const { type } = useTheme();
@@ -31,6 +35,13 @@ const ActivityFields = ({ form }) => {
         />
         {fields.intensity == null && <Text style={type.muted}>With no intensity, it counts as moderate.</Text>}
         <FormField control={form.control} name="minutes" label="Duration (minutes)" inputMode="numeric" />
+        <DurationChips
+          logger={ACTIVITY}
+          usual={USUAL_MINUTES}
+          titleOf={(minutes) => `${minutes} min`}
+          value={minutesField.safeParse(fields.minutes).data}
+          onPick={(minutes) => change({ minutes: String(minutes) })}
+        />
         <ToggleRow title="Save as regular" value={fields.regular} onChange={(regular) => change({ regular })} />
         <NoteField form={form} />
       </Card>

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { Text } from 'react-native';
 import { listedType, metOf, withKcalOut } from '../../model/diary/activities.js';
-import { UNKNOWN, formatKcal } from '../../model/basics/format.js';
+import { UNKNOWN } from '../../model/basics/format.js';
 import { minutesField } from '../../model/diary/forms/activity.js';
 import { useTheme } from '../../styles/theme.js';
+import { useFormat } from '../../viewmodel/common/format.js';
 import { useSettings } from '../../viewmodel/settings/settings.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
@@ -22,7 +23,9 @@ const explain = (activity) => {
 const CaloriesOut = ({ form: { fields, opened } }) => {
   const { type } = useTheme();
   const navigation = useNavigation();
+  const format = useFormat();
   const { weightKg } = useSettings();
+  if (!format.showsEnergy) return null;
   const minutes = minutesField.safeParse(fields.minutes).data ?? null;
   const activity = withKcalOut({ ...fields, minutes }, weightKg, opened.entry);
   const known = activity.kcalOut != null;
@@ -31,7 +34,7 @@ const CaloriesOut = ({ form: { fields, opened } }) => {
   return (
     <Card
       title="Calories out"
-      action={<Text style={type.strong}>{known ? formatKcal(activity.kcalOut) : UNKNOWN}</Text>}
+      action={<Text style={type.strong}>{known ? format.energy(activity.kcalOut) : UNKNOWN}</Text>}
     >
       <Text style={type.muted}>{explain(activity)}</Text>
       {!known && activity.weightKg == null && (

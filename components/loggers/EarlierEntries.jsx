@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDay } from '../../model/basics/format.js';
 import { LOG_TYPES } from '../../model/diary/logTypes.js';
-import { useFigureSettings } from '../../viewmodel/settings/settings.js';
+import { useFormat } from '../../viewmodel/common/format.js';
 import { useToday } from '../../viewmodel/common/today.js';
 import Card from '../common/Card.jsx';
 import IconCircle from '../common/IconCircle.jsx';
@@ -13,7 +13,7 @@ import { entryWords } from '../day/entryWords.js';
 const EarlierEntries = ({ opened, kind, entries, markOf }) => {
   const navigation = useNavigation();
   const today = useToday();
-  const settings = useFigureSettings();
+  const format = useFormat();
   if (opened.entry || !entries?.length) return null;
   const { date } = entries[0];
   return (
@@ -21,7 +21,7 @@ const EarlierEntries = ({ opened, kind, entries, markOf }) => {
       <SectionTitle>{date === today ? 'Earlier today' : `Logged on ${formatDay(date, today)}`}</SectionTitle>
       <Card list>
         {entries.toReversed().map((entry, index) => {
-          const { category, title, detail } = entryWords(kind, entry, settings);
+          const { category, title, detail } = entryWords(kind, entry, format);
           return (
             <ListRow
               key={entry.id}

@@ -1,6 +1,13 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { formatDay, formatDuration } from '../../model/basics/format.js';
-import { hasWindow, pickBedtime, pickWakeTime, typedDuration, wakeDateOf } from '../../model/diary/forms/sleep.js';
+import {
+  durationFields,
+  hasWindow,
+  pickBedtime,
+  pickWakeTime,
+  typedDuration,
+  wakeDateOf,
+} from '../../model/diary/forms/sleep.js';
 import { isOpenNight } from '../../model/diary/sleepClashes.js';
 import { sleepWindow } from '../../model/diary/sleepWindow.js';
 import { layout } from '../../styles/shared.js';
@@ -13,10 +20,12 @@ import Card from '../common/Card.jsx';
 import FormField from '../common/FormField.jsx';
 import Problem from '../common/Problem.jsx';
 import TimeField from '../common/TimeField.jsx';
+import DurationChips from './DurationChips.jsx';
 import EarlierEntries from './EarlierEntries.jsx';
 import EntryLogger from './EntryLogger.jsx';
 import RatingScale from './RatingScale.jsx';
 
+const USUAL_MINUTES = [360, 420, 450, 480, 540];
 const QUALITY_WORDS = ['Very poor', 'Poor', 'Fair', 'Good', 'Very good'];
 
 const WindowDuration = ({ form }) => {
@@ -44,7 +53,7 @@ const durationWords = (fields) => {
   return minutes == null ? null : `That is ${formatDuration(minutes)}.${other}`;
 };
 
-const TypedDuration = ({ form: { control, fields } }) => {
+const TypedDuration = ({ form: { control, fields, change } }) => {
   const { type } = useTheme();
   const words = durationWords(fields);
   return (
@@ -60,6 +69,13 @@ const TypedDuration = ({ form: { control, fields } }) => {
         />
         <FormField control={control} name="minutes" label="Minutes" inputMode="numeric" style={layout.fill} />
       </View>
+      <DurationChips
+        logger={SLEEP}
+        usual={USUAL_MINUTES}
+        titleOf={(minutes) => formatDuration(minutes).replace(/ 0 m$/, '')}
+        value={typedDuration(fields)}
+        onPick={(minutes) => change(durationFields(minutes))}
+      />
       {words && (
         <Text aria-live="polite" style={type.body}>
           {words}

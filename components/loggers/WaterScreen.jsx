@@ -1,10 +1,10 @@
 import { Text, View } from 'react-native';
 import { summariseDay } from '../../model/diary/daySummary.js';
-import { formatWater } from '../../model/basics/format.js';
 import { BOTTLE_ML } from '../../model/diary/forms/water.js';
 import { waterIn } from '../../model/diary/waterAmount.js';
 import { makeStyles, useTheme } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
+import { useFormat } from '../../viewmodel/common/format.js';
 import { WATER, useLoggedDay } from '../../viewmodel/loggers/loggers.js';
 import { useSettings } from '../../viewmodel/settings/settings.js';
 import { addWaterAt } from '../../viewmodel/loggers/water.js';
@@ -17,12 +17,12 @@ import EntryLogger from './EntryLogger.jsx';
 
 const DayTotal = ({ day }) => {
   const { type } = useTheme();
-  const { waterUnit } = useSettings();
-  const { ml, mealMl } = day ? waterIn(waterUnit, summariseDay(day).water) : {};
-  const inMeals = mealMl == null ? '' : `, of which ${formatWater(mealMl, waterUnit)} in meals`;
+  const format = useFormat();
+  const { ml, mealMl } = day ? waterIn(format.waterUnit, summariseDay(day).water) : {};
+  const inMeals = mealMl == null ? '' : `, of which ${format.water(mealMl)} in meals`;
   return (
     <Text style={[type.body, type.centred]}>
-      {ml == null ? 'No water logged on this day' : `${formatWater(ml, waterUnit)} on this day${inMeals}`}
+      {ml == null ? 'No water logged on this day' : `${format.water(ml)} on this day${inMeals}`}
     </Text>
   );
 };
@@ -30,7 +30,8 @@ const DayTotal = ({ day }) => {
 const Presets = ({ when }) => {
   const { surface, type } = useTheme();
   const styles = useStyles();
-  const { glassMl, waterUnit } = useSettings();
+  const { glassMl } = useSettings();
+  const format = useFormat();
   const presets = [
     { name: 'Glass', icon: 'pint-outline', ml: glassMl },
     { name: 'Bottle', icon: 'water', ml: BOTTLE_ML },
@@ -41,13 +42,13 @@ const Presets = ({ when }) => {
         <Touch
           key={name}
           repeats
-          label={`Add a ${name.toLowerCase()}, ${formatWater(ml, waterUnit)}`}
+          label={`Add a ${name.toLowerCase()}, ${format.water(ml)}`}
           onPress={() => addWaterAt(when, ml)}
           style={[surface.card, styles.preset]}
         >
           <IconCircle category="water" icon={icon} size={48} />
           <Text style={type.title}>+ {name}</Text>
-          <Text style={type.muted}>{formatWater(ml, waterUnit)}</Text>
+          <Text style={type.muted}>{format.water(ml)}</Text>
         </Touch>
       ))}
     </View>

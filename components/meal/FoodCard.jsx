@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 import { Text, View } from 'react-native';
-import { formatKcal } from '../../model/basics/format.js';
 import { textField } from '../../model/basics/numbers.js';
 import { LIMITS } from '../../model/basics/vocabulary.js';
 import { shownName } from '../../model/foods/names.js';
@@ -8,6 +7,7 @@ import { SOURCE_NAMES } from '../../model/foods/sources.js';
 import { isParent } from '../../model/meals/tree.js';
 import { layout } from '../../styles/shared.js';
 import { useTheme } from '../../styles/theme.js';
+import { useFormat } from '../../viewmodel/common/format.js';
 import { useFoodContext } from '../../viewmodel/meal/foods.js';
 import { changeItem, relink, runnersUp } from '../../viewmodel/meal/itemActions.js';
 import { useMeal } from '../../viewmodel/meal/mealDraft.js';
@@ -47,6 +47,7 @@ const RunnersUp = ({ id, label, foodId }) => {
 const FoodCard = ({ item }) => {
   const { type } = useTheme();
   const meal = useMeal();
+  const format = useFormat();
   const [relinking, setRelinking] = useState(false);
   const { food } = item;
   const handleRename = (label) => changeItem(meal, item.id, label && ((present) => ({ ...present, label })), 'name');
@@ -59,7 +60,9 @@ const FoodCard = ({ item }) => {
         <View style={layout.fill}>
           <Text style={food ? type.strong : type.muted}>{food?.name ?? 'Not linked to a food'}</Text>
           {food && (
-            <Text style={type.muted}>{`${formatKcal(food.kcal100)} per 100 g\n${SOURCE_NAMES[food.table]}`}</Text>
+            <Text style={type.muted}>
+              {[format.energy(food.kcal100, 'per 100 g'), SOURCE_NAMES[food.table]].filter(Boolean).join('\n')}
+            </Text>
           )}
         </View>
         <Button kind="link" title={food ? 'Relink' : 'Choose a food'} onPress={() => setRelinking(true)} />

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { capitalise, details, formatKcal } from '../../model/basics/format.js';
+import { capitalise, details } from '../../model/basics/format.js';
 import { shownName } from '../../model/foods/names.js';
 import { amountText } from '../../model/meals/amounts.js';
 import { summariseItems } from '../../model/meals/figures.js';
@@ -8,6 +8,7 @@ import { servingItems } from '../../model/meals/recipes.js';
 import { itemFigures } from '../../model/nutrition/itemFigures.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
 import { useTheme } from '../../styles/theme.js';
+import { useFormat } from '../../viewmodel/common/format.js';
 import GradeBadge from '../common/GradeBadge.jsx';
 import Icon from '../common/Icon.jsx';
 import ListRow from '../common/ListRow.jsx';
@@ -23,10 +24,16 @@ const usualPortion = (food) => {
 /** A food under the name that matched, with its default portion. `added` counts how often the meal holds it. */
 const FoodRow = ({ food, matchedName, lang, divided, verb, added, onPick }) => {
   const { colors } = useTheme();
+  const format = useFormat();
   const { amount, kcal, grade } = usualPortion(food);
   const name = shownName(food, lang);
   const title = capitalise(matchedName);
-  const facts = details(ORIGINS[food.source.table], amount, formatKcal(kcal), gradeLabel(grade).replace(' ', '\u00A0'));
+  const facts = details(
+    ORIGINS[food.source.table],
+    amount,
+    format.energy(kcal),
+    gradeLabel(grade).replace(' ', '\u00A0'),
+  );
   const detail = [
     title !== capitalise(name) && name,
     facts,

@@ -1,15 +1,14 @@
 import { memo } from 'react';
 import { Text, View } from 'react-native';
-import { countOf, details, formatKcal } from '../../model/basics/format.js';
+import { countOf, details } from '../../model/basics/format.js';
 import { amountText } from '../../model/meals/amounts.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { isParent } from '../../model/meals/tree.js';
 import { itemFigures } from '../../model/nutrition/itemFigures.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
-import { formatSalt } from '../../model/nutrition/saltWords.js';
 import { makeStyles, useTheme } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
-import { useSettings } from '../../viewmodel/settings/settings.js';
+import { useFormat } from '../../viewmodel/common/format.js';
 import GradeBadge from '../common/GradeBadge.jsx';
 import Touch from '../common/Touch.jsx';
 
@@ -27,11 +26,11 @@ const ItemRow = ({ item, depth, divided, onOpen, onRelink }) => {
   const styles = useStyles();
   const figures = isParent(item) ? summariseItems([item]) : itemFigures(item);
   const { kcal, grade, overridden, saltEstimated } = figures;
-  const saltUnit = useSettings((settings) => settings.saltUnit);
-  const estimate = saltEstimated && `${saltUnit} ${formatSalt(figures, saltUnit)}`;
+  const format = useFormat();
+  const estimate = saltEstimated && `${format.saltUnit} ${format.salt(figures)}`;
   const food = foodWords(item);
   const amount = amountText(item);
-  const result = details(formatKcal(kcal), gradeLabel(grade));
+  const result = details(format.energy(kcal), gradeLabel(grade));
   const edited = overridden && item.food != null;
   const spoken = [
     item.label,

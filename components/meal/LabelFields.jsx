@@ -1,6 +1,8 @@
-import { useController } from 'react-hook-form';
+import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { LABEL_CATEGORIES } from '../../model/meals/label.js';
+import { useFormat } from '../../viewmodel/common/format.js';
 import Choice from '../common/Choice.jsx';
 import FormField from '../common/FormField.jsx';
 import ToggleRow from '../common/ToggleRow.jsx';
@@ -19,9 +21,14 @@ export const NumberFields = ({ control, fields }) => {
   );
 };
 
-export const NutrientFields = ({ control, nutrients }) => (
-  <NumberFields control={control} fields={Object.fromEntries(nutrients.map((key) => [key, nutrientLabel(key)]))} />
-);
+export const NutrientFields = ({ control, nutrients }) => {
+  const { energyUnit } = useFormat();
+  const [kcal, kj] = useWatch({ control, name: ['kcal', 'kj'] });
+  // Energy that is typed already stays in the unit that it was typed in.
+  const [inKj] = useState(!kcal && (Boolean(kj) || energyUnit === 'kJ'));
+  const fields = nutrients.map((key) => (key === 'kcal' && inKj ? ['kj', 'kJ'] : [key, nutrientLabel(key)]));
+  return <NumberFields control={control} fields={Object.fromEntries(fields)} />;
+};
 
 export const GradeFields = ({ control }) => {
   const category = useController({ control, name: 'category' }).field;

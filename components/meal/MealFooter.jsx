@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { Text, View } from 'react-native';
-import { countOf, formatKcal } from '../../model/basics/format.js';
+import { countOf } from '../../model/basics/format.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
 import { layout } from '../../styles/shared.js';
 import { useTheme } from '../../styles/theme.js';
-import { TARGET } from '../../styles/tokens.js';
+import { BAR_TEXT_SCALE, TARGET } from '../../styles/tokens.js';
+import { useFormat } from '../../viewmodel/common/format.js';
 import { useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import Button from '../common/Button.jsx';
 import GradeBadge from '../common/GradeBadge.jsx';
@@ -14,26 +15,25 @@ import Touch from '../common/Touch.jsx';
 import UndoButton from './UndoButton.jsx';
 import WhySheet from './WhySheet.jsx';
 
-// The footer never scrolls, so its text grows less than the page's.
-const MAX_SCALE = 1.3;
-
 const Totals = ({ items }) => {
   const { colors, fontSize, type } = useTheme();
+  const format = useFormat();
   const [explaining, setExplaining] = useState(false);
   const sized = (style, points) => ({
-    maxFontSizeMultiplier: MAX_SCALE,
-    style: [style, { fontSize: fontSize(points, MAX_SCALE) }],
+    maxFontSizeMultiplier: BAR_TEXT_SCALE,
+    style: [style, { fontSize: fontSize(points, BAR_TEXT_SCALE) }],
   });
   const { kcal, grade, unknown } = summariseItems(items);
+  const count = countOf(items.length, 'item');
+  const energy = format.energy(kcal);
+  const detail = unknown.kcal > 0 ? `${countOf(unknown.kcal, 'item')} not counted` : energy && count;
   return (
     <View style={layout.spread}>
       <View>
         <Text testID="meal-total" {...sized(type.figure, 20)}>
-          {formatKcal(kcal)}
+          {energy ?? count}
         </Text>
-        <Text {...sized(type.muted, 14)}>
-          {unknown.kcal > 0 ? `${countOf(unknown.kcal, 'item')} not counted` : countOf(items.length, 'item')}
-        </Text>
+        {detail && <Text {...sized(type.muted, 14)}>{detail}</Text>}
       </View>
       <Touch
         label={`Meal grade: ${gradeLabel(grade)}. Why?`}

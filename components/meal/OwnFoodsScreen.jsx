@@ -1,6 +1,7 @@
-import { details, formatKcal } from '../../model/basics/format.js';
+import { details } from '../../model/basics/format.js';
 import { gradeFood } from '../../model/nutrition/foodGrade.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
+import { useFormat } from '../../viewmodel/common/format.js';
 import { useOwnFoods } from '../../viewmodel/meal/ownFoods.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
@@ -12,6 +13,7 @@ import PageList from '../common/PageList.jsx';
 
 const OwnFoodsScreen = ({ navigation }) => {
   const foods = useOwnFoods();
+  const format = useFormat();
   const renderFood = ({ item: food }) => {
     const { grade } = gradeFood(food);
     return (
@@ -19,7 +21,7 @@ const OwnFoodsScreen = ({ navigation }) => {
         <ListRow
           start={<GradeBadge grade={grade} />}
           title={food.nameEn}
-          detail={details(`${formatKcal(food.kcal100)} per 100 g`, gradeLabel(grade))}
+          detail={details(format.energy(food.kcal100, 'per 100 g'), gradeLabel(grade))}
           onPress={() => navigation.navigate('OwnFood', { entryId: food.id })}
         />
       </Card>

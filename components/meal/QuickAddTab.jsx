@@ -18,7 +18,7 @@ import { GradeFields, NumberFields, NutrientFields } from './LabelFields.jsx';
 
 const AMOUNT_LABELS = { eatenGrams: 'Amount eaten g', portionGrams: 'One portion g', portions: 'Portions eaten' };
 
-const ALWAYS_SHOWN = ['name', ...MAIN_NUTRIENTS];
+const ALWAYS_SHOWN = ['name', 'kj', ...MAIN_NUTRIENTS];
 
 const usesMore = (fields) =>
   Object.keys(BLANK_LABEL).some((name) => !ALWAYS_SHOWN.includes(name) && fields[name] !== BLANK_LABEL[name]);

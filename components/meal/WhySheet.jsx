@@ -70,12 +70,12 @@ const MealReasons = ({ leaves, rating }) => {
       ))}
       <Section title="Left out">
         {leftOut.map((figures) =>
-          row(figures, figures.grade ? 'A drink with hardly any calories' : notRatedReason(figures.rating)),
+          row(figures, figures.grade ? 'A drink with hardly any energy' : notRatedReason(figures.rating)),
         )}
       </Section>
       <Text style={type.muted}>
         {rating.onlyLightDrinks
-          ? 'A meal of nothing but drinks with hardly any calories takes the grade nearest to E among them.'
+          ? 'A meal of nothing but drinks with hardly any energy takes the grade nearest to E among them.'
           : 'A meal’s grade is the average of its items’ scores, weighted by grams.'}
       </Text>
     </>

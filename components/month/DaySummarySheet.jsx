@@ -3,7 +3,7 @@ import { details } from '../../model/basics/format.js';
 import { LENSES, describeRange } from '../../model/diary/lenses.js';
 import { layout } from '../../styles/shared.js';
 import { useTheme } from '../../styles/theme.js';
-import { useFigureSettings } from '../../viewmodel/settings/settings.js';
+import { useFormat } from '../../viewmodel/common/format.js';
 import Button from '../common/Button.jsx';
 import GradeMixBar from '../common/GradeMixBar.jsx';
 import IconCircle from '../common/IconCircle.jsx';
@@ -20,7 +20,7 @@ const describe = (summary, { category, empty, value, unit, detail, params }) => 
 
 const DaySummarySheet = ({ monthDay: { date, name, day, summary, categories }, onOpen, onClose }) => {
   const { type } = useTheme();
-  const faces = tileFaces({ day, summary }, useFigureSettings());
+  const faces = tileFaces({ day, summary }, useFormat());
   const mix = LENSES.grades.read(summary);
   return (
     <Sheet title={name} onClose={onClose} footer={<Button title="Open day" onPress={() => onOpen(date)} />}>

@@ -1,9 +1,10 @@
 import { useRoute } from '@react-navigation/native';
 import { memo } from 'react';
-import { dayName, details, formatKcal, formatNumber } from '../../model/basics/format.js';
+import { dayName, details, formatNumber } from '../../model/basics/format.js';
 import { SLOTS } from '../../model/basics/vocabulary.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
+import { useFormat } from '../../viewmodel/common/format.js';
 import { pastMealName } from '../../viewmodel/recipes/logAgain.js';
 import { useRecipes } from '../../viewmodel/recipes/recipes.js';
 import { useToday } from '../../viewmodel/common/today.js';
@@ -18,10 +19,11 @@ const PastMealRow = ({ meal, times }) => {
   const today = useToday();
   const pick = usePickFromPast();
   const name = pastMealName(meal, useRecipes());
+  const format = useFormat();
   const { kcal, grade } = summariseItems(meal.items);
   const when = dayName(meal.date, today);
   const often = times === 1 ? details('Once', when) : details(`${formatNumber(times)} times`, `Last: ${when}`);
-  const detail = `${details(SLOTS[meal.slot], formatKcal(kcal), gradeLabel(grade))}\n${often}`;
+  const detail = `${details(SLOTS[meal.slot], format.energy(kcal), gradeLabel(grade))}\n${often}`;
   return (
     <Card list>
       <ListRow

@@ -1,12 +1,13 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { View } from 'react-native';
-import { capitalise, details, formatKcal } from '../../model/basics/format.js';
+import { capitalise, details } from '../../model/basics/format.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { changesBetween, differenceLine } from '../../model/meals/recipeDifference.js';
 import { servingItems } from '../../model/meals/recipes.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
 import { useTheme } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
+import { useFormat } from '../../viewmodel/common/format.js';
 import GradeBadge from '../common/GradeBadge.jsx';
 import IconButton from '../common/IconButton.jsx';
 import ListRow from '../common/ListRow.jsx';
@@ -18,8 +19,9 @@ const RecipeRow = ({ recipe, original, depth = 0, divided }) => {
   const navigation = useNavigation();
   const { params } = useRoute();
   const pick = usePickFromPast();
+  const format = useFormat();
   const { kcal, grade } = summariseItems(servingItems(recipe));
-  const facts = details(`${formatKcal(kcal)}${recipe.servings ? ' a serving' : ''}`, gradeLabel(grade));
+  const facts = details(format.energy(kcal, recipe.servings && 'a serving'), gradeLabel(grade));
   const difference =
     original && capitalise(differenceLine(changesBetween(servingItems(original), servingItems(recipe))));
   const detail = [difference, facts].filter(Boolean).join('\n');

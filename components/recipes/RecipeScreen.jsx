@@ -1,7 +1,8 @@
-import { countOf, details, formatGrams, formatKcal, formatNumber } from '../../model/basics/format.js';
+import { countOf, details, formatGrams, formatNumber } from '../../model/basics/format.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { servingItems } from '../../model/meals/recipes.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
+import { useFormat } from '../../viewmodel/common/format.js';
 import { deleteRecipe, duplicateRecipe, useRecipe, useRecipes } from '../../viewmodel/recipes/recipes.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
@@ -19,6 +20,7 @@ const RecipeScreen = ({ navigation, route }) => {
   const recipe = useRecipe(recipeId);
   const original = useRecipe(recipe?.variantOfId);
   const variants = useRecipes().filter((variant) => variant.variantOfId === recipeId);
+  const format = useFormat();
   const pick = usePickFromPast();
   if (!recipe) {
     return (
@@ -29,8 +31,9 @@ const RecipeScreen = ({ navigation, route }) => {
   }
   const whole = summariseItems(recipe.items);
   const facts = details(
-    gradeLabel(whole.grade),
-    recipe.servings && `Makes ${formatNumber(recipe.servings, 1)}, ${formatKcal(whole.kcal)} in all`,
+    format.showsEnergy && gradeLabel(whole.grade),
+    recipe.servings &&
+      [`Makes ${formatNumber(recipe.servings, 1)}`, format.energy(whole.kcal, 'in all')].filter(Boolean).join(', '),
     recipe.cookedGrams && `${formatGrams(recipe.cookedGrams)} cooked`,
     whole.unknown.kcal > 0 && `${countOf(whole.unknown.kcal, 'item')} not counted`,
     original && `A variant of ${original.name}`,
@@ -45,7 +48,7 @@ const RecipeScreen = ({ navigation, route }) => {
       <Card list>
         <ListRow
           start={<GradeBadge grade={whole.grade} />}
-          title={`${formatKcal(summariseItems(servingItems(recipe)).kcal)} a serving`}
+          title={format.energy(summariseItems(servingItems(recipe)).kcal, 'a serving') ?? gradeLabel(whole.grade)}
           detail={facts}
         />
         <ItemList items={recipe.items} onOpen={handleEdit} dividedFirst />

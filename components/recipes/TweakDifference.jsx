@@ -1,10 +1,10 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { formatKcal, formatNumber } from '../../model/basics/format.js';
 import { changeWords } from '../../model/meals/recipeDifference.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
 import { layout } from '../../styles/shared.js';
 import { useTheme } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
+import { useFormat } from '../../viewmodel/common/format.js';
 import GradeBadge from '../common/GradeBadge.jsx';
 
 const CHANGED = { sign: '~', said: 'Changed' };
@@ -16,10 +16,11 @@ const MARKS = {
 
 const TweakDifference = ({ changes, before, after }) => {
   const { categoryColors, colors, surface, type } = useTheme();
+  const format = useFormat();
   return (
     <View>
       {changes.map((change, index) => {
-        const { what, amounts } = changeWords(change);
+        const { what, amounts } = changeWords(change, format.energy);
         const { sign, said } = MARKS[change.kind] ?? CHANGED;
         const color = { added: categoryColors.activity, removed: colors.danger }[change.kind] ?? colors.action;
         return (
@@ -27,7 +28,7 @@ const TweakDifference = ({ changes, before, after }) => {
             key={index}
             accessible
             role="group"
-            aria-label={`${said}: ${what}, ${amounts}`}
+            aria-label={`${said}: ${[what, amounts].filter(Boolean).join(', ')}`}
             style={[styles.row, index > 0 && surface.divided]}
           >
             <Text style={[type.strong, styles.sign, { color }]}>{sign}</Text>
@@ -39,9 +40,13 @@ const TweakDifference = ({ changes, before, after }) => {
         );
       })}
       <View style={[layout.spread, styles.totals]}>
-        <Text style={type.body}>
-          {formatNumber(before.kcal)} → <Text style={type.strong}>{formatKcal(after.kcal)}</Text>
-        </Text>
+        {format.showsEnergy ? (
+          <Text style={type.body}>
+            {format.energyNumber(before.kcal)} → <Text style={type.strong}>{format.energy(after.kcal)}</Text>
+          </Text>
+        ) : (
+          <Text style={type.body}>Grade</Text>
+        )}
         <View
           accessible
           role="img"

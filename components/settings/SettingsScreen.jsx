@@ -13,6 +13,7 @@ import WeekStartChoice from './WeekStartChoice.jsx';
 import WeightCorrection from './WeightCorrection.jsx';
 
 const THEMES = { system: 'System', light: 'Light', dark: 'Dark' };
+const ENERGY_UNITS = { kcal: 'kcal', kJ: 'kJ', hidden: 'Hidden' };
 const SALT_UNITS = { salt: 'Salt (g)', sodium: 'Sodium (mg)' };
 
 const SettingsScreen = () => {
@@ -39,8 +40,14 @@ const SettingsScreen = () => {
           setting={glass}
           unitLabel="Water unit"
           whole={settings.waterUnit === 'ml'}
-          hint="What holding the water tile adds."
+          hint="What “+ Glass” on Home adds."
         />
+        <Choice label="Show food energy as" options={ENERGY_UNITS} {...choiceOf('energyUnit')} />
+        {settings.energyUnit === 'hidden' && (
+          <Text style={type.muted}>
+            No calorie figure is shown or spoken. Meals keep their grades, and nothing is removed from the diary.
+          </Text>
+        )}
         <Choice label="Show salt as" options={SALT_UNITS} {...choiceOf('saltUnit')} />
         <WeekStartChoice {...choiceOf('weekStart')} />
       </Card>

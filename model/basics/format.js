@@ -23,8 +23,6 @@ export const listOf = (parts) =>
 /** Joins the details that are known. */
 export const details = (...parts) => parts.filter(Boolean).join(' · ');
 
-export const formatKcal = (kcal) => `${formatNumber(kcal)} kcal`;
-
 export const formatGrams = (grams) => `${formatNumber(grams, grams < 10 ? 1 : 0)} g`;
 
 export const formatDuration = (minutes) => {

@@ -6,3 +6,5 @@ export const phoneLanguage = () => {
   const { languageCode } = getLocales()[0];
   return LANGUAGES.includes(languageCode) ? languageCode : 'en';
 };
+
+export const phoneRegion = () => getLocales()[0].regionCode ?? null;

@@ -35,3 +35,11 @@ export const timelineOf = (day) =>
     ),
     ({ kind, entry }) => placeOf(kind, entry),
   );
+
+/** A timeline where two or more water entries are one `{ key, glasses }`, in the place of the first. */
+export const foldWater = (timeline) => {
+  const water = timeline.filter(({ kind }) => kind === 'water');
+  if (water.length < 2) return timeline;
+  const folded = { key: 'water', glasses: water.map(({ entry }) => entry) };
+  return timeline.flatMap((row) => (row.kind !== 'water' ? [row] : row === water[0] ? [folded] : []));
+};

@@ -1,4 +1,4 @@
-import { MACROS, NUTRIENTS } from '../basics/nutrients.js';
+import { MACROS, MORE_NUTRIENTS, NUTRIENTS } from '../basics/nutrients.js';
 import { mapKeys } from '../basics/objects.js';
 import { FOOD_GROUPS } from '../foods/groups.js';
 import { leavesOf } from '../meals/tree.js';
@@ -37,7 +37,7 @@ const measuresOf = (day) => {
     measures: {
       kcalIn: { value: meals.total.kcal, missing: meals.partialCount },
       kcalOut: { value: activity.kcalOut, missing: lacking(day.activities, 'kcalOut') },
-      ...mapKeys(MACROS, nutrient),
+      ...mapKeys([...MACROS, ...MORE_NUTRIENTS], nutrient),
       salt: { ...nutrient('saltG'), estimated: meals.total.saltEstimated },
       fruitVeg: { value: sumKnown(portions), missing: portions.filter((part) => part == null).length + unlisted },
       activity: { value: activity.minutes, missing: lacking(day.activities, 'minutes') },

@@ -30,3 +30,7 @@ export const asShownInOunces = (ml) => (ml == null ? null : inOunces(ml) * ML_PE
 
 /** A day's water as the sum of its rows in this unit: eight glasses of 8 fl oz are 64. */
 export const waterIn = (unit, water) => (unit === 'oz' ? water.byOunces : water);
+
+/** The same for some entries alone, in millilitres. */
+export const sumOfRows = (unit, entries) =>
+  entries.reduce((sum, { ml }) => sum + (unit === 'oz' ? asShownInOunces(ml) : ml), 0);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { kcalOfKj, kjOf } from '../basics/energy.js';
 import { formatGrams } from '../basics/format.js';
 import { fieldText, numberField, textField } from '../basics/numbers.js';
 import { MACROS, NUTRIENTS, NUTRIENT_KEYS } from '../basics/nutrients.js';
@@ -26,6 +27,8 @@ const GROUP_OF_CATEGORY = { beverage: 'drinks', alcohol: 'drinks', cheese: 'dair
 export const BLANK_LABEL = {
   name: '',
   ...mapKeys(NUTRIENT_KEYS, () => ''),
+  // A field of its own, so that a draft keeps its meaning when the person's unit changes.
+  kj: '',
   basis: 'eaten',
   portionGrams: '',
   eatenGrams: '',
@@ -50,6 +53,8 @@ export const nutrientLimit = (key, grams = 0) =>
   key === 'kcal' ? Math.max(MAX_KCAL, (grams * MAX_KCAL100) / 100) : Math.max(MAX_NUTRIENT_GRAMS, grams);
 
 const nutrientField = (key) => numberField({ max: nutrientLimit(key), unit: NUTRIENTS[key].unit });
+
+export const kjField = (maxKcal) => numberField({ max: Math.floor(kjOf(maxKcal)), unit: 'kJ' });
 
 const weightField = numberField({ min: 0.1, max: MAX_ITEM_GRAMS, unit: 'g' });
 
@@ -104,10 +109,13 @@ const missingValues = (label) => {
   return problems;
 };
 
+const inKcal = ({ kj, ...label }) => ({ ...label, kcal: label.kcal ?? kcalOfKj(kj) });
+
 export const LabelForm = z
   .object({
     name: textField(LIMITS.name),
     ...mapKeys(NUTRIENT_KEYS, nutrientField),
+    kj: kjField(MAX_KCAL).default(null),
     basis: z.enum(Object.keys(LABEL_BASES)),
     portionGrams: weightField,
     eatenGrams: weightField,
@@ -117,15 +125,17 @@ export const LabelForm = z
     fruitVegPct: numberField({ max: 100, unit: '%' }),
     keep: z.boolean(),
   })
-  .superRefine((label, context) => {
+  .superRefine((typed, context) => {
+    const label = inKcal(typed);
     for (const [field, message] of Object.entries({
       ...impossibleValues(label, labelGrams(label)),
       ...excessEaten(label),
       ...missingValues(label),
     })) {
-      context.addIssue({ code: 'custom', path: [field], message });
+      context.addIssue({ code: 'custom', path: [field === 'kcal' && typed.kcal == null ? 'kj' : field], message });
     }
-  });
+  })
+  .transform(inKcal);
 
 /** The amounts that Quick add shows for each basis. */
 export const AMOUNTS_OF_BASIS = {
@@ -168,10 +178,11 @@ export const labelAsFood = (label, { id, now }) => {
 };
 
 /** The form's fields for a stored own food. */
-export const foodAsLabel = (food) => ({
+export const foodAsLabel = (food, energyUnit) => ({
   ...BLANK_LABEL,
   name: food.nameEn,
   ...mapKeys(NUTRIENT_KEYS, (key) => fieldText(food[NUTRIENTS[key].per100])),
+  ...(energyUnit === 'kJ' && { kcal: '', kj: fieldText(food.kcal100 && Math.round(kjOf(food.kcal100))) }),
   saltG: fieldText(saltGrams(food.sodiumMg100)),
   basis: 'per100',
   portionGrams: fieldText(food.portions[0]?.grams),

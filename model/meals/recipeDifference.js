@@ -1,4 +1,4 @@
-import { countOf, formatKcal, listOf } from '../basics/format.js';
+import { countOf, listOf } from '../basics/format.js';
 import { wordsKey } from '../foods/text.js';
 import { itemFigures } from '../nutrition/itemFigures.js';
 import { amountText } from './amounts.js';
@@ -84,9 +84,9 @@ const WORDS = {
     fromTo(briefAmount(before), briefAmount(after)),
     `${size(after) > size(before) ? 'more' : 'less'} ${inSentence(after.label)}`,
   ],
-  values: ({ before, after }) => [
+  values: ({ before, after }, energyText) => [
     `${after.label}, other values`,
-    fromTo(formatKcal(itemFigures(before).kcal), formatKcal(itemFigures(after).kcal)),
+    fromTo(energyText(itemFigures(before).kcal), energyText(itemFigures(after).kcal)),
     `other values for ${inSentence(after.label)}`,
   ],
   swapped: ({ before, after }) => [
@@ -96,8 +96,9 @@ const WORDS = {
   ],
 };
 
-export const changeWords = (change) => {
-  const [what, amounts, phrase] = WORDS[change.kind](change);
+/** `energyText(kcal)` gives a figure in the person's unit, or null for none. */
+export const changeWords = (change, energyText = () => null) => {
+  const [what, amounts, phrase] = WORDS[change.kind](change, energyText);
   return { what, amounts, phrase };
 };
 

@@ -1,8 +1,8 @@
+import { KJ_PER_KCAL } from '../basics/energy.js';
 import { UNGRADED_CATEGORIES } from '../basics/foodCategories.js';
 import { nutriScore } from './nutriScore.js';
 import { saltGrams } from './salt.js';
 
-const KJ_PER_KCAL = 4.184;
 const GRADE_INPUTS = ['kcal100', 'sugar100', 'satFat100', 'sodiumMg100', 'fibre100', 'protein100'];
 
 const notRated = (reason, missing = []) => ({ score: null, grade: null, reason, missing });

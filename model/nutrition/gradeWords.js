@@ -50,7 +50,7 @@ const NOT_RATED_BECAUSE = {
   special: 'Supplements and meal replacements are outside the method',
   noRatedItem: 'None of the items is rated',
   unratedDrink: 'One of the drinks is not rated',
-  mostlyUnrated: 'Over half of the kcal come from items that are not rated',
+  mostlyUnrated: 'Over half of the energy comes from items that are not rated',
 };
 
 const nutrientName = (per100) =>

@@ -1,4 +1,5 @@
 import { among, insertSql, rowsParameter, selectAsJson } from './rowSql.js';
+import { startInRegion } from './settings.js';
 import { SCHEMA_VERSION } from './store.js';
 import { TABLES } from './tables.js';
 
@@ -64,7 +65,11 @@ export const restoreBackup = (store, { tables }) =>
   });
 
 /** Removes everything of the person's own, in one transaction. The catalogue stays. */
-export const eraseDiary = (store) => store.rewrite(emptyTables);
+export const eraseDiary = (store, region = null) =>
+  store.rewrite(async (session) => {
+    await emptyTables(session);
+    await startInRegion(session, region);
+  });
 
 /** Deleted text stays in the file's free pages and in its log until both are rewritten. No transaction allows that. */
 export const scrubDatabase = (store) =>

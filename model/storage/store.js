@@ -1,5 +1,6 @@
 import { MIGRATIONS } from './migrations.js';
 import { createSession } from './session.js';
+import { startInRegion } from './settings.js';
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
@@ -20,25 +21,26 @@ const inTransaction = async (db, work) => {
   }
 };
 
-const migrate = async (db) => {
+const migrate = async (db, region) => {
   const [{ user_version: stored }] = await db.getAllAsync('PRAGMA user_version', []);
   if (stored > SCHEMA_VERSION) {
     throw new Error('This diary was saved by a newer version of the app. Update the app to open it.');
   }
   await db.execAsync(PRAGMAS);
-  for (let version = stored + 1; version <= SCHEMA_VERSION; version++) {
-    await inTransaction(db, async () => {
-      for (const sql of [...MIGRATIONS[version - 1], `PRAGMA user_version = ${version}`]) await db.execAsync(sql);
-    });
-  }
+  if (stored === SCHEMA_VERSION) return;
+  await inTransaction(db, async () => {
+    for (const sql of [...MIGRATIONS.slice(stored).flat(), `PRAGMA user_version = ${SCHEMA_VERSION}`])
+      await db.execAsync(sql);
+    if (stored === 0) await startInRegion(createSession(db), region);
+  });
 };
 
 /**
- * Takes an open database with expo-sqlite's `execAsync`, `runAsync` and `getAllAsync`.
+ * Takes an open database with expo-sqlite's `execAsync`, `runAsync` and `getAllAsync`, and the `region` for a new diary.
  * Its transactions do not isolate, so every job waits in one queue. A job must never queue another.
  */
-export const openStore = async (db) => {
-  await migrate(db);
+export const openStore = async (db, region = null) => {
+  await migrate(db, region);
   let tail = Promise.resolve();
   const enqueue = (job) => {
     const outcome = tail.then(() => job(createSession(db)));

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { openDatabase } from '../../model/device/database.js';
+import { phoneRegion } from '../../model/device/locale.js';
 import { explainStartFailure, retryStart } from '../../model/device/startFailure';
 import { openStore } from '../../model/storage/store.js';
 import { flushAutosaves } from '../drafts/autosave.js';
@@ -25,7 +26,7 @@ const keepRunning = () => {
   };
 };
 
-const openDiary = async () => connectDiary(await openStore(await openDatabase()));
+const openDiary = async () => connectDiary(await openStore(await openDatabase(), phoneRegion()));
 
 /** Opens the diary while `loadAssets()` runs. `problem` says why that failed. */
 export const useStart = (loadAssets) => {

@@ -1,7 +1,7 @@
 import { monthOf } from '../../model/diary/calendar.js';
 import { insightsQuery } from '../insights/insights.js';
 import { journalQuery } from '../journal/journal.js';
-import { ACTIVITY, MOOD, REGULARS, SLEEP, STEPS, WATER } from '../loggers/loggers.js';
+import { ACTIVITY, MOOD, REGULARS, SLEEP, STEPS, WATER, lastMinutesQuery } from '../loggers/loggers.js';
 import { monthQuery } from '../month/month.js';
 import { pastMealsQuery } from '../recipes/pastMeals.js';
 import { openingQuery } from '../loggers/useOpenedEntry.js';
@@ -12,6 +12,7 @@ export const useReadAheadFromHome = (date, today) =>
   useReadAhead([
     ...[WATER, ACTIVITY, SLEEP, MOOD, STEPS].map((logger) => openingQuery(logger, { date })),
     REGULARS,
+    ...[ACTIVITY, SLEEP].map(lastMinutesQuery),
     insightsQuery('day', today),
     pastMealsQuery(),
     journalQuery(),

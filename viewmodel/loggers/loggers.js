@@ -7,6 +7,7 @@ import { stepsForm } from '../../model/diary/forms/steps.js';
 import { waterForm } from '../../model/diary/forms/water.js';
 import { LOG_TYPES } from '../../model/diary/logTypes.js';
 import { loadRegulars, saveActivity } from '../../model/storage/activities.js';
+import { loadLastMinutes } from '../../model/storage/durations.js';
 import { changeSettings } from '../../model/storage/settings.js';
 import { saveSteps } from '../../model/storage/steps.js';
 import { dayQuery } from '../day/day.js';
@@ -63,6 +64,11 @@ export const useLoggedDay = (date) => {
   const day = useStored(dayQuery(date))?.day;
   return day?.date === date ? day : undefined;
 };
+
+export const lastMinutesQuery = ({ table }) =>
+  diaryQuery(['last minutes', table], (session) => loadLastMinutes(session, table), { savedOnly: true });
+
+export const useLastMinutes = (logger) => useStored(lastMinutesQuery(logger));
 
 export const REGULARS = diaryQuery(['regulars'], loadRegulars, { savedOnly: true });
 

@@ -1,15 +1,14 @@
 import { newId } from '../../model/device/ids.js';
 import { stampForNewEntry } from '../../model/basics/dates.js';
-import { formatWater } from '../../model/basics/format.js';
 import { hasPresetClock, timeOf } from '../../model/diary/forms/when.js';
 import { perform } from '../common/diary.js';
-import { currentSettings } from '../settings/settings.js';
+import { currentFormat } from '../common/format.js';
 
 /** Without a `time`, today's water gets the present one. */
 export const addWater = (date, ml, time = stampForNewEntry(date, new Date())) => {
   const entry = { id: newId(), date, time, ml, createdAt: new Date().toISOString() };
   return perform((session) => session.put('WaterEntry', [entry]), {
-    done: `${formatWater(ml, currentSettings().waterUnit)} of water added`,
+    done: `${currentFormat().water(ml)} of water added`,
   });
 };
 

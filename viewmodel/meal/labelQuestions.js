@@ -1,6 +1,6 @@
-import { formatKcal } from '../../model/basics/format.js';
 import { contradictedKcal } from '../../model/meals/label.js';
 import { freeName, namesakeOf } from '../../model/meals/recipes.js';
+import { currentFormat } from '../common/format.js';
 import { ask } from '../common/question.js';
 import { personalFoods } from './personalFoods.js';
 
@@ -8,11 +8,20 @@ import { personalFoods } from './personalFoods.js';
 export const confirmKcal = async (values) => {
   const expected = contradictedKcal(values);
   if (expected == null) return true;
-  const answer = await ask({
-    title: `Is ${formatKcal(values.kcal)} right?`,
-    text: `The protein, carbs and fat that you entered come to about ${formatKcal(expected)}.`,
-    answers: { keep: `Keep ${formatKcal(values.kcal)}` },
-  });
+  const { showsEnergy, energy } = currentFormat();
+  const answer = await ask(
+    showsEnergy
+      ? {
+          title: `Is ${energy(values.kcal)} right?`,
+          text: `The protein, carbs and fat that you entered come to about ${energy(expected)}.`,
+          answers: { keep: `Keep ${energy(values.kcal)}` },
+        }
+      : {
+          title: 'Is the energy right?',
+          text: 'It does not match the protein, carbs and fat that you entered.',
+          answers: { keep: 'Keep it' },
+        },
+  );
   return answer != null;
 };
 

@@ -3,6 +3,7 @@ import { BLANK_LABEL, foodAsLabel, labelAsFood } from '../../model/meals/label.j
 import { loadFormDraft } from '../../model/storage/formDrafts.js';
 import { putOwnFood, removeOwnFood } from '../../model/storage/ownFoods.js';
 import { perform } from '../common/diary.js';
+import { currentFormat } from '../common/format.js';
 import { diaryQuery } from '../common/queries.js';
 import { useStored } from '../common/useStored.js';
 import { openDraft } from '../drafts/lifecycle.js';
@@ -29,7 +30,7 @@ export const OWN_FOOD_OPENER = {
     stored: await loadFormDraft(session, FORM, id),
   }),
   open: ({ id, food, stored }) => {
-    const original = food ? foodAsLabel(food) : NEW_FOOD;
+    const original = food ? foodAsLabel(food, currentFormat().energyUnit) : NEW_FOOD;
     const unfinished = unfinishedForm(stored, original);
     return {
       id,

@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo } from 'react';
 import { dateOf } from '../../model/basics/dates.js';
-import { formatWater, inDayPhrase } from '../../model/basics/format.js';
+import { inDayPhrase } from '../../model/basics/format.js';
 import { OFFERED, activitiesToOffer, mealsToOffer, waterToOffer } from '../../model/diary/logAgain.js';
 import { SLOTS } from '../../model/basics/vocabulary.js';
 import { LOG_TYPES } from '../../model/diary/logTypes.js';
@@ -11,10 +11,10 @@ import { saveDraft } from '../../model/storage/meals.js';
 import { loadMealsById, loadRecentEntries } from '../../model/storage/pastMeals.js';
 import { markRecipeUsed } from '../../model/storage/recipes.js';
 import { perform } from '../common/diary.js';
+import { currentFormat, useFormat } from '../common/format.js';
 import { rewordNotice } from '../common/notice.js';
 import { diaryQuery } from '../common/queries.js';
 import { usePersonalFoods } from '../meal/personalFoods.js';
-import { currentSettings, useSettings } from '../settings/settings.js';
 import { startDraft } from '../meal/useOpenMeal.js';
 import { useStored } from '../common/useStored.js';
 import { addWater } from '../loggers/water.js';
@@ -48,7 +48,7 @@ export const logAgain = (navigation, offer, date = dateOf(new Date())) => {
   if (offer.kind === 'activity') return openInLogger(navigation, offer, date);
   if (offer.kind === 'water') {
     return addWater(date, offer.entry.ml).then((added) => {
-      if (added) rewordNotice(`${formatWater(offer.entry.ml, currentSettings().waterUnit)} of water ${forDay}`);
+      if (added) rewordNotice(`${currentFormat().water(offer.entry.ml)} of water ${forDay}`);
     });
   }
   return perform(
@@ -89,7 +89,7 @@ const OFFERS_FOLLOW_CLOCK_MS = 60000;
 const TITLES = {
   meal: (meal, { recipes }) => pastMealName(meal, recipes),
   activity: ({ type, minutes }) => [type ?? 'Activity', minutes && `${minutes} min`].filter(Boolean).join(' '),
-  water: ({ ml }, { waterUnit }) => formatWater(ml, waterUnit),
+  water: ({ ml }, { format }) => format.water(ml),
 };
 
 /** Two lines of offers with their titles: meals and recipes, then activities and water. */
@@ -101,15 +101,15 @@ export const useLogAgainOffers = (date) => {
   // The day itself draws first.
   const stored = useDeferredValue(useStored(query));
   const recipes = usePersonalFoods((personal) => personal.recipes);
-  const waterUnit = useSettings((settings) => settings.waterUnit);
+  const format = useFormat();
   return useMemo(() => {
     if (!stored) return [];
-    const titled = (offer) => ({ ...offer, title: TITLES[offer.kind](offer.entry, { recipes, waterUnit }) });
+    const titled = (offer) => ({ ...offer, title: TITLES[offer.kind](offer.entry, { recipes, format }) });
     const meals = stored.meals.map(titled);
     const otherRecipes = recipes
       .filter((recipe) => !meals.some((meal) => meal.title === recipe.name))
       .slice(0, OFFERED.recipes)
       .map((recipe) => ({ kind: 'recipe', key: recipe.id, entry: recipe, title: recipe.name }));
     return [[...meals, ...otherRecipes], stored.others.map(titled)].filter((line) => line.length > 0);
-  }, [stored, recipes, waterUnit]);
+  }, [stored, recipes, format]);
 };

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { handOverBackup, removeCachedBackups, withPickedFile } from '../../model/device/backupFiles';
 import { dateOf, stampOf } from '../../model/basics/dates.js';
 import { DEFAULT_SETTINGS } from '../../model/basics/schemas/app.js';
+import { phoneRegion } from '../../model/device/locale.js';
 import { eraseDiary, exportBackup, restoreBackup, scrubDatabase } from '../../model/storage/backup.js';
 import { RefusedBackup, readBackupFile } from '../../model/storage/backupFile.js';
 import { loadOverview, overviewOfBackup } from '../../model/storage/overview.js';
@@ -97,7 +98,7 @@ export const useBackup = () => {
       setQuestion({ kind: 'erase' });
     },
     erase: attempt('Nothing was deleted.', async () => {
-      await replaceWith('erase', eraseDiary);
+      await replaceWith('erase', (store) => eraseDiary(store, phoneRegion()));
       await removeLeftovers();
     }),
     cancel: () => working == null && setQuestion(null),

@@ -14,10 +14,7 @@ export const useSettings = SETTINGS.useResult;
 
 export const currentSettings = SETTINGS.current;
 
-const figureSettings = ({ waterUnit, saltUnit, stepGoal, weightKg }) => ({ waterUnit, saltUnit, stepGoal, weightKg });
-
-/** The settings that figures are shown by. Other changes, such as Month's lens, redraw nothing. */
-export const useFigureSettings = () => useSettings(figureSettings);
+export const useStepGoal = () => useSettings((settings) => settings.stepGoal);
 
 export const useWeekStart = () => useSettings((settings) => settings.weekStart) ?? regionWeekStart();
 

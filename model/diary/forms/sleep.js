@@ -8,10 +8,14 @@ import { clockField } from './when.js';
 
 export const hasWindow = ({ bedtime, wakeTime }) => bedtime != null && wakeTime != null;
 
+export const durationFields = (minutes) =>
+  minutes == null
+    ? { hours: '', minutes: '' }
+    : { hours: String(Math.floor(minutes / 60)), minutes: String(minutes % 60) };
+
 const fieldsOf = (entry) => ({
   date: entry.date,
-  hours: entry.minutes == null ? '' : String(Math.floor(entry.minutes / 60)),
-  minutes: entry.minutes == null ? '' : String(entry.minutes % 60),
+  ...durationFields(entry.minutes),
   quality: entry.quality ?? null,
   bedtime: clockOf(entry.bedtime),
   wakeTime: clockOf(entry.wakeTime),

@@ -66,3 +66,11 @@ export const logMeal = async (page, words) => {
   await tap(page, 'Save meal');
   await control(page, 'Day', 'heading').waitFor();
 };
+
+/** Resolves once an open sheet has slid into place. */
+export const sheetAtRest = (page) =>
+  page.waitForFunction(() =>
+    [...document.querySelectorAll('[role=dialog] [style*=translateY]')].every(
+      (sheet) => sheet.style.transform === 'translateY(0px)',
+    ),
+  );

@@ -1,4 +1,4 @@
-import { control, field, hold, openTab, tap, tapOn } from './actions.js';
+import { control, field, hold, openTab, sheetAtRest, tap, tapOn } from './actions.js';
 
 const tapFirst = (page, name) => tapOn(control(page, name).first());
 
@@ -78,6 +78,7 @@ export const tourApp = async (page, visit) => {
   const show = async (name, opener, awaited, closer) => {
     if (opener) await tap(page, opener);
     await control(page, awaited).first().waitFor();
+    await sheetAtRest(page);
     await visit(name);
     if (closer) await tap(page, closer);
   };

@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { countOf } from '../../model/basics/format.js';
+import { sumOfRows } from '../../model/diary/waterAmount.js';
+import { useTheme } from '../../styles/theme.js';
+import { useFormat } from '../../viewmodel/common/format.js';
+import Card from '../common/Card.jsx';
+import Icon from '../common/Icon.jsx';
+import IconCircle from '../common/IconCircle.jsx';
+import ListRow from '../common/ListRow.jsx';
+import EntryRow from './EntryRow.jsx';
+
+/** A day's water entries as one card, which opens to show each. */
+const WaterCard = ({ entries }) => {
+  const { colors } = useTheme();
+  const format = useFormat();
+  const [open, setOpen] = useState(false);
+  const count = countOf(entries.length, 'entry', 'entries');
+  const total = format.water(sumOfRows(format.waterUnit, entries));
+  return (
+    <Card list>
+      <ListRow
+        start={<IconCircle category="water" />}
+        title={`Water, ${total}`}
+        detail={count}
+        label={`${count} of water, ${total}`}
+        end={<Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} color={colors.muted} />}
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+      />
+      {open && entries.map((entry) => <EntryRow key={entry.id} kind="water" entry={entry} divided />)}
+    </Card>
+  );
+};
+
+export default WaterCard;
