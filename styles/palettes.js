@@ -23,7 +23,7 @@ const LIGHT = {
     clear: 'transparent',
   },
   categoryColors: {
-    meals: '#C2571A',
+    meals: '#BF5418',
     water: '#1773B8',
     activity: '#2B7F45',
     sleep: '#5B54B8',

@@ -32,11 +32,13 @@ try {
   await openApp(page);
   await shoot('home');
   await tap(page, /open Month/);
+  await page.emulateMedia({ colorScheme: 'dark' });
   await shoot('month');
   await openTab(page, 'Insights');
   await tap(page, 'Week', 'tab');
   await tap(page, 'Previous week');
   await shoot('week');
+  await page.emulateMedia({ colorScheme: 'light' });
   await openApp(page);
   await describeMeal(page, '2 eggs, toast and coffee');
   await tap(page, 'Breakfast');

@@ -38,17 +38,17 @@ const Quadrant = ({ face, date, right = false, bottom = false, action }) => {
   );
 };
 
-const useStyles = makeStyles(({ colors, largeText, textScale }) => ({
+const useStyles = makeStyles(({ colors, largeText }) => ({
   tile: { flexGrow: 1, gap: space.xs, padding: space.m },
   bottom: { justifyContent: 'flex-end' },
   mirrored: { justifyContent: 'flex-end' },
   empty: { color: colors.muted, fontWeight: '400' },
   unit: { fontWeight: '400' },
   besideCircle: largeText ? {} : { marginRight: 44 },
-  // Over the tile, so that all the rest of the tile still opens its logger.
+  // Over the tile, so that all the rest of it, the middle too, still opens its logger.
   action: largeText
     ? { alignItems: 'flex-start', paddingHorizontal: space.m, paddingBottom: space.m }
-    : { position: 'absolute', top: 20 + 50 * textScale, right: space.m },
+    : { position: 'absolute', top: '51%', right: space.m },
 }));
 
 export default Quadrant;

@@ -1,20 +1,32 @@
 import { dateOf } from '../../model/basics/dates.js';
 import { sampleBackup } from '../../tools/sample/diary.js';
-import { seriousProblems, textOffScreen } from './support/access.js';
-import { openApp, setTextScale } from './support/actions.js';
+import { energyWords, seriousProblems, textOffScreen, underFeedbackButton } from './support/access.js';
+import { openApp, openTab, setTextScale, tap, text } from './support/actions.js';
 import { restoreBackup } from './support/backup.js';
 import { expect, test } from './support/test.js';
 import { tourApp } from './support/tour.js';
 
 test.describe.configure({ timeout: 600000 });
 
-const problemsOnTour = async (page) => {
+const LAYOUT = [textOffScreen, underFeedbackButton];
+const NOT_DIARY = ['library', 'article', 'settings', 'credits'];
+
+/** With TOUR_PICTURES set to a folder, each screen's picture is kept there. */
+const problemsOnTour = async (page, checks = [seriousProblems, ...LAYOUT]) => {
   const problems = [];
   await tourApp(page, async (screen) => {
-    for (const problem of [...(await seriousProblems(page)), ...(await textOffScreen(page))])
-      problems.push(`${screen}: ${problem}`);
+    const folder = process.env.TOUR_PICTURES;
+    if (folder)
+      await page.screenshot({ path: `${folder}/${test.info().title.replace(/[^a-z0-9]+/g, '-')}/${screen}.png` });
+    for (const check of checks) problems.push(...(await check(page, screen)).map((problem) => `${screen}: ${problem}`));
   });
   return problems;
+};
+
+const openFullDiary = async (page) => {
+  await openApp(page);
+  const buffer = Buffer.from(JSON.stringify(sampleBackup(0.1, dateOf(new Date()))));
+  await restoreBackup(page, { name: 'sample.json', mimeType: 'application/json', buffer });
 };
 
 test('a tour of every screen is accessible, and asks only for the app’s own files and two endpoints', async ({
@@ -33,11 +45,35 @@ test('a tour of every screen is accessible, and asks only for the app’s own fi
   ]);
 });
 
-test('with a full diary, every screen holds at 320 points and 200% text', async ({ page }) => {
-  await page.setViewportSize({ width: 320, height: 640 });
-  await setTextScale(page, 2);
-  await openApp(page);
-  const buffer = Buffer.from(JSON.stringify(sampleBackup(0.1, dateOf(new Date()))));
-  await restoreBackup(page, { name: 'sample.json', mimeType: 'application/json', buffer });
+test('in the dark, with a full diary, every screen is accessible', async ({ page }) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await openFullDiary(page);
   expect(await problemsOnTour(page)).toEqual([]);
+});
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`${colorScheme}, with a full diary, every screen holds at 320 points and 200% text`, async ({ page }) => {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width: 320, height: 640 });
+    await setTextScale(page, 2);
+    await openFullDiary(page);
+    expect(await problemsOnTour(page)).toEqual([]);
+  });
+}
+
+test('every screen holds after a change to 350% text', async ({ page }) => {
+  await openFullDiary(page);
+  await page.addStyleTag({ content: 'html { font-size: 350% }' });
+  await expect(text(page, 'Meals')).toHaveCSS('font-size', '56px');
+  expect(await problemsOnTour(page, LAYOUT)).toEqual([]);
+});
+
+test('with energy hidden, no diary screen shows or speaks it', async ({ page }) => {
+  await openFullDiary(page);
+  await openTab(page, 'Settings');
+  expect(await energyWords(page)).not.toEqual([]);
+  await tap(page, 'Hidden');
+  await openTab(page, 'Home');
+  const onDiaryScreens = (_, screen) => (NOT_DIARY.includes(screen) ? [] : energyWords(page));
+  expect(await problemsOnTour(page, [onDiaryScreens])).toEqual([]);
 });

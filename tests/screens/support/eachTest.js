@@ -1,8 +1,12 @@
 import { configure } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { closeApp } from './app.jsx';
 import { disk } from './nativeSqlite.js';
 
 configure({ asyncUtilTimeout: 10000 });
+
+// So that no test waits for a sheet to slide.
+AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
 
 afterEach(async () => {
   disk.failure = null;

@@ -15,6 +15,7 @@ import { putMeal } from '../../../model/storage/meals.js';
 import { loadMonth } from '../../../model/storage/month.js';
 import { openStore } from '../../../model/storage/store.js';
 import { openSqlite } from '../../../tools/lib/sqlite.js';
+import { formatIn } from '../../../viewmodel/common/unitFormat.js';
 import { mealOf, newId } from '../../support/diary.js';
 
 const MONTH = '2028-02';
@@ -52,7 +53,7 @@ const write = async (session, { meals, steps, statuses, entries }) => {
 
 /** What a person would work out from Day's timeline and tiles. */
 const readOffDay = (day) => {
-  const faces = tileFaces({ day, summary: summariseDay(day), mealDrafts: [] }, DEFAULT_SETTINGS);
+  const faces = tileFaces({ day, summary: summariseDay(day), mealDrafts: [] }, formatIn(DEFAULT_SETTINGS));
   const cards = (wanted) => timelineOf(day).flatMap(({ kind, entry }) => (kind === wanted ? [entry] : []));
   const range = (track) => {
     const ratings = cards('mood').flatMap((entry) => entry[track] ?? []);
