@@ -6,7 +6,7 @@ const NOTICE_CLEARANCE = 72;
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, maxWidth: '100%' },
   stack: { gap: space.m },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   spread: {

@@ -1,13 +1,10 @@
 import { Text, View } from 'react-native';
 import { makeStyles, useTheme } from '../../styles/theme.js';
-import { TARGET, radius, space } from '../../styles/tokens.js';
+import { BAR_TEXT_SCALE, TARGET, radius, space } from '../../styles/tokens.js';
 import { dismissNotice, useNotice } from '../../viewmodel/common/notice.js';
 import IconButton from './IconButton.jsx';
 import { useSpoken } from './Problem.jsx';
 import Touch from './Touch.jsx';
-
-// It lies over the page, so its text grows less than the page's.
-const MAX_SCALE = 1.3;
 
 const NoticeBar = ({ style }) => {
   const { colors } = useTheme();
@@ -15,23 +12,24 @@ const NoticeBar = ({ style }) => {
   const notice = useNotice((state) => state.notice);
   useSpoken(notice?.text);
   if (!notice) return null;
+  const color = notice.failure ? colors.onFill : colors.onNotice;
   const handleAction = () => {
     dismissNotice();
     return notice.action.run();
   };
   return (
     <View role={notice.failure ? 'alert' : 'status'} style={[styles.bar, notice.failure && styles.failure, style]}>
-      <Text maxFontSizeMultiplier={MAX_SCALE} style={styles.text}>
+      <Text maxFontSizeMultiplier={BAR_TEXT_SCALE} style={[styles.text, { color }]}>
         {notice.text}
       </Text>
       {notice.action && (
         <Touch onPress={handleAction} style={styles.action}>
-          <Text maxFontSizeMultiplier={MAX_SCALE} style={styles.actionText}>
+          <Text maxFontSizeMultiplier={BAR_TEXT_SCALE} style={[styles.actionText, { color }]}>
             {notice.action.label}
           </Text>
         </Touch>
       )}
-      {notice.failure && <IconButton icon="close" label="Dismiss" color={colors.onFill} onPress={dismissNotice} />}
+      {notice.failure && <IconButton icon="close" label="Dismiss" color={color} onPress={dismissNotice} />}
     </View>
   );
 };
@@ -43,18 +41,17 @@ const useStyles = makeStyles(({ colors, fontSize }) => ({
     minHeight: 48,
     paddingLeft: space.m,
     borderRadius: radius.control,
-    backgroundColor: colors.active,
+    backgroundColor: colors.notice,
   },
   failure: { backgroundColor: colors.danger },
   text: {
     flex: 1,
-    fontSize: fontSize(14, MAX_SCALE),
+    fontSize: fontSize(14, BAR_TEXT_SCALE),
     paddingVertical: space.s,
     paddingRight: space.xs,
-    color: colors.onFill,
   },
   action: { minHeight: TARGET, justifyContent: 'center', paddingHorizontal: space.m },
-  actionText: { fontSize: fontSize(16, MAX_SCALE), fontWeight: '600', color: colors.onFill },
+  actionText: { fontSize: fontSize(16, BAR_TEXT_SCALE), fontWeight: '600' },
 }));
 
 export default NoticeBar;

@@ -23,11 +23,11 @@ const DayTiles = ({ faces, date }) => {
   );
 };
 
-const useStyles = makeStyles(({ fontSize, largeText }) => ({
+const useStyles = makeStyles(({ fontSize, hugeText, largeText }) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   tile: {
     flexGrow: 1,
-    flexBasis: largeText ? 130 : 78,
+    flexBasis: hugeText ? '100%' : largeText ? 130 : 78,
     alignItems: 'center',
     gap: 2,
     paddingVertical: 10,

@@ -29,7 +29,7 @@ const MoodCircle = ({ faces, date }) => {
   );
 };
 
-const useStyles = makeStyles(({ colors, fontSize }) => ({
+const useStyles = makeStyles(({ colors, fontSize, hugeText }) => ({
   circle: {
     position: 'absolute',
     top: '50%',
@@ -44,10 +44,10 @@ const useStyles = makeStyles(({ colors, fontSize }) => ({
     borderColor: colors.page,
     backgroundColor: colors.card,
   },
-  card: { flexDirection: 'row', paddingVertical: space.m },
-  half: { flex: 1, justifyContent: 'center' },
+  card: { flexDirection: hugeText ? 'column' : 'row', rowGap: space.m, paddingVertical: space.m },
+  half: { flex: hugeText ? undefined : 1, justifyContent: 'center' },
   words: { alignItems: 'center', gap: 1 },
-  second: { borderLeftWidth: 1, borderLeftColor: colors.line },
+  second: { borderLeftWidth: hugeText ? 0 : 1, borderLeftColor: colors.line },
   value: { fontSize: fontSize(14) },
   title: { fontSize: fontSize(13) },
 }));

@@ -17,6 +17,7 @@ import { SLEEP, useLoggedDay } from '../../viewmodel/loggers/loggers.js';
 import { useToday } from '../../viewmodel/common/today.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
+import FieldPair from '../common/FieldPair.jsx';
 import FormField from '../common/FormField.jsx';
 import Problem from '../common/Problem.jsx';
 import TimeField from '../common/TimeField.jsx';
@@ -58,17 +59,16 @@ const TypedDuration = ({ form: { control, fields, change } }) => {
   const words = durationWords(fields);
   return (
     <>
-      <View style={styles.pair}>
+      <FieldPair>
         <FormField
           control={control}
           name="hours"
           label="Hours"
           placeholder="7 or 7:30"
           keyboardType="numbers-and-punctuation"
-          style={layout.fill}
         />
-        <FormField control={control} name="minutes" label="Minutes" inputMode="numeric" style={layout.fill} />
-      </View>
+        <FormField control={control} name="minutes" label="Minutes" inputMode="numeric" />
+      </FieldPair>
       <DurationChips
         logger={SLEEP}
         usual={USUAL_MINUTES}
@@ -133,7 +133,6 @@ const SleepFields = ({ form }) => {
 const SleepScreen = () => <EntryLogger logger={SLEEP} dateLabel="Wake date" Fields={SleepFields} />;
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: space.s },
   worked: { minHeight: 64, justifyContent: 'center', gap: space.xs },
 });
 

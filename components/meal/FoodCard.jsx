@@ -45,7 +45,7 @@ const RunnersUp = ({ id, label, foodId }) => {
 
 /** What the item is: its food with the likely others, or a name to edit where it has none. */
 const FoodCard = ({ item }) => {
-  const { type } = useTheme();
+  const { largeText, type } = useTheme();
   const meal = useMeal();
   const format = useFormat();
   const [relinking, setRelinking] = useState(false);
@@ -56,8 +56,8 @@ const FoodCard = ({ item }) => {
   return (
     <Card>
       {!food && nameField}
-      <View style={layout.row}>
-        <View style={layout.fill}>
+      <View style={largeText ? { alignItems: 'flex-start' } : layout.row}>
+        <View style={largeText ? layout.shrink : layout.fill}>
           <Text style={food ? type.strong : type.muted}>{food?.name ?? 'Not linked to a food'}</Text>
           {food && (
             <Text style={type.muted}>

@@ -82,12 +82,12 @@ const MonthKey = ({ view, lens, alone, onShowAll }) => {
   );
 };
 
-const useStyles = makeStyles(({ colors, fontSize, largeText }) => ({
+const useStyles = makeStyles(({ colors, fontSize, hugeText, largeText }) => ({
   // As high as the tallest key, so that a change of lens moves nothing either.
   key: { minHeight: 114, justifyContent: 'space-evenly', gap: space.xs, paddingTop: space.s },
   blank: { minHeight: 0, paddingTop: space.m },
   items: { flexDirection: 'row', flexWrap: largeText ? 'wrap' : 'nowrap', rowGap: space.s },
-  item: { flexGrow: 1, flexBasis: largeText ? '45%' : 0, alignItems: 'center', gap: 2 },
+  item: { flexGrow: 1, flexBasis: hugeText ? '100%' : largeText ? '45%' : 0, alignItems: 'center', gap: 2 },
   fitted: { flexBasis: 'auto' },
   title: { fontSize: fontSize(11), color: colors.muted, textAlign: 'center' },
   note: { fontSize: fontSize(13), color: colors.muted, textAlign: 'center' },

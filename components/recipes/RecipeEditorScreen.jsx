@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { Text, View } from 'react-native';
-import { layout } from '../../styles/shared.js';
+import { Text } from 'react-native';
 import { useTheme } from '../../styles/theme.js';
 import { scrollPage } from '../../viewmodel/common/appearance.js';
 import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import { recipeFormFor, saveRecipeDraft, typeRecipeFields } from '../../viewmodel/recipes/recipes.js';
 import Field from '../common/Field.jsx';
+import FieldPair from '../common/FieldPair.jsx';
 import Page from '../common/Page.jsx';
 import ResumedCard from '../common/ResumedCard.jsx';
 import DeleteMealButton from '../meal/DeleteMealButton.jsx';
@@ -31,22 +31,22 @@ const RecipeFields = ({ showProblems }) => {
   return (
     <>
       <Field label="Recipe name" {...bind('name')} />
-      <View style={[layout.row, { alignItems: 'flex-start' }]}>
+      <FieldPair>
         <Field
           label="Servings it makes"
           placeholder="1"
           inputMode="decimal"
-          style={layout.fill}
+
           {...bind('servings')}
         />
         <Field
           label="Cooked weight g"
           placeholder="Optional"
           inputMode="decimal"
-          style={layout.fill}
+
           {...bind('cookedGrams')}
         />
-      </View>
+      </FieldPair>
       <Text style={type.muted}>List the ingredients for the whole recipe. Weights are taken as raw.</Text>
     </>
   );

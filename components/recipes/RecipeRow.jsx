@@ -15,7 +15,7 @@ import { usePickFromPast } from './usePickFromPast.js';
 
 /** A tap copies a serving into the logger. A variant says how it differs from its `original`. */
 const RecipeRow = ({ recipe, original, depth = 0, divided }) => {
-  const { colors } = useTheme();
+  const { colors, largeText } = useTheme();
   const navigation = useNavigation();
   const { params } = useRoute();
   const pick = usePickFromPast();
@@ -27,7 +27,7 @@ const RecipeRow = ({ recipe, original, depth = 0, divided }) => {
   const detail = [difference, facts].filter(Boolean).join('\n');
   const handleOpen = () => navigation.push('Recipe', { ...params, recipeId: recipe.id });
   return (
-    <View style={{ marginLeft: Math.min(depth, 2) * space.xl }}>
+    <View style={{ marginLeft: Math.min(depth, 2) * (largeText ? space.s : space.xl) }}>
       <ListRow
         divided={divided}
         start={<GradeBadge grade={grade} />}

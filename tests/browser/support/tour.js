@@ -32,6 +32,9 @@ const meal = async (page, show) => {
 
 const loggers = async (page, show) => {
   await show('water', /^Water, /, /^Add a glass/, 'Back');
+  for (let glass = 0; glass < 2; glass++) await tap(page, /^Add a glass of water/);
+  await tap(page, /open Day view/);
+  await show('day-water', /entries of water/, /^Log again, Water/, 'Back');
   await show('activity', /^Activity, /, 'Save activity', 'Back');
   await show('sleep', /^Sleep, /, 'Save sleep', 'Back');
   await show('steps', /^Steps, /, 'Save steps', 'Back');

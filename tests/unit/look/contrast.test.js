@@ -33,6 +33,7 @@ for (const [name, { colors, categoryColors, macroColors, gradeColors, shades, fu
       [...grounds, colors.actionTint, colors.doubt],
     );
     holds(TEXT, [colors.text], [colors.track, colors.thumb]);
+    holds(TEXT, [colors.onNotice], [colors.notice]);
     holds(TEXT, [colors.onFill], [colors.action, colors.active, colors.danger, ...categories]);
     for (const { ink, fill } of grades) holds(TEXT, [ink], [fill]);
     for (const [opacity, ink] of [...shades, [fullWash, 'text']]) {
