@@ -25,11 +25,8 @@ const Quadrant = ({ face, date, right = false, bottom = false, action }) => {
         </Text>
         {face.mix && <GradeMixBar bare lettered mix={face.mix} height={16} />}
         {!action && (
-          <Text
-            numberOfLines={largeText ? undefined : bottom ? 1 : 3}
-            style={[type.muted, align, !bottom && styles.besideCircle]}
-          >
-            {face.detail || (face.empty ? 'Tap to add' : ' ')}
+          <Text numberOfLines={largeText ? undefined : bottom ? 1 : 3} style={[type.muted, align]}>
+            {(face.detail && face.detail.replaceAll(' · ', '\n')) || (face.empty ? 'Tap to add' : ' ')}
           </Text>
         )}
       </TileTouch>
@@ -44,7 +41,6 @@ const useStyles = makeStyles(({ colors, largeText }) => ({
   mirrored: { justifyContent: 'flex-end' },
   empty: { color: colors.muted, fontWeight: '400' },
   unit: { fontWeight: '400' },
-  besideCircle: largeText ? {} : { marginRight: 44 },
   // Over the tile, so that all the rest of it, the middle too, still opens its logger.
   action: largeText
     ? { alignItems: 'flex-start', paddingHorizontal: space.m, paddingBottom: space.m }
