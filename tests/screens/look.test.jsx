@@ -37,7 +37,7 @@ test('layouts follow a change of text size while the app runs', async () => {
 });
 
 test('a sheet slides away before it closes, unless the phone reduces motion', async () => {
-  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValueOnce(false);
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(false);
   await launchApp();
   await tap(/Mark done/);
   act(() => screen.UNSAFE_getByType('Modal').props.onRequestClose());

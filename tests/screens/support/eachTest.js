@@ -6,7 +6,9 @@ import { disk } from './nativeSqlite.js';
 configure({ asyncUtilTimeout: 10000 });
 
 // So that no test waits for a sheet to slide.
-AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
+beforeEach(() => {
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
+});
 
 afterEach(async () => {
   disk.failure = null;
