@@ -4,6 +4,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { formatDate } from '../../model/basics/format.js';
+import { regionUnits } from '../../model/basics/regionUnits.js';
+import { DEFAULT_SETTINGS } from '../../model/basics/schemas/app.js';
 import { TABLES } from '../../model/storage/tables.js';
 import { sampleBackup } from '../../tools/sample/diary.js';
 import { autosave, flushAutosaves } from '../../viewmodel/drafts/autosave.js';
@@ -88,7 +90,8 @@ test('acceptance 10: export, delete all data and restore brings every entry back
   await tap('Delete everything');
   expect(await screen.findByText('All data deleted')).toBeOnTheScreen();
   expect(screen.getByText('In the diary: no entries')).toBeOnTheScreen();
-  expect(Object.values(await allRows()).flat()).toEqual([]);
+  // The tests' phone is American.
+  expect(Object.values(await allRows()).flat()).toEqual([{ ...DEFAULT_SETTINGS, ...regionUnits('US') }]);
   expect(filesIn(Paths.cache)).toEqual([]);
 
   await choose(text);

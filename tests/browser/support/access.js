@@ -42,7 +42,7 @@ export const underFeedbackButton = async (page) => {
 export const energyWords = (page) =>
   page.evaluate(() => {
     const isCaption = (element) => element.nextElementSibling?.matches('input, textarea');
-    return [...document.querySelectorAll('[dir=auto], [aria-label]:not(input, textarea)')]
+    return [...document.querySelectorAll(':is([dir=auto], [aria-label]):not(input, textarea)')]
       .filter((element) => element.checkVisibility() && !isCaption(element))
       .map((element) => element.getAttribute('aria-label') ?? element.textContent)
       .filter((words) => /kcal|\bkJ|calorie/i.test(words));
