@@ -88,7 +88,7 @@ const TypedDuration = ({ form: { control, fields, change } }) => {
 const SleepFields = ({ form }) => {
   const { categoryColors, type } = useTheme();
   const { fields, change, opened } = form;
-  const isTonight = wakeDateOf(fields) !== fields.date;
+  const isTonight = wakeDateOf(fields) > useToday();
   const day = useLoggedDay(fields.date);
   return (
     <>

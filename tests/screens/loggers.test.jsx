@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { putFormDraft } from '../../model/storage/formDrafts.js';
 import { changeSettings } from '../../model/storage/settings.js';
 import {
   button,
@@ -121,6 +122,43 @@ test('steps that were just typed go along to the picked date, and say what they 
   await restartApp();
   expect(await storedRows('StepsEntry')).toEqual([{ date: daysAgo(1), steps: 7000 }, TWO_DAYS_OF_STEPS[1]]);
   expect(await storedRows('FormDraft')).toEqual([]);
+});
+
+test('an emptied Steps field does not go along, so it cannot delete the picked date’s figure', async () => {
+  await launchApp((session) => session.put('StepsEntry', TWO_DAYS_OF_STEPS));
+  await tap(/^Steps, 900/);
+  await typeInto('Number of steps', ' ');
+  await pickYesterday();
+  expect(screen.getByLabelText('Number of steps')).toHaveDisplayValue('4000');
+  await tap('Save steps');
+  expect(await storedRows('StepsEntry')).toEqual(TWO_DAYS_OF_STEPS);
+});
+
+test('typed steps never take the place of the picked date’s unfinished ones', async () => {
+  await launchApp();
+  await tap(/^Steps, /);
+  await pickYesterday();
+  await typeInto('Number of steps', '4500');
+  await tap('Back');
+  await tap(/^Steps, /);
+  await typeInto('Number of steps', '7000');
+  await pickYesterday();
+  expect(screen.getByLabelText('Number of steps')).toHaveDisplayValue('4500');
+  await restartApp();
+  const drafts = (await storedRows('FormDraft')).map(({ date, fields }) => [date, fields.steps]);
+  expect(Object.fromEntries(drafts)).toEqual({ [daysAgo(1)]: '4500', [today()]: '7000' });
+});
+
+test('version 1 steps that were moved to another date name, and delete, that date’s figure alone', async () => {
+  const fields = { date: daysAgo(1), steps: '8100', goal: '', goalTyped: false };
+  await launchApp(async (session) => {
+    await session.put('StepsEntry', TWO_DAYS_OF_STEPS);
+    await putFormDraft(session, { form: 'Steps', key: today(), date: fields.date, fields, now: new Date() });
+  });
+  await tap(/Resume: Steps/);
+  expect(screen.getByText('Saving replaces 4,000 steps on this day.')).toBeOnTheScreen();
+  await tap('Delete entry');
+  expect(await storedRows('StepsEntry')).toEqual([TWO_DAYS_OF_STEPS[1]]);
 });
 
 test('a tap on the tile never mixes an unfinished edit into a new entry', async () => {
