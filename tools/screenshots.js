@@ -20,7 +20,8 @@ await exportWebBuild();
 const site = await serveWebBuild();
 const browser = await chromium.launch({ executablePath: ensureChromium(), args: QUIET_FLAGS });
 try {
-  const page = await browser.newPage({ ...PHONE, baseURL: site.url, deviceScaleFactor: 1.5 });
+  // Nothing slides while the clock stands still.
+  const page = await browser.newPage({ ...PHONE, baseURL: site.url, deviceScaleFactor: 1.5, reducedMotion: 'reduce' });
   const shoot = async (name) => {
     await page.waitForTimeout(SETTLE_MS);
     await page.screenshot({ path: `docs/screenshots/${name}.png` });
