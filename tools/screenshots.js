@@ -20,7 +20,8 @@ await exportWebBuild();
 const site = await serveWebBuild();
 const browser = await chromium.launch({ executablePath: ensureChromium(), args: QUIET_FLAGS });
 try {
-  const page = await browser.newPage({ ...PHONE, baseURL: site.url, deviceScaleFactor: 1.5 });
+  // Nothing slides while the clock stands still.
+  const page = await browser.newPage({ ...PHONE, baseURL: site.url, deviceScaleFactor: 1.5, reducedMotion: 'reduce' });
   const shoot = async (name) => {
     await page.waitForTimeout(SETTLE_MS);
     await page.screenshot({ path: `docs/screenshots/${name}.png` });
@@ -32,11 +33,13 @@ try {
   await openApp(page);
   await shoot('home');
   await tap(page, /open Month/);
+  await page.emulateMedia({ colorScheme: 'dark' });
   await shoot('month');
   await openTab(page, 'Insights');
   await tap(page, 'Week', 'tab');
   await tap(page, 'Previous week');
   await shoot('week');
+  await page.emulateMedia({ colorScheme: 'light' });
   await openApp(page);
   await describeMeal(page, '2 eggs, toast and coffee');
   await tap(page, 'Breakfast');

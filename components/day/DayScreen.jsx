@@ -1,8 +1,10 @@
 import { useRef } from 'react';
 import { Dimensions, View } from 'react-native';
 import { layout } from '../../styles/shared.js';
+import { scrollPage } from '../../viewmodel/common/appearance.js';
+import { useFormat } from '../../viewmodel/common/format.js';
 import { useDayStep, useDayView } from '../../viewmodel/day/day.js';
-import { useFigureSettings } from '../../viewmodel/settings/settings.js';
+import { useStepGoal } from '../../viewmodel/settings/settings.js';
 import BelowFold from '../common/BelowFold.jsx';
 import EmptyState from '../common/EmptyState.jsx';
 import Page from '../common/Page.jsx';
@@ -21,21 +23,21 @@ const DayScreen = ({ navigation, route }) => {
   const scrolledFor = useRef(null);
   const view = useDayView(wanted);
   const date = view?.date ?? wanted;
-  const settings = useFigureSettings();
+  const format = useFormat();
+  const stepGoal = useStepGoal();
   const handleStep = useDayStep(wanted, (next) => navigation.setParams({ date: next, mealId: undefined }));
   const onDate = (draft) => draft.date === date;
   const handleSavedMealPlaced = ({ nativeEvent: { layout: place } }) => {
     if (scrolledFor.current === route.params) return;
     scrolledFor.current = route.params;
-    if (place.y > Dimensions.get('window').height / 2) scrollRef.current?.scrollTo({ y: place.y });
+    if (place.y > Dimensions.get('window').height / 2) scrollPage(scrollRef, place.y);
   };
   return (
-    <Page title="Day" scrollRef={scrollRef}>
+    <Page title="Day" header={<DayHeader date={date} onStep={handleStep} besideBack />} scrollRef={scrollRef}>
       <Swipe testID="day-swipe" onStep={handleStep} style={layout.stack}>
-        <DayHeader date={date} onStep={handleStep} />
         {view && (
           <>
-            <DayTiles faces={tileFaces(view, settings)} date={date} />
+            <DayTiles faces={tileFaces(view, format, stepGoal)} date={date} />
             <UnfinishedList mealDrafts={view.mealDrafts.filter(onDate)} formDrafts={view.formDrafts.filter(onDate)} />
             {view.timeline.length === 0 && <EmptyState icon="sunny-outline" text={EMPTY_DAY} />}
             <Timeline entries={view.timeline} watchedId={mealId} onPlaced={handleSavedMealPlaced} />

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, Text, View } from 'react-native';
-import { layout, type } from '../../styles/shared.js';
-import { categoryColors, largeText, space } from '../../styles/tokens.js';
+import { Text, View } from 'react-native';
+import { layout } from '../../styles/shared.js';
+import { makeStyles, useTheme } from '../../styles/theme.js';
+import { space } from '../../styles/tokens.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
 import BarRow from './BarRow.jsx';
@@ -9,7 +10,18 @@ import DailyBars from './DailyBars.jsx';
 import Figure from './Figure.jsx';
 
 /** Lays out one card of dayCards.js or weekCards.js. */
-const FigureCard = ({ title, category, figures = [], charts = [], bars = [], notes = [], needsWeight = false }) => {
+const FigureCard = ({
+  title,
+  category,
+  figures = [],
+  charts = [],
+  bars = [],
+  lines = [],
+  notes = [],
+  needsWeight = false,
+}) => {
+  const { categoryColors, macroColors, type } = useTheme();
+  const styles = useStyles();
   const navigation = useNavigation();
   const color = categoryColors[category];
   return (
@@ -24,8 +36,11 @@ const FigureCard = ({ title, category, figures = [], charts = [], bars = [], not
       {charts.map((daily) => (
         <DailyBars key={daily.name} {...daily} />
       ))}
-      {bars.map((bar) => (
-        <BarRow key={bar.label} color={color} {...bar} />
+      {bars.map(({ macro, ...bar }) => (
+        <BarRow key={bar.label} color={macroColors[macro] ?? color} {...bar} />
+      ))}
+      {lines.map((line) => (
+        <BarRow key={line.label} {...line} />
       ))}
       {notes.filter(Boolean).map((note) => (
         <Text key={note} style={type.muted}>
@@ -43,9 +58,9 @@ const FigureCard = ({ title, category, figures = [], charts = [], bars = [], not
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ largeText }) => ({
   figures: { alignItems: 'flex-start', columnGap: space.l },
   figure: { flexGrow: 1, flexBasis: largeText ? '100%' : '40%' },
-});
+}));
 
 export default FigureCard;

@@ -1,24 +1,36 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { formatDay, formatDuration } from '../../model/basics/format.js';
-import { hasWindow, pickBedtime, pickWakeTime, typedDuration, wakeDateOf } from '../../model/diary/forms/sleep.js';
+import {
+  durationFields,
+  hasWindow,
+  pickBedtime,
+  pickWakeTime,
+  typedDuration,
+  wakeDateOf,
+} from '../../model/diary/forms/sleep.js';
 import { isOpenNight } from '../../model/diary/sleepClashes.js';
 import { sleepWindow } from '../../model/diary/sleepWindow.js';
-import { layout, type } from '../../styles/shared.js';
-import { categoryColors, space } from '../../styles/tokens.js';
+import { layout } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
+import { space } from '../../styles/tokens.js';
 import { SLEEP, useLoggedDay } from '../../viewmodel/loggers/loggers.js';
 import { useToday } from '../../viewmodel/common/today.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
+import FieldPair from '../common/FieldPair.jsx';
 import FormField from '../common/FormField.jsx';
 import Problem from '../common/Problem.jsx';
 import TimeField from '../common/TimeField.jsx';
+import DurationChips from './DurationChips.jsx';
 import EarlierEntries from './EarlierEntries.jsx';
 import EntryLogger from './EntryLogger.jsx';
 import RatingScale from './RatingScale.jsx';
 
+const USUAL_MINUTES = [360, 420, 450, 480, 540];
 const QUALITY_WORDS = ['Very poor', 'Poor', 'Fair', 'Good', 'Very good'];
 
 const WindowDuration = ({ form }) => {
+  const { type } = useTheme();
   const today = useToday();
   const { minutes, problem, bedtime } = sleepWindow(form.fields, form.opened.entry);
   return (
@@ -42,21 +54,28 @@ const durationWords = (fields) => {
   return minutes == null ? null : `That is ${formatDuration(minutes)}.${other}`;
 };
 
-const TypedDuration = ({ form: { control, fields } }) => {
+const TypedDuration = ({ form: { control, fields, change } }) => {
+  const { type } = useTheme();
   const words = durationWords(fields);
   return (
     <>
-      <View style={styles.pair}>
+      <FieldPair>
         <FormField
           control={control}
           name="hours"
           label="Hours"
           placeholder="7 or 7:30"
           keyboardType="numbers-and-punctuation"
-          style={layout.fill}
         />
-        <FormField control={control} name="minutes" label="Minutes" inputMode="numeric" style={layout.fill} />
-      </View>
+        <FormField control={control} name="minutes" label="Minutes" inputMode="numeric" />
+      </FieldPair>
+      <DurationChips
+        logger={SLEEP}
+        usual={USUAL_MINUTES}
+        titleOf={(minutes) => formatDuration(minutes).replace(/ 0 m$/, '')}
+        value={typedDuration(fields)}
+        onPick={(minutes) => change(durationFields(minutes))}
+      />
       {words && (
         <Text aria-live="polite" style={type.body}>
           {words}
@@ -67,6 +86,7 @@ const TypedDuration = ({ form: { control, fields } }) => {
 };
 
 const SleepFields = ({ form }) => {
+  const { categoryColors, type } = useTheme();
   const { fields, change, opened } = form;
   const isTonight = wakeDateOf(fields) > useToday();
   const day = useLoggedDay(fields.date);
@@ -113,7 +133,6 @@ const SleepFields = ({ form }) => {
 const SleepScreen = () => <EntryLogger logger={SLEEP} dateLabel="Wake date" Fields={SleepFields} />;
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: space.s },
   worked: { minHeight: 64, justifyContent: 'center', gap: space.xs },
 });
 

@@ -1,8 +1,8 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { amountText } from '../../model/meals/amounts.js';
 import { rivalAmounts, settleAmount } from '../../model/meals/doubts.js';
-import { type } from '../../styles/shared.js';
-import { colors, radius, space } from '../../styles/tokens.js';
+import { makeStyles, useTheme } from '../../styles/theme.js';
+import { radius, space } from '../../styles/tokens.js';
 import { useFoodContext } from '../../viewmodel/meal/foods.js';
 import { changeItem } from '../../viewmodel/meal/itemActions.js';
 import { useMeal } from '../../viewmodel/meal/mealDraft.js';
@@ -10,6 +10,8 @@ import Chip from '../common/Chip.jsx';
 
 /** Asks about an amount that is far from what people eat, and offers what it may have meant. */
 const AmountDoubt = ({ item }) => {
+const { type } = useTheme();
+const styles = useStyles();
   const meal = useMeal();
   const { foods } = useFoodContext();
   const rivals = item.food ? rivalAmounts(item, foods.byId(item.foodId)) : [];
@@ -28,7 +30,7 @@ const AmountDoubt = ({ item }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   doubt: {
     gap: space.s,
     padding: space.m,
@@ -37,6 +39,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.doubt,
   },
   answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
-});
+}));
 
 export default AmountDoubt;

@@ -1,12 +1,13 @@
 import { useMemo, useState } from 'react';
 import { Text, View } from 'react-native';
-import { formatKcal } from '../../model/basics/format.js';
 import { textField } from '../../model/basics/numbers.js';
 import { LIMITS } from '../../model/basics/vocabulary.js';
 import { shownName } from '../../model/foods/names.js';
 import { SOURCE_NAMES } from '../../model/foods/sources.js';
 import { isParent } from '../../model/meals/tree.js';
-import { layout, type } from '../../styles/shared.js';
+import { layout } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
+import { useFormat } from '../../viewmodel/common/format.js';
 import { useFoodContext } from '../../viewmodel/meal/foods.js';
 import { changeItem, relink, runnersUp } from '../../viewmodel/meal/itemActions.js';
 import { useMeal } from '../../viewmodel/meal/mealDraft.js';
@@ -44,7 +45,9 @@ const RunnersUp = ({ id, label, foodId }) => {
 
 /** What the item is: its food with the likely others, or a name to edit where it has none. */
 const FoodCard = ({ item }) => {
+  const { largeText, type } = useTheme();
   const meal = useMeal();
+  const format = useFormat();
   const [relinking, setRelinking] = useState(false);
   const { food } = item;
   const handleRename = (label) => changeItem(meal, item.id, label && ((present) => ({ ...present, label })), 'name');
@@ -53,11 +56,13 @@ const FoodCard = ({ item }) => {
   return (
     <Card>
       {!food && nameField}
-      <View style={layout.row}>
-        <View style={layout.fill}>
+      <View style={largeText ? { alignItems: 'flex-start' } : layout.row}>
+        <View style={largeText ? layout.shrink : layout.fill}>
           <Text style={food ? type.strong : type.muted}>{food?.name ?? 'Not linked to a food'}</Text>
           {food && (
-            <Text style={type.muted}>{`${formatKcal(food.kcal100)} per 100 g\n${SOURCE_NAMES[food.table]}`}</Text>
+            <Text style={type.muted}>
+              {[format.energy(food.kcal100, 'per 100 g'), SOURCE_NAMES[food.table]].filter(Boolean).join('\n')}
+            </Text>
           )}
         </View>
         <Button kind="link" title={food ? 'Relink' : 'Choose a food'} onPress={() => setRelinking(true)} />

@@ -13,12 +13,12 @@ import Card from '../common/Card.jsx';
 import Choice from '../common/Choice.jsx';
 import FormField from '../common/FormField.jsx';
 import ToggleRow from '../common/ToggleRow.jsx';
-import { grid } from './fieldGrid.js';
+import { useGrid } from './fieldGrid.js';
 import { GradeFields, NumberFields, NutrientFields } from './LabelFields.jsx';
 
 const AMOUNT_LABELS = { eatenGrams: 'Amount eaten g', portionGrams: 'One portion g', portions: 'Portions eaten' };
 
-const ALWAYS_SHOWN = ['name', ...MAIN_NUTRIENTS];
+const ALWAYS_SHOWN = ['name', 'kj', ...MAIN_NUTRIENTS];
 
 const usesMore = (fields) =>
   Object.keys(BLANK_LABEL).some((name) => !ALWAYS_SHOWN.includes(name) && fields[name] !== BLANK_LABEL[name]);
@@ -43,6 +43,7 @@ const WholeLabel = ({ control }) => {
 };
 
 const QuickAddFields = ({ refusals }) => {
+  const grid = useGrid();
   const meal = useMeal();
   const [defaultValues] = useState(() => ({ ...BLANK_LABEL, ...meal.current().quickAdd }));
   const { control, handleSubmit, subscribe, trigger } = useForm({ defaultValues, resolver: zodResolver(QuickAddForm) });

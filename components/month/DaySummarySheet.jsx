@@ -1,8 +1,9 @@
 import { Text, View } from 'react-native';
 import { details } from '../../model/basics/format.js';
 import { LENSES, describeRange } from '../../model/diary/lenses.js';
-import { layout, type } from '../../styles/shared.js';
-import { useFigureSettings } from '../../viewmodel/settings/settings.js';
+import { layout } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
+import { useFormat } from '../../viewmodel/common/format.js';
 import Button from '../common/Button.jsx';
 import GradeMixBar from '../common/GradeMixBar.jsx';
 import IconCircle from '../common/IconCircle.jsx';
@@ -18,7 +19,8 @@ const describe = (summary, { category, empty, value, unit, detail, params }) => 
 };
 
 const DaySummarySheet = ({ monthDay: { date, name, day, summary, categories }, onOpen, onClose }) => {
-  const faces = tileFaces({ day, summary }, useFigureSettings());
+  const { type } = useTheme();
+  const faces = tileFaces({ day, summary }, useFormat());
   const mix = LENSES.grades.read(summary);
   return (
     <Sheet title={name} onClose={onClose} footer={<Button title="Open day" onPress={() => onOpen(date)} />}>

@@ -1,5 +1,5 @@
 import { Text } from 'react-native';
-import { type } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 import { APP_VERSION } from '../../viewmodel/common/appVersion.js';
 import { saveSettings, useSettings } from '../../viewmodel/settings/settings.js';
 import { typedSettings } from '../../viewmodel/settings/typedSettings.js';
@@ -12,14 +12,20 @@ import SettingsLinks from './SettingsLinks.jsx';
 import WeekStartChoice from './WeekStartChoice.jsx';
 import WeightCorrection from './WeightCorrection.jsx';
 
+const THEMES = { system: 'System', light: 'Light', dark: 'Dark' };
+const ENERGY_UNITS = { kcal: 'kcal', kJ: 'kJ', hidden: 'Hidden' };
 const SALT_UNITS = { salt: 'Salt (g)', sodium: 'Sodium (mg)' };
 
 const SettingsScreen = () => {
+  const { type } = useTheme();
   const settings = useSettings();
   const { weight, stepGoal, glass } = typedSettings(settings);
   const choiceOf = (name) => ({ value: settings[name], onChange: (value) => saveSettings({ [name]: value }) });
   return (
     <Page title="Settings">
+      <Card title="Appearance">
+        <Choice label="Theme" options={THEMES} {...choiceOf('theme')} />
+      </Card>
       <Card title="Weight and steps">
         <SettingField
           setting={weight}
@@ -34,8 +40,14 @@ const SettingsScreen = () => {
           setting={glass}
           unitLabel="Water unit"
           whole={settings.waterUnit === 'ml'}
-          hint="What holding the water tile adds."
+          hint="What “+ Glass” on Home adds."
         />
+        <Choice label="Show food energy as" options={ENERGY_UNITS} {...choiceOf('energyUnit')} />
+        {settings.energyUnit === 'hidden' && (
+          <Text style={type.muted}>
+            No calorie figure is shown or spoken. Meals keep their grades, and nothing is removed from the diary.
+          </Text>
+        )}
         <Choice label="Show salt as" options={SALT_UNITS} {...choiceOf('saltUnit')} />
         <WeekStartChoice {...choiceOf('weekStart')} />
       </Card>

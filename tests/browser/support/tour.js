@@ -1,4 +1,4 @@
-import { control, field, hold, openTab, tap, tapOn } from './actions.js';
+import { control, field, hold, openTab, sheetAtRest, tap, tapOn } from './actions.js';
 
 const tapFirst = (page, name) => tapOn(control(page, name).first());
 
@@ -32,6 +32,9 @@ const meal = async (page, show) => {
 
 const loggers = async (page, show) => {
   await show('water', /^Water, /, /^Add a glass/, 'Back');
+  for (let glass = 0; glass < 2; glass++) await tap(page, /^Add a glass of water/);
+  await tap(page, /open Day view/);
+  await show('day-water', /entries of water/, /^Log again, Water/, 'Back');
   await show('activity', /^Activity, /, 'Save activity', 'Back');
   await show('sleep', /^Sleep, /, 'Save sleep', 'Back');
   await show('steps', /^Steps, /, 'Save steps', 'Back');
@@ -78,6 +81,7 @@ export const tourApp = async (page, visit) => {
   const show = async (name, opener, awaited, closer) => {
     if (opener) await tap(page, opener);
     await control(page, awaited).first().waitFor();
+    await sheetAtRest(page);
     await visit(name);
     if (closer) await tap(page, closer);
   };
