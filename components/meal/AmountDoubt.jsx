@@ -10,8 +10,8 @@ import Chip from '../common/Chip.jsx';
 
 /** Asks about an amount that is far from what people eat, and offers what it may have meant. */
 const AmountDoubt = ({ item }) => {
-const { type } = useTheme();
-const styles = useStyles();
+  const { type } = useTheme();
+  const styles = useStyles();
   const meal = useMeal();
   const { foods } = useFoodContext();
   const rivals = item.food ? rivalAmounts(item, foods.byId(item.foodId)) : [];
@@ -23,7 +23,9 @@ const styles = useStyles();
         <Chip title="Yes" label={`Keep the amount of ${item.label}`} onPress={() => handleAnswer(null)} />
         {rivals.map((rival) => {
           const title = amountText({ ...item, ...rival, amountUnsure: false, children: [] });
-          return <Chip key={title} title={title} label={`${item.label}: ${title}`} onPress={() => handleAnswer(rival)} />;
+          return (
+            <Chip key={title} title={title} label={`${item.label}: ${title}`} onPress={() => handleAnswer(rival)} />
+          );
         })}
       </View>
     </View>

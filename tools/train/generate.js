@@ -109,11 +109,6 @@ const writerFor = (lang, chance, varieties) => {
     ],
     [120, variety],
     [
-      15,
-      (drink = chance.pick(staples.filter(isLiquid))) =>
-        `${marked(drink)}, ${marked(chance.pick(staples.filter(({ group }) => group === 'sweets')))} ${first(words.with)} ${chance.pick(itemsOf(words.definite))} ${marked(drink, '^', namesIn(drink, lang)[0])}`,
-    ],
-    [
       25,
       (dish = chance.pick(all.filter(({ twins }) => twins.flavour))) => {
         const host = chance.pick(staples.filter(({ group }) => ['eggs', 'fish', 'vegetables'].includes(group)));

@@ -102,6 +102,14 @@ const mayBeAdded = (state, food, { foods: { catalogue } }) =>
 
 export const foodRoles = (state, span, context) => {
   const { host, last } = state;
+  if (
+    span.core?.pointsBack &&
+    host?.span.food &&
+    last.role !== 'leading' &&
+    !state.waiting &&
+    ['with', 'on'].includes(state.joiner)
+  )
+    return ['repeat'];
   const roles = span.isOnlyAdded ? [] : ['item'];
   const isOneName =
     !span.core || (span.core.match.band !== BANDS.reordered && !span.modifiers.some(({ kind }) => kind === 'food'));

@@ -16,7 +16,7 @@ export const en = {
   units: {
     g: 'g, gs, gr, grs, gm, gms, gram, grams, gramme, grammes',
     'g 0.001': 'mg, mgs, milligram, milligrams',
-    kg: 'kg, kgs, kilo, kilos, kilogram, kilograms',
+    kg: 'kg, k g, kgs, kilo, kilos, kilogram, kilograms',
     oz: 'oz, ozs, ounce, ounces',
     lb: 'lb, lbs, pound, pounds',
     ml: 'ml, mls, millilitre, millilitres, milliliter, milliliters',

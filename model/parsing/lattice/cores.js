@@ -14,7 +14,7 @@ const ranked = (mentions) => {
   const byStretch = new Map();
   for (const mention of mentions.sort((a, b) => a.skipped.length - b.skipped.length || b.match.score - a.match.score)) {
     const { from, to, match } = mention;
-    const key = `${from} ${to}`;
+    const key = `${from} ${to} ${match.index.own}`;
     if (!byStretch.has(key)) byStretch.set(key, []);
     const rivals = byStretch.get(key);
     if (rivals.length === RIVALS_PER_STRETCH || match.score < rivals[0]?.match.score - RIVAL_SCORE_GAP) continue;
@@ -80,7 +80,8 @@ const withFlavourSense = (core, { foods }) => {
 
 /**
  * A part of an exact name is offered as it stands, since the words may be a list, but it neither takes modifiers nor is
- * one (`isFree`). Inside a name that stands alone it `isHidden`: no span, but still a food that the name mentions.
+ * one (`isFree`). Inside a name that stands alone it `isHidden`: no span, but still a food that the name mentions. The
+ * second coffee of "a coffee, and a biscuit with my coffee" `pointsBack`.
  */
 export const coresOf = (context) => {
   const wholes = wholeNames(context).filter(
@@ -93,15 +94,19 @@ export const coresOf = (context) => {
     over[to - 1].some((name) => name.to > to && name.from > from);
   const isFoodWord = context.tokens.map(() => false);
   wholes.forEach((whole) => (isFoodWord[whole.from] ||= whole.to === whole.from + 1 && isExact(whole)));
+  const firstAt = new Map();
   const kept = wholes.filter((whole) => isExact(whole) || !isInExact(whole));
   return ranked(kept.concat(partialNames(context, wholes, isInExact)))
     .filter(
       (core) =>
         (core.rank === 0 || !isInExact(core)) && !isInListing(core, context.tokens) && !isFarFetched(core, wholes),
     )
+    .sort((a, b) => a.from - b.from)
     .map((core) => {
       core.foodsInside = isFoodWord.slice(core.from, core.to).filter(Boolean).length;
       core.isHidden = over[core.from].some((name) => name.standsAlone && isInside(core, name));
+      core.pointsBack = Boolean(context.tokens[core.from - 1]?.is.definite) && firstAt.get(core.food.id) < core.from;
+      if (!firstAt.has(core.food.id)) firstAt.set(core.food.id, core.from);
       core.isFree = !isInExact(core) && (isExact(core) || !cutsExact(core));
       return core;
     })

@@ -97,7 +97,7 @@ const spansOf = (core, table, context) => {
   ];
   core.skipped.forEach((place) => {
     const inside = table.after[place].find((modifier) => modifier.to === place + 1);
-    if (inside) spans = spans.flatMap((span) => withModifier(span, inside, 'inside', 'none', context));
+    spans = inside ? spans.flatMap((span) => withModifier(span, inside, 'inside', 'none', context)) : [];
   });
   const mayGrow = core.isFree && core.rank < (isExact(core) && context.tokens[to]?.wordClass !== 'of' ? 1 : 2);
   return mayGrow ? grown(grown(spans, 'before', table, context), 'after', table, context) : spans;

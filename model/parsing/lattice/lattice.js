@@ -148,7 +148,12 @@ const amountSpansAt = (context, from, foodsFrom) => {
   const takesNameStart = ({ to, amount }) =>
     context.tokens
       .slice(from, to)
-      .some(({ is }, at) => is.unit && COUNTED_UNITS.includes(amount.unit) && opensName(from + at, context, foodsFrom));
+      .some(
+        ({ is }, at) =>
+          is.unit &&
+          (COUNTED_UNITS.includes(amount.unit) || (at === 0 && amount.measure)) &&
+          opensName(from + at, context, foodsFrom),
+      );
   const hasFoodIn = (start, end) => foodsFrom.slice(start, end).some((_, at) => isFoodAt(start + at));
   // "Rice 100 g + 30 g cheese" may hold a sum or two amounts.
   const mayStop = ({ to, amount }, next) =>

@@ -14,7 +14,6 @@ const MOST_JOINED_TOKENS = 4;
 const LONGEST_PARTIAL = 5;
 const MOST_SKIPPED = 2;
 const SKIPPABLE = [...DESCRIBING, 'indexed', 'unknown', 'shop', 'praise', 'size'];
-const OPEN_ENDS = ['without', 'with'];
 const JOINING = ['and', 'plus', 'with', 'madeOf'];
 const LINKING = ['of', 'with', 'madeOf'];
 
@@ -92,7 +91,7 @@ const joinsAsNamed = ({ from, to, used }, tokens, entry, index) => {
   const opensAlike = () => index.formIds(tokens[from].text).includes(entry.wordIds[0]) || !tokens[from].isIndexed;
   if (used.length > 1 && (holds('on') || (LANGUAGE_FILES[entry.lang]?.headFirst && holds('of'))) && !opensAlike())
     return false;
-  if (OPEN_ENDS.includes(tokens[to - 1].wordClass) && (tokens[to]?.type ?? 'mark') !== 'mark') return false;
+  if ((tokens[to - 1].is.without || tokens[to - 1].is.with) && (tokens[to]?.type ?? 'mark') !== 'mark') return false;
   // "Du pain du fromage" is a list.
   const opensAnother = ({ is, text }) => is.some && !entry.wordIds.includes(index.wordId(text));
   if (tokens[from - 1]?.is.some && tokens.slice(from + 1, to - 1).some(opensAnother)) return false;
@@ -105,8 +104,8 @@ const joinsAsNamed = ({ from, to, used }, tokens, entry, index) => {
   if (isTurned) return false;
   if (!holds('and') && !holds('plus')) return true;
   const { name, food } = index.named(entry);
-  const isJoiner = (text) => ['and', 'with'].some((kind) => listedAs([{ type: 'word', text }], 0).is[kind]);
-  return (entry.size > 2 && food.group === 'dishes') || /[&+]/.test(name) || words(name).some(isJoiner);
+  const isAnd = (text) => listedAs([{ type: 'word', text }], 0).is.and;
+  return (entry.size > 2 && food.group === 'dishes') || /[&+]/.test(name) || words(name).some(isAnd);
 };
 
 const canSpanIn = (tokens, index) => (mention, entry) => {
@@ -124,7 +123,7 @@ const canSpanIn = (tokens, index) => (mention, entry) => {
     !tokens[place].is.without &&
     (DESCRIBING.includes(tokens[place].wordClass) || !isJoined());
   return (
-    skipped.length <= MOST_SKIPPED &&
+    skipped.length <= (tokens[mention.from].wordClass === 'one' ? 0 : MOST_SKIPPED) &&
     skipped.every(canSkip) &&
     canHoldMarks(mention, tokens, nameOf) &&
     joinsAsNamed(mention, tokens, entry, index)

@@ -27,7 +27,7 @@ const partsOf = (text, indexes, lang) => {
   // The last part of a compound says what it is.
   return parts?.filter((part) => !isLong(part)).length <= 1 || (lang === 'nl' && parts?.length === 2)
     ? parts
-    : looseSplits(text, foodCount).at(-1);
+    : looseSplits(text, foodCount).findLast((halves) => halves.every((half) => half.length > 2));
 };
 
 /** Each part but the first has `glue`, which says how it was found: 'hump' in "SpagBol", or else 'compound'. */

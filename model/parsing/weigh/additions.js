@@ -14,6 +14,7 @@ const additionUnit = (food, host, catalogue) => {
     const isSplash = !isLiquid(food) || is(host, 'hot') || defaultPortion(food).grams < listedGrams(food, 'topping');
     return isSplash ? firstListed(food, ['splash', 'topping']) : null;
   }
+  if (isLiquid(food) && ['sweets', 'bread', 'snacks'].includes(host.group)) return null;
   if (isLiquid(food)) return firstListed(food, is(host, 'soaked') ? ['topping'] : ['splash']);
   // Salad is a leaf in a sandwich, but a helping beside a steak.
   if (is(food, 'side') && !is(host, 'carrier')) return null;

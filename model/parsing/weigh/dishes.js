@@ -73,7 +73,10 @@ const namedContents = ({ span }, { cores }) => {
 const partsOf = (dish, context) => {
   const { item, food } = dish;
   const { catalogue } = context.foods;
-  const listed = [...item.contents, ...item.repeats.filter(({ span }) => span.food.sort !== food.sort)];
+  const listed = [
+    ...item.contents,
+    ...item.repeats.filter(({ span }) => span.food.sort !== food.sort && !span.core?.pointsBack),
+  ];
   const isFilling = (row) => !isOfSort(row.food, 'trimming', catalogue);
   const rows = contentRows(listed, dish, context);
   // The catalogue has no "gammon sandwich", so its name lists a filling too.

@@ -111,7 +111,12 @@ export const unitInWords = ({ food, modifiers = [], from, to }, { tokens }) => {
   const listed = units.concat(COUNTED_UNITS.includes(last) ? last : []).find((unit) => unit && has(food, unit));
   const first = to > from + 1 ? tokens[from].is.unit?.unit : null;
   return (
-    listed ?? (first && (tokens[from + 1].is.of || (COUNTED_UNITS.includes(first) && has(food, first))) ? first : null)
+    listed ??
+    (first &&
+    (tokens[from + 1].is.of ||
+      (COUNTED_UNITS.includes(first) && has(food, first) && !food.nameEn.toLowerCase().startsWith(tokens[from].text)))
+      ? first
+      : null)
   );
 };
 
