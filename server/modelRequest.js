@@ -43,11 +43,10 @@ const ANSWER_SCHEMA = closedObject({
 
 const question = (meal) => ({ role: 'user', content: JSON.stringify({ meal }) });
 
-/** The body of an OpenAI-compatible chat completion. */
+/** The body of an OpenAI-compatible chat completion. OpenAI's newer models refuse `max_tokens` and a `temperature`. */
 export const modelRequest = (model, text) => ({
   model,
-  temperature: 0,
-  max_tokens: 600,
+  max_completion_tokens: 600,
   response_format: { type: 'json_schema', json_schema: { name: 'meal', strict: true, schema: ANSWER_SCHEMA } },
   messages: [
     { role: 'system', content: INSTRUCTIONS },

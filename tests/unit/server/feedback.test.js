@@ -1,8 +1,11 @@
 import Database from 'libsql';
 import assert from 'node:assert/strict';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { feedbackFile } from '../../../server/feedbackStore.js';
 import { feedbackPost, serverFor } from './requests.js';
+import { scratchPath } from '../backup/diaries.js';
+import { startServer } from '../../support/server.js';
 
 test('feedback survives a kill straight after its 200, and a repeated id is stored once', async (t) => {
   const first = await serverFor(t);
@@ -53,4 +56,15 @@ test('npm run feedback shows each post, with control characters made harmless', 
   assert.match(heading, /Z · Home\\u000aDay · version 0\.1\.0 · mood 2 of 5$/);
   assert.deepEqual(lines, ['    Café 🙂\\u001b[2J\\u0000\\u009b\\u202e\\u000dnext', '    line']);
   assert.equal(server.feedback()[0].text, text);
+});
+
+test('a data folder that cannot be written to stops the start, and says what to do', async (t) => {
+  const path = scratchPath(t);
+  // Root may write anywhere but inside a file.
+  if (process.getuid() === 0) writeFileSync(path, '');
+  else mkdirSync(path, { mode: 0o500 });
+  await assert.rejects(
+    startServer({ DATA_DIR: path }),
+    /did not start\. The data folder .* cannot be written to .* set DATA_DIR/,
+  );
 });

@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import { readConfig } from '../../../server/config.js';
+import { boundedModel } from '../../../server/model.js';
 import { heldAnswer, replyOf, startStandIn } from '../../support/server.js';
 import { serverFor } from './requests.js';
 
@@ -90,4 +95,46 @@ test('a shutdown answers the request under way, and then exits cleanly', async (
   held.release(says(GOOD));
   assert.deepEqual((await waiting).json, GOOD);
   assert.equal(await exit, 0);
+});
+
+test(
+  'a model that sends its headers and stalls is given up on and hung up on, whatever is collected',
+  { timeout: 20000 },
+  async (t) => {
+    const hungUp = [];
+    const stalling = createServer((request, response) => {
+      hungUp.push(once(response, 'close'));
+      response.writeHead(200).write('{"choices":');
+    });
+    await once(stalling.listen(0, '127.0.0.1'), 'listening');
+    t.after(() => stalling.close().closeAllConnections());
+    setFlagsFromString('--expose-gc');
+    const collecting = setInterval(runInNewContext('gc'), 50);
+    t.after(() => clearInterval(collecting));
+    const LLM_BASE_URL = `http://127.0.0.1:${stalling.address().port}`;
+    const ask = boundedModel(readConfig({ LLM_BASE_URL, LLM_MODEL: 'small', LLM_TIMEOUT_MS: '1000' }));
+    const late = { failure: 'too slow' };
+    assert.deepEqual(await Promise.all([ask(TEXT), ask(TEXT)]), [late, late]);
+    assert.deepEqual(await ask(TEXT), late);
+    await Promise.all(hungUp);
+  },
+);
+
+test('a model that refuses max_tokens and a temperature is used, with a bound on its answer', async (t) => {
+  const refuses = (body) => 'max_tokens' in body || 'temperature' in body;
+  const { model, parse } = await withModel(t, (body) => (refuses(body) ? { status: 400, json: {} } : says(GOOD)));
+  assert.deepEqual((await parse()).json, GOOD);
+  assert.equal(model.requests[0].body.max_completion_tokens, 600);
+});
+
+test('the log says once that a model keeps failing, and when it is back', async (t) => {
+  const { model, server, parse } = await withModel(t, () =>
+    model.requests.length > 7 ? says(GOOD) : { status: 400, json: {} },
+  );
+  for (let call = 0; call < 8; call++) await parse();
+  await server.kill();
+  assert.deepEqual(server.output().match(/^The model [^.]*/gm), [
+    'The model has failed 5 times in a row (status 400)',
+    'The model answers again',
+  ]);
 });
