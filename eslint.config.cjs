@@ -53,6 +53,7 @@ module.exports = [
       ...banImports(['expo-sqlite', 'node:*'], 'Only model/device opens the database, and phones have no Node.'),
       'no-restricted-properties': [
         'error',
+        { property: 'getHours', message: 'After a journey this is the old zone’s hour. Use hourOf.' },
         missingOnHermes({ property: 'toSorted' }),
         missingOnHermes({ object: 'Object', property: 'groupBy' }),
         missingOnHermes({ object: 'Map', property: 'groupBy' }),

@@ -1,4 +1,4 @@
-import { readFile, stat } from 'node:fs/promises';
+import { open } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
 import { stampOf } from '../model/basics/dates.js';
 import { bundledFoods } from '../model/foods/bundled.js';
@@ -6,7 +6,6 @@ import { summariseItems } from '../model/meals/figures.js';
 import { itemFigures } from '../model/nutrition/itemFigures.js';
 import { nutriScore } from '../model/nutrition/nutriScore.js';
 import { exportBackup, restoreBackup } from '../model/storage/backup.js';
-import { readBackupFile } from '../model/storage/backupFile.js';
 import { openStore } from '../model/storage/store.js';
 import { print, runCommand } from './lib/command.js';
 import { draftOfText } from './lib/draftOfText.js';
@@ -62,10 +61,17 @@ const score = ({ category, per100 }) => {
 
 const backup = async (path) => {
   if (!path) throw new Error(USAGE);
-  const file = await readBackupFile({ size: (await stat(path)).size, readBytes: () => readFile(path) });
+  const handle = await open(path);
+  const read = async (position, length) => {
+    const { buffer, bytesRead } = await handle.read({ buffer: Buffer.allocUnsafe(length), position });
+    return buffer.subarray(0, bytesRead);
+  };
+  const finish = (_, { drafts: { repaired, leftOut } }) => {
+    if (repaired + leftOut > 0) console.error(`Damaged unfinished entries: ${repaired} repaired, ${leftOut} left out.`);
+  };
   const store = await openStore(openSqlite());
-  await restoreBackup(store, file);
-  for (const piece of await exportBackup(store, stampOf(new Date()))) await print(piece);
+  await restoreBackup(store, { size: (await handle.stat()).size, read }, { finish }).finally(() => handle.close());
+  await exportBackup(store, stampOf(new Date()), print);
 };
 
 const VERBS = { foods, search: answerLines(search), parse: answerLines(parse), score: answerLines(score), backup };

@@ -1,6 +1,7 @@
-import { Platform, StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { colors } from '../../styles/tokens.js';
 import FieldFrame, { INPUT_BOX } from './FieldFrame.jsx';
+import FocusInput from './FocusInput.jsx';
 
 // An iPhone scrolls the page to keep a multiline input above the keyboard only if the input does not scroll itself.
 const GROWS = Platform.OS === 'ios';
@@ -8,7 +9,7 @@ const GROWS = Platform.OS === 'ios';
 /** `label` is always spoken; `caption` is what is shown above, or null for nothing. Use `inputMode` for numbers. */
 const Field = ({ label, caption = label, problem, hint, style, inputStyle, ...props }) => (
   <FieldFrame label={caption} problem={problem} hint={hint} style={style}>
-    <TextInput
+    <FocusInput
       aria-label={label}
       autoComplete="off"
       scrollEnabled={props.multiline && GROWS ? false : undefined}

@@ -1,8 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { parseISO } from 'date-fns/parseISO';
 import { memo, useState } from 'react';
 import { Platform, StyleSheet, Text } from 'react-native';
-import { dateOf, noonOf } from '../../model/basics/dates.js';
+import { dateOf, stampAt } from '../../model/basics/dates.js';
 import { formatDate } from '../../model/basics/format.js';
 import { type } from '../../styles/shared.js';
 import Button from './Button.jsx';
@@ -10,8 +9,10 @@ import { INPUT_BOX } from './FieldFrame.jsx';
 import Sheet from './Sheet.jsx';
 import Touch from './Touch.jsx';
 
+const momentAt = (date, clock = '12:00') => new Date(stampAt(date, clock));
+
 const MODES = {
-  date: { toMoment: noonOf, fromMoment: dateOf, show: (date) => formatDate(date, 'EEE d MMM yyyy') },
+  date: { toMoment: momentAt, fromMoment: dateOf, show: (date) => formatDate(date, 'EEE d MMM yyyy') },
   // A clock is picked in GMT, where every hour exists and the picker and JavaScript agree on the offset.
   time: {
     timeZoneName: 'GMT',
@@ -41,7 +42,7 @@ const MomentInput = ({ mode, label, value, usual = '12:00', latest, onChange }) 
     mode,
     timeZoneName,
     value: picking,
-    maximumDate: latest && parseISO(`${latest}T23:59`),
+    maximumDate: latest && momentAt(latest, '23:59'),
     testID: `${label} picker`,
   };
   const shown = value ? show(value) : 'Not set';

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type } from '../../styles/shared.js';
 import { colors, fontSize, space } from '../../styles/tokens.js';
@@ -7,6 +7,7 @@ import { countSheet, retireNotice } from '../../viewmodel/common/notice.js';
 import { isSecondTap } from './doubleTap.js';
 import IconButton from './IconButton.jsx';
 import NoticeBar from './NoticeBar.jsx';
+import SheetModal from './SheetModal.jsx';
 
 /** Open while it is mounted. The content scrolls, and `footer` stays above the keyboard. */
 const Sheet = ({ title, subtitle, onClose, footer, children }) => {
@@ -17,7 +18,7 @@ const Sheet = ({ title, subtitle, onClose, footer, children }) => {
     return () => countSheet(-1);
   }, []);
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <SheetModal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.scrim}>
         <Pressable
           aria-hidden
@@ -47,7 +48,7 @@ const Sheet = ({ title, subtitle, onClose, footer, children }) => {
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetModal>
   );
 };
 

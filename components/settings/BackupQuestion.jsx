@@ -3,7 +3,7 @@ import Sheet from '../common/Sheet.jsx';
 import BackupProgress from './BackupProgress.jsx';
 
 /** Asks before the whole diary is replaced or deleted. It covers the app, and stays until the work is done. */
-const BackupQuestion = ({ confirm, onConfirm, backup: { working, exportBackup, cancel }, ...sheet }) => (
+const BackupQuestion = ({ confirm, onConfirm, backup: { working, exportBackup, saveToFolder, cancel }, ...sheet }) => (
   <Sheet
     {...sheet}
     onClose={cancel}
@@ -11,6 +11,14 @@ const BackupQuestion = ({ confirm, onConfirm, backup: { working, exportBackup, c
       <>
         {working && <BackupProgress step={working} />}
         <Button title="Export my diary first" kind="secondary" disabled={working != null} onPress={exportBackup} />
+        {saveToFolder && (
+          <Button
+            title="Save it to a folder first"
+            kind="secondary"
+            disabled={working != null}
+            onPress={saveToFolder}
+          />
+        )}
         <Button title={confirm} kind="danger" disabled={working != null} onPress={onConfirm} />
       </>
     }

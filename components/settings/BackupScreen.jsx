@@ -10,7 +10,7 @@ import { useSpoken } from '../common/Problem.jsx';
 import BackupComparison from './BackupComparison.jsx';
 import BackupProgress from './BackupProgress.jsx';
 import BackupQuestion from './BackupQuestion.jsx';
-import { contentsText, entriesText, shortDate } from './backupWords.js';
+import { contentsText, draftsText, entriesText, shortDate } from './backupWords.js';
 
 const BackupScreen = () => {
   const backup = useBackup();
@@ -31,6 +31,9 @@ const BackupScreen = () => {
           <Text style={type.muted}>Last export: {lastExportAt ? shortDate(lastExportAt) : 'none'}</Text>
         </View>
         <Button title="Export a backup" disabled={disabled} onPress={backup.exportBackup} />
+        {backup.saveToFolder && (
+          <Button title="Save to a folder" kind="secondary" disabled={disabled} onPress={backup.saveToFolder} />
+        )}
         {progress('export')}
       </Card>
       <Card title="Restore">
@@ -40,6 +43,7 @@ const BackupScreen = () => {
             <Text style={[type.strong, { color: colors.danger }]}>{refusal.message}</Text>
             <Text style={type.muted}>{refusal.reason}</Text>
             <Text style={type.muted}>Your diary is unchanged.</Text>
+            {refusal.detail && <Text style={type.muted}>Technical cause: {refusal.detail}</Text>}
           </View>
         )}
         <Button title="Restore from a file" kind="secondary" disabled={disabled} onPress={backup.chooseBackup} />
@@ -55,7 +59,8 @@ const BackupScreen = () => {
           onConfirm={backup.restore}
           backup={backup}
         >
-          <BackupComparison file={question.overview} present={present} />
+          {draftsText(question.backup.drafts) && <Text style={type.body}>{draftsText(question.backup.drafts)}</Text>}
+          <BackupComparison file={question.backup.overview} present={present} />
         </BackupQuestion>
       )}
       {question?.kind === 'erase' && (

@@ -9,6 +9,16 @@ export const entriesText = (entries) => countOf(entries, 'entry', 'entries');
 export const contentsText = ({ entries, first, last }) =>
   entries === 0 ? 'no entries' : `${entriesText(entries)}, ${[...new Set([first, last])].map(shortDate).join(' to ')}`;
 
+/** What becomes of a backup's damaged unfinished entries; null when it has none. */
+export const draftsText = ({ repaired, leftOut }) => {
+  const drafts = (count) => countOf(count, 'damaged unfinished entry', 'damaged unfinished entries');
+  const sentences = [
+    repaired > 0 && `${drafts(repaired)} will be repaired.`,
+    leftOut > 0 && `${drafts(leftOut)} will be left out.`,
+  ];
+  return sentences.some(Boolean) ? [...sentences.filter(Boolean), 'All that was saved is whole.'].join(' ') : null;
+};
+
 /** What a restore would plainly lose, so that an empty or old file cannot pass unnoticed; otherwise null. */
 export const lossText = (file, present) => {
   if (file.entries === 0 && present.entries > 0) {

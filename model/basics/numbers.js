@@ -6,9 +6,28 @@ const GROUPED = /^[1-9]\d{0,2}([.,\s'’])\d{3}(\1\d{3})*$/;
 const SPACE_GROUPED = /^[1-9]\d{0,2}(\s\d{3})+$/;
 const DECIMAL = /^(\d+[.,]\d*|[.,]\d+)$/;
 
+const ANY_DIGIT = /\p{Nd}/u;
+const ARABIC_MARKS = { '٫': '.', '،': ',', '٬': ' ' };
+const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
+
+/** Unicode keeps every script's digits in a run from 0 to 9. */
+const digitValue = (digit) => {
+  let before = 0;
+  while (ANY_DIGIT.test(String.fromCodePoint(digit.codePointAt(0) - before - 1))) before += 1;
+  return before % 10;
+};
+
+/** What any keypad typed, in the digits 0 to 9 and their separators. */
+export const plainDigits = (typed) =>
+  typed
+    .normalize('NFKC')
+    .replace(DIRECTION_MARKS, '')
+    .replace(/[٫،٬]/g, (mark) => ARABIC_MARKS[mark])
+    .replace(/(?![0-9])\p{Nd}/gu, digitValue);
+
 /** The one reader behind every number field. Blank is `{ value: null }`; what is unclear is `{ problem }`. */
 export const readNumber = (typed, { whole = false } = {}) => {
-  const text = typed.normalize('NFKC').trim();
+  const text = plainDigits(typed).trim();
   if (text === '') return { value: null };
   if (/^[-−]/.test(text)) return { problem: 'Enter a number that is not negative.' };
   if (DIGITS.test(text) || (whole ? GROUPED : SPACE_GROUPED).test(text)) {

@@ -8,16 +8,27 @@ export const removeCachedBackups = () => {
 };
 
 /** Browsers get a download. Its address outlives the click, since the browser reads from it later. */
-export const handOverBackup = async (name, pieces) => {
+export const handOverBackup = async (name, produce) => {
   removeCachedBackups();
-  lastDownload = URL.createObjectURL(new Blob(pieces, { type: 'application/json' }));
+  // The browser keeps blobs outside the page's memory.
+  const parts = [];
+  await produce((piece) => parts.push(new Blob([piece])));
+  lastDownload = URL.createObjectURL(new Blob(parts, { type: 'application/json' }));
   Object.assign(document.createElement('a'), { href: lastDownload, download: name }).click();
+  return true;
 };
 
-export const withPickedFile = async (read) => {
+/** A download already goes to a folder. */
+export const pickBackupFolder = null;
+
+/** A browser reads the picked file in place. */
+export const removePickedFile = () => {};
+
+export const pickBackupFile = async () => {
   const { canceled, assets } = await getDocumentAsync({ type: '*/*', base64: false });
   if (canceled || assets.length === 0) return null;
   const [{ file, uri }] = assets;
   URL.revokeObjectURL(uri);
-  return read({ size: file.size, readBytes: () => file.arrayBuffer() });
+  const read = async (start, length) => new Uint8Array(await file.slice(start, start + length).arrayBuffer());
+  return { size: file.size, read };
 };

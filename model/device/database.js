@@ -1,10 +1,13 @@
 import { openDatabaseAsync } from 'expo-sqlite';
+import { once } from '../basics/once.js';
 
 /**
  * The calls that the store makes. Each statement is prepared once and kept: every call to SQLite is a trip to
  * another thread, and preparing and finalising were two in five of them. The store has a few dozen statements.
+ *
+ * There is one handle for the process: on Android two share one native object, and collecting either closes it.
  */
-export const openDatabase = async () => {
+export const openDatabase = once(async () => {
   const db = await openDatabaseAsync('diary.db');
   const statements = new Map();
   const execute = async (sql, parameters, readResult) => {
@@ -25,4 +28,4 @@ export const openDatabase = async () => {
     runAsync: (sql, parameters) => execute(sql, parameters, (result) => result),
     getAllAsync: (sql, parameters) => execute(sql, parameters, (result) => result.getAllAsync()),
   };
-};
+});

@@ -1,6 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import { dateOf, noonOf } from '../basics/dates.js';
+import { dateOfNoon, noonOf } from '../basics/dates.js';
 import { formatDate } from '../basics/format.js';
 
 // A month is 'YYYY-MM'. Weekdays count from Sunday, which is 0.
@@ -22,7 +22,7 @@ export const formatMonth = (month, pattern = 'MMMM yyyy') => formatDate(`${month
 
 /** Stays where it is at either end of the calendar. */
 export const shiftMonth = (month, months) => {
-  const next = monthOf(dateOf(addMonths(noonOf(`${month}-01`), months)));
+  const next = monthOf(dateOfNoon(addMonths(noonOf(`${month}-01`), months)));
   return yearOf(next) < FIRST_YEAR || yearOf(next) > LAST_YEAR ? month : next;
 };
 

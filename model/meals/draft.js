@@ -1,4 +1,4 @@
-import { clockOf, dateOf, stampAt, stampForNewEntry } from '../basics/dates.js';
+import { clockOf, dateOf, hourOf, stampAt, stampForNewEntry } from '../basics/dates.js';
 import { scaleItem } from './amounts.js';
 import { blankItem } from './items.js';
 import { allItems, copyItems, mapItems, replaceItems } from './tree.js';
@@ -17,7 +17,7 @@ const firstOpenSlot = (loggedSlots) =>
 export const newDraft = ({ id, date, now, loggedSlots = [] }) => ({
   id,
   date,
-  slot: date === dateOf(now) ? slotAtHour(now.getHours()) : firstOpenSlot(loggedSlots),
+  slot: date === dateOf(now) ? slotAtHour(hourOf(now)) : firstOpenSlot(loggedSlots),
   time: stampForNewEntry(date, now),
   sourceText: null,
   parsedText: null,

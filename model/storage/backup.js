@@ -1,66 +1,88 @@
+import { readBackup } from './backupFile/readBackup.js';
 import { among, insertSql, rowsParameter, selectAsJson } from './rowSql.js';
 import { SCHEMA_VERSION } from './store.js';
 import { TABLES } from './tables.js';
 
 // Rows cross in batches, so that no single text grows with the diary.
-const ROWS_PER_BATCH = 2000;
+const ROWS_PER_BATCH = 1000;
 
 const TABLE_NAMES = Object.keys(TABLES);
 
-/** A table's rows in the order that they were stored, as pieces of JSON that are never parsed here. */
-const exportRows = async (session, table) => {
+/** Hands `write(json, count)` a table's rows in the order that they were stored, as JSON that is never parsed here. */
+const exportRows = async (session, table, write) => {
   const batch = `WHERE rowid > ? ORDER BY rowid LIMIT ${ROWS_PER_BATCH}`;
-  const sql = `SELECT (${selectAsJson(table, batch)}) AS json,
-    (SELECT max(rowid) FROM (SELECT rowid FROM ${table} ${batch})) AS last`;
-  const pieces = [];
+  const sql = `SELECT (${selectAsJson(table, batch)}) AS json, max(rowid) AS last, count(*) AS count
+    FROM (SELECT rowid FROM ${table} ${batch})`;
   for (let after = 0; ;) {
-    const [{ json, last }] = await session.query(sql, [after, after]);
-    if (last == null) return pieces;
-    if (pieces.length > 0) pieces.push(',');
-    pieces.push(json.slice(1, -1));
+    const [{ json, last, count }] = await session.query(sql, [after, after]);
+    if (count === 0) return;
+    await write(`${after === 0 ? '' : ','}${json.slice(1, -1)}`, count);
     after = last;
   }
 };
 
-/** The backup file's text, in pieces. It is one queued job, so no write can fall between two tables. */
-export const exportBackup = (store, exportedAt) =>
+const COUNT_ROWS = `SELECT ${TABLE_NAMES.map((table) => `(SELECT count(*) FROM ${table})`).join(' + ')} AS total`;
+
+/** Hands the backup file's text to `write`, in pieces. It is one queued job, so no write can fall between two tables. */
+export const exportBackup = (store, exportedAt, write, onProgress = () => {}) =>
   store.read(async (session) => {
-    const pieces = [`{"schemaVersion":${SCHEMA_VERSION},"exportedAt":${JSON.stringify(exportedAt)},"tables":{`];
+    const [{ total }] = await session.query(COUNT_ROWS);
+    let written = 0;
+    const writeRows = async (json, count) => {
+      await write(json);
+      written += count;
+      onProgress(written / total);
+    };
+    await write(`{"schemaVersion":${SCHEMA_VERSION},"exportedAt":${JSON.stringify(exportedAt)},"tables":{`);
     for (const table of TABLE_NAMES) {
-      pieces.push(`${table === TABLE_NAMES[0] ? '' : ','}"${table}":[`, ...(await exportRows(session, table)), ']');
+      await write(`${table === TABLE_NAMES[0] ? '' : '],'}"${table}":[`);
+      await exportRows(session, table, writeRows);
     }
-    return [...pieces, '}}\n'];
+    await write(']}}\n');
   });
 
 const emptyTables = async (session) => {
   for (const table of TABLE_NAMES.toReversed()) await session.run(`DELETE FROM ${table}`);
 };
 
-/** While SQLite stores one batch on its own thread, the next is written out on this one. */
-const insertRows = async (session, table, rows) => {
-  const batchFrom = async (first) => {
-    await new Promise((resolve) => setTimeout(resolve));
-    return rowsParameter(table, rows.slice(first, first + ROWS_PER_BATCH));
+/** While SQLite stores one batch on its own thread, the next is read and checked on this one. */
+const insertFile = async (session, file, onProgress) => {
+  let storing = Promise.resolve([{}]);
+  const awaitStored = async () => {
+    const [{ status, reason }] = await storing;
+    if (status === 'rejected') throw reason;
   };
-  let batch = rowsParameter(table, rows.slice(0, ROWS_PER_BATCH));
-  for (let next = ROWS_PER_BATCH; next < rows.length; next += ROWS_PER_BATCH) {
-    [, batch] = await Promise.all([session.run(insertSql(table), [batch]), batchFrom(next)]);
-  }
-  if (rows.length > 0) await session.run(insertSql(table), [batch]);
+  const onRows = async (table, rows) => {
+    const batch = rowsParameter(table, rows);
+    await awaitStored();
+    storing = Promise.allSettled([session.run(insertSql(table), [batch])]);
+  };
+  // Also after a refusal, so that no insert comes after the rollback.
+  return readBackup(file, { onRows, onProgress }).finally(awaitStored);
 };
 
-/** Replaces the whole diary, in one transaction, with `tables` that `readBackup` has checked. */
-export const restoreBackup = (store, { tables }) =>
+/**
+ * Replaces the whole diary with a backup file's, in one transaction, which a fault anywhere in the file rolls back.
+ * `finish(session, backup)` gets what `readBackup` found, within that transaction.
+ */
+export const restoreBackup = (store, file, { onProgress, finish } = {}) =>
   store.rewrite(async (session) => {
     const sent = await session.query("SELECT id FROM FeedbackOutbox WHERE state = 'sent'");
     await emptyTables(session);
-    for (const table of TABLE_NAMES) await insertRows(session, table, tables[table]);
+    const backup = await insertFile(session, file, onProgress);
+    const runAmong = (sql, column, values) => {
+      const [clause, parameters] = among(column, values);
+      return session.run(`${sql} ${clause}`, parameters);
+    };
+    await runAmong('DELETE FROM MealItem', 'mealId', backup.brokenMealIds);
+    await runAmong('DELETE FROM Meal', 'id', backup.brokenMealIds);
     // Feedback that was waiting when the backup was made may have been sent since.
-    const [sentSince, parameters] = among(
+    await runAmong(
+      "UPDATE FeedbackOutbox SET state = 'sent'",
       'id',
       sent.map((row) => row.id),
     );
-    await session.run(`UPDATE FeedbackOutbox SET state = 'sent' ${sentSince}`, parameters);
+    await finish?.(session, backup);
   });
 
 /** Removes everything of the person's own, in one transaction. The catalogue stays. */

@@ -1,5 +1,3 @@
-import { mapKeys } from '../basics/objects.js';
-
 const VERSION_1 = `
 CREATE TABLE Food (
   id TEXT PRIMARY KEY, nameEn TEXT NOT NULL, aliases TEXT NOT NULL, "group" TEXT NOT NULL, cuisine TEXT,
@@ -105,14 +103,9 @@ const VERSION_2 = [
 /** Migration n is the steps from version n - 1 to n. A released one is never edited: add the next. */
 export const MIGRATIONS = [[VERSION_1], VERSION_2];
 
-/**
- * A backup's tables as the present version has them: one that a later migration creates starts empty.
- * A field that came later needs no step here, since its schema gives the default.
- */
-export const upgradeTables = (tables, version, migrations = MIGRATIONS) => {
-  const created = migrations
+/** The tables that a backup of `version` lacks. A field that came later needs no step, since its schema has a default. */
+export const tablesAddedSince = (version, migrations = MIGRATIONS) =>
+  migrations
     .slice(version)
     .flat()
     .flatMap((sql) => [...sql.matchAll(/CREATE TABLE (\w+)/g)].map(([, table]) => table));
-  return { ...mapKeys(created, () => []), ...tables };
-};

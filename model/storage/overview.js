@@ -22,14 +22,21 @@ const overviewOf = (tallies) => {
   };
 };
 
-export const overviewOfBackup = ({ tables }) =>
-  overviewOf(
-    KINDS.map(({ table }) => {
-      const rows = tables[table].filter((row) => row.status !== 'draft');
-      const dates = rows.map((row) => row.date).sort();
-      return { count: rows.length, first: dates[0], last: dates.at(-1) };
-    }),
-  );
+/** Counts a backup's rows as they pass. */
+export const startOverview = () => {
+  const tallies = KINDS.map(() => ({ count: 0, first: null, last: null }));
+  const add = (table, rows) => {
+    const tally = tallies[KINDS.findIndex((kind) => kind.table === table)];
+    if (!tally) return;
+    for (const { status, date } of rows) {
+      if (status === 'draft') continue;
+      tally.count += 1;
+      if (tally.first == null || date < tally.first) tally.first = date;
+      if (tally.last == null || date > tally.last) tally.last = date;
+    }
+  };
+  return { add, result: () => overviewOf(tallies) };
+};
 
 const tallySql = ({ table, saved = 'true', dated }, position) =>
   `SELECT ${position} AS position, count(*) AS count,

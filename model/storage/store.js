@@ -4,8 +4,8 @@ import { createSession } from './session.js';
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
 // A browser pays for each page that it reads or writes, so pages are large (which a new file alone takes up, and only
-// before WAL), and a transaction keeps its changed pages in memory to write each of them once.
-const PRAGMAS = `PRAGMA page_size = 16384; PRAGMA cache_size = -8192; PRAGMA cache_spill = OFF; PRAGMA temp_store = MEMORY;
+// before WAL), and a transaction keeps up to 24 MB of changed pages in memory to write each of them once.
+const PRAGMAS = `PRAGMA page_size = 16384; PRAGMA cache_size = -8192; PRAGMA cache_spill = -24576; PRAGMA temp_store = MEMORY;
   PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON`;
 
 const inTransaction = async (db, work) => {

@@ -21,3 +21,11 @@ test('a second tab says that the diary is open elsewhere, and Retry opens it onc
   await tap(second, 'Retry');
   await expect(control(second, /^Meals, /)).toBeVisible();
 });
+
+test('the browser is asked to keep the diary', async ({ page }) => {
+  await page.addInitScript(() => {
+    navigator.storage.persist = async () => (window.askedToKeep = true);
+  });
+  await openApp(page);
+  expect(await page.evaluate(() => window.askedToKeep)).toBe(true);
+});

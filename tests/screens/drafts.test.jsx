@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { blankRecipe, settledItems } from '../../model/meals/recipes.js';
 import { restoreBackup } from '../../model/storage/backup.js';
-import { readBackup } from '../../model/storage/backupFile.js';
+import { fileOf } from '../support/backupFile.js';
 import { putMeal } from '../../model/storage/meals.js';
 import { putRecipe } from '../../model/storage/recipes.js';
 import { replaceDiary } from '../../viewmodel/common/diary.js';
@@ -156,9 +156,9 @@ test('the Meals tile counts a draft on its own date only', async () => {
 });
 
 test('the unfinished meal and entry of a version 1 backup are resumed and saved', async () => {
-  const { tables } = readBackup(JSON.stringify(version1));
+  const { tables } = version1;
   await launchApp();
-  await act(() => replaceDiary((store) => restoreBackup(store, { tables })));
+  await act(() => replaceDiary((store) => restoreBackup(store, fileOf(JSON.stringify(version1)))));
   await tap(/Resume: Mood and energy/);
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Slept in, and');
   await tap('Save note');

@@ -52,7 +52,7 @@ test('acceptance 11: feedback written offline is sent at the next start online',
   await tap('Send');
   expect(screen.getByText(THANKS)).toBeTruthy();
   await listed('Queued');
-  expect(posts).toEqual([]);
+  expect(server.feedback()).toEqual([]);
 
   await closeApp();
   await setOnline(true);
@@ -93,6 +93,14 @@ test('a refused post is failed, and is tried again at each start and on reconnec
   await letAnswersIn();
   expect(new Set(server.requests.map(({ body }) => body.id)).size).toBe(1);
   expect(server.requests).toHaveLength(3);
+});
+
+test('feedback is sent while the phone wrongly says that it is offline', async () => {
+  connectTo(await startStandIn(() => OK));
+  await setOnline(false, true);
+  await launchApp();
+  await send('Hello');
+  await listed('Sent');
 });
 
 test('the text needs 1 to 2,000 characters', async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { ARTICLES } from '../../assets/articles/index.js';
 import { launchApp, openTab, settle, tap } from './support/app.jsx';
 
@@ -35,6 +36,9 @@ test('a link opens in the app, where only https pages may follow', async () => {
   const page = screen.getByTestId('web-page');
   expect(page.props.source.uri).toMatch(/^https:\/\/www\.nhs\.uk\//);
   expect(page.props.onShouldStartLoadWithRequest({ url: 'https://example.org/' })).toBe(true);
+  const hiddenFrame = { url: 'data:text/html,advert', isTopFrame: Platform.OS === 'android' };
+  act(() => expect(page.props.onShouldStartLoadWithRequest(hiddenFrame)).toBe(false));
+  expect(screen.queryByText('Only secure (https) pages open here.')).toBeNull();
   for (const url of ['http://example.org/', 'tel:0', 'intent://example']) {
     act(() => expect(page.props.onShouldStartLoadWithRequest({ url, isTopFrame: true })).toBe(false));
   }
@@ -44,16 +48,16 @@ test('a link opens in the app, where only https pages may follow', async () => {
   expect(screen.getByRole('button', { name: 'Previous page' })).toBeOnTheScreen();
 });
 
-test('offline, a link says so, and a page that failed loads again on reconnecting', async () => {
+test('offline, a link tries and then says so, and a page that failed loads again on reconnecting', async () => {
   const offline = 'You are offline. This link needs an internet connection.';
   await openSalt();
   await setOnline(false);
   await tap(/^NHS/, 'link');
+  fireEvent(screen.getByTestId('web-page'), 'error');
   expect(screen.getByText(offline)).toBeOnTheScreen();
   expect(screen.queryByTestId('web-page')).toBeNull();
 
   await setOnline(true);
-  await tap(/^NHS/, 'link');
   fireEvent(screen.getByTestId('web-page'), 'error');
   expect(screen.getByText('This page could not be loaded.')).toBeOnTheScreen();
   await tap('Try again');

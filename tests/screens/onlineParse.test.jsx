@@ -125,7 +125,19 @@ test('Save does not wait, and a reply after it changes neither that meal nor the
 });
 
 test.each([
-  ['offline', () => setOnline(false)],
+  ['offline, the device’s draft stands', false, 0],
+  ['a phone that wrongly says that it is offline still asks', true, 1],
+])('%s', async (_, reachable, requests) => {
+  const server = connectTo(await startStandIn(() => TWO_TOASTS));
+  await setOnline(false, reachable);
+  await describeMeal();
+  await tap('Parse');
+  await replyHandled();
+  expect(rowNames()).toHaveLength(3);
+  expect(server.requests).toHaveLength(requests);
+});
+
+test.each([
   ['with "Parse on this device only"', () => {}, (session) => changeSettings(session, { parseOnDeviceOnly: true })],
   ['in a build with no server address', () => delete process.env.EXPO_PUBLIC_API_URL],
 ])('nothing is sent %s', async (_, prepare, seed = undefined) => {

@@ -14,7 +14,7 @@ export const runCommand = async (main) => {
   try {
     await main();
   } catch (error) {
-    console.error([error.message, error.reason].filter(Boolean).join('\n'));
+    console.error([error.message, error.reason, error.detail].filter(Boolean).join('\n'));
     process.exitCode = 1;
   }
 };

@@ -1,11 +1,14 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { create } from 'zustand';
-import { dateOf } from '../../model/basics/dates.js';
+import { clockOf, dateOf, stampOf } from '../../model/basics/dates.js';
+import { setZone } from '../../model/basics/zone.js';
+import { phoneZone } from '../../model/device/timeZone';
 import { onDiaryReset } from './diary.js';
 
-const presentHour = () => lightFormat(new Date(), 'HH:00');
-
-const onToday = () => ({ today: dateOf(new Date()), homeDate: dateOf(new Date()), hour: presentHour() });
+const onToday = () => {
+  setZone(phoneZone());
+  const now = new Date();
+  return { today: dateOf(now), homeDate: dateOf(now), hour: `${clockOf(stampOf(now)).slice(0, 2)}:00` };
+};
 
 const useDates = create(onToday);
 
@@ -21,7 +24,8 @@ export const showOnHome = (homeDate) => useDates.setState({ homeDate });
 
 /** Home moves to the new day after midnight or a journey. A logger that was begun keeps its date. */
 export const noticeNewDay = () => {
-  useDates.setState(dateOf(new Date()) === presentDate() ? { hour: presentHour() } : onToday());
+  const present = onToday();
+  useDates.setState(present.today === presentDate() ? { hour: present.hour } : present);
 };
 
 onDiaryReset(() => useDates.setState(onToday()));

@@ -1,11 +1,14 @@
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { once } from '../../model/basics/once.js';
 import { openDatabase } from '../../model/device/database.js';
+import { askToKeepStorage } from '../../model/device/keepStorage';
 import { explainStartFailure, retryStart } from '../../model/device/startFailure';
 import { openStore } from '../../model/storage/store.js';
 import { flushAutosaves } from '../drafts/autosave.js';
 import { connectDiary } from './diary.js';
 import { prepareCatalogue } from '../meal/foods.js';
+import { showFailure } from './notice.js';
 import { noticeNewDay } from './today.js';
 
 const DAY_CHECK_MS = 20000;
@@ -13,6 +16,7 @@ const DAY_CHECK_MS = 20000;
 const CATALOGUE_DELAY_MS = 400;
 
 const keepRunning = () => {
+  noticeNewDay();
   const catalogueTimer = setTimeout(prepareCatalogue, CATALOGUE_DELAY_MS);
   const dayTimer = setInterval(noticeNewDay, DAY_CHECK_MS);
   const appState = AppState.addEventListener('change', (state) =>
@@ -25,7 +29,12 @@ const keepRunning = () => {
   };
 };
 
-const openDiary = async () => connectDiary(await openStore(await openDatabase()));
+// Android mounts the app again after a change of font or display size, while the store's queue may still be at work.
+const openDiary = once(async () => {
+  await connectDiary(await openStore(await openDatabase()));
+  // Not awaited, since a browser may put the question to the person.
+  askToKeepStorage().catch((error) => showFailure('The browser could not be asked to keep the diary.', error));
+});
 
 /** Opens the diary while `loadAssets()` runs. `problem` says why that failed. */
 export const useStart = (loadAssets) => {

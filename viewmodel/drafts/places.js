@@ -1,5 +1,6 @@
 import { dateOf } from '../../model/basics/dates.js';
 import { mapKeys } from '../../model/basics/objects.js';
+import { mendFormDraft } from '../../model/diary/forms/draftFields.js';
 import { putFormDraft, removeFormDraft } from '../../model/storage/formDrafts.js';
 import { putMealDraft, removeMealDraft } from '../../model/storage/meals.js';
 
@@ -22,9 +23,9 @@ export const formPlace = (form, key, dayOf = () => dateOf(new Date())) => ({
   remove: (session) => removeFormDraft(session, form, key),
 });
 
-/** A FormDraft row as an unfinished draft. A field that the form has gained since starts as in `original`. */
+/** A FormDraft row as an unfinished draft. A field that the form has gained since, or a damaged one, starts as in `original`. */
 export const unfinishedForm = (row, original) => {
   if (!row) return null;
-  const stored = { ...original, ...row.fields, date: row.date };
+  const stored = { ...original, ...mendFormDraft(row)?.fields, date: row.date };
   return { value: mapKeys(Object.keys(original), (name) => stored[name]), startedFrom: row.startedFrom };
 };

@@ -7,7 +7,7 @@ import { loadFeedback, setFeedbackState } from '../../model/storage/feedback.js'
 import { APP_VERSION } from '../common/appVersion.js';
 import { perform, readDiary, writeDiary } from '../common/diary.js';
 import { showFailure, showNotice } from '../common/notice.js';
-import { isOnline, onReconnect } from '../common/online.js';
+import { isOnline, isWorthTrying, onReconnect } from '../common/online.js';
 import { standingQuery } from '../common/queries.js';
 
 const OUTBOX = standingQuery('outbox', () => readDiary(loadFeedback), { tables: ['FeedbackOutbox'], untilRead: [] });
@@ -22,11 +22,12 @@ const underWay = new Set();
 const isWaiting = (id) => OUTBOX.current().some((row) => row.id === id && row.state !== 'sent');
 
 const deliver = async (row) => {
-  if (!canSendFeedback() || !isOnline() || underWay.has(row.id)) return;
+  if (!canSendFeedback() || !isWorthTrying() || underWay.has(row.id)) return;
   underWay.add(row.id);
   try {
     const { ok } = await postFeedback(row);
-    await writeDiary((session) => setFeedbackState(session, row.id, ok ? 'sent' : 'failed'));
+    // Offline, it is simply still waiting.
+    if (ok || isOnline()) await writeDiary((session) => setFeedbackState(session, row.id, ok ? 'sent' : 'failed'));
   } catch (error) {
     // The server stores an id once, so sending it again does no harm.
     showFailure('The state of your feedback could not be stored, so it will be sent again.', error);

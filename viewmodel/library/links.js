@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { showWebPage } from '../../model/device/webPages';
 import { hostOf } from '../../model/diary/webAddress.js';
 import { showNotice } from '../common/notice.js';
-import { onReconnect, useIsOnline } from '../common/online.js';
+import { isWorthTrying, onReconnect, useIsOnline } from '../common/online.js';
 
 const OFFLINE = 'You are offline. This link needs an internet connection.';
 const NOT_HTTPS = 'Only secure (https) pages open here.';
@@ -11,18 +12,22 @@ const NOT_LOADED = 'This page could not be loaded.';
 
 export const useOpenLink = () => {
   const navigation = useNavigation();
-  const online = useIsOnline();
   return (address) => {
     if (!hostOf(address)) showNotice(NOT_HTTPS);
-    else if (!online) showNotice(OFFLINE);
+    else if (!isWorthTrying()) showNotice(OFFLINE);
     else showWebPage(address, (url) => navigation.navigate('Browser', { url }));
   };
 };
 
-const allows = ({ url, isTopFrame }) => {
-  if (hostOf(url)) return true;
-  // Pages make blank and hidden frames of their own, which nobody tapped.
-  if (isTopFrame !== false && url !== 'about:blank') showNotice(NOT_HTTPS);
+const FOR_PEOPLE = /^(http|mailto|tel|sms):/i;
+
+/** Pages make blank and hidden frames of their own. Android calls every frame the top one, so there the address tells. */
+const wasTapped = ({ url, isTopFrame }) =>
+  Platform.OS === 'android' ? FOR_PEOPLE.test(url) : isTopFrame && url !== 'about:blank';
+
+const allows = (request) => {
+  if (hostOf(request.url)) return true;
+  if (wasTapped(request)) showNotice(NOT_HTTPS);
   return false;
 };
 

@@ -3,7 +3,7 @@ import { serverAddress } from '../../model/network/address.js';
 import { postMealText } from '../../model/network/api.js';
 import { mergeReply } from '../../model/replies/mergeReply.js';
 import { foodContext } from './foods.js';
-import { isOnline } from '../common/online.js';
+import { isWorthTrying } from '../common/online.js';
 import { currentSettings, useSettings } from '../settings/settings.js';
 
 const sendsMealText = (settings) => !settings.parseOnDeviceOnly && serverAddress() != null;
@@ -16,7 +16,7 @@ export const useSendsMealText = () => useSettings(sendsMealText);
  */
 export const refineOnline = async (meal, phrases) => {
   const asked = meal.current();
-  if (!asked.sourceText?.trim() || !sendsMealText(currentSettings()) || !isOnline()) return;
+  if (!asked.sourceText?.trim() || !sendsMealText(currentSettings()) || !isWorthTrying()) return;
   const { ok, reply } = await postMealText(asked.sourceText);
   if (!ok) return;
   const isAsAsked = (draft) => draft.sourceText === asked.sourceText && draft.parsedText === asked.sourceText;

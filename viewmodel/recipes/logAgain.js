@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo } from 'react';
-import { dateOf } from '../../model/basics/dates.js';
+import { dateOf, hourOf } from '../../model/basics/dates.js';
 import { formatWater, inDayPhrase } from '../../model/basics/format.js';
 import { OFFERED, activitiesToOffer, mealsToOffer, waterToOffer } from '../../model/diary/logAgain.js';
 import { SLOTS } from '../../model/basics/vocabulary.js';
@@ -62,7 +62,7 @@ export const logAgain = (navigation, offer, date = dateOf(new Date())) => {
 };
 
 const loadOffers = async (session, date) => {
-  const hour = new Date().getHours();
+  const hour = hourOf(new Date());
   const recent = await loadRecentEntries(session);
   const { slot } = await startDraft(session, { date });
   const meals = mealsToOffer(recent.meals, date, slot);

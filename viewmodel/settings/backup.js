@@ -1,10 +1,17 @@
-import { useState } from 'react';
-import { handOverBackup, removeCachedBackups, withPickedFile } from '../../model/device/backupFiles';
+import { useEffect, useState } from 'react';
+import { create } from 'zustand';
+import {
+  handOverBackup,
+  pickBackupFile,
+  pickBackupFolder,
+  removeCachedBackups,
+  removePickedFile,
+} from '../../model/device/backupFiles';
 import { dateOf, stampOf } from '../../model/basics/dates.js';
-import { DEFAULT_SETTINGS } from '../../model/basics/schemas/app.js';
 import { eraseDiary, exportBackup, restoreBackup, scrubDatabase } from '../../model/storage/backup.js';
-import { RefusedBackup, readBackupFile } from '../../model/storage/backupFile.js';
-import { loadOverview, overviewOfBackup } from '../../model/storage/overview.js';
+import { readBackup } from '../../model/storage/backupFile/readBackup.js';
+import { RefusedBackup } from '../../model/storage/backupFile/refusals.js';
+import { loadOverview } from '../../model/storage/overview.js';
 import { changeSettings } from '../../model/storage/settings.js';
 import { flushAutosaves } from '../drafts/autosave.js';
 import { diaryStore, perform, replaceDiary } from '../common/diary.js';
@@ -12,24 +19,39 @@ import { dismissNotice, showFailure, showNotice } from '../common/notice.js';
 import { diaryQuery } from '../common/queries.js';
 import { useStored } from '../common/useStored.js';
 
-const exportDiary = async () => {
+/** How far the step under way is, in whole percent, or null when that is not known. */
+export const useBackupPercent = create(() => null);
+
+const onProgress = (share) => useBackupPercent.setState(Math.floor(share * 100));
+
+const fileName = (now) => `food-diary-${dateOf(now)}.json`;
+
+/** With the time, since the folder may hold an earlier backup of the day. */
+const nameInFolder = (now) => `food-diary-${stampOf(now).slice(0, 19).replace('T', '-').replaceAll(':', '')}.json`;
+
+/** The date is noted only when `deliver` knows that the file was saved. */
+const exportDiary = async (deliver, nameAt, done) => {
   await flushAutosaves();
   const now = new Date();
   const lastExportAt = stampOf(now);
-  await handOverBackup(`food-diary-${dateOf(now)}.json`, await exportBackup(diaryStore(), lastExportAt));
-  const noted = await perform((session) => changeSettings(session, { lastExportAt }), {
-    failed: 'The backup was made, but its date could not be noted.',
-  });
-  if (noted) showNotice('Backup file made. It is kept only if you saved or sent it.');
+  const saved = await deliver(nameAt(now), (write) => exportBackup(diaryStore(), lastExportAt, write, onProgress));
+  const note = (session) => changeSettings(session, { lastExportAt });
+  if (!saved || (await perform(note, { failed: 'The backup was made, but its date could not be noted.' }))) {
+    showNotice(done);
+  }
 };
 
 /** The file itself is now the diary's last export; the date inside it is that of the export before. */
-const asLastExport = (backup) => ({
-  tables: {
-    ...backup.tables,
-    Settings: [{ ...(backup.tables.Settings[0] ?? DEFAULT_SETTINGS), lastExportAt: backup.exportedAt }],
-  },
-});
+const noteAsLastExport = (session, { exportedAt }) => changeSettings(session, { lastExportAt: exportedAt });
+
+const checkPickedFile = async (file) => {
+  try {
+    return await readBackup(file, { onProgress });
+  } catch (error) {
+    removePickedFile();
+    throw error;
+  }
+};
 
 const removeLeftovers = async () => {
   try {
@@ -43,7 +65,7 @@ const removeLeftovers = async () => {
 
 /**
  * `working` names the step under way, `question` is the restore or erase that awaits its confirmation,
- * and `refusal` is the RefusedBackup of the last file.
+ * and `refusal` is the RefusedBackup of the last file. `saveToFolder` is null where there are no folders to pick.
  */
 export const useBackup = () => {
   const present = useStored(diaryQuery(['overview'], loadOverview));
@@ -51,16 +73,21 @@ export const useBackup = () => {
   const [question, setQuestion] = useState(null);
   const [refusal, setRefusal] = useState(null);
 
+  const pickedFile = question?.file;
+  useEffect(() => (pickedFile ? removePickedFile : undefined), [pickedFile]);
+
   const attempt = (failed, step) => async () => {
     dismissNotice();
     setRefusal(null);
     try {
       await step();
     } catch (error) {
-      if (error instanceof RefusedBackup) setRefusal(error);
-      else showFailure(failed, error);
+      if (!(error instanceof RefusedBackup)) return showFailure(failed, error);
+      setQuestion(null);
+      setRefusal(error);
     } finally {
       setWorking(null);
+      useBackupPercent.setState(null);
     }
   };
 
@@ -79,17 +106,26 @@ export const useBackup = () => {
     refusal,
     exportBackup: attempt('The backup could not be made.', () => {
       setWorking('export');
-      return exportDiary();
+      return exportDiary(handOverBackup, fileName, 'Backup file made. It is kept only if you saved or sent it.');
     }),
-    chooseBackup: attempt('The file could not be read.', () =>
-      withPickedFile(async (file) => {
-        setWorking('check');
-        const backup = await readBackupFile(file);
-        setQuestion({ kind: 'restore', backup, overview: overviewOfBackup(backup) });
+    saveToFolder:
+      pickBackupFolder &&
+      attempt('The backup could not be saved.', async () => {
+        const saveThere = await pickBackupFolder();
+        if (!saveThere) return;
+        setWorking('export');
+        await exportDiary(saveThere, nameInFolder, 'Backup saved to the folder');
       }),
-    ),
+    chooseBackup: attempt('The file could not be read.', async () => {
+      const file = await pickBackupFile();
+      if (!file) return;
+      setWorking('check');
+      setQuestion({ kind: 'restore', file, backup: await checkPickedFile(file) });
+    }),
     restore: attempt('The backup was not restored, and the diary is unchanged.', async () => {
-      await replaceWith('restore', (store) => restoreBackup(store, asLastExport(question.backup)));
+      await replaceWith('restore', (store) =>
+        restoreBackup(store, question.file, { onProgress, finish: noteAsLastExport }),
+      );
       showNotice('Backup restored');
     }),
     askToErase: () => {

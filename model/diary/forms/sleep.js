@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { clockOf, dateOf, shiftDate, stampOf } from '../../basics/dates.js';
-import { numberField } from '../../basics/numbers.js';
+import { numberField, plainDigits } from '../../basics/numbers.js';
 import { date, rating } from '../../basics/schemas/fields.js';
 import { TOO_LONG, sleepWindow } from '../sleepWindow.js';
 import { LIMITS, PART_OF_DAY_STARTS } from '../../basics/vocabulary.js';
@@ -44,7 +44,7 @@ const decimalHours = numberField({ max: LIMITS.sleepMinutes / 60, unit: 'hours' 
 
 /** 7.5, 7:30 and 7h30 alike. */
 const hoursField = z.string().transform((text, context) => {
-  const [, hours, minutes = 0] = HOURS_AND_MINUTES.exec(text.normalize('NFKC')) ?? [];
+  const [, hours, minutes = 0] = HOURS_AND_MINUTES.exec(plainDigits(text)) ?? [];
   if (hours != null) return Number(hours) + Number(minutes) / 60;
   const { data, error } = decimalHours.safeParse(text);
   if (!error) return data;

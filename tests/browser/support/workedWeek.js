@@ -1,6 +1,6 @@
-import { exportBackup } from '../../../model/storage/backup.js';
 import { openStore } from '../../../model/storage/store.js';
 import { openSqlite } from '../../../tools/lib/sqlite.js';
+import { backupText } from '../../support/backupFile.js';
 import { seedWorkedWeek } from '../../support/workedWeek.js';
 import { openApp, openTab } from './actions.js';
 import { restoreBackup } from './backup.js';
@@ -12,7 +12,7 @@ export const openAfterWorkedWeek = async (page, tab, addMore = () => {}) => {
   const store = await openStore(openSqlite());
   await store.write((session) => seedWorkedWeek(session, '2026-12-28'));
   await store.write(addMore);
-  const buffer = Buffer.from((await exportBackup(store, NOW)).join(''));
+  const buffer = Buffer.from(await backupText(store, NOW));
   await page.clock.install({ time: new Date(NOW) });
   await openApp(page);
   await restoreBackup(page, { name: 'week.json', mimeType: 'application/json', buffer });

@@ -9,6 +9,7 @@ import { flushAutosaves } from '../../../viewmodel/drafts/autosave.js';
 import { diaryStore } from '../../../viewmodel/common/diary.js';
 import { dismissNotice } from '../../../viewmodel/common/notice.js';
 import { queryClient } from '../../../viewmodel/common/queries.js';
+import { phone } from './phone.js';
 
 // A test taps faster than anyone, and the app would take two of its taps for a double tap.
 const PAUSE_BETWEEN_TAPS_MS = 500;
@@ -55,6 +56,7 @@ export const closeApp = async () => {
   await cleanupAsync();
   dismissNotice();
   queryClient.clear();
+  phone.process += 1;
 };
 
 export const restartApp = async () => {

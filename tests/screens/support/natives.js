@@ -8,3 +8,7 @@ jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('../../../model/basics/once.js', () => ({
+  once: require('./phone.js').oncePerProcess(jest.requireActual('../../../model/basics/once.js').once),
+}));
+jest.mock('../../../model/device/timeZone', () => ({ phoneZone: () => require('./phone.js').phone.zone }));

@@ -2,8 +2,14 @@ import NetInfo from '@react-native-community/netinfo';
 import { act } from '@testing-library/react-native';
 import { settle } from './app.jsx';
 
-/** As the phone reports it. The app listens from its first start on. */
-export const setOnline = async (isConnected) => {
+let reachable = true;
+const realFetch = globalThis.fetch;
+globalThis.fetch = (...call) =>
+  reachable ? realFetch(...call) : Promise.reject(new TypeError('Network request failed'));
+
+/** As the phone reports it, which may not be how it `really` is. The app listens from its first start on. */
+export const setOnline = async (isConnected, really = isConnected) => {
+  reachable = really;
   require('../../../viewmodel/common/online.js');
   await act(async () => NetInfo.addEventListener.mock.calls.forEach(([listener]) => listener({ isConnected })));
   await settle();

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { GRADED_CATEGORIES, UNGRADED_CATEGORIES } from '../../../model/basics/foodCategories.js';
+import { mendFormDraft, mendMealDraft } from '../../../model/diary/forms/draftFields.js';
 import { TABLES } from '../../../model/storage/tables.js';
 
 // Rows are drawn from the schemas themselves, so a new table or column is covered without being named here.
@@ -81,8 +82,10 @@ const asTrees = (items, ownerOf = () => ({})) => {
 /** The tables of any diary that the store accepts. */
 export const anyTables = fc
   .record(Object.fromEntries(Object.entries(TABLES).map(([name, table]) => [name, anyRows(table)])))
-  .map(({ Meal, MealItem, Recipe, ...others }) => ({
-    Meal,
+  .map(({ Meal, MealItem, Recipe, FormDraft, ...others }) => ({
+    // Restore mends drafts that no form could have written.
+    Meal: Meal.map((meal) => (meal.status === 'draft' ? mendMealDraft(meal) : meal)),
+    FormDraft: FormDraft.map((draft) => mendFormDraft({ ...draft, form: 'Mood' })),
     MealItem: Meal.length === 0 ? [] : asTrees(MealItem, (item) => ({ mealId: Meal[item.position % Meal.length].id })),
     Recipe: Recipe.map((recipe) => ({ ...recipe, items: asTrees(recipe.items) })),
     ...others,

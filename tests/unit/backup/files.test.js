@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MAX_BACKUP_BYTES, readBackup, readBackupFile } from '../../../model/storage/backupFile.js';
+import { MAX_BACKUP_BYTES } from '../../../model/storage/backupFile/fileText.js';
+import { readBackup } from '../../../model/storage/backupFile/readBackup.js';
 import { SCHEMA_VERSION } from '../../../model/storage/store.js';
+import { fileOf } from '../../support/backupFile.js';
 import { sampleOf } from './diaries.js';
 
 const INVALID = "This file isn't a valid backup";
@@ -11,9 +13,10 @@ const SAMPLE = sampleOf(DAYS);
 SAMPLE.tables.MoodEntry[0].note = 'Crème brûlée 🍮\r\nline two';
 const TEXT = JSON.stringify(SAMPLE);
 
-const read = (content) => {
-  const bytes = Buffer.from(content);
-  return readBackupFile({ size: bytes.length, readBytes: async () => bytes });
+const read = async (content, chunkBytes) => {
+  const tables = {};
+  const onRows = (table, rows) => (tables[table] ??= []).push(...rows);
+  return { ...(await readBackup(fileOf(content, chunkBytes), { onRows })), tables };
 };
 
 const edited = (edit) => {
@@ -37,8 +40,20 @@ const RESAVED = {
 };
 
 for (const [change, text] of Object.entries(RESAVED)) {
-  test(`a backup ${change} reads the same`, async () => assert.deepEqual(await read(text), readBackup(TEXT)));
+  test(`a backup ${change} reads the same`, async () => assert.deepEqual(await read(text), await read(TEXT)));
 }
+
+test('a backup reads the same wherever its chunks end, and its progress only rises', async () => {
+  const text = JSON.stringify(sampleOf(2)).replaceAll('Slept in', 'Crème 🍮');
+  assert.deepEqual(await read(text, 17), await read(text));
+  const shares = [];
+  await readBackup(fileOf(text, 1000), { onProgress: (share) => shares.push(share) });
+  assert.deepEqual(
+    shares,
+    shares.toSorted((a, b) => a - b),
+  );
+  assert.deepEqual([shares[0] < 0.1, shares.at(-1)], [true, 1]);
+});
 
 const partIn = (items) => items.find((item) => item.parentItemId);
 const parentIn = (items) => items.find((item) => item.id === partIn(items).parentItemId);
@@ -51,6 +66,12 @@ const REFUSED = [
   ['null', /another kind of file/],
   ['[]', /another kind of file/],
   ['{}', /no valid schemaVersion/],
+  [Buffer.from('ffd8ffe000104a464946', 'hex'), /^It is a photo/],
+  [Buffer.from('504b03041400e9ff', 'hex'), /^It is a zip/],
+  [Buffer.from('9c01ff', 'hex'), /another kind of file/],
+  [Buffer.from(TEXT.slice(0, TEXT.indexOf('🍮') + 2)).subarray(0, -1), /cut short or damaged/],
+  [`${TEXT}${TEXT}`, /More follows/],
+  [TEXT.replace('"tables":{', '"tables":{"Settings":[],'), /table “Settings” twice/],
   [Buffer.from(TEXT.replace(/[^ -ÿ]/g, '?'), 'latin1'), /not UTF-8 text/],
   [Buffer.from(`\ufeff${TEXT}`, 'utf16le'), /not UTF-8 text/],
   [edited((_, backup) => (backup.schemaVersion = '1')), /no valid schemaVersion/],
@@ -95,17 +116,25 @@ const REFUSED = [
 ];
 
 test('a corrupt file is refused with its cause', async () => {
-  for (const [content, reason] of REFUSED) await assert.rejects(read(content), { message: INVALID, reason });
+  for (const [content, cause] of REFUSED) {
+    const { message, reason, detail } = await read(content).catch((error) => error);
+    assert.equal(message, INVALID, String(cause));
+    assert.ok(cause.test(reason) || cause.test(detail), `${cause}: ${reason} ${detail}`);
+    assert.doesNotMatch(reason, /UTF|JSON|schemaVersion|exportedAt|table|row/);
+  }
 });
 
 test('a file from a newer version asks for an update, whatever else it holds', () =>
-  assert.rejects(read(JSON.stringify({ schemaVersion: SCHEMA_VERSION + 1, diary: [] })), {
-    message: 'This backup is from a newer version of the app',
-    reason: 'Update the app to restore it.',
-  }));
+  assert.rejects(
+    read(JSON.stringify({ tables: { Meal: [7], Pantry: [] }, schemaVersion: SCHEMA_VERSION + 1, diary: [] })),
+    {
+      message: 'This backup is from a newer version of the app',
+      reason: 'Update the app to restore it.',
+    },
+  ));
 
 test('a file over the size limit is refused before it is read', () =>
-  assert.rejects(readBackupFile({ size: MAX_BACKUP_BYTES + 1, readBytes: () => assert.fail('It was read.') }), {
+  assert.rejects(readBackup({ size: MAX_BACKUP_BYTES + 1, read: () => assert.fail('It was read.') }), {
     message: INVALID,
     reason: 'The file is too large: it is 251 MB, and a backup is at most 250 MB.',
   }));

@@ -5,13 +5,15 @@ import { restoreBackup } from '../../../model/storage/backup.js';
 import { saveDraft } from '../../../model/storage/meals.js';
 import { openStore } from '../../../model/storage/store.js';
 import { openSqlite } from '../../../tools/lib/sqlite.js';
+import { fileOf } from '../../support/backupFile.js';
 
 // An endless series of saves and restores. Run as a program, it reports each step once the store has.
 
 export const STEPS_PER_RESTORE = 6;
 
 export const takeStep = (store, step, { backups, meal }) => {
-  if (step % STEPS_PER_RESTORE === 0) return restoreBackup(store, backups[(step / STEPS_PER_RESTORE) % backups.length]);
+  if (step % STEPS_PER_RESTORE === 0)
+    return restoreBackup(store, fileOf(JSON.stringify(backups[(step / STEPS_PER_RESTORE) % backups.length])));
   const items = mapItems(meal.items, (item) => ({ id: `${item.id} of ${step}` }));
   return store.write((session) => saveDraft(session, { ...meal, id: `step ${step}`, items }));
 };

@@ -11,14 +11,24 @@ import { itemFigures } from '../../../model/nutrition/itemFigures.js';
 import { eraseDiary, scrubDatabase } from '../../../model/storage/backup.js';
 import { loadCatalogue } from '../../../model/storage/foods.js';
 import { loadMeal, putMeal } from '../../../model/storage/meals.js';
-import { loadOverview, overviewOfBackup } from '../../../model/storage/overview.js';
+import { loadOverview } from '../../../model/storage/overview.js';
 import { changeSettings, loadSettings } from '../../../model/storage/settings.js';
 import { SCHEMA_VERSION, openStore } from '../../../model/storage/store.js';
 import { TABLES } from '../../../model/storage/tables.js';
 import { openSqlite } from '../../../tools/lib/sqlite.js';
 import { mealOf, newId } from '../../support/diary.js';
 import { anyTables } from './anyDiary.js';
-import { EXPORTED_AT, exportText, restoreText, runs, sampleOf, scratchPath, storeWith, tablesIn } from './diaries.js';
+import {
+  EXPORTED_AT,
+  exportText,
+  overviewOfBackup,
+  restoreText,
+  runs,
+  sampleOf,
+  scratchPath,
+  storeWith,
+  tablesIn,
+} from './diaries.js';
 
 // Rebuilt by the app from its bundled assets.
 const NOT_THE_PERSONS = ['Food', 'Catalogue'];

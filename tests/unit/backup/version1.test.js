@@ -6,13 +6,11 @@ import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { mapKeys } from '../../../model/basics/objects.js';
 import { latestRating, summariseDay } from '../../../model/diary/daySummary.js';
-import { restoreBackup } from '../../../model/storage/backup.js';
-import { readBackup } from '../../../model/storage/backupFile.js';
 import { loadDay, loadDays } from '../../../model/storage/days.js';
-import { MIGRATIONS, upgradeTables } from '../../../model/storage/migrations.js';
+import { MIGRATIONS, tablesAddedSince } from '../../../model/storage/migrations.js';
 import { openStore } from '../../../model/storage/store.js';
 import { openSqlite } from '../../../tools/lib/sqlite.js';
-import { scratchPath, tablesIn } from './diaries.js';
+import { restoreText, scratchPath, tablesIn } from './diaries.js';
 
 const fixture = (name) => new URL(`../../fixtures/${name}`, import.meta.url);
 const BACKUP = readFileSync(fixture('version1.json'), 'utf8');
@@ -82,12 +80,12 @@ test('a kill after any step of the upgrade loses nothing', async (context) => {
 
 test('a table that a later version adds starts empty in an older backup, and in no other', () => {
   const migrations = [...MIGRATIONS, ['CREATE TABLE Pantry (id TEXT PRIMARY KEY)']];
-  assert.deepEqual(upgradeTables({ Meal: [1] }, 1, migrations).Pantry, []);
-  assert.deepEqual(upgradeTables({ Meal: [1] }, migrations.length, migrations), { Meal: [1] });
+  assert.deepEqual(tablesAddedSince(MIGRATIONS.length, migrations), ['Pantry']);
+  assert.deepEqual(tablesAddedSince(migrations.length, migrations), []);
 });
 
 test('a version 1 backup restores whole', async () => {
   const store = await openStore(openSqlite());
-  await restoreBackup(store, readBackup(BACKUP));
+  await restoreText(store, BACKUP);
   await assertWhole(store);
 });

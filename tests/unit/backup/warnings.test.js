@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { lossText } from '../../../components/settings/backupWords.js';
-import { overviewOfBackup } from '../../../model/storage/overview.js';
 import { TABLES } from '../../../model/storage/tables.js';
+import { overviewOfBackup } from './diaries.js';
 
 const diary = (waterDates, others = {}) =>
   overviewOfBackup({

@@ -29,3 +29,8 @@ test('what a field shows for a value can be read back', () => {
     { seed: 2027 },
   );
 });
+
+test('the digits and separators of any keypad are read', () => {
+  const typed = { '٢٥٠': 250, '١٫٥': 1.5, '۱۲٫۷۵': 12.75, '\u200f١٢٬٠٠٠': 12000, '९०': 90, '٠،٩': 0.9 };
+  for (const [text, value] of Object.entries(typed)) assert.deepEqual(readNumber(text), { value }, text);
+});

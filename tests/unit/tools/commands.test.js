@@ -54,7 +54,7 @@ test('backup gives back what sample printed, and refuses a cut copy with the app
   writeFileSync(path, sample.slice(0, 999));
   const { status, stdout, stderr } = run(['tools/query.js', 'backup', path]);
   assert.deepEqual([status, stdout], [1, '']);
-  assert.equal(stderr, "This file isn't a valid backup\nThe file is cut short or damaged.\n");
+  assert.equal(stderr, "This file isn't a valid backup\nThe file is cut short or damaged.\nThe JSON ends too soon.\n");
 });
 
 test('the tools say how to call them', () => {

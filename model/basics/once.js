@@ -1,0 +1,9 @@
+/** An async function that runs once for the process and keeps its result. After a failure the next call tries again. */
+export const once = (run) => {
+  let outcome = null;
+  return () =>
+    (outcome ??= run().catch((error) => {
+      outcome = null;
+      throw error;
+    }));
+};

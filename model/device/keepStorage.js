@@ -1,0 +1,2 @@
+/** Phones never evict an app's documents. */
+export const askToKeepStorage = async () => {};

@@ -1,0 +1,3 @@
+import { getCalendars } from 'expo-localization';
+
+export const phoneZone = () => getCalendars()[0].timeZone;

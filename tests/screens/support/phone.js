@@ -1,0 +1,13 @@
+// What the phone and its process hold, apart from the diary.
+
+/** `zone` is the phone's own time zone, which `Date` does not follow. */
+export const phone = { zone: Intl.DateTimeFormat().resolvedOptions().timeZone, process: 0 };
+
+/** As the real `once`, but forgets its result when the process ends. */
+export const oncePerProcess = (once) => (run) => {
+  const byProcess = new Map();
+  return () => {
+    if (!byProcess.has(phone.process)) byProcess.set(phone.process, once(run));
+    return byProcess.get(phone.process)();
+  };
+};
