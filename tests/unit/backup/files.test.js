@@ -107,7 +107,7 @@ const REFUSED = [
   [edited(({ Meal, MealItem }) => (partIn(MealItem).mealId = Meal.at(-1).id)), /not in the same meal/],
   [edited(({ MealItem }) => (parentIn(MealItem).parentItemId = partIn(MealItem).id)), /a part of itself/],
   [edited(({ MealItem }) => (parentIn(MealItem).kind = 'food')), /has parts but is not split or combined/],
-  [edited(({ MealItem }) => (MealItem.at(-1).kind = 'split')), /is split but has no parts/],
+  [edited(({ MealItem }) => (partIn(MealItem).kind = 'split')), /is split but has no parts/],
   [
     edited(({ Recipe }) => (Recipe[1].items[0].parentItemId = 'gone')),
     /^Recipe row 2 has an item that is a part of an/,
