@@ -1,6 +1,7 @@
-import { Platform, TextInput } from 'react-native';
+import { Platform } from 'react-native';
 import { makeStyles, useTheme } from '../../styles/theme.js';
 import FieldFrame from './FieldFrame.jsx';
+import FocusInput from './FocusInput.jsx';
 
 // An iPhone scrolls the page to keep a multiline input above the keyboard only if the input does not scroll itself.
 const GROWS = Platform.OS === 'ios';
@@ -11,7 +12,7 @@ const Field = ({ label, caption = label, problem, hint, style, inputStyle, ...pr
   const styles = useStyles();
   return (
     <FieldFrame label={caption} problem={problem} hint={hint} style={style}>
-      <TextInput
+      <FocusInput
         aria-label={label}
         autoComplete="off"
         scrollEnabled={props.multiline && GROWS ? false : undefined}

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../styles/shared.js';
@@ -10,6 +10,7 @@ import { InBar } from './Button.jsx';
 import { isSecondTap } from './doubleTap.js';
 import IconButton from './IconButton.jsx';
 import NoticeBar from './NoticeBar.jsx';
+import SheetModal from './SheetModal.jsx';
 import { useSheetMotion } from './useSheetMotion.js';
 
 /**
@@ -27,7 +28,7 @@ const Sheet = ({ title, subtitle, onClose, locked = false, footer, children }) =
     return () => countSheet(-1);
   }, []);
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={close}>
+    <SheetModal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={close}>
       <GestureHandlerRootView style={layout.fill}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity: dim }]} />
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={layout.fill}>
@@ -70,7 +71,7 @@ const Sheet = ({ title, subtitle, onClose, locked = false, footer, children }) =
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </SheetModal>
   );
 };
 

@@ -74,7 +74,9 @@ const ItemRow = ({ item, depth, divided, onOpen, onRelink }) => {
         {!relinks && <View style={styles.name}>{name}</View>}
         <View style={styles.figures}>
           <View style={styles.numbers}>
-            <Text style={[styles.amount, item.amountAssumed && styles.assumed, item.amountUnsure && styles.unsure]}>{amount ?? 'Amount'}</Text>
+            <Text style={[styles.amount, item.amountAssumed && styles.assumed, item.amountUnsure && styles.unsure]}>
+              {amount ?? 'Amount'}
+            </Text>
             <Text style={[type.muted, styles.result]}>{result}</Text>
             {estimate && <Text style={[type.muted, styles.result]}>{estimate}</Text>}
             {edited && <Text style={[type.muted, styles.result, styles.choose]}>overridden</Text>}

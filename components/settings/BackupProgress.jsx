@@ -1,6 +1,7 @@
 import { ActivityIndicator, Text, View } from 'react-native';
 import { layout } from '../../styles/shared.js';
 import { useTheme } from '../../styles/theme.js';
+import BackupPercent from './BackupPercent.jsx';
 
 const STEPS = {
   export: 'Making the backup…',
@@ -15,6 +16,7 @@ const BackupProgress = ({ step }) => {
     <View accessible role="status" style={layout.row}>
       <ActivityIndicator aria-hidden color={colors.action} />
       <Text style={[type.body, layout.shrink]}>{STEPS[step]}</Text>
+      <BackupPercent style={type.muted} />
     </View>
   );
 };

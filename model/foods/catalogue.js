@@ -105,7 +105,7 @@ export const packFood = (food) => JSON.stringify(rowOf(food)).replace(/[^ -~]/g,
 const idOf = (text) => text.slice(2, text.indexOf('"', 2));
 
 const unpackFood = (row, medianSodiumMg, region) => {
-  const [id, en, nl, es, fr, portions, ingredients, rowId, facts, byRegion, _localNames, ...plainValues] = row;
+  const [id, en, nl, es, fr, portions, ingredients, rowId, facts, byRegion, , ...plainValues] = row;
   const [nameEn, ...synonyms] = en.split(';');
   const food = { id, nameEn, aliases: { en: synonyms, nl: nl.split(';'), es: es.split(';'), fr: fr.split(';') } };
   PLAIN_FIELDS.forEach((field, column) => {

@@ -35,6 +35,7 @@ const exactNamesOver = (wholes, { tokens, lang }) => {
     const { from, to, skipped, match } = whole;
     if (to - from < 2 || !isExact(whole) || skipped.length > 0 || match.entry.lang !== lang) return;
     const isPlain = match.band === BANDS.exact && !match.entry.regions;
+    const isCounted = ['number', 'one', 'fraction', 'size'].includes(tokens[from - 1]?.wordClass);
     // With nothing but a name between two separators, no other cut is worth a look.
     whole.standsAlone =
       !isContent(tokens[from - 1]) &&
@@ -45,7 +46,7 @@ const exactNamesOver = (wholes, { tokens, lang }) => {
           (token) =>
             isContent(token) ||
             IN_ANY_NAME.includes(token.wordClass) ||
-            (isPlain && (token.isLink || (token.isIndexed && !token.is.unit))),
+            (isPlain && (token.isLink || (token.isIndexed && !(token.is.unit && isCounted)))),
         );
     for (let place = from; place < to; place++) over[place].push(whole);
   });
