@@ -242,3 +242,28 @@ test('a label kept as an own food is parsed next time, and editing it leaves ear
     [100, 300],
   ]);
 });
+
+test('an implausible amount asks on its row, and one tap answers it', async () => {
+  await launchApp();
+  await describeMeal('2000 g rice, 12 pizzas, 2 eggs');
+  expect(screen.getAllByText('Is this amount right?')).toHaveLength(2);
+  expect(button(/^Rice, .*unsure amount/)).toBeOnTheScreen();
+  await tap('Rice: 200 g');
+  await tap('Keep the amount of Pizzas');
+  expect(screen.queryByText('Is this amount right?')).toBeNull();
+  await tap('Save meal');
+  expect((await storedRows('MealItem')).map(({ quantity, amountUnsure }) => [quantity, Boolean(amountUnsure)])).toEqual(
+    [
+      [200, false],
+      [12, false],
+      [2, false],
+    ],
+  );
+});
+
+test('a dish with its contents is split, and stated nutrients override', async () => {
+  await launchApp();
+  await describeMeal('omelette (3 eggs, bacon, cheese)\npizza 800 kcal');
+  expect(button(/^Omelette, 3 parts/)).toBeOnTheScreen();
+  expect(button(/^Pizza, .*800 kcal.*overridden/)).toBeOnTheScreen();
+});

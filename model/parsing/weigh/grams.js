@@ -135,7 +135,10 @@ const countedBase = (span, count, context) => {
 
 /** A bare number is a count or a weight, whichever is plausible: "20 almonds", "coke 330". */
 const weighBare = (span, count, context) => {
-  const { food } = span;
+  const { food, like } = span;
+  // "2 eggs" are still two eggs when the person has linked the word to an omelette.
+  if (like?.sort !== food?.sort && food?.sort && like?.group === food.group && has(like, 'piece'))
+    return portionOf(food, count, 'piece', listedGrams(like, 'piece'));
   const counted = countedBase(span, count, context) ?? portionOf(food, count, countedUnit(span, count, context));
   if (plausibilityOf(food, counted.grams) !== 'high' || count < FEWEST_GRAMS_TYPED_BARE) return counted;
   const weighed = portionOf(food, count, isLiquid(food) ? 'ml' : 'g');

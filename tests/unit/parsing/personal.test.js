@@ -95,3 +95,9 @@ test('a recipe is no ingredient of another food, nor of itself', () => {
   assertFoods('rice with my chili', 'en', [/rice/, /^Chili$/], knowing('Chili'));
   assertFoods('chili con carne', 'en', [/^Chilli con carne/], knowing('Chili'));
 });
+
+test('a count keeps its weight under a remembered link to a food that comes in other pieces', () => {
+  const links = new Map([[linkKey('eggs'), onlyPhrase('omelette').food.id]]);
+  const { food, grams } = onlyPhrase('2 eggs', 'en', { links });
+  assert.deepEqual([food.nameEn, grams], ['Omelette', onlyPhrase('2 eggs').grams]);
+});

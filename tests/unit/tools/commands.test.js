@@ -86,3 +86,22 @@ test('the sample is the same each time, ends today and holds every kind of entry
   ];
   for (const [table, isKind] of kinds) assert.ok(tables[table].some(isKind), String(isKind));
 });
+
+test('parse takes a region, and gives the summed leaves with their doubts and slot', () => {
+  const [american, british, lunch] = ask(
+    'parse',
+    { text: 'chips', region: 'US' },
+    { text: 'chips', region: 'GB' },
+    { text: 'for lunch an omelette (3 eggs, cheese), 9 kg rice' },
+  );
+  assert.notEqual(american.items[0].foodId, british.items[0].foodId);
+  assert.deepEqual(
+    lunch.items.map(({ nameEn, amountAssumed, amountUnsure, slot }) => [nameEn, amountAssumed, amountUnsure, slot]),
+    [
+      ['Boiled egg', false, false, 'lunch'],
+      ['Cheese', true, false, 'lunch'],
+      ['White rice', false, true, 'lunch'],
+    ],
+  );
+  assert.ok(lunch.items.every(({ linkUnsure }) => typeof linkUnsure === 'boolean'));
+});
