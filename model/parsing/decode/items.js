@@ -5,6 +5,12 @@ import { ownerOf } from './steps.js';
 
 const newItem = (span, amount, step) => ({ span, amount, step, contents: [], repeats: [], denied: [] });
 
+/** "Four rolls, two with cheese and two with ham" are four in all. */
+const isSpeltOut = (whole, items) =>
+  whole.contents.length === 0 &&
+  whole.amount?.count > 0 &&
+  items.reduce((sum, { span, amount }) => sum + (span === whole.span ? amount.count : 0), 0) === 2 * whole.amount.count;
+
 /** Those that are eaten by themselves, in order. */
 export const itemsOf = (steps) => {
   const items = [];
@@ -31,7 +37,7 @@ export const itemsOf = (steps) => {
       leading = [];
     }
   }
-  return items;
+  return items.filter((item) => !isSpeltOut(item, items));
 };
 
 /** The slot and day that the asides name. A named meal beats a time of day: "a snack this morning" is a snack. */

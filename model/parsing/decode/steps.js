@@ -4,6 +4,7 @@ import { hasTrait, isOfSort, relationOf, sortFacts } from '../../foods/facts.js'
 import { isLiquid, listedGrams } from '../../foods/portions.js';
 import { BANDS } from '../../foods/match/scores.js';
 import { canMerge, isBareArticle, mergeAmounts } from '../lattice/amounts.js';
+import { isContent } from '../lattice/names.js';
 import { isDescribedBy } from '../lattice/spanFeatures.js';
 
 /** A food is eaten by itself, added to the one before, added to the next, said again, or left out. */
@@ -147,7 +148,19 @@ export const amountRoles = (state, { amount, to, endsInFood }, { tokens }) => {
   if (waiting) return canMerge(waiting, amount) ? ['next'] : [];
   const isLed = last?.role === 'leading';
   const roles = isBareArticle(amount) || isLed || endsInFood ? ['next'] : ['next', 'lone'];
-  if (last && !isBareArticle(amount) && (joiner === 'open' || canMerge(ownerOf(state, amount).amount, amount)))
+  // In "an omelette of 3 eggs" it is the eggs that are counted.
+  const countsNext =
+    ['of', 'madeOf', 'from'].includes(joiner) &&
+    !amount.measure &&
+    !amount.unit &&
+    !amount.nutrients &&
+    isContent(tokens[to]);
+  if (
+    last &&
+    !isBareArticle(amount) &&
+    !countsNext &&
+    (joiner === 'open' || canMerge(ownerOf(state, amount).amount, amount))
+  )
     roles.push('previous');
   // "Two with cheese and one with ham"
   const isAnother =

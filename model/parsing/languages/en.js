@@ -11,7 +11,7 @@ export const en = {
   fractions: 'half 2, halves 2, third 3, thirds 3, quarter 4, quarters 4, fourth 4, fourths 4, eighth 8',
   point: 'point',
   range: 'to, or',
-  times: 'x, times',
+  times: 'x, times, each, apiece',
   one: 'a, an, another, single',
   units: {
     g: 'g, gs, gr, grs, gm, gms, gram, grams, gramme, grammes',

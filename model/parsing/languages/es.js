@@ -13,7 +13,7 @@ export const es = {
   fractions: 'medio 2, media 2, mitad 2, tercio 3, tercios 3, cuarto 4, cuartos 4',
   point: 'coma, punto',
   range: 'a, o, u',
-  times: 'x, veces',
+  times: 'x, veces, cada uno, cada una',
   one: 'un, una, otro, otra',
   units: {
     g: 'g, gr, grs, gramo, gramos',

@@ -11,7 +11,7 @@ export const fr = {
   fractions: 'demi 2, demie 2, moitié 2, tiers 3, quart 4, quarts 4',
   point: 'virgule',
   range: 'à, ou',
-  times: 'x, fois',
+  times: 'x, fois, chacun, chacune',
   one: 'un, une',
   units: {
     g: 'g, gr, gramme, grammes',

@@ -25,7 +25,7 @@ export const nl = {
   fractions: 'half 2, halve 2, halfje 2, helft 2, derde 3, kwart 4',
   point: 'komma',
   range: 'tot, à, of',
-  times: 'x, keer, maal',
+  times: 'x, keer, maal, elk, per stuk',
   one: 'een, eentje, ne, nen',
   units: {
     g: 'g, gr, gram, grammen',

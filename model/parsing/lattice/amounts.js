@@ -136,7 +136,9 @@ const nutrientOf = (pieces) => {
   if (!nutrient || hasGrams === ['kcal', 'kj'].includes(nutrient)) return [];
   const value = (!hasGrams && pieces[number.end - 1].asThousands) || number.value;
   const nutrients = nutrient === 'kj' ? { kcal: Math.round(value / KJ_PER_KCAL) } : { [nutrient]: value };
-  return [[{ ...NO_AMOUNT, nutrients }, named ? afterUnit : at + 1]];
+  const end = named ? afterUnit : at + 1;
+  const isEach = Boolean(pieces[end]?.is.times) && !pieces[end + 1]?.isDigits;
+  return [[{ ...NO_AMOUNT, nutrients, isEach }, end + Number(isEach)]];
 };
 
 /** `{ to, amount, pieces }` for each amount that starts at this token. */
@@ -180,7 +182,9 @@ export const mergeAmounts = (first, second) => {
   // In "a plate of 2 eggs" it is the eggs that are counted.
   if (CONTAINERS.includes(first.unit) && !(first.count > 1) && second.count > 1 && !second.isEach) return second;
   const counted = first.count === null || (first.isArticle && second.count !== null) ? second : first;
-  const isTimes = ({ isEach, count, measure }) => isEach && (count !== null || !measure);
+  const isTimes = ({ isEach, count, measure, nutrients }) => isEach && !nutrients && (count !== null || !measure);
+  const times = second.isEach ? (first.count ?? 1) : 1;
+  const stated = Object.entries(second.nutrients ?? {}).map(([nutrient, value]) => [nutrient, value * times]);
   return {
     count: counted.count,
     isArticle: counted.isArticle,
@@ -188,6 +192,6 @@ export const mergeAmounts = (first, second) => {
     size: first.size ?? second.size,
     measure: first.measure ?? second.measure,
     isEach: isTimes(first) || isTimes(second),
-    nutrients: first.nutrients || second.nutrients ? { ...first.nutrients, ...second.nutrients } : null,
+    nutrients: first.nutrients || second.nutrients ? { ...first.nutrients, ...Object.fromEntries(stated) } : null,
   };
 };

@@ -1,5 +1,6 @@
 // The named stretches that are worth a span, each with its `food` and its `rank`. Modifiers are added to these cores.
 import { BANDS } from '../../foods/match/scores.js';
+import { COUNTED_UNITS } from '../../foods/units.js';
 import { DESCRIBING } from './modifiers.js';
 import { isContent, isExact, partialNames, wholeNames } from './names.js';
 
@@ -36,6 +37,7 @@ const exactNamesOver = (wholes, { tokens, lang }) => {
     if (to - from < 2 || !isExact(whole) || skipped.length > 0 || match.entry.lang !== lang) return;
     const isPlain = match.band === BANDS.exact && !match.entry.regions;
     const isCounted = ['number', 'one', 'fraction', 'size'].includes(tokens[from - 1]?.wordClass);
+    const mayMeasure = ({ is }) => isCounted && is.unit && !COUNTED_UNITS.includes(is.unit.unit);
     // With nothing but a name between two separators, no other cut is worth a look.
     whole.standsAlone =
       !isContent(tokens[from - 1]) &&
@@ -46,7 +48,7 @@ const exactNamesOver = (wholes, { tokens, lang }) => {
           (token) =>
             isContent(token) ||
             IN_ANY_NAME.includes(token.wordClass) ||
-            (isPlain && (token.isLink || (token.isIndexed && !(token.is.unit && isCounted)))),
+            (isPlain && (token.isLink || (token.isIndexed && !mayMeasure(token)))),
         );
     for (let place = from; place < to; place++) over[place].push(whole);
   });

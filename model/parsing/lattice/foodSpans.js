@@ -18,6 +18,15 @@ const mayTakeIn = (head, { modifier, side, link }, context) => {
   // "Lomo de pollo empanado" is no breaded pork.
   if (side === 'inside' && hasTrait(food, 'meat') && food.sort !== head.sort)
     return isDescribedBy(head, modifier, context);
+  // "Teriyaki salmon" is no sauce.
+  if (
+    side === 'after' &&
+    link === 'none' &&
+    is(head, 'trimming') &&
+    ['meat', 'fish'].includes(food.group) &&
+    food.group !== head.group
+  )
+    return false;
   if (!head.sort || !food.sort || modifier.isFarSlip || modifier.isBrand || food.group === head.group) return true;
   if (isDescribedBy(head, modifier, context)) return true;
   // In "fraises à la chantilly" the cream is not what was eaten.

@@ -22,15 +22,8 @@ const PARTING = ['edge', 'and', 'plus', 'with', 'on', 'one', 'number'];
 /** What an aside does between the foods around it; null if nothing. */
 const joinerOf = (is) => {
   const kind = classOfListing(is);
-  return JOINERS.includes(kind)
-    ? kind
-    : is.like
-      ? 'like'
-      : is.from
-        ? 'from'
-        : PASSED_OVER.includes(kind)
-          ? null
-          : 'chatter';
+  if (JOINERS.includes(kind)) return kind;
+  return ['like', 'from'].find((joiner) => is[joiner]) ?? (PASSED_OVER.includes(kind) ? null : 'chatter');
 };
 
 const isParted = (tokens, place) => PARTING.includes(tokens[place]?.wordClass ?? 'edge') || tokens[place].is.and;
@@ -86,8 +79,7 @@ const unknownsAt = ({ tokens }, from, isNamed) => {
   if (tokens[from].type === 'mark' || tokens[from].type === 'emoji') return found;
   for (let to = endOfWord(tokens, from); found.length < LONGEST_UNKNOWN; to = endOfWord(tokens, to)) {
     found.push({ from, to });
-    if (isNamed[to]) break;
-    if (tokens[from].wordClass === 'chatter') break;
+    if (isNamed[to] || tokens[from].wordClass === 'chatter' || tokens[to]?.listings.some(({ is }) => is.and)) break;
     if (!['unknown', 'indexed', 'everyday', 'of', 'descriptor'].includes(tokens[to]?.wordClass)) break;
   }
   return found;

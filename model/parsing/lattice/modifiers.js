@@ -39,7 +39,8 @@ const modifiersAt = (tokens, from, cores, isInName) => {
   }
   const isCovered = isInName || found.some(({ to, isFarSlip }) => to === from + 1 && !isFarSlip);
   const kind = token.wordClass === 'chatter' && token.isIndexed ? 'everyday' : token.wordClass;
-  if (!isCovered && !token.isLink && UNLISTED.includes(kind))
+  const deniesAbroad = token.listings.some(({ is, isForeign }) => isForeign && is.without);
+  if (!isCovered && !token.isLink && !deniesAbroad && UNLISTED.includes(kind))
     add(from + 1, kind, kind === 'percent' && token.text === '0' ? 'zero' : undefined);
   return found;
 };
@@ -60,10 +61,13 @@ export const modifierTable = (tokens, cores) => {
 
 const linkOf = (token) => token && LINKS[token.type === 'mark' ? token.text : token.wordClass];
 
-const mayLink = (link, side, { kind, to }, span, tokens) => {
+const mayLink = (link, side, { kind, from, to }, span, tokens) => {
   const last = span.modifiers[span.modifiers.length - 1];
   // "Swede and fennel soup"
   if (link === 'and') return kind === 'food' && last?.side === side && last.kind === 'food';
+  // "Du pain du fromage" is some of each.
+  const between = tokens[side === 'after' ? span.to : to];
+  if (link === 'of' && between.is.some && between.text === tokens[Math.min(span.from, from) - 1]?.text) return false;
   if (link === 'comma') return side === 'after' && DESCRIBING.includes(kind) && (tokens[to]?.type ?? 'mark') === 'mark';
   if (kind === 'number' || kind === 'without') return side === 'before' && link === 'none' && span.to - span.from > 1;
   if (link === 'close') return side === 'before' && kind !== 'number';

@@ -11,9 +11,11 @@ const MOST_VARIETIES = 2;
 const findVarieties = (head, modifier, { catalogue, indexes: [index] }) => {
   const [headNames, modifierNames] = [head, modifier].map((food) => namesIn(food, 'en').slice(0, NAMES_TRIED));
   const withSort = (names, food) => [...names, ...sortFacts(food, catalogue).words];
+  const hasBread = head.group === 'bread' || modifier.group === 'bread';
   const found = namesJoining(index, withSort(headNames, head), withSort(modifierNames, modifier))
+    .filter(({ entry }) => !entry.regions)
     // "Fruit toast" has raisins in it, and no banana on it.
-    .filter(({ entry, modifier: place }) => !entry.regions && (head.group !== 'bread' || place < modifierNames.length))
+    .filter((joined) => !hasBread || (joined.head < headNames.length && joined.modifier < modifierNames.length))
     .map((joined) => {
       const [isHeadBySort, isModifierBySort] = [
         joined.head >= headNames.length,

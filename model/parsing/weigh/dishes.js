@@ -117,7 +117,8 @@ const partsOf = (dish, context) => {
   const grams = [...bases, ...rows].reduce((sum, row) => sum + row.grams, 0);
   const couldBeWhole =
     grams >= WHOLE_SHARE * dish.grams || namesFilling || rows.filter(isFilling).length + named.length > 1;
-  return couldBeWhole && bases.length + named.length + rows.length > 1
+  const countsBase = rows.some((row) => isBase(row) && !row.amountAssumed);
+  return couldBeWhole && (countsBase || bases.length + named.length + rows.length > 1)
     ? [...bases, ...named, ...rows].map(asBase)
     : null;
 };
@@ -125,8 +126,11 @@ const partsOf = (dish, context) => {
 const isDish = (food) => food?.group === 'dishes' || Boolean(food?.ingredients) || hasTrait(food, 'parts');
 
 /** A dish holds what it is always made with. When it was weighed, it holds all but a side dish. */
-const holds = (dish, content, { catalogue }) => {
-  if (isWeighed(content) || !isDish(dish.food) || content.amount?.nutrients) return false;
+const holds = (dish, content, { foods: { catalogue }, tokens }) => {
+  if (!isDish(dish.food) || content.amount?.nutrients) return false;
+  // Kcal that close a dish's list are of all that is on it.
+  if (dish.item.amount?.nutrients && tokens.slice(content.span.to).some(({ is }) => is.nutrient)) return true;
+  if (isWeighed(content)) return false;
   const relation = relationOf(dish.food, content.span.food, catalogue);
   const isInside =
     relation ||
@@ -140,27 +144,34 @@ const holds = (dish, content, { catalogue }) => {
   );
 };
 
-/** A meal deal's name brings its fries and drink. */
-const withSides = (row, { foods }) => {
-  const times = row.item.amount?.unit || row.item.amount?.measure ? 1 : (row.item.amount?.count ?? 1);
-  const sides = row.food.sides.map(({ foodId, grams }) => impliedRow(foods.byId(foodId), grams * times));
-  return { ...row, parts: [{ ...row, item: undefined, covers: [] }, ...sides] };
+/** A meal deal's name brings its fries and drink, unless the text names others or leaves them out. */
+const dealPartsOf = (deal, context) => {
+  const { item, food } = deal;
+  if (!food.sides?.length || item.amount?.nutrients) return null;
+  const count = item.amount?.unit || item.amount?.measure ? 1 : (item.amount?.count ?? 1);
+  // Six churros are still one helping.
+  const times = Math.min(count, Math.max(1, Math.floor(deal.grams / food.portions[0].grams)));
+  const named = [...item.contents, ...item.denied].map(({ span }) => span.food).filter(Boolean);
+  const sides = food.sides
+    .map(({ foodId, grams }) => impliedRow(context.foods.byId(foodId), grams * times))
+    .filter((side) => !named.some((one) => one.sort === side.food.sort || (isLiquid(one) && isLiquid(side.food))));
+  const listed = item.contents.map((content) => rowOf(content, context));
+  return sides.length + listed.length > 0 ? [{ ...deal, item: undefined, covers: [] }, ...sides, ...listed] : null;
 };
 
 const rowsOfItem = (item, meal, context) => {
   const dish = rowOf(item, context, () => pouredOn(item.span.food, meal, context.foods.catalogue));
-  const parts = dish.food && partsOf(dish, context);
+  const parts = dish.food && (dealPartsOf(dish, context) ?? partsOf(dish, context));
   if (parts) return [{ ...dish, parts }];
-  const held = item.contents.filter((content) => holds(dish, content, context.foods));
+  const held = item.contents.filter((content) => holds(dish, content, context));
   const added = contentRows(
     item.contents.filter((content) => !held.includes(content)),
     dish,
     context,
   );
   const whole = { ...dish, covers: [item, ...held, ...item.repeats] };
-  const own = dish.food?.sides?.length > 0 ? withSides(whole, context) : whole;
   const isBefore = (row) => row.item.span.from < item.span.from;
-  return [...added.filter(isBefore), own, ...added.filter((row) => !isBefore(row))];
+  return [...added.filter(isBefore), whole, ...added.filter((row) => !isBefore(row))];
 };
 
 export const rowsOf = (items, context) => {

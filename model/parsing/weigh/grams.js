@@ -133,14 +133,15 @@ const countedBase = (span, count, context) => {
     : null;
 };
 
-/** A bare number is a count or a weight, whichever is plausible: "20 almonds", "coke 330". */
+/** A bare number is a count or a weight, whichever is plausible: "coke 330". But "20 eggs" are no grams. */
 const weighBare = (span, count, context) => {
   const { food, like } = span;
   // "2 eggs" are still two eggs when the person has linked the word to an omelette.
   if (like?.sort !== food?.sort && food?.sort && like?.group === food.group && has(like, 'piece'))
     return portionOf(food, count, 'piece', listedGrams(like, 'piece'));
   const counted = countedBase(span, count, context) ?? portionOf(food, count, countedUnit(span, count, context));
-  if (plausibilityOf(food, counted.grams) !== 'high' || count < FEWEST_GRAMS_TYPED_BARE) return counted;
+  const countsPieces = context.tokens[span.from - 1]?.value === count && has(food, 'piece') && isPlural(span, context);
+  if (plausibilityOf(food, counted.grams) !== 'high' || count < FEWEST_GRAMS_TYPED_BARE || countsPieces) return counted;
   const weighed = portionOf(food, count, isLiquid(food) ? 'ml' : 'g');
   return plausibilityOf(food, weighed.grams) === 'low' ? counted : weighed;
 };

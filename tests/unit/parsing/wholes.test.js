@@ -1,0 +1,49 @@
+// A whole and what it holds are counted once.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { onlyPhrase, summedPhrases } from './meals.js';
+
+const namesOf = (text, lang) => summedPhrases(text, lang).map(({ food }) => food.nameEn);
+
+const gramsOf = (text, lang, name) =>
+  summedPhrases(text, lang).reduce((sum, { food, grams }) => sum + (name.test(food.nameEn) ? grams : 0), 0);
+
+test('kcal after a list of contents are those of the whole dish', () => {
+  for (const text of ['omelette (3 eggs, bacon, cheese) 500 kcal', 'big mac meal 500 kcal']) {
+    const { nutrients, parts } = onlyPhrase(text);
+    assert.deepEqual([nutrients, parts], [{ kcal: 500 }, []], text);
+  }
+});
+
+test('kcal for each are multiplied by the count', () => {
+  assert.equal(onlyPhrase('3 biscuits 50 cal each').nutrients.kcal, 150);
+  assert.equal(onlyPhrase('2 koekjes 40 kcal per stuk', 'nl').nutrients.kcal, 80);
+  assert.equal(onlyPhrase('3 biscuits 150 kcal').nutrients.kcal, 150);
+});
+
+test('the sides of a meal deal give way to those that the text names or leaves out', () => {
+  assert.deepEqual(namesOf('big mac meal with diet coke'), ['Double hamburger', 'French fries', 'Diet cola']);
+  assert.deepEqual(namesOf('big mac meal no fries'), ['Double hamburger', 'Cola']);
+});
+
+test('sides come with each helping, and not with each piece', () => {
+  assert.equal(gramsOf('2 big mac meals', 'en', /fries/), 2 * gramsOf('big mac meal', 'en', /fries/));
+  assert.equal(gramsOf('6 churros con chocolate', 'es', /chocolate/), 200);
+});
+
+test('a count after "of" is of what the dish is made from', () => {
+  assert.equal(gramsOf('omelet van 3 eieren', 'nl', /egg|omelette/i), 150);
+  assert.equal(gramsOf('omelette de 3 oeufs', 'fr', /egg|omelette/i), 150);
+});
+
+test('a total that the text goes on to spell out is not counted again', () =>
+  assert.equal(gramsOf('4 boterhammen, 2 met kaas en 2 met ham', 'nl', /bread/i), gramsOf('4 boterhammen', 'nl', /./)));
+
+test('a large count of pieces stays a count, and is asked about', () => {
+  const { quantity, unit, amountUnsure } = onlyPhrase('15 eggs');
+  assert.deepEqual([quantity, unit, amountUnsure], [15, 'piece', true]);
+});
+
+test('a sauce does not take in the fish after it', () => {
+  assert.match(namesOf('piri piri salmon fillets').join(), /salmon/i);
+});
