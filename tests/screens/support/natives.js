@@ -9,6 +9,6 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('../../../model/basics/onceAsync.js', () => ({
-  once: require('./phone.js').oncePerProcess(jest.requireActual('../../../model/basics/onceAsync.js').once),
+  onceAsync: require('./phone.js').oncePerProcess(jest.requireActual('../../../model/basics/onceAsync.js').onceAsync),
 }));
 jest.mock('../../../model/device/timeZone', () => ({ phoneZone: () => require('./phone.js').phone.zone }));
