@@ -36,6 +36,16 @@ export const newDraft = ({ id, date, now, loggedSlots = [] }) => ({
   items: [],
 });
 
+/** A new meal of today, as if it were started `now`. One that was copied from another keeps its slot. */
+export const startedAt = (draft, now) =>
+  draft.date === dateOf(now)
+    ? {
+        ...draft,
+        time: stampForNewEntry(draft.date, now),
+        slot: draft.items.length > 0 ? draft.slot : slotAtHour(hourOf(now)),
+      }
+    : draft;
+
 /** A draft that points to a saved meal, which stays as it is until Save. */
 export const draftToEdit = (meal, newId) => ({
   ...meal,

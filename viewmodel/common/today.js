@@ -7,14 +7,17 @@ import { onDiaryReset } from './diary.js';
 const onToday = () => {
   setZone(phoneZone());
   const now = new Date();
-  return { today: dateOf(now), homeDate: dateOf(now), hour: `${clockOf(stampOf(now)).slice(0, 2)}:00` };
+  return { today: dateOf(now), homeDate: dateOf(now), clock: clockOf(stampOf(now)) };
 };
 
 const useDates = create(onToday);
 
 export const useToday = () => useDates((dates) => dates.today);
 
-export const useHourOn = (date) => useDates(({ today, hour }) => (date === today ? hour : null));
+export const useHourOn = (date) => useDates(({ today, clock }) => (date === today ? `${clock.slice(0, 2)}:00` : null));
+
+/** Gives the function that stops listening. */
+export const onNewMinute = (listener) => useDates.subscribe((now, before) => now.clock !== before.clock && listener());
 
 export const presentDate = () => useDates.getState().today;
 
@@ -25,7 +28,7 @@ export const showOnHome = (homeDate) => useDates.setState({ homeDate });
 /** Home moves to the new day after midnight or a journey. A logger that was begun keeps its date. */
 export const noticeNewDay = () => {
   const present = onToday();
-  useDates.setState(present.today === presentDate() ? { hour: present.hour } : present);
+  useDates.setState(present.today === presentDate() ? { clock: present.clock } : present);
 };
 
 onDiaryReset(() => useDates.setState(onToday()));

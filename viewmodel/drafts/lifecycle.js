@@ -44,7 +44,15 @@ export const discardDraft = (place, options) =>
  * `saved` is what Save would replace, if anything; `start` is a first change, carried over from another draft.
  * `rules` are `contentOf(value)`, to compare, `isBlank(value)`, and `textsOf(value)`, the words typed into it.
  */
-export const openDraft = ({ place, rules, original, saved = null, unfinished: stored = null, start = original }) => {
+export const openDraft = ({
+  place,
+  rules,
+  original: first,
+  saved = null,
+  unfinished: stored = null,
+  start = first,
+}) => {
+  let original = first;
   const contentKey = (value) => hashKey([rules.contentOf(value)]);
   const isOriginal = (value) => value === original || (original != null && contentKey(value) === contentKey(original));
   const isWorthKeeping = (value) => !isOriginal(value) && !rules.isBlank(value);
@@ -107,7 +115,9 @@ export const openDraft = ({ place, rules, original, saved = null, unfinished: st
   const draft = {
     id: place.id,
     store,
-    original,
+    get original() {
+      return original;
+    },
     resumed,
     outdated,
     current,
@@ -136,6 +146,15 @@ export const openDraft = ({ place, rules, original, saved = null, unfinished: st
       const earlier = continues ? state.history.slice(0, -1) : state.history;
       const next = change(before);
       if (next !== before || continues) show(next, [...earlier.slice(-UNDO_DEPTH), before], typing);
+    },
+
+    /** An untouched draft becomes `change(original)`, and is still untouched. */
+    renew: (change) => {
+      if (!isOpen() || !draft.isUntouched()) return;
+      const renewed = change(original);
+      if (isOriginal(renewed)) return;
+      original = renewed;
+      store.setState({ value: renewed, typing: null });
     },
 
     undo: () => {

@@ -11,10 +11,21 @@ export const useDraftForm = (draft, schema) => {
   useLayoutEffect(() => {
     if (shown.current !== draft) reset(draft.current());
     shown.current = draft;
-    return subscribe({
+    let { original } = draft;
+    const stopEditing = subscribe({
       formState: { values: true },
-      callback: ({ values }) => draft.edit(() => ({ ...values }), 'fields'),
+      callback: ({ values }) => original === draft.original && draft.edit(() => ({ ...values }), 'fields'),
     });
+    // Taking over a renewed original is no edit.
+    const stopRenewing = draft.store.subscribe(() => {
+      if (original === draft.original) return;
+      reset(draft.original);
+      original = draft.original;
+    });
+    return () => {
+      stopEditing();
+      stopRenewing();
+    };
   }, [draft, reset, subscribe]);
   return form;
 };

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native'
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { readDiary } from '../common/diary.js';
 import { showFailure } from '../common/notice.js';
-import { presentDate, useToday } from '../common/today.js';
+import { onNewMinute, presentDate, useToday } from '../common/today.js';
 import { flushAutosaves } from './autosave.js';
 import { heldDraft } from './lifecycle.js';
 
@@ -19,9 +19,17 @@ const useFollowingDay = (opened, params) => {
   }, [inFront, navigation, opened, params, today]);
 };
 
+/** A new entry is timed from when it is begun, and not from when its logger was opened. */
+const useFollowingClock = (opened) =>
+  useEffect(
+    () => opened?.atMoment && onNewMinute(() => opened.draft.renew((value) => opened.atMoment(value, new Date()))),
+    [opened],
+  );
+
 /**
  * Opens, and holds, the draft that the route asks for: `{ draft, params }` and what else `opener.open(found, params)`
  * gives. Null until then. `found` comes from `opener.find(session, params)`, unless `opener.atOnce(params)` has it.
+ * What is opened may have `atMoment(original, now)`, the original as it would be if it were opened `now`.
  * With `heldId`, the screen shares a draft that is open already.
  */
 export const useOpenDraft = (opener) => {
@@ -51,5 +59,6 @@ export const useOpenDraft = (opener) => {
   const draft = opened?.draft;
   useLayoutEffect(() => draft?.hold(), [draft]);
   useFollowingDay(opened, params);
+  useFollowingClock(opened);
   return opened;
 };

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { dateOf } from '../../model/basics/dates.js';
 import { newId } from '../../model/device/ids.js';
 import { formRules, untouchedFields } from '../../model/diary/forms/drafts.js';
 import { keyOfDraft, loadFormDraft, loadLatestNewDraft } from '../../model/storage/formDrafts.js';
@@ -49,7 +50,8 @@ const openFound = ({ route, form, savedOf }, { key, entry, stored, missing }, { 
     unfinished: unfinishedForm(stored, original),
     start: typed ? { ...original, ...typed } : original,
   });
-  return { ...opened, draft };
+  const atMoment = (fields, now) => (dateOf(now) === date ? untouchedFields(form, { ...opened, now }) : fields);
+  return { ...opened, draft, atMoment };
 };
 
 export const entryOpener = (logger) => ({

@@ -1,7 +1,15 @@
 import { newId } from '../../model/device/ids.js';
 import { dateOf } from '../../model/basics/dates.js';
 import { fieldText } from '../../model/basics/numbers.js';
-import { draftContent, draftKey, draftTexts, draftToEdit, isEmptyDraft, newDraft } from '../../model/meals/draft.js';
+import {
+  draftContent,
+  draftKey,
+  draftTexts,
+  draftToEdit,
+  isEmptyDraft,
+  newDraft,
+  startedAt,
+} from '../../model/meals/draft.js';
 import { blankRecipe, freshItems } from '../../model/meals/recipes.js';
 import { addPastMeal, addRecipe } from '../../model/meals/reuse.js';
 import { allItems } from '../../model/meals/tree.js';
@@ -92,6 +100,7 @@ const open = ({ original, stored, isSaved }, { itemPlace }) => ({
     saved: isSaved ? draftContent(original) : null,
     unfinished: stored && { value: stored, startedFrom: stored.startedFrom },
   }),
+  atMoment: isSaved ? undefined : startedAt,
   itemId: original && allItems(original.items)[itemPlace]?.id,
 });
 
