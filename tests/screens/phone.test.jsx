@@ -1,9 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
-import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { AppState, Modal, Platform, TextInput } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import Field from '../../components/common/Field.jsx';
 import Sheet from '../../components/common/Sheet.jsx';
+import ThemeProvider from '../../components/common/ThemeProvider.jsx';
 import { diaryStore } from '../../viewmodel/common/diary.js';
 import { hold, launchApp, renderApp, setClock, settle, storedRows, tap } from './support/app.jsx';
 import { NativeDatabase } from './support/nativeSqlite.js';
@@ -53,10 +54,17 @@ test('the phone is asked for its connection on each return', async () => {
   expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
-test('a focused number is selected, so that typing replaces it', () => {
+const renderPart = (part) =>
+  renderAsync(
+    <SafeAreaProvider>
+      <ThemeProvider choice="light">{part}</ThemeProvider>
+    </SafeAreaProvider>,
+  );
+
+test('a focused number is selected, so that typing replaces it', async () => {
   const setSelection = jest.fn();
   TextInput.prototype.setSelection = setSelection;
-  render(<Field label="Amount" value="2.5" selectTextOnFocus />);
+  await renderPart(<Field label="Amount" value="2.5" selectTextOnFocus />);
   fireEvent(screen.getByLabelText('Amount'), 'focus');
   expect(setSelection.mock.calls).toEqual([[0, 3]]);
   expect(screen.getByLabelText('Amount')).toHaveProp('selectTextOnFocus', false);
@@ -64,12 +72,10 @@ test('a focused number is selected, so that typing replaces it', () => {
 
 test('on Android a field in a sheet takes the focus once the sheet is shown', async () => {
   const late = Platform.OS === 'android';
-  render(
-    <SafeAreaProvider>
-      <Sheet title="Split">
-        <Field label="Parts" value="" autoFocus />
-      </Sheet>
-    </SafeAreaProvider>,
+  await renderPart(
+    <Sheet title="Split">
+      <Field label="Parts" value="" autoFocus />
+    </Sheet>,
   );
   TextInput.prototype.focus.mockClear();
   expect(screen.getByLabelText('Parts')).toHaveProp('autoFocus', !late);
