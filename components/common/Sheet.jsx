@@ -21,7 +21,7 @@ const Sheet = ({ title, subtitle, onClose, locked = false, footer, children }) =
   const { type } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { drop, dim, drag, close } = useSheetMotion(onClose, locked);
+  const { drop, dim, drag, close, leaving } = useSheetMotion(onClose, locked);
   useEffect(() => {
     retireNotice();
     countSheet(1);
@@ -39,7 +39,11 @@ const Sheet = ({ title, subtitle, onClose, locked = false, footer, children }) =
             style={[styles.outside, { minHeight: insets.top + space.xl }]}
           />
           <Animated.View
-            style={[styles.sheet, { paddingBottom: insets.bottom + space.l, transform: [{ translateY: drop }] }]}
+            style={[
+              styles.sheet,
+              leaving && styles.leaving,
+              { paddingBottom: insets.bottom + space.l, transform: [{ translateY: drop }] },
+            ]}
           >
             <GestureDetector gesture={drag}>
               <View collapsable={false} style={styles.header}>
@@ -79,6 +83,7 @@ const useStyles = makeStyles(({ colors, fontSize }) => ({
   scrim: { backgroundColor: colors.scrim },
   outside: { flexGrow: 1 },
   sheet: { flexShrink: 1, borderTopLeftRadius: 20, borderTopRightRadius: 20, backgroundColor: colors.card },
+  leaving: { pointerEvents: 'none' },
   handle: {
     position: 'absolute',
     top: 6,

@@ -16,12 +16,14 @@ const slide = (drop, toValue) =>
 
 /**
  * `drop` is how far a sheet stands below its place, which `drag` changes, and `dim` how dark it makes the page.
- * `close()` slides it away and then calls `onClose`. A `locked` sheet stays.
+ * `close()` slides it away and then calls `onClose`; it is `leaving` meanwhile.
+ * A `locked` sheet stays.
  */
 export const useSheetMotion = (onClose, locked) => {
   const reduced = useReducedMotion();
   const { height } = useWindowDimensions();
   const [drop] = useState(() => new Animated.Value(reduced ? 0 : height));
+  const [leaving, setLeaving] = useState(false);
   useEffect(() => {
     if (!reduced) slide(drop, 0).start();
     return () => drop.stopAnimation();
@@ -30,7 +32,10 @@ export const useSheetMotion = (onClose, locked) => {
   const close = () => {
     if (locked) putBack();
     else if (reduced) onClose();
-    else slide(drop, height).start(({ finished }) => finished && onClose());
+    else {
+      setLeaving(true);
+      slide(drop, height).start(({ finished }) => (finished ? onClose() : setLeaving(false)));
+    }
   };
   const drag = Gesture.Pan()
     .withTestId('sheet-drag')
@@ -43,5 +48,5 @@ export const useSheetMotion = (onClose, locked) => {
         ? close()
         : putBack(),
     );
-  return { drop, dim: drop.interpolate({ inputRange: [0, height], outputRange: [1, 0] }), drag, close };
+  return { drop, dim: drop.interpolate({ inputRange: [0, height], outputRange: [1, 0] }), drag, close, leaving };
 };

@@ -3,7 +3,18 @@ import { AccessibilityInfo, Appearance, Dimensions } from 'react-native';
 import { changeSettings } from '../../model/storage/settings.js';
 import { PALETTES } from '../../styles/palettes.js';
 import { entryOn } from '../support/workedWeek.js';
-import { button, daysAgo, launchApp, logMeal, openTab, storedRows, tap, typeInto } from './support/app.jsx';
+import {
+  button,
+  daysAgo,
+  launchApp,
+  logMeal,
+  openTab,
+  press,
+  settle,
+  storedRows,
+  tap,
+  typeInto,
+} from './support/app.jsx';
 
 const launchWith = (settings) => launchApp((session) => changeSettings(session, settings));
 
@@ -43,6 +54,17 @@ test('a sheet slides away before it closes, unless the phone reduces motion', as
   act(() => screen.UNSAFE_getByType('Modal').props.onRequestClose());
   expect(button('Rest day')).toBeOnTheScreen();
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Rest day' })).toBeNull());
+});
+
+test('a sheet that is sliding away takes no more taps', async () => {
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(false);
+  await launchApp();
+  await tap(/Mark done/);
+  act(() => screen.UNSAFE_getByType('Modal').props.onRequestClose());
+  press(button('Rest day'));
+  await waitFor(() => expect(screen.UNSAFE_queryByType('Modal')).toBeNull());
+  await settle();
+  expect(button(/^Day open/)).toBeOnTheScreen();
 });
 
 test('energy is typed and shown in kJ, and stored in kcal', async () => {
