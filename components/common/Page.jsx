@@ -10,9 +10,10 @@ import PageNotice from './PageNotice.jsx';
 
 /**
  * Every screen's frame: a PageHeader, where `header` may stand in for the title, content that scrolls, and a `footer`
- * that stays above the keyboard. With `scroll={false}` the content is a PageList.
+ * that stays above the keyboard. With `scroll={false}` the content is a PageList. A `locked` page takes no taps
+ * below its header.
  */
-const Page = ({ title, action, header, footer, scroll = true, scrollRef, children }) => {
+const Page = ({ title, action, header, footer, scroll = true, scrollRef, locked = false, children }) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -24,7 +25,7 @@ const Page = ({ title, action, header, footer, scroll = true, scrollRef, childre
       <PageHeader title={title} action={action}>
         {header}
       </PageHeader>
-      <View style={layout.fill}>
+      <View collapsable={false} style={[layout.fill, locked && styles.locked]}>
         {scroll ? (
           <ScrollView
             ref={scrollRef}
@@ -40,7 +41,13 @@ const Page = ({ title, action, header, footer, scroll = true, scrollRef, childre
         )}
         <PageNotice />
       </View>
-      <View style={[footer && styles.footer, { paddingBottom: bottom + (footer ? space.m : 0) }]}>
+      <View
+        style={[
+          footer && styles.footer,
+          locked && [styles.locked, styles.dimmed],
+          { paddingBottom: bottom + (footer ? space.m : 0) },
+        ]}
+      >
         <InBar value>{footer}</InBar>
       </View>
     </KeyboardAvoidingView>
@@ -51,6 +58,8 @@ const useStyles = makeStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   scroll: { outlineWidth: 0 },
   content: { ...layout.page, gap: space.m },
+  locked: { pointerEvents: 'none' },
+  dimmed: { opacity: 0.6 },
   footer: {
     paddingHorizontal: space.l,
     paddingTop: space.m,

@@ -2,7 +2,7 @@ import { useTheme } from '../../styles/theme.js';
 import { useEntryForm } from '../../viewmodel/loggers/useEntryForm.js';
 import Button from '../common/Button.jsx';
 import IconButton from '../common/IconButton.jsx';
-import Page from '../common/Page.jsx';
+import DraftPage from '../common/DraftPage.jsx';
 import Problem from '../common/Problem.jsx';
 import ResumedCard from '../common/ResumedCard.jsx';
 import WhenPicker from '../common/WhenPicker.jsx';
@@ -20,7 +20,7 @@ const EntryForm = ({ logger, opened, dateLabel, Fields }) => {
     <IconButton icon="trash-outline" label="Delete entry" color={colors.danger} onPress={form.remove} />
   );
   return (
-    <Page title={logger.title} action={action} footer={footer}>
+    <DraftPage draft={opened.draft} title={logger.title} action={action} footer={footer}>
       <ResumedCard
         draft={opened.draft}
         changes={opened.entry != null}
@@ -29,7 +29,7 @@ const EntryForm = ({ logger, opened, dateLabel, Fields }) => {
       />
       <WhenPicker date={form.fields.date} clock={form.fields.clock} dateLabel={dateLabel} onChange={form.move} />
       <Fields form={form} />
-    </Page>
+    </DraftPage>
   );
 };
 

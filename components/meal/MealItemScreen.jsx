@@ -10,6 +10,7 @@ import { deleteMeal, saveMeal } from '../../viewmodel/meal/mealActions.js';
 import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
+import DraftPage from '../common/DraftPage.jsx';
 import Page from '../common/Page.jsx';
 import AmountCard from './AmountCard.jsx';
 import FoodCard from './FoodCard.jsx';
@@ -67,7 +68,7 @@ const ItemEditor = ({ opened }) => {
     </View>
   );
   return (
-    <Page title={item.label || 'Item'} footer={footer}>
+    <DraftPage draft={meal} title={item.label || 'Item'} footer={footer}>
       <FieldsInError value={fields}>
         <FoodCard item={item} />
         <AmountCard item={item} />
@@ -82,7 +83,7 @@ const ItemEditor = ({ opened }) => {
       </FieldsInError>
       <GradeCard item={item} />
       <ItemActions item={item} onRemove={handleRemove} onCombined={showWholeMeal} />
-    </Page>
+    </DraftPage>
   );
 };
 

@@ -5,7 +5,7 @@ import { saveMeal } from '../../viewmodel/meal/mealActions.js';
 import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import { leaveToDay } from '../../viewmodel/common/routes.js';
 import Button from '../common/Button.jsx';
-import Page from '../common/Page.jsx';
+import DraftPage from '../common/DraftPage.jsx';
 import ResumedCard from '../common/ResumedCard.jsx';
 import RecipePanel from '../recipes/RecipePanel.jsx';
 import DeleteMealButton from './DeleteMealButton.jsx';
@@ -32,7 +32,8 @@ const Logger = () => {
   };
   const handlePastMeals = () => navigation.push('PastMeals', { date: meal.current().date, heldId: meal.id });
   return (
-    <Page
+    <DraftPage
+      draft={meal}
       title={titleFor(savedMealId)}
       scrollRef={scrollRef}
       action={<Button kind="link" title="Past meals" onPress={handlePastMeals} />}
@@ -47,7 +48,7 @@ const Logger = () => {
         <RecipePanel />
       </FieldsInError>
       <DeleteMealButton />
-    </Page>
+    </DraftPage>
   );
 };
 

@@ -5,6 +5,7 @@ import { deleteOwnFood, saveOwnFood, useOpenOwnFood } from '../../viewmodel/meal
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
 import FormField from '../common/FormField.jsx';
+import DraftPage from '../common/DraftPage.jsx';
 import Page from '../common/Page.jsx';
 import ResumedCard from '../common/ResumedCard.jsx';
 import { GradeFields, NutrientFields } from './LabelFields.jsx';
@@ -15,7 +16,7 @@ const OwnFoodForm = ({ opened, onDone }) => {
   const handleSave = async (label) => (await saveOwnFood(opened, label)) && onDone();
   const handleDelete = async () => (await deleteOwnFood(opened)) && onDone();
   return (
-    <Page title="My food" footer={<Button title="Save food" onPress={handleSubmit(handleSave)} />}>
+    <DraftPage draft={draft} title="My food" footer={<Button title="Save food" onPress={handleSubmit(handleSave)} />}>
       <ResumedCard draft={draft} changes={food != null} onDiscarded={onDone} />
       <FormField control={control} name="name" label="Name" />
       <Card title="Per 100 g">
@@ -26,7 +27,7 @@ const OwnFoodForm = ({ opened, onDone }) => {
         <GradeFields control={control} />
       </Card>
       {food && <Button kind="danger" title="Delete food" onPress={handleDelete} />}
-    </Page>
+    </DraftPage>
   );
 };
 

@@ -7,7 +7,7 @@ import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import { recipeFormFor, saveRecipeDraft, typeRecipeFields } from '../../viewmodel/recipes/recipes.js';
 import Field from '../common/Field.jsx';
 import FieldPair from '../common/FieldPair.jsx';
-import Page from '../common/Page.jsx';
+import DraftPage from '../common/DraftPage.jsx';
 import ResumedCard from '../common/ResumedCard.jsx';
 import DeleteMealButton from '../meal/DeleteMealButton.jsx';
 import DraftItems from '../meal/DraftItems.jsx';
@@ -66,13 +66,18 @@ const Editor = ({ title }) => {
     } else if (tabs.readyToSave() && (await saveRecipeDraft(meal, fields))) navigation.goBack();
   };
   return (
-    <Page title={title} scrollRef={scrollRef} footer={<MealFooter title="Save recipe" onSave={handleSave} />}>
+    <DraftPage
+      draft={meal}
+      title={title}
+      scrollRef={scrollRef}
+      footer={<MealFooter title="Save recipe" onSave={handleSave} />}
+    >
       <ResumedCard draft={meal} changes={meal.original != null} onDiscarded={navigation.goBack} />
       <RecipeFields showProblems={refused} />
       <FoodTabs tabs={tabs} scrollRef={scrollRef} />
       <DraftItems />
       <DeleteMealButton />
-    </Page>
+    </DraftPage>
   );
 };
 

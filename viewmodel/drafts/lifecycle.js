@@ -136,16 +136,17 @@ export const openDraft = ({
 
     /**
      * Applies `change(value)`. Keystrokes name their field in `typing`: each then starts again from the value before
-     * the first, so that one Undo takes back the whole field and rounding never builds up.
+     * the first, so that one Undo takes back the whole field and rounding never builds up. False when no edit is taken.
      */
     edit: (change, typing = null) => {
-      if (!isOpen()) return;
+      if (!isOpen()) return false;
       const state = store.getState();
       const continues = typing != null && typing === state.typing;
       const before = continues ? state.history.at(-1) : state.value;
       const earlier = continues ? state.history.slice(0, -1) : state.history;
       const next = change(before);
       if (next !== before || continues) show(next, [...earlier.slice(-UNDO_DEPTH), before], typing);
+      return true;
     },
 
     /** An untouched draft becomes `change(original)`, and is still untouched. */

@@ -53,6 +53,6 @@ export const combine = (meal, ids, label) =>
 export const separate = (meal, id) => meal.edit((draft) => takeApart(draft, id));
 
 export const remove = (meal, item) => {
-  meal.edit((draft) => removeItem(draft, item.id));
+  if (!meal.edit((draft) => removeItem(draft, item.id))) return;
   showNotice(`${item.label} removed`, { label: 'Undo', run: meal.undo });
 };
