@@ -7,6 +7,12 @@ import { heldAnswer, replyOf, startServer, startStandIn } from '../support/serve
 import { launchApp, settle, storedRows, tap, typeInto } from './support/app.jsx';
 import { connectTo, setOnline } from './support/network.js';
 
+// A region has its own slice of toast, which no reply may change.
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getLocales: () => [{ languageCode: 'en', regionCode: null }],
+}));
+
 const MEAL = '2 eggs, toast and coffee';
 const TWO_TOASTS = { json: replyOf(['egg', 2, 'piece', 100], ['toast', 2, 'slice', 60], ['coffee', 1, 'cup', 240]) };
 
