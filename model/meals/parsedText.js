@@ -20,7 +20,9 @@ export const keyedPhrases = (phrases) => {
   });
 };
 
-const contentsOf = ({ parts, nutrients }) => JSON.stringify([parts.map(({ key }) => key), nutrients]);
+const keysOf = (phrases) => phrases.map((phrase) => phrase.key);
+
+const contentsOf = ({ parts, nutrients }) => JSON.stringify([keysOf(parts), nutrients]);
 
 /** "1 egg" and "2 eggs" are about the same food. A recipe, or a dish with other parts, is written out afresh. */
 const sameFood = (one, other) =>
@@ -45,6 +47,17 @@ const followNeighbours = (item, phrase) =>
     ? { ...item, ...phraseAmount(phrase) }
     : item;
 
+/** A dish that is written out afresh keeps the corrections of those parts whose words did not change. */
+const withCorrectedParts = (dish, phrase, dropped, items) => {
+  const earlier = dropped.find(({ food, parts }) => parts.length > 0 && food?.id === phrase.food?.id);
+  const before = earlier && allItems(items).find(({ phraseKey }) => phraseKey === earlier.key);
+  if (!before || phrase.parts.length === 0) return dish;
+  const correctionOf = (part, place) =>
+    keysOf(earlier.parts).includes(phrase.parts[place].key) &&
+    before.children.find(({ touched, label }) => touched && label === part.label);
+  return { ...dish, children: dish.children.map((part, place) => correctionOf(part, place) || part) };
+};
+
 /** After the item of the nearest earlier phrase, so that rows keep the text's order. */
 const insertAfter = (items, earlierKeys, added) => {
   const holdsEarlier = (item) => allItems([item]).some((part) => earlierKeys.includes(part.phraseKey));
@@ -53,8 +66,6 @@ const insertAfter = (items, earlierKeys, added) => {
   const at = after >= 0 ? after + 1 : firstFromText >= 0 ? firstFromText : items.length;
   return [...items.slice(0, at), ...added, ...items.slice(at)];
 };
-
-const keysOf = (phrases) => phrases.map((phrase) => phrase.key);
 
 /**
  * The keys of the items that go. Recipes, links or the catalogue may have changed since the text was last parsed, so
@@ -85,7 +96,10 @@ const mergePhrases = (draft, phrases, before, context) => {
       items = replaceItems(items, isCorrected, (item) => [followAmount(item, phrase, earlier)]);
       return;
     }
-    const added = itemsOfPhrase(phrase, context).map((item) => ({ ...item, phraseKey: phrase.key }));
+    const added = itemsOfPhrase(phrase, context).map((item) => ({
+      ...withCorrectedParts(item, phrase, dropped, items),
+      phraseKey: phrase.key,
+    }));
     items = insertAfter(items, keys.slice(0, index), added);
   });
   const isLeaving = (item) => leaving.includes(item.phraseKey);

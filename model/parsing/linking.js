@@ -31,9 +31,12 @@ export const candidateFoods = (label, { foods, lang, limit = 8 }) => {
   const found = new Map();
   const add = (food) => found.has(food.id) || found.set(food.id, food);
   [...linked.map(({ span }) => span.food), ...linked.flatMap((item) => doubtOf(item).rivals)].forEach(add);
+  const isKin = ({ id, group }) => !foods.catalogue.byId(id) || group === linked[0]?.span.food.group;
   for (const query of [label, ...linked.flatMap(({ span }) => span.core?.used.map(({ text }) => text) ?? [])]) {
     if (found.size >= limit) break;
-    foods.search(query, { lang: context.lang, limit }).forEach(({ food }) => add(food));
+    const results = foods.search(query, { lang: context.lang, limit: 3 * limit }).map(({ food }) => food);
+    // Another milk is a likelier correction of "milk" than milk chocolate.
+    results.sort((a, b) => isKin(b) - isKin(a)).forEach(add);
   }
   return [...found.values()].slice(0, limit);
 };

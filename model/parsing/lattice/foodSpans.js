@@ -31,6 +31,8 @@ const mayTakeIn = (head, { modifier, side, link }, context) => {
   if (isDescribedBy(head, modifier, context)) return true;
   // In "fraises à la chantilly" the cream is not what was eaten.
   if (side === 'before' && link === 'of') return false;
+  // A whole fruit is no mere flavour of bread.
+  if (head.group === 'bread' && food.group === 'fruit' && food.portions[0].unit === 'piece') return false;
   if (relationOf(head, food, context.foods.catalogue) || hasTrait(food, 'flavour')) return true;
   if (is(food, 'trimming')) return link !== 'on' || is(head, 'made') || food.portions[0].grams < LEAST_SAUCE_GRAMS;
   if (head.group === 'bread') return !FILLING_GROUPS.includes(food.group);

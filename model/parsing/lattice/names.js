@@ -165,7 +165,8 @@ export const partialNames = ({ tokens, lang, foods }, wholes, isInExact) => {
         continue;
       const matches = foodsNamedInPart(foods.indexes, used, lang);
       if (matches.length === 0) break;
-      found.push(...matches.map((match) => ({ from, to, used: [...used], match, skipped: [], isWhole: false })));
+      const joined = matches.filter(({ entry, index }) => joinsAsNamed({ from, to, used }, tokens, entry, index));
+      found.push(...joined.map((match) => ({ from, to, used: [...used], match, skipped: [], isWhole: false })));
     }
     return found;
   });

@@ -140,6 +140,14 @@ test('relinking keeps a weight that was stated for each piece', () => {
   assert.equal(relinkItem(itemOf('2 x 110 g yoghurt'), foodNamed('greek yoghurt'), 'en').grams, 220);
 });
 
+test('a corrected part of a dish outlasts a change to another part’s words', () => {
+  const draft = draftOf('omelette (3 eggs, bacon, cheese)');
+  const cheese = draft.items[0].children.at(-1);
+  const doubled = editItem(draft, cheese.id, (item) => setQuantity(item, 2));
+  const [eggs, , kept] = describeInto(doubled, 'omelette (2 eggs, bacon, cheese)', context).items[0].children;
+  assert.deepEqual([eggs.quantity, kept.grams], [2, 2 * cheese.grams]);
+});
+
 test('after a split is undone, the weight that shows is the weight that counts', () => {
   const sandwich = itemOf('sandwich');
   const parts = draftOf('100 g bread and 150 g cheese').items;

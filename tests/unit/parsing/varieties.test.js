@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { bundledFoods } from '../../../model/foods/bundled.js';
-import { assertBetween, assertFoods, onlyPhrase, phrasesOf } from './meals.js';
+import { candidateFoods } from '../../../model/parsing/linking.js';
+import { assertBetween, assertFoods, foods, onlyPhrase, phrasesOf } from './meals.js';
 
 const VARIETIES = [
   ['peach salsa', 'en', /^Salsa/],
@@ -102,4 +103,9 @@ test('bags of crisps, subs and pizza crusts have their own sizes', () => {
   assertBetween(gramsOf('a large bag of crisps'), 80, 150);
   assert.equal(gramsOf('a footlong ham sub'), 2 * gramsOf('a ham sub'));
   assert.ok(gramsOf('a slice of thin crust pizza') < gramsOf('a slice of deep pan pizza'));
+});
+
+test('the foods offered for a word are first those of its own kind', () => {
+  const offered = candidateFoods('milk', { foods, lang: 'en', limit: 5 });
+  assert.deepEqual(new Set(offered.map(({ group }) => group)), new Set([offered[0].group]));
 });

@@ -1,12 +1,13 @@
 // A whole and what it holds are counted once.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { bundledFoods } from '../../../model/foods/bundled.js';
 import { onlyPhrase, summedPhrases } from './meals.js';
 
 const namesOf = (text, lang) => summedPhrases(text, lang).map(({ food }) => food.nameEn);
 
-const gramsOf = (text, lang, name) =>
-  summedPhrases(text, lang).reduce((sum, { food, grams }) => sum + (name.test(food.nameEn) ? grams : 0), 0);
+const gramsOf = (text, lang, name, options) =>
+  summedPhrases(text, lang, options).reduce((sum, { food, grams }) => sum + (name.test(food.nameEn) ? grams : 0), 0);
 
 test('kcal after a list of contents are those of the whole dish', () => {
   for (const text of ['omelette (3 eggs, bacon, cheese) 500 kcal', 'big mac meal 500 kcal']) {
@@ -28,7 +29,7 @@ test('the sides of a meal deal give way to those that the text names or leaves o
 
 test('sides come with each helping, and not with each piece', () => {
   assert.equal(gramsOf('2 big mac meals', 'en', /fries/), 2 * gramsOf('big mac meal', 'en', /fries/));
-  assert.equal(gramsOf('6 churros con chocolate', 'es', /chocolate/), 200);
+  assert.equal(gramsOf('6 churros con chocolate', 'es', /chocolate/, { foods: bundledFoods('ES') }), 200);
 });
 
 test('a count after "of" is of what the dish is made from', () => {
