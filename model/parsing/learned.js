@@ -2,7 +2,7 @@
 import learned from '../../assets/parser/weights.json' with { type: 'json' };
 import { once } from '../foods/match/memo.js';
 import { unpackWeights } from './decode/weights.js';
-import { everydayIn, prepare, readPrepared } from './reading.js';
+import { contextOf, everydayIn, prepare, readPrepared } from './reading.js';
 
 export const learnedModel = once(() => ({
   weights: unpackWeights(learned.weights),
@@ -11,5 +11,8 @@ export const learnedModel = once(() => ({
   everyday: everydayIn(learned.everyday),
 }));
 
-export const readMeal = (text, options) =>
-  readPrepared(prepare(text, options, learnedModel().everyday), learnedModel());
+export const readWords = (text, options) => contextOf(text, options, learnedModel().everyday);
+
+export const readContext = (context) => readPrepared(prepare(context), learnedModel());
+
+export const readMeal = (text, options) => readContext(readWords(text, options));

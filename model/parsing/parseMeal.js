@@ -1,7 +1,8 @@
 import { shownName } from '../foods/names.js';
 import { MAX_ITEM_GRAMS } from '../foods/portions.js';
 import { wordsKey } from '../foods/text.js';
-import { readMeal } from './learned.js';
+import { mealsIn } from './day/meals.js';
+import { readContext, readMeal, readWords } from './learned.js';
 import { rowsOf } from './weigh/dishes.js';
 import { plausibilityOf, weigh } from './weigh/grams.js';
 import { withPlatesShared } from './weigh/plates.js';
@@ -10,6 +11,7 @@ export const MAX_MEAL_TEXT = 2000;
 
 /** The most tokens between a food and what it holds, for the two to share a label. */
 const WIDEST_LABEL_GAP = 4;
+const UNLISTED_ASIDES = ['everyday', 'ending'];
 const ABOUT_A_FOOD = ['number', 'unit', 'descriptor'];
 /** A recipe's amounts are for the whole pot. */
 const MOST_SERVINGS_IN_POT = 12;
@@ -67,6 +69,8 @@ const isImplausible = ({ food, grams, amountAssumed }, { raw }) => {
     : plausibilityOf(food, grams) !== 'plausible';
 };
 
+const placeOf = ({ from, to }, { tokens }) => ({ start: tokens[from].start, end: tokens[to - 1].end });
+
 const phraseOf = (anyRow, reading) => {
   const { context, doubtOf } = reading;
   const row = asWeighed(anyRow, context);
@@ -77,6 +81,9 @@ const phraseOf = (anyRow, reading) => {
   return {
     key: keyOf(label, item?.amount, without, parts),
     ...{ label, food, quantity, unit, grams, amountAssumed, without, parts },
+    ...(item && placeOf(item.span, context)),
+    isAdded: ['added', 'leading'].includes(item?.step?.role),
+    unitStated: Boolean(item?.amount?.unit || item?.amount?.measure),
     isTyped: Boolean(item),
     isLocal: Boolean(item?.span.core?.match.entry.regions & context.foods.indexes[0].region),
     nutrients: item?.amount?.nutrients ?? {},
@@ -85,12 +92,42 @@ const phraseOf = (anyRow, reading) => {
   };
 };
 
-/** Reads a meal as people type it. docs/parsing.md describes the options and the result. */
+/** Runs of words that were set aside though no language file lists them. */
+const ignoredIn = ({ steps, context }) => {
+  const runs = [];
+  for (const { span } of steps.filter((step) => UNLISTED_ASIDES.includes(step.span.basis))) {
+    if (runs.at(-1)?.to === span.from) runs.at(-1).to = span.to;
+    else runs.push({ from: span.from, to: span.to });
+  }
+  return runs.map((run) => placeOf(run, context)).map((at) => ({ text: context.text.slice(at.start, at.end), ...at }));
+};
+
+/** A meal of a day reads as it would alone. Spaces keep its words in their places. */
+const textOfMeal = (text, { start, end, cue }) =>
+  (' '.repeat(start) + text.slice(start, cue.start)).padEnd(cue.end) +
+  text.slice(cue.end, end).replace(/^ *:/, (colon) => ' '.repeat(colon.length));
+
+/** Reads a meal or a whole day as people type it. docs/parsing.md describes the options and the result. */
 export const parseMeal = (text, options) => {
   if (text.length > MAX_MEAL_TEXT) throw new RangeError(`A meal's text holds at most ${MAX_MEAL_TEXT} characters.`);
-  const reading = readMeal(text, options);
-  const { items, context, slot, dayOffset } = reading;
-  return { phrases: withPlatesShared(rowsOf(items, context)).map((row) => phraseOf(row, reading)), slot, dayOffset };
+  const whole = readWords(text, options);
+  const result = { phrases: [], meals: [], ignored: [] };
+  mealsIn(whole).forEach((stretch, place, { length }) => {
+    const { start, slot, dayOffset, time, repeats } = stretch;
+    const meal = result.meals.length;
+    if (!repeats) {
+      const reading =
+        length === 1
+          ? readContext(whole)
+          : readMeal(textOfMeal(whole.text, stretch), { ...options, textLanguage: whole.lang });
+      const rows = withPlatesShared(rowsOf(reading.items, reading.context));
+      if (rows.length === 0 && (meal > 0 || place < length - 1)) return;
+      result.phrases.push(...rows.map((row) => ({ ...phraseOf(row, reading), meal })));
+      result.ignored.push(...ignoredIn(reading).map((words) => ({ ...words, meal })));
+    }
+    result.meals.push({ start, slot, dayOffset, time, repeats });
+  });
+  return { ...result, slot: result.meals[0].slot, dayOffset: result.meals[0].dayOffset };
 };
 
 /** The phrases that are summed: a split dish gives its parts. */

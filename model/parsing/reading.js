@@ -3,7 +3,7 @@ import { firstNotBefore } from '../foods/match/index/openIndex.js';
 import { remembering } from '../foods/match/memo.js';
 import { bestSteps, searchReadings } from './decode/beam.js';
 import { doubtsOf, missesDiet } from './decode/doubt.js';
-import { itemsOf, whenOf } from './decode/items.js';
+import { itemsOf } from './decode/items.js';
 import { sumOf } from './decode/weights.js';
 import { latticeOf } from './lattice/lattice.js';
 import { coresOf } from './lattice/cores.js';
@@ -15,14 +15,16 @@ export const everydayIn = (lists) => {
   return (word, lang) => sorted(lang)[firstNotBefore(sorted(lang), word)] === word;
 };
 
-/** What the weights are applied to. `everyday(word, lang)` knows the words that are no food. */
-export const prepare = (text, options, everyday) => {
+/** The text's tokens and the names among them. `everyday(word, lang)` knows the words that are no food. */
+export const contextOf = (text, options, everyday) => {
   const context = { ...options, ...readText(text, options, everyday) };
-  context.cores = coresOf(context);
-  return { context, lattice: latticeOf(context) };
+  return Object.assign(context, { cores: coresOf(context) });
 };
 
-/** `{ context, steps, items, doubtOf(item), slot, dayOffset }`, by a `model` of `{ weights, doubt, threshold }`. */
+/** What the weights are applied to. */
+export const prepare = (context) => ({ context, lattice: latticeOf(context) });
+
+/** `{ context, steps, items, doubtOf(item) }`, by a `model` of `{ weights, doubt, threshold }`. */
 export const readPrepared = ({ context, lattice }, model) => {
   const graph = searchReadings(lattice, context, model.weights);
   const steps = bestSteps(graph);
@@ -33,5 +35,5 @@ export const readPrepared = ({ context, lattice }, model) => {
     const isUnsure = isGuess && (missesDiet(step.span) || sumOf(keys, model.doubt) > model.threshold);
     return { keys, rivals, isUnsure };
   };
-  return { context, steps, items: itemsOf(steps), doubtOf, ...whenOf(steps) };
+  return { context, steps, items: itemsOf(steps), doubtOf };
 };

@@ -3,7 +3,7 @@ import { bundledFoods } from '../../model/foods/bundled.js';
 import { LANGUAGES } from '../../model/foods/names.js';
 import { words } from '../../model/foods/text.js';
 import { LANGUAGE_FILES } from '../../model/parsing/languages/index.js';
-import { prepare } from '../../model/parsing/reading.js';
+import { contextOf, prepare } from '../../model/parsing/reading.js';
 import { isListed } from '../../model/parsing/text/phrasebook.js';
 import { tokenize } from '../../model/parsing/text/tokens.js';
 import { costsOf } from './costs.js';
@@ -44,6 +44,6 @@ export const everydayLists = (entries) =>
 /** Each entry with its lattice and its costs. */
 export const examplesOf = (entries, everyday) =>
   entries.map((entry) => {
-    const prepared = prepare(entry.text, { foods: entry.foods, lang: entry.lang }, everyday);
+    const prepared = prepare(contextOf(entry.text, { foods: entry.foods, lang: entry.lang }, everyday));
     return { ...prepared, entry, costs: costsOf(entry, prepared.context.tokens) };
   });

@@ -39,11 +39,3 @@ export const itemsOf = (steps) => {
   }
   return items.filter((item) => !isSpeltOut(item, items));
 };
-
-/** The slot and day that the asides name. A named meal beats a time of day: "a snack this morning" is a snack. */
-export const whenOf = (steps) => {
-  const said = steps.filter(({ span, previous }) => span.listing && previous.state.joiner !== 'without');
-  const first = (kind) => said.map(({ span }) => span.listing.is[kind]).find((value) => value !== undefined) ?? null;
-  const day = first('day');
-  return { slot: first('slot') ?? first('timeOfDay'), dayOffset: day === null ? null : Number(day) };
-};

@@ -52,7 +52,7 @@ const asidesAt = ({ tokens, cores, lang, isProse }, from, amounts) => {
   if (token.type === 'percent') return [{ ...alone, basis: token.type, joiner: null }];
   if (COUNTING.includes(token.wordClass) && amounts.length > 0) {
     // A number is an amount, unless it has no unit and the words around it say otherwise.
-    const mayCountNothing = isProse || tokens[from - 1]?.is.clock || tokens[from - 1]?.wordClass === 'slot';
+    const mayCountNothing = isProse || tokens[from - 1]?.wordClass === 'slot';
     return mayCountNothing && !amounts[0].amount.measure
       ? [{ from, to: amounts[0].to, basis: 'number', joiner: null }]
       : [];

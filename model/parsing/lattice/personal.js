@@ -1,6 +1,7 @@
 // A person's own foods, recipes and remembered links. Their names may hold anything, so they are also found letter by
 // letter. They come ahead of the catalogue, except inside a longer catalogue name.
 import { firstNotBefore } from '../../foods/match/index/openIndex.js';
+import { singulars } from '../../foods/match/words/grammar.js';
 import { words } from '../../foods/text.js';
 import { isExact } from './names.js';
 
@@ -15,7 +16,9 @@ const tables = new WeakMap();
 
 const tableOf = (source, pairs) => {
   if (!tables.has(source)) {
-    const ids = new Map(pairs().map(([name, id]) => [lettersOf(name), id]));
+    const named = pairs().map(([name, id]) => [lettersOf(name), id]);
+    // An answer for "danones" also serves "danone".
+    const ids = new Map([...named.map(([letters, id]) => [singulars(letters, 'en')[0] ?? letters, id]), ...named]);
     tables.set(source, { ids, keys: [...ids.keys()].sort() });
   }
   return tables.get(source);
@@ -23,16 +26,16 @@ const tableOf = (source, pairs) => {
 
 const isCutFromWord = (token) => token?.glue === 'compound';
 
-/** `{ from, to, id }` for each stretch whose letters and digits are a key of the table. */
-const stretchesIn = ({ ids, keys }, { tokens, text }) =>
+/** `{ from, to, id }` for each stretch whose letters and digits are a key of the table, or its plural. */
+const stretchesIn = ({ ids, keys }, { tokens, text, lang }) =>
   tokens.flatMap((first, from) => {
     const found = [];
     for (let to = from + 1; to <= tokens.length && first.type !== 'mark' && !isCutFromWord(first); to++) {
       const last = tokens[to - 1];
       const letters = lettersOf(text.slice(first.start, last.end));
+      const id = ids.get([letters, ...singulars(letters, lang)].find((form) => ids.has(form)));
+      if (id && lettersOf(text.slice(last.start, last.end)) && !isCutFromWord(tokens[to])) found.push({ from, to, id });
       if (letters === '' || !keys[firstNotBefore(keys, letters)]?.startsWith(letters)) break;
-      if (ids.has(letters) && lettersOf(text.slice(last.start, last.end)) && !isCutFromWord(tokens[to]))
-        found.push({ from, to, id: ids.get(letters) });
     }
     return found;
   });

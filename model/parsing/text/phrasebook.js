@@ -3,8 +3,9 @@ import shops from '../../../assets/parser/shops.json' with { type: 'json' };
 import { fold, words } from '../../foods/text.js';
 import { LANGUAGE_FILES } from '../languages/index.js';
 
-const SAME_NAMED_LISTS = `point range times one whole percent clock and or with madeOf on from like without nor of the
-  some definite cooked uncooked praise chatter`.split(/\s+/);
+const SAME_NAMED_LISTS =
+  `point range times one whole percent at hour and then or with madeOf on from like without nor of the
+  some definite cooked uncooked praise chatter same nothing lunched`.split(/\s+/);
 
 // Each list of a language file, and what it makes of its words.
 const FLAG_LISTS = {
@@ -20,19 +21,20 @@ const KEYED_LISTS = {
   slots: 'slot',
   timesOfDay: 'timeOfDay',
   days: 'day',
+  halvesOfDay: 'halfOfDay',
   diets: 'diet',
   nutrients: 'nutrient',
 };
 const EVERY_LANGUAGE = 'all';
 const LONGEST_ABBREVIATION = 5;
 
-const itemsOf = (list) => list.split(',').map((item) => item.trim());
+const itemsOf = (list) => list?.split(',').map((item) => item.trim()) ?? [];
 
 const eachListing = (language, add) => {
   const addAll = (list, kind, value) => itemsOf(list).forEach((text) => add(text, kind, value));
   Object.entries(FLAG_LISTS).forEach(([list, kind]) => addAll(language[list], kind, true));
   Object.entries(KEYED_LISTS).forEach(([list, kind]) =>
-    Object.entries(language[list]).forEach(([value, texts]) => addAll(texts, kind, value)),
+    Object.entries(language[list] ?? {}).forEach(([value, texts]) => addAll(texts, kind, value)),
   );
   Object.entries(NUMBER_LISTS).forEach(([list, kind]) =>
     itemsOf(language[list]).forEach((item) => {

@@ -61,16 +61,17 @@ const withLiterals = (tokens, literals) => {
  * 'edge' for a mark, its type, what it is listed as, 'everyday' if `everyday(word, lang)` says so, 'indexed' if some
  * food's name or description has it, or 'unknown'.
  */
-export const readText = (typed, { foods, lang: phoneLanguage }, everyday) => {
+export const readText = (typed, { foods, lang: phoneLanguage, textLanguage }, everyday) => {
   const text = typed.normalize('NFC');
   const { indexes, catalogue } = foods;
   const isMeaningful = (token) =>
     token.type === 'emoji' ? token.text in catalogue.emoji : !(token.type === 'mark' && token.text === 'silent');
   const literals = literalNames(text, foods.ownFoods);
-  const whole = withLiterals(tokenize(text).filter(isMeaningful), literals);
+  const all = tokenize(text);
+  const whole = withLiterals(all.filter(isMeaningful), literals);
   const isKnown = (word) => isListed(word) || isIndexed(word, indexes) || LANGUAGES.some((one) => everyday(word, one));
   const tokens = withWordsCut(whole, text, { indexes, lang: phoneLanguage, isKnown });
-  const lang = detectLanguage(tokens, indexes[0], phoneLanguage, everyday);
+  const lang = detectLanguage(tokens, indexes[0], textLanguage ?? phoneLanguage, everyday);
   tokens.forEach((token, place) => {
     token.listings = listingsAt(tokens, place, lang);
     token.is = token.listings.find(({ to }) => to === place + 1)?.is ?? NOTHING;
@@ -84,6 +85,7 @@ export const readText = (typed, { foods, lang: phoneLanguage }, everyday) => {
   return {
     text,
     tokens,
+    times: all.filter(({ clock }) => clock),
     literals,
     foods,
     lang,

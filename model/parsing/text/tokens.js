@@ -1,7 +1,9 @@
 // Text to tokens: {type, text, start, end}. `text` is folded, and `start` and `end` point at what was typed. The type
 // is 'word', 'number', 'percent', 'emoji' or 'mark'. A mark's text says what it does: 'comma', 'stop', 'dot' (which
-// may end an abbreviation), 'colon', 'open', 'close', 'dash' (between numbers) or 'silent'.
+// may end an abbreviation), 'colon', 'open', 'close', 'dash' (between numbers) or 'silent'. A time is a
+// silent mark with a `clock`.
 import { words } from '../../foods/text.js';
+import { clockOf } from './clock.js';
 import { isAbbreviation, listedAs } from './phrasebook.js';
 
 const LETTER = 'A-Za-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u02af\\u0300-\\u1fff\\u3040-\\ud7ff';
@@ -46,7 +48,7 @@ const numberToken = (text, reading) =>
 const mark = (text) => ({ type: 'mark', text });
 
 const readToken = ([, noAmount, percent, fraction, digits, word, emoji, sign]) => {
-  if (noAmount) return mark('silent');
+  if (noAmount) return { ...mark('silent'), typed: noAmount };
   if (percent) return { type: 'percent', text: percent.match(/\d+/)[0] };
   if (fraction) return numberToken(fraction, readFraction(fraction));
   if (digits) return numberToken(digits, readDigits(digits));
@@ -98,13 +100,21 @@ const signBetween = (before, token, next) => {
   return token;
 };
 
-/** "5 per cent", "8 am", "3 euros" and "12.30" hold no amount. Gives the token and how many it replaces. */
+const followsAt = (found, place) =>
+  [1, 2].some((back) => listedAs(found, place - back).is.at && listedAs(found, place - back).length === back);
+
+/** "5 per cent", "8 am", "3 euros", "at 7" and "12.30" hold no amount. Gives the token and how many it replaces. */
 const numberAt = (found, place) => {
   const token = found[place];
-  const after = listedAs(found, place + 1);
-  if (after.is.percent) return [{ type: 'percent', text: token.text }, 1 + after.length];
-  if (after.is.otherUnit) return [mark('silent'), 1 + after.length];
-  return [DOTTED_TIME.test(token.text) && !after.is.unit ? mark('silent') : token, 1];
+  const { is, length } = listedAs(found, place + 1);
+  const clock = clockOf(token.typed ?? token.text, is.halfOfDay);
+  if (is.hour || is.halfOfDay) return [{ ...mark('silent'), clock }, 1 + length];
+  if (token.typed) return [{ ...token, clock }, 1];
+  if (is.percent) return [{ type: 'percent', text: token.text }, 1 + length];
+  if (is.otherUnit) return [mark('silent'), 1 + length];
+  const isTime =
+    clock && !is.unit && is.nutrient !== 'kcal' && (DOTTED_TIME.test(token.text) || followsAt(found, place));
+  return [isTime ? { ...mark('silent'), clock } : token, 1];
 };
 
 export const tokenize = (text) => {
@@ -115,7 +125,7 @@ export const tokenize = (text) => {
     const token = found[place];
     let [read, length] = [token, 1];
     if (numbering.has(place)) [read, length] = [mark('stop'), 2];
-    else if (token.type === 'number') [read, length] = numberAt(found, place);
+    else if (token.type === 'number' || token.typed) [read, length] = numberAt(found, place);
     else if (token.sign) read = signBetween(found[place - 1], token, found[place + 1]);
     const isBullet = token.text === 'x' && text[token.start] === '*' && /(^|\n)\s*$/.test(text.slice(0, token.start));
     if (read && !isBullet) tokens.push({ ...read, start: token.start, end: found[place + length - 1].end });

@@ -65,12 +65,12 @@ test('so does any jumble of grammar, numbers and foods', () => {
 
 test('case, spacing and accents change no result', () => {
   const outcome = (text, lang) => {
-    const { phrases, slot, dayOffset } = parse(text, lang);
+    const { phrases, meals } = parse(text, lang);
     return {
-      slot,
-      dayOffset,
+      meals: meals.map((meal) => ({ ...meal, start: null })),
       phrases: leafPhrases(phrases).map((phrase) => ({
         ...phrase,
+        ...{ start: null, end: null },
         food: phrase.food?.id,
         label: words(phrase.label),
         without: phrase.without.map(words),

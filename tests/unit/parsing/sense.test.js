@@ -68,8 +68,11 @@ test('whole sentences give their foods, slot and day', () => {
     ['breakfast burrito', 'en', ['breakfast burrito'], null, null],
     ['no breakfast, just coffee', 'en', ['coffee'], null, null],
   ]) {
-    const meal = parse(text, lang);
-    assert.deepEqual([meal.phrases.map(({ label }) => label), meal.slot, meal.dayOffset], [labels, slot, dayOffset]);
+    const {
+      phrases,
+      meals: [meal],
+    } = parse(text, lang);
+    assert.deepEqual([phrases.map(({ label }) => label), meal.slot, meal.dayOffset], [labels, slot, dayOffset]);
   }
 });
 
