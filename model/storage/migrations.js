@@ -1,3 +1,5 @@
+import { COPY_RECIPES_INTO_MEALS } from './upgradeRecipeMeals.js';
+
 const VERSION_1 = `
 CREATE TABLE Food (
   id TEXT PRIMARY KEY, nameEn TEXT NOT NULL, aliases TEXT NOT NULL, "group" TEXT NOT NULL, cuisine TEXT,
@@ -92,14 +94,27 @@ CREATE TABLE FormDraft (
   updatedAt TEXT NOT NULL
 )`;
 
+const textColumns = (table, ...names) => names.map((name) => `ALTER TABLE ${table} ADD COLUMN ${name} TEXT`);
+
 const VERSION_2 = [
   'ALTER TABLE MealItem ADD COLUMN amountUnsure INTEGER NOT NULL DEFAULT 0',
   `UPDATE Recipe SET items = (
-    SELECT json_group_array(json_set(value, '$.amountUnsure', json('false'))) FROM json_each(Recipe.items))`,
+    SELECT json_group_array(json_set(value, '$.amountUnsure', json('false'), '$.amountUsual', json('false'),
+      '$.line', NULL, '$.heading', NULL, '$.recipe', NULL, '$.role', NULL, '$.section', NULL))
+    FROM json_each(Recipe.items))`,
   "ALTER TABLE Settings ADD COLUMN energyUnit TEXT NOT NULL DEFAULT 'kcal'",
   "ALTER TABLE Settings ADD COLUMN theme TEXT NOT NULL DEFAULT 'system'",
   'ALTER TABLE Meal ADD COLUMN startedFrom TEXT',
   'ALTER TABLE FormDraft ADD COLUMN startedFrom TEXT',
+  ...textColumns('Recipe', 'method', 'notes'),
+  ...textColumns('MealItem', 'line', 'heading', 'recipe', 'role', 'section'),
+  'ALTER TABLE MealItem ADD COLUMN amountUsual INTEGER NOT NULL DEFAULT 0',
+  ...textColumns('Meal', 'recipeAtUpgrade', 'sections', 'notFoods'),
+  COPY_RECIPES_INTO_MEALS,
+  `CREATE TABLE RememberedAmount (
+    id TEXT PRIMARY KEY, foodId TEXT NOT NULL, foodName TEXT NOT NULL, role TEXT, typed TEXT, amount TEXT, latest TEXT,
+    updatedAt TEXT NOT NULL)`,
+  'CREATE TABLE DayFigures (date TEXT PRIMARY KEY, rules INTEGER NOT NULL, figures TEXT NOT NULL) WITHOUT ROWID',
 ];
 
 /** Migration n is the steps from version n - 1 to n. A released one is never edited: add the next. */

@@ -101,7 +101,7 @@ const loneNames = (cores, { tokens, lang }) => {
   const isMeant = ({ from, match }) =>
     tokens[from].is.slot === undefined &&
     !(tokens[from].is.chatter && tokens[from + 1]?.text === 'colon') &&
-    (match.entry.lang === lang || match.entry.lang === 'brand' || tokens[from].is.definite);
+    ([lang, BRAND].includes(match.entry.lang) || tokens[from].is.definite || tokens[from].wordClass === 'indexed');
   return new Set(cores.filter((core) => isLone(core) && isMeant(core)).map(({ from, to }) => `${from} ${to}`));
 };
 
