@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DAY_STATUSES, INTENSITIES, LIMITS, PARTS_OF_DAY } from '../vocabulary.js';
-import { amount, date, id, oneOf, optional, rating, stamp, text } from './fields.js';
+import { amount, date, flag, id, oneOf, optional, rating, stamp, text } from './fields.js';
 
 const activity = {
   type: optional(text),
@@ -50,6 +50,9 @@ export const MoodEntry = z.object({
   note: optional(text),
   createdAt: stamp,
 });
+
+/** A starter tag has no row until it is changed. A removed tag keeps one, so that a draft can follow its merge. */
+export const Tag = z.object({ id, name: optional(text.min(1)), removed: flag, mergedIntoId: optional(id) });
 
 export const StepsEntry = z.object({ date, steps: z.int().min(0).max(LIMITS.steps) });
 
