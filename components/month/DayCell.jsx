@@ -5,9 +5,9 @@ import { makeStyles, useTheme } from '../../styles/theme.js';
 import { radius, statusIcons } from '../../styles/tokens.js';
 import Icon from '../common/Icon.jsx';
 import Touch from '../common/Touch.jsx';
-import { CELL } from './gridLayout.js';
+import { CELL } from './calendar/gridLayout.js';
 import LensMark from './LensMark.jsx';
-import { SMALL_SCALE } from './smallType.js';
+import { SMALL_SCALE } from './calendar/smallType.js';
 
 const HOLD_ACTION = [{ name: 'longpress', label: 'Summary and status' }];
 

@@ -3,7 +3,7 @@ import Svg from 'react-native-svg';
 import { LENSES } from '../../model/diary/lenses.js';
 import { space } from '../../styles/tokens.js';
 import { DotPaths } from './Dots.jsx';
-import { CELL, GRID_HEIGHT, GRID_PADDING } from './gridLayout.js';
+import { CELL, GRID_HEIGHT, GRID_PADDING } from './calendar/gridLayout.js';
 
 const MARK_BELOW_MIDDLE = (CELL.number + CELL.gap) / 2;
 

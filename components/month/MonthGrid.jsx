@@ -7,8 +7,8 @@ import { useWeekStart } from '../../viewmodel/settings/settings.js';
 import { useToday } from '../../viewmodel/common/today.js';
 import DayCell from './DayCell.jsx';
 import GridDots from './GridDots.jsx';
-import { GRID_HEIGHT, GRID_PADDING } from './gridLayout.js';
-import { SMALL_SCALE, useSmallType } from './smallType.js';
+import { GRID_HEIGHT, GRID_PADDING } from './calendar/gridLayout.js';
+import { SMALL_SCALE, useSmallType } from './calendar/smallType.js';
 
 /** The calendar card; `children` is its key. Cells are keyed by place, so another month reuses their views. */
 const MonthGrid = ({ view, lens, alone, viewedDate, onOpen, onHold, children }) => {

@@ -7,7 +7,7 @@ import { TARGET, space } from '../../styles/tokens.js';
 import Icon from '../common/Icon.jsx';
 import Stepper from '../common/Stepper.jsx';
 import Touch from '../common/Touch.jsx';
-import MonthPicker from './MonthPicker.jsx';
+import MonthPicker from './calendar/MonthPicker.jsx';
 
 // The longest name must stay on one line between the arrows, or the grid would move.
 const MAX_SCALE = 1.1;

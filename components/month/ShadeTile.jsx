@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { makeStyles, useTheme } from '../../styles/theme.js';
 import { tint } from '../../styles/tokens.js';
-import { SMALL_SCALE, useSmallType } from './smallType.js';
+import { SMALL_SCALE, useSmallType } from './calendar/smallType.js';
 
 // One hue, so that a low value is no warning.
 const shadeLook = ({ categoryColors, colors, shades }, category, shade) => {

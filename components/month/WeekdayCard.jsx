@@ -6,7 +6,7 @@ import { describeWeekdays } from '../../model/diary/rhythm.js';
 import { makeStyles, useTheme } from '../../styles/theme.js';
 import { tint } from '../../styles/tokens.js';
 import Card from '../common/Card.jsx';
-import { SMALL_SCALE, useSmallType } from './smallType.js';
+import { SMALL_SCALE, useSmallType } from './calendar/smallType.js';
 
 const washOf = ({ categoryColors, colors, fullWash }, category, { count, outOf }) => {
   if (count === 0) return outOf > 0 ? colors.page : undefined;

@@ -16,6 +16,8 @@ export const monthOf = (date) => date.slice(0, 7);
 
 export const yearOf = (month) => Number(month.slice(0, 4));
 
+export const dayNumberOf = (date) => Number(date.slice(8));
+
 export const monthsOfYear = (year) => Array.from({ length: 12 }, (_, index) => `${year}-${twoDigits(index + 1)}`);
 
 export const formatMonth = (month, pattern = 'MMMM yyyy') => formatDate(`${month}-01`, pattern);

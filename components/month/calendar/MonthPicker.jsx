@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FIRST_YEAR, LAST_YEAR, formatMonth, monthsOfYear, yearOf } from '../../model/diary/calendar.js';
-import { layout } from '../../styles/shared.js';
-import Chip from '../common/Chip.jsx';
-import Sheet from '../common/Sheet.jsx';
-import Stepper from '../common/Stepper.jsx';
+import { FIRST_YEAR, LAST_YEAR, formatMonth, monthsOfYear, yearOf } from '../../../model/diary/calendar.js';
+import { layout } from '../../../styles/shared.js';
+import Chip from '../../common/Chip.jsx';
+import Sheet from '../../common/Sheet.jsx';
+import Stepper from '../../common/Stepper.jsx';
 
 const YEARS_A_PAGE = 12;
 

@@ -1,4 +1,4 @@
-import { makeStyles } from '../../styles/theme.js';
+import { makeStyles } from '../../../styles/theme.js';
 
 /** How far text may grow in a seventh of the screen. A date's summary has the same figures at any size. */
 export const SMALL_SCALE = 1.15;
