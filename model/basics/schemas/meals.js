@@ -27,8 +27,43 @@ export const OwnFood = z.object({ id, ...foodValues, updatedAt: stamp });
 
 export const FoodLink = z.object({ words: text.min(1), foodId: id, foodName: text, updatedAt: stamp });
 
+const role = z.enum(['alone', 'added']);
+
+const portion = z.object({ quantity: amount, unit: text, grams: amount });
+
+export const RememberedAmount = z.object({
+  id: text.min(1),
+  foodId: id,
+  foodName: text,
+  role: optional(role),
+  typed: optional(portion),
+  amount: optional(portion),
+  latest: optional(portion),
+  updatedAt: stamp,
+});
+
 /** A typed value, with the amount that it was typed for. */
 const override = z.object({ value: amount, grams: known, quantity: known }).optional();
+
+const foodAndAmount = {
+  foodId: optional(id),
+  food: optional(FoodSnapshot),
+  quantity: known,
+  unit: optional(text),
+  grams: known,
+  overrides: z.object(mapKeys(NUTRIENT_KEYS, () => override)),
+};
+
+const recipeYield = { servings: optional(amount.positive()), cookedGrams: optional(amount.positive()) };
+
+/** What a meal keeps of a whole recipe, so that no later edit rewrites history. */
+const RecipeCopy = z.object({
+  id,
+  name: text,
+  ...recipeYield,
+  estimatedGrams: optional(amount.positive()),
+  ingredients: z.array(z.object({ label: text, ...foodAndAmount })),
+});
 
 const Item = z.object({
   id,
@@ -37,18 +72,19 @@ const Item = z.object({
   kind: z.enum(['food', 'split', 'combined']),
   label: text,
   labelTyped: flag,
-  foodId: optional(id),
-  food: optional(FoodSnapshot),
-  quantity: known,
-  unit: optional(text),
-  grams: known,
-  overrides: z.object(mapKeys(NUTRIENT_KEYS, () => override)),
+  ...foodAndAmount,
   amountAssumed: flag,
   amountUnsure: flag,
+  amountUsual: flag,
   linkUnsure: flag,
   linkChosen: flag,
   phraseKey: optional(text),
   touched: flag,
+  role: optional(role),
+  section: optional(text),
+  line: optional(text),
+  heading: optional(text),
+  recipe: optional(RecipeCopy),
   fromRecipe: flag,
   ...mapKeys(MAIN_NUTRIENTS, () => known),
   saltEstimated: flag,
@@ -70,6 +106,9 @@ export const Meal = z.object({
   recipeId: optional(id),
   recipeName: optional(text),
   recipeShare: known,
+  recipeAtUpgrade: optional(RecipeCopy),
+  sections: optional(z.array(z.object({ key: id, slot: oneOf(SLOTS), date, time: optional(stamp) }))),
+  notFoods: optional(z.array(text)),
   status: z.enum(['draft', 'saved']),
   editsMealId: optional(id),
   editsRecipeId: optional(id),
@@ -86,8 +125,9 @@ export const Recipe = z.object({
   name: text.min(1),
   items: z.array(Item),
   variantOfId: optional(id),
-  servings: optional(amount.positive()),
-  cookedGrams: optional(amount.positive()),
+  ...recipeYield,
+  method: optional(text),
+  notes: optional(text),
   lastUsed: optional(stamp),
   createdAt: stamp,
 });

@@ -1,0 +1,69 @@
+import { LANGUAGES, namesIn } from '../foods/names.js';
+import { isMeasure } from '../foods/units.js';
+import { holdsTerms, searchTerms, searchTextOf } from '../meals/pastSearch.js';
+import { replaceItems } from '../meals/tree.js';
+import { tweaksOf } from './difference.js';
+import { freshItems, servingsOf } from './recipe.js';
+import { ONE_SERVING, plateGrams, potOrServing, recipeItem, withRecipeAmount } from './recipeItem.js';
+
+// What a recipe's name in a typed meal stands for.
+
+/** These have a size of their own. A bowl, plate, glass or piece of a recipe is a serving. */
+const SMALL_MEASURES = ['cup', 'tbsp', 'tsp', 'pinch', 'handful', 'scoop', 'sip', 'bite'];
+const WHOLE_UNITS = ['whole', 'pot'];
+
+/** `{ quantity, unit, amountUnsure }` of the copied recipe. */
+const amountOfPhrase = (phrase, recipe) => {
+  const { quantity, unit, grams, amountUnsure = false } = phrase;
+  if (phrase.amountAssumed || !(quantity > 0)) return { ...ONE_SERVING, amountUnsure: quantity === 0 };
+  if (isMeasure(unit) || SMALL_MEASURES.includes(unit)) {
+    return grams > 0 && plateGrams(recipe)
+      ? { quantity: grams, unit: 'g', amountUnsure }
+      : { ...ONE_SERVING, amountUnsure: true };
+  }
+  const [pot, serving] = phrase.unitStated ? [] : potOrServing({ recipe, quantity });
+  // Until the person answers, it is whichever is nearer to one serving.
+  if (pot) return { ...(quantity * quantity * servingsOf(recipe) < 1 ? pot : serving), amountUnsure: true };
+  return { quantity, unit: WHOLE_UNITS.includes(unit) ? 'whole' : 'serving', amountUnsure };
+};
+
+/** "without milk" also leaves out the oat milk, and "zonder bonen" the kidney beans. */
+const isLeftOut = (label, { foods, lang }) => {
+  const meant = foods.search(label, { lang, limit: 1 })[0]?.food.id;
+  const terms = searchTerms(label);
+  return (item) => {
+    const food = item.foodId && foods.byId(item.foodId);
+    const names = food ? LANGUAGES.map((language) => namesIn(food, language)[0]) : [];
+    return item.foodId === meant || (terms.length > 0 && holdsTerms(searchTextOf([item.label, ...names], []), terms));
+  };
+};
+
+/** A recipe with nothing left in it could not be shown, so its last ingredient stays. */
+const leaveOut = (ingredients, labels, context) =>
+  labels.reduce((items, label) => {
+    const left = replaceItems(items, isLeftOut(label, context), () => []);
+    return left.length > 0 ? left : items;
+  }, ingredients);
+
+/** `context` is `{ newId, foods, lang }`. */
+export const recipeItemOfPhrase = (phrase, context) => {
+  const item = recipeItem(phrase.food.recipe, context, (copy) => amountOfPhrase(phrase, copy));
+  const { amountUnsure } = amountOfPhrase(phrase, item.recipe);
+  return { ...item, amountUnsure, children: leaveOut(item.children, phrase.without, context) };
+};
+
+/** A tweaked recipe whose phrase has changed: what the text newly says is applied, and the tweaks stay. */
+export const followRecipePhrase = (item, phrase, earlier, context) => {
+  const [amount, amountBefore] = [phrase, earlier].map((said) => amountOfPhrase(said, item.recipe));
+  const resized =
+    amount.quantity === amountBefore.quantity && amount.unit === amountBefore.unit
+      ? { ...item, amountUnsure: item.amountUnsure && amount.amountUnsure }
+      : { ...withRecipeAmount(item, amount), amountUnsure: amount.amountUnsure };
+  const onlyIn = (one, other) => one.without.filter((label) => !other.without.includes(label));
+  const isBack = (ingredient) => onlyIn(earlier, phrase).some((label) => isLeftOut(label, context)(ingredient));
+  const returning = tweaksOf(resized).flatMap(({ kind, before }) =>
+    kind === 'removed' && isBack(before) ? before : [],
+  );
+  const children = [...resized.children, ...freshItems(returning, context.newId)];
+  return { ...resized, children: leaveOut(children, phrase.without, context) };
+};
