@@ -114,7 +114,13 @@ const VERSION_2 = [
   `CREATE TABLE RememberedAmount (
     id TEXT PRIMARY KEY, foodId TEXT NOT NULL, foodName TEXT NOT NULL, role TEXT, typed TEXT, amount TEXT, latest TEXT,
     updatedAt TEXT NOT NULL)`,
-  'CREATE TABLE DayFigures (date TEXT PRIMARY KEY, rules INTEGER NOT NULL, figures TEXT NOT NULL) WITHOUT ROWID',
+  "ALTER TABLE MoodEntry ADD COLUMN tagIds TEXT NOT NULL DEFAULT '[]'",
+  "CREATE INDEX MoodEntry_tags ON MoodEntry (tagIds) WHERE tagIds <> '[]'",
+  'CREATE TABLE Tag (id TEXT PRIMARY KEY, name TEXT, removed INTEGER NOT NULL, mergedIntoId TEXT)',
+  `CREATE TABLE MonthDigest (
+    id INTEGER PRIMARY KEY AUTOINCREMENT, month TEXT NOT NULL, kind TEXT NOT NULL, json TEXT NOT NULL, UNIQUE (month, kind))`,
+  'DROP INDEX Meal_date',
+  'CREATE INDEX Meal_date ON Meal (status, date, createdAt, id, recipeId)',
 ];
 
 /** Migration n is the steps from version n - 1 to n. A released one is never edited: add the next. */
