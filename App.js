@@ -1,3 +1,5 @@
+import './locales/pluralRules';
+import './locales/source.js';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { loadIconFont } from './components/common/Icon.jsx';

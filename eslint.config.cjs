@@ -1,5 +1,6 @@
 const expo = require('eslint-config-expo/flat');
 const prettier = require('eslint-plugin-prettier/recommended');
+const lingui = require('eslint-plugin-lingui');
 const globals = require('globals');
 
 // A layer imports only from the layers after it (docs/architecture.md).
@@ -12,7 +13,7 @@ const LAYERS = [
   ['./model/storage', './model/network', './model/device'],
   ['./model/replies'],
   ['./model/diary'],
-  ['./model/meals'],
+  ['./model/meals', './model/recipes'],
   ['./model/parsing'],
   ['./model/foods', './model/nutrition'],
   ['./model/basics'],
@@ -40,6 +41,24 @@ const COLOURS_OUTSIDE_THEME = [
   `:matches(Property[key.name=${COLOUR_NAME}], JSXAttribute[name.name=${COLOUR_NAME}]) > Literal[value=/^(?!none$)[a-z]+$/i]`,
   'ImportDeclaration[source.value=/palettes/]',
 ].map((selector) => ({ selector, message: 'Colours come from useTheme() or makeStyles().' }));
+
+const WORDED_CODE = ['*.jsx', 'App.js', '{components,viewmodel,assets/articles}/**/*.{js,jsx}'];
+const NOT_FOR_PEOPLE = {
+  ignore: [
+    // A code, a key or a path; a name such as MealLogger; a date pattern; a drawing's path.
+    '^[^A-Z\\s]\\S*$',
+    '^([A-Z][a-z]+){2,}$',
+    '^[EdMy ]+$',
+    '^[MLHVCSQTAZmlhvcsqtaz][\\d\\s.,-]([\\d\\s.,-]|[MLHVCSQTAZmlhvcsqtaz](?![a-z]{2}))*$',
+  ],
+  ignoreNames: ['route', 'screen', 'table', 'tables', 'form', 'id', 'key', 'testID', 'd', 'transform', 'fontFamily'],
+  ignoreFunctions: ['*.navigate', 'navigate', 'navigation.*', 'session.*', 'tables.has', 'formPlace', 'require'],
+};
+// Lingui's rule cannot tell a lone small word from a code, except by where it stands.
+const SHOWN = '/^(title|label|caption|hint|detail|text|placeholder|aria-label|accessibilityHint)$/';
+const BARE_WORDS = ['JSXText[value=/[a-z]{2}/i]', `JSXAttribute[name.name=${SHOWN}] > Literal[value=/[a-z]{2}/i]`].map(
+  (selector) => ({ selector, message: 'Text for people goes through t`…`: see docs/languages.md.' }),
+);
 
 module.exports = [
   { ignores: ['build/', 'data/', '.expo/', 'test-results/', 'ios/', 'android/', '**/node_modules/'] },
@@ -78,10 +97,26 @@ module.exports = [
     ignores: ['styles/{palettes,theme}.js'],
     rules: { 'no-restricted-syntax': ['error', ...COLOURS_OUTSIDE_THEME] },
   },
+  {
+    files: WORDED_CODE,
+    plugins: { lingui },
+    rules: {
+      'lingui/t-call-in-function': 'error',
+      'lingui/no-expression-in-message': 'error',
+      'lingui/no-single-variables-to-translate': 'error',
+      ...(process.env.BARE && {
+        'lingui/no-unlocalized-strings': ['error', NOT_FOR_PEOPLE],
+        'no-restricted-syntax': ['error', ...COLOURS_OUTSIDE_THEME, ...BARE_WORDS],
+      }),
+    },
+  },
   { files: ['model/device/**'], rules: banImports(['node:*'], 'Phones have no Node.') },
   {
-    files: ['model/{storage,replies,parsing,meals,diary,foods,nutrition,basics}/**'],
-    rules: banImports(['react', 'react-*', '@react-*', 'expo', 'expo-*', 'node:*'], 'This code also runs in Node.'),
+    files: ['model/{storage,replies,parsing,meals,recipes,diary,foods,nutrition,basics}/**'],
+    rules: banImports(
+      ['react', 'react-*', '@react-*', 'expo', 'expo-*', '@lingui/*', 'node:*'],
+      'This code also runs in Node.',
+    ),
   },
   { files: ['*.cjs', '{server,tools,tests}/**'], languageOptions: { globals: globals.node } },
   { files: ['tests/screens/**'], languageOptions: { globals: globals.jest } },

@@ -14,7 +14,10 @@ module.exports = {
         'babel-jest',
         { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
       ],
+      '\\.po$': './tests/screens/support/catalogueTransform.cjs',
     },
+    // Node has plural rules of its own, as browsers do.
+    moduleNameMapper: { '/pluralRules$': '<rootDir>/locales/pluralRules.web.js' },
     setupFiles: ['./tests/screens/support/natives.js'],
     setupFilesAfterEnv: ['./tests/screens/support/eachTest.js'],
   })),

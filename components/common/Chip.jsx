@@ -4,7 +4,7 @@ import { TARGET, radius, space } from '../../styles/tokens.js';
 import Icon from './Icon.jsx';
 import Touch from './Touch.jsx';
 
-const Chip = ({ title, icon, iconColor, endIcon, selected, lines, style, ...props }) => {
+const Chip = ({ title, detail, icon, iconColor, endIcon, selected, lines, style, ...props }) => {
   const { colors } = useTheme();
   const styles = useStyles();
   const ink = selected ? colors.onFill : colors.text;
@@ -15,6 +15,11 @@ const Chip = ({ title, icon, iconColor, endIcon, selected, lines, style, ...prop
       <Text style={[styles.title, selected && styles.selectedTitle]} numberOfLines={lines}>
         {title}
       </Text>
+      {detail && (
+        <Text style={[styles.detail, selected && styles.selectedTitle]} numberOfLines={lines}>
+          {detail}
+        </Text>
+      )}
       {endIcon && <Icon name={endIcon} size={16} color={ink} />}
     </>
   );
@@ -42,6 +47,7 @@ const useStyles = makeStyles(({ colors, fontSize }) => ({
   },
   selected: { backgroundColor: colors.active, borderColor: colors.active },
   title: { fontSize: fontSize(15), flexShrink: 1, color: colors.text },
+  detail: { fontSize: fontSize(14), color: colors.muted },
   selectedTitle: { color: colors.onFill },
 }));
 

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Text } from 'react-native';
 import { useTheme } from '../../styles/theme.js';
+import { problemText } from '../../viewmodel/language/problems/index.js';
 
 /** On phones a role alone makes a screen reader say nothing. */
 export const useSpoken = (text) =>
@@ -8,13 +9,14 @@ export const useSpoken = (text) =>
     if (text) AccessibilityInfo.announceForAccessibility(text);
   }, [text]);
 
-/** What is wrong, shown and spoken. */
+/** What is wrong, shown and spoken. `text` is a sentence, or a `problem` of the model. */
 const Problem = ({ text, style }) => {
   const { type } = useTheme();
-  useSpoken(text);
+  const sentence = problemText(text);
+  useSpoken(sentence);
   return (
     <Text role="alert" style={[type.problem, style]}>
-      {text}
+      {sentence}
     </Text>
   );
 };

@@ -5,11 +5,22 @@ export const UNKNOWN = '—';
 
 export const ML_PER_FL_OZ = 29.5735295625;
 
+const BRITISH = { decimalMark: '.', groupMark: ',', twelveHours: false, datePattern: (pattern) => pattern };
+
+let notation = BRITISH;
+
+/** How numbers, dates and times are written from now on. `dateWords` is a date-fns locale. */
+export const setNotation = (own) => {
+  notation = { ...BRITISH, ...own };
+};
+
+export const decimalMark = () => notation.decimalMark;
+
 export const formatNumber = (value, decimals = 0) => {
   if (value == null) return UNKNOWN;
   const [whole, fraction] = String(Number(value.toFixed(decimals))).split('.');
-  const grouped = whole.replace(/\B(?=(\d{3})+$)/g, ',');
-  return fraction ? `${grouped}.${fraction}` : grouped;
+  const grouped = whole.replace(/\B(?=(\d{3})+$)/g, notation.groupMark);
+  return fraction ? `${grouped}${notation.decimalMark}${fraction}` : grouped;
 };
 
 export const countOf = (count, one, many = `${one}s`) => `${formatNumber(count)} ${count === 1 ? one : many}`;
@@ -36,7 +47,16 @@ export const waterParts = (ml, waterUnit) =>
 
 export const formatWater = (ml, waterUnit) => waterParts(ml, waterUnit).join(' ');
 
-export const formatDate = (date, pattern) => format(noonOf(date), pattern);
+/** `pattern` is date-fns's, in the order weekday, day, month, year. The language and region rearrange it. */
+export const formatDate = (date, pattern) =>
+  format(noonOf(date), notation.datePattern(pattern), { locale: notation.dateWords });
+
+/** 'HH:mm' as the phone's own clock shows it. */
+export const formatClock = (clock) => {
+  if (clock == null || !notation.twelveHours) return clock;
+  const [hour, minute] = clock.split(':').map(Number);
+  return format(new Date(2001, 0, 15, hour, minute), 'h:mm\u00a0a', { locale: notation.dateWords });
+};
 
 /** "Wed 6 January", with the year unless it is this one. */
 export const formatDay = (date, today) =>

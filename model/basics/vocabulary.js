@@ -1,3 +1,11 @@
+export const SLOT_CODES = ['breakfast', 'lunch', 'dinner', 'snack'];
+
+export const INTENSITY_CODES = ['light', 'moderate', 'vigorous'];
+
+export const PART_OF_DAY_CODES = ['morning', 'afternoon', 'evening', 'night'];
+
+export const DAY_STATUS_CODES = ['open', 'done', 'rest'];
+
 export const SLOTS = { breakfast: 'Breakfast', lunch: 'Lunch', dinner: 'Dinner', snack: 'Snack' };
 
 export const INTENSITIES = { light: 'Light', moderate: 'Moderate', vigorous: 'Vigorous' };

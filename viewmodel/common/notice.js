@@ -1,4 +1,6 @@
+import { t } from '@lingui/core/macro';
 import { create } from 'zustand';
+import { problemText } from '../language/problems/index.js';
 
 /** The one line at the foot of the screen: `{ text, failure, action: { label, run } }`. */
 export const useNotice = create(() => ({ notice: null, openSheets: 0 }));
@@ -28,8 +30,8 @@ export const retireNotice = () => {
 /** A failure stays until it is dismissed, and names its cause. */
 export const showFailure = (text, error, retry = null) => {
   clearTimeout(timer);
-  const action = retry && { label: 'Retry', run: retry };
-  useNotice.setState({ notice: { text: `${text} ${error.message}`, action, failure: true } });
+  const action = retry && { label: t`Retry`, run: retry };
+  useNotice.setState({ notice: { text: `${text} ${problemText(error.message)}`, action, failure: true } });
 };
 
 /** Sheets cover the page, so they show the notice themselves while they are open. */

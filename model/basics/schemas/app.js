@@ -15,7 +15,9 @@ export const Settings = z.object({
   // Counted from Sunday; null follows the phone's region.
   weekStart: optional(z.int().min(0).max(6)),
   parseOnDeviceOnly: flag,
-  monthLens: z.enum(['logged', 'mood', 'energy', 'sleep', 'grades']).default('logged'),
+  monthLens: z
+    .enum(['logged', 'mood', 'energy', 'sleep', 'grades', 'water', 'activity', 'steps', 'calories'])
+    .default('logged'),
   lastExportAt: optional(stamp),
 });
 

@@ -1,5 +1,6 @@
 import { configure } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import '../../../locales/source.js';
 import { closeApp } from './app.jsx';
 import { disk } from './nativeSqlite.js';
 

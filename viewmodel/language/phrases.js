@@ -1,0 +1,27 @@
+import { t } from '@lingui/core/macro';
+import { shiftDate } from '../../model/basics/dates.js';
+import { UNKNOWN, formatDay } from '../../model/basics/format.js';
+
+/** "meals, water and mood" */
+export const listOf = (parts) => {
+  if (parts.length < 2) return parts.join('');
+  const first = parts.slice(0, -1).join(', ');
+  const last = parts.at(-1);
+  return t`${first} and ${last}`;
+};
+
+export const formatDuration = (allMinutes) => {
+  if (allMinutes == null) return UNKNOWN;
+  const hours = Math.floor(Math.round(allMinutes) / 60);
+  const minutes = Math.round(allMinutes) % 60;
+  return t`${hours} h ${minutes} m`;
+};
+
+/** 'today', 'yesterday' or 'other', for a sentence that `select`s by it. */
+export const nearDay = (date, today) =>
+  date === today ? 'today' : date === shiftDate(today, -1) ? 'yesterday' : 'other';
+
+export const nearDayName = (date, today) =>
+  ({ today: t`Today`, yesterday: t`Yesterday`, other: null })[nearDay(date, today)];
+
+export const dayName = (date, today) => nearDayName(date, today) ?? formatDay(date, today);
