@@ -36,6 +36,7 @@ const keyOf = (label, amount, without, parts) =>
   [
     ...[amount?.count, amount?.size, amount?.unit, amount?.measure?.quantity, amount?.measure?.unit],
     wordsKey(label),
+    amount?.isPer100,
     ...Object.entries(amount?.nutrients ?? {}).flat(),
     ...without.map((left) => `-${wordsKey(left)}`),
     ...parts.map(({ key }) => `(${key})`),
@@ -69,6 +70,11 @@ const isImplausible = ({ food, grams, amountAssumed }, { raw }) => {
     : plausibilityOf(food, grams) !== 'plausible';
 };
 
+const statedNutrients = (amount, grams) => {
+  const times = amount?.isPer100 && grams !== null ? grams / 100 : 1;
+  return Object.fromEntries(Object.entries(amount?.nutrients ?? {}).map(([name, value]) => [name, value * times]));
+};
+
 const placeOf = ({ from, to }, { tokens }) => ({ start: tokens[from].start, end: tokens[to - 1].end });
 
 const phraseOf = (anyRow, reading) => {
@@ -86,7 +92,7 @@ const phraseOf = (anyRow, reading) => {
     unitStated: Boolean(item?.amount?.unit || item?.amount?.measure),
     isTyped: Boolean(item),
     isLocal: Boolean(item?.span.core?.match.entry.regions & context.foods.indexes[0].region),
-    nutrients: item?.amount?.nutrients ?? {},
+    nutrients: statedNutrients(item?.amount, grams),
     linkUnsure: Boolean(item && food) && parts.length === 0 && row.covers.some((one) => doubtOf(one).isUnsure),
     amountUnsure: isImplausible(row, context),
   };

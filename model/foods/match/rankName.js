@@ -70,6 +70,8 @@ const bandOf = (
   if (worst === FIT.prefix) return extraWords === 0 && lastFit < FIT.prefix ? BANDS.wholeWord : BANDS.prefix;
   // One or two letters are the start of a word, even where some long name has them as a word.
   if (!isWholeName && terms.length === 1 && terms[0].text.length <= 2) return BANDS.prefix;
+  // One word of a product's name may be the start of a generic one: "bana".
+  if (!isWholeName && terms.length === 1 && entry.regions) return BANDS.prefix;
   // Another language's ending may be chance: "parmes" is more likely on its way to parmesan than a plural of Parme.
   if (!isWholeName) return lastFit === FIT.form && !isNative ? BANDS.prefix : BANDS.wholeWord;
   if (!inOrder) return BANDS.reordered;
@@ -87,13 +89,11 @@ export const rankName = (index, entry, terms, { lang, respacing }) => {
   const isElsewhere = entry.regions > 0 && (entry.regions & index.region) === 0;
   const isNative = entry.lang === lang || index.own || (entry.lang === BRAND && !isElsewhere);
   // Four languages hold so many words that a far-fetched correction nearly always fits one of the other three.
-  if (!isNative && pairing.worst > FIT.typo + MOST_TYPO_COST_OF_FOREIGN) return null;
+  if ((!isNative || isElsewhere) && pairing.worst > FIT.typo + MOST_TYPO_COST_OF_FOREIGN) return null;
   const bandAsTyped = bandOf(pairing, entry, terms, { isNative, isElsewhere, respacing });
-  // The mere start of a product's name is no better a guess than a slip of a generic one.
-  const band =
-    entry.regions && bandAsTyped === BANDS.prefix && terms.length === 1 && terms[0].text.length <= LONGEST_CHANCE_START
-      ? BANDS.typo
-      : bandAsTyped;
+  // A part of another region's name, or the mere start of any product's, is no better a guess than a slip of a generic one.
+  const isChance = isElsewhere || (entry.regions && terms[0].text.length <= LONGEST_CHANCE_START);
+  const band = isChance && bandAsTyped === BANDS.prefix && terms.length === 1 ? BANDS.typo : bandAsTyped;
   const language = band === BANDS.typo ? MERIT.languageOfTypo : MERIT.language;
   const merit =
     foodMerit(index, entry.position) +

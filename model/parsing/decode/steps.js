@@ -119,7 +119,11 @@ export const foodRoles = (state, span, context) => {
   if (leadsOn(span, context) && !span.isOnlyAdded) roles.push('leading');
   if (!host || last.role === 'leading') return roles;
   // What comes with a meal deal is a part of it.
-  if (state.joiner === 'with' && host.span.food?.sides?.length > 0) return ['added'];
+  if (
+    host.span.food?.sides?.length > 0 &&
+    (['with', 'colon', 'open'].includes(state.joiner) || (isInList(state) && !standsApart(state)))
+  )
+    return ['added'];
   // The apple of "toast with butter and an apple with cheese" is eaten by itself.
   const hasOwnList = state.waiting && state.joiner === 'and' && context.tokens[span.to]?.wordClass === 'with';
   if (!hasOwnList && mayBeAdded(state, span.food, context)) roles.push('added');

@@ -81,6 +81,7 @@ export const en = {
   then: 'then, later, afterwards',
   same: 'same, ditto, repeat, again',
   nothing: 'nothing, none, skipped',
+  per: 'per',
   percent: 'pct, percent, per cent',
   and: `and, n, plus, then, also, as well as, along with, together with, alongside, followed by, accompanied by,
     accompanied with, paired with, complemented by, complemented with, washed down with, next to, beside`,

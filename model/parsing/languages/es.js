@@ -73,6 +73,7 @@ export const es = {
   same: 'mismo, misma, igual, ídem',
   nothing: 'nada',
   lunched: 'comí, comimos, comido',
+  per: 'por, por cada',
   percent: 'por ciento',
   and: 'y, e, más, luego, después, también, además, junto con, acompañado de, acompañada de, acompañados de',
   or: 'o, u',

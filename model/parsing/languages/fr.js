@@ -67,6 +67,7 @@ export const fr = {
   then: 'puis, ensuite, plus tard',
   same: 'même, même chose, pareil, idem',
   nothing: 'rien',
+  per: 'pour, aux',
   percent: 'pour cent',
   and: `et, puis, ensuite, aussi, plus, ainsi que, ainsi qu, suivi de, suivi d, accompagné de, accompagnée de,
     accompagné d`,

@@ -83,6 +83,7 @@ export const nl = {
   then: 'daarna, toen, dan, later',
   same: 'zelfde, hetzelfde, dezelfde, idem, net als',
   nothing: 'niets, niks, overgeslagen',
+  per: 'per',
   percent: 'procent',
   and: 'en, plus, daarna, ook, daarbij, samen met, gevolgd door, toen, dan',
   or: 'of',

@@ -23,7 +23,7 @@ const isOfAmount = ({ is }) => AMOUNT_KINDS.some((kind) => is[kind] !== undefine
 const pieceAt = (tokens, from) => {
   const token = tokens[from];
   if (token.type === 'number') return { ...token, is: { number: token.value }, isDigits: true, to: from + 1 };
-  if (token.type === 'mark') return { is: { [token.text]: true }, to: from + 1 };
+  if (token.type === 'mark') return { is: { [token.text]: true, per: token.sign === '/' }, to: from + 1 };
   // The "mille" of "mille-feuille" counts nothing.
   const opensWord = token.is.multiplier && tokens[from + 1]?.isHyphenated && !tokens[from + 1].listings.length;
   const listing =
@@ -124,7 +124,7 @@ const amountsOf = (pieces) => {
   return found;
 };
 
-/** "800 kcal", "20 g of protein" and "protein: 20 g". */
+/** "800 kcal", "20 g of protein", "protein: 20 g" and "60 kcal per 100 g". */
 const nutrientOf = (pieces) => {
   const named = pieces[0].is.nutrient;
   const number = readNumber(pieces, named ? (pieces[1]?.is.colon ? 2 : 1) : 0);
@@ -137,6 +137,8 @@ const nutrientOf = (pieces) => {
   const value = (!hasGrams && pieces[number.end - 1].asThousands) || number.value;
   const nutrients = nutrient === 'kj' ? { kcal: Math.round(value / KJ_PER_KCAL) } : { [nutrient]: value };
   const end = named ? afterUnit : at + 1;
+  const per100 = pieces[end]?.is.per && pieces[end + 1]?.is.number === 100 && measureAfter(pieces, end + 2);
+  if (per100) return [[{ ...NO_AMOUNT, nutrients, isPer100: true }, per100.end]];
   const isEach = Boolean(pieces[end]?.is.times) && !pieces[end + 1]?.isDigits;
   return [[{ ...NO_AMOUNT, nutrients, isEach }, end + Number(isEach)]];
 };
@@ -192,6 +194,7 @@ export const mergeAmounts = (first, second) => {
     size: first.size ?? second.size,
     measure: first.measure ?? second.measure,
     isEach: isTimes(first) || isTimes(second),
+    isPer100: first.isPer100 || second.isPer100,
     nutrients: first.nutrients || second.nutrients ? { ...first.nutrients, ...Object.fromEntries(stated) } : null,
   };
 };

@@ -53,7 +53,7 @@ const asidesAt = ({ tokens, cores, lang, isProse }, from, amounts) => {
   if (COUNTING.includes(token.wordClass) && amounts.length > 0) {
     // A number is an amount, unless it has no unit and the words around it say otherwise.
     const mayCountNothing = isProse || tokens[from - 1]?.wordClass === 'slot';
-    return mayCountNothing && !amounts[0].amount.measure
+    return mayCountNothing && !amounts[0].amount.measure && !amounts.at(-1).amount.nutrients?.kcal
       ? [{ from, to: amounts[0].to, basis: 'number', joiner: null }]
       : [];
   }
@@ -156,7 +156,8 @@ const amountSpansAt = (context, from, foodsFrom) => {
     context.tokens[to].is.plus ||
     context.tokens[to].is.and ||
     context.tokens[to].is.times;
-  return amountsAt(context.tokens, from)
+  const all = amountsAt(context.tokens, from);
+  return (all.at(-1)?.amount.nutrients?.kcal ? all.slice(-1) : all)
     .filter((span) => !takesNameStart(span))
     .filter((span, place, all) => !all[place + 1] || mayStop(span, all[place + 1]))
     .map((span) =>

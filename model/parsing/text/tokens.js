@@ -14,7 +14,7 @@ const PRICE = `[€$£] ?${DECIMAL}|${DECIMAL} ?[€£](?! ?\\d)|${DECIMAL}\\$`;
 const TOKEN = new RegExp(
   [
     `(${CLOCK}|${PRICE}|${DECIMAL}(?:["”″º°ª]|''|in\\b)|\\d+/1(?!\\d)|\\d\\d/\\d\\d ?gr?\\b)`,
-    `(${DECIMAL}\\s*%|[1-6][058]\\+(?! ?\\d+(?![\\d.)]))|\\d\\d/\\d\\d?(?=\\s+[a-z]{4})(?<!/[2-4])|0[.,]0(?!\\d))`, // 2%, 30+, 80/20
+    `(${DECIMAL}\\s*%|[1-6][058]\\+(?!\\d)|[5-9]\\d/\\d\\d?(?![\\d.,])(?<!/[2-4])|0[.,]0(?!\\d))`, // 2%, 30+, 80/20
     `((?:\\d\\d?[/⁄]\\d\\d?|(?<![\\dx])1 ?/ ?[2-4])(?!\\d)(?:rds?|ths?)?|[${FRACTION_SIGNS}])`,
     `(${DECIMAL}|(?<!\\S)\\.\\d+|^,\\d+)`,
     `(\\b[a-wyz]\\d{1,2}\\b(?![.,/]?\\d)|[${LETTER}]{3,}?(?=x\\d)|[${LETTER}]+(?:['’ʼ´\`](?:s|m|d|t|ve|ll|re)(?![${LETTER}]))?)(?:\\((?:s|e|es|x|n|en)\\))?`,
@@ -90,11 +90,15 @@ const listNumbers = (found) => {
   return places;
 };
 
+const isDash = ({ sign }) => '-–—'.includes(sign);
+
 /** What a sign does between these neighbours; null when it only joins them, as in "demi-baguette" and "w/o". */
-const signBetween = (before, token, next) => {
-  const isDash = '-–—'.includes(token.sign);
-  if (isDash && before?.type === 'number' && next?.type === 'number') return mark('dash');
+const signBetween = (before, token, next, found) => {
+  if (isDash(token) && before?.type === 'number' && next?.type === 'number') return mark('dash');
   if (token.sign === '-' && touch(before, token) && touch(token, next)) return null;
+  // The one dash before commas opens their list.
+  const opensList = isDash(token) && before && found.filter(isDash).length === 1;
+  if (opensList && found.find(({ sign }) => sign === ',')?.start > token.start) return { ...token, text: 'colon' };
   if (token.sign === '/' && before?.text === 'w') return null;
   if (token.sign === '.' && before?.type === 'word' && isAbbreviation(before.text)) return mark('dot');
   return token;
@@ -126,7 +130,7 @@ export const tokenize = (text) => {
     let [read, length] = [token, 1];
     if (numbering.has(place)) [read, length] = [mark('stop'), 2];
     else if (token.type === 'number' || token.typed) [read, length] = numberAt(found, place);
-    else if (token.sign) read = signBetween(found[place - 1], token, found[place + 1]);
+    else if (token.sign) read = signBetween(found[place - 1], token, found[place + 1], found);
     const isBullet = token.text === 'x' && text[token.start] === '*' && /(^|\n)\s*$/.test(text.slice(0, token.start));
     if (read && !isBullet) tokens.push({ ...read, start: token.start, end: found[place + length - 1].end });
     place += length;

@@ -13,6 +13,8 @@ const WHOLE_SHARE = 0.6;
 /** Any food of these groups can stand in for a base of that group. */
 const SHARED_BASES = ['bread', 'vegetables'];
 
+const joinerOf = ({ step }) => step.previous.state.joiner;
+
 const isWeighed = ({ amount }) => hasQuantity(amount) && !isBareArticle(amount);
 
 const rowOf = (item, context, assumed = () => null) => {
@@ -133,9 +135,7 @@ const holds = (dish, content, { foods: { catalogue }, tokens }) => {
   if (isWeighed(content)) return false;
   const relation = relationOf(dish.food, content.span.food, catalogue);
   const isInside =
-    relation ||
-    !isOfSort(content.span.food, 'side', catalogue) ||
-    dish.item.contents[0].step.previous.state.joiner === 'madeOf';
+    relation || !isOfSort(content.span.food, 'side', catalogue) || joinerOf(dish.item.contents[0]) === 'madeOf';
   if (dish.item.amount?.measure && !isLiquid(dish.food) && isInside) return true;
   return (
     relation === 'held' ||
@@ -156,7 +156,11 @@ const dealPartsOf = (deal, context) => {
     .map(({ foodId, grams }) => impliedRow(context.foods.byId(foodId), grams * times))
     .filter((side) => !named.some((one) => one.sort === side.food.sort || (isLiquid(one) && isLiquid(side.food))));
   const listed = item.contents.map((content) => rowOf(content, context));
-  return sides.length + listed.length > 0 ? [{ ...deal, item: undefined, covers: [] }, ...sides, ...listed] : null;
+  const main =
+    listed[0]?.food.sort === food.sort && joinerOf(item.contents[0]) !== 'with'
+      ? []
+      : [{ ...deal, item: undefined, covers: [] }];
+  return sides.length + listed.length > 0 ? [...main, ...sides, ...listed] : null;
 };
 
 const rowsOfItem = (item, meal, context) => {

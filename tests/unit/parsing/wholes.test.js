@@ -48,3 +48,21 @@ test('a large count of pieces stays a count, and is asked about', () => {
 test('a sauce does not take in the fish after it', () => {
   assert.match(namesOf('piri piri salmon fillets').join(), /salmon/i);
 });
+
+test('a meal deal that is spelt out is what was listed', () => {
+  const names = (text) => summedPhrases(text, 'en', { foods: bundledFoods('GB') }).map(({ food }) => food.nameEn);
+  for (const text of ['meal deal: chicken sandwich, crisps, coke', 'meal deal - chicken sandwich, crisps, coke'])
+    assert.deepEqual(names(text), ['Chicken sandwich', 'Potato crisps', 'Cola']);
+  assert.equal(names('big mac meal with coke and a cheeseburger').length, 4);
+});
+
+test('nutrients per 100 g follow the weight, and kcal need no food', () => {
+  for (const text of ['yoghurt 150g, 60 kcal per 100g', 'yoghurt 150g (60 kcal/100g)'])
+    assert.deepEqual(onlyPhrase(text).nutrients, { kcal: 90 });
+  assert.deepEqual(onlyPhrase('lunch 650 kcal').nutrients, { kcal: 650 });
+});
+
+test('a share of fat is no amount', () => {
+  assert.ok(onlyPhrase('ground beef 90/10').amountAssumed);
+  assert.equal(onlyPhrase('kaas 48+ 2 plakken', 'nl').quantity, 2);
+});

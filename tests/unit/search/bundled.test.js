@@ -77,3 +77,12 @@ test('case, spacing and accents change no result', () => {
   });
   fc.assert(property, SETTINGS);
 });
+
+test('a word that only a rare name holds may still be a slip or a start', () => {
+  const first = (query) => bundledFoods().search(query, { lang: 'en' })[0].food.nameEn;
+  assert.deepEqual(['chiken brest', 'chicken brest', 'bana'].map(first), [
+    'Chicken breast',
+    'Chicken breast',
+    'Banana',
+  ]);
+});

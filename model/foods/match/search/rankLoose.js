@@ -1,5 +1,5 @@
 // Scores the matches in which no single name has every word of the query.
-import { EXTRA_WORD_COST, HIDDEN } from '../index/layout.js';
+import { BRAND, EXTRA_WORD_COST, HIDDEN } from '../index/layout.js';
 import { BANDS, foodMerit, MERIT, nameMerit, scoreIn, SPLIT_COST } from '../scores.js';
 import { bestFit, FIT } from '../words/terms.js';
 
@@ -13,7 +13,7 @@ export const rankFood = (index, { position, entries }, terms, { lang, respacing 
   let shown = null;
   let shownMerit = -Infinity;
   let isNamed = false;
-  for (const entry of entries) {
+  for (const entry of entries.filter((one) => !one.regions || (one.lang === BRAND && required.length > 1))) {
     let held = 0;
     required.forEach((term, place) => {
       const { fit } = bestFit(term, entry.wordIds);
@@ -21,7 +21,7 @@ export const rankFood = (index, { position, entries }, terms, { lang, respacing 
       if (fit < fits[place]) fits[place] = fit;
     });
     if (entry.lang === HIDDEN) continue;
-    isNamed ||= held > 0;
+    isNamed ||= held > 0 && !entry.regions;
     const merit =
       EXTRA_WORD_COST * (held > 0 ? 2 * held - (entry.size - held) / 2 : 0) +
       (entry.lang === lang ? MERIT.language : 0) +

@@ -61,6 +61,14 @@ const addGuesses = (results, indexes, queryWords, asTyped) => {
 
   const respelt = corrected(asTyped, doubtful);
   if (doubtful.length > 0) results.addMatches(respelt);
+  // A rare word that is in no generic match may be a slip too: the "brest" of "chicken brest".
+  if (results.genericCountFrom(BANDS.typo) === 0)
+    results.addMatches(
+      corrected(
+        asTyped,
+        [...queryWords.keys()].filter((place) => foodCount(queryWords[place]) < FEW_RESULTS),
+      ),
+    );
   const puzzling = doubtful.find((place) => !hasLikelyCorrection(respelt, place));
   for (const halves of puzzling === undefined ? [] : looseSplits(queryWords[puzzling], foodCount)) {
     const split = read(indexes, replaced(queryWords, puzzling, 1, halves));
