@@ -106,6 +106,7 @@ const VERSION_2 = [
   "ALTER TABLE Settings ADD COLUMN theme TEXT NOT NULL DEFAULT 'system'",
   'ALTER TABLE Meal ADD COLUMN startedFrom TEXT',
   'ALTER TABLE FormDraft ADD COLUMN startedFrom TEXT',
+  ...textColumns('Settings', 'language'),
   ...textColumns('Recipe', 'method', 'notes'),
   ...textColumns('MealItem', 'line', 'heading', 'recipe', 'role', 'section'),
   'ALTER TABLE MealItem ADD COLUMN amountUsual INTEGER NOT NULL DEFAULT 0',
