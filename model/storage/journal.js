@@ -1,6 +1,6 @@
 import { journalRows, noteMatches } from '../diary/journal.js';
-import { LOG_TYPES } from '../diary/logTypes.js';
 import { loadDays } from './days.js';
+import { DAY_TABLES } from './monthDigests.js';
 import { TABLES } from './tables.js';
 
 const JOURNAL_PAGE_DAYS = 7;
@@ -10,11 +10,8 @@ const AFTER_EVERY_DATE = '9999-99-99';
 
 /** The tables behind each view, with the condition on their rows. model/diary/journal.js picks the same entries. */
 const SOURCES = {
-  all: {
-    ...Object.fromEntries(Object.values(LOG_TYPES).map(({ table, saved }) => [table, saved])),
-    DayStatus: "status != 'open'",
-  },
-  mood: { MoodEntry: '(mood IS NOT NULL OR (energy IS NULL AND note IS NOT NULL))' },
+  all: DAY_TABLES,
+  mood: { MoodEntry: "(mood IS NOT NULL OR (energy IS NULL AND (note IS NOT NULL OR tagIds <> '[]')))" },
   energy: { MoodEntry: 'energy IS NOT NULL' },
 };
 

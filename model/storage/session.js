@@ -1,4 +1,5 @@
 import { findTreeProblem } from '../meals/itemRowRules.js';
+import { monthsTouched } from './monthDigests.js';
 import { among, rowsParameter, selectAsJson, upsertSql } from './rowSql.js';
 import { TABLES } from './tables.js';
 
@@ -10,8 +11,13 @@ const checkItemTrees = (table, rows) => {
 };
 
 /** What a queued job is handed. `put` and `remove` note in `changes` what they did, for Undo. */
-export const createSession = (db) => {
+export const createSession = (db, heldDigests = {}) => {
   const changes = [];
+  const changedMonths = new Set();
+  const note = (table, added, removed) => {
+    changes.push({ table, added, removed });
+    for (const month of monthsTouched(table, [...added, ...removed])) changedMonths.add(month);
+  };
   const query = (sql, parameters = []) => db.getAllAsync(sql, parameters);
   const run = (sql, parameters = []) => db.runAsync(sql, parameters);
 
@@ -44,14 +50,14 @@ export const createSession = (db) => {
     const keys = added.map((row) => row[key]);
     const removed = await select(table, ...byKey(table, keys));
     await run(upsertSql(table), [rowsParameter(table, added)]);
-    changes.push({ table, added, removed });
+    note(table, added, removed);
   };
 
   const removeWhere = async (table, clause, parameters) => {
     const removed = await select(table, clause, parameters);
     if (removed.length === 0) return;
     await run(`DELETE FROM ${table} ${clause}`, parameters);
-    changes.push({ table, added: [], removed });
+    note(table, [], removed);
   };
 
   const remove = (table, keys) => removeWhere(table, ...byKey(table, keys));
@@ -62,7 +68,7 @@ export const createSession = (db) => {
     changes.length = noted;
   };
 
-  return { withoutUndo, changes, query, run, select, selectMany, get, put, remove, removeWhere };
+  return { withoutUndo, changes, changedMonths, heldDigests, query, run, select, selectMany, get, put, remove, removeWhere };
 };
 
 export const reverseChanges = async (session, changes) => {

@@ -1,4 +1,5 @@
 import { MIGRATIONS } from './migrations.js';
+import { dropAllDigests, dropDigests } from './monthDigests.js';
 import { createSession } from './session.js';
 import { startInRegion } from './settings.js';
 
@@ -41,9 +42,10 @@ const migrate = async (db, region) => {
  */
 export const openStore = async (db, region = null) => {
   await migrate(db, region);
+  const heldDigests = {};
   let tail = Promise.resolve();
   const enqueue = (job) => {
-    const outcome = tail.then(() => job(createSession(db)));
+    const outcome = tail.then(() => job(createSession(db, heldDigests)));
     // The caller gets the failure through `outcome`; the queue only waits for it.
     tail = Promise.allSettled([outcome]);
     return outcome;
@@ -54,7 +56,10 @@ export const openStore = async (db, region = null) => {
     /** Runs `job(session)` as one transaction, and resolves to the rows that it added and removed. */
     write: (job) =>
       enqueue(async (session) => {
-        await inTransaction(db, () => job(session));
+        await inTransaction(db, async () => {
+          await job(session);
+          await dropDigests(session, [...session.changedMonths]);
+        });
         return session.changes;
       }),
     /**
@@ -65,7 +70,10 @@ export const openStore = async (db, region = null) => {
       enqueue(async (session) => {
         await db.execAsync('PRAGMA foreign_keys = OFF');
         try {
-          await inTransaction(db, () => job(session));
+          await inTransaction(db, async () => {
+            await dropAllDigests(session);
+            await job(session);
+          });
         } finally {
           await db.execAsync('PRAGMA foreign_keys = ON');
         }

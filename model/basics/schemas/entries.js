@@ -47,6 +47,7 @@ export const MoodEntry = z.object({
   mood: optional(rating),
   energy: optional(rating),
   partOfDay: optional(oneOf(PARTS_OF_DAY)),
+  tagIds: z.array(id).default([]),
   note: optional(text),
   createdAt: stamp,
 });

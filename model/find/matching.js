@@ -1,0 +1,94 @@
+import { isLinkingWord } from '../foods/match/words/grammar.js';
+import { words, wordsKey } from '../foods/text.js';
+import { FOOD_KINDS, kindCalled, kindStarting } from './foodKinds.js';
+import { asAnyWord, asPart, asStart, asWord, fitsOne, foodCalled, foodsNamedWith, termsOf } from './terms.js';
+
+// Which of the diary's subjects a search means, as a Map from key to `{ subject, ingredient }`, where `ingredient` is
+// the food inside a dish that it was found by. `context` is `{ foods, nameOf }`, and `nameOf(subject)` gives the name
+// that a tag or an activity has in the interface.
+
+const ITSELF = { ingredient: null };
+
+const matchEach = ({ subjects }, match) => {
+  const matches = new Map();
+  for (const subject of subjects.values()) {
+    const found = subject.kind !== 'typed' && match(subject);
+    if (found) matches.set(subject.key, { subject, ...found });
+  }
+  return matches;
+};
+
+/** A dish that was split has its own parts, which may differ from the catalogue's. */
+const inside = (subject, dish, { catalogue }, isMeant) => {
+  const found = subject.place !== 'whole' && dish?.ingredients?.find(({ foodId }) => isMeant(catalogue.byId(foodId)));
+  return found && { ingredient: catalogue.byId(found.foodId) };
+};
+
+const foodsOfSubjects = new WeakMap();
+
+/** A quick add called "Beer" is beer. An own food is of its own group and category, whatever it is called. */
+const foodOf = (subject, foods) => {
+  if (!foodsOfSubjects.has(subject)) {
+    const { foodId, label, nameEn, group, category, place } = subject;
+    const called = () => (place === 'whole' ? null : foodCalled(termsOf(nameEn || label, foods), foods));
+    const stated = { ...(group && { group }), ...(category && category !== 'general' && { category }) };
+    foodsOfSubjects.set(subject, foods.catalogue.byId(foodId) ?? { ...called(), ...stated });
+  }
+  return foodsOfSubjects.get(subject);
+};
+
+export const matchKind = (index, kindId, { foods }) => {
+  const { has, inDishes } = FOOD_KINDS[kindId];
+  return matchEach(index, (subject) => {
+    if (subject.kind !== 'food' || (subject.place === 'ingredient' && !inDishes)) return null;
+    const food = foodOf(subject, foods);
+    return has(food) ? ITSELF : inDishes && inside(subject, food, foods, has);
+  });
+};
+
+const PLANT_GROUPS = ['fruit', 'vegetables'];
+
+/** Whether a food whose name holds that of `meant` has to do with it, as a "pomme de terre" has not with a "pomme". */
+const kinshipWith = (meant, terms, foods) => {
+  const english = [...terms, ...termsOf(meant.nameEn, foods)].filter(({ text }) => !isLinkingWord(text));
+  const isAlike = (food) => food.id === meant.id || (food.sort === meant.sort && !PLANT_GROUPS.includes(meant.group));
+  return (food) =>
+    isAlike(food) ||
+    english.some((term) => asAnyWord(term, words(food.nameEn))) ||
+    food.ingredients?.some(({ foodId }) => isAlike(foods.catalogue.byId(foodId)));
+};
+
+const namesOf = (subject, { nameOf }) =>
+  subject.kind === 'tag' || subject.kind === 'activity' ? [...subject.names, words(nameOf(subject))] : subject.names;
+
+/** Foods by whole words. The rest also by a word's start, unless a food is `meant`: "tea" is not "team". */
+const matchWords = (index, terms, meant, context) => {
+  const { foods } = context;
+  const hasName = foodsNamedWith(terms, foods);
+  const isKin = meant ? kinshipWith(meant, terms, foods) : () => true;
+  const isJustThat = (name) => name.filter((word) => !isLinkingWord(word)).length === terms.length;
+  return matchEach(index, (subject) => {
+    if (subject.kind !== 'food') return fitsOne(namesOf(subject, context), terms, meant ? asAnyWord : asStart) && ITSELF;
+    const food = foods.catalogue.byId(subject.foodId);
+    const isNamed = hasName(subject.foodId) || fitsOne(subject.names, terms, asWord);
+    if (isNamed && (!food || isKin(food) || fitsOne(subject.names.filter(isJustThat), terms, asWord))) return ITSELF;
+    return inside(subject, food, foods, (part) => hasName(part.id) && isKin(part));
+  });
+};
+
+/**
+ * `{ kindId, matches }` for what is typed: the kind of food that it names, unless it is to be taken `asWords`; else what
+ * has its words; and while it is no word yet, what it is the start or a part of.
+ */
+export const matchTyped = (index, typed, asWords, context) => {
+  const terms = termsOf(typed, context.foods);
+  if (terms.length === 0) return { kindId: null, matches: new Map() };
+  const byKind = (kindId) => kindId && !asWords && { kindId, matches: matchKind(index, kindId, context) };
+  const named = byKind(kindCalled(wordsKey(typed)));
+  if (named) return named;
+  const meant = foodCalled(terms, context.foods);
+  const matches = matchWords(index, terms, meant, context);
+  if (meant || matches.size > 0) return { kindId: null, matches };
+  const isPart = (subject) => fitsOne(namesOf(subject, context), terms, asPart) && ITSELF;
+  return byKind(kindStarting(wordsKey(typed))) || { kindId: null, matches: matchEach(index, isPart) };
+};
