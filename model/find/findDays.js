@@ -45,7 +45,8 @@ const matchSearch = (index, { typed, asWords, kindId }, context) => {
 export const findDays = (index, search, context) => {
   const { kindId, matches: all } = matchSearch(index, search, context);
   const { topicIds, tagId } = search;
-  const matches = all && topicIds.length > 0 ? new Map([...all].filter(([, one]) => topicIds.includes(topicOf(one)))) : all;
+  const matches =
+    all && topicIds.length > 0 ? new Map([...all].filter(([, one]) => topicIds.includes(topicOf(one)))) : all;
   const isTag = ({ kind, label }) => kind === 'tag' && label === tagId;
   const conditions = [
     matches && ((month) => daysWith(month, (key) => matches.has(key))),

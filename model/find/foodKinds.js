@@ -30,7 +30,8 @@ const isUnlistedDish = (food) => food.group === 'dishes' && !food.ingredients &&
 const isFish = (food) =>
   inGroup('fish', 'meat', 'meatSubstitute')(food) || (isUnlistedDish(food) && SEAFOOD.test(food.nameEn));
 
-const isMeat = (food) => inGroup('meat', 'meatSubstitute')(food) || (isUnlistedDish(food) && !SEAFOOD.test(food.nameEn));
+const isMeat = (food) =>
+  inGroup('meat', 'meatSubstitute')(food) || (isUnlistedDish(food) && !SEAFOOD.test(food.nameEn));
 
 const kind = (inDishes) => (has, names) => ({ has, inDishes, names: names.split(', ') });
 const asServed = kind(false);
@@ -58,7 +59,10 @@ export const FOOD_KINDS = {
   softDrinks: asServed(ofSort('softDrink'), 'soft drinks, sodas, frisdrank, frisdranken, refrescos'),
   cheese: alsoInDishes(ofSort('cheese', 'softCheese'), 'cheeses, kaas, quesos, fromages'),
   nuts: alsoInDishes(inGroup('nuts'), 'nuts, nuts and seeds, noten, frutos secos, fruits a coque'),
-  beer: asServed((food) => isAlcohol(food) && food.sort === 'beer' && !/cider/i.test(food.nameEn), 'beers, bier, cervezas, bieres'),
+  beer: asServed(
+    (food) => isAlcohol(food) && food.sort === 'beer' && !/cider/i.test(food.nameEn),
+    'beers, bier, cervezas, bieres',
+  ),
   wine: asServed((food) => isAlcohol(food) && food.sort === 'wine', 'wines, wijn, vinos, vins'),
 };
 

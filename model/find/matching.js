@@ -68,7 +68,8 @@ const matchWords = (index, terms, meant, context) => {
   const isKin = meant ? kinshipWith(meant, terms, foods) : () => true;
   const isJustThat = (name) => name.filter((word) => !isLinkingWord(word)).length === terms.length;
   return matchEach(index, (subject) => {
-    if (subject.kind !== 'food') return fitsOne(namesOf(subject, context), terms, meant ? asAnyWord : asStart) && ITSELF;
+    if (subject.kind !== 'food')
+      return fitsOne(namesOf(subject, context), terms, meant ? asAnyWord : asStart) && ITSELF;
     const food = foods.catalogue.byId(subject.foodId);
     const isNamed = hasName(subject.foodId) || fitsOne(subject.names, terms, asWord);
     if (isNamed && (!food || isKin(food) || fitsOne(subject.names.filter(isJustThat), terms, asWord))) return ITSELF;

@@ -24,7 +24,8 @@ export const termsOf = (typed, { indexes: [index] }) => {
 // How a term can fit a name, which is a list of words. The strictest comes first.
 
 /** "Sugar-free" has no sugar, and "eggplant" no egg. */
-export const asWord = (term, name) => name.some((word, at) => term.forms.has(word) && isDenied(name, at) === term.denied);
+export const asWord = (term, name) =>
+  name.some((word, at) => term.forms.has(word) && isDenied(name, at) === term.denied);
 
 export const asAnyWord = (term, name) => name.some((word) => term.forms.has(word));
 

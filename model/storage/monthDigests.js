@@ -29,7 +29,8 @@ export const dropAllDigests = (session) => session.run('DELETE FROM MonthDigest'
 
 // Hops through a date index from month to month, and so reads none of the rows between.
 const monthsIn = ([table, saved]) => {
-  const firstAfter = (date) => `(SELECT substr(date, 1, 7) FROM ${table} WHERE ${saved} AND date > ${date} ORDER BY date)`;
+  const firstAfter = (date) =>
+    `(SELECT substr(date, 1, 7) FROM ${table} WHERE ${saved} AND date > ${date} ORDER BY date)`;
   return `SELECT month FROM (
     WITH RECURSIVE hop (month) AS (
       SELECT ${firstAfter("''")} UNION ALL SELECT ${firstAfter("month || '-99'")} FROM hop WHERE month IS NOT NULL)
@@ -55,7 +56,8 @@ const STORE = `INSERT INTO MonthDigest (month, kind, json) SELECT value->>'month
 // An id is never used twice, so a digest that is held under the stored id is current.
 const heldOf = ({ heldDigests }, { kind }) => (heldDigests[kind] ??= new Map());
 
-const notHeld = (session, digest, listed) => listed.filter(([month, id]) => heldOf(session, digest).get(month)?.id !== id);
+const notHeld = (session, digest, listed) =>
+  listed.filter(([month, id]) => heldOf(session, digest).get(month)?.id !== id);
 
 const hold = async (session, digest, listed) => {
   if (listed.length === 0) return;

@@ -68,7 +68,20 @@ export const createSession = (db, heldDigests = {}) => {
     changes.length = noted;
   };
 
-  return { withoutUndo, changes, changedMonths, heldDigests, query, run, select, selectMany, get, put, remove, removeWhere };
+  return {
+    withoutUndo,
+    changes,
+    changedMonths,
+    heldDigests,
+    query,
+    run,
+    select,
+    selectMany,
+    get,
+    put,
+    remove,
+    removeWhere,
+  };
 };
 
 export const reverseChanges = async (session, changes) => {

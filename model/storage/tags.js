@@ -20,9 +20,15 @@ export const removeTag = async (session, id, mergedIntoId = null) => {
   const clause = `WHERE ${TAGGED} AND EXISTS (SELECT 1 FROM json_each(tagIds) WHERE value = ?)`;
   const replaced = (ids) => [...new Set(ids.map((one) => (one === id ? mergedIntoId : one)))].filter(Boolean);
   const entries = await session.select('MoodEntry', clause, [id]);
-  await session.put('MoodEntry', entries.map((entry) => ({ ...entry, tagIds: replaced(entry.tagIds) })));
+  await session.put(
+    'MoodEntry',
+    entries.map((entry) => ({ ...entry, tagIds: replaced(entry.tagIds) })),
+  );
   const former = await session.select('Tag', 'WHERE mergedIntoId = ?', [id]);
-  await session.put('Tag', [{ id }, ...former].map((tag) => ({ id: tag.id, removed: true, mergedIntoId })));
+  await session.put(
+    'Tag',
+    [{ id }, ...former].map((tag) => ({ id: tag.id, removed: true, mergedIntoId })),
+  );
 };
 
 /** A tag may have been merged or deleted since the entry's draft was begun. */
