@@ -1,6 +1,6 @@
 import { FeedbackOutbox, FormDraft, Settings } from '../basics/schemas/app.js';
-import { DayStatus, SavedActivity } from '../basics/schemas/entries.js';
-import { FoodLink, MealItem, OwnFood, Recipe } from '../basics/schemas/meals.js';
+import { DayStatus, SavedActivity, Tag } from '../basics/schemas/entries.js';
+import { FoodLink, MealItem, OwnFood, Recipe, RememberedAmount } from '../basics/schemas/meals.js';
 import { LOG_TYPES } from '../diary/logTypes.js';
 
 const typeOf = (field) => (field.def.innerType ? typeOf(field.def.innerType) : field.def.type);
@@ -18,7 +18,9 @@ export const TABLES = {
   Recipe: table(Recipe),
   OwnFood: table(OwnFood),
   FoodLink: table(FoodLink, 'words'),
+  RememberedAmount: table(RememberedAmount),
   SavedActivity: table(SavedActivity),
+  Tag: table(Tag),
   DayStatus: table(DayStatus, 'date'),
   Settings: table(Settings),
   FeedbackOutbox: table(FeedbackOutbox),
