@@ -1,6 +1,7 @@
-import { use, useEffect, useImperativeHandle, useRef } from 'react';
+import { use, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, TextInput } from 'react-native';
 import { SheetShown } from './SheetModal.jsx';
+import { useSumKeys } from './SumKeys.jsx';
 
 // Android's dialog takes the window's focus just after it shows, and opens no keyboard before that.
 const WINDOW_FOCUS_MS = 100;
@@ -9,9 +10,9 @@ const ON_PHONE = Platform.OS !== 'web';
 
 /**
  * A TextInput whose `selectTextOnFocus` and `autoFocus` hold on phones. Left to themselves, iOS does not select on a
- * tap, and Android selects at the next layout, which may come after a keystroke.
+ * tap, and Android selects at the next layout, which may come after a keystroke. A number gets SumKeys.
  */
-const FocusInput = ({ ref, selectTextOnFocus, autoFocus, onFocus, ...props }) => {
+const FocusInput = ({ ref, selectTextOnFocus, autoFocus, onFocus, onBlur, ...props }) => {
   const input = useRef(null);
   useImperativeHandle(ref, () => input.current);
   const sheetShown = use(SheetShown);
@@ -21,8 +22,17 @@ const FocusInput = ({ ref, selectTextOnFocus, autoFocus, onFocus, ...props }) =>
     const timer = setTimeout(() => input.current.focus(), WINDOW_FOCUS_MS);
     return () => clearTimeout(timer);
   }, [focusesLate, sheetShown]);
+  const [summing, setSumming] = useState(false);
+  const { inputMode, value: text, onChangeText } = props;
+  const whole = inputMode === 'numeric';
+  useSumKeys(input, { active: summing, text, whole, onChangeText });
+  const handleBlur = (event) => {
+    setSumming(false);
+    onBlur?.(event);
+  };
   const handleFocus = (event) => {
-    if (selectTextOnFocus && ON_PHONE) input.current.setSelection(0, props.value.length);
+    setSumming(whole || inputMode === 'decimal');
+    if (selectTextOnFocus && ON_PHONE) input.current.setSelection(0, text.length);
     onFocus?.(event);
   };
   return (
@@ -32,6 +42,7 @@ const FocusInput = ({ ref, selectTextOnFocus, autoFocus, onFocus, ...props }) =>
       autoFocus={autoFocus && !focusesLate}
       selectTextOnFocus={selectTextOnFocus && !ON_PHONE}
       onFocus={handleFocus}
+      onBlur={handleBlur}
     />
   );
 };

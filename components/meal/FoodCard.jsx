@@ -3,11 +3,11 @@ import { Text, View } from 'react-native';
 import { textField } from '../../model/basics/numbers.js';
 import { LIMITS } from '../../model/basics/vocabulary.js';
 import { shownName } from '../../model/foods/names.js';
-import { SOURCE_NAMES } from '../../model/foods/sources.js';
 import { isParent } from '../../model/meals/tree.js';
 import { layout } from '../../styles/shared.js';
 import { useTheme } from '../../styles/theme.js';
 import { useFormat } from '../../viewmodel/common/format.js';
+import { sourceName } from '../../viewmodel/foods/catalogueWords.js';
 import { useFoodContext } from '../../viewmodel/meal/foods.js';
 import { changeItem, relink, runnersUp } from '../../viewmodel/meal/itemActions.js';
 import { useMeal } from '../../viewmodel/meal/mealDraft.js';
@@ -61,7 +61,7 @@ const FoodCard = ({ item }) => {
           <Text style={food ? type.strong : type.muted}>{food?.name ?? 'Not linked to a food'}</Text>
           {food && (
             <Text style={type.muted}>
-              {[format.energy(food.kcal100, 'per 100 g'), SOURCE_NAMES[food.table]].filter(Boolean).join('\n')}
+              {[format.energy(food.kcal100, 'per 100 g'), sourceName(food.table)].filter(Boolean).join('\n')}
             </Text>
           )}
         </View>

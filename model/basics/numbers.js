@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import { formatNumber } from './format.js';
+import { decimalMark, formatNumber } from './format.js';
+import { problem } from './problems.js';
 
 const DIGITS = /^\d+$/;
 const GROUPED = /^[1-9]\d{0,2}([.,\s'’])\d{3}(\1\d{3})*$/;
-const SPACE_GROUPED = /^[1-9]\d{0,2}(\s\d{3})+$/;
+const PLAINLY_GROUPED = /^[1-9]\d{0,2}([\s'’]\d{3})+$/;
 const DECIMAL = /^(\d+[.,]\d*|[.,]\d+)$/;
 
 const ANY_DIGIT = /\p{Nd}/u;
@@ -25,30 +26,75 @@ export const plainDigits = (typed) =>
     .replace(/[٫،٬]/g, (mark) => ARABIC_MARKS[mark])
     .replace(/(?![0-9])\p{Nd}/gu, digitValue);
 
-/** The one reader behind every number field. Blank is `{ value: null }`; what is unclear is `{ problem }`. */
-export const readNumber = (typed, { whole = false } = {}) => {
-  const text = plainDigits(typed).trim();
-  if (text === '') return { value: null };
-  if (/^[-−]/.test(text)) return { problem: 'Enter a number that is not negative.' };
-  if (DIGITS.test(text) || (whole ? GROUPED : SPACE_GROUPED).test(text)) {
-    return { value: Number(text.replace(/\D/g, '')) };
-  }
-  if (whole) return { problem: 'Enter a whole number, such as 250.' };
-  if (GROUPED.test(text)) {
-    return { problem: `This can be read two ways. Write ${text.replace(/\D/g, '')}, or use fewer decimals.` };
-  }
-  if (DECIMAL.test(text)) return { value: Number(text.replace(',', '.')) };
-  return { problem: 'Enter a number, such as 1.5.' };
+const readFigure = (text, whole) => {
+  const digits = text.replace(/\D/g, '');
+  // "1,250" is a decimal in half of the world, so it counts as thousands only where the app itself writes them so.
+  const isThousands = whole ? GROUPED.test(text) : PLAINLY_GROUPED.test(text) || text === formatNumber(Number(digits));
+  if (DIGITS.test(text) || isThousands) return { value: Number(digits) };
+  if (GROUPED.test(text)) return { problem: problem('ambiguousNumber', { digits }) };
+  if (DECIMAL.test(text)) return { value: Number(text.replace(',', '.')), isDecimal: true };
+  return { problem: problem(whole ? 'notWholeNumber' : 'notNumber') };
 };
 
-/** A form field's schema: typed text in, a number within the limits or null out. */
+const SIGN = /\s*([-−+x×*/÷])\s*/i;
+const MINUS = /^[-−]/;
+const MOST_CHARACTERS = 200;
+
+export const isSum = (typed) => SIGN.test(typed);
+
+/** `[figure, sign, figure, …]`. A last sign that still waits for its figure changes nothing. */
+const piecesOf = (text) => {
+  const pieces = text.split(SIGN);
+  return pieces.at(-1) === '' ? pieces.slice(0, -2) : pieces;
+};
+
+/** What a field holds after a tap on a sign, which takes the place of one that was waiting. */
+export const withSign = (typed, sign) => (typed.trim() === '' ? typed : piecesOf(typed.trim()).join('') + sign);
+
+const workOut = (values, signs) => {
+  const terms = [values[0]];
+  signs.forEach((sign, place) => {
+    const value = values[place + 1];
+    if (sign === '+') terms.push(value);
+    else if (MINUS.test(sign)) terms.push(-value);
+    else terms.push('/÷'.includes(sign) ? terms.pop() / value : terms.pop() * value);
+  });
+  // Without floating-point noise, which could also leave a zero negative.
+  return Number(terms.reduce((sum, term) => sum + term).toFixed(9)) + 0;
+};
+
+/**
+ * The one reader behind every number field: a number, or a sum such as "100 + 30" or "36 x 4". Blank is
+ * `{ value: null }`; what is unclear is `{ problem }`.
+ */
+export const readNumber = (typed, { whole = false } = {}) => {
+  if (typed.length > MOST_CHARACTERS) return { problem: problem('tooManyCharacters', { max: MOST_CHARACTERS }) };
+  const text = plainDigits(typed).trim();
+  if (text === '') return { value: null };
+  if (MINUS.test(text)) return { problem: problem('negativeNumber') };
+  const pieces = piecesOf(text);
+  const figures = pieces.filter((_, place) => place % 2 === 0).map((piece) => readFigure(piece, whole));
+  const signs = pieces.filter((_, place) => place % 2 === 1);
+  const unread = figures.find((figure) => figure.problem);
+  if (unread) return unread;
+  const value = workOut(
+    figures.map((figure) => figure.value),
+    signs,
+  );
+  if (!Number.isFinite(value)) return { problem: problem('dividedByZero') };
+  if (value < 0) return { problem: problem('negativeSum') };
+  // "80,00" alone is more likely a slip for 8,000 than a way to write 80.
+  const isWhole = signs.length > 0 ? Number.isInteger(value) : !figures[0].isDecimal;
+  return whole && !isWhole ? { problem: problem('notWholeNumber') } : { value };
+};
+
+/** A form field's schema: typed text in, a number within the limits or null out. `unit` is a symbol or a unit's code. */
 export const numberField = ({ min = 0, max, whole = false, unit = '' }) =>
   z.string().transform((typed, context) => {
-    const { value, problem } = readNumber(typed, { whole });
+    const { value, problem: unread } = readNumber(typed, { whole });
     const outside = value != null && (value < min || value > max);
-    if (!problem && !outside) return value;
-    const limits = `${formatNumber(min, 2)} to ${formatNumber(max, 2)} ${unit}`.trim();
-    context.addIssue({ code: 'custom', message: problem ?? `Enter ${limits}.` });
+    if (!unread && !outside) return value;
+    context.addIssue({ code: 'custom', message: unread ?? problem('outsideLimits', { min, max, unit }) });
     return z.NEVER;
   });
 
@@ -57,8 +103,9 @@ export const textField = (maxLength) =>
   z
     .string()
     .trim()
-    .max(maxLength, `Use at most ${formatNumber(maxLength)} characters.`)
+    .max(maxLength, problem('tooManyCharacters', { max: maxLength }))
     .transform((text) => text || null);
 
 /** What a number field shows for a stored value; `readNumber` reads it back. */
-export const fieldText = (value) => (value == null ? '' : String(Number(value.toFixed(value < 1 ? 3 : 2))));
+export const fieldText = (value) =>
+  value == null ? '' : String(Number(value.toFixed(value < 1 ? 3 : 2))).replace('.', decimalMark());

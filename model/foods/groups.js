@@ -16,3 +16,22 @@ export const FOOD_GROUPS = {
   dishes: 'Dishes and soups',
   drinks: 'Drinks',
 };
+
+export const FOOD_GROUP_CODES = [
+  'fruit',
+  'vegetables',
+  'pulses',
+  'nuts',
+  'bread',
+  'starches',
+  'dairy',
+  'eggs',
+  'meat',
+  'fish',
+  'fats',
+  'sauces',
+  'sweets',
+  'snacks',
+  'dishes',
+  'drinks',
+];

@@ -7,3 +7,6 @@ export const namesIn = (food, lang) => {
 };
 
 export const shownName = (food, lang) => namesIn(food, lang)[0] ?? food.nameEn;
+
+/** Stored for a Quick add that was given no name, whatever the language. */
+export const UNNAMED_FOOD = 'Quick add';

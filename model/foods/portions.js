@@ -1,3 +1,4 @@
+import { tidy } from '../nutrition/totals.js';
 import { GRAMS_PER_WEIGHT_UNIT, ML_PER_VOLUME_UNIT, SIZE_UNITS } from './units.js';
 
 export const MAX_ITEM_GRAMS = 20000;
@@ -64,6 +65,24 @@ export const defaultPortion = (food) => food?.portions?.[0] ?? null;
 /** The food's own weight for one of this unit, or null when it lists none. */
 export const listedGrams = (food, unit) => food?.portions?.find((portion) => portion.unit === unit)?.grams ?? null;
 
+const listsAny = (food, units) => units.some((unit) => listedGrams(food, unit) !== null);
+
+/** What is drunk as it is, unlike the powders and syrups that are filed with the drinks. */
+export const isDrink = (food) =>
+  isLiquid(food) && (LIQUID_CATEGORIES.includes(food.category) || listsAny(food, ['glass', 'mug', 'bottle', 'can']));
+
+// Below this, a density is that of pieces or powder heaped in a cup.
+const LEAST_POURED_DENSITY = 0.85;
+
+/** What people measure by volume: drinks, and the oils, sauces, soups and yoghurts that run. */
+export const isPourable = (food) =>
+  isDrink(food) ||
+  (food.density >= LEAST_POURED_DENSITY &&
+    food.category !== 'cheese' &&
+    (food.group === 'dairy' ||
+      listsAny(food, ['splash', 'glass', 'mug', 'bottle']) ||
+      (food.group === 'sauces' && listsAny(food, ['serving']))));
+
 /** A person's own food has no curated range, so its portion sets one. */
 const OWN_RANGE = { leastShare: 0.01, mostTimes: 10, mostGrams: 2000 };
 
@@ -126,4 +145,10 @@ export const gramsPerUnit = (food, unit) => {
   if (Object.hasOwn(GRAMS_PER_WEIGHT_UNIT, unit)) return GRAMS_PER_WEIGHT_UNIT[unit];
   if (!food || !unit) return null;
   return listedGrams(food, unit) ?? volumeGrams(food, unit) ?? similarGrams(food, unit) ?? estimatedGrams(food, unit);
+};
+
+/** So many grams of a food as `{ quantity, unit, grams }`: a drink in ml, and anything else in g. */
+export const measuredAmount = (food, grams) => {
+  const unit = isDrink(food) ? 'ml' : 'g';
+  return { quantity: tidy(grams / gramsPerUnit(food, unit)), unit, grams: tidy(grams) };
 };

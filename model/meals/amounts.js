@@ -1,5 +1,6 @@
 import { formatGrams, formatNumber } from '../basics/format.js';
-import { gramsPerUnit, isLiquid, MAX_ITEM_GRAMS } from '../foods/portions.js';
+import { problem } from '../basics/problems.js';
+import { gramsPerUnit, isDrink, isLiquid, isPourable, MAX_ITEM_GRAMS } from '../foods/portions.js';
 import { VOLUME_UNITS, isMeasure, unitLabel } from '../foods/units.js';
 import { overrideValue } from '../nutrition/itemFigures.js';
 import { sumKnown, tidy } from '../nutrition/totals.js';
@@ -14,8 +15,7 @@ export const STATED_AMOUNT = { amountAssumed: false, amountUnsure: false };
 
 const times = (value, factor) => (value == null ? null : tidy(value * factor));
 
-export const tooHeavy = (grams) =>
-  `That would be ${formatNumber(grams / 1000, 1)} kg, and an item can weigh at most ${MAX_ITEM_GRAMS / 1000} kg.`;
+export const tooHeavy = (grams) => problem('tooHeavy', { grams, maxGrams: MAX_ITEM_GRAMS });
 
 export const gramsOf = (item) => sumKnown(leavesOf([item]).map((leaf) => leaf.grams));
 
@@ -46,7 +46,7 @@ export const withAmountOnly = (item, amount) => {
   const { grams, quantity } = { ...item, ...amount };
   const overrides = Object.keys(item.overrides).map((key) => [
     key,
-    { value: overrideValue(item, key), grams, quantity },
+    { ...item.overrides[key], value: overrideValue(item, key), grams, quantity },
   ]);
   return { ...item, ...amount, overrides: Object.fromEntries(overrides) };
 };
@@ -104,12 +104,18 @@ export const setUnit = (before, unit) => {
   return scaleToGrams(item, perUnit * item.quantity, { quantity: item.quantity, unit });
 };
 
-/** The units that the editor offers: the food's own portions, then g, ml and oz. */
+const measuresFor = (food) => {
+  if (isDrink(food)) return ['ml', 'floz', 'g'];
+  return !food || isPourable(food) ? ['g', 'ml', 'oz'] : ['g', 'oz'];
+};
+
+/** The units that the editor offers: the food's own portions, then the weights and volumes that suit it. */
 export const unitsFor = (item) => {
   const portions = item.food?.portions.map((portion) => portion.unit) ?? [];
-  const pourable = !item.food || isLiquid(item.food) || item.food.density != null;
   const weighable = !isParent(item) || gramsOf(item) > 0;
-  const measures = weighable ? ['g', ...(pourable ? ['ml'] : []), 'oz'] : [];
+  // A combination pours only if all of it does.
+  const solidPart = leavesOf([item]).find(({ food }) => food && !isPourable(food));
+  const measures = weighable ? measuresFor(item.food ?? solidPart?.food) : [];
   const own = portions.length > 0 ? portions : ['serving'];
   const units = [...new Set([...own, ...measures])];
   return item.unit == null || units.includes(item.unit) ? units : [item.unit, ...units];

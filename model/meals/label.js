@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { kcalOfKj, kjOf } from '../basics/energy.js';
-import { formatGrams } from '../basics/format.js';
 import { fieldText, numberField, textField } from '../basics/numbers.js';
 import { MACROS, NUTRIENTS, NUTRIENT_KEYS } from '../basics/nutrients.js';
 import { mapKeys } from '../basics/objects.js';
+import { problem } from '../basics/problems.js';
 import { LIMITS } from '../basics/vocabulary.js';
+import { macroKcal, macrosGiveAllEnergy } from '../nutrition/macroEnergy.js';
 import { saltGrams, sodiumMg } from '../nutrition/salt.js';
 import { sumKnown, tidy } from '../nutrition/totals.js';
+import { UNNAMED_FOOD } from '../foods/names.js';
 import { MAX_ITEM_GRAMS } from '../foods/portions.js';
 import { tooHeavy } from './amounts.js';
 
@@ -68,29 +70,28 @@ export const impossibleValues = (label, grams) => {
   const problems = {};
   for (const [key, { partOf }] of Object.entries(NUTRIENTS)) {
     if (label[partOf] != null && label[key] > label[partOf]) {
-      problems[key] = `This is more than the ${NUTRIENTS[partOf].name.toLowerCase()}.`;
+      problems[key] = problem('moreThanItsWhole', { whole: partOf });
     }
   }
   if (grams == null) return problems;
-  const tooMuch = `This is more than ${formatGrams(grams)} can hold.`;
+  const tooMuch = problem('moreThanWeightHolds', { grams });
   for (const key of NUTRIENT_KEYS) {
     if (label[key] > (key === 'kcal' ? (grams * MAX_KCAL100) / 100 : grams)) problems[key] = tooMuch;
   }
   if (sumKnown(MACROS.map((key) => label[key])) > (grams * MAX_MACROS100) / 100) {
     const last = MACROS.findLast((key) => label[key] != null);
-    problems[last] ??= `Protein, carbs and fat add up to more than ${formatGrams(grams)}.`;
+    problems[last] ??= problem('macrosOverWeight', { grams });
   }
   return problems;
 };
 
 /** The kcal that the macronutrients come to, where the stated kcal cannot go with them; otherwise null. */
 export const contradictedKcal = (values) => {
-  const known = MACROS.filter((key) => values[key] != null);
-  if (values.kcal == null || known.length === 0) return null;
-  const expected = Math.round(sumKnown(known.map((key) => values[key] * NUTRIENTS[key].kcalPerGram)));
+  if (values.kcal == null || macroKcal(values) == null) return null;
+  const expected = Math.round(macroKcal(values));
   const leeway = expected * KCAL_LEEWAY.share + KCAL_LEEWAY.kcal;
-  const hasNoOtherEnergy = known.length === MACROS.length && values.category !== 'alcohol';
-  return values.kcal < expected - leeway || (hasNoOtherEnergy && values.kcal > expected + leeway) ? expected : null;
+  const isTooHigh = macrosGiveAllEnergy(values) && values.kcal > expected + leeway;
+  return values.kcal < expected - leeway || isTooHigh ? expected : null;
 };
 
 const excessEaten = ({ basis, portionGrams, portions }) =>
@@ -100,12 +101,11 @@ const excessEaten = ({ basis, portionGrams, portions }) =>
 
 const missingValues = (label) => {
   const problems = {};
-  if (label.name == null && NUTRIENT_KEYS.every((key) => label[key] == null))
-    problems.name = 'Enter a name or any one value.';
+  if (label.name == null && NUTRIENT_KEYS.every((key) => label[key] == null)) problems.name = problem('emptyLabel');
   if (!label.keep) return problems;
-  if (label.name == null) problems.name = 'A food of your own needs a name.';
+  if (label.name == null) problems.name = problem('ownFoodNeedsName');
   if (labelGrams(label) == null) {
-    problems[label.basis === 'eaten' ? 'eatenGrams' : 'portionGrams'] = 'A food of your own needs a weight.';
+    problems[label.basis === 'eaten' ? 'eatenGrams' : 'portionGrams'] = problem('ownFoodNeedsWeight');
   }
   return problems;
 };
@@ -164,7 +164,7 @@ export const labelAsFood = (label, { id, now }) => {
   const servingGrams = (label.basis === 'eaten' ? null : label.portionGrams) ?? label.eatenGrams ?? 100;
   return {
     id,
-    nameEn: label.name ?? 'Quick add',
+    nameEn: label.name ?? UNNAMED_FOOD,
     group: GROUP_OF_CATEGORY[label.category] ?? null,
     category: label.category,
     sweetener: label.category === 'beverage' && label.sweetener,

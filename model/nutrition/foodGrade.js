@@ -8,9 +8,11 @@ const GRADE_INPUTS = ['kcal100', 'sugar100', 'satFat100', 'sodiumMg100', 'fibre1
 const notRated = (reason, missing = []) => ({ score: null, grade: null, reason, missing });
 
 const missingInputs = (food, category) =>
-  (category === 'fat' ? [...GRADE_INPUTS, 'fat100'] : GRADE_INPUTS).filter((input) => food[input] == null);
+  (category === 'fat' ? [...GRADE_INPUTS, 'fat100'] : GRADE_INPUTS).filter(
+    (input) => food[input] == null || (input === 'kcal100' && food.kcalEstimated),
+  );
 
-/** A food's {score, grade, points}, or a null grade with the reason. Estimated sodium never earns a grade. */
+/** A food's {score, grade, points}, or a null grade with the reason. An estimate never earns a grade. */
 export const gradeFood = (food) => {
   const category = food.category ?? 'general';
   if (UNGRADED_CATEGORIES.includes(category)) return notRated(category);

@@ -29,7 +29,7 @@ const editedFood = (item) => {
     if (!(typed.grams > 0)) return null;
     const per100 = (typed.value / typed.grams) * 100;
     edited[NUTRIENTS[key].per100] = tidy(key === 'saltG' ? sodiumMg(per100) : per100);
-    if (key === 'kcal') edited.kj100 = null;
+    if (key === 'kcal') Object.assign(edited, { kj100: null, kcalEstimated: typed.estimated });
   }
   // Water with something typed into it is a drink like any other.
   if (edited.category === 'water' && Object.values(item.overrides).some((typed) => typed.value > 0)) {
@@ -48,6 +48,7 @@ const derive = (item) => {
   return Object.assign(figures, {
     // Whole numbers, so that the rows that people see add up to the total that they see.
     kcal: figures.kcal == null ? null : Math.round(figures.kcal),
+    kcalEstimated: Boolean(item.overrides.kcal ? item.overrides.kcal.estimated : item.food?.kcalEstimated),
     saltEstimated: figures.saltG != null && !item.overrides.saltG && item.food.sodiumMg100 == null,
     overridden,
     rating,

@@ -23,7 +23,7 @@ const FRUIT_VEG_STEPS = [40, 60, 80];
 const KJ_PER_G_FAT = 37;
 const SWEETENER_POINTS = 4;
 
-const GRADES = ['A', 'B', 'C', 'D', 'E'];
+export const GRADES = ['A', 'B', 'C', 'D', 'E'];
 
 // gradeLimits are the highest scores that still earn A, B, C and D.
 // Protein counts only while the unfavourable points stay under proteinCutoff.

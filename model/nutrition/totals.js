@@ -17,7 +17,11 @@ export const meanKnown = (values) => {
 
 /** Adds up items' figures. `unknown` counts, for each nutrient, the items that its sum lacks. */
 export const totalOf = (figures) => {
-  const total = { saltEstimated: figures.some((item) => item.saltEstimated), unknown: {} };
+  const total = {
+    kcalEstimated: figures.some((item) => item.kcalEstimated),
+    saltEstimated: figures.some((item) => item.saltEstimated),
+    unknown: {},
+  };
   for (const key of NUTRIENT_KEYS) {
     const values = figures.map((item) => item[key]);
     total[key] = sumKnown(values);
