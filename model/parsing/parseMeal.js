@@ -1,4 +1,3 @@
-import { shownName } from '../foods/names.js';
 import { MAX_ITEM_GRAMS } from '../foods/portions.js';
 import { wordsKey } from '../foods/text.js';
 import { mealsIn } from './day/meals.js';
@@ -81,7 +80,7 @@ const phraseOf = (anyRow, reading) => {
   const { context, doubtOf } = reading;
   const row = asWeighed(anyRow, context);
   const { item, food, quantity, unit, grams, amountAssumed } = row;
-  const label = item ? labelOf(row.covers, context) : shownName(food, context.phoneLanguage ?? 'en');
+  const label = item ? labelOf(row.covers, context) : food.nameEn;
   const without = (item?.denied ?? []).map((denied) => labelOf([denied], context));
   const parts = (row.parts ?? []).map((part) => phraseOf(part, reading));
   return {

@@ -161,7 +161,12 @@ export const partialNames = ({ tokens, lang, foods }, wholes, isInExact) => {
       if (token.isLink) continue;
       if (to === from + 1 && token.glue === 'compound' && tokens[from - 1].wordClass !== 'indexed') break;
       used.push(asWord(token, to - 1));
-      if (isInExact({ from, to }) || stretches.has(`${from} ${to}`) || !tokens.slice(from, to).some(isContent))
+      if (
+        tokens[to]?.glue === 'compound' ||
+        isInExact({ from, to }) ||
+        stretches.has(`${from} ${to}`) ||
+        !tokens.slice(from, to).some(isContent)
+      )
         continue;
       const matches = foodsNamedInPart(foods.indexes, used, lang);
       if (matches.length === 0) break;

@@ -2,7 +2,7 @@
 // it holds already. A dish that is split has rows as its `parts`.
 import { hasTrait, isOfSort, relationOf } from '../../foods/facts.js';
 import { BRAND } from '../../foods/match/index/layout.js';
-import { isLiquid } from '../../foods/portions.js';
+import { isLiquid, measuredAmount } from '../../foods/portions.js';
 import { hasQuantity, isBareArticle } from '../lattice/amounts.js';
 import { additionOf, pouredOn, timesFor } from './additions.js';
 import { assume, portionOf, weigh } from './grams.js';
@@ -34,7 +34,7 @@ const rowOf = (item, context, assumed = () => null) => {
 
 const impliedRow = (food, grams) => ({
   food,
-  ...portionOf(food, Math.round(grams), 'g'),
+  ...measuredAmount(food, Math.round(grams)),
   amountAssumed: true,
   covers: [],
 });
