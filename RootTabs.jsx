@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, createNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens, screensEnabled } from 'react-native-screens';
 import Icon from './components/common/Icon.jsx';
@@ -32,10 +32,13 @@ import RecipeEditorScreen from './components/recipes/RecipeEditorScreen.jsx';
 import RecipeScreen from './components/recipes/RecipeScreen.jsx';
 import BackupScreen from './components/settings/BackupScreen.jsx';
 import CreditsScreen from './components/settings/CreditsScreen.jsx';
+import LanguageScreen from './components/settings/LanguageScreen.jsx';
 import SettingsScreen from './components/settings/SettingsScreen.jsx';
 import { useTheme } from './styles/theme.js';
 import { useReducedMotion } from './viewmodel/common/appearance.js';
 import { retireNotice } from './viewmodel/common/notice.js';
+import { useFollowedLanguage } from './viewmodel/language/choice.js';
+import { screenName } from './viewmodel/language/screenNames.js';
 
 // Off in a browser, which would then keep laying out the tabs that are not in front.
 if (!screensEnabled()) enableScreens();
@@ -52,6 +55,7 @@ export const TABS = {
     icon: 'settings',
     screens: {
       Settings: SettingsScreen,
+      Language: LanguageScreen,
       Backup: BackupScreen,
       Credits: CreditsScreen,
       OwnFoods: OwnFoodsScreen,
@@ -137,13 +141,13 @@ const Tabs = () => {
   };
   return (
     <Tab.Navigator screenOptions={options}>
-      {Object.entries(TABS).map(([title, { icon, screens }]) => (
+      {Object.entries(TABS).map(([tab, { icon, screens }]) => (
         <Tab.Screen
-          key={title}
-          name={`${title}Tab`}
+          key={tab}
+          name={`${tab}Tab`}
           options={{
-            title,
-            tabBarAccessibilityLabel: title,
+            title: screenName(tab),
+            tabBarAccessibilityLabel: screenName(tab),
             tabBarIcon: ({ focused, color }) => (
               <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
             ),
@@ -156,12 +160,28 @@ const Tabs = () => {
   );
 };
 
+/** Opens on the screens of the one that it replaces. */
+const Navigation = () => {
+  const [initialState] = useState(() => (navigationRef.isReady() ? navigationRef.getRootState() : undefined));
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      initialState={initialState}
+      theme={navigationTheme(useTheme())}
+      documentTitle={{ enabled: false }}
+    >
+      <Screens id="Root" screens={{ Tabs, ...OVER_TABS }} screenLayout={asNewTask} />
+    </NavigationContainer>
+  );
+};
+
+// React Compiler remembers text, so another language needs new screens.
 const RootTabs = () => (
-  <NavigationContainer ref={navigationRef} theme={navigationTheme(useTheme())} documentTitle={{ enabled: false }}>
-    <Screens id="Root" screens={{ Tabs, ...OVER_TABS }} screenLayout={asNewTask} />
+  <>
+    <Navigation key={useFollowedLanguage()} />
     <FeedbackHost />
     <QuestionHost />
-  </NavigationContainer>
+  </>
 );
 
 export default RootTabs;

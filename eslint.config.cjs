@@ -10,6 +10,7 @@ const LAYERS = [
   ['./components'],
   ['./styles'],
   ['./viewmodel'],
+  ['./locales'],
   ['./model/storage', './model/network', './model/device'],
   ['./model/replies'],
   ['./model/diary'],

@@ -7,6 +7,7 @@ import Card from '../common/Card.jsx';
 import Choice from '../common/Choice.jsx';
 import Page from '../common/Page.jsx';
 import ToggleRow from '../common/ToggleRow.jsx';
+import LanguageLink from './LanguageLink.jsx';
 import SettingField from './SettingField.jsx';
 import SettingsLinks from './SettingsLinks.jsx';
 import WeekStartChoice from './WeekStartChoice.jsx';
@@ -23,6 +24,7 @@ const SettingsScreen = () => {
   const choiceOf = (name) => ({ value: settings[name], onChange: (value) => saveSettings({ [name]: value }) });
   return (
     <Page title="Settings">
+      <LanguageLink />
       <Card title="Appearance">
         <Choice label="Theme" options={THEMES} {...choiceOf('theme')} />
       </Card>

@@ -1,11 +1,9 @@
 import { getLocales } from 'expo-localization';
 import { LANGUAGES } from '../foods/names.js';
 
-/** The language that foods are named in, and that breaks ties in search. */
-export const phoneLanguage = () => {
-  const { languageCode } = getLocales()[0];
-  return LANGUAGES.includes(languageCode) ? languageCode : 'en';
-};
+/** The first of the phone's preferred languages that the app has, or else English. */
+export const phoneLanguage = () =>
+  getLocales().find(({ languageCode }) => LANGUAGES.includes(languageCode))?.languageCode ?? 'en';
 
 /** The country that settles words and portions, or null. */
 export const phoneRegion = () => getLocales()[0].regionCode ?? null;

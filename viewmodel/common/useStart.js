@@ -8,6 +8,7 @@ import { explainStartFailure, retryStart } from '../../model/device/startFailure
 import { openStore } from '../../model/storage/store.js';
 import { flushAutosaves } from '../drafts/autosave.js';
 import { connectDiary } from './diary.js';
+import { followLanguage } from '../language/choice.js';
 import { prepareCatalogue } from '../meal/foods.js';
 import { showFailure } from './notice.js';
 import { noticeNewDay } from './today.js';
@@ -37,12 +38,12 @@ const openDiary = onceAsync(async () => {
   askToKeepStorage().catch((error) => showFailure('The browser could not be asked to keep the diary.', error));
 });
 
-/** Opens the diary while `loadAssets()` runs. `problem` says why that failed. */
+/** Opens the diary and loads its language while `loadAssets()` runs. `problem` says why that failed. */
 export const useStart = (loadAssets) => {
   const [{ ready, problem }, setState] = useState({ ready: false, problem: null });
   const start = useCallback(
     () =>
-      Promise.all([openDiary(), loadAssets()]).then(
+      Promise.all([openDiary().finally(followLanguage), loadAssets()]).then(
         () => setState({ ready: true, problem: null }),
         (error) => setState({ ready: false, problem: explainStartFailure(error) }),
       ),

@@ -1,6 +1,6 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import { shiftDate } from '../../model/basics/dates.js';
-import { UNKNOWN, formatDay } from '../../model/basics/format.js';
+import { UNKNOWN, formatDay, formatNumber } from '../../model/basics/format.js';
 
 /** "meals, water and mood" */
 export const listOf = (parts) => {
@@ -15,6 +15,16 @@ export const formatDuration = (allMinutes) => {
   const hours = Math.floor(Math.round(allMinutes) / 60);
   const minutes = Math.round(allMinutes) % 60;
   return t`${hours} h ${minutes} m`;
+};
+
+export const formatMinutes = (count) => {
+  const minutes = formatNumber(count);
+  return t`${minutes} min`;
+};
+
+export const entriesText = (count) => {
+  const shown = formatNumber(count);
+  return plural(count, { one: `${shown} entry`, other: `${shown} entries` });
 };
 
 /** 'today', 'yesterday' or 'other', for a sentence that `select`s by it. */

@@ -19,6 +19,8 @@ import { diaryStore, perform, replaceDiary } from '../common/diary.js';
 import { dismissNotice, showFailure, showNotice } from '../common/notice.js';
 import { diaryQuery } from '../common/queries.js';
 import { useStored } from '../common/useStored.js';
+import { followLanguage } from '../language/choice.js';
+import { currentSettings } from './settings.js';
 
 /** How far the step under way is, in whole percent, or null when that is not known. */
 export const useBackupPercent = create(() => null);
@@ -42,8 +44,14 @@ const exportDiary = async (deliver, nameAt, done) => {
   }
 };
 
-/** The file itself is now the diary's last export; the date inside it is that of the export before. */
-const noteAsLastExport = (session, { exportedAt }) => changeSettings(session, { lastExportAt: exportedAt });
+/**
+ * The file itself is now the diary's last export; the date inside it is that of the export before.
+ * A language that was chosen on this device stays.
+ */
+const settleSettings = (session, { exportedAt }) => {
+  const { language } = currentSettings();
+  return changeSettings(session, { lastExportAt: exportedAt, ...(language && { language }) });
+};
 
 const checkPickedFile = async (file) => {
   try {
@@ -97,6 +105,7 @@ export const useBackup = () => {
     // If replacing fails, the diary stays, and so must what was being typed.
     await flushAutosaves();
     await replaceDiary(replace);
+    await followLanguage();
     setQuestion(null);
   };
 
@@ -125,7 +134,7 @@ export const useBackup = () => {
     }),
     restore: attempt('The backup was not restored, and the diary is unchanged.', async () => {
       await replaceWith('restore', (store) =>
-        restoreBackup(store, question.file, { onProgress, finish: noteAsLastExport }),
+        restoreBackup(store, question.file, { onProgress, finish: settleSettings }),
       );
       showNotice('Backup restored');
     }),

@@ -12,6 +12,8 @@ export const Settings = z.object({
   saltUnit: z.enum(['salt', 'sodium']).default('salt'),
   energyUnit: z.enum(['kcal', 'kJ', 'hidden']).default('kcal'),
   theme: z.enum(['system', 'light', 'dark']).default('system'),
+  // Null follows the phone.
+  language: optional(text),
   // Counted from Sunday; null follows the phone's region.
   weekStart: optional(z.int().min(0).max(6)),
   parseOnDeviceOnly: flag,

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import '../../../locales/source.js';
 import { closeApp } from './app.jsx';
 import { disk } from './nativeSqlite.js';
+import { phone } from './phone.js';
 
 configure({ asyncUtilTimeout: 10000 });
 
@@ -16,4 +17,5 @@ afterEach(async () => {
   await closeApp();
   jest.useRealTimers();
   disk.database = null;
+  phone.locales = null;
 });

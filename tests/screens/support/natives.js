@@ -12,3 +12,14 @@ jest.mock('../../../model/basics/onceAsync.js', () => ({
   onceAsync: require('./phone.js').oncePerProcess(jest.requireActual('../../../model/basics/onceAsync.js').onceAsync),
 }));
 jest.mock('../../../model/device/timeZone', () => ({ phoneZone: () => require('./phone.js').phone.zone }));
+jest.mock('expo-localization', () => {
+  const real = jest.requireActual('expo-localization');
+  return { ...real, getLocales: () => require('./phone.js').phone.locales ?? real.getLocales() };
+});
+// The usual phone writes its dates as the browser tests' one does, the day first.
+jest.mock('../../../model/device/notation.js', () => ({
+  phoneNotation: () => ({
+    ...jest.requireActual('../../../model/device/notation.js').phoneNotation(),
+    ...(!require('./phone.js').phone.locales && { region: 'GB' }),
+  }),
+}));
