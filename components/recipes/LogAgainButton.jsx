@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useTheme } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
@@ -12,7 +13,7 @@ const LogAgainButton = ({ kind, entry, name, date }) => {
     <IconButton
       icon="repeat"
       color={colors.action}
-      label={`Log again, ${name}`}
+      label={t`Log again, ${name}`}
       style={{ marginRight: -space.m }}
       onPress={() => logAgain(navigation, { kind, entry }, date)}
     />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -5,6 +6,7 @@ import { layout } from '../../styles/shared.js';
 import { makeStyles, useTheme } from '../../styles/theme.js';
 import { categoryIcons, space } from '../../styles/tokens.js';
 import { logAgain, openInLogger, useLogAgainOffers } from '../../viewmodel/recipes/logAgain.js';
+import { nameWithAmount } from '../../viewmodel/recipes/mealWords.js';
 import Button from '../common/Button.jsx';
 import Chip from '../common/Chip.jsx';
 import ChipScroller from '../common/ChipScroller.jsx';
@@ -12,17 +14,25 @@ import SectionTitle from '../common/SectionTitle.jsx';
 
 const CATEGORY_OF = { meal: 'meals', recipe: 'meals', activity: 'activity', water: 'water' };
 
+const spokenOffer = ({ kind, title, amount }) => {
+  const name = nameWithAmount(title, amount);
+  return kind === 'water' ? t`Log again: ${name} of water` : t`Log again: ${name}`;
+};
+
 const LogAgainChips = ({ date }) => {
   const { categoryColors } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
   const lines = useLogAgainOffers(date);
-  if (lines.length === 0) return null;
+  if (!lines) return null;
   return (
     <View style={styles.section}>
       <View style={[layout.spread, styles.heading]}>
-        <SectionTitle>Log again</SectionTitle>
-        <Button kind="link" title="Past meals" onPress={() => navigation.navigate('PastMeals', { date })} />
+        {lines.length > 0 && <SectionTitle>{t`Log again`}</SectionTitle>}
+        <View style={styles.links}>
+        <Button kind="link" title={t`Recipes`} onPress={() => navigation.navigate('Recipes', { date })} />
+        {lines.length > 0 && <Button kind="link" title={t`Past meals`} onPress={() => navigation.navigate('PastMeals', { date })} />}
+        </View>
       </View>
       {lines.map((offers, line) => (
         <ChipScroller key={line}>
@@ -30,8 +40,8 @@ const LogAgainChips = ({ date }) => {
             <Chip
               key={offer.key}
               title={offer.title}
-              label={`Log again: ${offer.title}${offer.kind === 'water' ? ' of water' : ''}`}
-              accessibilityHint="Hold to change it first"
+              detail={offer.amount} label={spokenOffer(offer)}
+              accessibilityHint={t`Hold to change it first`}
               icon={offer.kind === 'recipe' ? 'bookmark' : categoryIcons[CATEGORY_OF[offer.kind]]}
               iconColor={categoryColors[CATEGORY_OF[offer.kind]]}
               lines={1}
@@ -49,7 +59,8 @@ const LogAgainChips = ({ date }) => {
 const useStyles = makeStyles(({ largeText }) => ({
   section: { gap: space.s },
   heading: { marginVertical: -space.s },
-  chip: { maxWidth: largeText ? 280 : 220 },
+  links: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.l },
+  chip: { maxWidth: largeText ? 280 : 250 },
 }));
 
 export default memo(LogAgainChips);

@@ -1,12 +1,13 @@
+import { plural, t } from '@lingui/core/macro';
 import { useRoute } from '@react-navigation/native';
 import { memo } from 'react';
-import { dayName, details, formatNumber } from '../../model/basics/format.js';
+import { details } from '../../model/basics/format.js';
 import { SLOTS } from '../../model/basics/vocabulary.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
 import { useFormat } from '../../viewmodel/common/format.js';
-import { pastMealName } from '../../viewmodel/recipes/logAgain.js';
-import { useRecipes } from '../../viewmodel/recipes/recipes.js';
+import { dayName } from '../../viewmodel/language/phrases.js';
+import { mealAmount, mealName, nameWithAmount } from '../../viewmodel/recipes/mealWords.js';
 import { useToday } from '../../viewmodel/common/today.js';
 import Card from '../common/Card.jsx';
 import GradeBadge from '../common/GradeBadge.jsx';
@@ -18,11 +19,11 @@ const PastMealRow = ({ meal, times }) => {
   const { date } = useRoute().params;
   const today = useToday();
   const pick = usePickFromPast();
-  const name = pastMealName(meal, useRecipes());
+  const name = nameWithAmount(mealName(meal), mealAmount(meal));
   const format = useFormat();
   const { kcal, grade } = summariseItems(meal.items);
   const when = dayName(meal.date, today);
-  const often = times === 1 ? details('Once', when) : details(`${formatNumber(times)} times`, `Last: ${when}`);
+  const often = details(plural(times, { one: 'Once', other: '# times' }), times === 1 ? when : t`Last: ${when}`);
   const detail = `${details(SLOTS[meal.slot], format.energy(kcal), gradeLabel(grade))}\n${often}`;
   return (
     <Card list>
@@ -30,7 +31,7 @@ const PastMealRow = ({ meal, times }) => {
         start={<GradeBadge grade={grade} />}
         title={name}
         detail={detail}
-        label={`Use ${name}, ${detail}`}
+        label={t`Use ${name}, ${detail}`}
         onPress={() => pick({ kind: 'meal', entry: meal })}
         action={<LogAgainButton kind="meal" entry={meal} name={name} date={date} />}
       />

@@ -1,45 +1,41 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../styles/shared.js';
 import { usePastMeals } from '../../viewmodel/recipes/pastMeals.js';
-import Button from '../common/Button.jsx';
+import { useRecipeFamilies } from '../../viewmodel/recipes/recipes.js';
 import EmptyState from '../common/EmptyState.jsx';
 import Page from '../common/Page.jsx';
 import PageList from '../common/PageList.jsx';
 import SearchField from '../common/SearchField.jsx';
 import SectionTitle from '../common/SectionTitle.jsx';
+import NewRecipeButton from './NewRecipeButton.jsx';
 import PastMealRow from './PastMealRow.jsx';
 import RecipeList from './RecipeList.jsx';
 
 const renderMeal = ({ item }) => <PastMealRow meal={item.meal} times={item.times} />;
 
 /** Opened with the `date` that it logs to, and from the logger with the `heldId` of its draft. */
-const PastMealsScreen = ({ navigation }) => {
+const PastMealsScreen = () => {
   const [query, setQuery] = useState('');
-  const { families, meals, loadMore } = usePastMeals(query);
+  const { meals, loadMore } = usePastMeals(query);
+  const families = useRecipeFamilies(query);
   const searching = query.trim() !== '';
   const header = (
     <View style={layout.stack}>
-      <SearchField label="Search past meals" placeholder="Search meals and recipes" onSearch={setQuery} />
-      <RecipeList families={families} searching={searching} />
-      <SectionTitle>Meals</SectionTitle>
+      <SearchField label={t`Search past meals`} placeholder={t`Search meals and recipes`} onSearch={setQuery} />
+      {families.length > 0 && <RecipeList families={families} searching={searching} />}
+      {families.length > 0 && <SectionTitle>{t`Meals`}</SectionTitle>}
     </View>
   );
   const emptyText = searching
-    ? 'No earlier meal has those words.'
-    : 'Meals that you save are listed here, ready to use again.';
+    ? t`No earlier meal has those words.`
+    : t`Meals that you save are listed here, ready to use again.`;
   return (
     <Page
-      title="Past meals"
+      title={t`Past meals`}
       scroll={false}
-      action={
-        <Button
-          kind="link"
-          title="New recipe"
-          onPress={() => navigation.navigate('RecipeEditor', { asRecipe: true })}
-        />
-      }
-    >
+action={<NewRecipeButton />}    >
       <PageList
         data={meals}
         keyExtractor={({ meal }) => meal.id}

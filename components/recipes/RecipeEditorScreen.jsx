@@ -4,7 +4,7 @@ import { Text } from 'react-native';
 import { useTheme } from '../../styles/theme.js';
 import { scrollPage } from '../../viewmodel/common/appearance.js';
 import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
-import { recipeFormFor, saveRecipeDraft, typeRecipeFields } from '../../viewmodel/recipes/recipes.js';
+import { recipeFormFor, saveRecipeDraft, typeRecipeFields } from '../../viewmodel/recipes/recipeEditor.js';
 import Field from '../common/Field.jsx';
 import FieldPair from '../common/FieldPair.jsx';
 import DraftPage from '../common/DraftPage.jsx';

@@ -1,60 +1,74 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { Text, View } from 'react-native';
-import { capitalise } from '../../model/basics/format.js';
+import { View } from 'react-native';
+import { formatNumber } from '../../model/basics/format.js';
 import { canScale } from '../../model/meals/amounts.js';
 import { scaleDraft } from '../../model/meals/draft.js';
-import { compareWithRecipe, differenceLine } from '../../model/meals/recipeDifference.js';
+import { recipeItemsOf } from '../../model/recipes/recipeItem.js';
 import { layout } from '../../styles/shared.js';
-import { useTheme } from '../../styles/theme.js';
 import { takeInText } from '../../viewmodel/meal/mealActions.js';
 import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
-import { useRecipe } from '../../viewmodel/recipes/recipes.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
 import Chip from '../common/Chip.jsx';
-import RecipeShare from './RecipeShare.jsx';
-import TweakSheet from './TweakSheet.jsx';
+import NewRecipeSheet from './logged/NewRecipeSheet.jsx';
+import TweakSheet from './logged/TweakSheet.jsx';
 
-const SCALES = [
-  [0.5, '½×'],
-  [0.75, '¾×'],
-  [1.5, '1½×'],
-  [2, '2×'],
-];
+const SCALES = { '½×': 0.5, '¾×': 0.75, '1½×': 1.5, '2×': 2 };
+const WHOLE_MEAL = 'whole meal';
 
-/** Under the logger's rows: the amount of the whole meal, and keeping it as a recipe. */
+const ScaleChip = ({ title, factor }) => {
+  const meal = useMeal();
+  const possible = useMealDraft((draft) => draft.items.every((item) => canScale(item, factor)));
+  const number = formatNumber(factor, 2);
+  return (
+    <Chip
+      title={title}
+      label={t`Whole meal times ${number}`}
+      disabled={!possible}
+      onPress={() => meal.edit((draft) => scaleDraft(draft, factor))}
+    />
+  );
+};
+
+/** Under the logger's rows: the amount of the whole meal, and keeping it or its tweaks as a recipe. */
 const RecipePanel = () => {
-  const { type } = useTheme();
   const meal = useMeal();
   const items = useMealDraft((draft) => draft.items);
-  const recipeShare = useMealDraft((draft) => draft.recipeShare);
-  const recipe = useRecipe(useMealDraft((draft) => draft.recipeId));
-  const [tweaking, setTweaking] = useState(false);
-  if (items.length === 0) return null;
-  const comparison = recipe && compareWithRecipe({ items, recipeShare }, recipe);
-  const handleTweak = () => {
+  const isFromPast = useMealDraft((draft) => draft.editsMealId != null || draft.holdsPastMeal);
+  const [saving, setSaving] = useState(null);
+  const recipes = recipeItemsOf(items);
+  const isOneMeal = new Set(items.map((item) => item.section ?? null)).size === 1;
+  if (!isOneMeal && recipes.length === 0) return null;
+  const tweaked = recipes.find(({ id }) => id === saving);
+  const wholeMealTitle = isFromPast ? t`Save tweak` : t`Save as a recipe`;
+  const opening = (what) => () => {
     takeInText(meal);
-    setTweaking(true);
+    setSaving(what);
   };
+  const handleClose = () => setSaving(null);
   return (
-    <Card title={recipe ? `From ${recipe.name}` : 'Whole meal'}>
-      {comparison?.changes.length > 0 && (
-        <Text style={type.muted}>{capitalise(differenceLine(comparison.changes))}</Text>
-      )}
-      {recipe && <RecipeShare recipe={recipe} share={recipeShare || 1} />}
-      <View style={layout.wrap}>
-        {SCALES.map(([factor, title]) => (
-          <Chip
-            key={title}
-            title={title}
-            label={`Whole meal times ${factor}`}
-            disabled={!items.every((item) => canScale(item, factor))}
-            onPress={() => meal.edit((draft) => scaleDraft(draft, factor))}
+    <Card title={isOneMeal ? t`Whole meal` : null}>
+      <View aria-hidden={saving === WHOLE_MEAL} style={layout.stack}>
+        {isOneMeal && (
+          <View style={layout.wrap}>
+            {Object.entries(SCALES).map(([title, factor]) => (
+              <ScaleChip key={title} title={title} factor={factor} />
+            ))}
+          </View>
+        )}
+        {recipes.length === 0 && <Button kind="secondary" title={wholeMealTitle} onPress={opening(WHOLE_MEAL)} />}
+        {recipes.map(({ id, label: name }) => (
+          <Button
+            key={id}
+            kind="secondary"
+            title={recipes.length === 1 ? t`Save tweak` : t`Save tweak of ${name}`}
+            onPress={opening(id)}
           />
         ))}
       </View>
-      <Button kind="secondary" title="Save tweak" onPress={handleTweak} />
-      {tweaking && <TweakSheet recipe={recipe} comparison={comparison} onClose={() => setTweaking(false)} />}
+      {saving === WHOLE_MEAL && <NewRecipeSheet title={wholeMealTitle} onClose={handleClose} />}
+      {tweaked && <TweakSheet item={tweaked} onClose={handleClose} />}
     </Card>
   );
 };

@@ -1,13 +1,15 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { View } from 'react-native';
-import { capitalise, details } from '../../model/basics/format.js';
+import { details } from '../../model/basics/format.js';
 import { summariseItems } from '../../model/meals/figures.js';
-import { changesBetween, differenceLine } from '../../model/meals/recipeDifference.js';
-import { servingItems } from '../../model/meals/recipes.js';
+import { changesBetween } from '../../model/recipes/difference.js';
+import { servingItems } from '../../model/recipes/recipe.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
 import { useTheme } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
 import { useFormat } from '../../viewmodel/common/format.js';
+import { differenceLine } from '../../viewmodel/recipes/tweakWords.js';
 import GradeBadge from '../common/GradeBadge.jsx';
 import IconButton from '../common/IconButton.jsx';
 import ListRow from '../common/ListRow.jsx';
@@ -21,9 +23,11 @@ const RecipeRow = ({ recipe, original, depth = 0, divided }) => {
   const pick = usePickFromPast();
   const format = useFormat();
   const { kcal, grade } = summariseItems(servingItems(recipe));
-  const facts = details(format.energy(kcal, recipe.servings && 'a serving'), gradeLabel(grade));
+  const { name } = recipe;
+  const energy = format.energy(kcal);
+  const facts = details(energy && recipe.servings ? t`${energy} a serving` : energy, gradeLabel(grade));
   const difference =
-    original && capitalise(differenceLine(changesBetween(servingItems(original), servingItems(recipe))));
+    original && differenceLine(changesBetween(servingItems(original), servingItems(recipe)));
   const detail = [difference, facts].filter(Boolean).join('\n');
   const handleOpen = () => navigation.push('Recipe', { ...params, recipeId: recipe.id });
   return (
@@ -31,15 +35,15 @@ const RecipeRow = ({ recipe, original, depth = 0, divided }) => {
       <ListRow
         divided={divided}
         start={<GradeBadge grade={grade} />}
-        title={recipe.name}
+        title={name}
         detail={detail}
-        label={`Use ${original ? 'variant' : 'recipe'} ${recipe.name}, ${detail}`}
+        label={original ? t`Use variant ${name}, ${detail}` : t`Use recipe ${name}, ${detail}`}
         onPress={() => pick({ kind: 'recipe', entry: recipe })}
         action={
           <IconButton
             icon="ellipsis-horizontal"
             color={colors.action}
-            label={`Open ${recipe.name}`}
+            label={t`Open ${name}`}
             style={{ marginRight: -space.m }}
             onPress={handleOpen}
           />

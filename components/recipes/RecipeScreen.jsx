@@ -1,6 +1,6 @@
 import { countOf, details, formatGrams, formatNumber } from '../../model/basics/format.js';
 import { summariseItems } from '../../model/meals/figures.js';
-import { servingItems } from '../../model/meals/recipes.js';
+import { servingItems } from '../../model/recipes/recipe.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
 import { useFormat } from '../../viewmodel/common/format.js';
 import { deleteRecipe, duplicateRecipe, useRecipe, useRecipes } from '../../viewmodel/recipes/recipes.js';

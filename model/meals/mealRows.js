@@ -2,6 +2,7 @@ import { MAIN_NUTRIENTS } from '../basics/nutrients.js';
 import { mapKeys } from '../basics/objects.js';
 import { wordsKey } from '../foods/text.js';
 import { itemFigures } from '../nutrition/itemFigures.js';
+import { recipeColumns, withRecipeGathered } from '../recipes/mealColumns.js';
 import { searchTextOf } from './pastSearch.js';
 import { isParent } from './tree.js';
 
@@ -58,8 +59,9 @@ export const mealRows = (meal) => {
   return {
     meal: {
       ...row,
+      ...recipeColumns(items),
       signature: saved ? signatureOf(items) : null,
-      searchText: saved ? searchTextOf([meal.sourceText, meal.recipeName], items) : null,
+      searchText: saved ? searchTextOf([meal.sourceText], items) : null,
     },
     items: itemRows(items).map((item) => ({ ...item, mealId: meal.id })),
   };
@@ -68,8 +70,5 @@ export const mealRows = (meal) => {
 export const mealsFromRows = (meals, items) => {
   const rowsByMeal = new Map(meals.map((meal) => [meal.id, []]));
   for (const row of items) rowsByMeal.get(row.mealId).push(row);
-  return meals.map(({ signature, searchText, ...meal }) => ({
-    ...meal,
-    items: itemsFromRows(rowsByMeal.get(meal.id)),
-  }));
+  return meals.map(({ signature, searchText, ...meal }) => withRecipeGathered({ ...meal, items: itemsFromRows(rowsByMeal.get(meal.id)) }));
 };

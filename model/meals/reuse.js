@@ -1,38 +1,24 @@
-import { scaleItem } from './amounts.js';
+import { freshItems } from '../recipes/recipe.js';
+import { amountIn, recipeItem } from '../recipes/recipeItem.js';
+import { isSameRecipe } from '../recipes/difference.js';
+import { setRecipeAmount } from '../recipes/sides.js';
 import { addItems, holdsNoFood } from './draft.js';
-import { freshItems, markFromRecipe, recipeSource, servingItems, shareOfServings } from './recipes.js';
-import { replaceItems } from './tree.js';
-
-/** A meal has one recipe. More of that one raises its share, and the items of another are items like any. */
-const addFrom = (draft, source, items) => {
-  if (source.recipeId && source.recipeId === draft.recipeId) {
-    return addItems({ ...draft, recipeShare: (draft.recipeShare || 1) + (source.recipeShare || 1) }, items);
-  }
-  const becomesSource = source.recipeId && !draft.recipeId && !draft.editsRecipeId;
-  return becomesSource ? addItems({ ...draft, ...source }, items) : addItems(draft, markFromRecipe(items, false));
-};
 
 /** Adds a copy of an earlier meal. A draft that is still blank takes its slot too, or its text if that is all it has. */
-export const addPastMeal = (draft, { items, slot, sourceText, recipeId, recipeName, recipeShare }, newId) => {
+export const addPastMeal = (draft, { items, slot, sourceText }, newId) => {
   const taken = items.length > 0 ? { slot } : { slot, sourceText, parsedText: sourceText };
   const started = holdsNoFood(draft) && !draft.editsMealId ? { ...draft, ...taken } : draft;
-  return addFrom(started, { recipeId, recipeName, recipeShare }, freshItems(items, newId));
+  return addItems({ ...started, holdsPastMeal: true }, freshItems(items, newId));
 };
 
-/** Sets how much of its recipe the meal holds. What was added beside the recipe stays as it is. */
-export const setRecipeShare = (draft, share) => ({
-  ...draft,
-  recipeShare: share,
-  items: replaceItems(
-    draft.items,
-    (item) => item.fromRecipe,
-    (item) => [{ ...scaleItem(item, share / (draft.recipeShare || 1)), touched: true }],
-  ),
-});
-
-/** Adds one serving. */
-export const addRecipe = (draft, recipe, newId) => {
-  const serving = shareOfServings(recipe, 1);
-  if (draft.recipeId === recipe.id) return setRecipeShare(draft, (draft.recipeShare || 1) + serving);
-  return addFrom(draft, recipeSource(recipe, serving), markFromRecipe(freshItems(servingItems(recipe), newId), true));
+/** Adds one serving, to the recipe's row if the meal has one. `context` is `{ newId, foods }`. */
+export const addRecipe = (draft, recipe, context) => {
+  const added = addItems(draft, [recipeItem(recipe, context.newId ? context : { newId: context })]);
+  const serving = added.items.at(-1);
+  const row = draft.items.find(
+    (item) => item.recipe && item.section === serving.section && isSameRecipe(item.recipe, serving.recipe),
+  );
+  if (!row) return added;
+  const amount = { quantity: amountIn(row, 'serving') + 1, unit: 'serving' };
+  return { ...draft, items: setRecipeAmount(draft.items, row.id, amount) };
 };

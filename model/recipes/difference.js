@@ -9,6 +9,8 @@ const TOLERANCE = 0.002;
 export const close = (one, other) =>
   one === other || (one != null && other != null && Math.abs(one - other) <= TOLERANCE * Math.max(one, other));
 
+export const sizeOf = (item) => item.grams ?? item.quantity ?? 1;
+
 const labelKey = (item) => wordsKey(item.label);
 export const sameFood = (one, other) =>
   one.foodId === other.foodId && (one.foodId != null || labelKey(one) === labelKey(other));
@@ -61,3 +63,8 @@ export const changesBetween = (itemsBefore, itemsAfter) => {
 export const untweakedIngredients = (item) => scaleIngredients(ingredientsOfCopy(item.recipe), shareOf(item));
 
 export const tweaksOf = (item) => changesBetween(untweakedIngredients(item), item.children);
+
+/** Whether two copies are of one recipe, with no edit between them. */
+export const isSameRecipe = (one, other) =>
+  ['id', 'name', 'servings', 'cookedGrams'].every((field) => one[field] === other[field]) &&
+  changesBetween(ingredientsOfCopy(one), ingredientsOfCopy(other)).length === 0;

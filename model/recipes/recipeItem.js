@@ -1,10 +1,10 @@
-import { isLiquid } from '../foods/portions.js';
+import { MAX_ITEM_GRAMS, isLiquid } from '../foods/portions.js';
 import { STATED_AMOUNT, setUnit } from '../meals/amounts.js';
 import { blankItem } from '../meals/items.js';
 import { allItems, isParent, leavesOf, mapItems } from '../meals/tree.js';
 import { tidy } from '../nutrition/totals.js';
 import { estimateCookedGrams } from './cookedWeight.js';
-import { freshItems, scaleItems, servingsOf } from './recipe.js';
+import { MAX_SERVINGS, freshItems, scaleItems, servingsOf } from './recipe.js';
 
 // In a meal a recipe is one parent item, whose parts are the ingredients eaten. Its `recipe` is a copy of the whole
 // recipe as it was when logged, and all that the meal shows comes from that copy. Its unit is serving, whole or g.
@@ -35,6 +35,13 @@ export const yieldIn = (copy, unit) => ({ whole: 1, g: plateGrams(copy) })[unit]
 export const shareOf = ({ recipe, quantity, unit }) => (quantity || 1) / yieldIn(recipe, unit);
 
 export const amountIn = (item, unit) => tidy(shareOf(item) * yieldIn(item.recipe, unit));
+
+/** The most of the unit that keeps each ingredient within what an item may weigh. */
+export const mostEaten = (item, unit) => {
+  const heaviest = Math.max(0, ...leavesOf([item]).map(({ grams }) => grams));
+  const factor = Math.min(MAX_ITEM_GRAMS / heaviest, MAX_SERVINGS / amountIn(item, 'serving'));
+  return Math.max(1, Math.floor(amountIn(item, unit) * factor + 0.01));
+};
 
 const isAwkwardCount = (item) =>
   !isParent(item) && item.grams > 0 && !['g', 'ml'].includes(item.unit) && !Number.isInteger(item.quantity * 2);

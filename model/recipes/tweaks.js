@@ -1,5 +1,5 @@
 import { allItems, findItem, leavesOf, mapItems, replaceItems } from '../meals/tree.js';
-import { changesBetween, sameFood, tweaksOf, untweakedIngredients } from './difference.js';
+import { changesBetween, sameFood, sizeOf, tweaksOf, untweakedIngredients } from './difference.js';
 import { rawGrams, scaleItems, servingsOf, settledItems } from './recipe.js';
 import { ONE_SERVING, copyOfRecipe, gatherAsRecipe, ingredientsOfCopy, shareOf, yieldIn } from './recipeItem.js';
 import { AS_INGREDIENT, addIngredients, replacementsOf, sidesOf } from './sides.js';
@@ -14,8 +14,6 @@ export const tweakChoices = (items, id) => {
     ...leavesOf(sidesOf(joined, id)).map((after) => ({ kind: 'added', after, isSide: true })),
   ];
 };
-
-const sizeOf = (item) => item.grams ?? item.quantity ?? 1;
 
 /** `factor` takes the changes from the amount eaten to that of `items`. */
 const applyChanges = (items, changes, factor) => {

@@ -1,4 +1,6 @@
-import { recipeFromRow, recipeRow } from '../meals/recipes.js';
+import { recipeItemsOf } from '../recipes/recipeItem.js';
+import { recipeFromRow, recipeRow } from '../recipes/rows.js';
+import { among } from './rowSql.js';
 
 /** Last used or made first. */
 export const loadRecipes = async (session) =>
@@ -17,4 +19,10 @@ export const removeRecipe = (session, id) => session.remove('Recipe', [id]);
 export const markRecipeUsed = async (session, id, now) => {
   const row = id && (await session.get('Recipe', id));
   if (row) await session.put('Recipe', [{ ...row, lastUsed: now.toISOString() }]);
+};
+
+export const markRecipesUsed = async (session, items, now) => {
+  const ids = recipeItemsOf(items).map((item) => item.recipe.id);
+  const rows = ids.length > 0 ? await session.select('Recipe', ...among('id', ids)) : [];
+  await session.put('Recipe', rows.map((row) => ({ ...row, lastUsed: now.toISOString() })));
 };

@@ -1,15 +1,14 @@
+import { select, t } from '@lingui/core/macro';
 import { useDeferredValue, useMemo } from 'react';
 import { dateOf, hourOf } from '../../model/basics/dates.js';
-import { inDayPhrase } from '../../model/basics/format.js';
+import { formatDay, formatGrams } from '../../model/basics/format.js';
 import { OFFERED, activitiesToOffer, mealsToOffer, waterToOffer } from '../../model/diary/logAgain.js';
 import { SLOTS } from '../../model/basics/vocabulary.js';
 import { LOG_TYPES } from '../../model/diary/logTypes.js';
-import { mealTitle } from '../../model/meals/figures.js';
-import { changesBetween } from '../../model/meals/recipeDifference.js';
-import { scaleItems } from '../../model/meals/recipes.js';
+import { summariseItems } from '../../model/meals/figures.js';
 import { saveDraft } from '../../model/storage/meals.js';
 import { loadMealsById, loadRecentEntries } from '../../model/storage/pastMeals.js';
-import { markRecipeUsed } from '../../model/storage/recipes.js';
+import { markRecipesUsed } from '../../model/storage/recipes.js';
 import { perform } from '../common/diary.js';
 import { currentFormat, useFormat } from '../common/format.js';
 import { rewordNotice } from '../common/notice.js';
@@ -18,15 +17,10 @@ import { usePersonalFoods } from '../meal/personalFoods.js';
 import { startDraft } from '../meal/useOpenMeal.js';
 import { useStored } from '../common/useStored.js';
 import { addWater } from '../loggers/water.js';
+import { nearDay } from '../language/phrases.js';
+import { mealAmount, mealName, nameWithAmount, servingsText } from './mealWords.js';
 
 // Something to log again is `{ kind, entry }`, where kind is meal, recipe, activity or water.
-
-/** A meal goes by its recipe's name only while it is that recipe. */
-export const pastMealName = (meal, recipes) => {
-  const recipe = recipes.find(({ id }) => id === meal.recipeId);
-  const unchanged = recipe && changesBetween(scaleItems(recipe.items, meal.recipeShare || 1), meal.items).length === 0;
-  return unchanged ? recipe.name : mealTitle(meal.items);
-};
 
 const reuseOf = ({ kind, entry }) => ({ [kind === 'recipe' ? 'reuseRecipeId' : 'reuseMealId']: entry.id });
 
@@ -41,23 +35,38 @@ export const openInLogger = (navigation, offer, date) => {
   }
 };
 
+const loggedNotice = (what, date, today) => {
+  const near = nearDay(date, today);
+  const day = formatDay(date, today);
+  return select(near, {
+    today: `${what} logged for today`,
+    yesterday: `${what} logged for yesterday`,
+    other: `${what} logged for ${day}`,
+  });
+};
+
+const foodLogged = ({ kind, entry }) => {
+  if (kind === 'recipe') return nameWithAmount(entry.name, servingsText(1));
+  return mealAmount(entry) ? nameWithAmount(mealName(entry), mealAmount(entry)) : SLOTS[entry.slot];
+};
+
 /** Logs at once, with Undo; an activity opens its logger, since its minutes so often differ. */
 export const logAgain = (navigation, offer, date = dateOf(new Date())) => {
   const now = new Date();
-  const forDay = `logged ${inDayPhrase(date, dateOf(now))}`;
   if (offer.kind === 'activity') return openInLogger(navigation, offer, date);
   if (offer.kind === 'water') {
     return addWater(date, offer.entry.ml).then((added) => {
-      if (added) rewordNotice(`${currentFormat().water(offer.entry.ml)} of water ${forDay}`);
+      const amount = currentFormat().water(offer.entry.ml);
+ if (added) rewordNotice(loggedNotice(t`${amount} of water`, date, dateOf(now)));
     });
   }
   return perform(
     async (session) => {
       const draft = await startDraft(session, { date, ...reuseOf(offer) });
       await saveDraft(session, draft);
-      await markRecipeUsed(session, draft.recipeId, now);
+      await markRecipesUsed(session, draft.items, now);
     },
-    { done: `${offer.kind === 'recipe' ? offer.entry.name : SLOTS[offer.entry.slot]} ${forDay}` },
+    { done: loggedNotice(foodLogged(offer), date, dateOf(now)) },
   );
 };
 
@@ -87,12 +96,33 @@ const loadOffers = async (session, date) => {
 const OFFERS_FOLLOW_CLOCK_MS = 60000;
 
 const TITLES = {
-  meal: (meal, { recipes }) => pastMealName(meal, recipes),
-  activity: ({ type, minutes }) => [type ?? 'Activity', minutes && `${minutes} min`].filter(Boolean).join(' '),
-  water: ({ ml }, { format }) => format.water(ml),
+  activity: ({ type, minutes }) => [type ?? t`Activity`, minutes && t`${minutes} min`].filter(Boolean).join(' '),
+  water: ({ ml }, format) => format.water(ml),
 };
 
-/** Two lines of offers with their titles: meals and recipes, then activities and water. */
+const mealSize = ({ items }, format) => {
+  const { grams, kcal } = summariseItems(items);
+  return grams == null ? format.energy(kcal) : formatGrams(grams);
+};
+
+/** A recipe always says its amount, and any other meal where it has a namesake. */
+const foodOffers = (meals, recipes, format) => {
+  const titles = meals.map(({ entry }) => mealName(entry));
+  const hasNamesake = (title) => titles.indexOf(title) !== titles.lastIndexOf(title);
+  return [
+    ...meals.map((offer, place) => ({
+      ...offer,
+      title: titles[place],
+      amount: mealAmount(offer.entry) ?? (hasNamesake(titles[place]) ? mealSize(offer.entry, format) : null),
+    })),
+    ...recipes
+      .filter(({ name }) => !titles.includes(name))
+      .slice(0, OFFERED.recipes)
+      .map((entry) => ({ kind: 'recipe', key: entry.id, entry, title: entry.name, amount: servingsText(1) })),
+  ];
+};
+
+/** Up to two lines of offers with their titles: meals and recipes, then activities and water. Null until read. */
 export const useLogAgainOffers = (date) => {
   const query = diaryQuery(['offers', date], (session) => loadOffers(session, date), {
     savedOnly: true,
@@ -103,13 +133,8 @@ export const useLogAgainOffers = (date) => {
   const recipes = usePersonalFoods((personal) => personal.recipes);
   const format = useFormat();
   return useMemo(() => {
-    if (!stored) return [];
-    const titled = (offer) => ({ ...offer, title: TITLES[offer.kind](offer.entry, { recipes, format }) });
-    const meals = stored.meals.map(titled);
-    const otherRecipes = recipes
-      .filter((recipe) => !meals.some((meal) => meal.title === recipe.name))
-      .slice(0, OFFERED.recipes)
-      .map((recipe) => ({ kind: 'recipe', key: recipe.id, entry: recipe, title: recipe.name }));
-    return [[...meals, ...otherRecipes], stored.others.map(titled)].filter((line) => line.length > 0);
+    if (!stored) return null;
+    const others = stored.others.map((offer) => ({ ...offer, title: TITLES[offer.kind](offer.entry, format) }));
+    return [foodOffers(stored.meals, recipes, format), others].filter((line) => line.length > 0);
   }, [stored, recipes, format]);
 };

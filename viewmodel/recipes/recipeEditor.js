@@ -1,0 +1,28 @@
+import { t } from '@lingui/core/macro';
+import { newId } from '../../model/device/ids.js';
+import { recipeForm } from '../../model/recipes/form.js';
+import { blankRecipe, settledItems } from '../../model/recipes/recipe.js';
+import { loadRecipe, putRecipe } from '../../model/storage/recipes.js';
+import { completedDraft, storeWhatDraftTaught } from '../meal/mealActions.js';
+import { personalFoods } from '../meal/personalFoods.js';
+
+export const recipeFormFor = (recipeId) => recipeForm(personalFoods().recipes.filter(({ id }) => id !== recipeId));
+
+export const typeRecipeFields = (meal, fields) =>
+  meal.edit((draft) => ({ ...draft, recipeFields: fields }), 'recipeFields');
+
+/** Ends the recipe editor's draft as a recipe. Nothing is logged. */
+export const saveRecipeDraft = async (meal, fields) => {
+  const completed = await completedDraft(meal);
+  if (!completed) return false;
+  const { editsRecipeId, items } = completed.draft;
+  const { name } = fields;
+  return meal.save(
+    async (session) => {
+      const before = (await loadRecipe(session, editsRecipeId)) ?? blankRecipe(editsRecipeId, new Date());
+      await storeWhatDraftTaught(session, completed);
+      await putRecipe(session, { ...before, ...fields, items: settledItems(items, newId) });
+    },
+    { done: t`${name} saved`, failed: t`The recipe was not saved.` },
+  );
+};

@@ -1,0 +1,63 @@
+import { plural, t } from '@lingui/core/macro';
+import { capitalise } from '../../model/basics/format.js';
+import { amountText } from '../../model/meals/amounts.js';
+import { inSentence } from '../../model/meals/figures.js';
+import { itemFigures } from '../../model/nutrition/itemFigures.js';
+import { sizeOf } from '../../model/recipes/difference.js';
+import { listOf } from '../language/phrases.js';
+
+// Words for the `{ kind, before, after }` of model/recipes/difference.js.
+
+/** A relinked item may have kept its words, and then only its food tells the two apart. */
+const swappedNames = ({ before, after }) =>
+  [before, after].map((item) => (before.label === after.label ? (item.food?.name ?? item.label) : item.label));
+
+const briefAmount = (item) =>
+  item &&
+  amountText({ ...item, amountAssumed: false, amountUnsure: false, amountUsual: false })
+    ?.split(' · ')
+    .at(-1);
+
+const fromTo = (...ends) => [...new Set(ends.filter(Boolean))].join(' → ');
+
+/** `{ what, amounts, spoken }` for a change's row. `format` is `useFormat()`'s. */
+export const changeWords = (change, format) => {
+  const { kind, before, after } = change;
+  const { label } = after ?? before;
+  const what = kind === 'swapped' ? fromTo(...swappedNames(change)) : kind === 'values' ? t`${label}, other values` : label;
+  const figureOf = kind === 'values' ? (item) => format.energy(itemFigures(item).kcal) : briefAmount;
+  const amounts = fromTo(figureOf(before), figureOf(after));
+  const food = [what, amounts].filter(Boolean).join(', ');
+  const spoken = { added: t`Added: ${food}`, removed: t`Removed: ${food}`, swapped: t`Swapped: ${food}` };
+  return { what, amounts, spoken: spoken[kind] ?? t`Changed: ${food}` };
+};
+
+const changePhrase = (change) => {
+  const { kind, before, after } = change;
+  if (kind === 'swapped') {
+    const [oldFood, newFood] = swappedNames(change).map(inSentence);
+    return t({ message: `${newFood} for ${oldFood}`, comment: 'A swap in a recipe: tofu instead of beef' });
+  }
+  const food = inSentence((after ?? before).label);
+  if (kind === 'amount') return sizeOf(after) > sizeOf(before) ? t`more ${food}` : t`less ${food}`;
+  return { added: t`with ${food}`, removed: t`without ${food}`, values: t`other values for ${food}` }[kind];
+};
+
+const CHANGES_IN_A_LINE = 3;
+
+/** "More oats, with walnuts and without honey" */
+export const differenceLine = (changes) => {
+  const phrases = changes.slice(0, CHANGES_IN_A_LINE).map(changePhrase);
+  const rest = changes.length - phrases.length;
+  if (rest > 0) phrases.push(plural(rest, { one: '# other change', other: '# other changes' }));
+  return capitalise(listOf(phrases)) || t`The same items`;
+};
+
+/** "Morning porridge, with walnuts" */
+export const tweakedName = (name, changes) => {
+  if (changes.length === 0) return name;
+  const newFood = changes.find(({ kind }) => kind === 'added' || kind === 'swapped');
+  if (!newFood) return `${name}, ${changePhrase(changes[0])}`;
+  const food = inSentence(newFood.before ? swappedNames(newFood)[1] : newFood.after.label);
+  return `${name}, ${t`with ${food}`}`;
+};
