@@ -1,12 +1,14 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { clockOf } from '../../model/basics/dates.js';
-import { details } from '../../model/basics/format.js';
-import { SLOTS } from '../../model/basics/vocabulary.js';
-import { mealTitle, summariseItems } from '../../model/meals/figures.js';
+import { details, formatClock } from '../../model/basics/format.js';
+import { summariseItems } from '../../model/meals/figures.js';
 import { allItems } from '../../model/meals/tree.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
 import { useFormat } from '../../viewmodel/common/format.js';
 import { openEntry } from '../../viewmodel/common/routes.js';
+import { slotName } from '../../viewmodel/language/vocabulary.js';
+import { fullMealName } from '../../viewmodel/recipes/mealWords.js';
 import Card from '../common/Card.jsx';
 import GradeBadge from '../common/GradeBadge.jsx';
 import ListRow from '../common/ListRow.jsx';
@@ -18,18 +20,18 @@ const MealCard = ({ meal, brief }) => {
   const navigation = useNavigation();
   const format = useFormat();
   const { kcal, grade, partial } = summariseItems(meal.items);
-  const facts = details(clockOf(meal.time), meal.recipeName, gradeLabel(grade), partial && 'Partial');
-  const names = brief || meal.items.length === 0 ? mealTitle(meal.items) || meal.sourceText : null;
+  const facts = details(formatClock(clockOf(meal.time)), gradeLabel(grade), partial && t`Partial`);
+  const names = brief || meal.items.length === 0 ? fullMealName(meal) || meal.sourceText : null;
   const handleOpenItem = (item) =>
     navigation.navigate('MealItem', { entryId: meal.id, itemPlace: allItems(meal.items).indexOf(item) });
   return (
     <Card list>
       <ListRow
         start={<GradeBadge grade={grade} size={36} />}
-        title={[SLOTS[meal.slot], format.energy(kcal)].filter(Boolean).join(', ')}
+        title={[slotName(meal.slot), format.energy(kcal)].filter(Boolean).join(', ')}
         detail={[names, facts].filter(Boolean).join('\n')}
         onPress={() => openEntry(navigation, 'meal', meal)}
-        action={<LogAgainButton kind="meal" entry={meal} name={SLOTS[meal.slot]} />}
+        action={<LogAgainButton kind="meal" entry={meal} name={slotName(meal.slot)} />}
       />
       {!brief && <ItemList items={meal.items} onOpen={handleOpenItem} dividedFirst />}
       {!brief && <NutrientLine items={meal.items} />}

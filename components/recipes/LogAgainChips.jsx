@@ -30,8 +30,10 @@ const LogAgainChips = ({ date }) => {
       <View style={[layout.spread, styles.heading]}>
         {lines.length > 0 && <SectionTitle>{t`Log again`}</SectionTitle>}
         <View style={styles.links}>
-        <Button kind="link" title={t`Recipes`} onPress={() => navigation.navigate('Recipes', { date })} />
-        {lines.length > 0 && <Button kind="link" title={t`Past meals`} onPress={() => navigation.navigate('PastMeals', { date })} />}
+          <Button kind="link" title={t`Recipes`} onPress={() => navigation.navigate('Recipes', { date })} />
+          {lines.length > 0 && (
+            <Button kind="link" title={t`Past meals`} onPress={() => navigation.navigate('PastMeals', { date })} />
+          )}
         </View>
       </View>
       {lines.map((offers, line) => (
@@ -40,7 +42,8 @@ const LogAgainChips = ({ date }) => {
             <Chip
               key={offer.key}
               title={offer.title}
-              detail={offer.amount} label={spokenOffer(offer)}
+              detail={offer.amount}
+              label={spokenOffer(offer)}
               accessibilityHint={t`Hold to change it first`}
               icon={offer.kind === 'recipe' ? 'bookmark' : categoryIcons[CATEGORY_OF[offer.kind]]}
               iconColor={categoryColors[CATEGORY_OF[offer.kind]]}

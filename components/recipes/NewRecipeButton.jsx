@@ -4,7 +4,9 @@ import Button from '../common/Button.jsx';
 
 const NewRecipeButton = () => {
   const navigation = useNavigation();
-  return <Button kind="link" title={t`New recipe`} onPress={() => navigation.navigate('RecipeEditor', { asRecipe: true })} />;
+  return (
+    <Button kind="link" title={t`New recipe`} onPress={() => navigation.navigate('RecipeEditor', { asRecipe: true })} />
+  );
 };
 
 export default NewRecipeButton;

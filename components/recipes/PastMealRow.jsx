@@ -2,12 +2,12 @@ import { plural, t } from '@lingui/core/macro';
 import { useRoute } from '@react-navigation/native';
 import { memo } from 'react';
 import { details } from '../../model/basics/format.js';
-import { SLOTS } from '../../model/basics/vocabulary.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
 import { useFormat } from '../../viewmodel/common/format.js';
 import { dayName } from '../../viewmodel/language/phrases.js';
-import { mealAmount, mealName, nameWithAmount } from '../../viewmodel/recipes/mealWords.js';
+import { slotName } from '../../viewmodel/language/vocabulary.js';
+import { fullMealName } from '../../viewmodel/recipes/mealWords.js';
 import { useToday } from '../../viewmodel/common/today.js';
 import Card from '../common/Card.jsx';
 import GradeBadge from '../common/GradeBadge.jsx';
@@ -19,12 +19,12 @@ const PastMealRow = ({ meal, times }) => {
   const { date } = useRoute().params;
   const today = useToday();
   const pick = usePickFromPast();
-  const name = nameWithAmount(mealName(meal), mealAmount(meal));
+  const name = fullMealName(meal);
   const format = useFormat();
   const { kcal, grade } = summariseItems(meal.items);
   const when = dayName(meal.date, today);
   const often = details(plural(times, { one: 'Once', other: '# times' }), times === 1 ? when : t`Last: ${when}`);
-  const detail = `${details(SLOTS[meal.slot], format.energy(kcal), gradeLabel(grade))}\n${often}`;
+  const detail = `${details(slotName(meal.slot), format.energy(kcal), gradeLabel(grade))}\n${often}`;
   return (
     <Card list>
       <ListRow

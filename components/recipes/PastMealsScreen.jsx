@@ -32,10 +32,7 @@ const PastMealsScreen = () => {
     ? t`No earlier meal has those words.`
     : t`Meals that you save are listed here, ready to use again.`;
   return (
-    <Page
-      title={t`Past meals`}
-      scroll={false}
-action={<NewRecipeButton />}    >
+    <Page title={t`Past meals`} scroll={false} action={<NewRecipeButton />}>
       <PageList
         data={meals}
         keyExtractor={({ meal }) => meal.id}

@@ -15,7 +15,7 @@ import NewRecipeSheet from './logged/NewRecipeSheet.jsx';
 import TweakSheet from './logged/TweakSheet.jsx';
 
 const SCALES = { '½×': 0.5, '¾×': 0.75, '1½×': 1.5, '2×': 2 };
-const WHOLE_MEAL = 'whole meal';
+const WHOLE_MEAL = 'meal';
 
 const ScaleChip = ({ title, factor }) => {
   const meal = useMeal();

@@ -26,8 +26,7 @@ const RecipeRow = ({ recipe, original, depth = 0, divided }) => {
   const { name } = recipe;
   const energy = format.energy(kcal);
   const facts = details(energy && recipe.servings ? t`${energy} a serving` : energy, gradeLabel(grade));
-  const difference =
-    original && differenceLine(changesBetween(servingItems(original), servingItems(recipe)));
+  const difference = original && differenceLine(changesBetween(servingItems(original), servingItems(recipe)));
   const detail = [difference, facts].filter(Boolean).join('\n');
   const handleOpen = () => navigation.push('Recipe', { ...params, recipeId: recipe.id });
   return (

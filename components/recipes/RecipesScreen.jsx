@@ -42,7 +42,9 @@ const RecipesScreen = () => {
         keyExtractor={([{ recipe }]) => recipe.id}
         renderItem={renderCard}
         ListHeaderComponent={
-          hasRecipes ? <SearchField label={t`Search recipes`} placeholder={t`Search names and ingredients`} onSearch={setQuery} /> : null
+          hasRecipes ? (
+            <SearchField label={t`Search recipes`} placeholder={t`Search names and ingredients`} onSearch={setQuery} />
+          ) : null
         }
         ListEmptyComponent={<EmptyState icon="bookmark-outline" text={emptyText} />}
         initialNumToRender={8}

@@ -70,5 +70,7 @@ export const mealRows = (meal) => {
 export const mealsFromRows = (meals, items) => {
   const rowsByMeal = new Map(meals.map((meal) => [meal.id, []]));
   for (const row of items) rowsByMeal.get(row.mealId).push(row);
-  return meals.map(({ signature, searchText, ...meal }) => withRecipeGathered({ ...meal, items: itemsFromRows(rowsByMeal.get(meal.id)) }));
+  return meals.map(({ signature, searchText, ...meal }) =>
+    withRecipeGathered({ ...meal, items: itemsFromRows(rowsByMeal.get(meal.id)) }),
+  );
 };

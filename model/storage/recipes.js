@@ -24,5 +24,8 @@ export const markRecipeUsed = async (session, id, now) => {
 export const markRecipesUsed = async (session, items, now) => {
   const ids = recipeItemsOf(items).map((item) => item.recipe.id);
   const rows = ids.length > 0 ? await session.select('Recipe', ...among('id', ids)) : [];
-  await session.put('Recipe', rows.map((row) => ({ ...row, lastUsed: now.toISOString() })));
+  await session.put(
+    'Recipe',
+    rows.map((row) => ({ ...row, lastUsed: now.toISOString() })),
+  );
 };

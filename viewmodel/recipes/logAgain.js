@@ -3,7 +3,6 @@ import { useDeferredValue, useMemo } from 'react';
 import { dateOf, hourOf } from '../../model/basics/dates.js';
 import { formatDay, formatGrams } from '../../model/basics/format.js';
 import { OFFERED, activitiesToOffer, mealsToOffer, waterToOffer } from '../../model/diary/logAgain.js';
-import { SLOTS } from '../../model/basics/vocabulary.js';
 import { LOG_TYPES } from '../../model/diary/logTypes.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { saveDraft } from '../../model/storage/meals.js';
@@ -18,7 +17,8 @@ import { startDraft } from '../meal/useOpenMeal.js';
 import { useStored } from '../common/useStored.js';
 import { addWater } from '../loggers/water.js';
 import { nearDay } from '../language/phrases.js';
-import { mealAmount, mealName, nameWithAmount, servingsText } from './mealWords.js';
+import { slotName } from '../language/vocabulary.js';
+import { fullMealName, mealAmount, mealName, nameWithAmount, servingsText } from './mealWords.js';
 
 // Something to log again is `{ kind, entry }`, where kind is meal, recipe, activity or water.
 
@@ -47,7 +47,7 @@ const loggedNotice = (what, date, today) => {
 
 const foodLogged = ({ kind, entry }) => {
   if (kind === 'recipe') return nameWithAmount(entry.name, servingsText(1));
-  return mealAmount(entry) ? nameWithAmount(mealName(entry), mealAmount(entry)) : SLOTS[entry.slot];
+  return mealAmount(entry) ? fullMealName(entry) : slotName(entry.slot);
 };
 
 /** Logs at once, with Undo; an activity opens its logger, since its minutes so often differ. */
@@ -57,7 +57,7 @@ export const logAgain = (navigation, offer, date = dateOf(new Date())) => {
   if (offer.kind === 'water') {
     return addWater(date, offer.entry.ml).then((added) => {
       const amount = currentFormat().water(offer.entry.ml);
- if (added) rewordNotice(loggedNotice(t`${amount} of water`, date, dateOf(now)));
+      if (added) rewordNotice(loggedNotice(t`${amount} of water`, date, dateOf(now)));
     });
   }
   return perform(

@@ -24,7 +24,8 @@ const fromTo = (...ends) => [...new Set(ends.filter(Boolean))].join(' → ');
 export const changeWords = (change, format) => {
   const { kind, before, after } = change;
   const { label } = after ?? before;
-  const what = kind === 'swapped' ? fromTo(...swappedNames(change)) : kind === 'values' ? t`${label}, other values` : label;
+  const what =
+    kind === 'swapped' ? fromTo(...swappedNames(change)) : kind === 'values' ? t`${label}, other values` : label;
   const figureOf = kind === 'values' ? (item) => format.energy(itemFigures(item).kcal) : briefAmount;
   const amounts = fromTo(figureOf(before), figureOf(after));
   const food = [what, amounts].filter(Boolean).join(', ');

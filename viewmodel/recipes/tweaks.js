@@ -59,6 +59,8 @@ export const saveVariant = (meal, { item, changes, original }, name) => {
 /** What the recipe has gained since the meal was logged stays in it, and out of the meal. */
 export const updateRecipe = (meal, { item, changes, original }) => {
   const { name } = original;
-  const [updated, eaten] = [original, asLogged(original, item)].map((base) => tweakedRecipe(base, item, changes, newId));
+  const [updated, eaten] = [original, asLogged(original, item)].map((base) =>
+    tweakedRecipe(base, item, changes, newId),
+  );
   return keep(meal, updated, movingTo(eaten, meal, item, changes), t`${name} updated`);
 };

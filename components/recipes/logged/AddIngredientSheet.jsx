@@ -46,13 +46,25 @@ const AddIngredientSheet = ({ item, onClose }) => {
         onChangeText={setText}
       />
       {typed.map((part, place) => (
-        <ListRow key={place} title={part.food?.name ?? part.label} detail={part.food ? amountText(part) : t`No food found`} />
+        <ListRow
+          key={place}
+          title={part.food?.name ?? part.label}
+          detail={part.food ? amountText(part) : t`No food found`}
+        />
       ))}
       {sides.length > 0 && <Text style={type.muted}>{t`Or move a food from this meal into it`}</Text>}
       <View style={layout.wrap}>
         {sides.map((side) => {
           const food = side.label;
-          return <Chip key={side.id} icon="add" title={food} label={t`Move ${food} into ${name}`} onPress={() => add([side])} />;
+          return (
+            <Chip
+              key={side.id}
+              icon="add"
+              title={food}
+              label={t`Move ${food} into ${name}`}
+              onPress={() => add([side])}
+            />
+          );
         })}
       </View>
     </Sheet>

@@ -65,7 +65,11 @@ const RecipeAmountSheet = ({ item, onClose }) => {
       </View>
       <FieldsInError value={fields}>
         <FieldPair>
-          <LiveNumber label={t`Servings eaten`} hint={servings && t`of ${servings}`} {...bind('serving', { min: MIN_QUANTITY })} />
+          <LiveNumber
+            label={t`Servings eaten`}
+            hint={servings && t`of ${servings}`}
+            {...bind('serving', { min: MIN_QUANTITY })}
+          />
           {weight && (
             <LiveNumber
               label={t`Grams eaten`}

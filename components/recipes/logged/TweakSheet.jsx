@@ -15,7 +15,10 @@ import { useRecipeName } from './useRecipeName.js';
 /** Keeps the ticked changes of a recipe in the meal: as a variant, or in the recipe itself. */
 const TweakSheet = ({ item: opened, onClose }) => {
   const meal = useMeal();
-  const [{ item, choices }] = useState(() => ({ item: opened, choices: tweakChoices(meal.current().items, opened.id) }));
+  const [{ item, choices }] = useState(() => ({
+    item: opened,
+    choices: tweakChoices(meal.current().items, opened.id),
+  }));
   const [changes, setChanges] = useState(choices.filter(({ isSide }) => !isSide));
   const original = useRecipe(item.recipe.id);
   const { name } = original ?? item.recipe;
@@ -26,7 +29,11 @@ const TweakSheet = ({ item: opened, onClose }) => {
   const closeAfter = async (saving) => (await saving) && onClose();
   const handleToggle = (toggled) => setChanges(choices.filter((one) => changes.includes(one) !== (one === toggled)));
   return (
-    <Sheet title={t`Save tweak`} subtitle={isChanged ? t`Changed from ${name}` : t`The same as ${name}`} onClose={onClose}>
+    <Sheet
+      title={t`Save tweak`}
+      subtitle={isChanged ? t`Changed from ${name}` : t`The same as ${name}`}
+      onClose={onClose}
+    >
       <TweakChoices choices={choices} ticked={changes} onToggle={handleToggle} />
       {choices.length > 0 && <TweakTotals item={item} changes={changes} />}
       <Field label={t`Name`} {...field} />

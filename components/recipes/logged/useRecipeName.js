@@ -12,7 +12,12 @@ export const useRecipeName = (suggested) => {
   const value = typed ?? freeName(suggested, recipes);
   const { data: name, error } = recipeNameField(recipes).safeParse(value);
   return {
-    field: { value, onChangeText: setTyped, problem: refused ? error?.issues[0].message : null, selectTextOnFocus: true },
+    field: {
+      value,
+      onChangeText: setTyped,
+      problem: refused ? error?.issues[0].message : null,
+      selectTextOnFocus: true,
+    },
     submit: (save) => (error ? setRefused(true) : save(name)),
   };
 };

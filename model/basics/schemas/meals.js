@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { FOOD_CATEGORIES } from '../foodCategories.js';
 import { MAIN_NUTRIENTS, NUTRIENT_KEYS, PER_100_FIELDS } from '../nutrients.js';
 import { mapKeys } from '../objects.js';
-import { SLOTS } from '../vocabulary.js';
-import { amount, date, flag, id, oneOf, optional, stamp, startedFrom, text, typedFields } from './fields.js';
+import { SLOT_CODES } from '../vocabulary.js';
+import { amount, date, flag, id, optional, stamp, startedFrom, text, typedFields } from './fields.js';
 
 const known = optional(amount);
 
@@ -97,7 +97,7 @@ export const MealItem = Item.extend({ mealId: id });
 export const Meal = z.object({
   id,
   date,
-  slot: oneOf(SLOTS),
+  slot: z.enum(SLOT_CODES),
   time: optional(stamp),
   sourceText: optional(text),
   parsedText: optional(text),
@@ -107,7 +107,7 @@ export const Meal = z.object({
   recipeName: optional(text),
   recipeShare: known,
   recipeAtUpgrade: optional(RecipeCopy),
-  sections: optional(z.array(z.object({ key: id, slot: oneOf(SLOTS), date, time: optional(stamp) }))),
+  sections: optional(z.array(z.object({ key: id, slot: z.enum(SLOT_CODES), date, time: optional(stamp) }))),
   notFoods: optional(z.array(text)),
   status: z.enum(['draft', 'saved']),
   editsMealId: optional(id),
