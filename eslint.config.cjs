@@ -46,10 +46,11 @@ const COLOURS_OUTSIDE_THEME = [
 const WORDED_CODE = ['*.jsx', 'App.js', '{components,viewmodel,assets/articles}/**/*.{js,jsx}'];
 const NOT_FOR_PEOPLE = {
   ignore: [
-    // A code, a key or a path; a name such as MealLogger; a date pattern; a drawing's path.
+    // A code, a key or a path; a name such as MealLogger; a date pattern; a unit's symbol; a drawing's path.
     '^[^A-Z\\s]\\S*$',
     '^([A-Z][a-z]+){2,}$',
     '^[EdMy ]+$',
+    '^(fl oz|GMT|Tabs?|Root|Ionicons)$',
     '^[MLHVCSQTAZmlhvcsqtaz][\\d\\s.,-]([\\d\\s.,-]|[MLHVCSQTAZmlhvcsqtaz](?![a-z]{2}))*$',
   ],
   ignoreNames: ['route', 'screen', 'table', 'tables', 'form', 'id', 'key', 'testID', 'd', 'transform', 'fontFamily'],

@@ -1,6 +1,6 @@
-import { BODY_ARTICLES } from './body.js';
-import { FOOD_ARTICLES } from './food.js';
-import { PRIVACY_ARTICLE } from './privacy.js';
+import { bodyArticles } from './body.js';
+import { foodArticles } from './food.js';
+import { privacyArticle } from './privacy.js';
 
 /** Each is `{ id, title, summary, icon, category?, sections: { heading: [paragraph] }, links: [{ title, url }] }`. */
-export const ARTICLES = [...FOOD_ARTICLES, ...BODY_ARTICLES, PRIVACY_ARTICLE];
+export const articles = () => [...foodArticles(), ...bodyArticles(), privacyArticle()];

@@ -1,8 +1,9 @@
+import { t } from '@lingui/core/macro';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { memo, useState } from 'react';
 import { Platform, StyleSheet, Text } from 'react-native';
 import { dateOf, stampAt } from '../../model/basics/dates.js';
-import { formatDate } from '../../model/basics/format.js';
+import { formatClock, formatDate } from '../../model/basics/format.js';
 import { useTheme } from '../../styles/theme.js';
 import Button from './Button.jsx';
 import Sheet from './Sheet.jsx';
@@ -17,7 +18,7 @@ const MODES = {
     timeZoneName: 'GMT',
     toMoment: (clock) => new Date(`2001-01-15T${clock}:00Z`),
     fromMoment: (moment) => moment.toISOString().slice(11, 16),
-    show: (clock) => clock,
+    show: formatClock,
   },
 };
 
@@ -45,7 +46,7 @@ const MomentInput = ({ mode, label, value, usual = '12:00', latest, onChange }) 
     maximumDate: latest && momentAt(latest, '23:59'),
     testID: `${label} picker`,
   };
-  const shown = value ? show(value) : 'Not set';
+  const shown = value ? show(value) : t`Not set`;
   return (
     <>
       <Touch
@@ -59,7 +60,16 @@ const MomentInput = ({ mode, label, value, usual = '12:00', latest, onChange }) 
         <AndroidDialog {...picker} onValueChange={(_, moment) => handlePick(moment)} onDismiss={handleClose} />
       )}
       {picking && Platform.OS === 'ios' && (
-        <Sheet title={label} onClose={handleClose} footer={<Button title="Set" onPress={() => handlePick(picking)} />}>
+        <Sheet
+          title={label}
+          onClose={handleClose}
+          footer={
+            <Button
+              title={t({ message: 'Set', context: 'confirms a picked date or time' })}
+              onPress={() => handlePick(picking)}
+            />
+          }
+        >
           <DateTimePicker
             {...picker}
             display="spinner"

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Text, View } from 'react-native';
 import { makeStyles, useTheme } from '../../styles/theme.js';
 import { BAR_TEXT_SCALE, TARGET, radius, space } from '../../styles/tokens.js';
@@ -29,7 +30,7 @@ const NoticeBar = ({ style }) => {
           </Text>
         </Touch>
       )}
-      {notice.failure && <IconButton icon="close" label="Dismiss" color={color} onPress={dismissNotice} />}
+      {notice.failure && <IconButton icon="close" label={t`Dismiss`} color={color} onPress={dismissNotice} />}
     </View>
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,7 +23,7 @@ const PageHeader = ({ title, action, children }) => {
   return (
     <View style={[styles.bar, { paddingTop: insets.top }]}>
       <View style={[styles.row, !canGoBack && !children && styles.noBack]}>
-        {canGoBack && <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />}
+        {canGoBack && <IconButton icon="chevron-back" label={t`Back`} onPress={() => navigation.goBack()} />}
         <Text
           role="heading"
           aria-level={1}
@@ -36,7 +37,7 @@ const PageHeader = ({ title, action, children }) => {
         <InBar value>{action}</InBar>
         <IconButton
           icon="chatbubble-ellipses-outline"
-          label="Send feedback"
+          label={t`Send feedback`}
           size={22}
           color={colors.active}
           style={styles.feedback}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Text } from 'react-native';
 import { useTheme } from '../../styles/theme.js';
 import { answerQuestion, useQuestion } from '../../viewmodel/common/question.js';
@@ -16,7 +17,7 @@ const QuestionHost = () => {
       {Object.entries(question.answers).map(([answer, title]) => (
         <Button key={answer} kind="secondary" title={title} onPress={() => answerQuestion(answer)} />
       ))}
-      <Button kind="link" title="Go back" onPress={handleClose} />
+      <Button kind="link" title={t`Go back`} onPress={handleClose} />
     </>
   );
   return (

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Text, View } from 'react-native';
 import { layout } from '../../styles/shared.js';
 import { makeStyles, useTheme } from '../../styles/theme.js';
@@ -5,8 +6,8 @@ import { radius, space } from '../../styles/tokens.js';
 import Button from '../common/Button.jsx';
 
 const wordsFor = ({ outdated }, changes) => {
-  if (outdated) return 'These changes are not saved yet, and the saved version may have changed since.';
-  return changes ? 'These changes are not saved yet.' : 'This is the entry that you left unfinished.';
+  if (outdated) return t`These changes are not saved yet, and the saved version may have changed since.`;
+  return changes ? t`These changes are not saved yet.` : t`This is the entry that you left unfinished.`;
 };
 
 /** Says that a draft was resumed, so that nothing is added to one unawares. With `changes`, it is of something saved. */
@@ -19,9 +20,9 @@ const ResumedCard = ({ draft, changes, onDiscarded, onStartNew }) => {
     <View role="status" style={styles.card}>
       <Text style={type.body}>{wordsFor(draft, changes)}</Text>
       <View style={[layout.wrap, styles.actions]}>
-        <Button kind="link" title="Discard" onPress={handleDiscard} />
+        <Button kind="link" title={t`Discard`} onPress={handleDiscard} />
         {onStartNew && (
-          <Button kind="link" title="Keep it and start another" style={styles.long} onPress={onStartNew} />
+          <Button kind="link" title={t`Keep it and start another`} style={styles.long} onPress={onStartNew} />
         )}
       </View>
     </View>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { ErrorBoundary } from 'react-error-boundary';
 import Button from './Button.jsx';
@@ -11,13 +12,13 @@ const Crashed = ({ error, resetErrorBoundary }) => {
     root.reset({ routes: [{ name: 'Tabs' }] });
   };
   return (
-    <Page title="Something went wrong">
+    <Page title={t`Something went wrong`}>
       <EmptyState
         icon="alert-circle-outline"
-        text={`This screen could not be shown. Your diary is unchanged.\n${error.message}`}
+        text={[t`This screen could not be shown. Your diary is unchanged.`, error.message].join('\n')}
       />
-      <Button title="Back to Home" onPress={handleHome} />
-      <Button title="Try again" kind="secondary" onPress={resetErrorBoundary} />
+      <Button title={t`Back to Home`} onPress={handleHome} />
+      <Button title={t`Try again`} kind="secondary" onPress={resetErrorBoundary} />
     </Page>
   );
 };

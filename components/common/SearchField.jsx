@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { startTransition, useState } from 'react';
 import { View } from 'react-native';
 import { LIMITS } from '../../model/basics/vocabulary.js';
@@ -28,7 +29,7 @@ const SearchField = ({ onSearch, ...props }) => {
         {...props}
       />
       {typed !== '' && (
-        <IconButton icon="close-circle" color={colors.muted} label="Clear search" onPress={() => handleChange('')} />
+        <IconButton icon="close-circle" color={colors.muted} label={t`Clear search`} onPress={() => handleChange('')} />
       )}
     </View>
   );

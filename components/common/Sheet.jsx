@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect } from 'react';
 import { Animated, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -56,7 +57,7 @@ const Sheet = ({ title, subtitle, onClose, locked = false, footer, children }) =
                 >
                   {title}
                 </Text>
-                <IconButton icon="close" label="Close" onPress={close} />
+                <IconButton icon="close" label={t`Close`} onPress={close} />
               </View>
             </GestureDetector>
             <ScrollView

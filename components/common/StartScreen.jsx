@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Image, Text, View } from 'react-native';
 import mark from '../../assets/icons/mark.png';
 import { makeStyles, useTheme } from '../../styles/theme.js';
@@ -14,12 +15,14 @@ const StartScreen = ({ problem, onRetry }) => {
       <Image source={mark} alt="" style={styles.mark} />
       {problem && (
         <>
-          <Text role="heading" aria-level={1} style={[type.title, type.centred]}>
-            The diary could not be opened
-          </Text>
+          <Text
+            role="heading"
+            aria-level={1}
+            style={[type.title, type.centred]}
+          >{t`The diary could not be opened`}</Text>
           <Problem text={problem} style={[type.body, type.centred]} />
-          <Text style={[type.muted, type.centred]}>Nothing was changed or removed.</Text>
-          <Button title="Retry" onPress={onRetry} />
+          <Text style={[type.muted, type.centred]}>{t`Nothing was changed or removed.`}</Text>
+          <Button title={t`Retry`} onPress={onRetry} />
         </>
       )}
     </View>

@@ -1,13 +1,26 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import IconButton from './IconButton.jsx';
 
-/** Arrows to the previous and next day, week or month (`unit`), around its name or after it. */
+const previousLabel = (unit) =>
+  ({
+    day: t`Previous day`,
+    week: t`Previous week`,
+    month: t`Previous month`,
+    year: t`Previous year`,
+    years: t`Previous years`,
+  })[unit];
+
+const nextLabel = (unit) =>
+  ({ day: t`Next day`, week: t`Next week`, month: t`Next month`, year: t`Next year`, years: t`Next years` })[unit];
+
+/** Arrows to the previous and next period (`unit`), around its name or after it. */
 const Stepper = ({ unit, onStep, atEnd, arrowsAtEnd = false, children }) => (
   <View style={styles.row}>
     {arrowsAtEnd && <View style={styles.name}>{children}</View>}
-    <IconButton repeats icon="chevron-back" label={`Previous ${unit}`} onPress={() => onStep(-1)} />
+    <IconButton repeats icon="chevron-back" label={previousLabel(unit)} onPress={() => onStep(-1)} />
     {!arrowsAtEnd && <View style={styles.name}>{children}</View>}
-    <IconButton repeats icon="chevron-forward" label={`Next ${unit}`} disabled={atEnd} onPress={() => onStep(1)} />
+    <IconButton repeats icon="chevron-forward" label={nextLabel(unit)} disabled={atEnd} onPress={() => onStep(1)} />
   </View>
 );
 

@@ -6,7 +6,7 @@ import IconButton from './IconButton.jsx';
 import MomentInput from './MomentInput';
 
 /** An optional 'HH:mm'. Several in a wrapping row share its width. */
-const TimeField = ({ label, value, usual, onChange, problem }) => {
+const TimeField = ({ label, clearLabel, value, usual, onChange, problem }) => {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
@@ -16,13 +16,7 @@ const TimeField = ({ label, value, usual, onChange, problem }) => {
           <MomentInput mode="time" label={label} value={value} usual={usual} onChange={onChange} />
         </View>
         {value && (
-          <IconButton
-            icon="close"
-            size={20}
-            color={colors.muted}
-            label={`Clear ${label.toLowerCase()}`}
-            onPress={() => onChange(null)}
-          />
+          <IconButton icon="close" size={20} color={colors.muted} label={clearLabel} onPress={() => onChange(null)} />
         )}
       </View>
     </FieldFrame>

@@ -1,9 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { isSmallHours, shiftDate } from '../../model/basics/dates.js';
-import { dayName, details } from '../../model/basics/format.js';
+import { capitalise, details, formatClock } from '../../model/basics/format.js';
 import { layout } from '../../styles/shared.js';
 import { useToday } from '../../viewmodel/common/today.js';
+import { dayName } from '../../viewmodel/language/phrases.js';
 import Chip from './Chip.jsx';
 import FieldFrame from './FieldFrame.jsx';
 import MomentInput from './MomentInput';
@@ -13,11 +15,11 @@ import TimeField from './TimeField.jsx';
  * Names the day that a logger logs to, and opens to change it. Without `clock` (null is "no time") there is no time field.
  * `onChange` gets `{ date, clock }`.
  */
-const WhenPicker = ({ date, clock, onChange, dateLabel = 'Date' }) => {
+const WhenPicker = ({ date, clock, onChange, dateLabel = t`Date` }) => {
   const today = useToday();
   const [open, setOpen] = useState(false);
   const [smallHours] = useState(() => isSmallHours(new Date()));
-  const when = details(dayName(date, today), clock);
+  const when = details(capitalise(dayName(date, today)), formatClock(clock));
   const timed = clock !== undefined;
   return (
     <View style={layout.stack}>
@@ -26,13 +28,13 @@ const WhenPicker = ({ date, clock, onChange, dateLabel = 'Date' }) => {
           icon="calendar-outline"
           endIcon={open ? 'chevron-up' : 'chevron-down'}
           title={when}
-          label={`${when}, change ${timed ? 'date or time' : 'date'}`}
+          label={timed ? t`${when}, change date or time` : t`${when}, change date`}
           aria-expanded={open}
           onPress={() => setOpen(!open)}
         />
         {smallHours && date === today && (
           <Chip
-            title="Yesterday"
+            title={t`Yesterday`}
             onPress={() => onChange({ date: shiftDate(today, -1), clock: timed ? null : clock })}
           />
         )}
@@ -48,7 +50,14 @@ const WhenPicker = ({ date, clock, onChange, dateLabel = 'Date' }) => {
               onChange={(picked) => onChange({ date: picked, clock })}
             />
           </FieldFrame>
-          {timed && <TimeField label="Time" value={clock} onChange={(picked) => onChange({ date, clock: picked })} />}
+          {timed && (
+            <TimeField
+              label={t({ message: 'Time', context: 'time of day' })}
+              clearLabel={t`Clear time`}
+              value={clock}
+              onChange={(picked) => onChange({ date, clock: picked })}
+            />
+          )}
         </View>
       )}
     </View>

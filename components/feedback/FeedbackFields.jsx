@@ -1,11 +1,12 @@
+import { t } from '@lingui/core/macro';
 import { useController, useWatch } from 'react-hook-form';
-import { formatNumber } from '../../model/basics/format.js';
 import { MAX_FEEDBACK_TEXT } from '../../model/basics/schemas/feedback.js';
-import { ratingWord } from '../../model/basics/vocabulary.js';
+import { charactersText } from '../../viewmodel/language/phrases.js';
+import { ratingWord } from '../../viewmodel/language/vocabulary.js';
 import Choice from '../common/Choice.jsx';
 import FormField from '../common/FormField.jsx';
 
-const MOODS = Object.fromEntries([1, 2, 3, 4, 5].map((rating) => [rating, ratingWord('mood', rating)]));
+const moods = () => Object.fromEntries([1, 2, 3, 4, 5].map((rating) => [rating, ratingWord('mood', rating)]));
 
 const FeedbackFields = ({ control }) => {
   const text = useWatch({ control, name: 'text' });
@@ -16,14 +17,14 @@ const FeedbackFields = ({ control }) => {
       <FormField
         control={control}
         name="text"
-        label="Your feedback"
-        placeholder="What works, and what does not?"
-        hint={`${formatNumber(text.length)} of ${formatNumber(MAX_FEEDBACK_TEXT)} characters`}
+        label={t`Your feedback`}
+        placeholder={t`What works, and what does not?`}
+        hint={charactersText(text.length, MAX_FEEDBACK_TEXT)}
         multiline
       />
       <Choice
-        label="Your mood (optional)"
-        options={MOODS}
+        label={t`Your mood (optional)`}
+        options={moods()}
         value={mood && String(mood)}
         onChange={handleMood}
         clearable

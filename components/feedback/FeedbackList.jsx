@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useOutbox } from '../../viewmodel/feedback/outbox.js';
@@ -14,11 +15,11 @@ const FeedbackList = () => {
   const latest = rows.slice(-shown).reverse();
   return (
     <View>
-      <SectionTitle>Earlier feedback</SectionTitle>
+      <SectionTitle>{t`Earlier feedback`}</SectionTitle>
       {latest.map((row, index) => (
         <FeedbackRow key={row.id} row={row} divided={index > 0} />
       ))}
-      {rows.length > shown && <Button kind="link" title="Show older" onPress={() => setShown(shown + PAGE_SIZE)} />}
+      {rows.length > shown && <Button kind="link" title={t`Show older`} onPress={() => setShown(shown + PAGE_SIZE)} />}
     </View>
   );
 };

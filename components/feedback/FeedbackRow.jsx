@@ -1,22 +1,24 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, Text, View } from 'react-native';
 import { dateOf } from '../../model/basics/dates.js';
-import { dayName, details } from '../../model/basics/format.js';
+import { details } from '../../model/basics/format.js';
 import { layout } from '../../styles/shared.js';
 import { useTheme } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
 import { useToday } from '../../viewmodel/common/today.js';
+import { dayName } from '../../viewmodel/language/phrases.js';
 import Icon from '../common/Icon.jsx';
 
-const STATES = {
-  queued: { icon: 'time-outline', words: 'Queued' },
-  sent: { icon: 'checkmark-circle-outline', words: 'Sent' },
-  failed: { icon: 'refresh-outline', words: 'Failed, will try again' },
-};
+const states = () => ({
+  queued: { icon: 'time-outline', words: t`Queued` },
+  sent: { icon: 'checkmark-circle-outline', words: t`Sent` },
+  failed: { icon: 'refresh-outline', words: t`Failed, will try again` },
+});
 
 const FeedbackRow = ({ row, divided }) => {
   const { colors, surface, type } = useTheme();
   const today = useToday();
-  const { icon, words } = STATES[row.state];
+  const { icon, words } = states()[row.state];
   return (
     <View style={[layout.row, styles.row, divided && surface.divided]}>
       <Icon name={icon} size={20} color={colors.muted} />

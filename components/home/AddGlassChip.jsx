@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useTheme } from '../../styles/theme.js';
 import { useFormat } from '../../viewmodel/common/format.js';
 import { addGlass } from '../../viewmodel/day/day.js';
@@ -12,8 +13,8 @@ const AddGlassChip = ({ date }) => {
       repeats
       icon="add"
       iconColor={categoryColors.water}
-      title="Glass"
-      label={`Add a glass of water, ${glass}`}
+      title={t`Glass`}
+      label={t`Add a glass of water, ${glass}`}
       onPress={() => addGlass(date)}
     />
   );

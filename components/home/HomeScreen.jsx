@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { Text, View } from 'react-native';
-import { countOf } from '../../model/basics/format.js';
 import { layout } from '../../styles/shared.js';
 import { useTheme } from '../../styles/theme.js';
 import { useFormat } from '../../viewmodel/common/format.js';
 import { useDayStep, useDayView } from '../../viewmodel/day/day.js';
 import { useReadAheadFromHome } from '../../viewmodel/home/home.js';
+import { entriesText } from '../../viewmodel/language/phrases.js';
 import { useStepGoal } from '../../viewmodel/settings/settings.js';
 import { showOnHome, useHomeDate, useToday } from '../../viewmodel/common/today.js';
 import Chip from '../common/Chip.jsx';
@@ -27,12 +28,13 @@ const HomeScreen = ({ navigation }) => {
   const format = useFormat();
   const stepGoal = useStepGoal();
   const handleStep = useDayStep(wanted, showOnHome);
-  if (!view) return <Page title="Home" header={<DayHeader date={wanted} onStep={handleStep} />} />;
+  if (!view) return <Page title={t`Home`} header={<DayHeader date={wanted} onStep={handleStep} />} />;
   const { date } = view;
   const faces = tileFaces(view, format, stepGoal);
   const entryCount = view.timeline.length;
+  const entries = entriesText(entryCount);
   return (
-    <Page title="Home" header={<DayHeader date={date} onStep={handleStep} />}>
+    <Page title={t`Home`} header={<DayHeader date={date} onStep={handleStep} />}>
       <Swipe testID="home-swipe" onStep={handleStep} style={layout.stack}>
         <Quadrants faces={faces} date={date} />
         <StepsTile face={faces.steps} date={date} steps={view.summary.steps} goal={stepGoal} />
@@ -42,13 +44,13 @@ const HomeScreen = ({ navigation }) => {
       <View style={layout.wrap}>
         <StatusChip date={date} status={view.day.status} />
         <Chip
-          title={countOf(entryCount, 'entry', 'entries')}
-          label={`${countOf(entryCount, 'entry', 'entries')}, open Day view`}
+          title={entries}
+          label={t`${entries}, open Day view`}
           icon="list"
           endIcon="chevron-forward"
           onPress={() => navigation.navigate('Day', { date })}
         />
-        {date !== today && <Chip title="Back to today" onPress={() => showOnHome(today)} />}
+        {date !== today && <Chip title={t`Back to today`} onPress={() => showOnHome(today)} />}
       </View>
       <UnfinishedList mealDrafts={view.mealDrafts} formDrafts={view.formDrafts} />
     </Page>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Text, View } from 'react-native';
 import { layout } from '../../styles/shared.js';
 import { makeStyles, useTheme } from '../../styles/theme.js';
@@ -26,7 +27,7 @@ const Quadrant = ({ face, date, right = false, bottom = false, action }) => {
         {face.mix && <GradeMixBar bare lettered mix={face.mix} height={16} />}
         {!action && (
           <Text numberOfLines={largeText ? undefined : bottom ? 1 : 3} style={[type.muted, align]}>
-            {(face.detail && face.detail.replaceAll(' · ', '\n')) || (face.empty ? 'Tap to add' : ' ')}
+            {(face.detail && face.detail.replaceAll(' · ', '\n')) || (face.empty ? t`Tap to add` : ' ')}
           </Text>
         )}
       </TileTouch>

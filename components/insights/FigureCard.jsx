@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { Text, View } from 'react-native';
 import { layout } from '../../styles/shared.js';
@@ -50,7 +51,7 @@ const FigureCard = ({
       {needsWeight && (
         <Button
           kind="link"
-          title="Add your weight in Settings to see calories out"
+          title={t`Add your weight in Settings to see calories out`}
           onPress={() => navigation.navigate('SettingsTab', { screen: 'Settings', pop: true })}
         />
       )}

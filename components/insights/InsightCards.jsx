@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { Text } from 'react-native';
 import { withWaterIn } from '../../model/diary/insights.js';
@@ -15,10 +16,10 @@ import { weekCards } from './weekCards.js';
 
 const CARDS = { day: dayCards, week: weekCards };
 
-const NOTHING_LOGGED = {
-  day: 'Nothing was logged on this day. The charts fill in as you add entries.',
-  week: 'Nothing was logged in this week. The charts fill in as you add entries.',
-};
+const nothingLogged = () => ({
+  day: t`Nothing was logged on this day. The charts fill in as you add entries.`,
+  week: t`Nothing was logged in this week. The charts fill in as you add entries.`,
+});
 
 const cardsOf = (cards) => cards.map((card) => <FigureCard key={card.title} {...card} />);
 
@@ -29,11 +30,11 @@ const InsightCards = ({ span, first, insights }) => {
   const { calories, food, habits } = CARDS[span](withWaterIn(format.waterUnit, insights), format, settings);
   return (
     <>
-      {insights.empty && <EmptyState icon="stats-chart-outline" text={NOTHING_LOGGED[span]} />}
+      {insights.empty && <EmptyState icon="stats-chart-outline" text={nothingLogged()[span]} />}
       {format.showsEnergy && cardsOf(calories)}
-      <Card title="Grade mix">
+      <Card title={t`Grade mix`}>
         <GradeMixBar mix={insights.gradeMix} height={16} />
-        <Text style={type.muted}>Logged foods by grade, without plain water.</Text>
+        <Text style={type.muted}>{t`Logged foods by grade, without plain water.`}</Text>
       </Card>
       {cardsOf(food.slice(0, 1))}
       <BelowFold>

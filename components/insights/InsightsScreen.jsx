@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { layout } from '../../styles/shared.js';
 import { space } from '../../styles/tokens.js';
@@ -8,18 +9,16 @@ import Segments from '../common/Segments.jsx';
 import InsightCards from './InsightCards.jsx';
 import PeriodHeader from './PeriodHeader.jsx';
 
-const SPANS = { day: 'Day', week: 'Week' };
-
 const InsightsScreen = ({ navigation }) => {
   const { span, setSpan, date, heading, shown, step, showToday } = useInsights();
-  const month = <Button kind="link" title="Month" onPress={() => navigation.navigate('Month', { date })} />;
+  const month = <Button kind="link" title={t`Month`} onPress={() => navigation.navigate('Month', { date })} />;
   return (
-    <Page title="Insights" action={month}>
-      <Segments options={SPANS} value={span} onChange={setSpan} />
+    <Page title={t`Insights`} action={month}>
+      <Segments options={{ day: t`Day`, week: t`Week` }} value={span} onChange={setSpan} />
       <PeriodHeader {...heading} onStep={step} />
       {!heading.isCurrent && (
         <View style={[layout.row, { justifyContent: 'center', marginVertical: -space.s }]}>
-          <Button kind="link" title={span === 'day' ? 'Back to today' : 'Back to this week'} onPress={showToday} />
+          <Button kind="link" title={span === 'day' ? t`Back to today` : t`Back to this week`} onPress={showToday} />
         </View>
       )}
       {shown && <InsightCards {...shown} />}

@@ -1,11 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { clockOf } from '../../model/basics/dates.js';
-import { details, formatDate } from '../../model/basics/format.js';
-import { PARTS_OF_DAY, ratingWord } from '../../model/basics/vocabulary.js';
-import { CATEGORIES } from '../../model/diary/logTypes.js';
+import { details, formatClock, formatDate } from '../../model/basics/format.js';
 import { useTheme } from '../../styles/theme.js';
 import { openEntry } from '../../viewmodel/common/routes.js';
+import { partOfDayName, ratingWord } from '../../viewmodel/language/vocabulary.js';
 import Icon from '../common/Icon.jsx';
 import ListRow from '../common/ListRow.jsx';
 import RatingIcon from '../mood/RatingIcon.jsx';
@@ -14,14 +14,16 @@ import RatingIcon from '../mood/RatingIcon.jsx';
 const PointEntries = ({ track, point, dated }) => {
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const period = point.name;
   return (
-    <View role="group" aria-label={`${CATEGORIES[track]} entries, ${point.name}`}>
+    <View role="group" aria-label={track === 'mood' ? t`Mood entries, ${period}` : t`Energy entries, ${period}`}>
       {point.entries.map((entry) => {
         const rating = entry[track];
+        const word = ratingWord(track, rating);
         const when = details(
           dated && formatDate(entry.date, 'EEE'),
-          clockOf(entry.time),
-          PARTS_OF_DAY[entry.partOfDay],
+          formatClock(clockOf(entry.time)),
+          partOfDayName(entry.partOfDay),
         );
         return (
           <ListRow
@@ -34,7 +36,7 @@ const PointEntries = ({ track, point, dated }) => {
                 <RatingIcon track={track} rating={rating} />
               )
             }
-            title={rating == null ? 'Note' : `${ratingWord(track, rating)}, ${rating} of 5`}
+            title={rating == null ? t`Note` : t`${word}, ${rating} of 5`}
             detail={[when, entry.note].filter(Boolean).join('\n')}
             onPress={() => openEntry(navigation, 'mood', entry)}
           />

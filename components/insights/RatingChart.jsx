@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { Fragment, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { details } from '../../model/basics/format.js';
-import { CATEGORIES } from '../../model/diary/logTypes.js';
 import { layout } from '../../styles/shared.js';
 import { useTheme } from '../../styles/theme.js';
 import { TARGET, radius, space, tint } from '../../styles/tokens.js';
+import { categoryName } from '../../viewmodel/language/vocabulary.js';
 import Touch from '../common/Touch.jsx';
 import { COLUMN_TEXT_SCALE, useChart, useColumns } from './chartLayout.js';
 import { spoken } from './measureWords.js';
@@ -15,7 +16,7 @@ import { meanText } from './ratingWords.js';
 /** A point with ratings or notes is a button. A gap is only described, since there is nothing behind it. */
 const Point = ({ track, point, selected, onToggle, style, children }) => {
   const { categoryColors } = useTheme();
-  const label = spoken(`${CATEGORIES[track]}, ${point.name}`, meanText(point.ratings), point.detail);
+  const label = spoken(`${categoryName(track)}, ${point.name}`, meanText(point.ratings), point.detail);
   if (point.entries.length === 0) {
     return (
       <View accessible role="img" aria-label={label} style={style}>
@@ -56,7 +57,7 @@ const RatingChart = ({ track, periodKey, points, inRows = false, dated = false }
             <Point key={place} {...propsOf(point)} style={[chart.column, styles.column]}>
               <RatingColumn ratings={point.ratings} color={color} />
               <Text maxFontSizeMultiplier={COLUMN_TEXT_SCALE} style={[chart.label, point.ratings && chart.value]}>
-                {point.ratings || point.entries.length === 0 ? meanText(point.ratings) : 'Note'}
+                {point.ratings || point.entries.length === 0 ? meanText(point.ratings) : t`Note`}
               </Text>
               <Text maxFontSizeMultiplier={COLUMN_TEXT_SCALE} style={chart.label}>
                 {point.short}

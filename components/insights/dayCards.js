@@ -1,15 +1,16 @@
+import { t } from '@lingui/core/macro';
 import { formatNumber } from '../../model/basics/format.js';
 import { SALT_REFERENCE_G } from '../../model/diary/insights.js';
 import { lacksText, measureWords, valueText } from './measureWords.js';
 import {
-  ESTIMATE_NOTE,
-  PORTION_NOTE,
   assumedNote,
+  estimateNote,
   foodGroupCard,
   intensityBars,
   macroCard,
   needsWeight,
   partBars,
+  portionNote,
   scalePast,
 } from './sharedCards.js';
 
@@ -25,44 +26,45 @@ export const dayCards = (insights, format, settings) => {
     detail: lacks(key),
   });
   const card = (key, category, rest) => ({ title: words[key].name, category, figures: [figure(key)], ...rest });
-  const against = (key, label, value, mark) => {
+  const against = (key, label, reference, mark) => {
     const amount = measures[key].value;
-    const said = `${valueText(words[key], measures[key])} against ${value}`;
-    return { label, value, amount, mark, scale: scalePast(mark, [amount]), said };
+    const total = valueText(words[key], measures[key]);
+    const said = t`${total} against ${reference}`;
+    return { label, value: reference, amount, mark, scale: scalePast(mark, [amount]), said };
   };
   const { stepGoal } = settings;
   return {
     calories: [
       {
-        title: 'Calories',
+        title: t`Calories`,
         figures: [figure('kcalIn'), figure('kcalOut')],
         needsWeight: needsWeight(insights, settings),
       },
     ],
     food: [
-      macroCard(insights, words, lacks, 'Percentages are shares of the energy from protein, carbs and fat.'),
+      macroCard(insights, words, lacks, t`Percentages are shares of the energy from protein, carbs and fat.`),
       card('salt', 'meals', {
-        bars: [against('salt', 'Daily reference', words.salt.reference, SALT_REFERENCE_G)],
-        notes: [measures.salt.estimated && ESTIMATE_NOTE],
+        bars: [against('salt', t`Daily reference`, words.salt.reference, SALT_REFERENCE_G)],
+        notes: [measures.salt.estimated && estimateNote()],
       }),
       foodGroupCard(insights),
-      card('fruitVeg', 'meals', { notes: [PORTION_NOTE] }),
+      card('fruitVeg', 'meals', { notes: [portionNote()] }),
     ],
     habits: [
       card('activity', 'activity', { bars: intensityBars(insights, words), notes: [assumedNote(insights, words)] }),
       card('water', 'water', {
         bars: partBars(words.water, [
-          ['Logged as water', measures.water.loggedMl],
-          ['Plain water in meals', measures.water.mealMl],
+          [t`Logged as water`, measures.water.loggedMl],
+          [t`Plain water in meals`, measures.water.mealMl],
         ]),
       }),
       card('sleep', 'sleep', {
         bars: [
-          { label: 'Quality', value: figure('sleepQuality').value, amount: measures.sleepQuality.value, scale: 5 },
+          { label: t`Quality`, value: figure('sleepQuality').value, amount: measures.sleepQuality.value, scale: 5 },
         ],
       }),
       card('steps', 'steps', {
-        bars: stepGoal == null ? [] : [against('steps', 'Your goal', formatNumber(stepGoal), stepGoal)],
+        bars: stepGoal == null ? [] : [against('steps', t`Your goal`, formatNumber(stepGoal), stepGoal)],
       }),
     ],
   };

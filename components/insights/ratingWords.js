@@ -1,18 +1,20 @@
-import { UNKNOWN, countOf, details, formatDate } from '../../model/basics/format.js';
-import { PARTS_OF_DAY } from '../../model/basics/vocabulary.js';
+import { plural, t } from '@lingui/core/macro';
+import { UNKNOWN, decimalMark, details, formatDate } from '../../model/basics/format.js';
+import { entriesText } from '../../viewmodel/language/phrases.js';
+import { partOfDayName } from '../../viewmodel/language/vocabulary.js';
 
-export const meanText = (ratings) => ratings?.mean.toFixed(1) ?? UNKNOWN;
+export const meanText = (ratings) => ratings?.mean.toFixed(1).replace('.', decimalMark()) ?? UNKNOWN;
+
+const rangeText = ({ min, max }) => min < max && t`range ${min} to ${max}`;
+
+const notesText = (count) => count > 0 && plural(count, { one: '# note', other: '# notes' });
 
 /** "range 2 to 4 · 2 entries" */
-export const spreadText = (ratings) =>
-  ratings &&
-  details(
-    ratings.min < ratings.max && `range ${ratings.min} to ${ratings.max}`,
-    countOf(ratings.count, 'entry', 'entries'),
-  );
+export const spreadText = (ratings) => ratings && details(rangeText(ratings), entriesText(ratings.count));
 
-const pointText = ({ ratings, entries }) =>
-  spreadText(ratings) ?? (entries.length > 0 && countOf(entries.length, 'note'));
+const daysText = (count) => plural(count, { one: '# day', other: '# days' });
+
+const pointText = ({ ratings, entries }) => spreadText(ratings) ?? notesText(entries.length);
 
 // A chart's point also has a `key`, a `short` label for its column, a full `name`, and a `detail`.
 
@@ -32,10 +34,7 @@ export const partPoints = ({ byPart, byDay }) =>
     .map((point) => ({
       ...point,
       key: point.part ?? 'unassigned',
-      short: PARTS_OF_DAY[point.part] ?? 'Not set',
-      name: PARTS_OF_DAY[point.part] ?? 'No part of day',
-      detail: details(
-        pointText(point),
-        byDay.length > 1 && point.ratings && countOf(point.ratings.recordedDays, 'day'),
-      ),
+      short: partOfDayName(point.part) ?? t`Not set`,
+      name: partOfDayName(point.part) ?? t`No part of day`,
+      detail: details(pointText(point), byDay.length > 1 && point.ratings && daysText(point.ratings.recordedDays)),
     }));

@@ -1,9 +1,10 @@
-import { countOf, details } from '../../model/basics/format.js';
+import { plural, t } from '@lingui/core/macro';
+import { details } from '../../model/basics/format.js';
 import { MACROS, MORE_NUTRIENTS } from '../../model/basics/nutrients.js';
 import { FRUIT_VEG_PORTION_G } from '../../model/diary/insights.js';
-import { INTENSITIES } from '../../model/basics/vocabulary.js';
 import { FOOD_GROUPS } from '../../model/foods/groups.js';
 import { sumKnown } from '../../model/nutrition/totals.js';
+import { intensityNames } from '../../viewmodel/language/vocabulary.js';
 import { valueText } from './measureWords.js';
 
 // The parts that Day and Week word alike. A card is what FigureCard takes.
@@ -19,13 +20,14 @@ const asShares = (bars) => {
 /** Leaves room beyond a reference, so that it reads as a mark and not as a bar to fill. */
 export const scalePast = (mark, amounts) => scaleFor([mark * 1.25, ...amounts]);
 
-export const PORTION_NOTE = `A portion is ${FRUIT_VEG_PORTION_G} g, from each food’s share of fruit, vegetables and pulses.`;
+export const portionNote = () =>
+  t`A portion is ${FRUIT_VEG_PORTION_G} g, from each food’s share of fruit, vegetables and pulses.`;
 
-export const ESTIMATE_NOTE = '≈ includes salt that is estimated from a food’s group.';
+export const estimateNote = () => t`≈ includes salt that is estimated from a food’s group.`;
 
 /** `detailOf(key)` says what one macronutrient's figure rests on. */
 export const macroCard = ({ measures, macroSplit }, words, detailOf, note) => ({
-  title: 'Macronutrients',
+  title: t`Macronutrients`,
   category: 'meals',
   bars: MACROS.map((key) => ({
     label: words[key].name,
@@ -42,16 +44,16 @@ export const macroCard = ({ measures, macroSplit }, words, detailOf, note) => ({
 });
 
 export const foodGroupCard = ({ foodGroups }) => ({
-  title: 'Food groups',
+  title: t`Food groups`,
   category: 'meals',
   bars: asShares(
     foodGroups.map(({ group, count }) => ({
-      label: FOOD_GROUPS[group] ?? 'No food group',
-      value: countOf(count, 'item'),
+      label: FOOD_GROUPS[group] ?? t`No food group`,
+      value: plural(count, { one: '# item', other: '# items' }),
       amount: count,
     })),
   ),
-  notes: [foodGroups.length === 0 && 'No foods logged.'],
+  notes: [foodGroups.length === 0 && t`No foods logged.`],
 });
 
 /** Bars for the parts of one measure, from `[label, amount]` pairs. */
@@ -61,10 +63,12 @@ export const partBars = (word, parts) =>
 export const intensityBars = ({ intensity }, words) =>
   partBars(
     words.activity,
-    Object.entries(INTENSITIES).map(([level, label]) => [label, intensity[level]]),
+    Object.entries(intensityNames()).map(([level, label]) => [label, intensity[level]]),
   );
 
-export const assumedNote = ({ intensity }, words) =>
-  intensity.assumed != null && `Moderate includes ${words.activity.format(intensity.assumed)} without an intensity.`;
+export const assumedNote = ({ intensity }, words) => {
+  const duration = words.activity.format(intensity.assumed);
+  return intensity.assumed != null && t`Moderate includes ${duration} without an intensity.`;
+};
 
 export const needsWeight = ({ measures }, { weightKg }) => weightKg == null && measures.kcalOut.value == null;

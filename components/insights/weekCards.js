@@ -1,23 +1,25 @@
+import { t } from '@lingui/core/macro';
 import { UNKNOWN, details, formatDate, formatNumber } from '../../model/basics/format.js';
 import { SALT_REFERENCE_G } from '../../model/diary/insights.js';
-import { lacksText, measureWords, spoken, valueText } from './measureWords.js';
+import { averageText, lacksText, measureWords, spoken, valueText } from './measureWords.js';
 import {
-  ESTIMATE_NOTE,
-  PORTION_NOTE,
   assumedNote,
+  estimateNote,
   foodGroupCard,
   intensityBars,
   macroCard,
   needsWeight,
+  portionNote,
   scaleFor,
   scalePast,
 } from './sharedCards.js';
 
 const INCOMPLETE = '*';
 
-const coverage = ({ recordedDays, daily }) => `${recordedDays} of ${daily.length} days`;
+const coverage = ({ recordedDays }) => t`${recordedDays} of 7 days`;
 
 const dailyChart = (word, { daily }) => {
+  const { name } = word;
   const short = word.short ?? ((value) => formatNumber(value));
   const said = daily
     .filter((day) => day.value != null || day.missing > 0)
@@ -26,8 +28,8 @@ const dailyChart = (word, { daily }) => {
       return `${formatDate(day.date, 'EEEE')} ${valueText(word, day)}${lacks}`;
     });
   return {
-    name: word.name,
-    summary: spoken(`${word.name} by day`, said.join('; ') || UNKNOWN),
+    name,
+    summary: spoken(t`${name} by day`, said.join('; ') || UNKNOWN),
     days: daily.map((day) => ({
       date: day.date,
       amount: day.value,
@@ -48,13 +50,13 @@ export const weekCards = (insights, format, settings) => {
     name: words[key].name,
     caption: words[key].caption,
     value: valueText(words[key], measures[key]),
-    detail: `daily average over ${coverage(measures[key])}`,
+    detail: averageText(measures[key].recordedDays),
   });
   const chart = (key, category, rest) => ({
     ...dailyChart(words[key], measures[key]),
     category,
     scale: scaleFor(amounts(key)),
-    note: lacks(key) && `${INCOMPLETE} ${lacks(key)}. Only known values count.`,
+    note: lacks(key) && `${INCOMPLETE} ${lacks(key)}. ${t`Only known values count.`}`,
     ...rest,
   });
   const card = (key, category, drawing) => ({
@@ -62,15 +64,16 @@ export const weekCards = (insights, format, settings) => {
     figures: [figure(key)],
     charts: [chart(key, category, drawing)],
   });
+  const { reference } = words.salt;
   const kcalScale = scaleFor([...amounts('kcalIn'), ...amounts('kcalOut')]);
   return {
     calories: [
       {
-        title: 'Calories',
+        title: t`Calories`,
         figures: [figure('kcalIn'), figure('kcalOut')],
         charts: [
-          chart('kcalIn', 'meals', { caption: 'In, by day', scale: kcalScale }),
-          chart('kcalOut', 'activity', { caption: 'Out, by day', scale: kcalScale }),
+          chart('kcalIn', 'meals', { caption: t`In, by day`, scale: kcalScale }),
+          chart('kcalOut', 'activity', { caption: t`Out, by day`, scale: kcalScale }),
         ],
         needsWeight: needsWeight(insights, settings),
       },
@@ -80,22 +83,19 @@ export const weekCards = (insights, format, settings) => {
         insights,
         words,
         (key) => details(coverage(measures[key]), lacks(key)),
-        'Daily averages. Percentages are shares of the energy from protein, carbs and fat.',
+        t`Daily averages. Percentages are shares of the energy from protein, carbs and fat.`,
       ),
       {
         ...card('salt', 'meals', { mark: SALT_REFERENCE_G, scale: scalePast(SALT_REFERENCE_G, amounts('salt')) }),
-        notes: [
-          `The line is the daily reference of ${words.salt.reference}.`,
-          measures.salt.estimated && ESTIMATE_NOTE,
-        ],
+        notes: [t`The line is the daily reference of ${reference}.`, measures.salt.estimated && estimateNote()],
       },
       foodGroupCard(insights),
-      { ...card('fruitVeg', 'meals'), notes: [PORTION_NOTE] },
+      { ...card('fruitVeg', 'meals'), notes: [portionNote()] },
     ],
     habits: [
       card('activity', 'activity'),
       {
-        title: 'Minutes by intensity, whole week',
+        title: t`Minutes by intensity, whole week`,
         category: 'activity',
         bars: intensityBars(insights, words),
         notes: [assumedNote(insights, words)],

@@ -1,5 +1,6 @@
+import { t } from '@lingui/core/macro';
 import { Text } from 'react-native';
-import { ARTICLES } from '../../assets/articles/index.js';
+import { articles } from '../../assets/articles/index.js';
 import { makeStyles, useTheme } from '../../styles/theme.js';
 import Card from '../common/Card.jsx';
 import Page from '../common/Page.jsx';
@@ -8,7 +9,7 @@ import LinkRow from './LinkRow.jsx';
 const ArticleScreen = ({ route }) => {
   const { type } = useTheme();
   const styles = useStyles();
-  const { title, sections, links } = ARTICLES.find(({ id }) => id === route.params?.id) ?? ARTICLES[0];
+  const { title, sections, links } = articles().find(({ id }) => id === route.params?.id) ?? articles()[0];
   return (
     <Page title={title}>
       {Object.entries(sections).map(([heading, paragraphs]) => (
@@ -21,7 +22,7 @@ const ArticleScreen = ({ route }) => {
         </Card>
       ))}
       {links.length > 0 && (
-        <Card list title="Read more">
+        <Card list title={t`Read more`}>
           {links.map((link) => (
             <LinkRow key={link.url} {...link} divided />
           ))}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { WebView } from 'react-native-webview';
@@ -16,14 +17,14 @@ const BrowserScreen = ({ route }) => {
   const { host, canGoBack, problem, retry, allows, follow, fail } = useBrowser(url);
   const webView = useRef(null);
   const previous = (
-    <IconButton icon="arrow-undo-outline" label="Previous page" onPress={() => webView.current.goBack()} />
+    <IconButton icon="arrow-undo-outline" label={t`Previous page`} onPress={() => webView.current.goBack()} />
   );
   return (
-    <Page title={host ?? 'Link'} scroll={false} action={!problem && canGoBack && previous}>
+    <Page title={host ?? t`Link`} scroll={false} action={!problem && canGoBack && previous}>
       {problem ? (
         <View style={[layout.page, layout.stack]}>
           <EmptyState icon="globe-outline" text={problem} />
-          {retry && <Button title="Try again" kind="secondary" onPress={retry} />}
+          {retry && <Button title={t`Try again`} kind="secondary" onPress={retry} />}
         </View>
       ) : (
         <WebView

@@ -1,4 +1,5 @@
-import { ARTICLES } from '../../assets/articles/index.js';
+import { t } from '@lingui/core/macro';
+import { articles } from '../../assets/articles/index.js';
 import { useTheme } from '../../styles/theme.js';
 import Card from '../common/Card.jsx';
 import IconCircle from '../common/IconCircle.jsx';
@@ -8,9 +9,9 @@ import Page from '../common/Page.jsx';
 const LibraryScreen = ({ navigation }) => {
   const { largeText } = useTheme();
   return (
-    <Page title="Library">
+    <Page title={t`Library`}>
       <Card list>
-        {ARTICLES.map(({ id, title, summary, category, icon }, index) => (
+        {articles().map(({ id, title, summary, category, icon }, index) => (
           <ListRow
             key={id}
             title={title}

@@ -1,7 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { Text } from 'react-native';
-import { INTENSITIES } from '../../model/basics/vocabulary.js';
 import { minutesField } from '../../model/diary/forms/activity.js';
 import { useTheme } from '../../styles/theme.js';
+import { formatMinutes } from '../../viewmodel/language/phrases.js';
+import { intensityNames } from '../../viewmodel/language/vocabulary.js';
 import { ACTIVITY, useLoggedDay } from '../../viewmodel/loggers/loggers.js';
 import Card from '../common/Card.jsx';
 import Choice from '../common/Choice.jsx';
@@ -27,22 +29,22 @@ const ActivityFields = ({ form }) => {
       <Card>
         <ActivityTypeField form={form} />
         <Choice
-          label="Intensity"
-          options={INTENSITIES}
+          label={t`Intensity`}
+          options={intensityNames()}
           value={fields.intensity}
           clearable
           onChange={(intensity) => change({ intensity })}
         />
-        {fields.intensity == null && <Text style={type.muted}>With no intensity, it counts as moderate.</Text>}
-        <FormField control={form.control} name="minutes" label="Duration (minutes)" inputMode="numeric" />
+        {fields.intensity == null && <Text style={type.muted}>{t`With no intensity, it counts as moderate.`}</Text>}
+        <FormField control={form.control} name="minutes" label={t`Duration (minutes)`} inputMode="numeric" />
         <DurationChips
           logger={ACTIVITY}
           usual={USUAL_MINUTES}
-          titleOf={(minutes) => `${minutes} min`}
+          titleOf={formatMinutes}
           value={minutesField.safeParse(fields.minutes).data}
           onPick={(minutes) => change({ minutes: String(minutes) })}
         />
-        <ToggleRow title="Save as regular" value={fields.regular} onChange={(regular) => change({ regular })} />
+        <ToggleRow title={t`Save as regular`} value={fields.regular} onChange={(regular) => change({ regular })} />
         <NoteField form={form} />
       </Card>
       <CaloriesOut form={form} />

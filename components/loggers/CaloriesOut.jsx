@@ -1,7 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { Text } from 'react-native';
 import { listedType, metOf, withKcalOut } from '../../model/diary/activities.js';
-import { UNKNOWN } from '../../model/basics/format.js';
+import { UNKNOWN, formatNumber } from '../../model/basics/format.js';
 import { minutesField } from '../../model/diary/forms/activity.js';
 import { useTheme } from '../../styles/theme.js';
 import { useFormat } from '../../viewmodel/common/format.js';
@@ -12,11 +13,13 @@ import Card from '../common/Card.jsx';
 const explain = (activity) => {
   if (activity.kcalOut == null) {
     return activity.weightKg == null
-      ? 'This needs a body weight, which you can add in Settings.'
-      : 'This needs a duration.';
+      ? t`This needs a body weight, which you can add in Settings.`
+      : t`This needs a duration.`;
   }
-  const general = listedType(activity.type) ? '' : ', the general value for this intensity';
-  return `An estimate from body weight, time and ${metOf(activity)} MET${general}.`;
+  const met = formatNumber(metOf(activity), 1);
+  return listedType(activity.type)
+    ? t`An estimate from body weight, time and ${met} MET.`
+    : t`An estimate from body weight, time and ${met} MET, the general value for this intensity.`;
 };
 
 /** The figure that saving the form would store. */
@@ -33,12 +36,12 @@ const CaloriesOut = ({ form: { fields, opened } }) => {
     navigation.popTo('Tabs', { screen: 'SettingsTab', params: { screen: 'Settings', pop: true } });
   return (
     <Card
-      title="Calories out"
+      title={t`Calories out`}
       action={<Text style={type.strong}>{known ? format.energy(activity.kcalOut) : UNKNOWN}</Text>}
     >
       <Text style={type.muted}>{explain(activity)}</Text>
       {!known && activity.weightKg == null && (
-        <Button kind="secondary" title="Open Settings" onPress={handleSettings} />
+        <Button kind="secondary" title={t`Open Settings`} onPress={handleSettings} />
       )}
     </Card>
   );

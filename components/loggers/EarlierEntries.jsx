@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { formatDay } from '../../model/basics/format.js';
 import { LOG_TYPES } from '../../model/diary/logTypes.js';
@@ -16,9 +17,10 @@ const EarlierEntries = ({ opened, kind, entries, markOf }) => {
   const format = useFormat();
   if (opened.entry || !entries?.length) return null;
   const { date } = entries[0];
+  const day = formatDay(date, today);
   return (
     <>
-      <SectionTitle>{date === today ? 'Earlier today' : `Logged on ${formatDay(date, today)}`}</SectionTitle>
+      <SectionTitle>{date === today ? t`Earlier today` : t`Logged on ${day}`}</SectionTitle>
       <Card list>
         {entries.toReversed().map((entry, index) => {
           const { category, title, detail } = entryWords(kind, entry, format);

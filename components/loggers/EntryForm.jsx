@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useTheme } from '../../styles/theme.js';
 import { useEntryForm } from '../../viewmodel/loggers/useEntryForm.js';
 import Button from '../common/Button.jsx';
@@ -17,7 +18,7 @@ const EntryForm = ({ logger, opened, dateLabel, Fields }) => {
     </>
   );
   const action = form.remove && (
-    <IconButton icon="trash-outline" label="Delete entry" color={colors.danger} onPress={form.remove} />
+    <IconButton icon="trash-outline" label={t`Delete entry`} color={colors.danger} onPress={form.remove} />
   );
   return (
     <DraftPage draft={opened.draft} title={logger.title} action={action} footer={footer}>

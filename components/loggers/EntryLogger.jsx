@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useOpenedEntry } from '../../viewmodel/loggers/useOpenedEntry.js';
 import EmptyState from '../common/EmptyState.jsx';
 import Page from '../common/Page.jsx';
@@ -11,7 +12,7 @@ const EntryLogger = ({ logger, ...props }) => {
   }
   return (
     <Page title={logger.title}>
-      {opened && <EmptyState icon="trash-outline" text="This entry is no longer in the diary." />}
+      {opened && <EmptyState icon="trash-outline" text={t`This entry is no longer in the diary.`} />}
     </Page>
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Text, View, useWindowDimensions } from 'react-native';
 import { makeStyles, useTheme } from '../../styles/theme.js';
 import { TARGET, radius, space } from '../../styles/tokens.js';
@@ -14,17 +15,18 @@ const RatingScale = ({ title, color, wordOf, markOf, value, onChange }) => {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const stacked = width < ROW_WIDTH * textScale;
-  const hint = <Text style={type.muted}>{value == null ? 'Not recorded' : 'Tap again to clear'}</Text>;
+  const hint = <Text style={type.muted}>{value == null ? t`Not recorded` : t`Tap again to clear`}</Text>;
   return (
     <Card title={title} action={hint}>
       <View role="group" aria-label={title} style={[styles.scale, stacked ? styles.stack : styles.row]}>
         {RATINGS.map((rating) => {
           const selected = rating === value;
+          const word = wordOf(rating).toLowerCase();
           return (
             <Touch
               key={rating}
               repeats
-              label={`${title}, ${wordOf(rating).toLowerCase()}, ${rating} of 5`}
+              label={t`${title}, ${word}, ${rating} of 5`}
               selected={selected}
               onPress={() => onChange(selected ? null : rating)}
               style={[styles.step, stacked ? styles.wide : styles.narrow, selected && { backgroundColor: color }]}

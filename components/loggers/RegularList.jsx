@@ -1,8 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { details } from '../../model/basics/format.js';
 import { activityFields } from '../../model/diary/forms/activity.js';
-import { INTENSITIES } from '../../model/basics/vocabulary.js';
 import { useTheme } from '../../styles/theme.js';
+import { formatMinutes } from '../../viewmodel/language/phrases.js';
+import { intensityName } from '../../viewmodel/language/vocabulary.js';
+import { activityName } from '../../viewmodel/loggers/activityNames.js';
 import { removeRegular, useRegulars } from '../../viewmodel/loggers/loggers.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
@@ -17,19 +20,21 @@ const RegularList = ({ form }) => {
   const { colors } = useTheme();
   const regulars = useRegulars();
   const [showingAll, setShowingAll] = useState(false);
-  if (regulars.length === 0) return null;
+  const count = regulars.length;
+  if (count === 0) return null;
   const shown = showingAll ? regulars : regulars.slice(0, SHOWN_AT_FIRST);
   return (
-    <Card title="Regular activities" list>
+    <Card title={t`Regular activities`} list>
       {shown.map((regular) => {
-        const title = regular.type ?? 'Activity';
-        const detail = details(INTENSITIES[regular.intensity], regular.minutes && `${regular.minutes} min`);
+        const title = activityName(regular.type) ?? t`Activity`;
+        const detail = details(intensityName(regular.intensity), regular.minutes && formatMinutes(regular.minutes));
+        const activity = details(title, detail);
         const selected = regular.id === form.fields.savedActivityId && regular.type === form.fields.type;
         return (
           <ListRow
             key={regular.id}
             divided
-            label={`Regular: ${details(title, detail)}`}
+            label={t`Regular: ${activity}`}
             selected={selected}
             start={<Icon name={selected ? 'checkmark-circle' : 'ellipse-outline'} color={colors.active} />}
             title={title}
@@ -40,15 +45,15 @@ const RegularList = ({ form }) => {
                 icon="trash-outline"
                 size={20}
                 color={colors.muted}
-                label={`Remove regular: ${details(title, detail)}`}
+                label={t`Remove regular: ${activity}`}
                 onPress={() => removeRegular(regular.id)}
               />
             }
           />
         );
       })}
-      {shown.length < regulars.length && (
-        <Button kind="link" title={`All ${regulars.length} regulars`} onPress={() => setShowingAll(true)} />
+      {shown.length < count && (
+        <Button kind="link" title={t`All ${count} regulars`} onPress={() => setShowingAll(true)} />
       )}
     </Card>
   );

@@ -1,5 +1,6 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, Text, View } from 'react-native';
-import { formatDay, formatDuration } from '../../model/basics/format.js';
+import { formatDay } from '../../model/basics/format.js';
 import {
   durationFields,
   hasWindow,
@@ -13,6 +14,7 @@ import { sleepWindow } from '../../model/diary/sleepWindow.js';
 import { layout } from '../../styles/shared.js';
 import { useTheme } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
+import { formatDuration } from '../../viewmodel/language/phrases.js';
 import { SLEEP, useLoggedDay } from '../../viewmodel/loggers/loggers.js';
 import { useToday } from '../../viewmodel/common/today.js';
 import Button from '../common/Button.jsx';
@@ -27,19 +29,32 @@ import EntryLogger from './EntryLogger.jsx';
 import RatingScale from './RatingScale.jsx';
 
 const USUAL_MINUTES = [360, 420, 450, 480, 540];
-const QUALITY_WORDS = ['Very poor', 'Poor', 'Fair', 'Good', 'Very good'];
+
+const qualityWords = () => [
+  t({ message: 'Very poor', context: 'sleep quality' }),
+  t({ message: 'Poor', context: 'sleep quality' }),
+  t({ message: 'Fair', context: 'sleep quality' }),
+  t({ message: 'Good', context: 'sleep quality' }),
+  t({ message: 'Very good', context: 'sleep quality' }),
+];
+
+const shortDuration = (minutes) => {
+  const hours = minutes / 60;
+  return Number.isInteger(hours) ? t`${hours} h` : formatDuration(minutes);
+};
 
 const WindowDuration = ({ form }) => {
   const { type } = useTheme();
   const today = useToday();
   const { minutes, problem, bedtime } = sleepWindow(form.fields, form.opened.entry);
+  const day = formatDay(bedtime.slice(0, 10), today);
   return (
     <View style={styles.worked}>
       <Text style={type.figure}>{formatDuration(minutes)}</Text>
       {problem ? (
         <Problem text={problem} />
       ) : (
-        <Text style={type.muted}>From the times below, starting {formatDay(bedtime.slice(0, 10), today)}.</Text>
+        <Text style={type.muted}>{t`From the times below, starting ${day}.`}</Text>
       )}
     </View>
   );
@@ -49,9 +64,12 @@ const WindowDuration = ({ form }) => {
 const durationWords = (fields) => {
   const minutes = typedDuration(fields);
   const [, hours, decimals] = /^(\d+)[.,]([0-5]\d)$/.exec(fields.hours.trim()) ?? [];
-  const other =
-    decimals && decimals !== '00' ? ` For ${hours} h ${Number(decimals)} m, type ${hours}:${decimals}.` : '';
-  return minutes == null ? null : `That is ${formatDuration(minutes)}.${other}`;
+  if (minutes == null) return null;
+  const duration = formatDuration(minutes);
+  if (!decimals || decimals === '00') return t`That is ${duration}.`;
+  const otherDuration = formatDuration(hours * 60 + Number(decimals));
+  const withColon = `${hours}:${decimals}`;
+  return t`That is ${duration}. For ${otherDuration}, type ${withColon}.`;
 };
 
 const TypedDuration = ({ form: { control, fields, change } }) => {
@@ -63,16 +81,16 @@ const TypedDuration = ({ form: { control, fields, change } }) => {
         <FormField
           control={control}
           name="hours"
-          label="Hours"
-          placeholder="7 or 7:30"
+          label={t`Hours`}
+          placeholder={t`7 or 7:30`}
           keyboardType="numbers-and-punctuation"
         />
-        <FormField control={control} name="minutes" label="Minutes" inputMode="numeric" />
+        <FormField control={control} name="minutes" label={t`Minutes`} inputMode="numeric" />
       </FieldPair>
       <DurationChips
         logger={SLEEP}
         usual={USUAL_MINUTES}
-        titleOf={(minutes) => formatDuration(minutes).replace(/ 0 m$/, '')}
+        titleOf={shortDuration}
         value={typedDuration(fields)}
         onPick={(minutes) => change(durationFields(minutes))}
       />
@@ -92,17 +110,19 @@ const SleepFields = ({ form }) => {
   const day = useLoggedDay(fields.date);
   return (
     <>
-      <Card title="Duration">
+      <Card title={t`Duration`}>
         {hasWindow(fields) ? <WindowDuration form={form} /> : <TypedDuration form={form} />}
         <View style={layout.wrap}>
           <TimeField
-            label="Bedtime"
+            label={t`Bedtime`}
+            clearLabel={t`Clear bedtime`}
             usual="23:00"
             value={fields.bedtime}
             onChange={(bedtime) => change(pickBedtime(bedtime, opened, new Date()))}
           />
           <TimeField
-            label="Wake time"
+            label={t`Wake time`}
+            clearLabel={t`Clear wake time`}
             usual="07:00"
             value={fields.wakeTime}
             onChange={(wakeTime) => change(pickWakeTime(wakeTime, fields, new Date()))}
@@ -110,27 +130,27 @@ const SleepFields = ({ form }) => {
         </View>
         <Text style={type.muted}>
           {isTonight
-            ? 'This is tonight’s bedtime. Tomorrow, the Sleep tile offers to add the wake time.'
-            : 'Times are optional. Sleep counts on the day that you wake up.'}
+            ? t`This is tonight’s bedtime. Tomorrow, the Sleep tile offers to add the wake time.`
+            : t`Times are optional. Sleep counts on the day that you wake up.`}
         </Text>
       </Card>
       <RatingScale
-        title="Quality"
+        title={t`Quality`}
         color={categoryColors.sleep}
-        wordOf={(rating) => QUALITY_WORDS[rating - 1]}
+        wordOf={(rating) => qualityWords()[rating - 1]}
         markOf={(rating, color) => <Text style={[type.title, { color }]}>{rating}</Text>}
         value={fields.quality}
         onChange={(quality) => change({ quality })}
       />
       {opened.entry && isOpenNight(opened.entry) && (
-        <Button kind="link" title="Log other sleep instead" onPress={form.startNew} />
+        <Button kind="link" title={t`Log other sleep instead`} onPress={form.startNew} />
       )}
       <EarlierEntries opened={form.opened} kind="sleep" entries={day?.sleep} />
     </>
   );
 };
 
-const SleepScreen = () => <EntryLogger logger={SLEEP} dateLabel="Wake date" Fields={SleepFields} />;
+const SleepScreen = () => <EntryLogger logger={SLEEP} dateLabel={t`Wake date`} Fields={SleepFields} />;
 
 const styles = StyleSheet.create({
   worked: { minHeight: 64, justifyContent: 'center', gap: space.xs },

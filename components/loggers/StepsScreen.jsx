@@ -1,6 +1,7 @@
+import { t } from '@lingui/core/macro';
 import { useFormState } from 'react-hook-form';
-import { countOf } from '../../model/basics/format.js';
 import { fieldText } from '../../model/basics/numbers.js';
+import { stepsText } from '../../viewmodel/language/phrases.js';
 import { STEPS } from '../../viewmodel/loggers/loggers.js';
 import { useSettings } from '../../viewmodel/settings/settings.js';
 import Button from '../common/Button.jsx';
@@ -9,10 +10,11 @@ import Field from '../common/Field.jsx';
 import FormField from '../common/FormField.jsx';
 import EntryLogger from './EntryLogger.jsx';
 
-const hintFor = ({ fields, opened: { entry } }) =>
-  entry && fields.steps !== fieldText(entry.steps)
-    ? `Saving replaces ${countOf(entry.steps, 'step')} on this day.`
-    : 'The total for the day. Blank means not recorded.';
+const hintFor = ({ fields, opened: { entry } }) => {
+  if (!entry || fields.steps === fieldText(entry.steps)) return t`The total for the day. Blank means not recorded.`;
+  const steps = stepsText(entry.steps);
+  return t`Saving replaces ${steps} on this day.`;
+};
 
 const StepsFields = ({ form }) => {
   const { control, fields, change } = form;
@@ -23,19 +25,19 @@ const StepsFields = ({ form }) => {
   return (
     <>
       <Card>
-        <FormField control={control} name="steps" label="Number of steps" inputMode="numeric" hint={hintFor(form)} />
+        <FormField control={control} name="steps" label={t`Number of steps`} inputMode="numeric" hint={hintFor(form)} />
       </Card>
       <Card>
         <Field
-          label="Daily goal"
+          label={t`Daily goal`}
           inputMode="numeric"
-          placeholder="No goal"
-          hint="Optional, and the same for every day."
+          placeholder={t`No goal`}
+          hint={t`Optional, and the same for every day.`}
           value={goal}
           problem={errors.goal?.message}
           onChangeText={handleGoal}
         />
-        {goal !== '' && <Button kind="secondary" title="Remove goal" onPress={() => handleGoal('')} />}
+        {goal !== '' && <Button kind="secondary" title={t`Remove goal`} onPress={() => handleGoal('')} />}
       </Card>
     </>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Text, View } from 'react-native';
 import { summariseDay } from '../../model/diary/daySummary.js';
 import { BOTTLE_ML } from '../../model/diary/forms/water.js';
@@ -19,12 +20,9 @@ const DayTotal = ({ day }) => {
   const { type } = useTheme();
   const format = useFormat();
   const { ml, mealMl } = day ? waterIn(format.waterUnit, summariseDay(day).water) : {};
-  const inMeals = mealMl == null ? '' : `, of which ${format.water(mealMl)} in meals`;
-  return (
-    <Text style={[type.body, type.centred]}>
-      {ml == null ? 'No water logged on this day' : `${format.water(ml)} on this day${inMeals}`}
-    </Text>
-  );
+  const [amount, inMeals] = [format.water(ml), format.water(mealMl)];
+  const total = mealMl == null ? t`${amount} on this day` : t`${amount} on this day, of which ${inMeals} in meals`;
+  return <Text style={[type.body, type.centred]}>{ml == null ? t`No water logged on this day` : total}</Text>;
 };
 
 const Presets = ({ when }) => {
@@ -33,16 +31,16 @@ const Presets = ({ when }) => {
   const { glassMl } = useSettings();
   const format = useFormat();
   const presets = [
-    { name: 'Glass', icon: 'pint-outline', ml: glassMl },
-    { name: 'Bottle', icon: 'water', ml: BOTTLE_ML },
+    { name: t`Glass`, labelOf: (amount) => t`Add a glass, ${amount}`, icon: 'pint-outline', ml: glassMl },
+    { name: t`Bottle`, labelOf: (amount) => t`Add a bottle, ${amount}`, icon: 'water', ml: BOTTLE_ML },
   ];
   return (
     <View style={styles.presets}>
-      {presets.map(({ name, icon, ml }) => (
+      {presets.map(({ name, labelOf, icon, ml }) => (
         <Touch
           key={name}
           repeats
-          label={`Add a ${name.toLowerCase()}, ${format.water(ml)}`}
+          label={labelOf(format.water(ml))}
           onPress={() => addWaterAt(when, ml)}
           style={[surface.card, styles.preset]}
         >
@@ -68,7 +66,7 @@ const WaterFields = ({ form }) => {
         <FormField
           control={form.control}
           name="amount"
-          label={`${amountOnly ? 'Amount' : 'Custom amount'} (${ounces ? 'fl oz' : 'ml'})`}
+          label={`${amountOnly ? t`Amount` : t`Custom amount`} (${ounces ? 'fl oz' : 'ml'})`}
           inputMode={ounces ? 'decimal' : 'numeric'}
         />
       </Card>

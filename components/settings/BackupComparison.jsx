@@ -1,13 +1,14 @@
+import { t } from '@lingui/core/macro';
 import { Text, View } from 'react-native';
 import { UNKNOWN, formatNumber } from '../../model/basics/format.js';
 import { makeStyles, useTheme } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
-import { lossText, shortDate } from './backupWords.js';
+import { lossText, shortDate, tableName } from './backupWords.js';
 
 const rowsOf = ({ first, last, counts }) => [
-  ['First entry', first ? shortDate(first) : UNKNOWN],
-  ['Last entry', last ? shortDate(last) : UNKNOWN],
-  ...counts.map(({ label, count }) => [label, formatNumber(count)]),
+  [t`First entry`, first ? shortDate(first) : UNKNOWN],
+  [t`Last entry`, last ? shortDate(last) : UNKNOWN],
+  ...counts.map(({ table, count }) => [tableName(table), formatNumber(count)]),
 ];
 
 /** What the file holds, beside what the diary holds now. */
@@ -22,8 +23,8 @@ const BackupComparison = ({ file, present }) => {
       <View>
         <View aria-hidden style={styles.row}>
           {!largeText && <View style={styles.label} />}
-          <Text style={[type.muted, styles.cell, styles.heading]}>Backup</Text>
-          <Text style={[type.muted, styles.cell, styles.heading]}>Diary now</Text>
+          <Text style={[type.muted, styles.cell, styles.heading]}>{t`Backup`}</Text>
+          <Text style={[type.muted, styles.cell, styles.heading]}>{t`Diary now`}</Text>
         </View>
         {rowsOf(file).map(([label, inFile], index) => {
           const [, now] = presentRows[index];
@@ -33,7 +34,7 @@ const BackupComparison = ({ file, present }) => {
               key={label}
               accessible
               role="group"
-              aria-label={`${label}: ${inFile} in the backup, ${now} now`}
+              aria-label={t`${label}: ${inFile} in the backup, ${now} now`}
               style={[styles.row, surface.divided]}
             >
               <Text style={[type.muted, styles.label]}>{label}</Text>
@@ -43,7 +44,7 @@ const BackupComparison = ({ file, present }) => {
           );
         })}
       </View>
-      <Text style={type.muted}>Settings and unfinished entries are replaced too. This cannot be undone.</Text>
+      <Text style={type.muted}>{t`Settings and unfinished entries are replaced too. This cannot be undone.`}</Text>
     </>
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import Button from '../common/Button.jsx';
 import Sheet from '../common/Sheet.jsx';
 import BackupProgress from './BackupProgress.jsx';
@@ -11,10 +12,10 @@ const BackupQuestion = ({ confirm, onConfirm, backup: { working, exportBackup, s
     footer={
       <>
         {working && <BackupProgress step={working} />}
-        <Button title="Export my diary first" kind="secondary" disabled={working != null} onPress={exportBackup} />
+        <Button title={t`Export my diary first`} kind="secondary" disabled={working != null} onPress={exportBackup} />
         {saveToFolder && (
           <Button
-            title="Save it to a folder first"
+            title={t`Save it to a folder first`}
             kind="secondary"
             disabled={working != null}
             onPress={saveToFolder}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Fragment } from 'react';
 import { Text } from 'react-native';
 import { useTheme } from '../../styles/theme.js';
@@ -6,13 +7,13 @@ import Card from '../common/Card.jsx';
 import Page from '../common/Page.jsx';
 import SectionTitle from '../common/SectionTitle.jsx';
 import LinkRow from '../library/LinkRow.jsx';
-import { CREDITS } from './credits.js';
+import { creditsByHeading } from './credits.js';
 
 const CreditsScreen = () => {
   const { type } = useTheme();
   return (
-    <Page title="Credits">
-      {Object.entries(CREDITS).map(([heading, credits]) => (
+    <Page title={t`Credits`}>
+      {Object.entries(creditsByHeading()).map(([heading, credits]) => (
         <Fragment key={heading}>
           <SectionTitle>{heading}</SectionTitle>
           {credits.map(({ title, text, url }) => (

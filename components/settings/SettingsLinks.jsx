@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { formatDate } from '../../model/basics/format.js';
 import { useTheme } from '../../styles/theme.js';
@@ -6,18 +7,20 @@ import Card from '../common/Card.jsx';
 import IconCircle from '../common/IconCircle.jsx';
 import ListRow from '../common/ListRow.jsx';
 
-const lastBackup = (stamp) =>
-  stamp ? `Last backup ${formatDate(stamp.slice(0, 10), 'd MMMM yyyy')}` : 'No backup made yet';
+const lastBackup = (stamp) => {
+  const date = stamp && formatDate(stamp.slice(0, 10), 'd MMMM yyyy');
+  return date ? t`Last backup ${date}` : t`No backup made yet`;
+};
 
 const SettingsLinks = () => {
   const { largeText } = useTheme();
   const navigation = useNavigation();
   const lastExportAt = useSettings((settings) => settings.lastExportAt);
   const links = [
-    { route: 'Backup', icon: 'archive-outline', title: 'Backup and restore', detail: lastBackup(lastExportAt) },
-    { route: 'OwnFoods', icon: 'nutrition-outline', title: 'My foods', detail: 'Foods that you added' },
-    { route: 'RememberedLinks', icon: 'link-outline', title: 'Remembered links', detail: 'Your words for foods' },
-    { route: 'Credits', icon: 'ribbon-outline', title: 'Credits', detail: 'Icons and data sources' },
+    { route: 'Backup', icon: 'archive-outline', title: t`Backup and restore`, detail: lastBackup(lastExportAt) },
+    { route: 'OwnFoods', icon: 'nutrition-outline', title: t`My foods`, detail: t`Foods that you added` },
+    { route: 'RememberedLinks', icon: 'link-outline', title: t`Remembered links`, detail: t`Your words for foods` },
+    { route: 'Credits', icon: 'ribbon-outline', title: t`Credits`, detail: t`Icons and data sources` },
   ];
   return (
     <Card list>

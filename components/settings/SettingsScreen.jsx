@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Text } from 'react-native';
 import { useTheme } from '../../styles/theme.js';
 import { APP_VERSION } from '../../viewmodel/common/appVersion.js';
@@ -13,9 +14,13 @@ import SettingsLinks from './SettingsLinks.jsx';
 import WeekStartChoice from './WeekStartChoice.jsx';
 import WeightCorrection from './WeightCorrection.jsx';
 
-const THEMES = { system: 'System', light: 'Light', dark: 'Dark' };
-const ENERGY_UNITS = { kcal: 'kcal', kJ: 'kJ', hidden: 'Hidden' };
-const SALT_UNITS = { salt: 'Salt (g)', sodium: 'Sodium (mg)' };
+const themes = () => ({
+  system: t({ message: 'System', context: 'theme' }),
+  light: t({ message: 'Light', context: 'theme' }),
+  dark: t({ message: 'Dark', context: 'theme' }),
+});
+const energyUnits = () => ({ kcal: 'kcal', kJ: 'kJ', hidden: t`Hidden` });
+const saltUnits = () => ({ salt: t`Salt (g)`, sodium: t`Sodium (mg)` });
 
 const SettingsScreen = () => {
   const { type } = useTheme();
@@ -23,50 +28,49 @@ const SettingsScreen = () => {
   const { weight, stepGoal, glass } = typedSettings(settings);
   const choiceOf = (name) => ({ value: settings[name], onChange: (value) => saveSettings({ [name]: value }) });
   return (
-    <Page title="Settings">
+    <Page title={t`Settings`}>
       <LanguageLink />
-      <Card title="Appearance">
-        <Choice label="Theme" options={THEMES} {...choiceOf('theme')} />
+      <Card title={t`Appearance`}>
+        <Choice label={t`Theme`} options={themes()} {...choiceOf('theme')} />
       </Card>
-      <Card title="Weight and steps">
+      <Card title={t`Weight and steps`}>
         <SettingField
           setting={weight}
-          unitLabel="Weight unit"
-          hint="Optional, and used only for calories out. A first weight fills in earlier activities; a later change rewrites none."
+          unitLabel={t`Weight unit`}
+          hint={t`Optional, and used only for calories out. A first weight fills in earlier activities; a later change rewrites none.`}
         />
         <WeightCorrection />
-        <SettingField setting={stepGoal} whole hint="Leave it blank for no goal." />
+        <SettingField setting={stepGoal} whole hint={t`Leave it blank for no goal.`} />
       </Card>
-      <Card title="Units and week">
+      <Card title={t`Units and week`}>
         <SettingField
           setting={glass}
-          unitLabel="Water unit"
+          unitLabel={t`Water unit`}
           whole={settings.waterUnit === 'ml'}
-          hint="What “+ Glass” on Home adds."
+          hint={t`What “+ Glass” on Home adds.`}
         />
-        <Choice label="Show food energy as" options={ENERGY_UNITS} {...choiceOf('energyUnit')} />
+        <Choice label={t`Show food energy as`} options={energyUnits()} {...choiceOf('energyUnit')} />
         {settings.energyUnit === 'hidden' && (
-          <Text style={type.muted}>
-            No calorie figure is shown or spoken. Meals keep their grades, and nothing is removed from the diary.
-          </Text>
+          <Text
+            style={type.muted}
+          >{t`No calorie figure is shown or spoken. Meals keep their grades, and nothing is removed from the diary.`}</Text>
         )}
-        <Choice label="Show salt as" options={SALT_UNITS} {...choiceOf('saltUnit')} />
+        <Choice label={t`Show salt as`} options={saltUnits()} {...choiceOf('saltUnit')} />
         <WeekStartChoice {...choiceOf('weekStart')} />
       </Card>
       <Card list>
         <ToggleRow
-          title="Parse on this device only"
-          label="Parse on this device only"
-          detail="Otherwise, when you tap Parse online, the text of that meal is sent to the app’s server, which may pass it to a language model. Nothing else from your diary is sent."
+          title={t`Parse on this device only`}
+          label={t`Parse on this device only`}
+          detail={t`Otherwise, when you tap Parse online, the text of that meal is sent to the app’s server, which may pass it to a language model. Nothing else from your diary is sent.`}
           {...choiceOf('parseOnDeviceOnly')}
         />
       </Card>
       <SettingsLinks />
-      <Card title={`Version ${APP_VERSION}`}>
-        <Text style={type.muted}>
-          This app is in public beta, so some things may change or not work yet. The feedback button on every screen
-          reaches the developer.
-        </Text>
+      <Card title={t`Version ${APP_VERSION}`}>
+        <Text
+          style={type.muted}
+        >{t`This app is in public beta, so some things may change or not work yet. The feedback button on every screen reaches the developer.`}</Text>
       </Card>
     </Page>
   );

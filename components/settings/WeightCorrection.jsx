@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
+import { formatNumber } from '../../model/basics/format.js';
 import { bodyWeightText } from '../../model/diary/bodyWeight.js';
 import { useSettings } from '../../viewmodel/settings/settings.js';
 import { correctWeight, rightWeightForm, useWeightsUsed } from '../../viewmodel/settings/weightCorrection.js';
@@ -9,11 +11,16 @@ import Button from '../common/Button.jsx';
 import FormField from '../common/FormField.jsx';
 import Sheet from '../common/Sheet.jsx';
 import ToggleRow from '../common/ToggleRow.jsx';
-import { contentsText, entriesText } from './backupWords.js';
+import { contentsText } from './backupWords.js';
 
 const SHOWN_AT_FIRST = 5;
 
 const usesOf = (used) => contentsText({ ...used, entries: used.count });
+
+const redoTitle = ({ count }) => {
+  const shown = formatNumber(count);
+  return plural(count, { one: `Redo ${shown} entry`, other: `Redo ${shown} entries` });
+};
 
 const CorrectionSheet = ({ weights, onClose }) => {
   const { weightKg, weightUnit } = useSettings();
@@ -25,19 +32,25 @@ const CorrectionSheet = ({ weights, onClose }) => {
     resolver: zodResolver(rightWeightForm(weightUnit)),
   });
   const handleRedo = handleSubmit(async (right) => {
-    const done = `Redone with ${textOf(right.weightKg)} ${weightUnit}: ${usesOf(wrong)}`;
+    const weight = `${textOf(right.weightKg)} ${weightUnit}`;
+    const entries = usesOf(wrong);
+    const done = t`Redone with ${weight}: ${entries}`;
     if (await correctWeight(wrong.weightKg, right.weightKg, done)) onClose();
   });
   const footer = (
     <>
-      <FormField control={control} name="weightKg" label={`Right weight (${weightUnit})`} inputMode="decimal" />
-      <Button title={wrong ? `Redo ${entriesText(wrong.count)}` : 'Redo'} disabled={!wrong} onPress={handleRedo} />
+      <FormField control={control} name="weightKg" label={t`Right weight (${weightUnit})`} inputMode="decimal" />
+      <Button
+        title={wrong ? redoTitle(wrong) : t({ message: 'Redo', context: 'work out again' })}
+        disabled={!wrong}
+        onPress={handleRedo}
+      />
     </>
   );
   return (
     <Sheet
-      title="Correct a mistake"
-      subtitle="Pick the weight that was wrong. Calories out are worked out again for the activities that used it."
+      title={t`Correct a mistake`}
+      subtitle={t`Pick the weight that was wrong. Calories out are worked out again for the activities that used it.`}
       onClose={onClose}
       footer={footer}
     >
@@ -55,7 +68,7 @@ const CorrectionSheet = ({ weights, onClose }) => {
           />
         ))}
         {weights.length > shown && (
-          <Button kind="link" title="Show earlier weights" onPress={() => setShown(shown * 4)} />
+          <Button kind="link" title={t`Show earlier weights`} onPress={() => setShown(shown * 4)} />
         )}
       </View>
     </Sheet>
@@ -69,7 +82,12 @@ const WeightCorrection = () => {
   if (!weights?.length) return null;
   return (
     <>
-      <Button kind="link" title="Correct a mistake" style={{ alignSelf: 'flex-start' }} onPress={() => setOpen(true)} />
+      <Button
+        kind="link"
+        title={t`Correct a mistake`}
+        style={{ alignSelf: 'flex-start' }}
+        onPress={() => setOpen(true)}
+      />
       {open && <CorrectionSheet weights={weights} onClose={() => setOpen(false)} />}
     </>
   );

@@ -46,12 +46,12 @@ const fill = async (file, produce) => {
  * Resolves to whether the file is known to be saved, which a share sheet never tells.
  * The file outlives the sheet, since on Android the app that receives it may read it later.
  */
-export const handOverBackup = async (name, produce) => {
+export const handOverBackup = async (name, produce, dialogTitle) => {
   removeFromCache(EXPORTS);
   const file = new File(Paths.cache, EXPORTS, name);
   file.create({ intermediates: true });
   await fill(file, produce);
-  await shareAsync(file.uri, { mimeType: JSON_TYPE, UTI: 'public.json', dialogTitle: 'Save your backup' });
+  await shareAsync(file.uri, { mimeType: JSON_TYPE, UTI: 'public.json', dialogTitle });
   return false;
 };
 

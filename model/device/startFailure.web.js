@@ -1,8 +1,10 @@
+import { problem } from '../basics/problems.js';
+
 const HELD_BY_ANOTHER_TAB = /NoModificationAllowedError|Invalid VFS state|Access Handles cannot be created/;
 
 export const explainStartFailure = (error) => {
-  if (!window.isSecureContext) return 'Browsers only keep a diary for pages on localhost or HTTPS.';
-  if (HELD_BY_ANOTHER_TAB.test(String(error))) return 'The diary is open in another tab. Close that tab, then retry.';
+  if (!window.isSecureContext) return problem('insecurePage');
+  if (HELD_BY_ANOTHER_TAB.test(String(error))) return problem('openInAnotherTab');
   return error.message;
 };
 

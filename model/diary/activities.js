@@ -1,6 +1,7 @@
 import { ACTIVITY_METS, GENERAL_METS } from './activityMets.js';
-import { INTENSITIES } from '../basics/vocabulary.js';
+import { INTENSITY_CODES } from '../basics/vocabulary.js';
 
+/** The ids that listed types are stored by, in every language. */
 export const ACTIVITY_TYPES = Object.keys(ACTIVITY_METS);
 
 const fold = (type) => (type ?? '').trim().replace(/\s+/g, ' ').toLowerCase();
@@ -8,13 +9,11 @@ const fold = (type) => (type ?? '').trim().replace(/\s+/g, ' ').toLowerCase();
 /** The list's own spelling of a typed name, or null for free text. */
 export const listedType = (typed) => ACTIVITY_TYPES.find((type) => fold(type) === fold(typed)) ?? null;
 
-export const typesMatching = (typed) => ACTIVITY_TYPES.filter((type) => fold(type).includes(fold(typed)));
-
 export const countedIntensity = (entry) => entry.intensity ?? 'moderate';
 
 export const metOf = (entry) => {
   const byIntensity = ACTIVITY_METS[listedType(entry.type)] ?? GENERAL_METS;
-  const [, met] = byIntensity[Object.keys(INTENSITIES).indexOf(countedIntensity(entry))];
+  const [, met] = byIntensity[INTENSITY_CODES.indexOf(countedIntensity(entry))];
   return met;
 };
 

@@ -8,7 +8,7 @@ import { meanKnown, sumKnown } from '../nutrition/totals.js';
 import { countedIntensity } from './activities.js';
 import { summariseDay } from './daySummary.js';
 import { periodRatings } from './ratingInsights.js';
-import { INTENSITIES } from '../basics/vocabulary.js';
+import { INTENSITY_CODES } from '../basics/vocabulary.js';
 
 export const SALT_REFERENCE_G = 6;
 
@@ -81,7 +81,7 @@ const intensityOf = (days) => {
   const activities = days.flatMap((day) => day.activities);
   const minutesWhere = (matches) => sumKnown(activities.filter(matches).map((entry) => entry.minutes));
   return {
-    ...mapKeys(Object.keys(INTENSITIES), (level) => minutesWhere((entry) => countedIntensity(entry) === level)),
+    ...mapKeys(INTENSITY_CODES, (level) => minutesWhere((entry) => countedIntensity(entry) === level)),
     assumed: minutesWhere((entry) => entry.intensity == null),
   };
 };

@@ -1,6 +1,6 @@
 import { meanKnown, sumKnown } from '../nutrition/totals.js';
 import { summariseRatings } from './daySummary.js';
-import { PARTS_OF_DAY } from '../basics/vocabulary.js';
+import { PART_OF_DAY_CODES } from '../basics/vocabulary.js';
 import { isNoteAlone } from './logTypes.js';
 
 // Everything here reads one track, mood or energy, and never looks at the other's value.
@@ -31,6 +31,6 @@ export const periodRatings = (days, track) => {
   return {
     ratings: overDays(entriesByDay, track),
     byDay: days.map((day) => ({ date: day.date, ...pointOf([day.moods], track) })),
-    byPart: [...Object.keys(PARTS_OF_DAY), null].map((part) => ({ part, ...pointOf(within(part), track) })),
+    byPart: [...PART_OF_DAY_CODES, null].map((part) => ({ part, ...pointOf(within(part), track) })),
   };
 };

@@ -1,10 +1,11 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { parseISO } from 'date-fns/parseISO';
 import { clockOf, shiftDate } from '../basics/dates.js';
+import { problem } from '../basics/problems.js';
 import { restamp } from './forms/when.js';
 import { LIMITS, PART_OF_DAY_STARTS } from '../basics/vocabulary.js';
 
-export const TOO_LONG = `Sleep can be at most ${LIMITS.sleepMinutes / 60} hours.`;
+export const TOO_LONG = problem('sleepTooLong', { hours: LIMITS.sleepMinutes / 60 });
 
 const isUnchanged = ({ date, bedtime, wakeTime }, entry) =>
   entry?.date === date && clockOf(entry.bedtime) === bedtime && clockOf(entry.wakeTime) === wakeTime;
@@ -18,8 +19,8 @@ const stampsOf = ({ date, bedtime, wakeTime }, entry) => {
 };
 
 const problemWith = (times, minutes) => {
-  if (times.bedtime === times.wakeTime) return 'Bedtime and wake time are the same.';
-  if (minutes < 1) return 'The clocks changed between these times. Check them, or enter a duration instead.';
+  if (times.bedtime === times.wakeTime) return problem('sameSleepTimes');
+  if (minutes < 1) return problem('clocksChanged');
   return minutes > LIMITS.sleepMinutes ? TOO_LONG : null;
 };
 
@@ -33,6 +34,6 @@ export const sleepWindow = (times, entry = null) => {
   if (bedtime == null || wakeTime == null) return { bedtime, wakeTime, minutes: null, problem: null };
   if (kept && entry.minutes != null) return { bedtime, wakeTime, minutes: entry.minutes, problem: null };
   const minutes = differenceInMinutes(parseISO(wakeTime), parseISO(bedtime));
-  const problem = problemWith(times, minutes);
-  return { bedtime, wakeTime, minutes: problem ? null : minutes, problem };
+  const found = problemWith(times, minutes);
+  return { bedtime, wakeTime, minutes: found ? null : minutes, problem: found };
 };

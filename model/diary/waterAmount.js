@@ -1,5 +1,6 @@
 import { ML_PER_FL_OZ } from '../basics/format.js';
 import { fieldText, numberField } from '../basics/numbers.js';
+import { problem } from '../basics/problems.js';
 import { LIMITS } from '../basics/vocabulary.js';
 
 // Water is stored in whole millilitres; ounces are for typing and showing only.
@@ -22,7 +23,7 @@ export const waterMl = ({ amount, unit }, shownMl = null) => {
 /** There is always a glass, so blank is refused. */
 export const glassField = (unit) =>
   WATER_FIELDS[unit]
-    .refine((amount) => amount != null, 'Enter the size of your glass.')
+    .refine((amount) => amount != null, problem('noGlassSize'))
     .transform((amount) => waterMl({ amount, unit }));
 
 /** The millilitres that a row stands for once it is rounded to the tenth of an ounce that it shows. */

@@ -3,19 +3,19 @@ import { LOG_TYPES } from '../diary/logTypes.js';
 // What a diary holds, counted the same way in a backup's tables and in the database, so that the two compare.
 
 const KINDS = [
-  ...Object.values(LOG_TYPES).map(({ counted, table, saved }) => ({ label: counted, table, saved, dated: true })),
-  { label: 'Marked days', table: 'DayStatus', dated: true },
-  { label: 'Recipes', table: 'Recipe' },
-  { label: 'Own foods', table: 'OwnFood' },
-  { label: 'Regular activities', table: 'SavedActivity' },
+  ...Object.values(LOG_TYPES).map(({ table, saved }) => ({ table, saved, dated: true })),
+  { table: 'DayStatus', dated: true },
+  { table: 'Recipe' },
+  { table: 'OwnFood' },
+  { table: 'SavedActivity' },
 ];
 
-/** `{ counts: [{ label, count }], entries, first, last }`, where the last three are about dated entries. */
+/** `{ counts: [{ table, count }], entries, first, last }`, where the last three are about dated entries. */
 const overviewOf = (tallies) => {
   const dated = tallies.filter((_, index) => KINDS[index].dated);
   const dates = dated.flatMap(({ count, first, last }) => (count > 0 ? [first, last] : [])).sort();
   return {
-    counts: tallies.map(({ count }, index) => ({ label: KINDS[index].label, count })),
+    counts: tallies.map(({ count }, index) => ({ table: KINDS[index].table, count })),
     entries: dated.reduce((sum, { count }) => sum + count, 0),
     first: dates[0] ?? null,
     last: dates.at(-1) ?? null,

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useLayoutEffect } from 'react';
 import { AccessibilityInfo, useColorScheme } from 'react-native';
 import { create } from 'zustand';
@@ -28,7 +29,7 @@ export const useAppearance = (choice) => {
 
 export const useWindowColor = (color) =>
   useEffect(() => {
-    paintWindow(color).catch((error) => showFailure('The background could not be changed.', error));
+    paintWindow(color).catch((error) => showFailure(t`The background could not be changed.`, error));
   }, [color]);
 
 /** Scrolls a page to `y`, at once where the phone asks for less motion. */

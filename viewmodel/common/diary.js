@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { reverseChanges } from '../../model/storage/session.js';
 import { TABLES } from '../../model/storage/tables.js';
 import { dismissNotice, showFailure, showNotice } from './notice.js';
@@ -64,18 +65,18 @@ export const writeDiary = async (job, { draftsOnly = false } = {}) => {
  * One user action: `job(session)` as one transaction. With `done`, says so and offers Undo, and then says `undone`.
  * Resolves to false, after saying why, when nothing was stored.
  */
-export const perform = async (job, { done, undone, failed = 'This was not saved.' } = {}) => {
+export const perform = async (job, { done, undone, failed = t`This was not saved.` } = {}) => {
   try {
     const changes = await writeDiary(job);
     const undo = async () => {
       const reversed = await perform((session) => reverseChanges(session, changes), {
-        failed: 'This could not be undone.',
+        failed: t`This could not be undone.`,
       });
       if (reversed && undone) showNotice(undone);
       return reversed;
     };
     // An older Undo would put back rows from before this action.
-    if (done) showNotice(done, { label: 'Undo', run: undo });
+    if (done) showNotice(done, { label: t`Undo`, run: undo });
     else dismissNotice();
     return true;
   } catch (error) {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { QueryCache, QueryClient, notifyManager, useQuery } from '@tanstack/react-query';
 import { hasPendingAutosave } from '../drafts/autosave.js';
 import { isWriting, onDiaryChange, onDiaryReset, readDiary } from './diary.js';
@@ -9,7 +10,7 @@ const KEEP_UNUSED_MS = 5 * 60 * 1000;
 
 const readFailedAgain = () => queryClient.refetchQueries({ predicate: ({ state }) => state.status === 'error' });
 
-const handleError = (error) => showFailure('The diary could not be read.', error, readFailedAgain);
+const handleError = (error) => showFailure(t`The diary could not be read.`, error, readFailedAgain);
 
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({ onError: handleError }),

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { onceAsync } from '../../model/basics/onceAsync.js';
@@ -35,7 +36,7 @@ const keepRunning = () => {
 const openDiary = onceAsync(async () => {
   await connectDiary(await openStore(await openDatabase(), phoneRegion()));
   // Not awaited, since a browser may put the question to the person.
-  askToKeepStorage().catch((error) => showFailure('The browser could not be asked to keep the diary.', error));
+  askToKeepStorage().catch((error) => showFailure(t`The browser could not be asked to keep the diary.`, error));
 });
 
 /** Opens the diary and loads its language while `loadAssets()` runs. `problem` says why that failed. */

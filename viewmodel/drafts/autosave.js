@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { onDiaryReset, writeDiary } from '../common/diary.js';
 import { dismissNotice, showFailure, useNotice } from '../common/notice.js';
 
 // Long enough to gather a burst of keystrokes, short enough that a kill loses at most a word.
 const DELAY_MS = 200;
 const RETRY_MS = 2000;
-const NOT_STORED = 'What you typed is still here, but could not be stored yet.';
+const notStored = () => t`What you typed is still here, but could not be stored yet.`;
 
 // A job waits here until it has been stored, replaced or cancelled.
 const pending = new Map();
@@ -26,12 +27,12 @@ const write = async (key, waiting) => {
     if (pending.get(key) === waiting) pending.delete(key);
     if (pending.size > 0) return;
     failureShown = false;
-    if (useNotice.getState().notice?.text.startsWith(NOT_STORED)) dismissNotice();
+    if (useNotice.getState().notice?.text.startsWith(notStored())) dismissNotice();
   } catch (error) {
     // What took its place reports its own failure.
     if (pending.get(key) !== waiting) return;
     Object.assign(waiting, { writing: null, timer: setTimeout(() => flushAutosave(key), RETRY_MS) });
-    if (!failureShown) showFailure(NOT_STORED, error);
+    if (!failureShown) showFailure(notStored(), error);
     failureShown = true;
   }
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { hashKey } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 import { perform } from '../common/diary.js';
@@ -10,11 +11,12 @@ import { autosave, cancelAutosave, flushAutosave, pendingAutosave } from './auto
 
 const UNDO_DEPTH = 100;
 
-const OUTDATED = {
-  title: 'Replace the saved version?',
-  text: 'What is saved may have changed since you began these changes. Saving them replaces it.',
-  answers: { replace: 'Replace it' },
-};
+const askToReplace = () =>
+  ask({
+    title: t`Replace the saved version?`,
+    text: t`What is saved may have changed since you began these changes. Saving them replaces it.`,
+    answers: { replace: t`Replace it` },
+  });
 
 const held = new Map();
 
@@ -36,7 +38,7 @@ const endDraft = async (place, { job, comesBack, ...messages }) => {
 
 /** For a draft that no screen has open. `job` removes what must go with it. */
 export const discardDraft = (place, options) =>
-  endDraft(place, { done: 'Discarded', failed: 'This was not discarded.', ...options, comesBack: true });
+  endDraft(place, { done: t`Discarded`, failed: t`This was not discarded.`, ...options, comesBack: true });
 
 /**
  * A draft of `original`, or the `unfinished` one, `{ value, startedFrom }`, that was found in its place.
@@ -108,7 +110,7 @@ export const openDraft = ({
 
   const finish = (job, messages) => {
     const comesBack = hasTypedText();
-    const undone = comesBack && 'Undone. What you typed is kept under Unfinished.';
+    const undone = comesBack && t`Undone. What you typed is kept under Unfinished.`;
     return endDraft(place, { job, comesBack, undone, ...messages });
   };
 
@@ -164,9 +166,9 @@ export const openDraft = ({
     },
 
     // Each of these resolves to false, and leaves the draft open as it was, when nothing was stored.
-    save: (job, messages) => close(async () => (!outdated || (await ask(OUTDATED)) != null) && finish(job, messages)),
+    save: (job, messages) => close(async () => (!outdated || (await askToReplace()) != null) && finish(job, messages)),
     deleteSaved: (job, messages) => close(() => finish(job, messages)),
-    discard: () => close(() => discardDraft(place, { undone: 'Undone. It is back under Unfinished.' })),
+    discard: () => close(() => discardDraft(place, { undone: t`Undone. It is back under Unfinished.` })),
   };
   return draft;
 };

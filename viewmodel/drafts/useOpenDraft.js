@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { readDiary } from '../common/diary.js';
@@ -47,7 +48,7 @@ export const useOpenDraft = (opener) => {
     const read = () =>
       flushAutosaves()
         .then(() => readDiary((session) => opener.find(session, params)))
-        .then(open, (error) => showFailure('This could not be opened.', error, read));
+        .then(open, (error) => showFailure(t`This could not be opened.`, error, read));
     const found = opener.atOnce?.(params);
     if (found) open(found);
     else read();

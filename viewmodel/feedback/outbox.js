@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { newId } from '../../model/device/ids.js';
@@ -30,7 +31,7 @@ const deliver = async (row) => {
     if (ok || isOnline()) await writeDiary((session) => setFeedbackState(session, row.id, ok ? 'sent' : 'failed'));
   } catch (error) {
     // The server stores an id once, so sending it again does no harm.
-    showFailure('The state of your feedback could not be stored, so it will be sent again.', error);
+    showFailure(t`The state of your feedback could not be stored, so it will be sent again.`, error);
   } finally {
     underWay.delete(row.id);
   }
@@ -66,8 +67,8 @@ export const queueFeedback = async ({ text, mood }, screen) => {
   const createdAt = new Date().toISOString();
   const row = { id: newId(), text, mood, screen, appVersion: APP_VERSION, createdAt, state: 'queued' };
   const job = (session) => session.put('FeedbackOutbox', [row]);
-  if (!(await perform(job, { failed: 'Your feedback was not saved.' }))) return false;
-  showNotice(canSendFeedback() ? 'Thanks—will send when online.' : 'Kept on this device. This build cannot send it.');
+  if (!(await perform(job, { failed: t`Your feedback was not saved.` }))) return false;
+  showNotice(canSendFeedback() ? t`Thanks—will send when online.` : t`Kept on this device. This build cannot send it.`);
   deliver(row);
   return true;
 };

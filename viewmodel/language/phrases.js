@@ -27,6 +27,18 @@ export const entriesText = (count) => {
   return plural(count, { one: `${shown} entry`, other: `${shown} entries` });
 };
 
+export const stepsText = (count) => {
+  const shown = formatNumber(count);
+  return plural(count, { one: `${shown} step`, other: `${shown} steps` });
+};
+
+export const charactersText = (length, maxLength) => {
+  const [used, limit] = [formatNumber(length), formatNumber(maxLength)];
+  return t`${used} of ${limit} characters`;
+};
+
+export const rangeOfDays = (firstDay, lastDay) => t`${firstDay} to ${lastDay}`;
+
 /** 'today', 'yesterday' or 'other', for a sentence that `select`s by it. */
 export const nearDay = (date, today) =>
   date === today ? 'today' : date === shiftDate(today, -1) ? 'yesterday' : 'other';

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
@@ -6,15 +7,15 @@ import { hostOf } from '../../model/diary/webAddress.js';
 import { showNotice } from '../common/notice.js';
 import { isWorthTrying, onReconnect, useIsOnline } from '../common/online.js';
 
-const OFFLINE = 'You are offline. This link needs an internet connection.';
-const NOT_HTTPS = 'Only secure (https) pages open here.';
-const NOT_LOADED = 'This page could not be loaded.';
+const offline = () => t`You are offline. This link needs an internet connection.`;
+const notHttps = () => t`Only secure (https) pages open here.`;
+const notLoaded = () => t`This page could not be loaded.`;
 
 export const useOpenLink = () => {
   const navigation = useNavigation();
   return (address) => {
-    if (!hostOf(address)) showNotice(NOT_HTTPS);
-    else if (!isWorthTrying()) showNotice(OFFLINE);
+    if (!hostOf(address)) showNotice(notHttps());
+    else if (!isWorthTrying()) showNotice(offline());
     else showWebPage(address, (url) => navigation.navigate('Browser', { url }));
   };
 };
@@ -27,7 +28,7 @@ const wasTapped = ({ url, isTopFrame }) =>
 
 const allows = (request) => {
   if (hostOf(request.url)) return true;
-  if (wasTapped(request)) showNotice(NOT_HTTPS);
+  if (wasTapped(request)) showNotice(notHttps());
   return false;
 };
 
@@ -41,7 +42,7 @@ export const useBrowser = (firstUrl) => {
   return {
     host: hostOf(page.url) ?? hostOf(firstUrl),
     canGoBack: page.canGoBack,
-    problem: secure ? failed && (online ? NOT_LOADED : OFFLINE) : NOT_HTTPS,
+    problem: secure ? failed && (online ? notLoaded() : offline()) : notHttps(),
     retry: secure ? () => setFailed(false) : null,
     allows,
     follow: ({ url, canGoBack }) => setPage({ url, canGoBack }),

@@ -1,5 +1,5 @@
+import { t } from '@lingui/core/macro';
 import { newId } from '../../model/device/ids.js';
-import { capitalise } from '../../model/basics/format.js';
 import { activityForm } from '../../model/diary/forms/activity.js';
 import { moodForm, moodSubject } from '../../model/diary/forms/mood.js';
 import { sleepForm } from '../../model/diary/forms/sleep.js';
@@ -16,7 +16,7 @@ import { diaryQuery } from '../common/queries.js';
 import { useStored } from '../common/useStored.js';
 import { roomForSleep } from './roomForSleep.js';
 
-// A logger is a log type with its form, its words, and `store(session, row, values, opened)`.
+// A logger is a log type with its form, the `subject` that it saves, and `store(session, row, values, opened)`.
 // `savedOf(entry)` is the part of an entry that its form can overwrite. `makeRoom(row, opened)` resolves to the ids of
 // the entries that the row replaces, or to null when it is not to be saved. `addsAtOnce` is for buttons that save
 // without the form, and `clears` tells when saving removes the entry.
@@ -26,26 +26,23 @@ const logger = (kind, form, own) => ({
   kind,
   form,
   subject: () => kind,
-  deleted: `${capitalise(kind)} entry deleted`,
   store: (session, row) => session.put(LOG_TYPES[kind].table, [row]),
   savedOf: (entry) => entry,
   makeRoom: () => [],
   ...own,
 });
 
-export const WATER = logger('water', waterForm, { blankProblem: 'Enter an amount.', addsAtOnce: true });
+export const WATER = logger('water', waterForm, { addsAtOnce: true });
 
 export const ACTIVITY = logger('activity', activityForm, {
-  blankProblem: 'Fill in any one field.',
   savedOf: ({ kcalOut, weightKg, ...entry }) => entry,
   store: (session, row, { regular }) => saveActivity(session, row, { newRegularId: regular ? newId() : null }),
 });
 
-export const SLEEP = logger('sleep', sleepForm, { blankProblem: 'Fill in any one field.', makeRoom: roomForSleep });
+export const SLEEP = logger('sleep', sleepForm, { makeRoom: roomForSleep });
 
 export const STEPS = logger('steps', stepsForm, {
   clears: (row, { entry }) => entry != null && row.steps == null,
-  blankProblem: 'Enter a number of steps, or change the goal.',
   subject: ({ steps, goalTyped }) => (goalTyped && steps.trim() === '' ? 'goal' : 'steps'),
   store: async (session, row, { goal, goalTyped }) => {
     await saveSteps(session, row);
@@ -54,9 +51,7 @@ export const STEPS = logger('steps', stepsForm, {
 });
 
 export const MOOD = logger('mood', moodForm, {
-  blankProblem: 'Choose a rating or write a note.',
   subject: moodSubject,
-  deleted: 'Entry deleted',
 });
 
 /** What is already saved on the date that a logger logs to. */
@@ -66,7 +61,7 @@ export const useLoggedDay = (date) => {
 };
 
 export const lastMinutesQuery = ({ table }) =>
-  diaryQuery(['last minutes', table], (session) => loadLastMinutes(session, table), { savedOnly: true });
+  diaryQuery([t`last minutes`, table], (session) => loadLastMinutes(session, table), { savedOnly: true });
 
 export const useLastMinutes = (logger) => useStored(lastMinutesQuery(logger));
 
@@ -75,4 +70,4 @@ export const REGULARS = diaryQuery(['regulars'], loadRegulars, { savedOnly: true
 export const useRegulars = () => useStored(REGULARS) ?? [];
 
 export const removeRegular = (id) =>
-  perform((session) => session.remove('SavedActivity', [id]), { done: 'Regular activity removed' });
+  perform((session) => session.remove('SavedActivity', [id]), { done: t`Regular activity removed` });

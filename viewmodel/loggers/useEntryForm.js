@@ -1,17 +1,19 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { capitalise, inDayPhrase } from '../../model/basics/format.js';
 import { ask } from '../common/question.js';
 import { presentDate } from '../common/today.js';
 import { readDayAhead } from '../day/day.js';
 import { useDraftForm } from '../drafts/useDraftForm.js';
+import { blankText, deletedText, saveTitle, savedForDayText, savedText } from './loggerWords.js';
 
-const EMPTIED = {
-  title: 'Delete this entry?',
-  text: 'Nothing is left in it to save.',
-  answers: { delete: 'Delete it' },
-};
+const askToDelete = () =>
+  ask({
+    title: t`Delete this entry?`,
+    text: t`Nothing is left in it to save.`,
+    answers: { delete: t`Delete it` },
+  });
 
 /** The state and actions behind all five loggers. A failed write leaves the form open and filled. */
 export const useEntryForm = (logger, opened) => {
@@ -47,17 +49,17 @@ export const useEntryForm = (logger, opened) => {
       if (replaced.length > 0) await session.remove(logger.table, replaced);
       await logger.store(session, row, values, opened);
     };
+    const subject = logger.subject(draft.current());
     // The day that comes back into view will not show an entry of another.
-    const day = row.date === opened.date ? '' : ` ${inDayPhrase(row.date, presentDate())}`;
-    const saved = `${capitalise(logger.subject(draft.current()))} saved${day}`;
-    const done = logger.clears?.(row, opened) ? logger.deleted : saved;
+    const saved = row.date === opened.date ? savedText(subject) : savedForDayText(subject, row.date, presentDate());
+    const done = logger.clears?.(row, opened) ? deletedText(logger.kind) : saved;
     if (!(await draft.save(job, { done }))) return;
     await readDayAhead(opened.date);
     leave();
   };
 
   const remove = async () => {
-    const messages = { done: logger.deleted, failed: 'This was not deleted.' };
+    const messages = { done: deletedText(logger.kind), failed: t`This was not deleted.` };
     if (await draft.deleteSaved((session) => session.remove(logger.table, [entry[logger.key]]), messages)) leave();
   };
 
@@ -65,7 +67,7 @@ export const useEntryForm = (logger, opened) => {
     if (finished || (entry && draft.isUntouched())) return leave();
     const refuse = () => setRefused(draft);
     if (!form.isBlank(draft.current(), opened)) return handleSubmit(store, refuse)();
-    return entry ? (await ask(EMPTIED)) && remove() : refuse();
+    return entry ? (await askToDelete()) && remove() : refuse();
   };
 
   // An empty prefill opens a new entry without resuming a draft.
@@ -78,8 +80,8 @@ export const useEntryForm = (logger, opened) => {
     fields,
     change,
     move: (picked) => (oneADay ? openDate(picked.date) : change(form.move(draft.current(), picked, opened))),
-    saveTitle: finished ? 'Done' : `Save ${logger.subject(fields)}`,
-    problem: askedToSave && blank && !finished && !entry ? logger.blankProblem : null,
+    saveTitle: finished ? t`Done` : saveTitle(logger.subject(fields)),
+    problem: askedToSave && blank && !finished && !entry ? blankText(logger.kind) : null,
     save,
     // Until another date is read, the form still holds the one before.
     isCurrent: opened.params === params,

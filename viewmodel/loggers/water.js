@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { newId } from '../../model/device/ids.js';
 import { stampForNewEntry } from '../../model/basics/dates.js';
 import { hasPresetClock, timeOf } from '../../model/diary/forms/when.js';
@@ -7,9 +8,8 @@ import { currentFormat } from '../common/format.js';
 /** Without a `time`, today's water gets the present one. */
 export const addWater = (date, ml, time = stampForNewEntry(date, new Date())) => {
   const entry = { id: newId(), date, time, ml, createdAt: new Date().toISOString() };
-  return perform((session) => session.put('WaterEntry', [entry]), {
-    done: `${currentFormat().water(ml)} of water added`,
-  });
+  const amount = currentFormat().water(ml);
+  return perform((session) => session.put('WaterEntry', [entry]), { done: t`${amount} of water added` });
 };
 
 /** Adds to the logger's date, and at its time if one was picked. */

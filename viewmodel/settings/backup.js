@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
 import {
@@ -30,16 +31,17 @@ const onProgress = (share) => useBackupPercent.setState(Math.floor(share * 100))
 const fileName = (now) => `food-diary-${dateOf(now)}.json`;
 
 /** With the time, since the folder may hold an earlier backup of the day. */
-const nameInFolder = (now) => `food-diary-${stampOf(now).slice(0, 19).replace('T', '-').replaceAll(':', '')}.json`;
+const nameInFolder = (now) => `food-diary-${stampOf(now).slice(0, 19).replace(/T/, '-').replaceAll(':', '')}.json`;
 
 /** The date is noted only when `deliver` knows that the file was saved. */
 const exportDiary = async (deliver, nameAt, done) => {
   await flushAutosaves();
   const now = new Date();
   const lastExportAt = stampOf(now);
-  const saved = await deliver(nameAt(now), (write) => exportBackup(diaryStore(), lastExportAt, write, onProgress));
+  const produce = (write) => exportBackup(diaryStore(), lastExportAt, write, onProgress);
+  const saved = await deliver(nameAt(now), produce, t`Save your backup`);
   const note = (session) => changeSettings(session, { lastExportAt });
-  if (!saved || (await perform(note, { failed: 'The backup was made, but its date could not be noted.' }))) {
+  if (!saved || (await perform(note, { failed: t`The backup was made, but its date could not be noted.` }))) {
     showNotice(done);
   }
 };
@@ -66,9 +68,9 @@ const removeLeftovers = async () => {
   try {
     await scrubDatabase(diaryStore());
     removeCachedBackups();
-    showNotice('All data deleted');
+    showNotice(t`All data deleted`);
   } catch (error) {
-    showFailure('The diary was deleted, but traces of it may remain on this device.', error, removeLeftovers);
+    showFailure(t`The diary was deleted, but traces of it may remain on this device.`, error, removeLeftovers);
   }
 };
 
@@ -114,35 +116,35 @@ export const useBackup = () => {
     working,
     question,
     refusal,
-    exportBackup: attempt('The backup could not be made.', () => {
+    exportBackup: attempt(t`The backup could not be made.`, () => {
       setWorking('export');
-      return exportDiary(handOverBackup, fileName, 'Backup file made. It is kept only if you saved or sent it.');
+      return exportDiary(handOverBackup, fileName, t`Backup file made. It is kept only if you saved or sent it.`);
     }),
     saveToFolder:
       pickBackupFolder &&
-      attempt('The backup could not be saved.', async () => {
+      attempt(t`The backup could not be saved.`, async () => {
         const saveThere = await pickBackupFolder();
         if (!saveThere) return;
         setWorking('export');
-        await exportDiary(saveThere, nameInFolder, 'Backup saved to the folder');
+        await exportDiary(saveThere, nameInFolder, t`Backup saved to the folder`);
       }),
-    chooseBackup: attempt('The file could not be read.', async () => {
+    chooseBackup: attempt(t`The file could not be read.`, async () => {
       const file = await pickBackupFile();
       if (!file) return;
       setWorking('check');
       setQuestion({ kind: 'restore', file, backup: await checkPickedFile(file) });
     }),
-    restore: attempt('The backup was not restored, and the diary is unchanged.', async () => {
+    restore: attempt(t`The backup was not restored, and the diary is unchanged.`, async () => {
       await replaceWith('restore', (store) =>
         restoreBackup(store, question.file, { onProgress, finish: settleSettings }),
       );
-      showNotice('Backup restored');
+      showNotice(t`Backup restored`);
     }),
     askToErase: () => {
       dismissNotice();
       setQuestion({ kind: 'erase' });
     },
-    erase: attempt('Nothing was deleted.', async () => {
+    erase: attempt(t`Nothing was deleted.`, async () => {
       await replaceWith('erase', (store) => eraseDiary(store, phoneRegion()));
       await removeLeftovers();
     }),

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from '@lingui/core/macro';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
@@ -12,6 +13,7 @@ import { setBodyWeight } from '../../model/storage/bodyWeight.js';
 import { changeSettings } from '../../model/storage/settings.js';
 import { perform } from '../common/diary.js';
 import { showNotice } from '../common/notice.js';
+import { problemText } from '../language/problems/index.js';
 import { saveSettings } from './settings.js';
 
 /**
@@ -20,7 +22,14 @@ import { saveSettings } from './settings.js';
  */
 export const typedSettings = ({ weightKg, weightUnit, stepGoal, glassMl, waterUnit }) => ({
   weight: {
-    title: 'Body weight',
+    title: t`Body weight`,
+    says: {
+      saved: t`Body weight saved`,
+      savedAs: (amount) => t`Body weight saved as ${amount}`,
+      removed: t`Body weight removed`,
+      failed: t`Body weight was not saved.`,
+      refused: t`Body weight was not changed.`,
+    },
     text: bodyWeightText(weightKg, weightUnit),
     fieldIn: bodyWeightField,
     unit: weightUnit,
@@ -29,13 +38,25 @@ export const typedSettings = ({ weightKg, weightUnit, stepGoal, glassMl, waterUn
     store: setBodyWeight,
   },
   stepGoal: {
-    title: 'Step goal',
+    title: t`Step goal`,
+    says: {
+      saved: t`Step goal saved`,
+      removed: t`Step goal removed`,
+      failed: t`Step goal was not saved.`,
+      refused: t`Step goal was not changed.`,
+    },
     text: fieldText(stepGoal),
     fieldIn: () => stepGoalField,
     store: (session, steps) => changeSettings(session, { stepGoal: steps }),
   },
   glass: {
-    title: 'Glass size',
+    title: t`Glass size`,
+    says: {
+      saved: t`Glass size saved`,
+      savedAs: (amount) => t`Glass size saved as ${amount}`,
+      failed: t`Glass size was not saved.`,
+      refused: t`Glass size was not changed.`,
+    },
     text: waterText(glassMl, waterUnit),
     fieldIn: glassField,
     unit: waterUnit,
@@ -49,7 +70,7 @@ export const typedSettings = ({ weightKg, weightUnit, stepGoal, glassMl, waterUn
  * A form of one field, `typed`, that is stored when the field, the screen or the app is left.
  * Not while typing: a first weight fills in earlier activities, and 20 is on the way to 200.
  */
-export const useTypedSetting = ({ title, text, fieldIn, unit, unitName, units, store }) => {
+export const useTypedSetting = ({ says, text, fieldIn, unit, unitName, units, store }) => {
   const form = useForm({
     values: { typed: text },
     resolver: zodResolver(z.object({ typed: fieldIn(unit) })),
@@ -76,8 +97,8 @@ export const useTypedSetting = ({ title, text, fieldIn, unit, unitName, units, s
     visit.current.number = readNumber(typed).value;
     let stored = false;
     await form.handleSubmit(async ({ typed: value }) => {
-      const done = `${title} ${value == null ? 'removed' : 'saved'}`;
-      stored = await perform((session) => storeValue(session, value), { done, failed: `${title} was not saved.` });
+      const done = value == null ? says.removed : says.saved;
+      stored = await perform((session) => storeValue(session, value), { done, failed: says.failed });
     }, onRefused)();
     if (!stored) settled.current = before;
   };
@@ -98,13 +119,8 @@ export const useTypedSetting = ({ title, text, fieldIn, unit, unitName, units, s
       await changeSettings(session, { [unitName]: chosen });
       await storeValue(session, value);
     };
-    if (
-      !(await perform(job, {
-        done: `${title} saved as ${typed.trim()} ${units[chosen]}`,
-        failed: `${title} was not saved.`,
-      }))
-    )
-      return;
+    const done = says.savedAs(`${typed.trim()} ${units[chosen]}`);
+    if (!(await perform(job, { done, failed: says.failed }))) return;
     settled.current = typed;
     visit.current.number = number;
     form.clearErrors();
@@ -112,7 +128,7 @@ export const useTypedSetting = ({ title, text, fieldIn, unit, unitName, units, s
 
   const leave = useRef(null);
   useEffect(() => {
-    leave.current = () => commit(({ typed }) => showNotice(`${title} was not changed. ${typed.message}`));
+    leave.current = () => commit(({ typed }) => showNotice(`${says.refused} ${problemText(typed.message)}`));
   });
   useFocusEffect(
     useCallback(() => {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { problem } from '../problems.js';
 import { id, optional, rating, stamp } from './fields.js';
 
 export const MAX_FEEDBACK_TEXT = 2000;
@@ -7,8 +8,8 @@ export const FeedbackForm = z.object({
   text: z
     .string()
     .trim()
-    .min(1, 'Write a few words first.')
-    .max(MAX_FEEDBACK_TEXT, 'Feedback can be up to 2,000 characters.'),
+    .min(1, problem('noFeedback'))
+    .max(MAX_FEEDBACK_TEXT, problem('feedbackTooLong', { max: MAX_FEEDBACK_TEXT })),
   mood: optional(rating),
 });
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { problem } from '../../basics/problems.js';
 import { listedType } from '../activities.js';
 import { fieldText, numberField, textField } from '../../basics/numbers.js';
-import { oneOf } from '../../basics/schemas/fields.js';
-import { INTENSITIES, LIMITS } from '../../basics/vocabulary.js';
+import { INTENSITY_CODES, LIMITS } from '../../basics/vocabulary.js';
 import { WHEN_SHAPE, moveWhen, newWhen, timeOf, whenOf } from './when.js';
 
 export const minutesField = numberField({ min: 1, max: LIMITS.activityMinutes, whole: true, unit: 'minutes' });
@@ -31,7 +31,7 @@ export const activityForm = {
       .object({
         ...WHEN_SHAPE,
         type: textField(LIMITS.name),
-        intensity: oneOf(INTENSITIES).nullable(),
+        intensity: z.enum(INTENSITY_CODES).nullable(),
         minutes: minutesField,
         note: textField(LIMITS.note),
         savedActivityId: z.string().nullable(),
@@ -39,7 +39,7 @@ export const activityForm = {
       })
       .refine(({ regular, type }) => !regular || type != null, {
         path: ['type'],
-        message: 'Name the activity to save it as regular.',
+        message: problem('unnamedRegular'),
       }),
   rowOf: (values) => ({
     date: values.date,

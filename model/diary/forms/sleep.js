@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { clockOf, dateOf, shiftDate, stampOf } from '../../basics/dates.js';
 import { numberField, plainDigits } from '../../basics/numbers.js';
+import { problem } from '../../basics/problems.js';
 import { date, rating } from '../../basics/schemas/fields.js';
 import { TOO_LONG, sleepWindow } from '../sleepWindow.js';
 import { LIMITS, PART_OF_DAY_STARTS } from '../../basics/vocabulary.js';
@@ -54,7 +55,7 @@ const hoursField = z.string().transform((text, context) => {
   if (!error) return data;
   context.addIssue({
     code: 'custom',
-    message: text.includes(':') ? 'Enter hours and minutes, such as 7:30.' : error.issues[0].message,
+    message: text.includes(':') ? problem('notHoursAndMinutes') : error.issues[0].message,
   });
   return z.NEVER;
 });
@@ -93,10 +94,10 @@ export const sleepForm = {
       )
       .transform((values, context) => {
         const refuse = (field, message) => context.addIssue({ code: 'custom', path: [field], message });
-        const { problem, ...window } = sleepWindow(values, entry);
+        const { problem: withTimes, ...window } = sleepWindow(values, entry);
         const minutes = window.minutes ?? typedMinutes(values);
-        if (problem) refuse('wakeTime', problem);
-        if (minutes === 0) refuse('minutes', 'Enter at least 1 minute, or leave this blank.');
+        if (withTimes) refuse('wakeTime', withTimes);
+        if (minutes === 0) refuse('minutes', problem('sleepTooShort'));
         if (minutes > LIMITS.sleepMinutes) refuse('hours', TOO_LONG);
         return { ...window, date: values.date, quality: values.quality, minutes };
       }),

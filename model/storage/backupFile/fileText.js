@@ -1,4 +1,4 @@
-import { formatNumber } from '../../basics/format.js';
+import { problem } from '../../basics/problems.js';
 import { cutShort, invalid, otherKind } from './refusals.js';
 
 const MB = 1e6;
@@ -6,28 +6,20 @@ export const MAX_BACKUP_BYTES = 250 * MB;
 const CHUNK_BYTES = 512 * 1024;
 const SIGNATURE_BYTES = 16;
 
-const garbled = () =>
-  invalid(
-    'Some of its letters are damaged, perhaps by a program that saved it again. Try the original file.',
-    'It is not UTF-8 text.',
-  );
+const garbled = () => invalid(problem('fileGarbled'), 'It is not UTF-8 text.');
 
 // By a file's first bytes, each read as one character.
 const WRONG_FILES = [
-  [/^(\xff\xd8\xff|\x89PNG|GIF8|RIFF....WEBP|....ftyp)/s, () => invalid('It is a photo or a video, not a backup.')],
-  [
-    /^(PK\x03\x04|\x1f\x8b)/,
-    () => invalid('It is a zip or another packed file. If a backup is in it, unpack it first.'),
-  ],
-  [/^%PDF/, () => invalid('It is a PDF document, not a backup.')],
+  [/^(\xff\xd8\xff|\x89PNG|GIF8|RIFF....WEBP|....ftyp)/s, () => invalid(problem('fileIsPicture'))],
+  [/^(PK\x03\x04|\x1f\x8b)/, () => invalid(problem('fileIsPacked'))],
+  [/^%PDF/, () => invalid(problem('fileIsPdf'))],
   [/^(\xff\xfe|\xfe\xff)?\0?\{\0/, garbled],
   [/^(?!(\xef\xbb\xbf)?\s*(\{|$))/, () => otherKind('It is not a JSON object.')],
 ];
 
 const checkSize = (size) => {
   if (size <= MAX_BACKUP_BYTES) return;
-  const sizes = `${formatNumber(Math.ceil(size / MB))} MB, and a backup is at most ${MAX_BACKUP_BYTES / MB} MB`;
-  throw invalid(`The file is too large: it is ${sizes}.`);
+  throw invalid(problem('fileTooLarge', { megabytes: Math.ceil(size / MB), max: MAX_BACKUP_BYTES / MB }));
 };
 
 /**

@@ -1,3 +1,4 @@
+import { problem } from '../../basics/problems.js';
 import { stamp } from '../../basics/schemas/fields.js';
 import { tablesAddedSince } from '../migrations.js';
 import { startOverview } from '../overview.js';
@@ -20,7 +21,7 @@ const walkFile = async (json, openTable, onFault) => {
     return json.value();
   };
   const first = await json.peek();
-  if (first == null) throw invalid('The file is empty.');
+  if (first == null) throw invalid(problem('fileEmpty'));
   if (first !== '{') throw otherKind('It is not a JSON object.');
   await json.eachField(async (name) => {
     if (name === 'tables' && (await json.peek()) === '{') {

@@ -1,6 +1,10 @@
 import { formatNumber } from '../../basics/format.js';
+import { problem } from '../../basics/problems.js';
 
-/** A file that will not be restored: a headline, the `reason` in everyday words, and the technical `detail`, if any. */
+/**
+ * A file that will not be restored. Its message and its `reason` are problems. Any `detail` is a diagnostic in the
+ * terms of the file format, for whoever mends the file.
+ */
 export class RefusedBackup extends Error {
   constructor(message, reason, detail = null) {
     super(message);
@@ -8,18 +12,16 @@ export class RefusedBackup extends Error {
   }
 }
 
-export const invalid = (reason, detail) => new RefusedBackup("This file isn't a valid backup", reason, detail);
+export const invalid = (reason, detail) => new RefusedBackup(problem('invalidBackup'), reason, detail);
 
-export const otherKind = (detail) =>
-  invalid('It is another kind of file. A backup’s name starts with “food-diary”.', detail);
+export const otherKind = (detail) => invalid(problem('fileOfOtherKind'), detail);
 
-export const cutShort = (detail) => invalid('The file is cut short or damaged.', detail);
+export const cutShort = (detail) => invalid(problem('fileCutShort'), detail);
 
-export const damaged = (detail) => invalid('Part of the backup is damaged or was changed. Try another copy.', detail);
+export const damaged = (detail) => invalid(problem('backupDamaged'), detail);
 
-export const damagedRow = (table, index, problem) => damaged(`${table} row ${formatNumber(index + 1)} ${problem}.`);
+export const damagedRow = (table, index, fault) => damaged(`${table} row ${formatNumber(index + 1)} ${fault}.`);
 
-export const tooNew = () =>
-  new RefusedBackup('This backup is from a newer version of the app', 'Update the app to restore it.');
+export const tooNew = () => new RefusedBackup(problem('newerBackup'), problem('updateToRestore'));
 
 export const quoted = (name) => `“${name.length > 40 ? `${name.slice(0, 40)}…` : name}”`;
