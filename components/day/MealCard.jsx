@@ -4,7 +4,7 @@ import { clockOf } from '../../model/basics/dates.js';
 import { details, formatClock } from '../../model/basics/format.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { allItems } from '../../model/meals/tree.js';
-import { gradeLabel } from '../../model/nutrition/mealGrade.js';
+import { gradeLabel, knownGradeText } from '../../viewmodel/foods/gradeWords.js';
 import { useFormat } from '../../viewmodel/common/format.js';
 import { openEntry } from '../../viewmodel/common/routes.js';
 import { slotName } from '../../viewmodel/language/vocabulary.js';
@@ -20,7 +20,11 @@ const MealCard = ({ meal, brief }) => {
   const navigation = useNavigation();
   const format = useFormat();
   const { kcal, grade, partial } = summariseItems(meal.items);
-  const facts = details(formatClock(clockOf(meal.time)), gradeLabel(grade), partial && t`Partial`);
+  const facts = details(
+    formatClock(clockOf(meal.time)),
+    knownGradeText(meal.items) ?? gradeLabel(grade),
+    partial && t`Partial`,
+  );
   const names = brief || meal.items.length === 0 ? fullMealName(meal) || meal.sourceText : null;
   const handleOpenItem = (item) =>
     navigation.navigate('MealItem', { entryId: meal.id, itemPlace: allItems(meal.items).indexOf(item) });

@@ -3,7 +3,7 @@ import { useRoute } from '@react-navigation/native';
 import { memo } from 'react';
 import { details } from '../../model/basics/format.js';
 import { summariseItems } from '../../model/meals/figures.js';
-import { gradeLabel } from '../../model/nutrition/mealGrade.js';
+import { gradeLabel } from '../../viewmodel/foods/gradeWords.js';
 import { useFormat } from '../../viewmodel/common/format.js';
 import { dayName } from '../../viewmodel/language/phrases.js';
 import { slotName } from '../../viewmodel/language/vocabulary.js';

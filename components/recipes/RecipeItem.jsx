@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Text, View } from 'react-native';
 import { details } from '../../model/basics/format.js';
 import { summariseItems } from '../../model/meals/figures.js';
-import { gradeLabel } from '../../model/nutrition/mealGrade.js';
+import { gradeLabel } from '../../viewmodel/foods/gradeWords.js';
 import { tweaksOf } from '../../model/recipes/difference.js';
 import { layout } from '../../styles/shared.js';
 import { makeStyles, useTheme } from '../../styles/theme.js';

@@ -5,7 +5,7 @@ import { details } from '../../model/basics/format.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { changesBetween } from '../../model/recipes/difference.js';
 import { servingItems } from '../../model/recipes/recipe.js';
-import { gradeLabel } from '../../model/nutrition/mealGrade.js';
+import { gradeLabel } from '../../viewmodel/foods/gradeWords.js';
 import { useTheme } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
 import { useFormat } from '../../viewmodel/common/format.js';

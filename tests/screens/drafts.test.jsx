@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { blankRecipe, settledItems } from '../../model/meals/recipes.js';
+import { blankRecipe, settledItems } from '../../model/recipes/recipe.js';
 import { restoreBackup } from '../../model/storage/backup.js';
 import { fileOf } from '../support/backupFile.js';
 import { putMeal } from '../../model/storage/meals.js';

@@ -1,8 +1,8 @@
 import { plural, select, t } from '@lingui/core/macro';
 import { capitalise, formatDate, formatGrams, formatNumber } from '../../model/basics/format.js';
-import { inSentence } from '../../model/meals/figures.js';
 import { tweaksOf } from '../../model/recipes/difference.js';
 import { amountIn } from '../../model/recipes/recipeItem.js';
+import { inSentence, itemName } from '../foods/foodNames.js';
 import { tweakedName } from './tweakWords.js';
 
 // What a meal is called. Nothing here reads the saved recipes, so no change to one can reach a past meal.
@@ -30,7 +30,7 @@ const listItems = (items, amountOf) =>
   items
     .map((item, place) => {
       if (item.recipe) return nameWithAmount(tweakedName(item.label, tweaksOf(item)), amountOf?.(item));
-      return place === 0 ? item.label : inSentence(item.label);
+      return place === 0 ? itemName(item) : inSentence(itemName(item));
     })
     .join(', ');
 

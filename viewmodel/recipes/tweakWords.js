@@ -1,29 +1,26 @@
 import { plural, t } from '@lingui/core/macro';
 import { capitalise } from '../../model/basics/format.js';
-import { amountText } from '../../model/meals/amounts.js';
-import { inSentence } from '../../model/meals/figures.js';
 import { itemFigures } from '../../model/nutrition/itemFigures.js';
 import { sizeOf } from '../../model/recipes/difference.js';
+import { measureText, statedAmountText } from '../foods/amountWords.js';
+import { foodName, inSentence, itemName } from '../foods/foodNames.js';
 import { listOf } from '../language/phrases.js';
 
 // Words for the `{ kind, before, after }` of model/recipes/difference.js.
 
 /** A relinked item may have kept its words, and then only its food tells the two apart. */
 const swappedNames = ({ before, after }) =>
-  [before, after].map((item) => (before.label === after.label ? (item.food?.name ?? item.label) : item.label));
+  [before, after].map((item) => (before.label === after.label && item.food ? foodName(item) : itemName(item)));
 
 const briefAmount = (item) =>
-  item &&
-  amountText({ ...item, amountAssumed: false, amountUnsure: false, amountUsual: false })
-    ?.split(' · ')
-    .at(-1);
+  item && (item.grams == null ? statedAmountText(item) : measureText(item.food, item.grams));
 
 const fromTo = (...ends) => [...new Set(ends.filter(Boolean))].join(' → ');
 
 /** `{ what, amounts, spoken }` for a change's row. `format` is `useFormat()`'s. */
 export const changeWords = (change, format) => {
   const { kind, before, after } = change;
-  const { label } = after ?? before;
+  const label = itemName(after ?? before);
   const what =
     kind === 'swapped' ? fromTo(...swappedNames(change)) : kind === 'values' ? t`${label}, other values` : label;
   const figureOf = kind === 'values' ? (item) => format.energy(itemFigures(item).kcal) : briefAmount;
@@ -39,7 +36,7 @@ const changePhrase = (change) => {
     const [oldFood, newFood] = swappedNames(change).map(inSentence);
     return t({ message: `${newFood} for ${oldFood}`, comment: 'A swap in a recipe: tofu instead of beef' });
   }
-  const food = inSentence((after ?? before).label);
+  const food = inSentence(itemName(after ?? before));
   if (kind === 'amount') return sizeOf(after) > sizeOf(before) ? t`more ${food}` : t`less ${food}`;
   return { added: t`with ${food}`, removed: t`without ${food}`, values: t`other values for ${food}` }[kind];
 };

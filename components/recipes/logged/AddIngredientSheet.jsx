@@ -1,10 +1,11 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Text, View } from 'react-native';
-import { amountText } from '../../../model/meals/amounts.js';
 import { sidesOf } from '../../../model/recipes/sides.js';
 import { layout } from '../../../styles/shared.js';
 import { useTheme } from '../../../styles/theme.js';
+import { amountText } from '../../../viewmodel/foods/amountWords.js';
+import { foodName, itemName } from '../../../viewmodel/foods/foodNames.js';
 import { textProblem } from '../../../viewmodel/meal/mealActions.js';
 import { useMeal, useMealDraft } from '../../../viewmodel/meal/mealDraft.js';
 import { recipeAmountText } from '../../../viewmodel/recipes/mealWords.js';
@@ -48,14 +49,14 @@ const AddIngredientSheet = ({ item, onClose }) => {
       {typed.map((part, place) => (
         <ListRow
           key={place}
-          title={part.food?.name ?? part.label}
+          title={part.food ? foodName(part) : part.label}
           detail={part.food ? amountText(part) : t`No food found`}
         />
       ))}
       {sides.length > 0 && <Text style={type.muted}>{t`Or move a food from this meal into it`}</Text>}
       <View style={layout.wrap}>
         {sides.map((side) => {
-          const food = side.label;
+          const food = itemName(side);
           return (
             <Chip
               key={side.id}

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { Text, View } from 'react-native';
 import { summariseItems } from '../../../model/meals/figures.js';
-import { gradeLabel } from '../../../model/nutrition/mealGrade.js';
+import { gradeLabel } from '../../../viewmodel/foods/gradeWords.js';
 import { ingredientsWith } from '../../../model/recipes/tweaks.js';
 import { layout } from '../../../styles/shared.js';
 import { makeStyles, useTheme } from '../../../styles/theme.js';

@@ -21,7 +21,7 @@ const foodValues = {
 };
 
 /** What an item keeps of its food, so that no later catalogue rewrites history. */
-export const FoodSnapshot = z.object({ ...foodValues, name: text, table: text });
+export const FoodSnapshot = z.object({ ...foodValues, name: text, table: text, kcalEstimated: z.boolean().optional() });
 
 export const OwnFood = z.object({ id, ...foodValues, updatedAt: stamp });
 
@@ -42,8 +42,10 @@ export const RememberedAmount = z.object({
   updatedAt: stamp,
 });
 
-/** A typed value, with the amount that it was typed for. */
-const override = z.object({ value: amount, grams: known, quantity: known }).optional();
+/** A typed value, with the amount that it was typed for. An `estimated` one was worked out from others. */
+const override = z
+  .object({ value: amount, grams: known, quantity: known, estimated: z.boolean().optional() })
+  .optional();
 
 const foodAndAmount = {
   foodId: optional(id),

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { editItem, removeItem, scaleDraft } from '../../../model/meals/draft.js';
+import { editItem, scaleDraft } from '../../../model/meals/draft.js';
 import { summariseItems } from '../../../model/meals/figures.js';
 import { relinkItem } from '../../../model/meals/itemEdits.js';
 import { addRecipe } from '../../../model/meals/reuse.js';
