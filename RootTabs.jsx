@@ -30,6 +30,7 @@ import MoodScreen from './components/mood/MoodScreen.jsx';
 import PastMealsScreen from './components/recipes/PastMealsScreen.jsx';
 import RecipeEditorScreen from './components/recipes/RecipeEditorScreen.jsx';
 import RecipeScreen from './components/recipes/RecipeScreen.jsx';
+import RecipesScreen from './components/recipes/RecipesScreen.jsx';
 import BackupScreen from './components/settings/BackupScreen.jsx';
 import CreditsScreen from './components/settings/CreditsScreen.jsx';
 import LanguageScreen from './components/settings/LanguageScreen.jsx';
@@ -70,6 +71,7 @@ export const OVER_TABS = {
   MealItem: MealItemScreen,
   OwnFood: OwnFoodScreen,
   PastMeals: PastMealsScreen,
+  Recipes: RecipesScreen,
   Recipe: RecipeScreen,
   RecipeEditor: RecipeEditorScreen,
   Water: WaterScreen,

@@ -8,6 +8,7 @@ import { space } from '../../styles/tokens.js';
 import { InBar } from './Button.jsx';
 import PageHeader from './PageHeader.jsx';
 import PageNotice from './PageNotice.jsx';
+import SumKeys from './SumKeys.jsx';
 
 /**
  * Every screen's frame: a PageHeader, where `header` may stand in for the title, content that scrolls, and a `footer`
@@ -26,22 +27,24 @@ const Page = ({ title, action, header, footer, scroll = true, scrollRef, locked 
       <PageHeader title={title} action={action}>
         {header}
       </PageHeader>
-      <View collapsable={false} style={[layout.fill, locked && styles.locked]}>
-        {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            style={styles.scroll}
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
-        <PageNotice />
-      </View>
+      <SumKeys>
+        <View collapsable={false} style={[layout.fill, locked && styles.locked]}>
+          {scroll ? (
+            <ScrollView
+              ref={scrollRef}
+              tabIndex={0}
+              style={styles.scroll}
+              contentContainerStyle={styles.content}
+              keyboardShouldPersistTaps="handled"
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          <PageNotice />
+        </View>
+      </SumKeys>
       <View
         style={[
           footer && styles.footer,

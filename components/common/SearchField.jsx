@@ -8,9 +8,9 @@ import Field from './Field.jsx';
 import IconButton from './IconButton.jsx';
 
 /** Holds its own text, so that a keystroke draws the field alone. `onSearch` follows, and never holds typing up. */
-const SearchField = ({ onSearch, ...props }) => {
+const SearchField = ({ initialText = '', onSearch, ...props }) => {
   const { colors } = useTheme();
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useState(initialText);
   const handleChange = (text) => {
     setTyped(text);
     startTransition(() => onSearch(text));

@@ -12,6 +12,7 @@ import { isSecondTap } from './doubleTap.js';
 import IconButton from './IconButton.jsx';
 import NoticeBar from './NoticeBar.jsx';
 import SheetModal from './SheetModal.jsx';
+import SumKeys from './SumKeys.jsx';
 import { useSheetMotion } from './useSheetMotion.js';
 
 /**
@@ -60,19 +61,21 @@ const Sheet = ({ title, subtitle, onClose, locked = false, footer, children }) =
                 <IconButton icon="close" label={t`Close`} onPress={close} />
               </View>
             </GestureDetector>
-            <ScrollView
-              tabIndex={0}
-              style={styles.scroll}
-              contentContainerStyle={styles.content}
-              keyboardShouldPersistTaps="handled"
-            >
-              {subtitle ? <Text style={type.muted}>{subtitle}</Text> : null}
-              <InBar value={false}>{children}</InBar>
-            </ScrollView>
-            <View style={styles.footer}>
-              <NoticeBar />
-              <InBar value>{footer}</InBar>
-            </View>
+            <SumKeys>
+              <ScrollView
+                tabIndex={0}
+                style={styles.scroll}
+                contentContainerStyle={styles.content}
+                keyboardShouldPersistTaps="handled"
+              >
+                {subtitle ? <Text style={type.muted}>{subtitle}</Text> : null}
+                <InBar value={false}>{children}</InBar>
+              </ScrollView>
+              <View style={styles.footer}>
+                <NoticeBar />
+                <InBar value>{footer}</InBar>
+              </View>
+            </SumKeys>
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

@@ -27,7 +27,10 @@ const nutrient = (key) => ({ name: nutrientName(key), format: formatGrams, lacks
 export const measureWords = (format) => {
   const { energyUnit } = format;
   const salt = (saltG, saltEstimated) => format.salt({ saltG, saltEstimated });
-  const energy = { format: (kcal) => format.energy(kcal), short: format.energyNumber };
+  const energy = {
+    format: (kcal, kcalEstimated) => format.energyOf({ kcal, kcalEstimated }),
+    short: (kcal, kcalEstimated) => format.energyNumberOf({ kcal, kcalEstimated })?.replace('≈ ', '≈'),
+  };
   return {
     kcalIn: {
       name: t`Calories in`,

@@ -2,8 +2,8 @@ import { plural, t } from '@lingui/core/macro';
 import { details } from '../../model/basics/format.js';
 import { MACROS, MORE_NUTRIENTS } from '../../model/basics/nutrients.js';
 import { FRUIT_VEG_PORTION_G } from '../../model/diary/insights.js';
-import { FOOD_GROUPS } from '../../model/foods/groups.js';
 import { sumKnown } from '../../model/nutrition/totals.js';
+import { groupName } from '../../viewmodel/foods/catalogueWords.js';
 import { intensityNames } from '../../viewmodel/language/vocabulary.js';
 import { valueText } from './measureWords.js';
 
@@ -48,7 +48,7 @@ export const foodGroupCard = ({ foodGroups }) => ({
   category: 'meals',
   bars: asShares(
     foodGroups.map(({ group, count }) => ({
-      label: FOOD_GROUPS[group] ?? t`No food group`,
+      label: groupName(group),
       value: plural(count, { one: '# item', other: '# items' }),
       amount: count,
     })),

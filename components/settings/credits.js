@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { DATA_CREDITS } from '../../model/foods/sources.js';
+import { COMPENDIUM_CREDIT, DATA_CREDITS } from './citations.js';
 
 /** Credits by heading, each `{ title, text, url }`. */
 export const creditsByHeading = () => ({
@@ -12,15 +12,7 @@ export const creditsByHeading = () => ({
   ],
   [t`Food data`]: DATA_CREDITS,
   [t`Methods`]: [
-    {
-      title: t`Compendium of Physical Activities`,
-      text: t({
-        comment: 'A citation: keep it as it is.',
-        message:
-          'Ainsworth BE, Haskell WL, Herrmann SD, et al. 2011 Compendium of Physical Activities: a second update of codes and MET values. Med Sci Sports Exerc 2011;43(8):1575-1581.',
-      }),
-      url: 'https://pacompendium.com/',
-    },
+    COMPENDIUM_CREDIT,
     {
       title: t`Nutri-Score`,
       text: t`Nutri-Score is a collective trademark of Santé publique France. Grades in this app are estimates, worked out from generic food tables with the published Nutri-Score method. They are neither official nor endorsed.`,

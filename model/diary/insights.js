@@ -1,6 +1,6 @@
 import { MACROS, MORE_NUTRIENTS, NUTRIENTS } from '../basics/nutrients.js';
 import { mapKeys } from '../basics/objects.js';
-import { FOOD_GROUPS } from '../foods/groups.js';
+import { FOOD_GROUP_CODES } from '../foods/groups.js';
 import { leavesOf } from '../meals/tree.js';
 import { itemFigures } from '../nutrition/itemFigures.js';
 import { emptyGradeMix } from '../nutrition/mealGrade.js';
@@ -35,7 +35,7 @@ const measuresOf = (day) => {
   return {
     gradeMix: meals.gradeMix,
     measures: {
-      kcalIn: { value: meals.total.kcal, missing: meals.partialCount },
+      kcalIn: { value: meals.total.kcal, missing: meals.partialCount, estimated: meals.total.kcalEstimated },
       kcalOut: { value: activity.kcalOut, missing: lacking(day.activities, 'kcalOut') },
       ...mapKeys([...MACROS, ...MORE_NUTRIENTS], nutrient),
       salt: { ...nutrient('saltG'), estimated: meals.total.saltEstimated },
@@ -68,11 +68,9 @@ const foodGroupsOf = (days) => {
   const groups = days
     .flatMap(leavesOfDay)
     .filter((leaf) => !itemFigures(leaf).water)
-    .map(({ food }) => (Object.keys(FOOD_GROUPS).includes(food?.group) ? food.group : null));
+    .map(({ food }) => (FOOD_GROUP_CODES.includes(food?.group) ? food.group : null));
   const tally = (group) => ({ group, count: groups.filter((each) => each === group).length });
-  const named = Object.keys(FOOD_GROUPS)
-    .map(tally)
-    .sort((one, other) => other.count - one.count);
+  const named = FOOD_GROUP_CODES.map(tally).sort((one, other) => other.count - one.count);
   return [...named, tally(null)].filter(({ count }) => count > 0);
 };
 

@@ -1,5 +1,2 @@
-// Lets plain Node run code that has Lingui's macros. Import this, and then that code with `await import()`.
-import { register } from 'node:module';
-import '../../locales/source.js';
-
-register('./macroHooks.js', import.meta.url);
+// For tests of worded code, which is then imported with `await import()`.
+import '../../tools/lib/english.js';

@@ -1,5 +1,5 @@
 import { draftKey } from '../../../model/meals/draft.js';
-import { blankRecipe, settledItems } from '../../../model/meals/recipes.js';
+import { blankRecipe, settledItems } from '../../../model/recipes/recipe.js';
 import { putMeal } from '../../../model/storage/meals.js';
 import { putRecipe } from '../../../model/storage/recipes.js';
 import { formPlace, mealPlace } from '../../../viewmodel/drafts/places.js';

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { lossText } from '../../../components/settings/backupWords.js';
 import { TABLES } from '../../../model/storage/tables.js';
+import '../../support/english.js';
 import { overviewOfBackup } from './diaries.js';
+
+const { lossText } = await import('../../../components/settings/backupWords.js');
 
 const diary = (waterDates, others = {}) =>
   overviewOfBackup({

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { ARTICLES } from '../../../assets/articles/index.js';
-import { CREDITS } from '../../../components/settings/credits.js';
 import { hostOf } from '../../../model/diary/webAddress.js';
+import '../../support/english.js';
+
+const { articles } = await import('../../../assets/articles/index.js');
+const { creditsByHeading } = await import('../../../components/settings/credits.js');
 
 test('only an https address has a host', () => {
   assert.equal(hostOf('https://www.Example.org/a?b#c'), 'example.org');
@@ -15,13 +17,13 @@ test('only an https address has a host', () => {
 
 test('the Library explains each subject once', () => {
   assert.deepEqual(
-    ARTICLES.map(({ id }) => id),
+    articles().map(({ id }) => id),
     ['grades', 'salt', 'portions', 'food-data', 'water', 'calories-out', 'sleep', 'mood', 'privacy'],
   );
 });
 
 test('every link in an article or a credit is https', () => {
-  const links = [...ARTICLES.flatMap((article) => article.links), ...Object.values(CREDITS).flat()];
+  const links = [...articles().flatMap((article) => article.links), ...Object.values(creditsByHeading()).flat()];
   assert.deepEqual(
     links.filter(({ url }) => hostOf(url) !== new URL(url).hostname.replace(/^www\./, '')),
     [],

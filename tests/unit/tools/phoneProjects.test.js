@@ -3,12 +3,13 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, readFileSync, readdirSync, symlinkSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { test } from 'node:test';
+import { LANGUAGES } from '../../../model/foods/names.js';
 import { PROJECT_DIR } from '../../../tools/lib/expo.js';
 import { scratchPath } from '../backup/diaries.js';
 
-test('the generated phone projects have a scene, ask for little and keep out of cloud backup', (t) => {
+test('the generated phone projects have a scene and a name in each language, ask for little and keep out of cloud backup', (t) => {
   const cwd = dirname(scratchPath(t));
-  for (const path of ['app.json', 'package.json', 'assets/icons']) {
+  for (const path of ['app.json', 'package.json', 'assets/icons', 'locales']) {
     cpSync(join(PROJECT_DIR, path), join(cwd, path), { recursive: true });
   }
   symlinkSync(join(PROJECT_DIR, 'node_modules'), join(cwd, 'node_modules'));
@@ -36,4 +37,17 @@ test('the generated phone projects have a scene, ask for little and keep out of 
   const permissions = [...manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"([^>]*)>/g)];
   const asked = permissions.filter(([, , rest]) => !rest.includes('tools:node="remove"')).map(([, name]) => name);
   assert.deepEqual(asked.sort(), ['INTERNET', 'VIBRATE']);
+
+  assert.match(manifest, /android:label="@string\/app_name"/);
+  const resources = (...path) => read('android/app/src/main/res', ...path);
+  for (const code of LANGUAGES.filter((language) => language !== 'en')) {
+    const name = JSON.parse(read('locales', code, 'appName.json')).ios.CFBundleDisplayName;
+    assert.equal(
+      read('ios', app, `Supporting/${code}.lproj/InfoPlist.strings`).replaceAll('"', '').trim(),
+      `CFBundleDisplayName = ${name};`,
+    );
+    assert.match(resources(`values-b+${code}/strings.xml`), new RegExp(`name="app_name">"?${name}"?<`));
+    assert.match(/CFBundleLocalizations[^]*?<\/array>/.exec(plist)[0], new RegExp(`>${code}<`));
+    assert.match(resources('xml/locales_config.xml'), new RegExp(`"${code}"`));
+  }
 });
