@@ -4,7 +4,7 @@ import { holdsTerms, searchTerms, searchTextOf } from '../meals/pastSearch.js';
 import { replaceItems } from '../meals/tree.js';
 import { tweaksOf } from './difference.js';
 import { freshItems, servingsOf } from './recipe.js';
-import { ONE_SERVING, plateGrams, potOrServing, recipeItem, withRecipeAmount } from './recipeItem.js';
+import { ONE_SERVING, plateGrams, potOrServing, recipeItem, withPlateWeight, withRecipeAmount } from './recipeItem.js';
 
 // What a recipe's name in a typed meal stands for.
 
@@ -53,7 +53,8 @@ export const recipeItemOfPhrase = (phrase, context) => {
 };
 
 /** A tweaked recipe whose phrase has changed: what the text newly says is applied, and the tweaks stay. */
-export const followRecipePhrase = (item, phrase, earlier, context) => {
+export const followRecipePhrase = (logged, phrase, earlier, context) => {
+  const item = withPlateWeight(logged, context.foods);
   const [amount, amountBefore] = [phrase, earlier].map((said) => amountOfPhrase(said, item.recipe));
   const resized =
     amount.quantity === amountBefore.quantity && amount.unit === amountBefore.unit

@@ -28,6 +28,15 @@ export const ingredientsOfCopy = (copy) =>
 /** What the whole recipe weighs on the plate, or null. */
 export const plateGrams = (copy) => copy.cookedGrams ?? copy.estimatedGrams;
 
+/** A meal from version 1 has no estimate of it yet. */
+export const withPlateWeight = (item, foods) =>
+  plateGrams(item.recipe)
+    ? item
+    : {
+        ...item,
+        recipe: { ...item.recipe, estimatedGrams: estimateCookedGrams(ingredientsOfCopy(item.recipe), foods) },
+      };
+
 /** How many of the unit the whole recipe makes. */
 export const yieldIn = (copy, unit) => ({ whole: 1, g: plateGrams(copy) })[unit] ?? servingsOf(copy);
 

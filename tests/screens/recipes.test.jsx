@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { blankRecipe, settledItems } from '../../model/meals/recipes.js';
+import { blankRecipe, settledItems } from '../../model/recipes/recipe.js';
 import { putMeal } from '../../model/storage/meals.js';
 import { putRecipe } from '../../model/storage/recipes.js';
 import { draftOf, mealOf, newId } from '../support/diary.js';
@@ -151,10 +151,16 @@ test('a new recipe takes raw weights and logs nothing, while the meal below it w
   const [{ items }] = await storedRows('Recipe');
   expect(items[0].food.kcal100).toBeGreaterThan(330);
   await tap(/^Use recipe Rice pot/);
+  await tap('Amount of Rice pot: 1 serving');
   await typeInto('Grams eaten', '250');
+  await tap('Done');
   await tap('Save meal');
   expect(await storedRows('Meal')).toHaveLength(1);
-  expect(await storedRows('MealItem')).toMatchObject([{ label: 'Apple' }, { label: 'Rice', grams: 100 }]);
+  expect(await storedRows('MealItem')).toMatchObject([
+    { label: 'Apple' },
+    { label: 'Rice pot' },
+    { label: 'Rice', grams: 100 },
+  ]);
 });
 
 test('a half-written recipe survives a restart', async () => {
