@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form';
+import { withSumWorkedOut } from '../../model/basics/numbers.js';
 import Field from './Field.jsx';
 
 /** A Field bound to react-hook-form. A keystroke redraws this field alone. */
@@ -7,7 +8,14 @@ const FormField = ({ control, name, ...props }) => {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
-  return <Field ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} problem={error?.message} {...props} />;
+  const handleBlur = () => {
+    const settled = ['numeric', 'decimal'].includes(props.inputMode) ? withSumWorkedOut(value) : value;
+    if (settled !== value) onChange(settled);
+    onBlur();
+  };
+  return (
+    <Field ref={ref} value={value} onChangeText={onChange} onBlur={handleBlur} problem={error?.message} {...props} />
+  );
 };
 
 export default FormField;

@@ -1,8 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, Text, View } from 'react-native';
-import { describeGradeMix } from '../../model/nutrition/gradeWords.js';
 import { layout } from '../../styles/shared.js';
 import { useTheme } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
+import { describeGradeMix, gradeLabel } from '../../viewmodel/foods/gradeWords.js';
 
 /**
  * The one drawing of a grade mix. `bare` leaves out the key and the spoken label, for a control that has its own.
@@ -35,13 +36,16 @@ const GradeMixBar = ({ mix, height = 12, bare = false, lettered = false }) => {
     </View>
   );
   if (bare) return bar;
+  const grades = describeGradeMix(mix);
   return (
-    <View accessible role="img" aria-label={`Grade mix: ${describeGradeMix(mix)}`} style={{ gap: space.xs }}>
+    <View accessible role="img" aria-label={t`Grade mix: ${grades}`} style={{ gap: space.xs }}>
       {bar}
       <View style={[layout.wrap, { columnGap: space.m, rowGap: 0 }]}>
         {present.map(([grade, count]) => (
           <Text key={grade} style={type.muted}>
-            <Text style={{ fontWeight: '600', color: colors.text }}>{grade === 'unrated' ? 'Not rated' : grade}</Text>{' '}
+            <Text style={{ fontWeight: '600', color: colors.text }}>
+              {grade === 'unrated' ? gradeLabel(null) : grade}
+            </Text>{' '}
             {count}
           </Text>
         ))}

@@ -1,12 +1,12 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Text, View } from 'react-native';
-import { formatGrams } from '../../model/basics/format.js';
+import { details } from '../../model/basics/format.js';
 import { numberField } from '../../model/basics/numbers.js';
-import { isMeasure, unitLabel } from '../../model/foods/units.js';
+import { isMeasure } from '../../model/foods/units.js';
 import { MAX_ITEM_GRAMS } from '../../model/foods/portions.js';
 import {
   MIN_QUANTITY,
-  amountText,
   gramsOf,
   maxQuantity,
   quantityOf,
@@ -21,6 +21,8 @@ import {
 import { layout } from '../../styles/shared.js';
 import { makeStyles, useTheme } from '../../styles/theme.js';
 import { radius } from '../../styles/tokens.js';
+import { amountText, measureText } from '../../viewmodel/foods/amountWords.js';
+import { unitLabel } from '../../viewmodel/foods/unitWords.js';
 import { changeItem } from '../../viewmodel/meal/itemActions.js';
 import { useMeal } from '../../viewmodel/meal/mealDraft.js';
 import Card from '../common/Card.jsx';
@@ -31,7 +33,7 @@ import LiveNumber from './LiveNumber.jsx';
 
 const unitTitle = (item, unit) => {
   const grams = isMeasure(unit) ? null : unitGrams(item, unit);
-  return grams == null ? unitLabel(unit) : `${unitLabel(unit)} · ${formatGrams(grams)}`;
+  return details(unitLabel(unit), grams != null && measureText(item.food, grams));
 };
 
 const AmountCard = ({ item }) => {
@@ -55,20 +57,20 @@ const AmountCard = ({ item }) => {
     else changeItem(meal, item.id, (present) => setUnit(present, unit));
   };
   return (
-    <Card title="Amount" action={<Text style={[type.muted, layout.shrink]}>{amountText(item)}</Text>}>
+    <Card title={t`Amount`} action={<Text style={[type.muted, layout.shrink]}>{amountText(item)}</Text>}>
       <View style={[layout.wrap, styles.top]}>
         <IconButton
           repeats
           icon="remove"
-          label="Decrease amount"
+          label={t`Decrease amount`}
           style={styles.stepper}
           {...changeTo(stepQuantity(item, -1))}
         />
         <LiveNumber
-          label="Amount"
+          label={t`Amount`}
           caption={null}
           value={quantity}
-          schema={numberField({ min: MIN_QUANTITY, max, unit: unitLabel(item.unit, 2) })}
+          schema={numberField({ min: MIN_QUANTITY, max, unit: item.unit })}
           onValue={handleType}
           style={styles.number}
           inputStyle={type.centred}
@@ -76,16 +78,16 @@ const AmountCard = ({ item }) => {
         <IconButton
           repeats
           icon="add"
-          label="Increase amount"
+          label={t`Increase amount`}
           style={styles.stepper}
           {...changeTo(stepQuantity(item, 1))}
         />
         <View style={layout.row}>
-          <Chip title="½×" label="Halve" {...scaleBy(0.5)} />
-          <Chip title="2×" label="Double" {...scaleBy(2)} />
+          <Chip title="½×" label={t`Halve`} {...scaleBy(0.5)} />
+          <Chip title="2×" label={t`Double`} {...scaleBy(2)} />
         </View>
       </View>
-      <View role="group" aria-label="Unit" style={layout.wrap}>
+      <View role="group" aria-label={t`Unit`} style={layout.wrap}>
         {unitsFor(item).map((unit) => (
           <Chip
             key={unit}

@@ -1,8 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { LIMITS } from '../../model/basics/vocabulary.js';
-import { amountText } from '../../model/meals/amounts.js';
-import { mealTitle } from '../../model/meals/figures.js';
+import { amountText } from '../../viewmodel/foods/amountWords.js';
+import { itemName, mealTitle } from '../../viewmodel/foods/foodNames.js';
 import { combine } from '../../viewmodel/meal/itemActions.js';
 import { useMeal } from '../../viewmodel/meal/mealDraft.js';
 import Button from '../common/Button.jsx';
@@ -24,19 +25,19 @@ const CombineSheet = ({ item, siblings, onClose, onCombined }) => {
   const footer = (
     <>
       <Field
-        label="Name of the combination"
+        label={t`Name of the combination`}
         placeholder={suggested}
         maxLength={LIMITS.name}
         value={name}
         onChangeText={setName}
       />
-      <Button title="Combine these" disabled={ids.length < 2} onPress={handleCombine} />
+      <Button title={t`Combine these`} disabled={ids.length < 2} onPress={handleCombine} />
     </>
   );
   return (
     <Sheet
-      title="Combine"
-      subtitle="Pick two or more. Totals and grade stay the same."
+      title={t`Combine`}
+      subtitle={t`Pick two or more. Totals and grade stay the same.`}
       onClose={onClose}
       footer={footer}
     >
@@ -45,7 +46,7 @@ const CombineSheet = ({ item, siblings, onClose, onCombined }) => {
           <ToggleRow
             key={sibling.id}
             divided={index > 0}
-            title={sibling.label}
+            title={itemName(sibling)}
             detail={amountText(sibling)}
             value={ids.includes(sibling.id)}
             onChange={(picked) => handleToggle(sibling.id, picked)}

@@ -1,13 +1,16 @@
+import { t } from '@lingui/core/macro';
 import { useMemo, useState } from 'react';
 import { Text, View } from 'react-native';
 import { textField } from '../../model/basics/numbers.js';
+import { problem } from '../../model/basics/problems.js';
 import { LIMITS } from '../../model/basics/vocabulary.js';
 import { shownName } from '../../model/foods/names.js';
 import { isParent } from '../../model/meals/tree.js';
 import { layout } from '../../styles/shared.js';
 import { useTheme } from '../../styles/theme.js';
 import { useFormat } from '../../viewmodel/common/format.js';
-import { sourceName } from '../../viewmodel/foods/catalogueWords.js';
+import { energyPer100, sourceName } from '../../viewmodel/foods/catalogueWords.js';
+import { foodName, itemName } from '../../viewmodel/foods/foodNames.js';
 import { useFoodContext } from '../../viewmodel/meal/foods.js';
 import { changeItem, relink, runnersUp } from '../../viewmodel/meal/itemActions.js';
 import { useMeal } from '../../viewmodel/meal/mealDraft.js';
@@ -18,7 +21,7 @@ import ChipScroller from '../common/ChipScroller.jsx';
 import { LiveField } from './LiveNumber.jsx';
 import RelinkSheet from './RelinkSheet.jsx';
 
-const NAME = textField(LIMITS.name).refine((name) => name != null, 'Enter a name.');
+const NAME = textField(LIMITS.name).refine((name) => name != null, problem('itemNeedsName'));
 
 const RunnersUp = ({ id, label, foodId }) => {
   const meal = useMeal();
@@ -34,7 +37,7 @@ const RunnersUp = ({ id, label, foodId }) => {
             key={food.id}
             icon="swap-horizontal"
             title={name}
-            label={`Link to ${name}`}
+            label={t`Link to ${name}`}
             onPress={() => relink(meal, id, food)}
           />
         );
@@ -51,21 +54,21 @@ const FoodCard = ({ item }) => {
   const [relinking, setRelinking] = useState(false);
   const { food } = item;
   const handleRename = (label) => changeItem(meal, item.id, label && ((present) => ({ ...present, label })), 'name');
-  const nameField = <LiveField label="Name" text={item.label} schema={NAME} onValue={handleRename} />;
+  const nameField = <LiveField label={t`Name`} text={itemName(item)} schema={NAME} onValue={handleRename} />;
   if (isParent(item)) return <Card>{nameField}</Card>;
   return (
     <Card>
       {!food && nameField}
       <View style={largeText ? { alignItems: 'flex-start' } : layout.row}>
         <View style={largeText ? layout.shrink : layout.fill}>
-          <Text style={food ? type.strong : type.muted}>{food?.name ?? 'Not linked to a food'}</Text>
+          <Text style={food ? type.strong : type.muted}>{foodName(item) ?? t`Not linked to a food`}</Text>
           {food && (
             <Text style={type.muted}>
-              {[format.energy(food.kcal100, 'per 100 g'), sourceName(food.table)].filter(Boolean).join('\n')}
+              {[energyPer100(food, format), sourceName(food.table)].filter(Boolean).join('\n')}
             </Text>
           )}
         </View>
-        <Button kind="link" title={food ? 'Relink' : 'Choose a food'} onPress={() => setRelinking(true)} />
+        <Button kind="link" title={food ? t`Relink` : t`Choose a food`} onPress={() => setRelinking(true)} />
       </View>
       <RunnersUp id={item.id} label={item.label} foodId={item.foodId} />
       {relinking && <RelinkSheet item={item} onClose={() => setRelinking(false)} />}

@@ -1,5 +1,6 @@
+import { t } from '@lingui/core/macro';
 import { memo, useState } from 'react';
-import { capitalise } from '../../model/basics/format.js';
+import { cuisineName } from '../../viewmodel/foods/catalogueWords.js';
 import { useFoodSuggestions } from '../../viewmodel/meal/foodSearch.js';
 import BelowFold from '../common/BelowFold.jsx';
 import Card from '../common/Card.jsx';
@@ -8,25 +9,23 @@ import ChipScroller from '../common/ChipScroller.jsx';
 import SectionTitle from '../common/SectionTitle.jsx';
 import FoodList from './FoodList.jsx';
 
-const cuisineName = (cuisine) => cuisine.split('-').map(capitalise).join(' ');
-
 const FoodSuggestions = ({ items, onPick }) => {
   const [cuisine, setCuisine] = useState(null);
   const { recent, popular, cuisines } = useFoodSuggestions(cuisine);
   return (
     <>
       {recent.length > 0 && (
-        <Card list title="Recent">
-          <FoodList hits={recent} items={items} verb="Add" onPick={onPick} />
+        <Card list title={t`Recent`}>
+          <FoodList hits={recent} items={items} onPick={onPick} />
         </Card>
       )}
       <BelowFold>
-        <SectionTitle>Popular</SectionTitle>
+        <SectionTitle>{t`Popular`}</SectionTitle>
         <ChipScroller>
           {[null, ...cuisines].map((option) => (
             <Chip
               key={option ?? 'all'}
-              title={option ? cuisineName(option) : 'Everyday'}
+              title={option ? cuisineName(option) : t`Everyday`}
               selected={option === cuisine}
               onPress={() => setCuisine(option)}
             />
@@ -34,7 +33,7 @@ const FoodSuggestions = ({ items, onPick }) => {
         </ChipScroller>
         {popular.length > 0 && (
           <Card list>
-            <FoodList hits={popular} items={items} verb="Add" onPick={onPick} />
+            <FoodList hits={popular} items={items} onPick={onPick} />
           </Card>
         )}
       </BelowFold>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Text, View } from 'react-native';
 import { unsplitItem } from '../../model/meals/itemEdits.js';
@@ -30,19 +31,21 @@ const ItemActions = ({ item, onRemove, onCombined }) => {
   const handleClose = () => setSheet(null);
   return (
     <View style={styles.actions}>
-      {item.kind === 'food' && <Action icon="git-branch-outline" title="Split" onPress={() => setSheet('split')} />}
+      {item.kind === 'food' && <Action icon="git-branch-outline" title={t`Split`} onPress={() => setSheet('split')} />}
       {item.kind === 'split' && (
         <Action
           icon="return-up-back-outline"
-          title="Undo split"
+          title={t`Undo split`}
           onPress={() => changeItem(meal, item.id, unsplitItem)}
         />
       )}
       {item.kind === 'combined' && (
-        <Action icon="git-branch-outline" title="Take apart" onPress={() => separate(meal, item.id)} />
+        <Action icon="git-branch-outline" title={t`Take apart`} onPress={() => separate(meal, item.id)} />
       )}
-      {siblings.length > 1 && <Action icon="git-merge-outline" title="Combine" onPress={() => setSheet('combine')} />}
-      <Action icon="trash-outline" title="Remove" onPress={onRemove} />
+      {siblings.length > 1 && (
+        <Action icon="git-merge-outline" title={t`Combine`} onPress={() => setSheet('combine')} />
+      )}
+      <Action icon="trash-outline" title={t`Remove`} onPress={onRemove} />
       {sheet === 'split' && <SplitSheet item={item} onClose={handleClose} />}
       {sheet === 'combine' && (
         <CombineSheet item={item} siblings={siblings} onClose={handleClose} onCombined={onCombined} />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { createContext, use, useEffect, useState } from 'react';
 import { fieldText } from '../../model/basics/numbers.js';
 import { useMealDraft } from '../../viewmodel/meal/mealDraft.js';
@@ -11,7 +12,7 @@ export const FieldsInError = createContext(null);
 export const useLiveFields = () => {
   const [fields] = useState(() => new Set());
   const allValid = () => {
-    if (fields.size > 0) showNotice('Correct the marked value first.');
+    if (fields.size > 0) showNotice(t`Correct the marked value first.`);
     return fields.size === 0;
   };
   return { fields, allValid };

@@ -1,9 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { typedValues } from '../../model/meals/itemEdits.js';
 import { isParent } from '../../model/meals/tree.js';
 import { layout } from '../../styles/shared.js';
+import { itemName } from '../../viewmodel/foods/foodNames.js';
 import { remove, useDraftItem } from '../../viewmodel/meal/itemActions.js';
 import { confirmKcal } from '../../viewmodel/meal/labelQuestions.js';
 import { deleteMeal, saveMeal } from '../../viewmodel/meal/mealActions.js';
@@ -48,8 +50,9 @@ const ItemEditor = ({ opened }) => {
     (part) => navigation.push('MealItem', { itemId: part.id, heldId: meal.id }),
     [navigation, meal],
   );
-  if (!item) return <Page title="Item" />;
+  if (!item) return <Page title={t`Item`} />;
 
+  const name = itemName(item);
   const handleDone = async () => {
     if (!allValid()) return;
     const typed = { ...typedValues(item), category: item.food?.category };
@@ -58,22 +61,23 @@ const ItemEditor = ({ opened }) => {
   };
   const handleRemove = async () => {
     remove(meal, item);
-    if (saves && (await (meal.current().items.length > 0 ? saveMeal(meal, `${item.label} removed`) : deleteMeal(meal))))
+    if (saves && (await (meal.current().items.length > 0 ? saveMeal(meal, t`${name} removed`) : deleteMeal(meal))))
       navigation.goBack();
   };
   const footer = (
     <View style={layout.row}>
       <UndoButton />
-      <Button title={saves ? 'Save' : 'Done'} onPress={handleDone} style={layout.fill} />
+      <Button title={saves ? t`Save` : t`Done`} onPress={handleDone} style={layout.fill} />
     </View>
   );
   return (
-    <DraftPage draft={meal} title={item.label || 'Item'} footer={footer}>
+    <DraftPage draft={meal} title={name || t`Item`} footer={footer}>
       <FieldsInError value={fields}>
         <FoodCard item={item} />
+        <ItemActions item={item} onRemove={handleRemove} onCombined={showWholeMeal} />
         <AmountCard item={item} />
         {isParent(item) ? (
-          <Card list title="Parts">
+          <Card list title={t`Parts`}>
             <ItemList items={item.children} onOpen={handleOpenPart} dividedFirst />
             <NutrientLine items={item.children} />
           </Card>
@@ -82,12 +86,11 @@ const ItemEditor = ({ opened }) => {
         )}
       </FieldsInError>
       <GradeCard item={item} />
-      <ItemActions item={item} onRemove={handleRemove} onCombined={showWholeMeal} />
     </DraftPage>
   );
 };
 
 /** Opened from the logger it edits that draft. Opened from Day view, with the meal's `entryId`, it also saves. */
-const MealItemScreen = () => <OpenMeal title="Item" Editor={ItemEditor} />;
+const MealItemScreen = () => <OpenMeal title={t`Item`} Editor={ItemEditor} />;
 
 export default MealItemScreen;

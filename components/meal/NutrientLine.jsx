@@ -1,10 +1,12 @@
+import { t } from '@lingui/core/macro';
 import { Text } from 'react-native';
-import { capitalise, details, formatGrams } from '../../model/basics/format.js';
-import { MAIN_NUTRIENTS, NUTRIENTS } from '../../model/basics/nutrients.js';
+import { details, formatGrams } from '../../model/basics/format.js';
+import { MAIN_NUTRIENTS } from '../../model/basics/nutrients.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { useTheme } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
 import { useFormat } from '../../viewmodel/common/format.js';
+import { nutrientName } from '../../viewmodel/language/vocabulary.js';
 
 const SHOWN = MAIN_NUTRIENTS.filter((key) => key !== 'kcal');
 
@@ -14,12 +16,10 @@ const NutrientLine = ({ items }) => {
   const format = useFormat();
   const total = summariseItems(items);
   const parts = SHOWN.filter((key) => total[key] != null).map((key) => {
-    const [name, amount] =
-      key === 'saltG'
-        ? [capitalise(format.saltUnit), format.salt(total)]
-        : [NUTRIENTS[key].name, formatGrams(total[key])];
+    const name = key === 'saltG' && format.saltUnit === 'sodium' ? t`Sodium` : nutrientName(key);
+    const amount = key === 'saltG' ? format.salt(total) : formatGrams(total[key]);
     // No-break spaces keep a name with its figure.
-    return `${name} ${total.unknown[key] > 0 ? 'at least ' : ''}${amount}`.replaceAll(' ', '\u00A0');
+    return (total.unknown[key] > 0 ? t`${name} at least ${amount}` : `${name} ${amount}`).replaceAll(' ', '\u00A0');
   });
   if (parts.length === 0) return null;
   return <Text style={[type.muted, surface.divided, { paddingVertical: space.m }]}>{details(...parts)}</Text>;

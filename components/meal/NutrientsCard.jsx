@@ -1,10 +1,12 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Text, View } from 'react-native';
 import { kcalOfKj, kjOf } from '../../model/basics/energy.js';
 import { fieldText, numberField } from '../../model/basics/numbers.js';
 import { MAIN_NUTRIENTS, MORE_NUTRIENTS, NUTRIENTS } from '../../model/basics/nutrients.js';
-import { overrideNutrient, resetNutrients, typedValues } from '../../model/meals/itemEdits.js';
+import { resetNutrients, typedValues } from '../../model/meals/itemEdits.js';
 import { impossibleValues, kjField, nutrientLimit } from '../../model/meals/label.js';
+import { typeNutrient } from '../../model/meals/quickAdd.js';
 import { itemFigures } from '../../model/nutrition/itemFigures.js';
 import { saltGrams, sodiumMg } from '../../model/nutrition/salt.js';
 import { useTheme } from '../../styles/theme.js';
@@ -36,57 +38,68 @@ const asShown = (item, key, { energyUnit, saltUnit }) => {
   }
   if (key === 'saltG' && saltUnit === 'sodium') {
     const schema = possible(numberField({ max: sodiumMg(max), unit: 'mg' }).transform(saltGrams));
-    return { label: 'Sodium mg', value: rounded(sodiumMg(value), 0), schema };
+    return { label: t`Sodium mg`, value: rounded(sodiumMg(value), 0), schema };
   }
   const schema = possible(numberField({ max, unit: NUTRIENTS[key].unit }));
   return { label: nutrientLabel(key), value: rounded(value, key === 'saltG' ? 3 : 1), schema };
 };
 
+const NutrientField = ({ item, nutrient, units }) => {
+  const { colors } = useTheme();
+  const grid = useGrid();
+  const meal = useMeal();
+  const { label, value, schema } = asShown(item, nutrient, units);
+  const { kcalEstimated, saltEstimated } = itemFigures(item);
+  const estimated = { kcal: kcalEstimated, saltG: saltEstimated }[nutrient];
+  const typedOver = item.food && item.overrides[nutrient] && !estimated;
+  const handleValue = (typed) =>
+    changeItem(meal, item.id, typed !== undefined && ((present) => typeNutrient(present, nutrient, typed)), label);
+  return (
+    <LiveNumber
+      label={label}
+      hint={typedOver ? t`overridden` : null}
+      value={estimated ? null : value}
+      placeholder={value == null ? '—' : `${estimated ? '≈ ' : ''}${fieldText(value)}`}
+      schema={schema}
+      onValue={handleValue}
+      style={grid.cell}
+      inputStyle={typedOver && { borderColor: colors.action }}
+    />
+  );
+};
+
 const NutrientsCard = ({ item }) => {
-  const { colors, type } = useTheme();
+  const { type } = useTheme();
   const grid = useGrid();
   const meal = useMeal();
   const format = useFormat();
   const [more, setMore] = useState(() => MORE_NUTRIENTS.some((key) => item.overrides[key]));
-  const { overridden, saltEstimated } = itemFigures(item);
+  const { overridden, kcalEstimated, saltEstimated } = itemFigures(item);
   const reset = overridden && item.food && (
-    <Button kind="link" title="Reset" onPress={() => changeItem(meal, item.id, resetNutrients)} />
+    <Button kind="link" title={t`Reset`} onPress={() => changeItem(meal, item.id, resetNutrients)} />
   );
+  const otherEnergyUnit = format.energyUnit === 'kJ' ? 'kcal' : 'kJ';
   return (
-    <Card title="Nutrients" action={reset}>
+    <Card title={t`Nutrients`} action={reset}>
       <View style={grid.fields}>
-        {[...MAIN_NUTRIENTS, ...(more ? MORE_NUTRIENTS : [])].map((key) => {
-          const { label, value, schema } = asShown(item, key, format);
-          const estimated = key === 'saltG' && saltEstimated;
-          const typedOver = item.food && item.overrides[key];
-          const handleValue = (typed) =>
-            changeItem(meal, item.id, typed !== undefined && ((present) => overrideNutrient(present, key, typed)), key);
-          return (
-            <LiveNumber
-              key={key}
-              label={label}
-              hint={typedOver ? 'overridden' : null}
-              value={estimated ? null : value}
-              placeholder={value == null ? '—' : `${estimated ? '≈ ' : ''}${fieldText(value)}`}
-              schema={schema}
-              onValue={handleValue}
-              style={grid.cell}
-              inputStyle={typedOver && { borderColor: colors.action }}
-            />
-          );
-        })}
-        {!more && (
+        {[...MAIN_NUTRIENTS, ...(more ? MORE_NUTRIENTS : [])].map((key) => (
+          <NutrientField key={key} item={item} nutrient={key} units={format} />
+        ))}
+        {more ? (
+          <NutrientField item={item} nutrient="kcal" units={{ energyUnit: otherEnergyUnit }} />
+        ) : (
           <Button
             kind="link"
-            title="More"
+            title={t`More`}
             style={[grid.cell, { alignSelf: 'flex-end' }]}
             onPress={() => setMore(true)}
           />
         )}
       </View>
+      {kcalEstimated && <Text style={type.muted}>{t`≈ The energy is worked out from protein, carbs and fat.`}</Text>}
       {saltEstimated && (
         <Text style={type.muted}>
-          ≈ The table has no sodium for this food, so salt is estimated from its food group.
+          {t`≈ The table has no sodium for this food, so salt is estimated from its food group.`}
         </Text>
       )}
     </Card>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { NUTRIENT_KEYS } from '../../model/basics/nutrients.js';
 import { LabelForm } from '../../model/meals/label.js';
 import { useDraftForm } from '../../viewmodel/drafts/useDraftForm.js';
@@ -8,32 +9,37 @@ import FormField from '../common/FormField.jsx';
 import DraftPage from '../common/DraftPage.jsx';
 import Page from '../common/Page.jsx';
 import ResumedCard from '../common/ResumedCard.jsx';
-import { GradeFields, NutrientFields } from './LabelFields.jsx';
+import { GradeFields, NutrientFields, useAmountLabels } from './LabelFields.jsx';
 
 const OwnFoodForm = ({ opened, onDone }) => {
   const { food, draft } = opened;
   const { control, handleSubmit } = useDraftForm(draft, LabelForm);
+  const labels = useAmountLabels(control);
   const handleSave = async (label) => (await saveOwnFood(opened, label)) && onDone();
   const handleDelete = async () => (await deleteOwnFood(opened)) && onDone();
   return (
-    <DraftPage draft={draft} title="My food" footer={<Button title="Save food" onPress={handleSubmit(handleSave)} />}>
+    <DraftPage
+      draft={draft}
+      title={t`My food`}
+      footer={<Button title={t`Save food`} onPress={handleSubmit(handleSave)} />}
+    >
       <ResumedCard draft={draft} changes={food != null} onDiscarded={onDone} />
-      <FormField control={control} name="name" label="Name" />
-      <Card title="Per 100 g">
+      <FormField control={control} name="name" label={t`Name`} />
+      <Card title={labels.per100}>
         <NutrientFields control={control} nutrients={NUTRIENT_KEYS} />
       </Card>
       <Card>
-        <FormField control={control} name="portionGrams" label="One portion g" inputMode="decimal" />
+        <FormField control={control} name="portionGrams" label={labels.portionGrams} inputMode="decimal" />
         <GradeFields control={control} />
       </Card>
-      {food && <Button kind="danger" title="Delete food" onPress={handleDelete} />}
+      {food && <Button kind="danger" title={t`Delete food`} onPress={handleDelete} />}
     </DraftPage>
   );
 };
 
 const OwnFoodScreen = ({ navigation }) => {
   const opened = useOpenOwnFood();
-  return opened ? <OwnFoodForm opened={opened} onDone={() => navigation.goBack()} /> : <Page title="My food" />;
+  return opened ? <OwnFoodForm opened={opened} onDone={() => navigation.goBack()} /> : <Page title={t`My food`} />;
 };
 
 export default OwnFoodScreen;

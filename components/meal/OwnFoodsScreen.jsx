@@ -1,7 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { details } from '../../model/basics/format.js';
 import { gradeFood } from '../../model/nutrition/foodGrade.js';
-import { gradeLabel } from '../../model/nutrition/mealGrade.js';
+import { withEstimatedKcal } from '../../model/nutrition/macroEnergy.js';
 import { useFormat } from '../../viewmodel/common/format.js';
+import { energyPer100 } from '../../viewmodel/foods/catalogueWords.js';
+import { gradeLabel } from '../../viewmodel/foods/gradeWords.js';
 import { useOwnFoods } from '../../viewmodel/meal/ownFoods.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
@@ -21,7 +24,7 @@ const OwnFoodsScreen = ({ navigation }) => {
         <ListRow
           start={<GradeBadge grade={grade} />}
           title={food.nameEn}
-          detail={details(format.energy(food.kcal100, 'per 100 g'), gradeLabel(grade))}
+          detail={details(energyPer100(withEstimatedKcal(food), format), gradeLabel(grade))}
           onPress={() => navigation.navigate('OwnFood', { entryId: food.id })}
         />
       </Card>
@@ -29,9 +32,9 @@ const OwnFoodsScreen = ({ navigation }) => {
   };
   return (
     <Page
-      title="My foods"
+      title={t`My foods`}
       scroll={false}
-      action={<Button kind="link" title="New food" onPress={() => navigation.navigate('OwnFood', {})} />}
+      action={<Button kind="link" title={t`New food`} onPress={() => navigation.navigate('OwnFood', {})} />}
     >
       <PageList
         data={foods}
@@ -40,7 +43,7 @@ const OwnFoodsScreen = ({ navigation }) => {
           foods && (
             <EmptyState
               icon="pricetag-outline"
-              text="Foods that you type in from a label are kept here. Add one with New food, or from Quick add."
+              text={t`Foods that you type in from a label are kept here. Add one with New food, or from Quick add.`}
             />
           )
         }

@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { MAIN_NUTRIENTS, MORE_NUTRIENTS } from '../../model/basics/nutrients.js';
 import { mapKeys } from '../../model/basics/objects.js';
-import { AMOUNTS_OF_BASIS, BLANK_LABEL, LABEL_BASES, QuickAddForm } from '../../model/meals/label.js';
+import { AMOUNTS_OF_BASIS, BLANK_LABEL, QuickAddForm } from '../../model/meals/label.js';
 import { hasTypedLabel } from '../../model/meals/quickAdd.js';
 import { addLabel, typeQuickAdd } from '../../viewmodel/meal/mealActions.js';
 import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
@@ -14,9 +15,7 @@ import Choice from '../common/Choice.jsx';
 import FormField from '../common/FormField.jsx';
 import ToggleRow from '../common/ToggleRow.jsx';
 import { useGrid } from './fieldGrid.js';
-import { GradeFields, NumberFields, NutrientFields } from './LabelFields.jsx';
-
-const AMOUNT_LABELS = { eatenGrams: 'Amount eaten g', portionGrams: 'One portion g', portions: 'Portions eaten' };
+import { GradeFields, NumberFields, NutrientFields, useAmountLabels } from './LabelFields.jsx';
 
 const ALWAYS_SHOWN = ['name', 'kj', ...MAIN_NUTRIENTS];
 
@@ -26,15 +25,17 @@ const usesMore = (fields) =>
 const WholeLabel = ({ control }) => {
   const basis = useController({ control, name: 'basis' }).field;
   const keep = useController({ control, name: 'keep' }).field;
+  const labels = useAmountLabels(control);
+  const bases = { eaten: t`All I ate`, per100: labels.per100, portion: t`Per portion` };
   return (
     <>
       <NutrientFields control={control} nutrients={MORE_NUTRIENTS} />
-      <Choice label="These values are for" options={LABEL_BASES} value={basis.value} onChange={basis.onChange} />
-      <NumberFields control={control} fields={mapKeys(AMOUNTS_OF_BASIS[basis.value], (name) => AMOUNT_LABELS[name])} />
+      <Choice label={t`These values are for`} options={bases} value={basis.value} onChange={basis.onChange} />
+      <NumberFields control={control} fields={mapKeys(AMOUNTS_OF_BASIS[basis.value], (name) => labels[name])} />
       <GradeFields control={control} />
       <ToggleRow
-        title="Keep in My foods"
-        detail="Search and Describe will find it."
+        title={t`Keep in My foods`}
+        detail={t`Search and Describe will find it.`}
         value={keep.value}
         onChange={keep.onChange}
       />
@@ -65,14 +66,14 @@ const QuickAddFields = ({ refusals }) => {
   };
   return (
     <Card>
-      <FormField control={control} name="name" label="Name" placeholder="Any one field is enough" />
+      <FormField control={control} name="name" label={t`Name`} placeholder={t`Any one field is enough`} />
       <NutrientFields control={control} nutrients={MAIN_NUTRIENTS} />
       {more ? (
         <WholeLabel control={control} />
       ) : (
-        <Button kind="link" title="More" style={grid.more} onPress={() => setMore(true)} />
+        <Button kind="link" title={t`More`} style={grid.more} onPress={() => setMore(true)} />
       )}
-      <Button kind="secondary" title="Add to meal" onPress={handleSubmit(handleAdd)} />
+      <Button kind="secondary" title={t`Add to meal`} onPress={handleSubmit(handleAdd)} />
     </Card>
   );
 };

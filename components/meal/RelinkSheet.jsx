@@ -1,6 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { useMemo, useState } from 'react';
 import { Text, View } from 'react-native';
 import { useTheme } from '../../styles/theme.js';
+import { foodName, itemName } from '../../viewmodel/foods/foodNames.js';
 import { useFoodContext } from '../../viewmodel/meal/foods.js';
 import { asHits, useFoodSearch } from '../../viewmodel/meal/foodSearch.js';
 import { isLinkable, relink, runnersUp } from '../../viewmodel/meal/itemActions.js';
@@ -16,21 +18,23 @@ const RelinkSheet = ({ item, onClose }) => {
   const [query, setQuery] = useState('');
   const likely = useMemo(() => asHits(runnersUp(item, context), context.lang), [item, context]);
   const hits = useFoodSearch(query)?.filter(({ food }) => isLinkable(food)) ?? likely;
+  const name = itemName(item);
+  const linked = foodName(item);
   const handlePick = (food) => {
     relink(meal, item.id, food);
     onClose();
   };
   return (
     <Sheet
-      title={`Which food is “${item.label}”?`}
-      subtitle={item.food && `Now: ${item.food.name}`}
+      title={t`Which food is “${name}”?`}
+      subtitle={linked && t`Now: ${linked}`}
       onClose={onClose}
-      footer={<FoodSearchField onSearch={setQuery} placeholder="Search for another food" />}
+      footer={<FoodSearchField onSearch={setQuery} placeholder={t`Search for another food`} />}
     >
       <View>
-        <FoodList hits={hits} verb="Link to" onPick={handlePick} />
+        <FoodList hits={hits} onPick={handlePick} />
       </View>
-      {hits.length === 0 && <Text style={type.muted}>No food has that name. Search with another word.</Text>}
+      {hits.length === 0 && <Text style={type.muted}>{t`No food has that name. Search with another word.`}</Text>}
     </Sheet>
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useFoodSearch } from '../../viewmodel/meal/foodSearch.js';
 import { addFood } from '../../viewmodel/meal/mealActions.js';
@@ -18,10 +19,12 @@ const SearchTab = ({ onFocus }) => {
     <>
       <FoodSearchField onSearch={setQuery} onFocus={onFocus} />
       {!hits && <FoodSuggestions items={items} onPick={handlePick} />}
-      {hits?.length === 0 && <EmptyState icon="search" text="No food has that name. Try another word, or Quick add." />}
+      {hits?.length === 0 && (
+        <EmptyState icon="search" text={t`No food has that name. Try another word, or Quick add.`} />
+      )}
       {hits?.length > 0 && (
         <Card list>
-          <FoodList hits={hits} items={items} verb="Add" onPick={handlePick} />
+          <FoodList hits={hits} items={items} onPick={handlePick} />
         </Card>
       )}
     </>

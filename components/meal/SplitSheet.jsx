@@ -1,14 +1,18 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Text, View } from 'react-native';
-import { amountText } from '../../model/meals/amounts.js';
 import { layout } from '../../styles/shared.js';
 import { useTheme } from '../../styles/theme.js';
+import { amountText } from '../../viewmodel/foods/amountWords.js';
+import { foodName, itemName } from '../../viewmodel/foods/foodNames.js';
 import { ingredientsOf, split, typedParts } from '../../viewmodel/meal/itemActions.js';
 import { textProblem } from '../../viewmodel/meal/mealActions.js';
 import { useMeal } from '../../viewmodel/meal/mealDraft.js';
 import Button from '../common/Button.jsx';
 import Field from '../common/Field.jsx';
 import Sheet from '../common/Sheet.jsx';
+
+const unknownPart = ({ label }) => t`${label} (no food found)`;
 
 const SplitSheet = ({ item, onClose }) => {
   const { type } = useTheme();
@@ -18,6 +22,7 @@ const SplitSheet = ({ item, onClose }) => {
   const problem = textProblem(text);
   const typed = text.trim() !== '';
   const parts = problem ? [] : typed ? typedParts(meal, item, text) : ingredients;
+  const name = itemName(item);
   const handleSplit = () => {
     split(meal, item.id, parts);
     onClose();
@@ -25,31 +30,31 @@ const SplitSheet = ({ item, onClose }) => {
   const footer = (
     <>
       <Field
-        label="Type the parts"
-        caption={ingredients.length > 0 ? 'Or type the parts' : 'Type the parts'}
-        placeholder="bread and cheese"
+        label={t`Type the parts`}
+        caption={ingredients.length > 0 ? t`Or type the parts` : t`Type the parts`}
+        placeholder={t`bread and cheese`}
         autoFocus={ingredients.length === 0}
         value={text}
         onChangeText={setText}
         problem={problem}
       />
-      <Button title="Split into these" disabled={parts.length === 0} onPress={handleSplit} />
+      <Button title={t`Split into these`} disabled={parts.length === 0} onPress={handleSplit} />
     </>
   );
   return (
     <Sheet
-      title={`Split ${item.label}`}
+      title={t`Split ${name}`}
       subtitle={
         !typed && ingredients.length > 0
-          ? 'Its usual ingredients'
-          : 'Parts share its weight, and any values that you typed'
+          ? t`Its usual ingredients`
+          : t`Parts share its weight, and any values that you typed`
       }
       onClose={onClose}
       footer={footer}
     >
       {parts.map((part, index) => (
         <View key={index} style={layout.spread}>
-          <Text style={[type.body, layout.shrink]}>{part.food?.name ?? `${part.label} (no food found)`}</Text>
+          <Text style={[type.body, layout.shrink]}>{foodName(part) ?? unknownPart(part)}</Text>
           <Text style={type.muted}>{amountText(part)}</Text>
         </View>
       ))}

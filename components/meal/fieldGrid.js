@@ -1,8 +1,9 @@
 import { NUTRIENTS } from '../../model/basics/nutrients.js';
 import { makeStyles } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
+import { nutrientName } from '../../viewmodel/language/vocabulary.js';
 
-export const nutrientLabel = (key) => (key === 'kcal' ? 'kcal' : `${NUTRIENTS[key].name} ${NUTRIENTS[key].unit}`);
+export const nutrientLabel = (key) => (key === 'kcal' ? 'kcal' : `${nutrientName(key)} ${NUTRIENTS[key].unit}`);
 
 export const useGrid = makeStyles(({ largeText }) => ({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },

@@ -109,3 +109,6 @@ export const textField = (maxLength) =>
 /** What a number field shows for a stored value; `readNumber` reads it back. */
 export const fieldText = (value) =>
   value == null ? '' : String(Number(value.toFixed(value < 1 ? 3 : 2))).replace('.', decimalMark());
+
+/** What a field holds once it is left: the result of its sum, or else what was typed. */
+export const withSumWorkedOut = (typed) => (isSum(typed) && fieldText(readNumber(typed).value)) || typed;

@@ -67,21 +67,22 @@ export const listedGrams = (food, unit) => food?.portions?.find((portion) => por
 
 const listsAny = (food, units) => units.some((unit) => listedGrams(food, unit) !== null);
 
+const DRUNK_FROM = ['glass', 'mug', 'bottle', 'can'];
+
 /** What is drunk as it is, unlike the powders and syrups that are filed with the drinks. */
 export const isDrink = (food) =>
-  isLiquid(food) && (LIQUID_CATEGORIES.includes(food.category) || listsAny(food, ['glass', 'mug', 'bottle', 'can']));
+  isLiquid(food) && (LIQUID_CATEGORIES.includes(food.category) || DRUNK_FROM.includes(defaultPortion(food)?.unit));
 
 // Below this, a density is that of pieces or powder heaped in a cup.
 const LEAST_POURED_DENSITY = 0.85;
 
 /** What people measure by volume: drinks, and the oils, sauces, soups and yoghurts that run. */
-export const isPourable = (food) =>
-  isDrink(food) ||
-  (food.density >= LEAST_POURED_DENSITY &&
-    food.category !== 'cheese' &&
-    (food.group === 'dairy' ||
-      listsAny(food, ['splash', 'glass', 'mug', 'bottle']) ||
-      (food.group === 'sauces' && listsAny(food, ['serving']))));
+export const isPourable = (food) => {
+  if (isDrink(food)) return true;
+  if ((food.density ?? 1) < LEAST_POURED_DENSITY || food.category === 'cheese') return false;
+  const isSpooned = food.group === 'dairy' || (food.group === 'sauces' && listsAny(food, ['serving']));
+  return listsAny(food, ['splash', 'glass', 'mug', 'bottle']) || (isSpooned && food.density != null);
+};
 
 /** A person's own food has no curated range, so its portion sets one. */
 const OWN_RANGE = { leastShare: 0.01, mostTimes: 10, mostGrams: 2000 };

@@ -16,21 +16,15 @@ import { tooHeavy } from './amounts.js';
 
 export const LABEL_BASES = { eaten: 'All I ate', per100: 'Per 100 g', portion: 'Per portion' };
 
-export const LABEL_CATEGORIES = {
-  general: 'Food',
-  beverage: 'Drink',
-  cheese: 'Cheese',
-  redMeat: 'Red meat',
-  fat: 'Fat, nuts or seeds',
-  alcohol: 'Alcohol',
-};
+export const LABEL_BASIS_CODES = ['eaten', 'per100', 'portion'];
+
+const LABEL_CATEGORIES = ['general', 'beverage', 'cheese', 'redMeat', 'fat', 'alcohol'];
 
 const GROUP_OF_CATEGORY = { beverage: 'drinks', alcohol: 'drinks', cheese: 'dairy', redMeat: 'meat', fat: 'fats' };
 
 export const BLANK_LABEL = {
   name: '',
   ...mapKeys(NUTRIENT_KEYS, () => ''),
-  // A field of its own, so that a draft keeps its meaning when the person's unit changes.
   kj: '',
   basis: 'eaten',
   portionGrams: '',
@@ -117,11 +111,11 @@ export const LabelForm = z
     name: textField(LIMITS.name),
     ...mapKeys(NUTRIENT_KEYS, nutrientField),
     kj: kjField(MAX_KCAL).default(null),
-    basis: z.enum(Object.keys(LABEL_BASES)),
+    basis: z.enum(LABEL_BASIS_CODES),
     portionGrams: weightField,
     eatenGrams: weightField,
     portions: numberField({ min: 0.01, max: 100 }),
-    category: z.enum(Object.keys(LABEL_CATEGORIES)),
+    category: z.enum(LABEL_CATEGORIES),
     sweetener: z.boolean(),
     fruitVegPct: numberField({ max: 100, unit: '%' }),
     keep: z.boolean(),

@@ -1,7 +1,11 @@
-import { NUTRIENT_KEYS } from '../basics/nutrients.js';
+import { MACROS, NUTRIENT_KEYS } from '../basics/nutrients.js';
+import { UNNAMED_FOOD } from '../foods/names.js';
+import { measuredAmount } from '../foods/portions.js';
+import { itemFigures } from '../nutrition/itemFigures.js';
+import { estimatedKcal } from '../nutrition/macroEnergy.js';
 import { scaleItem } from './amounts.js';
 import { overrideNutrient } from './itemEdits.js';
-import { blankItem, itemFromFood, weightAmount } from './items.js';
+import { blankItem, itemFromFood } from './items.js';
 import { BLANK_LABEL, labelAsFood, labelGrams, shownFields } from './label.js';
 import { ownFoodAsFood } from './ownFoods.js';
 
@@ -9,9 +13,21 @@ import { ownFoodAsFood } from './ownFoods.js';
 export const hasTypedLabel = (fields) =>
   Object.keys(BLANK_LABEL).some((name) => BLANK_LABEL[name] === '' && shownFields(fields)[name].trim() !== '');
 
+/** `overrideNutrient`, after which energy that neither the person nor a table gave follows the macronutrients. */
+export const typeNutrient = (item, key, value) => {
+  const typed = overrideNutrient(item, key, value);
+  const { food, overrides } = typed;
+  if ((overrides.kcal && !overrides.kcal.estimated) || (food?.kcal100 != null && !food.kcalEstimated)) return typed;
+  const hasTypedMacro = MACROS.some((macro) => overrides[macro]);
+  const kcal = hasTypedMacro ? estimatedKcal({ ...itemFigures(typed), category: food?.category }) : null;
+  const followed = overrideNutrient(typed, 'kcal', kcal);
+  if (kcal == null) return followed;
+  return { ...followed, overrides: { ...followed.overrides, kcal: { ...followed.overrides.kcal, estimated: true } } };
+};
+
 const typedItem = (label, id) =>
-  NUTRIENT_KEYS.reduce((item, key) => overrideNutrient(item, key, label[key]), {
-    ...blankItem(id, label.name ?? 'Quick add'),
+  NUTRIENT_KEYS.reduce((item, key) => typeNutrient(item, key, label[key]), {
+    ...blankItem(id, label.name ?? UNNAMED_FOOD),
     quantity: 1,
     unit: 'serving',
   });
@@ -26,7 +42,9 @@ export const quickAddItem = (label, { newId, lang, now }) => {
   const ownFood = labelAsFood(label, { id: label.replacesId ?? `own:${newId()}`, now });
   const serving = { ...itemFromFood(ownFoodAsFood(ownFood), { newId, lang }), foodId: label.keep ? ownFood.id : null };
   const weighed =
-    label.eatenGrams == null ? serving : { ...serving, ...weightAmount(label.eatenGrams), amountAssumed: false };
+    label.eatenGrams == null
+      ? serving
+      : { ...serving, ...measuredAmount(serving.food, label.eatenGrams), amountAssumed: false };
   return {
     item: label.basis === 'portion' ? scaleItem(serving, portions) : weighed,
     ownFood: label.keep ? ownFood : null,

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { gramsPerUnit, isDrink } from '../../model/foods/portions.js';
 import { TABLE_TITLES } from '../../model/foods/sources.js';
 
 export const groupName = (group) =>
@@ -51,3 +52,11 @@ export const cuisineName = (cuisine) =>
 export const sourceName = (table) =>
   TABLE_TITLES[table] ??
   { recipe: t`Estimated from a recipe`, own: t`Your own food`, saved: t`Your saved recipe` }[table];
+
+/** "52 kcal per 100 g", or null while energy is hidden. */
+export const energyPer100 = (food, format) => {
+  const unit = isDrink(food) ? 'ml' : 'g';
+  const kcal = food.kcal100 && food.kcal100 * gramsPerUnit(food, unit);
+  const energy = format.energyOf({ kcal, kcalEstimated: food.kcalEstimated });
+  return energy && t`${energy} per 100 ${unit}`;
+};

@@ -1,5 +1,6 @@
+import { t } from '@lingui/core/macro';
 import { contradictedKcal } from '../../model/meals/label.js';
-import { freeName, namesakeOf } from '../../model/meals/recipes.js';
+import { freeName, namesakeOf } from '../../model/recipes/names.js';
 import { currentFormat } from '../common/format.js';
 import { ask } from '../common/question.js';
 import { personalFoods } from './personalFoods.js';
@@ -9,17 +10,19 @@ export const confirmKcal = async (values) => {
   const expected = contradictedKcal(values);
   if (expected == null) return true;
   const { showsEnergy, energy } = currentFormat();
+  const stated = energy(values.kcal);
+  const workedOut = energy(expected);
   const answer = await ask(
     showsEnergy
       ? {
-          title: `Is ${energy(values.kcal)} right?`,
-          text: `The protein, carbs and fat that you entered come to about ${energy(expected)}.`,
-          answers: { keep: `Keep ${energy(values.kcal)}` },
+          title: t`Is ${stated} right?`,
+          text: t`The protein, carbs and fat that you entered come to about ${workedOut}.`,
+          answers: { keep: t`Keep ${stated}` },
         }
       : {
-          title: 'Is the energy right?',
-          text: 'It does not match the protein, carbs and fat that you entered.',
-          answers: { keep: 'Keep it' },
+          title: t`Is the energy right?`,
+          text: t`It does not match the protein, carbs and fat that you entered.`,
+          answers: { keep: t`Keep it` },
         },
   );
   return answer != null;
@@ -32,11 +35,12 @@ const settleName = async (label, ownId) => {
     .map(({ id, nameEn }) => ({ id, name: nameEn }));
   const namesake = namesakeOf(label.name, others);
   if (!namesake) return label;
+  const takenName = namesake.name;
   const name = freeName(label.name, others);
   const answer = await ask({
-    title: `${namesake.name} is in My foods already`,
-    text: 'Replacing it changes no meal that you have saved.',
-    answers: { both: `Keep both, this one as ${name}`, replace: 'Replace it' },
+    title: t`${takenName} is in My foods already`,
+    text: t`Replacing it changes no meal that you have saved.`,
+    answers: { both: t`Keep both, this one as ${name}`, replace: t`Replace it` },
   });
   return answer && (answer === 'both' ? { ...label, name } : { ...label, replacesId: namesake.id });
 };

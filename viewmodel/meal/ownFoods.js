@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { newId } from '../../model/device/ids.js';
 import { BLANK_LABEL, foodAsLabel, labelAsFood } from '../../model/meals/label.js';
 import { loadFormDraft } from '../../model/storage/formDrafts.js';
@@ -47,11 +48,12 @@ export const saveOwnFood = async ({ id, draft }, typed) => {
   const label = await settleLabel(typed, id);
   if (!label) return false;
   const food = labelAsFood(label, { id: label.replacesId ?? id, now: new Date() });
-  return draft.save((session) => putOwnFood(session, food, id), { done: `${label.name} saved` });
+  const { name } = label;
+  return draft.save((session) => putOwnFood(session, food, id), { done: t`${name} saved` });
 };
 
-export const deleteOwnFood = ({ food, draft }) =>
-  draft.deleteSaved((session) => removeOwnFood(session, food.id), { done: `${food.nameEn} deleted` });
+export const deleteOwnFood = ({ food: { id, nameEn: name }, draft }) =>
+  draft.deleteSaved((session) => removeOwnFood(session, id), { done: t`${name} deleted` });
 
 export const forgetLink = (link) =>
   perform((session) => session.remove('FoodLink', [link.words]), { done: `Link for “${link.words}” removed` });
