@@ -26,13 +26,18 @@ export const plainDigits = (typed) =>
     .replace(/[٫،٬]/g, (mark) => ARABIC_MARKS[mark])
     .replace(/(?![0-9])\p{Nd}/gu, digitValue);
 
+const digitsOf = (text) => text.replace(/\D/g, '');
+
+/** "1,250" is a decimal in half of the world, so it counts as thousands only where the app itself writes them so. */
+const isThousands = (text) =>
+  PLAINLY_GROUPED.test(text) || (GROUPED.test(text) && text === formatNumber(Number(digitsOf(text))));
+
 const readFigure = (text, whole) => {
-  const digits = text.replace(/\D/g, '');
-  // "1,250" is a decimal in half of the world, so it counts as thousands only where the app itself writes them so.
-  const isThousands = whole ? GROUPED.test(text) : PLAINLY_GROUPED.test(text) || text === formatNumber(Number(digits));
-  if (DIGITS.test(text) || isThousands) return { value: Number(digits) };
+  const digits = digitsOf(text);
+  if (DIGITS.test(text) || (whole ? GROUPED.test(text) : isThousands(text))) return { value: Number(digits) };
   if (GROUPED.test(text)) return { problem: problem('ambiguousNumber', { digits }) };
-  if (DECIMAL.test(text)) return { value: Number(text.replace(',', '.')), isDecimal: true };
+  const decimal = text.replace(/^.+(?=[.,]\d*$)/, (before) => (isThousands(before) ? digitsOf(before) : before));
+  if (DECIMAL.test(decimal)) return { value: Number(decimal.replace(',', '.')), isDecimal: true };
   return { problem: problem(whole ? 'notWholeNumber' : 'notNumber') };
 };
 

@@ -13,24 +13,24 @@ import { ownFoodAsFood } from './ownFoods.js';
 export const hasTypedLabel = (fields) =>
   Object.keys(BLANK_LABEL).some((name) => BLANK_LABEL[name] === '' && shownFields(fields)[name].trim() !== '');
 
-/** `overrideNutrient`, after which energy that neither the person nor a table gave follows the macronutrients. */
-export const typeNutrient = (item, key, value) => {
-  const typed = overrideNutrient(item, key, value);
-  const { food, overrides } = typed;
-  if ((overrides.kcal && !overrides.kcal.estimated) || (food?.kcal100 != null && !food.kcalEstimated)) return typed;
-  const hasTypedMacro = MACROS.some((macro) => overrides[macro]);
-  const kcal = hasTypedMacro ? estimatedKcal({ ...itemFigures(typed), category: food?.category }) : null;
-  const followed = overrideNutrient(typed, 'kcal', kcal);
+/** Energy that neither the person nor a table gave follows the macronutrients. */
+const withEnergyOfMacros = (item, category) => {
+  const { food, overrides } = item;
+  if ((overrides.kcal && !overrides.kcal.estimated) || (food?.kcal100 != null && !food.kcalEstimated)) return item;
+  const kcal = MACROS.some((key) => overrides[key]) ? estimatedKcal({ ...itemFigures(item), category }) : null;
+  const followed = overrideNutrient(item, 'kcal', kcal);
   if (kcal == null) return followed;
   return { ...followed, overrides: { ...followed.overrides, kcal: { ...followed.overrides.kcal, estimated: true } } };
 };
 
-const typedItem = (label, id) =>
-  NUTRIENT_KEYS.reduce((item, key) => typeNutrient(item, key, label[key]), {
-    ...blankItem(id, label.name ?? UNNAMED_FOOD),
-    quantity: 1,
-    unit: 'serving',
-  });
+export const typeNutrient = (item, key, value) =>
+  withEnergyOfMacros(overrideNutrient(item, key, value), item.food?.category);
+
+const typedItem = (label, id) => {
+  const serving = { ...blankItem(id, label.name ?? UNNAMED_FOOD), quantity: 1, unit: 'serving' };
+  const typed = NUTRIENT_KEYS.reduce((item, key) => overrideNutrient(item, key, label[key]), serving);
+  return withEnergyOfMacros(typed, label.category);
+};
 
 /**
  * The item for a checked label, and the OwnFood row to store when it is to be kept.

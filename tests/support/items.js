@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { blankItem, linkTo, weightAmount } from '../../model/meals/items.js';
+import { blankItem, linkTo } from '../../model/meals/items.js';
 import { newId, testContext } from './diary.js';
 
 /** An item of a made-up food, so that a test's figures do not depend on the catalogue. */
@@ -13,7 +13,7 @@ export const madeUpItem = (label, grams, values = {}) => {
     portions: [{ unit: 'serving', grams: 125 }],
     ...values,
   };
-  return { ...blankItem(newId(), label), ...linkTo(food, 'en'), ...weightAmount(grams) };
+  return { ...blankItem(newId(), label), ...linkTo(food), quantity: grams, unit: 'g', grams };
 };
 
 const { catalogue } = testContext().foods;

@@ -1,15 +1,22 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { measuredAmount } from '../../../model/foods/portions.js';
 import { summariseItems } from '../../../model/meals/figures.js';
 import { overrideNutrient } from '../../../model/meals/itemEdits.js';
-import { blankItem, itemFromFood, weightAmount } from '../../../model/meals/items.js';
-import { gradeBasis, itemMovers, mainReason, notRatedReason } from '../../../model/nutrition/gradeWords.js';
+import { blankItem, itemFromFood } from '../../../model/meals/items.js';
+import { itemMovers } from '../../../model/nutrition/gradeReasons.js';
 import { itemFigures } from '../../../model/nutrition/itemFigures.js';
 import { gradeMix, mealGrade } from '../../../model/nutrition/mealGrade.js';
-import { formatSalt } from '../../../model/nutrition/saltWords.js';
 import { draftOf, testContext } from '../../support/diary.js';
+import '../../support/english.js';
 import { anyFood, foodNamed, madeUpItem } from '../../support/items.js';
+
+const { formatIn } = await import('../../../viewmodel/common/unitFormat.js');
+const { gradeBasis, knownGradeText, mainReason, notRatedReason } =
+  await import('../../../viewmodel/foods/gradeWords.js');
+
+const formatSalt = (figures, saltUnit) => formatIn({ saltUnit }).salt(figures);
 
 const SEEDED = { seed: 2027, numRuns: 300 };
 
@@ -54,12 +61,35 @@ test('water gives no grade to a light drink that has none', () => {
   assert.equal(mealGrade([{ ...WINE, kcal: 15, lightDrink: true }, WATER]).grade, null);
 });
 
+test('an unrated meal says what is known of it', () => {
+  const knownOf = (text) => knownGradeText(draftOf(text).items);
+  assert.equal(summariseItems(draftOf('salad and a glass of wine').items).grade, null);
+  assert.equal(knownOf('salad and a glass of wine'), 'Food: Super Healthy; wine not rated');
+  assert.equal(knownOf('salad, water, wine, beer'), 'Food: Super Healthy; wine and beer not rated');
+  assert.equal(knownOf('salad, wine, beer, whisky'), 'Food: Super Healthy; 3 items not rated');
+  assert.equal(knownOf('3 beers, cola'), 'The rest: Very Unhealthy; beers not rated');
+  for (const text of ['wine', 'wine, water', 'salad', '']) assert.equal(knownOf(text), null, text);
+});
+
+test('Why compares items with their meal by letter', () => {
+  fc.assert(
+    fc.property(fc.array(anyFood, { minLength: 2, maxLength: 5 }), (foods) => {
+      const rating = mealGrade(foods.map((food) => itemFigures(itemFromFood(food, testContext()))));
+      const { towardsA, towardsE, level } = itemMovers(rating);
+      assert.equal(towardsA.length + towardsE.length + level.length, rating.counted.length);
+      assert.ok([...towardsA, ...towardsE].every(({ grade }) => grade !== rating.grade));
+    }),
+    SEEDED,
+  );
+});
+
 test('Why names the items and nutrients that moved a grade', () => {
-  const [bread, butter, cheddar] = [scored(70, 6), scored(10, 20, 'fat'), scored(40, 16)];
-  assert.deepEqual(itemMovers(mealGrade([bread, butter, cheddar])), {
-    towardsE: [cheddar, butter],
-    towardsA: [bread],
-    level: [],
+  const { items } = draftOf('60 g white bread, 10 g butter, 40 g salami, 150 g tomato');
+  const [bread, butter, salami, tomato] = items.map(itemFigures);
+  assert.deepEqual(itemMovers(summariseItems(items).rating), {
+    towardsE: [salami, butter],
+    towardsA: [tomato],
+    level: [bread],
   });
   assert.equal(
     mainReason(itemFigures(madeUpItem('Salami', 30, { satFat100: 9.5, sodiumMg100: 600 })).rating),
@@ -95,7 +125,7 @@ test('the grade mix counts leaves, leaves out plain water and has a segment for 
   assert.deepEqual(gradeMix(items.map(itemFigures)), { A: 1, B: 1, C: 0, D: 0, E: 0, unrated: 1 });
 });
 
-const weighed = (food, grams) => ({ ...itemFromFood(food, testContext()), ...weightAmount(grams) });
+const weighed = (food, grams) => ({ ...itemFromFood(food, testContext()), ...measuredAmount(null, grams) });
 const anyItem = fc.tuple(anyFood, fc.integer({ min: 1, max: 600 })).map(([food, grams]) => weighed(food, grams));
 
 test('a meal of one food has the grade that the catalogue gives that food', () => {
