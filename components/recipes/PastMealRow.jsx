@@ -15,7 +15,7 @@ import ListRow from '../common/ListRow.jsx';
 import LogAgainButton from './LogAgainButton.jsx';
 import { usePickFromPast } from './usePickFromPast.js';
 
-const PastMealRow = ({ meal, times }) => {
+const PastMealRow = ({ meal, times, onLog }) => {
   const { date } = useRoute().params;
   const today = useToday();
   const pick = usePickFromPast();
@@ -33,7 +33,7 @@ const PastMealRow = ({ meal, times }) => {
         detail={detail}
         label={t`Use ${name}, ${detail}`}
         onPress={() => pick({ kind: 'meal', entry: meal })}
-        action={<LogAgainButton kind="meal" entry={meal} name={name} date={date} />}
+        action={<LogAgainButton kind="meal" entry={meal} name={name} date={date} onLog={onLog} />}
       />
     </Card>
   );

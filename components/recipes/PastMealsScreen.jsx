@@ -12,13 +12,13 @@ import SectionTitle from '../common/SectionTitle.jsx';
 import NewRecipeButton from './NewRecipeButton.jsx';
 import PastMealRow from './PastMealRow.jsx';
 import RecipeList from './RecipeList.jsx';
-
-const renderMeal = ({ item }) => <PastMealRow meal={item.meal} times={item.times} />;
+import { pastMealKey, useSteadyOrder } from './useSteadyOrder.js';
 
 /** Opened with the `date` that it logs to, and from the logger with the `heldId` of its draft. */
 const PastMealsScreen = () => {
   const [query, setQuery] = useState('');
   const { meals, loadMore } = usePastMeals(query);
+  const { ordered, hold } = useSteadyOrder(meals, query);
   const families = useRecipeFamilies(query);
   const searching = query.trim() !== '';
   const header = (
@@ -34,9 +34,9 @@ const PastMealsScreen = () => {
   return (
     <Page title={t`Past meals`} scroll={false} action={<NewRecipeButton />}>
       <PageList
-        data={meals}
-        keyExtractor={({ meal }) => meal.id}
-        renderItem={renderMeal}
+        data={ordered}
+        keyExtractor={pastMealKey}
+        renderItem={({ item }) => <PastMealRow meal={item.meal} times={item.times} onLog={hold} />}
         ListHeaderComponent={header}
         ListEmptyComponent={meals && <EmptyState icon="restaurant-outline" text={emptyText} />}
         onEndReached={loadMore}

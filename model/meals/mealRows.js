@@ -50,8 +50,13 @@ const itemSignature = (item) =>
           .map((key) => `${key}=${itemFigures(item)[key]}`),
       ].join('~');
 
-/** Equal for meals with the same foods, amounts and typed values, in any order. */
-const signatureOf = (items) => items.map(itemSignature).sort().join('|');
+/** Equal for meals with the same foods, amounts and typed values, in any order, whether or not as a recipe. */
+export const signatureOf = (items) =>
+  items
+    .flatMap((item) => (item.recipe ? item.children : item))
+    .map(itemSignature)
+    .sort()
+    .join('|');
 
 export const mealRows = (meal) => {
   const { items, ...row } = meal;

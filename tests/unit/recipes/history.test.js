@@ -13,6 +13,7 @@ import { amountIn, recipeItemsOf } from '../../../model/recipes/recipeItem.js';
 import { asLogged, tweakChoices, tweakedRecipe } from '../../../model/recipes/tweaks.js';
 import { loadDay } from '../../../model/storage/days.js';
 import { loadMeal, loadMeals, saveDraft } from '../../../model/storage/meals.js';
+import { loadPastMeals } from '../../../model/storage/pastMeals.js';
 import { loadRecipes, putRecipe, removeRecipe } from '../../../model/storage/recipes.js';
 import { openStore } from '../../../model/storage/store.js';
 import { openSqlite } from '../../../tools/lib/sqlite.js';
@@ -141,6 +142,14 @@ for (const [source, open] of Object.entries({ database: upgraded, backup: () => 
     assert.deepEqual(shown((await chilis(store))[0]), shown(meal));
   });
 }
+
+test('a version 1 meal and its repeat fold into one row of Past meals', async () => {
+  const store = await restored();
+  const meals = await chilis(store);
+  await store.write((session) => saveDraft(session, addPastMeal(draftOf('', '2027-02-01'), meals[0], newId)));
+  const [latest] = (await store.read((session) => loadPastMeals(session, {}))).rows;
+  assert.deepEqual([fullMealName(latest.meal), latest.times], ['Sunday chili, 1 serving', meals.length + 1]);
+});
 
 test('a version 1 meal is still one serving if its recipe was doubled or deleted before the upgrade', async () => {
   const [{ items }] = await chilis(await restored());
