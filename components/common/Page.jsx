@@ -1,4 +1,3 @@
-import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';

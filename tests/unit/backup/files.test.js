@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { problem } from '../../../model/basics/problems.js';
 import { MAX_BACKUP_BYTES } from '../../../model/storage/backupFile/fileText.js';
 import { readBackup } from '../../../model/storage/backupFile/readBackup.js';
 import { SCHEMA_VERSION } from '../../../model/storage/store.js';
 import { fileOf } from '../../support/backupFile.js';
+import '../../support/english.js';
 import { sampleOf } from './diaries.js';
+
+const { problemText } = await import('../../../viewmodel/language/problems/index.js');
 
 const INVALID = "This file isn't a valid backup";
 // Enough items for their schema to be compiled, as in real diaries.
@@ -117,7 +121,8 @@ const REFUSED = [
 
 test('a corrupt file is refused with its cause', async () => {
   for (const [content, cause] of REFUSED) {
-    const { message, reason, detail } = await read(content).catch((error) => error);
+    const refusal = await read(content).catch((error) => error);
+    const [message, reason, detail] = [refusal.message, refusal.reason, refusal.detail].map(problemText);
     assert.equal(message, INVALID, String(cause));
     assert.ok(cause.test(reason) || cause.test(detail), `${cause}: ${reason} ${detail}`);
     assert.doesNotMatch(reason, /UTF|JSON|schemaVersion|exportedAt|table|row/);
@@ -128,15 +133,15 @@ test('a file from a newer version asks for an update, whatever else it holds', (
   assert.rejects(
     read(JSON.stringify({ tables: { Meal: [7], Pantry: [] }, schemaVersion: SCHEMA_VERSION + 1, diary: [] })),
     {
-      message: 'This backup is from a newer version of the app',
-      reason: 'Update the app to restore it.',
+      message: problem('newerBackup'),
+      reason: problem('updateToRestore'),
     },
   ));
 
 test('a file over the size limit is refused before it is read', () =>
   assert.rejects(readBackup({ size: MAX_BACKUP_BYTES + 1, read: () => assert.fail('It was read.') }), {
-    message: INVALID,
-    reason: 'The file is too large: it is 251 MB, and a backup is at most 250 MB.',
+    message: problem('invalidBackup'),
+    reason: problem('fileTooLarge', { megabytes: 251, max: 250 }),
   }));
 
 test('the size limit is well above twenty years of use', () => {

@@ -100,7 +100,7 @@ test('an empty week has no figure, and none is 0', () => {
 test('a meal without items leaves every food total marked as short', () => {
   const saturday = days[5];
   const { measures } = dayInsights({ ...saturday, meals: [...saturday.meals, mealOn(saturday.date, 'dinner', [])] });
-  assert.deepEqual(measures.kcalIn, { value: 600, missing: 1 });
+  assert.deepEqual(measures.kcalIn, { value: 600, missing: 1, estimated: false });
   for (const key of ['protein', 'carbs', 'fat', 'salt', 'fruitVeg']) assert.equal(measures[key].missing, 1);
 });
 

@@ -1,5 +1,8 @@
 import { untouchedFields } from '../../../model/diary/forms/drafts.js';
 import { DEFAULT_SETTINGS } from '../../../model/basics/schemas/app.js';
+import '../../support/english.js';
+
+const { problemText } = await import('../../../viewmodel/language/problems/index.js');
 
 export const openForm = (form, given = {}) => {
   const opened = {
@@ -16,5 +19,5 @@ export const openForm = (form, given = {}) => {
 export const submit = (form, typed, given) => {
   const { opened, fields } = openForm(form, given);
   const { data, error } = form.schema(opened).safeParse({ ...fields, ...typed });
-  return error ? { problem: error.issues[0].message } : { row: form.rowOf(data, opened) };
+  return error ? { problem: problemText(error.issues[0].message) } : { row: form.rowOf(data, opened) };
 };
