@@ -54,9 +54,16 @@ const ItemActions = ({ item, onRemove, onCombined }) => {
   );
 };
 
-const useStyles = makeStyles(({ colors, largeText }) => ({
-  actions: { flexDirection: largeText ? 'column' : 'row', gap: space.s },
-  action: { flex: largeText ? undefined : 1, alignItems: 'center', gap: space.xs, paddingVertical: space.m },
+const useStyles = makeStyles(({ colors }) => ({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  action: {
+    flexGrow: 1,
+    minWidth: 60,
+    paddingHorizontal: space.xs,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.m,
+  },
   title: { color: colors.text },
 }));
 

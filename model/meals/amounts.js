@@ -109,7 +109,7 @@ const measuresFor = (food) => {
   return !food || isPourable(food) ? ['g', 'ml', 'oz'] : ['g', 'oz'];
 };
 
-/** The units that the editor offers: the food's own portions, then the weights and volumes that suit it. */
+/** The units that the editor offers: the weights and volumes that suit the food, then its own portions. */
 export const unitsFor = (item) => {
   const portions = item.food?.portions.map((portion) => portion.unit) ?? [];
   const weighable = !isParent(item) || gramsOf(item) > 0;
@@ -117,7 +117,7 @@ export const unitsFor = (item) => {
   const solidPart = leavesOf([item]).find(({ food }) => food && !isPourable(food));
   const measures = weighable ? measuresFor(item.food ?? solidPart?.food) : [];
   const own = portions.length > 0 ? portions : ['serving'];
-  const units = [...new Set([...own, ...measures])];
+  const units = [...new Set([...measures, ...own])];
   return item.unit == null || units.includes(item.unit) ? units : [item.unit, ...units];
 };
 
