@@ -13,7 +13,7 @@ import LogAgainChips from '../recipes/LogAgainChips.jsx';
 import DayHeader from './DayHeader.jsx';
 import DayTiles from './DayTiles.jsx';
 import StatusChip from './StatusChip.jsx';
-import { EMPTY_DAY, tileFaces } from './tileFaces.js';
+import { emptyDayText, tileFaces } from './tileFaces.js';
 import Timeline from './Timeline.jsx';
 import UnfinishedList from './UnfinishedList.jsx';
 
@@ -39,7 +39,7 @@ const DayScreen = ({ navigation, route }) => {
           <>
             <DayTiles faces={tileFaces(view, format, stepGoal)} date={date} />
             <UnfinishedList mealDrafts={view.mealDrafts.filter(onDate)} formDrafts={view.formDrafts.filter(onDate)} />
-            {view.timeline.length === 0 && <EmptyState icon="sunny-outline" text={EMPTY_DAY} />}
+            {view.timeline.length === 0 && <EmptyState icon="sunny-outline" text={emptyDayText()} />}
             <Timeline entries={view.timeline} watchedId={mealId} onPlaced={handleSavedMealPlaced} />
           </>
         )}

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { DAY_STATUSES } from '../../model/basics/vocabulary.js';
 import { layout } from '../../styles/shared.js';
 import { statusIcons } from '../../styles/tokens.js';
 import { markDay } from '../../viewmodel/day/day.js';
+import { dayStatusNames } from '../../viewmodel/language/vocabulary.js';
 import Chip from '../common/Chip.jsx';
 
 const StatusChoice = ({ date, status, onChosen }) => {
@@ -11,7 +11,7 @@ const StatusChoice = ({ date, status, onChosen }) => {
   };
   return (
     <View style={layout.wrap}>
-      {Object.entries(DAY_STATUSES).map(([option, title]) => (
+      {Object.entries(dayStatusNames()).map(([option, title]) => (
         <Chip
           key={option}
           title={title}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { describeGradeMix } from '../../model/nutrition/gradeWords.js';
 import { addGlass } from '../../viewmodel/day/day.js';
@@ -8,7 +9,7 @@ const TileTouch = ({ face, date, ...props }) => {
   const navigation = useNavigation();
   const holding = face.category === 'water' && {
     onLongPress: () => addGlass(date),
-    accessibilityHint: 'Hold to add a glass',
+    accessibilityHint: t`Hold to add a glass`,
   };
   return (
     <Touch

@@ -1,26 +1,46 @@
+import { select, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
-import { dayName, details } from '../../model/basics/format.js';
-import { SLOTS } from '../../model/basics/vocabulary.js';
+import { details } from '../../model/basics/format.js';
 import { LOG_TYPES } from '../../model/diary/logTypes.js';
 import { draftKey } from '../../model/meals/draft.js';
 import { mealTitle } from '../../model/meals/figures.js';
 import { useTheme } from '../../styles/theme.js';
 import { discardFormDraft, discardMealDraft } from '../../viewmodel/day/day.js';
 import { useToday } from '../../viewmodel/common/today.js';
+import { dayName } from '../../viewmodel/language/phrases.js';
+import { logTypeName, slotName } from '../../viewmodel/language/vocabulary.js';
 import Card from '../common/Card.jsx';
 import IconButton from '../common/IconButton.jsx';
 import ListRow from '../common/ListRow.jsx';
 
 const PREVIEW_LENGTH = 80;
-const FORM_TITLES = {
-  ...Object.fromEntries(Object.values(LOG_TYPES).map(({ route, title }) => [route, title])),
-  OwnFood: 'My food',
+
+const changesWords = (slot) => ({
+  title: select(slot, { breakfast: 'Changes to breakfast', lunch: 'Changes to lunch', dinner: 'Changes to dinner', other: 'Changes to snack' }),
+  discardLabel: select(slot, { breakfast: 'Discard unfinished changes to breakfast', lunch: 'Discard unfinished changes to lunch', dinner: 'Discard unfinished changes to dinner', other: 'Discard unfinished changes to snack' }),
+});
+
+const mealWords = (slot) => ({
+  title: slotName(slot),
+  discardLabel: select(slot, { breakfast: 'Discard unfinished breakfast', lunch: 'Discard unfinished lunch', dinner: 'Discard unfinished dinner', other: 'Discard unfinished snack' }),
+});
+
+const formWords = (form) => {
+  const kind = Object.keys(LOG_TYPES).find((one) => LOG_TYPES[one].route === form);
+  if (!kind) return { title: t`My food`, discardLabel: t`Discard unfinished my food` };
+  return {
+    title: logTypeName(kind),
+    discardLabel: select(kind, { water: 'Discard unfinished water', activity: 'Discard unfinished activity', sleep: 'Discard unfinished sleep', mood: 'Discard unfinished mood and energy', other: 'Discard unfinished steps' }),
+  };
 };
+
+const recipeWords = (name) =>
+  name ? { title: name, discardLabel: t`Discard unfinished ${name}` } : { title: t`Recipe`, discardLabel: t`Discard unfinished recipe` };
 
 const mealRow = (draft) => ({
   id: draft.id,
   date: draft.date,
-  title: draft.editsMealId ? `Changes to ${SLOTS[draft.slot].toLowerCase()}` : SLOTS[draft.slot],
+  ...(draft.editsMealId ? changesWords : mealWords)(draft.slot),
   preview: (mealTitle(draft.items) || draft.sourceText || '').slice(0, PREVIEW_LENGTH),
   route: 'MealLogger',
   params: { date: draft.date, draftId: draftKey(draft) },
@@ -30,7 +50,7 @@ const mealRow = (draft) => ({
 const recipeRow = (draft) => ({
   ...mealRow(draft),
   date: null,
-  title: draft.recipeFields?.name || 'Recipe',
+  ...recipeWords(draft.recipeFields?.name),
   route: 'RecipeEditor',
   params: { asRecipe: true, draftId: draftKey(draft) },
 });
@@ -38,7 +58,7 @@ const recipeRow = (draft) => ({
 const formRow = (draft) => ({
   id: draft.id,
   date: draft.date,
-  title: FORM_TITLES[draft.form] ?? draft.form,
+  ...formWords(draft.form),
   route: draft.form,
   params: { date: draft.date, entryId: draft.entryId ?? undefined },
   discard: () => discardFormDraft(draft),
@@ -56,12 +76,12 @@ const UnfinishedList = ({ mealDrafts, formDrafts = [], onResume }) => {
   if (rows.length === 0) return null;
   const handleResume = onResume ?? navigation.navigate;
   return (
-    <Card title="Unfinished" list>
-      {rows.map((row) => (
+    <Card title={t`Unfinished`} list>
+      {rows.map(({ title, ...row }) => (
         <ListRow
           key={row.id}
           divided
-          title={`Resume: ${row.title}`}
+          title={t`Resume: ${title}`}
           detail={details(row.date && dayName(row.date, today), row.preview)}
           onPress={() => handleResume(row.route, row.params)}
           action={
@@ -69,7 +89,7 @@ const UnfinishedList = ({ mealDrafts, formDrafts = [], onResume }) => {
               icon="trash-outline"
               size={20}
               color={colors.muted}
-              label={`Discard unfinished ${row.title.toLowerCase()}`}
+              label={row.discardLabel}
               onPress={row.discard}
             />
           }

@@ -1,5 +1,5 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { countOf } from '../../model/basics/format.js';
 import { sumOfRows } from '../../model/diary/waterAmount.js';
 import { useTheme } from '../../styles/theme.js';
 import { useFormat } from '../../viewmodel/common/format.js';
@@ -14,15 +14,15 @@ const WaterCard = ({ entries }) => {
   const { colors } = useTheme();
   const format = useFormat();
   const [open, setOpen] = useState(false);
-  const count = countOf(entries.length, 'entry', 'entries');
-  const total = format.water(sumOfRows(format.waterUnit, entries));
+  const count = entries.length;
+  const amount = format.water(sumOfRows(format.waterUnit, entries));
   return (
     <Card list>
       <ListRow
         start={<IconCircle category="water" />}
-        title={`Water, ${total}`}
-        detail={count}
-        label={`${count} of water, ${total}`}
+        title={t`Water, ${amount}`}
+        detail={plural(count, { one: '# entry', other: '# entries' })}
+        label={plural(count, { one: `# entry of water, ${amount}`, other: `# entries of water, ${amount}` })}
         end={<Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} color={colors.muted} />}
         aria-expanded={open}
         onPress={() => setOpen(!open)}

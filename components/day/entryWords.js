@@ -1,58 +1,75 @@
+import { plural, t } from '@lingui/core/macro';
 import { clockOf } from '../../model/basics/dates.js';
-import { countOf, details, formatDuration } from '../../model/basics/format.js';
-import { INTENSITIES, PARTS_OF_DAY, ratingWord } from '../../model/basics/vocabulary.js';
+import { details, formatClock, formatNumber } from '../../model/basics/format.js';
 import { isPartial } from '../../model/diary/logTypes.js';
+import { tagsWithIds } from '../../model/diary/tags.js';
+import { formatDuration } from '../../viewmodel/language/phrases.js';
+import { activityName, intensityName, logTypeName, partOfDayName, ratingWord } from '../../viewmodel/language/vocabulary.js';
 
-const sleepWindow = ({ bedtime, wakeTime }) =>
-  bedtime && wakeTime
-    ? `${clockOf(bedtime)} to ${clockOf(wakeTime)}`
-    : (bedtime && `From ${clockOf(bedtime)}`) || (wakeTime && `Until ${clockOf(wakeTime)}`);
+const shownClock = (stamp) => stamp && formatClock(clockOf(stamp));
+
+const sleepWindow = (entry) => {
+  const [bedtime, wakeTime] = [entry.bedtime, entry.wakeTime].map(shownClock);
+  if (bedtime && wakeTime) return t`${bedtime} to ${wakeTime}`;
+  return bedtime ? t`From ${bedtime}` : wakeTime && t`Until ${wakeTime}`;
+};
+
+/** "Mood: Good · Energy: Low" */
+export const ratingsText = (ratings) => {
+  const [mood, energy] = ['mood', 'energy'].map((track) => ratings[track] && ratingWord(track, ratings[track]));
+  return details(mood && t`Mood: ${mood}`, energy && t`Energy: ${energy}`);
+};
+
+export const tagsText = (tags, ids) => tagsWithIds(tags, ids).map((tag) => tag.name).join(', ');
 
 const WORDS = {
-  water: (entry, format) => ({
-    category: 'water',
-    title: `Water, ${format.water(entry.ml)}`,
-    facts: [],
-  }),
-  activity: (entry, format) => ({
-    category: 'activity',
-    title: [entry.type ?? 'Activity', entry.minutes && `${entry.minutes} min`].filter(Boolean).join(', '),
-    facts: [
-      INTENSITIES[entry.intensity] ?? (entry.kcalOut != null && 'Counted as moderate'),
-      format.energy(entry.kcalOut, 'out'),
-    ],
-  }),
-  sleep: (entry) => ({
-    category: 'sleep',
-    title: entry.minutes == null ? 'Sleep' : `Sleep, ${formatDuration(entry.minutes)}`,
-    facts: [sleepWindow(entry), entry.quality && `Quality ${entry.quality} of 5`],
-  }),
+  water: ({ ml }, format) => {
+    const amount = format.water(ml);
+    return { category: 'water', title: t`Water, ${amount}`, facts: [] };
+  },
+  activity: ({ type, minutes, intensity, kcalOut }, format) => {
+    const energy = format.energy(kcalOut);
+    return {
+      category: 'activity',
+      title: [type ? activityName(type) : logTypeName('activity'), minutes && t`${minutes} min`].filter(Boolean).join(', '),
+      facts: [intensityName(intensity) ?? (kcalOut != null && t`Counted as moderate`), energy && t`${energy} out`],
+    };
+  },
+  sleep: ({ minutes, quality, ...window }) => {
+    const duration = formatDuration(minutes);
+    return {
+      category: 'sleep',
+      title: minutes == null ? logTypeName('sleep') : t`Sleep, ${duration}`,
+      facts: [sleepWindow(window), quality && t`Quality ${quality} of 5`],
+    };
+  },
   mood: ({ mood, energy, partOfDay }) => ({
     category: mood == null && energy != null ? 'energy' : 'mood',
-    title:
-      details(mood && `Mood: ${ratingWord('mood', mood)}`, energy && `Energy: ${ratingWord('energy', energy)}`) ||
-      'Mood and energy',
-    facts: [PARTS_OF_DAY[partOfDay], mood && !energy && 'energy not recorded', energy && !mood && 'mood not recorded'],
+    title: ratingsText({ mood, energy }) || logTypeName('mood'),
+    facts: [partOfDayName(partOfDay), mood && !energy && t`energy not recorded`, energy && !mood && t`mood not recorded`],
   }),
-  steps: (entry) => ({ category: 'steps', title: countOf(entry.steps, 'step'), facts: [] }),
+  steps: ({ steps: count }) => {
+    const shown = formatNumber(count);
+    return { category: 'steps', title: plural(count, { one: `${shown} step`, other: `${shown} steps` }), facts: [] };
+  },
 };
 
 const BRIEF_NOTE_LENGTH = 140;
 
-const shortened = (note) => {
+export const shortened = (note) => {
   const letters = [...note.replace(/\s+/g, ' ')];
   return letters.length > BRIEF_NOTE_LENGTH
     ? `${letters.slice(0, BRIEF_NOTE_LENGTH).join('').trimEnd()}…`
     : letters.join('');
 };
 
-/** How any entry but a meal reads in a list. With `brief`, a long note is shortened. */
-export const entryWords = (kind, entry, format, brief = false) => {
+/** How any entry but a meal reads in a list. With `brief`, a long note is shortened. `tags` are all there are. */
+export const entryWords = (kind, entry, format, brief = false, tags = []) => {
   const { category, title, facts } = WORDS[kind](entry, format);
-  const summary = details(clockOf(entry.time), ...facts, isPartial(kind, entry) && 'Partial');
+  const summary = details(shownClock(entry.time), ...facts, isPartial(kind, entry) && t`Partial`);
   return {
     category,
     title,
-    detail: [summary, brief && entry.note ? shortened(entry.note) : entry.note].filter(Boolean).join('\n'),
+    detail: [summary, tagsText(tags, entry.tagIds ?? []), brief && entry.note ? shortened(entry.note) : entry.note].filter(Boolean).join('\n'),
   };
 };

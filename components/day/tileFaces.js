@@ -1,13 +1,17 @@
+import { plural, t } from '@lingui/core/macro';
 import { clockOf } from '../../model/basics/dates.js';
-import { UNKNOWN, countOf, details, formatDuration, formatNumber, listOf } from '../../model/basics/format.js';
-import { ratingWord } from '../../model/basics/vocabulary.js';
+import { UNKNOWN, details, formatClock, formatNumber } from '../../model/basics/format.js';
 import { latestRating } from '../../model/diary/daySummary.js';
-import { CATEGORIES, LOG_TYPES, kindOfCategory } from '../../model/diary/logTypes.js';
+import { LOG_TYPES, kindOfCategory } from '../../model/diary/logTypes.js';
 import { isOpenNight } from '../../model/diary/sleepClashes.js';
 import { waterIn } from '../../model/diary/waterAmount.js';
 import { describeGradeMix } from '../../model/nutrition/gradeWords.js';
+import { formatDuration, listOf } from '../../viewmodel/language/phrases.js';
+import { activityName, categoryName, ratingWord } from '../../viewmodel/language/vocabulary.js';
 
 export const EMPTY_DAY = 'Nothing logged yet—tap a tile.';
+
+export const emptyDayText = () => t`Nothing logged yet—tap a tile.`;
 
 const ratingFace = (track, entries, hour) => {
   const rating = latestRating(entries, track, hour);
@@ -18,21 +22,23 @@ const ratingFace = (track, entries, hour) => {
 const sleepFace = (sleep, entries, tonight) => {
   const value = sleep.minutes != null && formatDuration(sleep.minutes);
   const waiting = entries.find(isOpenNight);
-  if (tonight) return { value, detail: `Bed at ${clockOf(tonight.bedtime)}`, params: { entryId: tonight.id } };
-  if (waiting) return { value, detail: 'Add wake time', params: { entryId: waiting.id } };
+  const bedtime = tonight && formatClock(clockOf(tonight.bedtime));
+  if (tonight) return { value, detail: t`Bed at ${bedtime}`, params: { entryId: tonight.id } };
+  if (waiting) return { value, detail: t`Add wake time`, params: { entryId: waiting.id } };
   const partial = sleep.count > 0 && sleep.minutes == null;
-  return { value, detail: sleep.quality != null ? `Quality ${formatNumber(sleep.quality, 1)}` : partial && 'Partial' };
+  const quality = formatNumber(sleep.quality, 1);
+  return { value, detail: sleep.quality != null ? t`Quality ${quality}` : partial && t`Partial` };
 };
 
 /** While energy is hidden, the number of meals and their grades stand in for it. */
 const mealsFace = ({ count, partialCount, total, gradeMix }, unfinished, format) => {
   const mix = Object.values(gradeMix).some(Boolean) ? gradeMix : null;
-  const notes = [partialCount > 0 && `${partialCount} partial`, unfinished > 0 && `${unfinished} unfinished`];
+  const notes = [partialCount > 0 && plural(partialCount, { one: '# partial', other: '# partial' }), unfinished > 0 && plural(unfinished, { one: '# unfinished', other: '# unfinished' })];
   if (format.showsEnergy) {
     const value = total.kcal != null && format.energyNumber(total.kcal);
-    return { value, unit: format.energyUnit, mix, detail: details(count > 0 && countOf(count, 'meal'), ...notes) };
+    return { value, unit: format.energyUnit, mix, detail: details(count > 0 && plural(count, { one: '# meal', other: '# meals' }), ...notes) };
   }
-  const unit = count === 1 ? 'meal' : 'meals';
+  const unit = plural(count, { one: 'meal', other: 'meals' });
   return {
     value: count > 0 && formatNumber(count),
     unit,
@@ -44,7 +50,9 @@ const mealsFace = ({ count, partialCount, total, gradeMix }, unfinished, format)
 
 const activityNames = (activities) => {
   const types = [...new Set(activities.map((activity) => activity.type).filter(Boolean))];
-  return types.length > 2 ? countOf(activities.length, 'activity', 'activities') : listOf(types);
+  const count = activities.length;
+  if (types.length === 0) return count > 0 && plural(count, { one: '# entry', other: '# entries' });
+  return types.length > 2 ? plural(count, { one: '# activity', other: '# activities' }) : listOf(types.map(activityName));
 };
 
 /** What each tile says about a day, on Home and in Day view. */
@@ -53,6 +61,7 @@ export const tileFaces = ({ day, summary, mealDrafts = [], nextNight, hour }, fo
   const water = waterIn(format.waterUnit, summary.water);
   const [waterAmount, waterLabel] = format.waterParts(water.ml);
   const unfinished = mealDrafts.filter((draft) => draft.date === day.date && !draft.editsRecipeId).length;
+  const goal = formatNumber(stepGoal);
   const faces = {
     meals: mealsFace(meals, unfinished, format),
     water: {
@@ -62,22 +71,22 @@ export const tileFaces = ({ day, summary, mealDrafts = [], nextNight, hour }, fo
     activity: {
       value: activity.minutes != null && formatNumber(activity.minutes),
       unit: 'min',
-      detail: activityNames(day.activities) || (activity.count > 0 && countOf(activity.count, 'entry', 'entries')),
+      detail: activityNames(day.activities),
     },
     sleep: sleepFace(sleep, day.sleep, hour && nextNight),
     mood: ratingFace('mood', day.moods, hour),
     energy: ratingFace('energy', day.moods, hour),
     steps: {
       value: summary.steps != null && formatNumber(summary.steps),
-      detail: summary.steps != null && stepGoal != null && `of ${formatNumber(stepGoal)}`,
+      detail: summary.steps != null && stepGoal != null && t({ message: `of ${goal}`, comment: 'Under a number of steps: of 8,000' }),
     },
   };
   const completed = Object.entries(faces).map(([category, face]) => {
     const said = [face.value && [face.value, face.unit].join(' ').trim(), face.detail, face.alsoSaid].filter(Boolean);
-    const label = [CATEGORIES[category], ...(said.length > 0 ? said : ['nothing logged'])].join(', ');
+    const label = [categoryName(category), ...(said.length > 0 ? said : [t`nothing logged`])].join(', ');
     const { route } = LOG_TYPES[kindOfCategory(category)];
     const shown = face.value ? {} : { value: UNKNOWN, unit: null, empty: true };
-    return [category, { ...face, ...shown, category, route, title: CATEGORIES[category], label }];
+    return [category, { ...face, ...shown, category, route, title: categoryName(category), label }];
   });
   return Object.fromEntries(completed);
 };

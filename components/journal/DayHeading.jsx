@@ -1,13 +1,14 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { dayName, details } from '../../model/basics/format.js';
-import { DAY_STATUSES } from '../../model/basics/vocabulary.js';
-import { CATEGORIES } from '../../model/diary/logTypes.js';
+import { capitalise, details } from '../../model/basics/format.js';
 import { layout } from '../../styles/shared.js';
 import { useTheme } from '../../styles/theme.js';
 import { TARGET, space } from '../../styles/tokens.js';
 import { useToday } from '../../viewmodel/common/today.js';
+import { dayName } from '../../viewmodel/language/phrases.js';
+import { categoryName, dayStatusName } from '../../viewmodel/language/vocabulary.js';
 import GradeMixBar from '../common/GradeMixBar.jsx';
 import Icon from '../common/Icon.jsx';
 import Touch from '../common/Touch.jsx';
@@ -17,15 +18,15 @@ import { meanText, spreadText } from '../insights/ratingWords.js';
 const DayHeading = ({ summary, show, searching }) => {
   const { colors, type } = useTheme();
   const navigation = useNavigation();
-  const name = dayName(summary.date, useToday());
-  const status = summary.status === 'open' ? null : DAY_STATUSES[summary.status];
+  const name = capitalise(dayName(summary.date, useToday()));
+  const status = summary.status === 'open' ? null : dayStatusName(summary.status);
   const { gradeMix } = summary.meals;
   const ratings = show !== 'all' && !searching && summary[show];
   const hasMix = show === 'all' && !searching && Object.values(gradeMix).some((count) => count > 0);
   return (
     <View>
       <Touch
-        label={[name, status, 'open day'].filter(Boolean).join(', ')}
+        label={[name, status, t({ message: 'open day', comment: 'Spoken action: opens this day' })].filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('Day', { date: summary.date })}
         style={[layout.row, styles.name]}
       >
@@ -37,7 +38,7 @@ const DayHeading = ({ summary, show, searching }) => {
       </Touch>
       {hasMix && <GradeMixBar mix={gradeMix} />}
       {ratings && (
-        <Text style={type.muted}>{details(`${CATEGORIES[show]} ${meanText(ratings)}`, spreadText(ratings))}</Text>
+        <Text style={type.muted}>{details(`${categoryName(show)} ${meanText(ratings)}`, spreadText(ratings))}</Text>
       )}
     </View>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import Button from '../common/Button.jsx';
@@ -6,16 +7,19 @@ import PageList from '../common/PageList.jsx';
 import EntryCard from '../day/EntryCard.jsx';
 import DayHeading from './DayHeading.jsx';
 
-const emptyText = ({ show, terms }) => {
-  if (terms.length > 0) {
-    return show === 'all'
-      ? 'No note has these words. Try fewer or shorter ones.'
-      : `No ${show} entry has a note with these words. Choose All to search every note.`;
-  }
-  return show === 'all'
-    ? 'Nothing logged yet. Whatever you log from Home appears here, newest first.'
-    : `No ${show} recorded yet. Tap the circle on Home to add a rating.`;
-};
+const nothingFound = () => ({
+  all: t`No note has these words. Try fewer or shorter ones.`,
+  mood: t`No mood entry has a note with these words. Choose All to search every note.`,
+  energy: t`No energy entry has a note with these words. Choose All to search every note.`,
+});
+
+const nothingLogged = () => ({
+  all: t`Nothing logged yet. Whatever you log from Home appears here, newest first.`,
+  mood: t`No mood recorded yet. Tap the circle on Home to add a rating.`,
+  energy: t`No energy recorded yet. Tap the circle on Home to add a rating.`,
+});
+
+const emptyText = ({ show, terms }) => (terms.length > 0 ? nothingFound() : nothingLogged())[show];
 
 const JournalList = ({ feed, header, onEarlier }) => {
   const list = useRef(null);
@@ -38,7 +42,7 @@ const JournalList = ({ feed, header, onEarlier }) => {
       ListHeaderComponent={header}
       ListEmptyComponent={feed && <EmptyState icon="book-outline" text={emptyText(feed.view)} />}
       ListFooterComponent={
-        feed?.hasEarlier ? <Button kind="link" title="Show earlier days" onPress={onEarlier} /> : null
+        feed?.hasEarlier ? <Button kind="link" title={t`Show earlier days`} onPress={onEarlier} /> : null
       }
     />
   );

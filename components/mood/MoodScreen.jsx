@@ -1,18 +1,19 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { choosePartOfDay } from '../../model/diary/forms/mood.js';
-import { PARTS_OF_DAY, ratingWord } from '../../model/basics/vocabulary.js';
-import { CATEGORIES } from '../../model/diary/logTypes.js';
+import { tagIdsIn, tagsField } from '../../model/diary/tags.js';
+import { TRACKS } from '../../model/find/wordIndex.js';
 import { useTheme } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
 import { MOOD, useLoggedDay } from '../../viewmodel/loggers/loggers.js';
+import { categoryName, partOfDayNames, ratingWord } from '../../viewmodel/language/vocabulary.js';
 import Choice from '../common/Choice.jsx';
 import EarlierEntries from '../loggers/EarlierEntries.jsx';
 import EntryLogger from '../loggers/EntryLogger.jsx';
 import NoteField from '../loggers/NoteField.jsx';
 import RatingScale from '../loggers/RatingScale.jsx';
 import RatingIcon from './RatingIcon.jsx';
-
-const TRACKS = ['mood', 'energy'];
+import TagChoice from './TagChoice.jsx';
 
 const markOf = (entry) => {
   const rated = TRACKS.filter((track) => entry[track] != null);
@@ -30,7 +31,7 @@ const TrackScale = ({ track, value, onChange }) => {
   const { categoryColors } = useTheme();
   return (
     <RatingScale
-      title={CATEGORIES[track]}
+      title={categoryName(track)}
       color={categoryColors[track]}
       wordOf={(rating) => ratingWord(track, rating)}
       markOf={(rating, color) => <RatingIcon track={track} rating={rating} color={color} size={30} />}
@@ -49,13 +50,14 @@ const MoodFields = ({ form }) => {
         <TrackScale key={track} track={track} value={fields[track]} onChange={change} />
       ))}
       <Choice
-        label="Part of day"
+        label={t`Part of day`}
         oneRow
-        options={PARTS_OF_DAY}
+        options={partOfDayNames()}
         value={fields.partOfDay}
         clearable
         onChange={(part) => change(choosePartOfDay(fields, part, opened))}
       />
+      <TagChoice tagIds={tagIdsIn(fields.tags)} onChange={(ids) => change({ tags: tagsField(ids) })} />
       <NoteField form={form} />
       <EarlierEntries opened={form.opened} kind="mood" entries={day?.moods} markOf={markOf} />
     </>

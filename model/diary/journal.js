@@ -3,9 +3,7 @@ import { summariseDay } from './daySummary.js';
 import { timelineOf } from './days.js';
 import { isNoteAlone } from './logTypes.js';
 
-// A view of the Journal is `{ show, terms }`: one of JOURNAL_SHOWS, and the words that a note must hold.
-
-export const JOURNAL_SHOWS = { all: 'All', mood: 'Mood', energy: 'Energy' };
+// A view of the Journal is `{ show, terms }`: `all`, `mood` or `energy`, and the words that a note must hold.
 
 export const searchTerms = (typed) => fold(typed).split(/\s+/).filter(Boolean);
 

@@ -99,9 +99,11 @@ const LOG_KINDS = Object.keys(LOG_TYPES);
 
 export const CATEGORIES = Object.assign({}, ...Object.values(LOG_TYPES).map((type) => type.categories));
 
+export const CATEGORY_CODES = Object.keys(CATEGORIES);
+
 export const kindOfCategory = (category) => LOG_KINDS.find((kind) => category in LOG_TYPES[kind].categories);
 
 export const isPartial = (kind, entry) => LOG_TYPES[kind].isPartial(entry);
 
-/** Unlike a part of day alone, which is on neither track, this is listed with mood. */
-export const isNoteAlone = (entry) => isPartial('mood', entry) && entry.note != null;
+/** A note or tags without a rating. Unlike a part of day alone, which is on neither track, it is listed with mood. */
+export const isNoteAlone = (entry) => isPartial('mood', entry) && (entry.note != null || entry.tagIds?.length > 0);

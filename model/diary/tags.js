@@ -29,4 +29,4 @@ export const tagCalled = (tags, name) => tags.find((tag) => fold(tag.name) === f
 
 export const tagsField = (ids) => ids.join('\n');
 
-export const tagIdsIn = (field) => (typeof field === 'string' && field !== '' ? field.split('\n') : []);
+export const tagIdsIn = (field) => (field ? field.split('\n') : []);

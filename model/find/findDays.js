@@ -62,7 +62,7 @@ export const findDays = (index, search, context) => {
   return { kindId, topics: all ? topicsOf(index, all) : [], matches, months: new Map(months) };
 };
 
-/** The found `dates` of a month, their number `inYear`, the `last` of all, and the nearest `earlier` month with any. */
+/** The found `dates` of a month, their number `inYear`, the `last` of all, and the `nearest` other month with any. */
 export const foundAround = ({ months }, month) => {
   const names = [...months.keys()];
   const ofYear = names.filter((name) => yearOf(name) === yearOf(month));
@@ -70,7 +70,7 @@ export const foundAround = ({ months }, month) => {
     dates: datesIn(month, months.get(month)),
     inYear: ofYear.reduce((count, name) => count + countDays(months.get(name)), 0),
     last: datesIn(names[0], months.get(names[0])).at(-1) ?? null,
-    earlier: names.find((name) => name < month) ?? null,
+    nearest: names.find((name) => name < month) ?? names.at(-1) ?? null,
   };
 };
 

@@ -1,3 +1,4 @@
+import { problem } from '../basics/problems.js';
 import { readBackup } from './backupFile/readBackup.js';
 import { among, insertSql, rowsParameter, selectAsJson } from './rowSql.js';
 import { startInRegion } from './settings.js';
@@ -98,5 +99,5 @@ export const scrubDatabase = (store) =>
   store.read(async (session) => {
     await session.run('VACUUM');
     const [{ busy }] = await session.query('PRAGMA wal_checkpoint(TRUNCATE)');
-    if (busy) throw new Error('The database is in use elsewhere.');
+    if (busy) throw new Error(problem('databaseInUse'));
   });

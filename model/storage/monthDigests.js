@@ -59,11 +59,15 @@ const heldOf = ({ heldDigests }, { kind }) => (heldDigests[kind] ??= new Map());
 const notHeld = (session, digest, listed) =>
   listed.filter(([month, id]) => heldOf(session, digest).get(month)?.id !== id);
 
-const hold = async (session, digest, listed) => {
-  if (listed.length === 0) return;
+const makeMissing = async (session, digest, listed) => {
   const made = [];
   for (const [month, id] of listed) if (id == null) made.push(await makeRow(session, digest, month));
   if (made.length > 0) await session.run(STORE, [digest.kind, JSON.stringify(made)]);
+};
+
+const hold = async (session, digest, listed) => {
+  if (listed.length === 0) return;
+  await makeMissing(session, digest, listed);
   const [clause, parameters] = among(
     'month',
     listed.map(([month]) => month),
@@ -91,18 +95,23 @@ export const loadDigests = async (session, digest, months) => {
   return gather(session, digest, months.includes(latest) && latest, wanted);
 };
 
+const untilAnswered = async (read, step) => (await read(step)) || untilAnswered(read, step);
+
 /** As `loadDigests` for the whole diary, in as many short jobs of `read(job)` as it takes. */
-export const loadAllDigests = async (read, digest) => {
-  const step = async (session) => {
+export const loadAllDigests = (read, digest) =>
+  untilAnswered(read, async (session) => {
     const { latest, earlier } = splitLatest(await listMonths(session, digest));
     const missing = notHeld(session, digest, earlier);
     const stored = missing.filter(([, id]) => id != null);
     const batch = stored.length > 0 ? stored.slice(0, READ_PER_JOB) : missing.slice(0, MADE_PER_JOB);
     await hold(session, digest, batch);
     return batch.length === missing.length ? gather(session, digest, latest, earlier) : null;
-  };
-  for (;;) {
-    const digests = await read(step);
-    if (digests) return digests;
-  }
-};
+  });
+
+/** Stores the digests that are missing, in short jobs, and holds none in memory. */
+export const makeMissingDigests = (read, digest) =>
+  untilAnswered(read, async (session) => {
+    const missing = splitLatest(await listMonths(session, digest)).earlier.filter(([, id]) => id == null);
+    await makeMissing(session, digest, missing.slice(0, MADE_PER_JOB));
+    return missing.length <= MADE_PER_JOB;
+  });

@@ -10,39 +10,40 @@ const place = (meal) => `(${meal}.date, ${meal}.createdAt, ${meal}.id)`;
 export const loadMealsById = async (session, ids) =>
   new Map((await loadMeals(session, ...among('id', ids))).map((meal) => [meal.id, meal]));
 
+const FOLDED = `(SELECT count(*) FROM Meal AS same WHERE same.signature = meal.signature) AS times,
+  (SELECT id FROM Meal AS same WHERE same.signature = meal.signature ORDER BY date DESC, createdAt DESC LIMIT 1) AS latestId`;
+
+const withMeals = async (session, rows) => {
+  const meals = await loadMealsById(session, rows.map((row) => row.latestId));
+  return rows.map(({ latestId, times }) => ({ meal: meals.get(latestId), times }));
+};
+
 /**
- * A page of earlier meals, latest first, with identical ones folded into `{ meal, times }`. A meal matches when it
- * holds all `terms` or came from one of `recipeIds`. `next` is the `after` of the following page, or null at the end.
+ * A page of earlier meals, latest first, with identical ones folded into `{ meal, times }`. `next` is the `after` of
+ * the following page, or null at the end.
  */
-export const loadPastMeals = async (session, { terms = [], recipeIds = [], after = FROM_THE_START }) => {
-  const matches = (meal) => {
-    const holdsTerms = terms.map(() => `instr(${meal}.searchText, ?)`).join(' AND ') || 'true';
-    return recipeIds.length > 0
-      ? `(${holdsTerms} OR ${meal}.recipeId IN (SELECT value FROM json_each(?)))`
-      : holdsTerms;
-  };
-  const matching = recipeIds.length > 0 ? [...terms, JSON.stringify(recipeIds)] : terms;
+export const loadPastMeals = async (session, after = FROM_THE_START) => {
   const rows = await session.query(
-    `SELECT meal.date, meal.createdAt, meal.id,
-       (SELECT count(*) FROM Meal AS same WHERE same.signature = meal.signature) AS times,
-       (SELECT id FROM Meal AS same WHERE same.signature = meal.signature ORDER BY date DESC, createdAt DESC LIMIT 1) AS latestId
-     FROM Meal AS meal
-     WHERE meal.status = 'saved' AND ${place('meal')} < (?, ?, ?) AND ${matches('meal')} AND meal.signature <> ''
+    `SELECT meal.date, meal.createdAt, meal.id, ${FOLDED} FROM Meal AS meal
+     WHERE meal.status = 'saved' AND ${place('meal')} < (?, ?, ?) AND meal.signature <> ''
        AND NOT EXISTS (
-         SELECT 1 FROM Meal AS later
-         WHERE later.signature = meal.signature AND ${place('later')} > ${place('meal')} AND ${matches('later')})
+         SELECT 1 FROM Meal AS later WHERE later.signature = meal.signature AND ${place('later')} > ${place('meal')})
      ORDER BY meal.date DESC, meal.createdAt DESC, meal.id DESC LIMIT ?`,
-    [...after, ...matching, ...matching, PAST_MEALS_PER_PAGE],
-  );
-  const meals = await loadMealsById(
-    session,
-    rows.map((row) => row.latestId),
+    [...after, PAST_MEALS_PER_PAGE],
   );
   const last = rows[PAST_MEALS_PER_PAGE - 1];
-  return {
-    rows: rows.map(({ latestId, times }) => ({ meal: meals.get(latestId), times })),
-    next: last ? [last.date, last.createdAt, last.id] : null,
-  };
+  return { rows: await withMeals(session, rows), next: last ? [last.date, last.createdAt, last.id] : null };
+};
+
+/** As `loadPastMeals`, for the meals of a search, whose first ones `firstIds(count)` gives. */
+export const loadFoundMeals = async (session, firstIds, after = 0) => {
+  const end = after + PAST_MEALS_PER_PAGE;
+  const ids = firstIds(end + 1);
+  const rows = await session.query(
+    `SELECT ${FOLDED} FROM json_each(?) AS found CROSS JOIN Meal AS meal ON meal.id = found.value ORDER BY found.key`,
+    [JSON.stringify(ids.slice(after, end))],
+  );
+  return { rows: await withMeals(session, rows), next: ids.length > end ? end : null };
 };
 
 // Enough to show this month's habits; a fixed number keeps ten years as quick as one month.

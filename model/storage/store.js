@@ -1,3 +1,4 @@
+import { problem } from '../basics/problems.js';
 import { MIGRATIONS } from './migrations.js';
 import { dropAllDigests, dropDigests } from './monthDigests.js';
 import { createSession } from './session.js';
@@ -24,9 +25,7 @@ const inTransaction = async (db, work) => {
 
 const migrate = async (db, region) => {
   const [{ user_version: stored }] = await db.getAllAsync('PRAGMA user_version', []);
-  if (stored > SCHEMA_VERSION) {
-    throw new Error('This diary was saved by a newer version of the app. Update the app to open it.');
-  }
+  if (stored > SCHEMA_VERSION) throw new Error(problem('newerDiary'));
   await db.execAsync(PRAGMAS);
   if (stored === SCHEMA_VERSION) return;
   await inTransaction(db, async () => {

@@ -21,6 +21,7 @@ export const useJournal = () => {
   const change = (changed) => setAsked((before) => ({ ...before, ...changed }));
   return {
     show: asked.show,
+    words: asked.typed.trim(),
     feed: rows && { view: lastPage.view, rows, hasEarlier: lastPage.next != null },
     narrow: (show) => change({ show }),
     search: (typed) => change({ typed }),

@@ -1,32 +1,40 @@
 import { useMemo } from 'react';
-import { holdsTerms, searchTerms, searchTextOf } from '../../model/meals/pastSearch.js';
+import { findMeals, findsRecipe, mealSearchOf } from '../../model/find/findMeals.js';
+import { wordsKey } from '../../model/foods/text.js';
 import { inFamilies } from '../../model/meals/recipes.js';
-import { loadPastMeals } from '../../model/storage/pastMeals.js';
-import { pagedQuery } from '../common/queries.js';
+import { loadFoundMeals, loadPastMeals } from '../../model/storage/pastMeals.js';
+import { readDiary } from '../common/diary.js';
+import { pagedQuery, queryClient } from '../common/queries.js';
 import { useReadAhead, useStoredPages } from '../common/useStored.js';
+import { WORD_INDEX } from '../find/wordIndex.js';
+import { useFoodContext } from '../meal/foods.js';
 import { usePersonalFoods } from '../meal/personalFoods.js';
 
-export const pastMealsQuery = (search = { terms: [], recipeIds: [] }) =>
-  pagedQuery(['past meals', search], (session, after) => loadPastMeals(session, { ...search, after }));
+export const pastMealsQuery = () => pagedQuery(['past meals'], loadPastMeals);
 
-// A search that finds nothing reads every meal's words, and leaves them in SQLite's memory for the first real one.
-const WARM_UP = pastMealsQuery({ terms: ['\n'], recipeIds: [] });
+/** A meal is also found by the name that its recipe has now. */
+const foundMealsQuery = (typed, search, recipes) => {
+  const recipeIds = recipes.filter(({ name }) => findsRecipe(search, { name, items: [] })).map((recipe) => recipe.id);
+  return {
+    ...pagedQuery(['found meals', wordsKey(typed), recipeIds]),
+    queryFn: async ({ pageParam }) => {
+      const index = await queryClient.query(WORD_INDEX);
+      const firstIds = (count) => findMeals(index, search, recipeIds, count);
+      return readDiary((session) => loadFoundMeals(session, firstIds, pageParam));
+    },
+  };
+};
 
 /** The recipes and the pages of earlier meals that match what is typed. `meals` is undefined until the first page. */
-export const usePastMeals = (query) => {
+export const usePastMeals = (typed) => {
   const recipes = usePersonalFoods((personal) => personal.recipes);
-  const search = useMemo(() => {
-    const terms = searchTerms(query);
-    const named =
-      terms.length === 0 ? [] : recipes.filter((recipe) => holdsTerms(searchTextOf([recipe.name], []), terms));
-    return { terms, recipeIds: named.map((recipe) => recipe.id) };
-  }, [query, recipes]);
+  const { foods } = useFoodContext();
+  const search = useMemo(() => mealSearchOf(typed, foods), [typed, foods]);
   const families = useMemo(
-    () => inFamilies(recipes.filter((recipe) => holdsTerms(searchTextOf([recipe.name], recipe.items), search.terms))),
+    () => inFamilies(recipes.filter((recipe) => !search || findsRecipe(search, recipe))),
     [recipes, search],
   );
-
-  const { rows, loadMore } = useStoredPages(pastMealsQuery(search));
-  useReadAhead([WARM_UP]);
+  const { rows, loadMore } = useStoredPages(search ? foundMealsQuery(typed, search, recipes) : pastMealsQuery());
+  useReadAhead([WORD_INDEX]);
   return { recipes, families, meals: rows, loadMore };
 };

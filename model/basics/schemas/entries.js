@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { DAY_STATUSES, INTENSITIES, LIMITS, PARTS_OF_DAY } from '../vocabulary.js';
-import { amount, date, flag, id, oneOf, optional, rating, stamp, text } from './fields.js';
+import { DAY_STATUS_CODES, INTENSITY_CODES, LIMITS, PART_OF_DAY_CODES } from '../vocabulary.js';
+import { amount, date, flag, id, optional, rating, stamp, text } from './fields.js';
 
 const activity = {
   type: optional(text),
-  intensity: optional(oneOf(INTENSITIES)),
+  intensity: optional(z.enum(INTENSITY_CODES)),
   minutes: optional(z.int().min(1).max(LIMITS.activityMinutes)),
 };
 
@@ -46,7 +46,7 @@ export const MoodEntry = z.object({
   time: optional(stamp),
   mood: optional(rating),
   energy: optional(rating),
-  partOfDay: optional(oneOf(PARTS_OF_DAY)),
+  partOfDay: optional(z.enum(PART_OF_DAY_CODES)),
   tagIds: z.array(id).default([]),
   note: optional(text),
   createdAt: stamp,
@@ -57,4 +57,4 @@ export const Tag = z.object({ id, name: optional(text.min(1)), removed: flag, me
 
 export const StepsEntry = z.object({ date, steps: z.int().min(0).max(LIMITS.steps) });
 
-export const DayStatus = z.object({ date, status: oneOf(DAY_STATUSES) });
+export const DayStatus = z.object({ date, status: z.enum(DAY_STATUS_CODES) });

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { shiftDate } from '../../basics/dates.js';
 import { textField } from '../../basics/numbers.js';
-import { oneOf, rating } from '../../basics/schemas/fields.js';
-import { LIMITS, PARTS_OF_DAY, PART_OF_DAY_STARTS } from '../../basics/vocabulary.js';
+import { rating } from '../../basics/schemas/fields.js';
+import { LIMITS, PART_OF_DAY_CODES, PART_OF_DAY_STARTS } from '../../basics/vocabulary.js';
+import { tagIdsIn, tagsField } from '../tags.js';
 import { WHEN_SHAPE, hasPresetClock, moveWhen, newWhen, presetClock, timeOf, whenOf } from './when.js';
 
 /** The small hours are still night. */
@@ -48,13 +49,13 @@ const UNCHOSEN = { partChosen: false, movedBack: false };
 const isPartAlone = (fields, entry) => {
   if (fields.partOfDay == null) return false;
   if (!entry) return fields.partChosen || fields.partOfDay !== partOfDayAt(fields.clock);
-  return (entry.mood ?? entry.energy ?? entry.note) == null;
+  return (entry.mood ?? entry.energy ?? entry.note ?? entry.tagIds[0]) == null;
 };
 
 export const moodForm = {
   newFields: ({ date, now }) => {
     const when = newWhen(date, now);
-    return { ...when, ...UNCHOSEN, mood: null, energy: null, partOfDay: partOfDayAt(when.clock), note: '' };
+    return { ...when, ...UNCHOSEN, mood: null, energy: null, partOfDay: partOfDayAt(when.clock), tags: '', note: '' };
   },
   fieldsOf: ({ entry }) => ({
     ...whenOf(entry),
@@ -62,18 +63,20 @@ export const moodForm = {
     mood: entry.mood,
     energy: entry.energy,
     partOfDay: entry.partOfDay,
+    tags: tagsField(entry.tagIds),
     note: entry.note ?? '',
   }),
   move,
   textsOf: ({ note }) => [note],
-  isBlank: (fields, { entry }) => moodSubject(fields) === 'entry' && !isPartAlone(fields, entry),
+  isBlank: (fields, { entry }) => moodSubject(fields) === 'entry' && !fields.tags && !isPartAlone(fields, entry),
   schema: () =>
     z.object({
       ...WHEN_SHAPE,
       mood: rating.nullable(),
       energy: rating.nullable(),
-      partOfDay: oneOf(PARTS_OF_DAY).nullable(),
+      partOfDay: z.enum(PART_OF_DAY_CODES).nullable(),
+      tags: z.string(),
       note: textField(LIMITS.note),
     }),
-  rowOf: ({ clock, stamp, ...values }) => ({ ...values, time: timeOf({ date: values.date, clock, stamp }) }),
+  rowOf: ({ clock, stamp, tags, ...values }) => ({ ...values, tagIds: tagIdsIn(tags), time: timeOf({ date: values.date, clock, stamp }) }),
 };

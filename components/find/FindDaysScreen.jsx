@@ -1,0 +1,39 @@
+import { t } from '@lingui/core/macro';
+import { useFindDays } from '../../viewmodel/find/findDays.js';
+import EmptyState from '../common/EmptyState.jsx';
+import Page from '../common/Page.jsx';
+import SearchField from '../common/SearchField.jsx';
+import FindFilters from './FindFilters.jsx';
+import FoundCalendar from './FoundCalendar.jsx';
+import FoundDays from './FoundDays.jsx';
+import Suggestions from './Suggestions.jsx';
+import TopicChips from './TopicChips.jsx';
+
+/** May be opened with the `month` to show, with words that are `typed` already, or with a `tag`. */
+const FindDaysScreen = ({ navigation, route }) => {
+  const finder = useFindDays(route.params);
+  const { answer, month } = finder;
+  const handleOpen = (date) => navigation.push('Day', { date });
+  return (
+    <Page title={t`Find days`}>
+      <SearchField
+        label={t`Find days with`}
+        placeholder={t`Food, activity, tag or note`}
+        initialText={route.params?.typed}
+        onSearch={finder.type}
+      />
+      <FindFilters finder={finder} />
+      {!finder.ready && <EmptyState icon="search-outline" text={t`Reading your diary…`} />}
+      {finder.ready && !answer && <Suggestions finder={finder} />}
+      {answer && (
+        <>
+          <FoundCalendar answer={answer} month={month} onShow={finder.showMonth} onOpen={handleOpen} />
+          <TopicChips finder={finder} />
+          <FoundDays finder={finder} onOpen={handleOpen} />
+        </>
+      )}
+    </Page>
+  );
+};
+
+export default FindDaysScreen;

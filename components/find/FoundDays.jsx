@@ -1,0 +1,60 @@
+import { t } from '@lingui/core/macro';
+import { StyleSheet, Text, View } from 'react-native';
+import { capitalise, formatDate } from '../../model/basics/format.js';
+import { layout } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
+import { space } from '../../styles/tokens.js';
+import { useToday } from '../../viewmodel/common/today.js';
+import { dayName } from '../../viewmodel/language/phrases.js';
+import Button from '../common/Button.jsx';
+import Card from '../common/Card.jsx';
+import Icon from '../common/Icon.jsx';
+import Touch from '../common/Touch.jsx';
+import { dayFactsText, foundText } from './findWords.js';
+
+const FoundDay = ({ day, what, tags, divided, onOpen }) => {
+  const { colors, surface, type } = useTheme();
+  const name = capitalise(dayName(day.date, useToday()));
+  const facts = dayFactsText(day, tags);
+  return (
+    <Touch testID="found-day" onPress={() => onOpen(day.date)} style={[layout.row, styles.row, divided && surface.divided]}>
+      <View style={[layout.fill, styles.lines]}>
+        <Text style={type.strong}>{name}</Text>
+        {what !== '' && <Text style={type.body}>{what}</Text>}
+        {facts !== '' && <Text style={type.muted}>{facts}</Text>}
+      </View>
+      <Icon name="chevron-forward" size={18} color={colors.muted} />
+    </Touch>
+  );
+};
+
+/** The found days of the month on show. A month without any leads to the nearest that has some. */
+const FoundDays = ({ finder: { answer, tags, context, showMonth }, onOpen }) => {
+  const { type } = useTheme();
+  const { days, matches, nearest } = answer;
+  if (!nearest) {
+    return <Text style={[type.muted, type.centred]}>{t`Try another word, or choose less above.`}</Text>;
+  }
+  if (days.length === 0) {
+    const month = formatDate(`${nearest}-01`, 'MMMM yyyy');
+    return <Button kind="secondary" title={t`Show ${month}`} onPress={() => showMonth(nearest)} />;
+  }
+  return (
+    <Card list>
+      {days.map(({ day, found }, place) => (
+        <FoundDay
+          key={place}
+          day={day}
+          what={foundText(found, matches == null, context)}
+          tags={tags}
+          divided={place > 0}
+          onOpen={onOpen}
+        />
+      ))}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({ row: { paddingVertical: space.m }, lines: { gap: 2 } });
+
+export default FoundDays;

@@ -1,0 +1,78 @@
+import { plural, t } from '@lingui/core/macro';
+import { details, formatDay } from '../../model/basics/format.js';
+import { yearOf } from '../../model/diary/calendar.js';
+import { ratingOfDay } from '../../model/find/wordIndex.js';
+import { shownName } from '../../model/foods/names.js';
+import { amountText } from '../../model/meals/amounts.js';
+import { currentLanguage } from '../../viewmodel/language/language.js';
+import { formatDuration } from '../../viewmodel/language/phrases.js';
+import { ratingsText, shortened, tagsText } from '../day/entryWords.js';
+
+export const kindName = (kindId) =>
+  ({
+    alcohol: t`Alcoholic drinks`,
+    coffee: t`Coffee`,
+    sweets: t`Sweets and cakes`,
+    fish: t`Fish and seafood`,
+    meat: t`Meat`,
+    fruit: t`Fruit`,
+    vegetables: t`Vegetables`,
+    tea: t`Tea`,
+    softDrinks: t`Soft drinks`,
+    cheese: t`Cheese`,
+    nuts: t`Nuts and seeds`,
+    beer: t`Beer`,
+    wine: t`Wine`,
+  })[kindId];
+
+export const topicName = ({ id, subject }, { foods, nameOf }) => {
+  if (id === 'inDishes') return t`Inside dishes`;
+  if (id === 'inNotes') return t`In notes`;
+  if (subject.kind !== 'food') return nameOf(subject);
+  const food = foods.catalogue.byId(subject.foodId);
+  return food ? shownName(food, currentLanguage()) : subject.name || subject.label;
+};
+
+/** "10 days · 94 in 2026 · last on Thu 31 December" */
+export const countText = ({ dates, inYear, last }, month, today) => {
+  if (!last) return t`No day matches`;
+  const [count, year, lastDay] = [dates.length, String(yearOf(month)), formatDay(last, today)];
+  return details(
+    plural(count, { one: '# day', other: '# days' }),
+    t({ message: `${inYear} in ${year}`, comment: 'A number of days in a year: 94 in 2026' }),
+    t({ message: `last on ${lastDay}`, comment: 'The latest day that was found' }),
+  );
+};
+
+// The amount as it was logged, without its weight or its doubts.
+const loggedAmount = (item) =>
+  item.quantity != null && item.children.length === 0 && !item.amountAssumed && amountText({ ...item, grams: null, amountUnsure: false });
+
+const foodText = ({ subject, ingredient, item, whole }) => {
+  const food = ingredient ? shownName(ingredient, currentLanguage()) : subject.label;
+  const dish = ingredient ? subject.label : whole?.label;
+  if (dish) return `${dish} (${food})`;
+  return [food, item && loggedAmount(item)].filter(Boolean).join(', ');
+};
+
+/** What a day was found by. With `namesOnly` it lists all that the day held, and so leaves out the amounts. */
+export const foundText = (found, namesOnly, { nameOf }) => {
+  const textOf = (one) => {
+    if (one.subject.kind === 'food') return namesOnly ? one.subject.label : foodText(one);
+    if (one.subject.kind !== 'note') return nameOf(one.subject);
+    const note = shortened(one.text);
+    return t`“${note}”`;
+  };
+  return [...new Set(found.map(textOf))].join(namesOnly ? ', ' : ' · ');
+};
+
+/** "Mood: Good · Energy: Low · Sleep: 8 h 5 m · Family" */
+export const dayFactsText = (day, tags) => {
+  const duration = formatDuration(day.sleepMinutes);
+  const tagIds = day.moods.flatMap((entry) => entry.tagIds);
+  return details(
+    ratingsText({ mood: ratingOfDay(day, 'mood'), energy: ratingOfDay(day, 'energy') }),
+    day.sleepMinutes != null && t`Sleep: ${duration}`,
+    tagsText(tags, tagIds),
+  );
+};

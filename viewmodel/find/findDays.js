@@ -1,0 +1,76 @@
+import { useMemo, useState } from 'react';
+import { datesOfMonth, monthOf, shiftMonth } from '../../model/diary/calendar.js';
+import { summariseDay } from '../../model/diary/daySummary.js';
+import { tagsWithIds } from '../../model/diary/tags.js';
+import { NO_SEARCH, findDays, foundAround, foundOnDay, kindsLogged } from '../../model/find/findDays.js';
+import { loadDays } from '../../model/storage/days.js';
+import { diaryQuery } from '../common/queries.js';
+import { useToday } from '../common/today.js';
+import { useReadAhead, useStored } from '../common/useStored.js';
+import { activityName } from '../language/vocabulary.js';
+import { useFoodContext } from '../meal/foods.js';
+import { useTags } from './tags.js';
+import { WORD_INDEX } from './wordIndex.js';
+
+const daysQuery = (month) =>
+  diaryQuery(
+    ['days of month', month],
+    async (session) => {
+      const days = await loadDays(session, datesOfMonth(month));
+      return { month, days: days.map((day) => ({ ...day, sleepMinutes: summariseDay(day).sleep.minutes })) };
+    },
+    { savedOnly: true },
+  );
+
+const useMatchContext = (tags) => {
+  const { foods } = useFoodContext();
+  return useMemo(() => {
+    const tagName = (id) => tagsWithIds(tags, [id])[0]?.name ?? '';
+    return { foods, nameOf: ({ kind, label }) => (kind === 'tag' ? tagName(label) : activityName(label)) };
+  }, [foods, tags]);
+};
+
+/**
+ * The index and the month on show are at hand, so a keystroke reads nothing. `answer` is null while nothing is asked,
+ * and until the screen is `ready`. Its `days` are those found in the month, latest first, each with what was `found`.
+ */
+export const useFindDays = ({ month: firstMonth, typed = '', tag: tagId = null } = {}) => {
+  const today = useToday();
+  const [wanted, showMonth] = useState(firstMonth ?? monthOf(today));
+  const [search, setSearch] = useState({ ...NO_SEARCH, typed, tagId });
+  const tags = useTags();
+  const context = useMatchContext(tags);
+  const shown = useStored(daysQuery(wanted));
+  const index = useStored(WORD_INDEX);
+  useReadAhead([daysQuery(shiftMonth(wanted, -1))]);
+
+  // The chosen tag may be merged or deleted from a day that was opened here.
+  const [tag] = tagsWithIds(tags, [search.tagId]);
+  const kinds = useMemo(() => index && kindsLogged(index, context), [index, context]);
+  const found = useMemo(
+    () => index && findDays(index, { ...search, tagId: tag?.id }, context),
+    [index, search, tag, context],
+  );
+  const answer = useMemo(() => {
+    if (!found || !shown) return null;
+    const around = foundAround(found, shown.month);
+    const days = shown.days.filter(({ date }) => around.dates.includes(date)).reverse();
+    return { ...found, ...around, days: days.map((day) => ({ day, found: foundOnDay(day, found.matches) })) };
+  }, [found, shown]);
+
+  const change = (changed) => setSearch((before) => ({ ...before, ...changed }));
+  return {
+    ready: index != null && shown != null,
+    month: shown?.month ?? wanted,
+    search,
+    tag,
+    tags,
+    kinds,
+    answer,
+    context,
+    showMonth,
+    change,
+    type: (text) => change({ typed: text, asWords: false, kindId: null, topicIds: [] }),
+    chooseKind: (kindId) => change({ kindId, asWords: kindId == null, topicIds: [] }),
+  };
+};
