@@ -4,7 +4,8 @@ import { details, formatClock, formatNumber } from '../../model/basics/format.js
 import { isPartial } from '../../model/diary/logTypes.js';
 import { tagsWithIds } from '../../model/diary/tags.js';
 import { formatDuration } from '../../viewmodel/language/phrases.js';
-import { activityName, intensityName, logTypeName, partOfDayName, ratingWord } from '../../viewmodel/language/vocabulary.js';
+import { intensityName, logTypeName, partOfDayName, ratingWord } from '../../viewmodel/language/vocabulary.js';
+import { activityName } from '../../viewmodel/loggers/activityNames.js';
 
 const shownClock = (stamp) => stamp && formatClock(clockOf(stamp));
 

@@ -7,7 +7,8 @@ import { isOpenNight } from '../../model/diary/sleepClashes.js';
 import { waterIn } from '../../model/diary/waterAmount.js';
 import { describeGradeMix } from '../../model/nutrition/gradeWords.js';
 import { formatDuration, listOf } from '../../viewmodel/language/phrases.js';
-import { activityName, categoryName, ratingWord } from '../../viewmodel/language/vocabulary.js';
+import { categoryName, ratingWord } from '../../viewmodel/language/vocabulary.js';
+import { activityName } from '../../viewmodel/loggers/activityNames.js';
 
 export const EMPTY_DAY = 'Nothing logged yet—tap a tile.';
 

@@ -6,6 +6,7 @@ import { shownName } from '../../model/foods/names.js';
 import { amountText } from '../../model/meals/amounts.js';
 import { currentLanguage } from '../../viewmodel/language/language.js';
 import { formatDuration } from '../../viewmodel/language/phrases.js';
+import { itemNameOf } from '../../viewmodel/meal/itemNames.js';
 import { ratingsText, shortened, tagsText } from '../day/entryWords.js';
 
 export const kindName = (kindId) =>
@@ -48,9 +49,12 @@ export const countText = ({ dates, inYear, last }, month, today) => {
 const loggedAmount = (item) =>
   item.quantity != null && item.children.length === 0 && !item.amountAssumed && amountText({ ...item, grams: null, amountUnsure: false });
 
+const loggedName = ({ subject, item }) => (item ? itemNameOf(item) : subject.label);
+
 const foodText = ({ subject, ingredient, item, whole }) => {
-  const food = ingredient ? shownName(ingredient, currentLanguage()) : subject.label;
-  const dish = ingredient ? subject.label : whole?.label;
+  const name = loggedName({ subject, item });
+  const food = ingredient ? shownName(ingredient, currentLanguage()) : name;
+  const dish = ingredient ? name : whole && itemNameOf(whole);
   if (dish) return `${dish} (${food})`;
   return [food, item && loggedAmount(item)].filter(Boolean).join(', ');
 };
@@ -58,7 +62,7 @@ const foodText = ({ subject, ingredient, item, whole }) => {
 /** What a day was found by. With `namesOnly` it lists all that the day held, and so leaves out the amounts. */
 export const foundText = (found, namesOnly, { nameOf }) => {
   const textOf = (one) => {
-    if (one.subject.kind === 'food') return namesOnly ? one.subject.label : foodText(one);
+    if (one.subject.kind === 'food') return namesOnly ? loggedName(one) : foodText(one);
     if (one.subject.kind !== 'note') return nameOf(one.subject);
     const note = shortened(one.text);
     return t`“${note}”`;

@@ -1,7 +1,8 @@
 import { ACTIVITY_TYPES, withKcalOut } from '../../model/diary/activities.js';
 import { noonOf, shiftDate, stampAt } from '../../model/basics/dates.js';
-import { INTENSITIES } from '../../model/basics/vocabulary.js';
-import { NOTES } from './menu.js';
+import { INTENSITY_CODES } from '../../model/basics/vocabulary.js';
+import { chanceFrom } from './chance.js';
+import { NOTES, TAG_IDS } from './menu.js';
 
 const MOOD_HOURS = { morning: [7, 11], afternoon: [12, 17], evening: [18, 21], night: [22, 23] };
 const MS_PER_MINUTE = 60000;
@@ -27,7 +28,7 @@ const activity = (date, chance, { regulars, weightKg }) => {
     ? chance.pick(regulars)
     : {
         type: chance.happens(0.1) ? 'Moving house' : chance.favour(ACTIVITY_TYPES),
-        intensity: chance.pick([...Object.keys(INTENSITIES), null]),
+        intensity: chance.pick([...INTENSITY_CODES, null]),
         minutes: chance.happens(0.15) ? null : chance.between(3, 18) * 5,
       };
   const note = chance.happens(0.1) ? chance.pick(NOTES) : null;
@@ -45,6 +46,8 @@ const sleep = (date, chance) => {
   return { ...entry, quality, bedtime, wakeTime, minutes: (new Date(wakeTime) - new Date(bedtime)) / MS_PER_MINUTE };
 };
 
+const tagIdsOf = (chance) => [...new Set([0.4, 0.12].filter(chance.happens).map(() => chance.favour(TAG_IDS)))];
+
 const moods = (date, chance) => {
   const usual = chance.pick([2, 3, 3, 4, 4]);
   const rating = (probability) => (chance.happens(probability) ? usual + chance.between(-1, 1) : null);
@@ -53,7 +56,8 @@ const moods = (date, chance) => {
     .map(([partOfDay, hours]) => {
       const [mood, energy] = [rating(0.85), rating(0.7)];
       const note = (mood ?? energy) == null || chance.happens(0.15) ? chance.pick(NOTES) : null;
-      return { ...entryAt(date, chance.clock(...hours), chance), partOfDay, mood, energy, note };
+      const entry = entryAt(date, chance.clock(...hours), chance);
+      return { ...entry, partOfDay, mood, energy, tagIds: tagIdsOf(chanceFrom(entry.id)), note };
     });
 };
 

@@ -2,7 +2,7 @@ import { bundledFoods } from '../../model/foods/bundled.js';
 import { recipeRow, settledItems } from '../../model/meals/recipes.js';
 import { linkKey } from '../../model/parsing/linking.js';
 import { typedMeal } from './meals.js';
-import { RECIPES } from './menu.js';
+import { OWN_TAG, RECIPES } from './menu.js';
 
 const REGULARS = [
   { type: 'Walking', intensity: 'moderate', minutes: 30 },
@@ -50,6 +50,7 @@ export const habitRows = ({ weightKg, regulars, recipes, ownFood }, tables, sinc
       ...regular,
       useCount: tables.ActivityEntry.filter((entry) => entry.savedActivityId === regular.id).length,
     })),
+    Tag: [OWN_TAG],
     OwnFood: [ownFood],
     FoodLink: [{ words: linkKey('brew'), foodId: tea.id, foodName: tea.nameEn, updatedAt: since }],
     Settings: [{ weightKg }],

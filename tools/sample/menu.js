@@ -86,3 +86,7 @@ export const NOTES = [
   'Dinner at Zoë’s',
   'Quiet evening,\nearly night',
 ];
+
+export const OWN_TAG = { id: '5d1c7a52-8c0e-4b7a-8f3d-2e6b9a41c0d7', name: 'Choir' };
+
+export const TAG_IDS = ['work', 'family', 'friends', 'outdoors', OWN_TAG.id, 'headache', 'travel'];

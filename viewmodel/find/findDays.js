@@ -7,7 +7,7 @@ import { loadDays } from '../../model/storage/days.js';
 import { diaryQuery } from '../common/queries.js';
 import { useToday } from '../common/today.js';
 import { useReadAhead, useStored } from '../common/useStored.js';
-import { activityName } from '../language/vocabulary.js';
+import { activityName } from '../loggers/activityNames.js';
 import { useFoodContext } from '../meal/foods.js';
 import { useTags } from './tags.js';
 import { WORD_INDEX } from './wordIndex.js';
