@@ -10,6 +10,7 @@ import ScreenBoundary from './components/common/ScreenBoundary.jsx';
 import Touch from './components/common/Touch.jsx';
 import DayScreen from './components/day/DayScreen.jsx';
 import FeedbackHost from './components/feedback/FeedbackHost.jsx';
+import FindDaysScreen from './components/find/FindDaysScreen.jsx';
 import HomeScreen from './components/home/HomeScreen.jsx';
 import InsightsScreen from './components/insights/InsightsScreen.jsx';
 import JournalScreen from './components/journal/JournalScreen.jsx';
@@ -44,7 +45,7 @@ import { screenName } from './viewmodel/language/screenNames.js';
 // Off in a browser, which would then keep laying out the tabs that are not in front.
 if (!screensEnabled()) enableScreens();
 
-const DAY_SCREENS = { Day: DayScreen, Month: MonthScreen };
+const DAY_SCREENS = { Day: DayScreen, Month: MonthScreen, FindDays: FindDaysScreen };
 
 /** A tab opens on its first screen. */
 export const TABS = {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRef } from 'react';
 import { Dimensions, View } from 'react-native';
 import { layout } from '../../styles/shared.js';
@@ -33,7 +34,7 @@ const DayScreen = ({ navigation, route }) => {
     if (place.y > Dimensions.get('window').height / 2) scrollPage(scrollRef, place.y);
   };
   return (
-    <Page title="Day" header={<DayHeader date={date} onStep={handleStep} besideBack />} scrollRef={scrollRef}>
+    <Page title={t`Day`} header={<DayHeader date={date} onStep={handleStep} besideBack />} scrollRef={scrollRef}>
       <Swipe testID="day-swipe" onStep={handleStep} style={layout.stack}>
         {view && (
           <>

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
-import { describeGradeMix } from '../../model/nutrition/gradeWords.js';
+import { describeGradeMix } from '../../viewmodel/foods/gradeWords.js';
 import { addGlass } from '../../viewmodel/day/day.js';
 import Touch from '../common/Touch.jsx';
 

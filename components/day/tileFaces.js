@@ -5,12 +5,10 @@ import { latestRating } from '../../model/diary/daySummary.js';
 import { LOG_TYPES, kindOfCategory } from '../../model/diary/logTypes.js';
 import { isOpenNight } from '../../model/diary/sleepClashes.js';
 import { waterIn } from '../../model/diary/waterAmount.js';
-import { describeGradeMix } from '../../model/nutrition/gradeWords.js';
+import { describeGradeMix } from '../../viewmodel/foods/gradeWords.js';
 import { formatDuration, listOf } from '../../viewmodel/language/phrases.js';
 import { categoryName, ratingWord } from '../../viewmodel/language/vocabulary.js';
 import { activityName } from '../../viewmodel/loggers/activityNames.js';
-
-export const EMPTY_DAY = 'Nothing logged yet—tap a tile.';
 
 export const emptyDayText = () => t`Nothing logged yet—tap a tile.`;
 

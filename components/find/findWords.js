@@ -3,10 +3,10 @@ import { details, formatDay } from '../../model/basics/format.js';
 import { yearOf } from '../../model/diary/calendar.js';
 import { ratingOfDay } from '../../model/find/wordIndex.js';
 import { shownName } from '../../model/foods/names.js';
-import { amountText } from '../../model/meals/amounts.js';
+import { countText as amountText } from '../../viewmodel/foods/amountWords.js';
+import { itemName } from '../../viewmodel/foods/foodNames.js';
 import { currentLanguage } from '../../viewmodel/language/language.js';
 import { formatDuration } from '../../viewmodel/language/phrases.js';
-import { itemNameOf } from '../../viewmodel/meal/itemNames.js';
 import { ratingsText, shortened, tagsText } from '../day/entryWords.js';
 
 export const kindName = (kindId) =>
@@ -21,6 +21,8 @@ export const kindName = (kindId) =>
     tea: t`Tea`,
     softDrinks: t`Soft drinks`,
     cheese: t`Cheese`,
+    bread: t`Bread`,
+    pasta: t`Pasta`,
     nuts: t`Nuts and seeds`,
     beer: t`Beer`,
     wine: t`Wine`,
@@ -49,12 +51,12 @@ export const countText = ({ dates, inYear, last }, month, today) => {
 const loggedAmount = (item) =>
   item.quantity != null && item.children.length === 0 && !item.amountAssumed && amountText({ ...item, grams: null, amountUnsure: false });
 
-const loggedName = ({ subject, item }) => (item ? itemNameOf(item) : subject.label);
+const loggedName = ({ subject, item }) => (item ? itemName(item) : subject.label);
 
 const foodText = ({ subject, ingredient, item, whole }) => {
   const name = loggedName({ subject, item });
   const food = ingredient ? shownName(ingredient, currentLanguage()) : name;
-  const dish = ingredient ? name : whole && itemNameOf(whole);
+  const dish = ingredient ? name : whole && itemName(whole);
   if (dish) return `${dish} (${food})`;
   return [food, item && loggedAmount(item)].filter(Boolean).join(', ');
 };

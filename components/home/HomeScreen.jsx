@@ -13,7 +13,7 @@ import Page from '../common/Page.jsx';
 import Swipe from '../common/Swipe.jsx';
 import DayHeader from '../day/DayHeader.jsx';
 import StatusChip from '../day/StatusChip.jsx';
-import { EMPTY_DAY, tileFaces } from '../day/tileFaces.js';
+import { emptyDayText, tileFaces } from '../day/tileFaces.js';
 import UnfinishedList from '../day/UnfinishedList.jsx';
 import LogAgainChips from '../recipes/LogAgainChips.jsx';
 import Quadrants from './Quadrants.jsx';
@@ -38,7 +38,7 @@ const HomeScreen = ({ navigation }) => {
       <Swipe testID="home-swipe" onStep={handleStep} style={layout.stack}>
         <Quadrants faces={faces} date={date} />
         <StepsTile face={faces.steps} date={date} steps={view.summary.steps} goal={stepGoal} />
-        {entryCount === 0 && <Text style={[type.muted, type.centred]}>{EMPTY_DAY}</Text>}
+        {entryCount === 0 && <Text style={[type.muted, type.centred]}>{emptyDayText()}</Text>}
       </Swipe>
       <LogAgainChips date={date} />
       <View style={layout.wrap}>

@@ -58,6 +58,8 @@ export const FOOD_KINDS = {
   tea: asServed(isTea, 'teas, thee, te, the'),
   softDrinks: asServed(ofSort('softDrink'), 'soft drinks, sodas, frisdrank, frisdranken, refrescos'),
   cheese: alsoInDishes(ofSort('cheese', 'softCheese'), 'cheeses, kaas, quesos, fromages'),
+  bread: alsoInDishes(ofSort('bread', 'roll', 'flatbread', 'sandwich'), 'breads, brood, pan'),
+  pasta: alsoInDishes(ofSort('pasta', 'pastaDish'), 'pastas'),
   nuts: alsoInDishes(inGroup('nuts'), 'nuts, nuts and seeds, noten, frutos secos, fruits a coque'),
   beer: asServed(
     (food) => isAlcohol(food) && food.sort === 'beer' && !/cider/i.test(food.nameEn),

@@ -66,6 +66,9 @@ const matchWords = (index, terms, meant, context) => {
   const { foods } = context;
   const hasName = foodsNamedWith(terms, foods);
   const isKin = meant ? kinshipWith(meant, terms, foods) : () => true;
+  // A pizza's "tomato pasta sauce" is made of tomato, and holds no pasta.
+  const isMadeOfIt = ({ group, nameEn }) =>
+    !meant || group === meant.group || termsOf(meant.nameEn, foods).some((term) => term.forms.has(words(nameEn)[0]));
   const isJustThat = (name) => name.filter((word) => !isLinkingWord(word)).length === terms.length;
   return matchEach(index, (subject) => {
     if (subject.kind !== 'food')
@@ -73,7 +76,7 @@ const matchWords = (index, terms, meant, context) => {
     const food = foods.catalogue.byId(subject.foodId);
     const isNamed = hasName(subject.foodId) || fitsOne(subject.names, terms, asWord);
     if (isNamed && (!food || isKin(food) || fitsOne(subject.names.filter(isJustThat), terms, asWord))) return ITSELF;
-    return inside(subject, food, foods, (part) => hasName(part.id) && isKin(part));
+    return inside(subject, food, foods, (part) => hasName(part.id) && isKin(part) && isMadeOfIt(part));
   });
 };
 
@@ -88,7 +91,7 @@ export const matchTyped = (index, typed, asWords, context) => {
   const named = byKind(kindCalled(wordsKey(typed)));
   if (named) return named;
   const meant = foodCalled(terms, context.foods);
-  const matches = matchWords(index, terms, meant, context);
+  const matches = wordsKey(typed).length > 1 ? matchWords(index, terms, meant, context) : new Map();
   if (meant || matches.size > 0) return { kindId: null, matches };
   const isPart = (subject) => fitsOne(namesOf(subject, context), terms, asPart) && ITSELF;
   return byKind(kindStarting(wordsKey(typed))) || { kindId: null, matches: matchEach(index, isPart) };

@@ -1,4 +1,4 @@
-import { words } from '../foods/text.js';
+import { words, wordsKey } from '../foods/text.js';
 import { isParent, leavesOf } from '../meals/tree.js';
 import { sumKnown } from '../nutrition/totals.js';
 
@@ -34,9 +34,14 @@ const isIngredient = (item, whole) => {
   return !isGlassful && weightOf(parts.filter(isDrink)) < weightOf(parts) / 2;
 };
 
+/** Foods that were combined under no name of their own, as "Eggs, toast". */
+const isMereList = ({ kind, label, children }) =>
+  kind === 'combined' && wordsKey(label) === wordsKey(children.map((part) => part.label).join(' '));
+
 /** `{ key, item, whole }` for each item. Its `place` is `ingredient`, `whole` when its parts are listed too, or none. */
 export const subjectsOfItems = (items, whole = null) =>
   items.flatMap((item) => {
+    if (isMereList(item)) return subjectsOfItems(item.children, whole);
     const place = whole && isIngredient(item, whole) ? 'ingredient' : isParent(item) ? 'whole' : null;
     const key = keyOf({ ...item.food, kind: 'food', label: item.label, foodId: item.foodId, place });
     return [{ key, item, whole }, ...subjectsOfItems(item.children, item)];

@@ -1,4 +1,5 @@
 import { monthOf } from '../../model/diary/calendar.js';
+import { PREPARE_WORD_INDEX } from '../find/wordIndex.js';
 import { insightsQuery } from '../insights/insights.js';
 import { journalQuery } from '../journal/journal.js';
 import { ACTIVITY, MOOD, REGULARS, SLEEP, STEPS, WATER, lastMinutesQuery } from '../loggers/loggers.js';
@@ -17,4 +18,5 @@ export const useReadAheadFromHome = (date, today) =>
     pastMealsQuery(),
     journalQuery(),
     monthQuery(monthOf(date)),
+    PREPARE_WORD_INDEX,
   ]);

@@ -10,6 +10,7 @@ import { loadRegulars, saveActivity } from '../../model/storage/activities.js';
 import { loadLastMinutes } from '../../model/storage/durations.js';
 import { changeSettings } from '../../model/storage/settings.js';
 import { saveSteps } from '../../model/storage/steps.js';
+import { saveMoodEntry } from '../../model/storage/tags.js';
 import { dayQuery } from '../day/day.js';
 import { perform } from '../common/diary.js';
 import { diaryQuery } from '../common/queries.js';
@@ -51,6 +52,7 @@ export const STEPS = logger('steps', stepsForm, {
 });
 
 export const MOOD = logger('mood', moodForm, {
+  store: saveMoodEntry,
   subject: moodSubject,
 });
 

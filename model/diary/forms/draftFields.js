@@ -49,6 +49,7 @@ const FORMS = {
     energy: rating.nullable(),
     partOfDay: oneOf(PARTS_OF_DAY).nullable(),
     note: text,
+    tags: text,
     partChosen: flag,
     movedBack: flag,
   },
