@@ -16,13 +16,28 @@ import ListRow from '../common/ListRow.jsx';
 const PREVIEW_LENGTH = 80;
 
 const changesWords = (slot) => ({
-  title: select(slot, { breakfast: 'Changes to breakfast', lunch: 'Changes to lunch', dinner: 'Changes to dinner', other: 'Changes to snack' }),
-  discardLabel: select(slot, { breakfast: 'Discard unfinished changes to breakfast', lunch: 'Discard unfinished changes to lunch', dinner: 'Discard unfinished changes to dinner', other: 'Discard unfinished changes to snack' }),
+  title: select(slot, {
+    breakfast: 'Changes to breakfast',
+    lunch: 'Changes to lunch',
+    dinner: 'Changes to dinner',
+    other: 'Changes to snack',
+  }),
+  discardLabel: select(slot, {
+    breakfast: 'Discard unfinished changes to breakfast',
+    lunch: 'Discard unfinished changes to lunch',
+    dinner: 'Discard unfinished changes to dinner',
+    other: 'Discard unfinished changes to snack',
+  }),
 });
 
 const mealWords = (slot) => ({
   title: slotName(slot),
-  discardLabel: select(slot, { breakfast: 'Discard unfinished breakfast', lunch: 'Discard unfinished lunch', dinner: 'Discard unfinished dinner', other: 'Discard unfinished snack' }),
+  discardLabel: select(slot, {
+    breakfast: 'Discard unfinished breakfast',
+    lunch: 'Discard unfinished lunch',
+    dinner: 'Discard unfinished dinner',
+    other: 'Discard unfinished snack',
+  }),
 });
 
 const formWords = (form) => {
@@ -30,12 +45,20 @@ const formWords = (form) => {
   if (!kind) return { title: t`My food`, discardLabel: t`Discard unfinished my food` };
   return {
     title: logTypeName(kind),
-    discardLabel: select(kind, { water: 'Discard unfinished water', activity: 'Discard unfinished activity', sleep: 'Discard unfinished sleep', mood: 'Discard unfinished mood and energy', other: 'Discard unfinished steps' }),
+    discardLabel: select(kind, {
+      water: 'Discard unfinished water',
+      activity: 'Discard unfinished activity',
+      sleep: 'Discard unfinished sleep',
+      mood: 'Discard unfinished mood and energy',
+      other: 'Discard unfinished steps',
+    }),
   };
 };
 
 const recipeWords = (name) =>
-  name ? { title: name, discardLabel: t`Discard unfinished ${name}` } : { title: t`Recipe`, discardLabel: t`Discard unfinished recipe` };
+  name
+    ? { title: name, discardLabel: t`Discard unfinished ${name}` }
+    : { title: t`Recipe`, discardLabel: t`Discard unfinished recipe` };
 
 const mealRow = (draft) => ({
   id: draft.id,

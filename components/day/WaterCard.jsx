@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { sumOfRows } from '../../model/diary/waterAmount.js';
 import { useTheme } from '../../styles/theme.js';
 import { useFormat } from '../../viewmodel/common/format.js';
+import { entriesText } from '../../viewmodel/language/phrases.js';
 import Card from '../common/Card.jsx';
 import Icon from '../common/Icon.jsx';
 import IconCircle from '../common/IconCircle.jsx';
@@ -21,7 +22,7 @@ const WaterCard = ({ entries }) => {
       <ListRow
         start={<IconCircle category="water" />}
         title={t`Water, ${amount}`}
-        detail={plural(count, { one: '# entry', other: '# entries' })}
+        detail={entriesText(count)}
         label={plural(count, { one: `# entry of water, ${amount}`, other: `# entries of water, ${amount}` })}
         end={<Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} color={colors.muted} />}
         aria-expanded={open}

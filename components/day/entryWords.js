@@ -3,7 +3,7 @@ import { clockOf } from '../../model/basics/dates.js';
 import { details, formatClock, formatNumber } from '../../model/basics/format.js';
 import { isPartial } from '../../model/diary/logTypes.js';
 import { tagsWithIds } from '../../model/diary/tags.js';
-import { formatDuration } from '../../viewmodel/language/phrases.js';
+import { formatDuration, formatMinutes } from '../../viewmodel/language/phrases.js';
 import { intensityName, logTypeName, partOfDayName, ratingWord } from '../../viewmodel/language/vocabulary.js';
 import { activityName } from '../../viewmodel/loggers/activityNames.js';
 
@@ -21,7 +21,10 @@ export const ratingsText = (ratings) => {
   return details(mood && t`Mood: ${mood}`, energy && t`Energy: ${energy}`);
 };
 
-export const tagsText = (tags, ids) => tagsWithIds(tags, ids).map((tag) => tag.name).join(', ');
+export const tagsText = (tags, ids) =>
+  tagsWithIds(tags, ids)
+    .map((tag) => tag.name)
+    .join(', ');
 
 const WORDS = {
   water: ({ ml }, format) => {
@@ -32,7 +35,9 @@ const WORDS = {
     const energy = format.energy(kcalOut);
     return {
       category: 'activity',
-      title: [type ? activityName(type) : logTypeName('activity'), minutes && t`${minutes} min`].filter(Boolean).join(', '),
+      title: [type ? activityName(type) : logTypeName('activity'), minutes && formatMinutes(minutes)]
+        .filter(Boolean)
+        .join(', '),
       facts: [intensityName(intensity) ?? (kcalOut != null && t`Counted as moderate`), energy && t`${energy} out`],
     };
   },
@@ -47,7 +52,11 @@ const WORDS = {
   mood: ({ mood, energy, partOfDay }) => ({
     category: mood == null && energy != null ? 'energy' : 'mood',
     title: ratingsText({ mood, energy }) || logTypeName('mood'),
-    facts: [partOfDayName(partOfDay), mood && !energy && t`energy not recorded`, energy && !mood && t`mood not recorded`],
+    facts: [
+      partOfDayName(partOfDay),
+      mood && !energy && t`energy not recorded`,
+      energy && !mood && t`mood not recorded`,
+    ],
   }),
   steps: ({ steps: count }) => {
     const shown = formatNumber(count);
@@ -71,6 +80,8 @@ export const entryWords = (kind, entry, format, brief = false, tags = []) => {
   return {
     category,
     title,
-    detail: [summary, tagsText(tags, entry.tagIds ?? []), brief && entry.note ? shortened(entry.note) : entry.note].filter(Boolean).join('\n'),
+    detail: [summary, tagsText(tags, entry.tagIds ?? []), brief && entry.note ? shortened(entry.note) : entry.note]
+      .filter(Boolean)
+      .join('\n'),
   };
 };

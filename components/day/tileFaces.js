@@ -6,7 +6,7 @@ import { LOG_TYPES, kindOfCategory } from '../../model/diary/logTypes.js';
 import { isOpenNight } from '../../model/diary/sleepClashes.js';
 import { waterIn } from '../../model/diary/waterAmount.js';
 import { describeGradeMix } from '../../viewmodel/foods/gradeWords.js';
-import { formatDuration, listOf } from '../../viewmodel/language/phrases.js';
+import { entriesText, formatDuration, listOf } from '../../viewmodel/language/phrases.js';
 import { categoryName, ratingWord } from '../../viewmodel/language/vocabulary.js';
 import { activityName } from '../../viewmodel/loggers/activityNames.js';
 
@@ -32,10 +32,18 @@ const sleepFace = (sleep, entries, tonight) => {
 /** While energy is hidden, the number of meals and their grades stand in for it. */
 const mealsFace = ({ count, partialCount, total, gradeMix }, unfinished, format) => {
   const mix = Object.values(gradeMix).some(Boolean) ? gradeMix : null;
-  const notes = [partialCount > 0 && plural(partialCount, { one: '# partial', other: '# partial' }), unfinished > 0 && plural(unfinished, { one: '# unfinished', other: '# unfinished' })];
+  const notes = [
+    partialCount > 0 && plural(partialCount, { one: '# partial', other: '# partial' }),
+    unfinished > 0 && plural(unfinished, { one: '# unfinished', other: '# unfinished' }),
+  ];
   if (format.showsEnergy) {
-    const value = total.kcal != null && format.energyNumber(total.kcal);
-    return { value, unit: format.energyUnit, mix, detail: details(count > 0 && plural(count, { one: '# meal', other: '# meals' }), ...notes) };
+    const value = total.kcal != null && format.energyNumberOf(total);
+    return {
+      value,
+      unit: format.energyUnit,
+      mix,
+      detail: details(count > 0 && plural(count, { one: '# meal', other: '# meals' }), ...notes),
+    };
   }
   const unit = plural(count, { one: 'meal', other: 'meals' });
   return {
@@ -50,8 +58,10 @@ const mealsFace = ({ count, partialCount, total, gradeMix }, unfinished, format)
 const activityNames = (activities) => {
   const types = [...new Set(activities.map((activity) => activity.type).filter(Boolean))];
   const count = activities.length;
-  if (types.length === 0) return count > 0 && plural(count, { one: '# entry', other: '# entries' });
-  return types.length > 2 ? plural(count, { one: '# activity', other: '# activities' }) : listOf(types.map(activityName));
+  if (types.length === 0) return count > 0 && entriesText(count);
+  return types.length > 2
+    ? plural(count, { one: '# activity', other: '# activities' })
+    : listOf(types.map(activityName));
 };
 
 /** What each tile says about a day, on Home and in Day view. */
@@ -77,7 +87,10 @@ export const tileFaces = ({ day, summary, mealDrafts = [], nextNight, hour }, fo
     energy: ratingFace('energy', day.moods, hour),
     steps: {
       value: summary.steps != null && formatNumber(summary.steps),
-      detail: summary.steps != null && stepGoal != null && t({ message: `of ${goal}`, comment: 'Under a number of steps: of 8,000' }),
+      detail:
+        summary.steps != null &&
+        stepGoal != null &&
+        t({ message: `of ${goal}`, comment: 'Under a number of steps: of 8,000' }),
     },
   };
   const completed = Object.entries(faces).map(([category, face]) => {

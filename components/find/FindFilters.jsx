@@ -16,7 +16,9 @@ const RATINGS = [1, 2, 3, 4, 5];
 
 const ratingsTitle = (track, chosen) => {
   const name = categoryName(track);
-  const ratings = RATINGS.filter((rating) => chosen.includes(rating)).map((rating) => ratingWord(track, rating)).join(', ');
+  const ratings = RATINGS.filter((rating) => chosen.includes(rating))
+    .map((rating) => ratingWord(track, rating))
+    .join(', ');
   return ratings ? t`${name}: ${ratings}` : name;
 };
 
@@ -46,10 +48,19 @@ const TagSheet = ({ tags, chosen, onChange, onClose }) => {
     onClose();
   };
   const options = Object.fromEntries(tags.map(({ id, name }) => [id, name]));
-  const footer = chosen && <Button kind="secondary" title={t`With or without a tag`} onPress={() => handleChoose(null)} />;
+  const footer = chosen && (
+    <Button kind="secondary" title={t`With or without a tag`} onPress={() => handleChoose(null)} />
+  );
   return (
     <Sheet title={t`Days with a tag`} footer={footer} onClose={onClose}>
-      <Choice label={t`Tags`} showLabel={false} clearable options={options} value={chosen?.id} onChange={handleChoose} />
+      <Choice
+        label={t`Tags`}
+        showLabel={false}
+        clearable
+        options={options}
+        value={chosen?.id}
+        onChange={handleChoose}
+      />
     </Sheet>
   );
 };
@@ -65,7 +76,9 @@ const FindFilters = ({ finder: { search, answer, tag, tags, change, chooseKind }
   return (
     <>
       <ChipScroller>
-        {answer?.kindId && <Chip selected title={kindName(answer.kindId)} endIcon="close" onPress={() => chooseKind(null)} />}
+        {answer?.kindId && (
+          <Chip selected title={kindName(answer.kindId)} endIcon="close" onPress={() => chooseKind(null)} />
+        )}
         {filters.map(({ id, ...chip }) => (
           <Chip key={id} {...chip} endIcon="chevron-down" onPress={() => setOpen(id)} />
         ))}

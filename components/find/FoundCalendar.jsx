@@ -9,7 +9,7 @@ import DayCell from '../month/calendar/DayCell.jsx';
 import { GRID_PADDING } from '../month/calendar/gridLayout.js';
 import MonthGrid from '../month/calendar/MonthGrid.jsx';
 import MonthStepper from '../month/calendar/MonthStepper.jsx';
-import { countText } from './findWords.js';
+import { daysText } from './findWords.js';
 
 const FoundCell = ({ date, found, onOpen }) => {
   const day = formatDay(date, useToday());
@@ -23,7 +23,7 @@ const FoundCalendar = ({ answer, month, onShow, onOpen }) => {
     <Card style={styles.card}>
       <MonthStepper small month={month} onShow={onShow} />
       <Text testID="found-count" aria-live="polite" style={[type.muted, type.centred, styles.count]}>
-        {countText(answer, month, today)}
+        {daysText(answer, month, today)}
       </Text>
       <MonthGrid
         compact

@@ -17,7 +17,11 @@ const FoundDay = ({ day, what, tags, divided, onOpen }) => {
   const name = capitalise(dayName(day.date, useToday()));
   const facts = dayFactsText(day, tags);
   return (
-    <Touch testID="found-day" onPress={() => onOpen(day.date)} style={[layout.row, styles.row, divided && surface.divided]}>
+    <Touch
+      testID="found-day"
+      onPress={() => onOpen(day.date)}
+      style={[layout.row, styles.row, divided && surface.divided]}
+    >
       <View style={[layout.fill, styles.lines]}>
         <Text style={type.strong}>{name}</Text>
         {what !== '' && <Text style={type.body}>{what}</Text>}

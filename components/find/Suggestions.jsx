@@ -23,7 +23,9 @@ const Suggestions = ({ finder: { kinds, change, chooseKind } }) => {
     <>
       <Card title={t`What you ate and drank`}>
         {kinds.length === 0 ? (
-          <Text style={type.muted}>{t`Kinds of food, such as coffee or fish, appear here once you have logged them.`}</Text>
+          <Text
+            style={type.muted}
+          >{t`Kinds of food, such as coffee or fish, appear here once you have logged them.`}</Text>
         ) : (
           <View style={layout.wrap}>
             {kinds.map((kindId) => (

@@ -3,7 +3,7 @@ import { details, formatDay } from '../../model/basics/format.js';
 import { yearOf } from '../../model/diary/calendar.js';
 import { ratingOfDay } from '../../model/find/wordIndex.js';
 import { shownName } from '../../model/foods/names.js';
-import { countText as amountText } from '../../viewmodel/foods/amountWords.js';
+import { countText } from '../../viewmodel/foods/amountWords.js';
 import { itemName } from '../../viewmodel/foods/foodNames.js';
 import { currentLanguage } from '../../viewmodel/language/language.js';
 import { formatDuration } from '../../viewmodel/language/phrases.js';
@@ -37,7 +37,7 @@ export const topicName = ({ id, subject }, { foods, nameOf }) => {
 };
 
 /** "10 days · 94 in 2026 · last on Thu 31 December" */
-export const countText = ({ dates, inYear, last }, month, today) => {
+export const daysText = ({ dates, inYear, last }, month, today) => {
   if (!last) return t`No day matches`;
   const [count, year, lastDay] = [dates.length, String(yearOf(month)), formatDay(last, today)];
   return details(
@@ -47,9 +47,7 @@ export const countText = ({ dates, inYear, last }, month, today) => {
   );
 };
 
-// The amount as it was logged, without its weight or its doubts.
-const loggedAmount = (item) =>
-  item.quantity != null && item.children.length === 0 && !item.amountAssumed && amountText({ ...item, grams: null, amountUnsure: false });
+const statedAmount = (item) => item && !item.amountAssumed && countText(item);
 
 const loggedName = ({ subject, item }) => (item ? itemName(item) : subject.label);
 
@@ -58,7 +56,7 @@ const foodText = ({ subject, ingredient, item, whole }) => {
   const food = ingredient ? shownName(ingredient, currentLanguage()) : name;
   const dish = ingredient ? name : whole && itemName(whole);
   if (dish) return `${dish} (${food})`;
-  return [food, item && loggedAmount(item)].filter(Boolean).join(', ');
+  return [food, statedAmount(item)].filter(Boolean).join(', ');
 };
 
 /** What a day was found by. With `namesOnly` it lists all that the day held, and so leaves out the amounts. */

@@ -26,7 +26,9 @@ const DayHeading = ({ summary, show, searching }) => {
   return (
     <View>
       <Touch
-        label={[name, status, t({ message: 'open day', comment: 'Spoken action: opens this day' })].filter(Boolean).join(', ')}
+        label={[name, status, t({ message: 'open day', comment: 'Spoken action: opens this day' })]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => navigation.navigate('Day', { date: summary.date })}
         style={[layout.row, styles.name]}
       >

@@ -9,10 +9,16 @@ const JournalScreen = ({ navigation }) => {
   const { show, words, feed, narrow, search, showEarlier } = useJournal();
   const handleFindDays = () => navigation.push('FindDays', { typed: words });
   return (
-    <Page title={t`Journal`} action={<Button kind="link" title={t`Find days`} onPress={handleFindDays} />} scroll={false}>
+    <Page
+      title={t`Journal`}
+      action={<Button kind="link" title={t`Find days`} onPress={handleFindDays} />}
+      scroll={false}
+    >
       <JournalList
         feed={feed}
-        header={<JournalFilters show={show} onNarrow={narrow} onSearch={search} words={words} onFindDays={handleFindDays} />}
+        header={
+          <JournalFilters show={show} onNarrow={narrow} onSearch={search} words={words} onFindDays={handleFindDays} />
+        }
         onEarlier={showEarlier}
       />
     </Page>

@@ -4,6 +4,7 @@ import { formatDay } from '../../model/basics/format.js';
 import { LOG_TYPES } from '../../model/diary/logTypes.js';
 import { useFormat } from '../../viewmodel/common/format.js';
 import { useToday } from '../../viewmodel/common/today.js';
+import { useTags } from '../../viewmodel/find/tags.js';
 import Card from '../common/Card.jsx';
 import IconCircle from '../common/IconCircle.jsx';
 import ListRow from '../common/ListRow.jsx';
@@ -15,6 +16,7 @@ const EarlierEntries = ({ opened, kind, entries, markOf }) => {
   const navigation = useNavigation();
   const today = useToday();
   const format = useFormat();
+  const tags = useTags();
   if (opened.entry || !entries?.length) return null;
   const { date } = entries[0];
   const day = formatDay(date, today);
@@ -23,7 +25,7 @@ const EarlierEntries = ({ opened, kind, entries, markOf }) => {
       <SectionTitle>{date === today ? t`Earlier today` : t`Logged on ${day}`}</SectionTitle>
       <Card list>
         {entries.toReversed().map((entry, index) => {
-          const { category, title, detail } = entryWords(kind, entry, format);
+          const { category, title, detail } = entryWords(kind, entry, format, false, tags);
           return (
             <ListRow
               key={entry.id}

@@ -1,10 +1,12 @@
 import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { formatNumber } from '../../model/basics/format.js';
+import { layout } from '../../styles/shared.js';
+import { useTheme } from '../../styles/theme.js';
 import { deleteTag, mergeTag, renameTag } from '../../viewmodel/find/tags.js';
 import Button from '../common/Button.jsx';
-import Choice from '../common/Choice.jsx';
+import Chip from '../common/Chip.jsx';
 import ListRow from '../common/ListRow.jsx';
 import Sheet from '../common/Sheet.jsx';
 import TagNameForm from './TagNameForm.jsx';
@@ -14,9 +16,22 @@ const usesText = ({ uses }) => {
   return uses === 0 ? t`Not used yet` : plural(uses, { one: `On ${shown} entry`, other: `On ${shown} entries` });
 };
 
+const MergeChoice = ({ others, onMerge }) => {
+  const { type } = useTheme();
+  return (
+    <>
+      <Text style={type.muted}>{t`Or merge it into another tag`}</Text>
+      <View style={layout.wrap}>
+        {others.map(({ id, name }) => (
+          <Chip key={id} title={name} label={t`Merge into ${name}`} onPress={() => onMerge({ id, name })} />
+        ))}
+      </View>
+    </>
+  );
+};
+
 const TagEditor = ({ tag, others, onDone }) => {
   const finish = async (change) => (await change) && onDone();
-  const handleMerge = (id) => finish(mergeTag(tag, others.find((other) => other.id === id)));
   return (
     <>
       <TagNameForm
@@ -25,13 +40,7 @@ const TagEditor = ({ tag, others, onDone }) => {
         action={t`Rename`}
         onSubmit={(name) => finish(name === tag.name || renameTag(tag, name))}
       />
-      {others.length > 0 && (
-        <Choice
-          label={t`Or merge it into another tag`}
-          options={Object.fromEntries(others.map(({ id, name }) => [id, name]))}
-          onChange={handleMerge}
-        />
-      )}
+      {others.length > 0 && <MergeChoice others={others} onMerge={(other) => finish(mergeTag(tag, other))} />}
       <Button kind="danger" title={t`Delete tag, keep its entries`} onPress={() => finish(deleteTag(tag))} />
       <Button kind="link" title={t`Back to all tags`} onPress={onDone} />
     </>
@@ -49,7 +58,13 @@ const EditTagsSheet = ({ tags, onClose }) => {
       ) : (
         <View>
           {tags.map((tag, place) => (
-            <ListRow key={tag.id} divided={place > 0} title={tag.name} detail={usesText(tag)} onPress={() => setOpenId(tag.id)} />
+            <ListRow
+              key={tag.id}
+              divided={place > 0}
+              title={tag.name}
+              detail={usesText(tag)}
+              onPress={() => setOpenId(tag.id)}
+            />
           ))}
         </View>
       )}

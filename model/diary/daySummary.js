@@ -5,7 +5,7 @@ import { leavesOf } from '../meals/tree.js';
 import { itemFigures } from '../nutrition/itemFigures.js';
 import { gradeMix } from '../nutrition/mealGrade.js';
 import { meanKnown, sumKnown, totalOf } from '../nutrition/totals.js';
-import { CATEGORIES, LOG_TYPES, isNoteAlone, isPartial, kindOfCategory } from './logTypes.js';
+import { CATEGORY_CODES, LOG_TYPES, isNoteAlone, isPartial, kindOfCategory } from './logTypes.js';
 import { asShownInOunces } from './waterAmount.js';
 
 const valuesOf = (entries, field) => entries.map((entry) => entry[field]);
@@ -83,7 +83,7 @@ export const summariseDay = (day) => {
     energy,
     steps: day.steps[0]?.steps ?? null,
     logged: {
-      ...mapKeys(Object.keys(CATEGORIES), (category) => day[LOG_TYPES[kindOfCategory(category)].list].length > 0),
+      ...mapKeys(CATEGORY_CODES, (category) => day[LOG_TYPES[kindOfCategory(category)].list].length > 0),
       water: water.ml != null,
       // A note alone is a mood entry, and leaves the day no less logged.
       mood: mood != null || day.moods.some(isNoteAlone),

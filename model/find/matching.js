@@ -1,4 +1,5 @@
 import { isLinkingWord } from '../foods/match/words/grammar.js';
+import { LANGUAGES, namesIn } from '../foods/names.js';
 import { words, wordsKey } from '../foods/text.js';
 import { FOOD_KINDS, kindCalled, kindStarting } from './foodKinds.js';
 import { asAnyWord, asPart, asStart, asWord, fitsOne, foodCalled, foodsNamedWith, termsOf } from './terms.js';
@@ -70,12 +71,14 @@ const matchWords = (index, terms, meant, context) => {
   const isMadeOfIt = ({ group, nameEn }) =>
     !meant || group === meant.group || termsOf(meant.nameEn, foods).some((term) => term.forms.has(words(nameEn)[0]));
   const isJustThat = (name) => name.filter((word) => !isLinkingWord(word)).length === terms.length;
+  const isCalledThat = (food, { label }) =>
+    fitsOne([label, ...LANGUAGES.flatMap((lang) => namesIn(food, lang))].map(words).filter(isJustThat), terms, asWord);
   return matchEach(index, (subject) => {
     if (subject.kind !== 'food')
       return fitsOne(namesOf(subject, context), terms, meant ? asAnyWord : asStart) && ITSELF;
     const food = foods.catalogue.byId(subject.foodId);
     const isNamed = hasName(subject.foodId) || fitsOne(subject.names, terms, asWord);
-    if (isNamed && (!food || isKin(food) || fitsOne(subject.names.filter(isJustThat), terms, asWord))) return ITSELF;
+    if (isNamed && (!food || isKin(food) || isCalledThat(food, subject))) return ITSELF;
     return inside(subject, food, foods, (part) => hasName(part.id) && isKin(part) && isMadeOfIt(part));
   });
 };

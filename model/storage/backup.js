@@ -4,6 +4,7 @@ import { among, insertSql, rowsParameter, selectAsJson } from './rowSql.js';
 import { startInRegion } from './settings.js';
 import { SCHEMA_VERSION } from './store.js';
 import { TABLES } from './tables.js';
+import { COPY_RECIPES_INTO_MEALS } from './upgradeRecipeMeals.js';
 
 // Rows cross in batches, so that no single text grows with the diary.
 const ROWS_PER_BATCH = 1000;
@@ -78,6 +79,7 @@ export const restoreBackup = (store, file, { onProgress, finish } = {}) =>
     };
     await runAmong('DELETE FROM MealItem', 'mealId', backup.brokenMealIds);
     await runAmong('DELETE FROM Meal', 'id', backup.brokenMealIds);
+    await session.run(COPY_RECIPES_INTO_MEALS);
     // Feedback that was waiting when the backup was made may have been sent since.
     await runAmong(
       "UPDATE FeedbackOutbox SET state = 'sent'",

@@ -14,7 +14,10 @@ const FOLDED = `(SELECT count(*) FROM Meal AS same WHERE same.signature = meal.s
   (SELECT id FROM Meal AS same WHERE same.signature = meal.signature ORDER BY date DESC, createdAt DESC LIMIT 1) AS latestId`;
 
 const withMeals = async (session, rows) => {
-  const meals = await loadMealsById(session, rows.map((row) => row.latestId));
+  const meals = await loadMealsById(
+    session,
+    rows.map((row) => row.latestId),
+  );
   return rows.map(({ latestId, times }) => ({ meal: meals.get(latestId), times }));
 };
 

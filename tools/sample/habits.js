@@ -1,6 +1,7 @@
 import { bundledFoods } from '../../model/foods/bundled.js';
-import { recipeRow, settledItems } from '../../model/meals/recipes.js';
 import { linkKey } from '../../model/parsing/linking.js';
+import { settledItems } from '../../model/recipes/recipe.js';
+import { recipeRow } from '../../model/recipes/rows.js';
 import { typedMeal } from './meals.js';
 import { OWN_TAG, RECIPES } from './menu.js';
 

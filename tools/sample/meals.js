@@ -59,7 +59,8 @@ const quickAdd = (chance) => {
   return chance.happens(0.5) ? item : overrideNutrient(item, 'kcal', chance.between(15, 70) * 10);
 };
 
-const fromRecipe = (recipe, chance) => addRecipe(typedMeal('', chance), recipe, chance.newId);
+const fromRecipe = (recipe, chance) =>
+  addRecipe(typedMeal('', chance), recipe, { newId: chance.newId, foods: bundledFoods() });
 
 const contentsOf = (slot, chance, { recipes, ownFood }) => {
   const forSlot = recipes.filter((recipe) => recipe.slot === slot);

@@ -14,7 +14,7 @@ import { WORD_INDEX } from './wordIndex.js';
 
 const daysQuery = (month) =>
   diaryQuery(
-    ['days of month', month],
+    ['daysOfMonth', month],
     async (session) => {
       const days = await loadDays(session, datesOfMonth(month));
       return { month, days: days.map((day) => ({ ...day, sleepMinutes: summariseDay(day).sleep.minutes })) };

@@ -8,7 +8,7 @@ let latest = null;
 onDiaryReset(() => (latest = null));
 
 export const WORD_INDEX = {
-  queryKey: ['word index'],
+  queryKey: ['wordIndex'],
   queryFn: async () => (latest = await loadWordIndex(readDiary, latest)),
   structuralSharing: false,
   meta: { savedOnly: true },
@@ -16,7 +16,7 @@ export const WORD_INDEX = {
 
 /** Read ahead, so that the index of a restored or upgraded diary is there before the first search. */
 export const PREPARE_WORD_INDEX = {
-  queryKey: ['word index prepared'],
+  queryKey: ['wordIndexPrepared'],
   queryFn: () => makeMissingDigests(readDiary, WORDS),
   meta: { savedOnly: true },
 };

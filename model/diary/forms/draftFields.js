@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { FOOD_CATEGORIES } from '../../basics/foodCategories.js';
 import { mapKeys } from '../../basics/objects.js';
 import { date, oneOf, rating, stamp, text } from '../../basics/schemas/fields.js';
-import { INTENSITIES, PARTS_OF_DAY } from '../../basics/vocabulary.js';
-import { BLANK_LABEL, LABEL_BASES } from '../../meals/label.js';
+import { INTENSITY_CODES, PART_OF_DAY_CODES } from '../../basics/vocabulary.js';
+import { BLANK_LABEL, LABEL_BASIS_CODES } from '../../meals/label.js';
 import { WATER_FIELDS } from '../waterAmount.js';
 import { clockField } from './when.js';
 
@@ -16,7 +16,7 @@ const WHEN = { date, clock: clockField, stamp: stamp.nullable() };
 
 const LABEL = {
   ...mapKeys(Object.keys(BLANK_LABEL), (name) => (typeof BLANK_LABEL[name] === 'boolean' ? flag : text)),
-  basis: oneOf(LABEL_BASES),
+  basis: z.enum(LABEL_BASIS_CODES),
   category: z.enum(FOOD_CATEGORIES),
 };
 
@@ -28,7 +28,7 @@ const FORMS = {
   Activity: {
     ...WHEN,
     type: text,
-    intensity: oneOf(INTENSITIES).nullable(),
+    intensity: z.enum(INTENSITY_CODES).nullable(),
     minutes: text,
     note: text,
     savedActivityId: text.nullable(),
@@ -47,7 +47,7 @@ const FORMS = {
     ...WHEN,
     mood: rating.nullable(),
     energy: rating.nullable(),
-    partOfDay: oneOf(PARTS_OF_DAY).nullable(),
+    partOfDay: z.enum(PART_OF_DAY_CODES).nullable(),
     note: text,
     tags: text,
     partChosen: flag,

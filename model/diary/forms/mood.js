@@ -78,5 +78,9 @@ export const moodForm = {
       tags: z.string(),
       note: textField(LIMITS.note),
     }),
-  rowOf: ({ clock, stamp, tags, ...values }) => ({ ...values, tagIds: tagIdsIn(tags), time: timeOf({ date: values.date, clock, stamp }) }),
+  rowOf: ({ clock, stamp, tags, ...values }) => ({
+    ...values,
+    tagIds: tagIdsIn(tags),
+    time: timeOf({ date: values.date, clock, stamp }),
+  }),
 };

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { summariseDay } from '../../../model/diary/daySummary.js';
 import { summariseItems } from '../../../model/meals/figures.js';
-import { recipeFromRow } from '../../../model/meals/recipes.js';
+import { recipeFromRow } from '../../../model/recipes/rows.js';
 import { gradeFood } from '../../../model/nutrition/foodGrade.js';
 import { readBackup } from '../../../model/storage/backupFile/readBackup.js';
 import { RefusedBackup } from '../../../model/storage/backupFile/refusals.js';
