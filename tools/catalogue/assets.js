@@ -25,11 +25,12 @@ const catalogueJson = ({ foods, ...tables }) => {
   return `{"version":"${version}",\n${content}}\n`;
 };
 
-/** Writes foods.json and index.json. Both are made first and then moved into place, since they only work as a pair. */
-export const writeAssets = (catalogue, folder) => {
+/** Writes the three assets. All are made first and then moved into place, since they only work together. */
+export const writeAssets = ({ pantry, ...catalogue }, folder) => {
   const files = [
     [join(folder, 'foods.json'), catalogueJson(catalogue)],
     [join(folder, 'index.json'), `${JSON.stringify(buildSearchIndex(catalogue.foods))}\n`],
+    [join(folder, 'pantry.json'), `${JSON.stringify(pantry)}\n`],
   ];
   mkdirSync(folder, { recursive: true });
   files.forEach(([path, text]) => writeFileSync(`${path}.new`, text));

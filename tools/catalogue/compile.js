@@ -7,6 +7,7 @@ import { kcalAgree, mixture, readIngredientLists } from './ingredients.js';
 import { readLocalNames } from './localNames.js';
 import { readEmoji, readRetired } from './lookups.js';
 import { nameKey, nameOwners } from './names.js';
+import { readPantry } from './pantry.js';
 import { impossibilities } from './plausibility.js';
 import { popularityById } from './popularity.js';
 import { portionsAndDensity } from './portions.js';
@@ -98,7 +99,7 @@ const makeFoods = (entries, tableRows, lists, report) => {
 
 /**
  * Joins the curation files to the table rows. Gives the foods that could be made, in order of id and each with its
- * table's `description`, the `sorts`, `retired` ids and `emoji`, and every error as "file:line: message".
+ * table's `description`, the `sorts`, `retired` ids, `emoji` and `pantry`, and every error as "file:line: message".
  */
 export const compileCatalogue = (tableRows, curationFolder) => {
   const errors = [];
@@ -128,6 +129,7 @@ export const compileCatalogue = (tableRows, curationFolder) => {
     sorts,
     retired: readRetired(curation, entries),
     emoji: readEmoji(curation),
+    pantry: readPantry(curation),
     errors: errors.sort(new Intl.Collator('en', { numeric: true }).compare),
   };
 };

@@ -1,0 +1,86 @@
+// A few words to the one food that they name. The parser reads them, and the pantry knows a cook's senses.
+import { isLinkingWord } from '../../../foods/match/words/grammar.js';
+import { LANGUAGES } from '../../../foods/names.js';
+import { LANGUAGE_FILES } from '../../../parsing/languages/index.js';
+import { readMeal } from '../../../parsing/learned.js';
+import { pantryNamesIn } from './pantry.js';
+
+/** The tokens as they were typed and where they stood, with spaces for all else. */
+const textOfOnly = (tokens, text) =>
+  tokens.reduce((kept, { start, end }, place) => {
+    const joins = place > 0 && tokens[place - 1].end === start - 1 && "-'’".includes(text[start - 1]);
+    return (joins ? kept + text[start - 1] : kept.padEnd(start)) + text.slice(start, end);
+  }, '');
+
+export const typedWords = (tokens, text) => textOfOnly(tokens, text).replace(/\s+/g, ' ').trim();
+
+const parsedNames = (tokens, text, { foods, lang, links, insideRecipeId }) => {
+  if (tokens.length === 0) return [];
+  const { items, context, doubtOf } = readMeal(textOfOnly(tokens, text), { foods, lang, links, insideRecipeId });
+  const among = (read) =>
+    tokens.filter(
+      ({ start, end, text: word }) => !isLinkingWord(word) && read.some((one) => one.start < end && start < one.end),
+    );
+  return items
+    .flatMap((item) => [item, ...item.contents, ...item.repeats])
+    .filter(({ span }) => span.food)
+    .map((item) => {
+      const { food, core, isPersonal } = item.span;
+      // Words around the name count only where they made it another food, as those of a diet do.
+      const { from, to } = core?.food.id === food.id ? core : item.span;
+      return { food, used: among(context.tokens.slice(from, to)), isPersonal, isUnsure: doubtOf(item).isUnsure };
+    })
+    .filter(({ used }) => used.length > 0);
+};
+
+const startOf = ({ used }) => used[0].start;
+const endOf = ({ used }) => used.at(-1).end;
+const covers = (one, other) => other.used.every((token) => one.used.includes(token));
+
+/** Whether a word can be the point of a name, as "fresh", "large" and "slices" cannot. */
+export const isTelling = (token) => {
+  const { within, own, text, type } = token;
+  const isState = within.dried || within.ground || within.tinned || within.drained || within.onBone;
+  const isGrammar = own.size || own.whole || own.cooked || own.uncooked || own.the || own.one || isLinkingWord(text);
+  return type === 'word' && !(within.preparation || within.qualities || isState || isGrammar);
+};
+
+/** Of names that stand side by side, the one that the others describe: "chicken stock", "bouillon de poulet". */
+const headOf = (names, lang) => {
+  const telling = names.filter(({ used }) => used.some((token) => isTelling(token) && !token.own.unit));
+  const isBetter = LANGUAGE_FILES[lang].headFirst
+    ? (name, best) => startOf(name) < startOf(best)
+    : (name, best) => endOf(name) > endOf(best) || (endOf(name) === endOf(best) && !name.portions && !best.portions);
+  const rivals = telling.length > 0 ? telling : names;
+  const head = rivals.reduce((best, name) => (isBetter(name, best) ? name : best));
+  const isOpen = rivals.some(
+    ({ used, food }) => food.sort !== head.food.sort && !used.some((token) => head.used.includes(token)),
+  );
+  return { ...head, isUnsure: Boolean(head.isUnsure) || isOpen };
+};
+
+/** `{ food, used, isUnsure, isPersonal, portions }` or null. `used` are the tokens that name it; it starts before `end`. */
+export const linkWords = (tokens, end, text, options) => {
+  const { foods, lang } = options;
+  const plain = tokens.filter((token) => !token.within.preparation && !token.isOfAmount);
+  const isWanted = (name) => startOf(name) < end && name.used.some((token) => !token.isOfAmount);
+  const parsedIn = (some) => parsedNames(some, text, options).filter(isWanted);
+  const pantryIn = (one) => [tokens, plain].flatMap((some) => pantryNamesIn(some, one, foods)).filter(isWanted);
+
+  const parsed = parsedIn(plain);
+  const personal = parsed.find(({ isPersonal }) => isPersonal);
+  const isSure = parsed.some(({ isUnsure }) => !isUnsure);
+  const ownPantry = pantryIn(lang);
+  const fromPantry = ownPantry.length > 0 || isSure ? ownPantry : LANGUAGES.flatMap(pantryIn);
+  if (personal && fromPantry.every((name) => covers(personal, name))) return personal;
+
+  const yields = (name) =>
+    fromPantry.some(
+      (other) => covers(other, name) || ((name.isUnsure || name.food.ingredients) && covers(name, other)),
+    );
+  const all = [...fromPantry, ...parsed.filter((name) => !yields(name))];
+  const longest = all.filter(
+    (name) => !all.some((other) => other.used.length > name.used.length && covers(other, name)),
+  );
+  return longest.length > 0 ? headOf(longest, lang) : null;
+};

@@ -1,0 +1,56 @@
+// A recipe weighs its foods as they are bought, unless the line says otherwise.
+import { kitchenFacts } from './pantry.js';
+
+/** The share of meat on the bone that is eaten, where the pantry does not say. */
+const EDIBLE_ON_BONE = 0.72;
+
+const saysAny = (tokens, kind) => tokens.some(({ own }) => own[kind]);
+
+/** The kinds of twin that the line asks for, the most telling first. */
+const statesOf = ({ says }, name, amount) => {
+  const isTinned = says.tinned || amount?.unit === 'can' || (says.drained && !says.dried);
+  // "200 g cooked rice" is weighed cooked, and "200 g rice, cooked" is not.
+  const isCooked = saysAny(name.tokens, 'cooked') && !name.link.used.at(-1).own.cooked;
+  const saysRaw = saysAny(name.tokens, 'uncooked');
+  return [
+    says.juice && !isTinned && 'juice',
+    says.zest && 'zest',
+    isTinned && 'tinned',
+    (isCooked || (saysAny(name.tokens, 'cooked') && !name.link.portions)) && !saysRaw && 'cooked',
+    says.ground && 'ground',
+    (says.dried || saysRaw) && (says.dried ? 'dried' : 'raw'),
+    'bought',
+  ].filter(Boolean);
+};
+
+const twinId = (food, state, catalogue) => {
+  const listed = kitchenFacts(food).twins?.[state];
+  if (listed) return listed;
+  if (state === 'cooked') return (catalogue.cookedFrom(food.id) ?? food).id;
+  const rawTwin = food.rawId && kitchenFacts({ id: food.rawId }).twins?.[state];
+  return rawTwin || (['dried', 'raw', 'bought'].includes(state) ? food.rawId : null);
+};
+
+/** The linked food raw, dry, tinned, cooked or squeezed, as the line has it. */
+export const foodAsWritten = (line, name, amount, foods) => {
+  const { food, isPersonal } = name.link;
+  if (isPersonal) return food;
+  for (const state of statesOf(line, name, amount)) {
+    const id = twinId(food, state, foods.catalogue);
+    if (id) return id === food.id ? food : foods.byId(id);
+  }
+  return food;
+};
+
+/** The share of a stated weight that is eaten: not a tin's liquid, and no bones or shells. */
+export const eatenShare = (food, { says, tokens }, name, amount) => {
+  const { drained, edible } = kitchenFacts(food);
+  if (drained) {
+    // "250 g drained beans" were weighed without their liquid, and "400 g beans, drained" with it.
+    const lastMeasure = tokens.findLast(({ is }) => is.unit?.unit === amount.measure.unit);
+    const isNet = says.drainedWeight || tokens[lastMeasure?.place + 1]?.within.drained;
+    const isDrainedLater = says.drained && !name.tokens.some(({ within }) => within.drained);
+    return !isNet && (amount.unit === 'can' || isDrainedLater) ? drained : 1;
+  }
+  return says.offBone ? 1 : (edible ?? (says.onBone ? EDIBLE_ON_BONE : 1));
+};

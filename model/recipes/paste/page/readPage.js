@@ -1,0 +1,176 @@
+// Finds the parts of a pasted recipe: by their headings where it has them, and else by the look of its lines.
+import { underHeadings } from './headings.js';
+import { linesOf, withAmountsJoined } from './lines.js';
+import { cookedGramsOf, isNumberLine, isWeightLine, isYieldLine, servingsOf } from './yields.js';
+
+const SENTENCE = { fewestWords: 3, wordsWithoutStop: 12, wordsAfterAmount: 16 };
+const LINES_LOOKED_AHEAD = 3;
+const LONGEST_NAME = 120;
+
+const opens = (kind) => (line) => line.section?.kind === kind;
+const isFact = (line) => line.isClutter || isYieldLine(line) || isWeightLine(line);
+const indexFrom = (lines, start, isWanted) => {
+  const found = lines.findIndex((line, place) => place >= start && isWanted(line, place));
+  return found < 0 ? lines.length : found;
+};
+
+const isProse = (line) => {
+  if (line.phrases.some(({ from, is }) => from === 0 && is.step)) return true;
+  const count = line.tokens.filter(({ type, depth }) => type === 'word' && depth === 0).length;
+  const hasStop = /[.!]$/.test(line.text);
+  if (line.opensWithAmount) return hasStop && count >= SENTENCE.wordsAfterAmount && !line.tokens[1]?.is.unit;
+  const isList = line.text.split(',').length > count / 3;
+  return hasStop || line.isNumbered ? count >= SENTENCE.fewestWords : count >= SENTENCE.wordsWithoutStop && !isList;
+};
+
+const isIngredient = (line) => line.hasAmount && !line.section && !isFact(line) && !isProse(line);
+
+/** A page may say "Ingredients" in its menu or its story too. The list is where most amounts follow. */
+const listHeading = (lines) => {
+  const strengthAt = (place) => {
+    const end = indexFrom(
+      lines,
+      place + 1,
+      ({ section }) => section && !(section.kind === 'ingredients' && section.isTitled),
+    );
+    return lines.slice(place + 1, end).filter(isIngredient).length;
+  };
+  const places = lines.flatMap((line, place) =>
+    opens('ingredients')(line) ? { place, strength: strengthAt(place) } : [],
+  );
+  return places.reduce((best, one) => (one.strength > best.strength ? one : best), places[0])?.place;
+};
+
+/** Without a heading, the list starts at its first amount, or at the plain lines just above that. */
+const listStart = (lines, mayBeName) => {
+  const top = indexFrom(lines, 0, (line) => !isFact(line));
+  const first = indexFrom(
+    lines,
+    0,
+    (line, place) =>
+      isIngredient(line) &&
+      !isNumberLine(line) &&
+      !(place === top && lines[place + 1] && isYieldLine(lines[place + 1])),
+  );
+  if (first === lines.length) return top;
+  let start = first;
+  while (
+    start > top &&
+    !isFact(lines[start - 1]) &&
+    !isProse(lines[start - 1]) &&
+    !lines[start - 1].section &&
+    !isNumberLine(lines[start - 1])
+  )
+    start -= 1;
+  return start === top && start < first && mayBeName(lines[top]) ? start + 1 : start;
+};
+
+const listEnd = (lines, start) => {
+  const limit = indexFrom(lines, start, (line, place) => {
+    if (!line.section || opens('ingredients')(line)) return false;
+    // "Note: use a ripe one" may stand amid the ingredients.
+    return !(line.section.rest && !opens('method')(line) && lines[place + 2] && isIngredient(lines[place + 2]));
+  });
+  const isListAhead = (place) =>
+    lines
+      .slice(place + 1, limit)
+      .filter(({ isBlank }) => !isBlank)
+      .slice(0, LINES_LOOKED_AHEAD)
+      .some((line) => line.opensWithAmount && isIngredient(line) && !isNumberLine(line));
+  if (lines[limit]?.section.kind === 'method') return limit;
+  const prose = Math.min(
+    limit,
+    indexFrom(lines, start + 1, (line, place) => isProse(line) && !isListAhead(place)),
+  );
+  // Short lines between the last gap and the first sentence are steps too.
+  const lastAmount = lines.slice(0, prose).findLastIndex((line) => isIngredient(line) && !isNumberLine(line));
+  const gap = indexFrom(lines, Math.max(start, lastAmount), ({ isBlank }) => isBlank);
+  const isDoubleSpaced = lastAmount > start && lines[lastAmount - 1].isBlank;
+  return gap < prose && prose < limit && !isDoubleSpaced ? gap : prose;
+};
+
+/** The title stands last before the first rating, time or sentence, where a site's menu comes before it. */
+const nameIn = (head) => {
+  const isTitle = (line) =>
+    !isFact(line) && !line.section && !line.followsHeading && !isNumberLine(line) && line.text.length <= LONGEST_NAME;
+  const first = indexFrom(head, 0, isTitle);
+  const end = indexFrom(
+    head,
+    first + 1,
+    (line) => !line.isBlank && !line.isButton && !line.isAddress && (isFact(line) || isProse(line) || line.section),
+  );
+  const titles = head.slice(first, end).filter(isTitle);
+  // A recipe may well be called "Easy" or "Dinner for 2 people".
+  const lone =
+    head[1] && isYieldLine(head[1]) && !head[0].isButton && !head[0].statesYield && !/\d/.test(head[0].text)
+      ? head[0]
+      : null;
+  return (titles.length > 2 ? titles.at(-1) : (titles[0] ?? lone))?.text || null;
+};
+
+/** The method and the notes as they were typed. What follows a heading such as "Nutrition" is dropped. */
+const textsIn = (lines, firstKind) => {
+  const texts = { method: [], notes: [], otherSection: [], ingredients: [] };
+  let kind = firstKind;
+  for (const line of lines) {
+    const { section } = line;
+    // "Tip: …" and "How to make the sauce" are a part of the text that they stand in.
+    const isInText =
+      section &&
+      texts[kind].some(Boolean) &&
+      ['method', 'notes'].includes(kind) &&
+      (section.rest || section.isTitled || section.kind === kind);
+    if (section && !isInText) {
+      kind = section.kind;
+      texts[kind].push(section.rest);
+    } else if (!line.isButton && !line.followsHeading) texts[kind].push(line.typed);
+  }
+  const joined = (typed) =>
+    typed
+      .join('\n')
+      .replace(/\n{3,}/g, '\n\n')
+      .trim() || null;
+  return { method: joined(texts.method), notes: joined(texts.notes) };
+};
+
+const listIn = (lines, lang) => {
+  const isBesideYield = (place) =>
+    [lines[place - 1], lines[place + 1]].some((line) => line && isYieldLine(line) && line.words.length === 1);
+  const isAside = (line, place) => (line.section ?? (line.followsHeading && lines[place - 1]?.section))?.rest;
+  const isDropped = (line, place) =>
+    isFact(line) ||
+    (line.section && !line.section.isTitled) ||
+    isAside(line, place) ||
+    (isNumberLine(line) && isBesideYield(place));
+  return underHeadings(
+    withAmountsJoined(
+      lines.filter((line, place) => line.isBlank || !isDropped(line, place)),
+      lang,
+    ),
+  );
+};
+
+/**
+ * `{ name, servings, cookedGrams, list: [{ text, heading }], method, notes }`. `mayBeName(line)` settles whether a
+ * first line that stands right above the ingredients is the name or one of them.
+ */
+export const readPage = (text, lang, mayBeName) => {
+  const lines = linesOf(text, lang).filter((line) => line.isBlank || line.words.length > 0);
+  const heading = listHeading(lines);
+  const start = heading === undefined ? listStart(lines, mayBeName) : heading + 1;
+  const end = listEnd(lines, start);
+  const head = lines.slice(0, heading ?? start);
+  const methodAbove =
+    heading === undefined || lines.slice(end).some(isProse) ? head.length : indexFrom(head, 0, opens('method'));
+  const filled = lines.filter(({ isBlank }) => !isBlank);
+  return {
+    name: nameIn(head),
+    servings: servingsOf(filled, isYieldLine) ?? servingsOf(head, ({ statesYield }) => statesYield),
+    cookedGrams: cookedGramsOf(head),
+    list: listIn(lines.slice(start, end), lang),
+    ...textsIn(
+      [...lines.slice(end), ...(head.slice(methodAbove).some(isProse) ? head.slice(methodAbove) : [])],
+      'method',
+    ),
+  };
+};
