@@ -10,11 +10,12 @@ import { exportBackup, restoreBackup } from '../model/storage/backup.js';
 import { openStore } from '../model/storage/store.js';
 import { print, runCommand } from './lib/command.js';
 import { draftOfText } from './lib/draftOfText.js';
+import { recipeOfText } from './lib/recipeOfText.js';
 import { openSqlite } from './lib/sqlite.js';
 
 // Asks the app's own rules: one JSON line in, one JSON line out.
 
-const USAGE = 'Usage: node tools/query.js foods | search | parse | score | backup FILE';
+const USAGE = 'Usage: node tools/query.js foods | search | parse | recipe | score | backup FILE';
 
 const printLine = (value) => print(`${JSON.stringify(value)}\n`);
 
@@ -56,6 +57,16 @@ const parse = ({ text, lang, region }) => {
   return { items: leavesWithDoubt(items).map((item) => itemAnswer(item, slot)), grade: summariseItems(items).grade };
 };
 
+const recipe = ({ text, lang, region }) => {
+  const { name, servings, items, method } = recipeOfText(text, lang ?? 'en', region);
+  const answers = leavesWithDoubt(items).map((item) => ({
+    ...itemAnswer(item, null),
+    line: item.line,
+    heading: item.heading,
+  }));
+  return { name, servings, items: answers, method };
+};
+
 const score = ({ category, per100 }) => {
   const { points, ...rating } = nutriScore(category, per100);
   return rating;
@@ -76,7 +87,14 @@ const backup = async (path) => {
   await exportBackup(store, stampOf(new Date()), print);
 };
 
-const VERBS = { foods, search: answerLines(search), parse: answerLines(parse), score: answerLines(score), backup };
+const VERBS = {
+  foods,
+  search: answerLines(search),
+  parse: answerLines(parse),
+  recipe: answerLines(recipe),
+  score: answerLines(score),
+  backup,
+};
 
 await runCommand(() => {
   const [verb, path] = process.argv.slice(2);

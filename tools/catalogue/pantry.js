@@ -5,7 +5,7 @@ import { words } from '../../model/foods/text.js';
 import { readCurationFile, splitList, splitWeights } from './curationFiles.js';
 import { portionProblems } from './entries.js';
 
-const STATES = ['bought', 'dried', 'ground', 'tinned', 'juice', 'zest'];
+const STATES = 'bought fresh dried ground tinned juice zest onBone lean spooned poured counted'.split(' ');
 
 const keyOf = (name) =>
   words(name)

@@ -104,7 +104,9 @@ export const amountOfLine = (line, found) => {
   if (!measure) return amount;
   if (line.says.inAll || SPOONS_AND_CUPS.includes(unit) || isMeasure(unit))
     return { ...amount, count: null, unit: PACKS.includes(unit) ? unit : null };
-  return { ...amount, isEach: Boolean(line.says.each) || PACKS.includes(unit) };
+  // "4 (6 oz) fillets" weigh that each, but "3 to 4 (1 lb) fillets" together.
+  const isSizeOfOne = first.amount.measure && first.amount.isEach && Number.isInteger(amount.count);
+  return { ...amount, isEach: Boolean(line.says.each || isSizeOfOne) || PACKS.includes(unit) };
 };
 
 /** What the line says that the ingredient holds, such as `{ kcal: 200 }`. */

@@ -1,4 +1,6 @@
 // A few words to the one food that they name. The parser reads them, and the pantry knows a cook's senses.
+import { isOfSort } from '../../../foods/facts.js';
+import { BANDS } from '../../../foods/match/scores.js';
 import { isLinkingWord } from '../../../foods/match/words/grammar.js';
 import { LANGUAGES } from '../../../foods/names.js';
 import { LANGUAGE_FILES } from '../../../parsing/languages/index.js';
@@ -28,7 +30,14 @@ const parsedNames = (tokens, text, { foods, lang, links, insideRecipeId }) => {
       const { food, core, isPersonal } = item.span;
       // Words around the name count only where they made it another food, as those of a diet do.
       const { from, to } = core?.food.id === food.id ? core : item.span;
-      return { food, used: among(context.tokens.slice(from, to)), isPersonal, isUnsure: doubtOf(item).isUnsure };
+      return {
+        food,
+        used: among(context.tokens.slice(from, to)),
+        isPersonal,
+        isUnsure: doubtOf(item).isUnsure,
+        isLocal: Boolean(core?.match.entry.regions),
+        isExact: [BANDS.exact, BANDS.plural].includes(core?.match.band),
+      };
     })
     .filter(({ used }) => used.length > 0);
 };
@@ -40,9 +49,21 @@ const covers = (one, other) => other.used.every((token) => one.used.includes(tok
 /** Whether a word can be the point of a name, as "fresh", "large" and "slices" cannot. */
 export const isTelling = (token) => {
   const { within, own, text, type } = token;
-  const isState = within.dried || within.ground || within.tinned || within.drained || within.onBone;
+  const isState = within.dried || within.ground || within.tinned || within.drained || within.onBone || within.zest;
   const isGrammar = own.size || own.whole || own.cooked || own.uncooked || own.the || own.one || isLinkingWord(text);
   return type === 'word' && !(within.preparation || within.qualities || isState || isGrammar);
+};
+
+/** The parser may take the telling word for a description of another, as in "tart apples". It then gets it alone. */
+const namesOfHead = (words, found, parse, lang) => {
+  const { headFirst } = LANGUAGE_FILES[lang];
+  const telling = words.filter((token) => isTelling(token) && !token.own.unit);
+  const hasHead = ({ used }) => used.includes(telling.at(headFirst ? 0 : -1));
+  if (words.length < 2 || found.some(hasHead)) return [];
+  return [2, 1]
+    .flatMap((count) => parse(headFirst ? telling.slice(0, count) : telling.slice(-count)))
+    .filter((name) => name.isExact && !name.isLocal && hasHead(name))
+    .filter(({ food }) => !found.some((name) => name.isExact && name.food.group === food.group));
 };
 
 /** Of names that stand side by side, the one that the others describe: "chicken stock", "bouillon de poulet". */
@@ -62,22 +83,32 @@ const headOf = (names, lang) => {
 /** `{ food, used, isUnsure, isPersonal, portions }` or null. `used` are the tokens that name it; it starts before `end`. */
 export const linkWords = (tokens, end, text, options) => {
   const { foods, lang } = options;
-  const plain = tokens.filter((token) => !token.within.preparation && !token.isOfAmount);
+  const plain = tokens.filter((token) => !token.within.preparation && !token.within.zest && !token.isOfAmount);
   const isWanted = (name) => startOf(name) < end && name.used.some((token) => !token.isOfAmount);
   const parsedIn = (some) => parsedNames(some, text, options).filter(isWanted);
   const pantryIn = (one) => [tokens, plain].flatMap((some) => pantryNamesIn(some, one, foods)).filter(isWanted);
 
-  const parsed = parsedIn(plain);
+  const ownPantry = pantryIn(lang);
+  const beforeEnd = plain.filter(({ start }) => start < end);
+  // "Tuna in oil" is one name, but "tomatoes with juice" is no tomato juice.
+  const acrossEnd =
+    beforeEnd.length < plain.length ? parsedIn(plain).filter((name) => name.isExact && endOf(name) > end) : [];
+  const read = [...parsedIn(beforeEnd), ...acrossEnd];
+  // A recipe seldom asks for a whole dish, so one that is only loosely named is the last resort.
+  const likely = read.filter(
+    ({ food, isExact }) =>
+      isExact ||
+      !(food.ingredients || (isOfSort(food, 'portioned', foods.catalogue) && isOfSort(food, 'made', foods.catalogue))),
+  );
+  const withHead = [...likely, ...namesOfHead(beforeEnd, [...likely, ...ownPantry], parsedIn, lang)];
+  const parsed = withHead.length + ownPantry.length > 0 ? withHead : read;
   const personal = parsed.find(({ isPersonal }) => isPersonal);
   const isSure = parsed.some(({ isUnsure }) => !isUnsure);
-  const ownPantry = pantryIn(lang);
   const fromPantry = ownPantry.length > 0 || isSure ? ownPantry : LANGUAGES.flatMap(pantryIn);
   if (personal && fromPantry.every((name) => covers(personal, name))) return personal;
 
   const yields = (name) =>
-    fromPantry.some(
-      (other) => covers(other, name) || ((name.isUnsure || name.food.ingredients) && covers(name, other)),
-    );
+    fromPantry.some((other) => covers(other, name) || (name.isUnsure && !name.isExact && covers(name, other)));
   const all = [...fromPantry, ...parsed.filter((name) => !yields(name))];
   const longest = all.filter(
     (name) => !all.some((other) => other.used.length > name.used.length && covers(other, name)),

@@ -9,7 +9,7 @@ const MOST_CLAUSES_TRIED = 4;
 /** `{ tokens, after }` for each stretch between signs, amounts and "or". Those in brackets go last. */
 const clausesOf = (tokens, amounts) => {
   const levels = [[{ tokens: [] }], [{ tokens: [] }]];
-  for (const token of tokens) {
+  for (const token of tokens.slice(amounts[0]?.opens ? amounts[0].from : 0)) {
     const clauses = levels[Math.min(token.depth, 1)];
     const amount = amounts.find(({ from, to }) => from <= token.place && token.place < to);
     // A unit may be a part of the name: "feuilles de brick".
@@ -67,7 +67,10 @@ export const nameOfLine = ({ text, tokens }, amounts, options) => {
     described = waits ? words : [];
     if (waits || text.startsWith('- ', words.at(-1).end)) continue;
     const shared = withSharedHead(words, clauses.slice(place + 1), text, options);
-    tried.push(shared ?? { tokens: words, link: linkWords(words, endOfName(words), text, options) });
+    const end = endOfName(words);
+    tried.push(shared ?? { tokens: words, link: linkWords(words, end, text, options) });
+    if (!tried.at(-1).link && end < Infinity)
+      tried.push({ tokens: words, link: linkWords(words, Infinity, text, options) });
     if (tried.at(-1).link || tried.length === MOST_CLAUSES_TRIED) break;
   }
   if (tried.length === 0) {

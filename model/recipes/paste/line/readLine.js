@@ -58,13 +58,13 @@ export const readLine = (text, options) => {
   const amounts = amountsIn(line.tokens);
   const amount = amountOfLine(line, amounts);
   const { food, name } = exact
-    ? { food: exact, name: { label: text.match(QUOTED)[1], tokens: [], link: { used: [] } } }
+    ? { food: exact, name: { label: text.match(QUOTED)[1], isQuoted: true, tokens: [], link: { used: [] } } }
     : foodAndName(line, amounts, amount, options);
   if (isEquipment(name, amount)) return null;
   return {
     label: name.label || text,
     food,
-    ...weighLine(food, amount, exact ? { ...line, says: { offBone: true } } : line, name, options.foods),
+    ...weighLine(food, amount, line, name, options.foods),
     nutrients: statedNutrients(amounts),
     linkUnsure: Boolean(name.link?.isUnsure),
     parts: [],

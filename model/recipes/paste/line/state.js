@@ -1,24 +1,40 @@
 // A recipe weighs its foods as they are bought, unless the line says otherwise.
+import { hasTrait } from '../../../foods/facts.js';
+import { VOLUME_UNITS } from '../../../foods/units.js';
 import { kitchenFacts } from './pantry.js';
 
 /** The share of meat on the bone that is eaten, where the pantry does not say. */
 const EDIBLE_ON_BONE = 0.72;
+/** In per cent, whether the line says "5% fat" or "95% lean". */
+const MOST_FAT_IF_LEAN = 10;
 
 const saysAny = (tokens, kind) => tokens.some(({ own }) => own[kind]);
 
+const stateOfAmount = ({ unit, measure }, link) => {
+  if (['tsp', 'tbsp'].includes(unit)) return 'spooned';
+  if (['cup', 'glass'].includes(unit) || VOLUME_UNITS.includes(measure?.unit)) return 'poured';
+  return !unit && !measure && !link.portions?.length && 'counted';
+};
+
 /** The kinds of twin that the line asks for, the most telling first. */
-const statesOf = ({ says }, name, amount) => {
-  const isTinned = says.tinned || amount?.unit === 'can' || (says.drained && !says.dried);
-  // "200 g cooked rice" is weighed cooked, and "200 g rice, cooked" is not.
-  const isCooked = saysAny(name.tokens, 'cooked') && !name.link.used.at(-1).own.cooked;
-  const saysRaw = saysAny(name.tokens, 'uncooked');
+const statesOf = ({ says, tokens }, name, amount) => {
+  // "Thyme, dried" is, but "basil, washed and dried" is not.
+  const next = tokens.find(({ type, start }) => type === 'word' && start > name.tokens.at(-1).start);
+  const isCalled = (kind) => [...name.tokens, next].some((token) => token?.within[kind]);
+  const isTinned = says.tinned || amount?.unit === 'can' || (says.drained && !isCalled('dried'));
+  const isRaw = saysAny(name.tokens, 'uncooked');
+  const percent = Number(tokens.find(({ type }) => type === 'percent')?.text);
   return [
     says.juice && !isTinned && 'juice',
     says.zest && 'zest',
     isTinned && 'tinned',
-    (isCooked || (saysAny(name.tokens, 'cooked') && !name.link.portions)) && !saysRaw && 'cooked',
-    says.ground && 'ground',
-    (says.dried || saysRaw) && (says.dried ? 'dried' : 'raw'),
+    // "200 g cooked rice" is weighed cooked, and "200 g rice, cooked" is not.
+    saysAny(name.tokens, 'cooked') && !isRaw && 'cooked',
+    ...['ground', 'dried', 'fresh'].filter(isCalled),
+    says.onBone && 'onBone',
+    Math.min(percent, 100 - percent) <= MOST_FAT_IF_LEAN && 'lean',
+    amount && stateOfAmount(amount, name.link),
+    isRaw && 'raw',
     'bought',
   ].filter(Boolean);
 };
@@ -52,5 +68,7 @@ export const eatenShare = (food, { says, tokens }, name, amount) => {
     const isDrainedLater = says.drained && !name.tokens.some(({ within }) => within.drained);
     return !isNet && (amount.unit === 'can' || isDrainedLater) ? drained : 1;
   }
-  return says.offBone ? 1 : (edible ?? (says.onBone ? EDIBLE_ON_BONE : 1));
+  return says.offBone
+    ? 1
+    : (edible ?? (says.onBone && food.sort !== 'fish' && hasTrait(food, 'meat') ? EDIBLE_ON_BONE : 1));
 };

@@ -9,6 +9,11 @@ const LENGTH = /(?:[\d./½¼¾⅛]+ ?(?:x|-|to|by) ?)?[\d./½¼¾⅛]+[ -]*(?:in
 /** The signs of "pincée(s)", "14- ounce" and "1, 14 oz can". */
 const IDLE_SIGNS = /\((?:s|e|es|x|n|en)\)|(?<=\d)-(?= [a-z])|(?<=^\d),(?= \d)/g;
 
+/** "1 1/2" that has lost its space. */
+const SQUEEZED_FRACTION = /\b([1-9])([13]\/[2-4])\b/g;
+/** "2 - 8 oz boxes" are two boxes: no cook leaves a weight that open. */
+const COUNT_AND_SIZE = /^(\d) ?[-–] ?(\d+)(?=[\d.]*[ -]?(?:oz|ounce|lb|pound|g\b))/i;
+
 export const blank = (text) => ' '.repeat(text.length);
 
 export const isMark = (token, ...kinds) => token?.type === 'mark' && (kinds.length === 0 || kinds.includes(token.text));
@@ -22,7 +27,13 @@ const spelledOut = (token, before, text) =>
  * that it is `within` and those that it `opens`. `says` has the kinds of the whole line.
  */
 export const tokensOfLine = (line, lang) => {
-  const text = line.slice(0, LONGEST_READ).replace(LENGTH, blank).replace(IDLE_SIGNS, blank).replace(/\*/g, ',');
+  const text = line
+    .slice(0, LONGEST_READ)
+    .replace(SQUEEZED_FRACTION, '$1 $2')
+    .replace(COUNT_AND_SIZE, (typed, count, size) => (size >= 3 * count ? `${count} ${size}` : typed))
+    .replace(LENGTH, blank)
+    .replace(IDLE_SIGNS, blank)
+    .replace(/\*/g, ',');
   const tokens = tokenize(text).filter((token) => !isMark(token, 'silent', 'dot') && token.type !== 'emoji');
   tokens.forEach((token, place) => (token.text = spelledOut(token, tokens[place - 1], text)));
   let depth = 0;

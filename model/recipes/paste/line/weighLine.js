@@ -8,7 +8,7 @@ import { eatenShare } from './state.js';
 /** A recipe's amounts are for the whole pot. */
 const MOST_SERVINGS_IN_POT = 12;
 /** Food takes up a few spoonfuls of frying fat whole, and about a tenth of the rest of a panful. */
-const FRYING = { takenWholeGrams: 60, shareOfRest: 0.1 };
+const FRYING = { takenWholeGrams: 60, shareOfRest: 0.1, panfulGrams: 450 };
 const FEWEST_GRAMS_TYPED_BARE = 50;
 
 const has = (food, unit) => listedGrams(food, unit) !== null;
@@ -44,9 +44,9 @@ const statedPortion = (food, amount, { link, tokens }) => {
 };
 
 const eatenGrams = (food, grams, line, name, amount) => {
-  const { takenWholeGrams, shareOfRest } = FRYING;
-  if (line.says.frying && food.group === 'fats' && grams > takenWholeGrams)
-    return takenWholeGrams + shareOfRest * (grams - takenWholeGrams);
+  const { takenWholeGrams, shareOfRest, panfulGrams } = FRYING;
+  const isForFrying = food.group === 'fats' && (line.says.frying || (food.sort === 'oil' && grams >= panfulGrams));
+  if (isForFrying && grams > takenWholeGrams) return takenWholeGrams + shareOfRest * (grams - takenWholeGrams);
   return amount.measure ? grams * eatenShare(food, line, name, amount) : grams;
 };
 
@@ -61,7 +61,7 @@ export const weighLine = (food, amount, line, name, { catalogue }) => {
   if (!food) return { ...unlinkedPortion(amount), amountAssumed: !amount, amountUnsure: false };
   if (!amount) return { ...assumedPortion(food, catalogue), amountAssumed: true, amountUnsure: false };
   const stated = statedPortion(food, amount, name);
-  const grams = stated.grams && eatenGrams(food, stated.grams, line, name, amount);
+  const grams = stated.grams && !name.isQuoted ? eatenGrams(food, stated.grams, line, name, amount) : stated.grams;
   const isEstimate = grams !== stated.grams;
   return {
     ...(isEstimate ? portionOf(food, Math.round(grams), 'g') : stated),

@@ -13,6 +13,7 @@ const STEP_NUMBER = /^\d{1,2} ?[.)]-?(?!\d) ?(?=\S)/;
 const ADDRESS = /^(?:https?:\/\/|www\.)\S+$| [>»›] /;
 const NUMBER = /^\d+$/;
 const MOST_WORDS_READ = 40;
+const LONGEST_WITHOUT_NUMBER = 6;
 const LONGEST_HEADING = 9;
 const LONGEST_SERVINGS_LINE = 20;
 
@@ -60,7 +61,15 @@ const describe = (typed, lang) => {
   const { tokens } = tokensOfLine(body, lang);
   const amounts = amountsIn(tokens).filter(({ amount }) => !amount.nutrients);
   const [first] = amounts;
-  const isCounted = first && (!first.amount.isArticle || first.amount.unit);
+  // "Pinch of salt" has an amount, but not "Pinch the edges together to seal them well".
+  const hasNumber =
+    first &&
+    tokens.slice(first.from, first.to).some(({ type, own }) => type === 'number' || own.number || own.fraction);
+  const isCounted =
+    hasNumber ||
+    (first?.amount.unit &&
+      tokens.filter(({ depth }) => depth === 0).length <= LONGEST_WITHOUT_NUMBER &&
+      !tokens[first.to]?.own.definite);
   return {
     ...{ typed, text, body, words: all, phrases, tokens, isNumbered },
     isAddress: ADDRESS.test(text),
@@ -68,6 +77,7 @@ const describe = (typed, lang) => {
     isBulleted: text !== plain,
     isEmphasised: plain !== typed,
     hasAmount: Boolean(isCounted && (first.opens || first.amount.measure || first.to === tokens.length)),
+    hasNumber: Boolean(hasNumber),
     opensWithAmount: Boolean(isCounted && first.opens),
     // "4 cloves" are a spice.
     isOnlyAmount: first?.from === 0 && first.amount.unit !== 'clove' && tokens.slice(first.to).every(({ is }) => is.of),

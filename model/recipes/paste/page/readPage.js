@@ -25,6 +25,8 @@ const isProse = (line) => {
 
 const isIngredient = (line) => line.hasAmount && !line.section && !isFact(line) && !isProse(line);
 
+const isMeasuredOut = (line) => line.hasNumber && isIngredient(line) && !isNumberLine(line);
+
 /** A page may say "Ingredients" in its menu or its story too. The list is where most amounts follow. */
 const listHeading = (lines) => {
   const strengthAt = (place) => {
@@ -76,14 +78,14 @@ const listEnd = (lines, start) => {
       .slice(place + 1, limit)
       .filter(({ isBlank }) => !isBlank)
       .slice(0, LINES_LOOKED_AHEAD)
-      .some((line) => line.opensWithAmount && isIngredient(line) && !isNumberLine(line));
+      .some((line) => line.opensWithAmount && isMeasuredOut(line));
   if (lines[limit]?.section.kind === 'method') return limit;
   const prose = Math.min(
     limit,
     indexFrom(lines, start + 1, (line, place) => isProse(line) && !isListAhead(place)),
   );
   // Short lines between the last gap and the first sentence are steps too.
-  const lastAmount = lines.slice(0, prose).findLastIndex((line) => isIngredient(line) && !isNumberLine(line));
+  const lastAmount = lines.slice(0, prose).findLastIndex(isMeasuredOut);
   const gap = indexFrom(lines, Math.max(start, lastAmount), ({ isBlank }) => isBlank);
   const isDoubleSpaced = lastAmount > start && lines[lastAmount - 1].isBlank;
   return gap < prose && prose < limit && !isDoubleSpaced ? gap : prose;

@@ -50,6 +50,7 @@ export const es = {
     company: 'con, en, y, e, sin',
     juice: 'zumo, jugo, exprimido, exprimida, exprimidos',
     zest: 'ralladura, piel, cáscara, corteza',
+    fresh: 'fresco, fresca, frescos, frescas',
     dried: 'seco, seca, secos, secas, remojo, remojados, remojadas, deshidratado',
     ground: 'molido, molida, molidos, molidas, en polvo',
     tinned: 'en conserva, de lata, en lata, de bote, enlatado, enlatados',

@@ -54,6 +54,7 @@ export const fr = {
     company: 'avec, en, et, sans',
     juice: 'jus, pressé, pressée, pressés',
     zest: 'zeste, zestes, écorce',
+    fresh: 'frais, fraîche, fraîches',
     dried: 'sec, secs, sèche, sèches, séché, séchée, séchés, séchées, trempés, déshydraté, déshydratée',
     ground: 'moulu, moulue, en poudre',
     tinned: 'en conserve, en boîte, en bocal, au naturel',

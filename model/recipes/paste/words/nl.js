@@ -55,6 +55,7 @@ export const nl = {
     company: 'met, in, en, zonder',
     juice: 'sap, uitgeperst, uitgeperste',
     zest: 'rasp, schil, zeste',
+    fresh: 'vers, verse',
     dried: 'gedroogd, gedroogde, droge, geweekt, geweekte',
     ground: 'gemalen',
     tinned: 'blik, blikje, pot',
