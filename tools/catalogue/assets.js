@@ -2,13 +2,13 @@ import { createHash } from 'node:crypto';
 import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { packFood } from '../../model/foods/catalogue.js';
-import { FOOD_GROUPS } from '../../model/foods/groups.js';
+import { FOOD_GROUP_CODES } from '../../model/foods/groups.js';
 import { median } from './numbers.js';
 import { buildSearchIndex } from './searchIndex.js';
 
 const medianSodiumByGroup = (foods) =>
   Object.fromEntries(
-    Object.keys(FOOD_GROUPS).flatMap((group) => {
+    FOOD_GROUP_CODES.flatMap((group) => {
       const known = foods.filter((food) => food.group === group && food.sodiumMg100 !== null);
       return known.length > 0 ? [[group, Math.round(median(known.map((food) => food.sodiumMg100)))]] : [];
     }),

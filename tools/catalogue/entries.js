@@ -1,6 +1,6 @@
 import { FOOD_CATEGORIES } from '../../model/basics/foodCategories.js';
 import { LANGUAGES } from '../../model/foods/names.js';
-import { FOOD_GROUPS } from '../../model/foods/groups.js';
+import { FOOD_GROUP_CODES } from '../../model/foods/groups.js';
 import { HOUSEHOLD_UNITS } from '../../model/foods/units.js';
 import { readCurationRows, splitList, splitWeights } from './curationFiles.js';
 import { distinctNames } from './names.js';
@@ -33,7 +33,7 @@ export const portionProblems = (portions) =>
 const problemsOf = (row, portions, extras) =>
   [
     ...LANGUAGES.map((lang) => splitList(row[lang]).length === 0 && `no ${lang} name`),
-    !Object.hasOwn(FOOD_GROUPS, row.group) && `unknown group "${row.group}"`,
+    !FOOD_GROUP_CODES.includes(row.group) && `unknown group "${row.group}"`,
     !FOOD_CATEGORIES.includes(row.category) && `unknown category "${row.category}"`,
     !TIERS.includes(row.tier) && `tier "${row.tier}" is not 1 to 5`,
     portions.length === 0 && 'no portion',

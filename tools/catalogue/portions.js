@@ -1,5 +1,5 @@
-import { isLiquid, listedGrams } from '../../model/foods/portions.js';
-import { SIZE_UNITS } from '../../model/foods/units.js';
+import { isDrink, isLiquid, listedGrams } from '../../model/foods/portions.js';
+import { ML_PER_VOLUME_UNIT, SIZE_UNITS } from '../../model/foods/units.js';
 import { readMeasures } from './measures.js';
 import { roundTo } from './numbers.js';
 
@@ -67,16 +67,26 @@ const withNewUnits = (portions, more) =>
   );
 
 const densityOf = (entry, row, measures) => {
-  const stated = entry.density ?? row.density;
+  // A drink's cans and glasses are curated at a gram a millilitre, unless its density is curated with them.
+  const stated = entry.density ?? (isDrink(entry) ? 1 : row.density);
   if (stated !== null) return stated;
   const volume = Object.keys(MILLILITRES).find((unit) => ordinaryGrams(measures, unit) !== null);
   if (volume) return roundTo(ordinaryGrams(measures, volume) / MILLILITRES[volume], 2);
   return isLiquid(entry) ? 1 : null;
 };
 
+/** USDA weighs a drink's measures by a rounded fluid ounce. At the drink's own density, 12 of them read 355 ml. */
+const measuresOf = (food, row) => {
+  const measures = readMeasures(row);
+  const ounceGrams = isDrink(food) && ordinaryGrams(measures, 'floz');
+  if (!ounceGrams) return measures;
+  const factor = (ML_PER_VOLUME_UNIT.floz * (food.density ?? 1)) / ounceGrams;
+  return measures.map((measure) => ({ ...measure, grams: measure.grams * factor }));
+};
+
 /** The curated portions, then the table's household measures for units that they lack; and grams per ml. */
 export const portionsAndDensity = (entry, row) => {
-  const measures = readMeasures(row);
+  const measures = measuresOf(entry, row);
   const portions = withNewUnits(entry.portions, tablePortions(entry, measures));
   return {
     portions: withNewUnits(portions, sizePortions(portions, measures)),
@@ -91,7 +101,7 @@ const SURVEY_UNITS = ['piece', 'slice', 'cup', 'can', 'bottle', 'packet', 'pot',
 /** What the food's units and sizes weigh in the American survey, where its row is from there. */
 export const surveyPortions = (food, row) => {
   if (food.source.table !== 'fndds') return [];
-  const measures = readMeasures(row);
+  const measures = measuresOf(food, row);
   const isSameThing = ({ unit, grams }) => {
     const ours = listedGrams(food, unit);
     return grams !== null && ours !== null && grams < ours * SAME_THING_RATIO && ours < grams * SAME_THING_RATIO;

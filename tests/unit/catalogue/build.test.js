@@ -136,7 +136,8 @@ test('tables add household measures and densities after the curated portions', (
   assert.deepEqual(units('fndds:1'), ['slice:35', 'cup:48', 'large:43']);
   assert.deepEqual(units('sr28:01001'), ['serving:15', 'piece:3']);
   assertHas('fndds:1', { density: 0.2 });
-  assertHas('swiss:7', { density: 1.04 });
+  // A drink keeps to the gram a millilitre of its curated glass.
+  assertHas('swiss:7', { density: 1 });
 });
 
 test('popularity follows the tier, then the survey', () => {
@@ -247,4 +248,24 @@ test('wrong facts, names and regions are refused with their place', () => {
     /retired.psv:2: fndds:1 is retired/,
     /retired.psv:2: fndds:9 is not/,
   ].forEach((error) => assert.match(stderr, error));
+});
+
+test('the pantry is built with ids for names, and each of its faults is named with its line', () => {
+  const { names, foods } = JSON.parse(built.read('pantry.json'));
+  assert.deepEqual([names.en[0][0], catalogue.byId(names.en[0][1]).nameEn], ['loaf;heel bread', 'Bread']);
+  assert.deepEqual(foods, { 'ciqual:10': { portions: { cup: 113 }, edible: 0.9 } });
+  const { stderr, wrote } = build({
+    more: {
+      'pantry/en.psv': 'names|food|portions\nloaf|Bread|\nLoaf|Toast|',
+      'pantry/foods.psv': 'foods|twins|portions|drained|edible\nCheese|melted=Bread||60|',
+    },
+  });
+  assert.equal(wrote, false);
+  for (const fault of [
+    /en.psv:3: "loaf" is also at/,
+    /en.psv:3: unknown food/,
+    /:2: unknown twin/,
+    /:2: "60" is no share/,
+  ])
+    assert.match(stderr, fault);
 });

@@ -85,5 +85,10 @@ export const CURATION_FILES = {
   'regions.psv': 'regions|names|lang|food|portions\nUS|||*|fndds\nMX|||Apple juice|glass:300\nGB|crackers|en|Bread|',
   'names/gb-ie.psv': 'names|lang|food|portions|sides\nLunch Box|brand|Cheese sandwich|piece:150|Apple juice:200',
   'retired.psv': 'id|successor\nciqual:9|ciqual:10',
+  'pantry/en.psv': 'names|food|portions\nloaf;heel of bread|Bread|piece:400',
+  'pantry/nl.psv': 'names|food|portions',
+  'pantry/es.psv': 'names|food|portions',
+  'pantry/fr.psv': 'names|food|portions',
+  'pantry/foods.psv': 'foods|twins|portions|drained|edible\nCheese||cup:113||0.9',
   'emoji.psv': 'emoji|food\n🧀|Cheese',
 };

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { bundledFoods } from '../../../model/foods/bundled.js';
 import { LANGUAGES } from '../../../model/foods/names.js';
-import { SOURCE_NAMES } from '../../../model/foods/sources.js';
+import { TABLE_TITLES } from '../../../model/foods/sources.js';
 import { gradeFood } from '../../../model/nutrition/foodGrade.js';
 import { readEntries } from '../../../tools/catalogue/entries.js';
 import { nameKey } from '../../../tools/catalogue/names.js';
@@ -18,7 +18,7 @@ const ownerOf = (name, lang) => foods.find((food) => namesOf(food, lang).map(nam
 
 test('it holds 3,500 to 3,899 foods, each from a named source', () => {
   assert.ok(foods.length >= 3500 && foods.length < 3900, `${foods.length} foods`);
-  assert.ok(foods.every(({ source }) => SOURCE_NAMES[source.table]));
+  assert.ok(foods.every(({ source }) => TABLE_TITLES[source.table] || source.table === 'recipe'));
 });
 
 test('the asset has the names and default portions of the curation files', () => {

@@ -6,6 +6,7 @@ import { isMark } from './tokens.js';
 
 export const PACKS = ['can', 'packet', 'pot', 'bottle', 'bar'];
 const SPOONS_AND_CUPS = ['cup', 'tbsp', 'tsp'];
+const LARGEST_COUNT_AT_END = 30;
 const WATER = { density: 1 };
 
 const isWeight = (measure) => WEIGHT_UNITS.includes(measure?.unit);
@@ -17,7 +18,9 @@ const amountAt = (tokens, from) => {
   const found = tokens[from] ? amountsAt(tokens, from) : [];
   // In "1 cup cooked, diced strips" the amount ended at the cup.
   const isUnbroken = ({ pieces }) => !pieces.some(({ is }) => is.cooked || is.uncooked);
-  const { to, amount, pieces } = found.filter(isUnbroken).at(-1) ?? {};
+  // "100 g sugar" is an ingredient here, and a nutrient only in brackets.
+  const isMeant = ({ amount: { nutrients } }) => !nutrients || 'kcal' in nutrients || tokens[from].depth > 0;
+  const { to, amount, pieces } = found.filter(isUnbroken).filter(isMeant).at(-1) ?? {};
   if (!amount) return null;
   const last = pieces.findLast(({ is }) => is.unit || !(is.size || is.whole || is.descriptor || is.praise));
   const unit = pieces.findLast(({ is }) => is.unit?.unit === amount.unit)?.is.unit;
@@ -30,6 +33,8 @@ const amountAt = (tokens, from) => {
 };
 
 const isSized = ({ amount }) => Boolean(amount.unit || amount.measure);
+
+const isUnitAlone = ({ amount }) => amount.count === null && !amount.measure;
 
 /** The amount that opens the line, past such words as "about" and "the juice of". */
 const openingAmount = (tokens) => {
@@ -52,7 +57,12 @@ export const amountsIn = (tokens) => {
     const next = mayStart ? amountAt(tokens, place) : null;
     // The number of "1 tsp 5 spice" and "flour type 55" is a part of the name.
     const standsApart = isMark(tokens[place - 1]) || tokens[place - 1]?.is.times || tokens[place - 1]?.is.of;
-    if (next && (isSized(next) || next.amount.nutrients || standsApart || token.depth > 0)) {
+    const isLastCount =
+      found.every(isUnitAlone) &&
+      token.value > 0 &&
+      token.value <= LARGEST_COUNT_AT_END &&
+      (!tokens[next?.to] || isMark(tokens[next.to]));
+    if (next && (isSized(next) || next.amount.nutrients || standsApart || isLastCount || token.depth > 0)) {
       found.push({ ...next, opens });
       place = next.to - 1;
     } else if (token.depth === 0 && !isMark(token) && !isFiller(token) && !isPlus(token) && !token.own.or) {
@@ -84,6 +94,7 @@ const withOther = (amount, { from, amount: other, opens }, { tokens, says }) => 
     const count = amount.count + millilitresOf({ ...other, measure: null }) / gramsPerUnit(WATER, amount.unit);
     return { ...amount, count, measure: other.measure };
   }
+  if (isUnitAlone({ amount }) && !other.measure) return { ...other, unit: other.unit ?? amount.unit };
   if (amount.measure) {
     const isOnePack = PACKS.includes(other.unit) && !amount.unit && other.count === null;
     if (isOnePack) return { ...amount, unit: other.unit };

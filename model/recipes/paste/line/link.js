@@ -36,7 +36,7 @@ const parsedNames = (tokens, text, { foods, lang, links, insideRecipeId }) => {
         isPersonal,
         isUnsure: doubtOf(item).isUnsure,
         isLocal: Boolean(core?.match.entry.regions),
-        isExact: [BANDS.exact, BANDS.plural].includes(core?.match.band),
+        isExact: core?.food.id === food.id && [BANDS.exact, BANDS.plural].includes(core?.match.band),
       };
     })
     .filter(({ used }) => used.length > 0);
@@ -96,8 +96,8 @@ export const linkWords = (tokens, end, text, options) => {
   const read = [...parsedIn(beforeEnd), ...acrossEnd];
   // A recipe seldom asks for a whole dish, so one that is only loosely named is the last resort.
   const likely = read.filter(
-    ({ food, isExact }) =>
-      isExact ||
+    ({ food, isExact, isLocal }) =>
+      (isExact && !(isLocal && food.ingredients)) ||
       !(food.ingredients || (isOfSort(food, 'portioned', foods.catalogue) && isOfSort(food, 'made', foods.catalogue))),
   );
   const withHead = [...likely, ...namesOfHead(beforeEnd, [...likely, ...ownPantry], parsedIn, lang)];

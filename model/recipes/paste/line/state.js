@@ -13,7 +13,7 @@ const saysAny = (tokens, kind) => tokens.some(({ own }) => own[kind]);
 const stateOfAmount = ({ unit, measure }, link) => {
   if (['tsp', 'tbsp'].includes(unit)) return 'spooned';
   if (['cup', 'glass'].includes(unit) || VOLUME_UNITS.includes(measure?.unit)) return 'poured';
-  return !unit && !measure && !link.portions?.length && 'counted';
+  return (unit ?? 'piece') === 'piece' && !measure && !link.portions?.length && 'counted';
 };
 
 /** The kinds of twin that the line asks for, the most telling first. */

@@ -18,6 +18,8 @@ export const blank = (text) => ' '.repeat(text.length);
 
 export const isMark = (token, ...kinds) => token?.type === 'mark' && (kinds.length === 0 || kinds.includes(token.text));
 
+const shortens = ({ sign, end }, text) => sign === '.' && /^ ?[a-zà]/.test(text.slice(end, end + 2));
+
 /** Cooks tell the two spoons apart by case alone. */
 const spelledOut = (token, before, text) =>
   token.text === 't' && before?.type === 'number' ? (text[token.start] === 'T' ? 'tbsp' : 'tsp') : token.text;
@@ -34,7 +36,9 @@ export const tokensOfLine = (line, lang) => {
     .replace(LENGTH, blank)
     .replace(IDLE_SIGNS, blank)
     .replace(/\*/g, ',');
-  const tokens = tokenize(text).filter((token) => !isMark(token, 'silent', 'dot') && token.type !== 'emoji');
+  const tokens = tokenize(text).filter(
+    (token) => !isMark(token, 'silent', 'dot') && !shortens(token, text) && token.type !== 'emoji',
+  );
   tokens.forEach((token, place) => (token.text = spelledOut(token, tokens[place - 1], text)));
   let depth = 0;
   tokens.forEach((token, place) => {

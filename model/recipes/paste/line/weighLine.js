@@ -40,7 +40,13 @@ const statedPortion = (food, amount, { link, tokens }) => {
   if (!unit && !amount.measure && amount.count >= FEWEST_GRAMS_TYPED_BARE) return portionOf(food, amount.count, 'g');
   const { count, measure, isEach } = amount;
   if (measure && isEach && count < 1) return portionOf(food, (count ?? 1) * measure.quantity, measure.unit);
-  return weigh({ food }, { ...amount, unit: unit ?? defaultPortion(food)?.unit ?? 'piece' }, {});
+  // "1 cebolla grande"
+  const laterSize = !stated && tokens.find((token) => token.own.size && !link.used.includes(token))?.own.size;
+  return weigh(
+    { food },
+    { ...amount, size: amount.size ?? (laterSize || null), unit: unit ?? defaultPortion(food)?.unit ?? 'piece' },
+    {},
+  );
 };
 
 const eatenGrams = (food, grams, line, name, amount) => {

@@ -18,7 +18,13 @@ const LONGEST_HEADING = 9;
 const LONGEST_SERVINGS_LINE = 20;
 
 /** Digits stand apart, so that "15mins" and "2x" are read like "15 mins". */
-const wordsOf = (text) => words(text.replace(/\((?:s|es|en)\)/g, '').replace(/\d+/g, ' $& ')).slice(0, MOST_WORDS_READ);
+const wordsOf = (text) =>
+  words(
+    text
+      .replace(/\((?:s|es|en)\)/g, '')
+      .normalize('NFKD')
+      .replace(/\d+/g, ' $& '),
+  ).slice(0, MOST_WORDS_READ);
 
 /** The words that are neither numbers, small words nor a part of these phrases. */
 const wordsBeyond = (all, phrases) =>

@@ -136,8 +136,9 @@ const textsIn = (lines, firstKind) => {
 };
 
 const listIn = (lines, lang) => {
+  const isYieldWord = (line) => line && isYieldLine(line) && line.words.length === 1;
   const isBesideYield = (place) =>
-    [lines[place - 1], lines[place + 1]].some((line) => line && isYieldLine(line) && line.words.length === 1);
+    isYieldWord(lines[place + 1]) || (isYieldWord(lines[place - 1]) && !isNumberLine(lines[place - 2]));
   const isAside = (line, place) => (line.section ?? (line.followsHeading && lines[place - 1]?.section))?.rest;
   const isDropped = (line, place) =>
     isFact(line) ||

@@ -54,7 +54,7 @@ export const isYieldLine = (line) => {
 export const servingsOf = (lines, mayState) => {
   for (const kind of ['servings', 'makes']) {
     for (const [place, line] of lines.entries()) {
-      const count = mayState(line) && numberBeside(kind, line, [lines[place + 1], lines[place - 1]]);
+      const count = mayState(line) && numberBeside(kind, line, [lines[place - 1], lines[place + 1]]);
       if (count) return count;
     }
   }
