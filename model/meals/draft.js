@@ -5,7 +5,7 @@ import { allItems, copyItems, mapItems, replaceItems } from './tree.js';
 
 // A draft is a Meal row with a tree of `items`. Every edit gives a new draft, so Undo is the one before.
 
-const slotAtHour = (hour) => {
+export const slotAtHour = (hour) => {
   if (hour >= 5 && hour < 11) return 'breakfast';
   if (hour >= 11 && hour < 15) return 'lunch';
   return hour >= 17 && hour < 22 ? 'dinner' : 'snack';
@@ -22,6 +22,8 @@ export const newDraft = ({ id, date, now, loggedSlots = [] }) => ({
   sourceText: null,
   parsedText: null,
   phraseKeys: [],
+  sections: null,
+  notFoods: null,
   quickAdd: null,
   recipeId: null,
   recipeName: null,
@@ -63,6 +65,7 @@ export const draftContent = ({
   date,
   slot,
   time,
+  sections,
   sourceText,
   quickAdd,
   recipeId,
@@ -71,23 +74,27 @@ export const draftContent = ({
   items,
 }) => ({
   ...(recipeFields ?? { date, slot, time, recipeId, recipeShare }),
+  ...(sections && { sections }),
   sourceText,
   quickAdd,
   items: mapItems(items, () => ({ id: null, touched: false })),
 });
 
+const recipeTexts = (fields) => [fields?.name, fields?.method, fields?.notes];
+
 /** The words that were typed into the draft, rather than picked. */
 export const draftTexts = ({ sourceText, quickAdd, recipeFields, items }) => [
   sourceText,
   quickAdd?.name,
-  recipeFields?.name,
+  ...recipeTexts(recipeFields),
   ...allItems(items).map((item) => (item.foodId == null ? item.label : null)),
 ];
 
 export const holdsNoFood = (draft) => draft.items.length === 0 && !draft.sourceText?.trim() && !draft.quickAdd;
 
-export const isEmptyDraft = (draft) => holdsNoFood(draft) && !draft.recipeFields?.name;
+export const isEmptyDraft = (draft) => holdsNoFood(draft) && !recipeTexts(draft.recipeFields).some(Boolean);
 
+/** Also moves a section. */
 export const moveDraft = (draft, date, clock = clockOf(draft.time)) => ({
   ...draft,
   date,
@@ -128,6 +135,7 @@ export const combineItems = (draft, ids, { id, label }) => {
     quantity: 1,
     unit: 'serving',
     touched: true,
+    section: parts[0].section,
     children: parts.map((part) => ({ ...part, touched: true })),
   };
   const items = replaceItems(
@@ -140,5 +148,5 @@ export const combineItems = (draft, ids, { id, label }) => {
 
 export const takeApart = (draft, id) =>
   replaceItem(draft, id, (parent) =>
-    parent.children.map((child) => ({ ...child, phraseKey: child.phraseKey ?? parent.phraseKey })),
+    parent.children.map((child) => ({ ...child, phraseKey: child.phraseKey ?? parent.phraseKey, section: parent.section })),
   );

@@ -19,6 +19,7 @@ export const blankItem = (id, label) => ({
   overrides: {},
   amountAssumed: false,
   amountUnsure: false,
+  amountUsual: false,
   linkUnsure: false,
   linkChosen: false,
   role: null,
@@ -39,17 +40,18 @@ export const linkTo = (food, lang) => ({
 
 export const defaultAmount = (food) => {
   const portion = defaultPortion(food);
-  return { quantity: 1, unit: portion?.unit ?? 'serving', grams: portion?.grams ?? null, amountAssumed: true };
+  return { quantity: 1, unit: portion?.unit ?? 'serving', grams: portion?.grams ?? null, amountAssumed: true, amountUsual: false };
 };
 
 export const weightAmount = (grams) => ({ quantity: tidy(grams), unit: 'g', grams: tidy(grams) });
 
-export const phraseAmount = ({ quantity, unit, grams, amountAssumed, amountUnsure = false }) => ({
+export const phraseAmount = ({ quantity, unit, grams, amountAssumed, amountUnsure = false, amountUsual = false }) => ({
   quantity: tidy(quantity),
   unit,
   grams: tidy(grams),
   amountAssumed,
   amountUnsure,
+  amountUsual,
 });
 
 export const itemFromFood = (food, { newId, lang }) => ({
@@ -62,6 +64,9 @@ export const itemFromFood = (food, { newId, lang }) => ({
 export const phraseOverrides = ({ nutrients = {}, grams, quantity }) =>
   Object.fromEntries(Object.entries(nutrients).map(([key, value]) => [key, { value, grams, quantity }]));
 
+/** Milk in coffee and a glass of milk each have their own usual amount. */
+export const roleOf = ({ isAdded }) => (isAdded ? 'added' : 'alone');
+
 export const itemFromPhrase = (phrase, context) => {
   const { parts = [], isTyped = true } = phrase;
   return {
@@ -72,6 +77,7 @@ export const itemFromPhrase = (phrase, context) => {
     children: parts.map((part) => itemFromPhrase(part, context)),
     overrides: phraseOverrides(phrase),
     labelTyped: isTyped,
+    role: roleOf(phrase),
     linkUnsure: phrase.linkUnsure,
   };
 };

@@ -1,7 +1,7 @@
 import { ADDITION_UNITS } from '../foods/units.js';
 import { relinkItem } from '../meals/itemEdits.js';
 import { itemFromPhrase } from '../meals/items.js';
-import { keyedPhrases } from '../meals/parsedText.js';
+import { keyedPhrases } from '../meals/text/phraseKeys.js';
 import { allItems, isParent } from '../meals/tree.js';
 import { rememberedFood } from '../parsing/linking.js';
 import { builtInReply, serverContext } from './builtIn.js';
@@ -14,6 +14,7 @@ const PERSONAL_TABLES = ['own', 'saved'];
 const knowsBetter = (phrase, context) =>
   PERSONAL_TABLES.includes(phrase.food?.source.table) ||
   rememberedFood(phrase.label, context) ||
+  phrase.amountUsual ||
   phrase.isLocal ||
   Object.keys(phrase.nutrients).length > 0;
 
@@ -63,7 +64,7 @@ const partsOf = (row, phrase, items, context) => {
   if (!isDoubtful(phrase) || hasStatedAmount(phrase) || !items.every((item) => item.food)) return [row];
   return items.map((item) => {
     const blank = itemFromPhrase({ label: item.label, unit: null, amountAssumed: true }, context);
-    const part = linkedByReply({ ...blank, phraseKey: phrase.key }, item.food, context.lang, item.unsure);
+    const part = linkedByReply({ ...blank, phraseKey: phrase.key, section: row.section }, item.food, context.lang, item.unsure);
     return withReplyAmount(part, phrase, item);
   });
 };

@@ -1,7 +1,7 @@
 import { newId } from '../../model/device/ids.js';
 import { phoneLanguage, phoneRegion } from '../../model/device/locale.js';
 import { summariseItems } from '../../model/meals/figures.js';
-import { itemsOfPhrase } from '../../model/meals/parsedText.js';
+import { itemOfPhrase } from '../../model/meals/text/mergePhrases.js';
 import { candidateFoods } from '../../model/parsing/linking.js';
 import { parseMeal } from '../../model/parsing/parseMeal.js';
 import { loadCatalogue } from '../../model/storage/foods.js';
@@ -14,11 +14,11 @@ const bundledFoods = () => require('../../model/foods/bundled.js').bundledFoods(
 
 const contexts = new WeakMap();
 
-/** `{ foods, links, lang }`: the catalogue with the person's own foods and choices, for search and the parser. */
+/** `{ foods, links, amounts, lang }`: the catalogue with the person's own foods and choices, for search and the parser. */
 export const foodContext = (personal = personalFoods()) => {
   if (!contexts.has(personal)) {
     const foods = bundledFoods().withPersonal(personal);
-    contexts.set(personal, { foods, links: personal.links, lang: phoneLanguage() });
+    contexts.set(personal, { foods, links: personal.links, amounts: personal.amounts, lang: phoneLanguage() });
   }
   return contexts.get(personal);
 };
@@ -43,7 +43,7 @@ export const prepareCatalogue = async () => {
     for (const text of WARM_UP_TEXTS) {
       await pause();
       const context = { ...foodContext(), newId };
-      summariseItems(parseMeal(text, context).phrases.flatMap((phrase) => itemsOfPhrase(phrase, context)));
+      summariseItems(parseMeal(text, context).phrases.map((phrase) => itemOfPhrase(phrase, context)));
       await pause();
       candidateFoods(text, context);
     }

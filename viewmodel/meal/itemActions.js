@@ -1,6 +1,6 @@
 import { combineItems, editItem, removeItem, takeApart } from '../../model/meals/draft.js';
 import { ingredientParts, relinkItem, shareWeight, splitItem } from '../../model/meals/itemEdits.js';
-import { itemsOfPhrase } from '../../model/meals/parsedText.js';
+import { itemOfPhrase } from '../../model/meals/text/mergePhrases.js';
 import { findItem, leavesOf } from '../../model/meals/tree.js';
 import { candidateFoods } from '../../model/parsing/linking.js';
 import { parseMeal } from '../../model/parsing/parseMeal.js';
@@ -41,7 +41,7 @@ export const typedParts = (meal, item, text) => {
   const context = mealContext(meal);
   return shareWeight(
     item,
-    leavesOf(parseMeal(text, context).phrases.flatMap((phrase) => itemsOfPhrase(phrase, context))),
+    leavesOf(parseMeal(text, context).phrases.map((phrase) => itemOfPhrase(phrase, context))),
   );
 };
 

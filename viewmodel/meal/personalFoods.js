@@ -7,11 +7,12 @@ import { standingQuery } from '../common/queries.js';
 
 const loadPersonalFoods = async (session) => {
   const recipes = await loadRecipes(session);
-  const { own, links } = await session.selectMany({ own: ['OwnFood'], links: ['FoodLink'] });
+  const { own, links, amounts } = await session.selectMany({ own: ['OwnFood'], links: ['FoodLink'], amounts: ['RememberedAmount'] });
   return {
     recipes,
     ownFoods: [...recipes.map(recipeAsFood), ...own.map(ownFoodAsFood)],
     links: new Map(links.map((link) => [link.words, link.foodId])),
+    amounts: new Map(amounts.map((row) => [row.id, row])),
     usage: new Map((await loadFoodUsage(session)).map(({ foodId, times }) => [foodId, times])),
   };
 };
@@ -20,8 +21,8 @@ const loadPersonalFoods = async (session) => {
 const readAfterScreens = () => new Promise((resolve) => setTimeout(resolve)).then(() => readDiary(loadPersonalFoods));
 
 const PERSONAL_FOODS = standingQuery('personal foods', readAfterScreens, {
-  tables: ['OwnFood', 'Recipe', 'FoodLink', 'Meal'],
-  untilRead: { ownFoods: [], recipes: [], links: new Map(), usage: new Map() },
+  tables: ['OwnFood', 'Recipe', 'FoodLink', 'RememberedAmount', 'Meal'],
+  untilRead: { ownFoods: [], recipes: [], links: new Map(), amounts: new Map(), usage: new Map() },
 });
 
 /** What the person has taught the app. `usage` maps food ids to times eaten lately, latest first. */
