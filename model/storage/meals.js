@@ -1,5 +1,6 @@
-import { draftKey } from '../meals/draft.js';
+import { addItems, draftKey } from '../meals/draft.js';
 import { mealRows, mealsFromRows } from '../meals/mealRows.js';
+import { isTextSection } from '../meals/sections.js';
 
 export const mealSelections = (clause, parameters) => ({
   meals: ['Meal', clause, parameters],
@@ -13,6 +14,9 @@ export const loadMeals = async (session, clause, parameters) => {
 };
 
 export const loadMeal = async (session, id) => (await loadMeals(session, 'WHERE id = ?', [id]))[0] ?? null;
+
+export const loadSavedMeals = (session, firstDate, lastDate) =>
+  loadMeals(session, "WHERE status = 'saved' AND date BETWEEN ? AND ? ORDER BY date, createdAt", [firstDate, lastDate]);
 
 export const DRAFT_MEALS = "WHERE status = 'draft' ORDER BY updatedAt DESC";
 
@@ -47,6 +51,22 @@ export const putMealDraft = async (session, draft) => {
 /** Stores the draft as a saved meal, or as the contents of the one that it edits. */
 export const saveDraft = (session, draft) =>
   putMeal(session, { ...draft, id: draftKey(draft), editsMealId: null, startedFrom: null, status: 'saved' });
+
+/**
+ * Stores what `separateMeals` made of one draft. Items that were moved to a saved meal join it. Of the other meals the
+ * first takes the draft's place, and a saved meal whose items have all left goes.
+ */
+export const saveMeals = async (session, meals, newId) => {
+  const own = [];
+  for (const meal of meals) {
+    const joined = isTextSection(meal) ? null : await loadMeal(session, meal.key);
+    if (joined) await putMeal(session, { ...addItems(joined, meal.items), updatedAt: meal.updatedAt });
+    else own.push(meal);
+  }
+  const [first, ...others] = own;
+  await (first ? saveDraft(session, first) : removeMeal(session, draftKey(meals[0])));
+  for (const meal of others) await saveDraft(session, { ...meal, id: newId(), editsMealId: null });
+};
 
 export const loadLoggedSlots = async (session, date) =>
   (await session.query("SELECT slot FROM Meal WHERE status = 'saved' AND date = ?", [date])).map((meal) => meal.slot);

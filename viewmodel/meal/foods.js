@@ -1,3 +1,4 @@
+import { dateOf } from '../../model/basics/dates.js';
 import { newId } from '../../model/device/ids.js';
 import { phoneLanguage, phoneRegion } from '../../model/device/locale.js';
 import { summariseItems } from '../../model/meals/figures.js';
@@ -24,6 +25,13 @@ export const foodContext = (personal = personalFoods()) => {
 };
 
 export const useFoodContext = () => foodContext(usePersonalFoods());
+
+/** All that the meal rules need from outside. */
+export const mealContext = (meal) => {
+  const now = new Date();
+  const insideRecipeId = meal.current().editsRecipeId;
+  return { ...foodContext(), newId, now, today: dateOf(now), insideRecipeId, raw: insideRecipeId != null };
+};
 
 const pause = () => new Promise((resolve) => setTimeout(resolve));
 

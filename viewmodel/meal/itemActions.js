@@ -1,10 +1,12 @@
+import { t } from '@lingui/core/macro';
 import { combineItems, editItem, removeItem, takeApart } from '../../model/meals/draft.js';
 import { ingredientParts, relinkItem, shareWeight, splitItem } from '../../model/meals/itemEdits.js';
+import { bringBack, markNotAFood } from '../../model/meals/text/ignoredWords.js';
 import { itemOfPhrase } from '../../model/meals/text/mergePhrases.js';
 import { findItem, leavesOf } from '../../model/meals/tree.js';
 import { candidateFoods } from '../../model/parsing/linking.js';
 import { parseMeal } from '../../model/parsing/parseMeal.js';
-import { mealContext } from './mealActions.js';
+import { mealContext } from './foods.js';
 import { useMealDraft } from './mealDraft.js';
 import { showNotice } from '../common/notice.js';
 
@@ -52,7 +54,10 @@ export const combine = (meal, ids, label) =>
 
 export const separate = (meal, id) => meal.edit((draft) => takeApart(draft, id));
 
-export const remove = (meal, item) => {
-  if (!meal.edit((draft) => removeItem(draft, item.id))) return;
-  showNotice(`${item.label} removed`, { label: 'Undo', run: meal.undo });
-};
+const editWithNotice = (meal, change, text) => meal.edit(change) && showNotice(text, { label: t`Undo`, run: meal.undo });
+
+export const remove = (meal, { id, label }) => editWithNotice(meal, (draft) => removeItem(draft, id), t`${label} removed`);
+
+export const setAside = (meal, item) => meal.edit((draft) => markNotAFood(draft, item));
+
+export const restoreWords = (meal, words) => meal.edit((draft) => bringBack(draft, words, mealContext(meal)));

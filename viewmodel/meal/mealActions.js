@@ -1,61 +1,35 @@
+import { plural, t } from '@lingui/core/macro';
 import { newId } from '../../model/device/ids.js';
-import { dateOf } from '../../model/basics/dates.js';
-import { formatNumber } from '../../model/basics/format.js';
-import { SLOTS } from '../../model/basics/vocabulary.js';
 import { addItems, holdsNoFood } from '../../model/meals/draft.js';
 import { itemFromFood } from '../../model/meals/items.js';
 import { QuickAddForm } from '../../model/meals/label.js';
-import { applyParsedText, hasUnparsedText, releaseItems } from '../../model/meals/parsedText.js';
+import { answersTaught, linksTaught, usualAmount, usualAmountsTaught } from '../../model/meals/lessons.js';
+import { releaseItems } from '../../model/meals/parsedText.js';
 import { quickAddItem } from '../../model/meals/quickAdd.js';
 import { addPastMeal, addRecipe } from '../../model/meals/reuse.js';
-import { allItems, mapItems } from '../../model/meals/tree.js';
-import { linkKey } from '../../model/parsing/linking.js';
-import { MAX_MEAL_TEXT, parseMeal } from '../../model/parsing/parseMeal.js';
-import { removeMeal, saveDraft } from '../../model/storage/meals.js';
+import { separateMeals } from '../../model/meals/text/separateMeals.js';
+import { removeMeal, saveMeals } from '../../model/storage/meals.js';
 import { putOwnFood } from '../../model/storage/ownFoods.js';
-import { markRecipeUsed } from '../../model/storage/recipes.js';
+import { markRecipesUsed } from '../../model/storage/recipes.js';
 import { readDayAhead } from '../day/day.js';
 import { perform } from '../common/diary.js';
-import { foodContext } from './foods.js';
+import { mealContext } from './foods.js';
 import { settleLabel } from './labelQuestions.js';
-import { refineOnline } from './onlineParse.js';
-
-/** All that the meal rules need from outside. */
-export const mealContext = (meal) => {
-  const now = new Date();
-  const insideRecipeId = meal.current().editsRecipeId;
-  return { ...foodContext(), newId, now, today: dateOf(now), insideRecipeId, raw: insideRecipeId != null };
-};
-
-export const textProblem = (text) =>
-  text?.length > MAX_MEAL_TEXT
-    ? `Use at most ${formatNumber(MAX_MEAL_TEXT)} characters; this is ${formatNumber(text.length)}.`
-    : null;
-
-export const typeMealText = (meal, text) => meal.edit((draft) => ({ ...draft, sourceText: text || null }), 'text');
-
-const parseOnDevice = (meal) => {
-  const context = mealContext(meal);
-  const { sourceText, parsedText } = meal.current();
-  const parsed = parseMeal(sourceText, context);
-  const before = parseMeal(parsedText ?? '', context);
-  meal.edit((draft) => applyParsedText(draft, parsed, before, context));
-  return parsed.phrases;
-};
-
-export const parseMealText = (meal) => {
-  const phrases = parseOnDevice(meal);
-  // Nothing waits for the server. It takes weights as cooked, so a recipe stays on the device.
-  if (!meal.current().editsRecipeId) refineOnline(meal, phrases);
-};
+import { isTooLong, parsedOf, readTextOf, takeInText } from './mealText.js';
 
 export const addFromPast = (meal, { kind, entry }) =>
   meal.edit((draft) => (kind === 'recipe' ? addRecipe : addPastMeal)(draft, entry, newId));
 
+const pickedItem = (food, context) => ({
+  ...itemFromFood(food, context),
+  role: 'alone',
+  ...usualAmount(food, 'alone', context),
+});
+
 export const addFood = (meal, food) =>
   food.recipe
     ? addFromPast(meal, { kind: 'recipe', entry: food.recipe })
-    : meal.edit((draft) => addItems(draft, [itemFromFood(food, mealContext(meal))]));
+    : meal.edit((draft) => addItems(draft, [pickedItem(food, mealContext(meal))]));
 
 export const typeQuickAdd = (meal, fields) => meal.edit((draft) => ({ ...draft, quickAdd: fields }), 'quickAdd');
 
@@ -73,32 +47,16 @@ export const addLabel = async (meal, label) => {
   if (ownFood) await perform((session) => putOwnFood(session, ownFood), { done: `${ownFood.nameEn} kept in My foods` });
 };
 
-const chosenLinks = (items, now) => {
-  const chosen = allItems(items).filter((item) => item.linkChosen && linkKey(item.label));
-  return chosen.map((item) => ({
-    words: linkKey(item.label),
-    foodId: item.foodId,
-    foodName: item.food.name,
-    updatedAt: now.toISOString(),
-  }));
-};
-
 /** What stands in the way of Save: 'empty', 'describe' or 'quickAdd'; null when nothing does. */
 export const saveObstacle = (draft) => {
   if (holdsNoFood(draft)) return 'empty';
-  if (textProblem(draft.sourceText)) return 'describe';
+  if (!draft.editsRecipeId && isTooLong(draft.sourceText)) return 'describe';
   return draft.quickAdd && !QuickAddForm.safeParse(draft.quickAdd).success ? 'quickAdd' : null;
-};
-
-/** Parses, on the device, text that has not been. */
-export const takeInText = (meal) => {
-  const { sourceText } = meal.current();
-  if (sourceText?.trim() && !textProblem(sourceText) && hasUnparsedText(meal.current())) parseOnDevice(meal);
 };
 
 /** `{ draft, ownFood }` with unparsed text and an unadded Quick add taken in; null when the person went back. */
 export const completedDraft = async (meal) => {
-  takeInText(meal);
+  await takeInText(meal);
   const draft = meal.current().sourceText?.trim() ? meal.current() : releaseItems(meal.current());
   if (!draft.quickAdd) return { draft, ownFood: null };
   const added = await quickAdded(meal, QuickAddForm.parse(draft.quickAdd));
@@ -108,29 +66,44 @@ export const completedDraft = async (meal) => {
 /** Links are learnt on Save and not when they are chosen, so that Undo and Discard teach nothing. */
 export const storeWhatDraftTaught = async (session, { draft, ownFood }) => {
   if (ownFood) await putOwnFood(session, ownFood);
-  await session.put('FoodLink', chosenLinks(draft.items, new Date()));
+  await session.put('FoodLink', linksTaught(draft, new Date()));
 };
+
+/** Saving a meal again says nothing new about the amounts that it had. */
+const amountsTaught = (meal, draft, { phrases }) => {
+  const context = mealContext(meal);
+  const before = draft.editsMealId ? (meal.original?.items ?? []) : [];
+  const items = draft.items.filter((item) => !before.some((old) => old.foodId === item.foodId && old.grams === item.grams && old.amountUnsure === item.amountUnsure));
+  return [...usualAmountsTaught(items, context), ...answersTaught(items, phrases, context)];
+};
+
+const savedWords = (meals) =>
+  meals.length > 1
+    ? plural(meals.length, { one: '# meal saved', other: '# meals saved' })
+    : { breakfast: t`Breakfast saved`, lunch: t`Lunch saved`, dinner: t`Dinner saved`, snack: t`Snack saved` }[meals[0].slot];
 
 export const saveMeal = async (meal, done = null) => {
   const now = new Date();
   const completed = await completedDraft(meal);
   if (!completed) return false;
   const { draft } = completed;
-  const items = mapItems(draft.items, () => ({ linkChosen: false }));
+  const parsed = parsedOf(readTextOf(draft));
+  const meals = separateMeals({ ...draft, updatedAt: now.toISOString() }, parsed);
   const saved = await meal.save(
     async (session) => {
       await storeWhatDraftTaught(session, completed);
-      await saveDraft(session, { ...draft, items, updatedAt: now.toISOString() });
-      if (!draft.editsMealId) await markRecipeUsed(session, draft.recipeId, now);
+      await session.put('RememberedAmount', amountsTaught(meal, draft, parsed));
+      await saveMeals(session, meals, newId);
+      if (!draft.editsMealId) await markRecipesUsed(session, draft.items, now);
     },
-    { done: done ?? `${SLOTS[draft.slot]} saved`, failed: 'The meal was not saved.' },
+    { done: done ?? savedWords(meals), failed: t`The meal was not saved.` },
   );
-  if (saved) await readDayAhead(draft.date);
+  if (saved) await readDayAhead(meals[0].date);
   return saved;
 };
 
 export const deleteMeal = (meal) =>
   meal.deleteSaved((session) => removeMeal(session, meal.current().editsMealId), {
-    done: 'Meal deleted',
-    failed: 'The meal was not deleted.',
+    done: t`Meal deleted`,
+    failed: t`The meal was not deleted.`,
   });

@@ -1,6 +1,11 @@
-// Where a text was edited, and the word that is being typed there.
+import { LANGUAGES, namesIn } from '../../foods/names.js';
+import { words, wordsKey } from '../../foods/text.js';
+
+// Half a word reads as one odd food after another. So what is still being typed is left unread, and no row flickers.
 
 const IN_WORD = /[\p{L}\p{M}\p{N}'’]/u;
+const ENDS_PHRASE = /[,;:.!?)\n]/;
+const SHORTEST_NAME = 3;
 
 /** How many characters at the end of `text` are as they were `before`. */
 export const unchangedTail = (before, text) => {
@@ -11,20 +16,46 @@ export const unchangedTail = (before, text) => {
   return tail;
 };
 
-/** `{ start, end }` of the word that one key has just changed. Null between words, and after pasting or dictating. */
-export const wordBeingTyped = (before, text) => {
-  const cursor = text.length - unchangedTail(before, text);
-  if (Math.abs(text.length - before.length) > 1 || !IN_WORD.test(text[cursor - 1] ?? '')) return null;
+/** Where one key has left the cursor. Null after pasting or dictating, which bring whole words. */
+export const cursorAfterKey = (before, text) =>
+  Math.abs(text.length - before.length) === 1 ? text.length - unchangedTail(before, text) : null;
+
+const wordAt = (text, cursor) => {
   let [start, end] = [cursor, cursor];
   while (IN_WORD.test(text[start - 1] ?? '')) start -= 1;
-  while (IN_WORD.test(text[end] ?? '')) end += 1;
+  while (start < cursor && IN_WORD.test(text[end] ?? '')) end += 1;
   return { start, end };
 };
 
-/** The text with the word as it stood when it was last `read`, or else without the word. */
-export const withWordHeld = (text, { start, end }, read) => {
+const endsAName = (word, food) =>
+  word.length >= SHORTEST_NAME &&
+  LANGUAGES.flatMap((lang) => namesIn(food, lang)).some((name) => {
+    const last = words(name).at(-1);
+    return [last, `${last}s`, `${last}es`].includes(word);
+  });
+
+/** True when all that has changed since the text was `read` is this word. */
+const isOnlyChange = (text, { start, end }, read) => {
   const [head, tail] = [text.slice(0, start), text.slice(end)];
   const isAround = read.length >= head.length + tail.length && read.startsWith(head) && read.endsWith(tail);
-  const earlier = read.slice(head.length, read.length - tail.length);
-  return isAround && [...earlier].every((letter) => IN_WORD.test(letter)) ? read : head + tail;
+  return isAround && [...read.slice(start, read.length - tail.length)].every((letter) => IN_WORD.test(letter));
+};
+
+/** "2 slices of" is no unknown food while its food is still to come. */
+const withoutOpenPhrase = (text, cursor, parse) => {
+  const last = parse(text).phrases.findLast(({ end }) => end <= cursor);
+  const isOpen = last && !last.food && !ENDS_PHRASE.test(text.slice(last.end, cursor));
+  return isOpen ? withoutOpenPhrase(text.slice(0, last.start) + text.slice(cursor), last.start, parse) : text;
+};
+
+/** What of `text` is ready to be read, with the cursor there. `read` is what was read last. */
+export const readyText = (text, cursor, read, parse) => {
+  if (cursor == null) return text;
+  const { start, end } = wordAt(text, cursor);
+  const word = wordsKey(text.slice(start, end));
+  if (/^\d*$/.test(word)) return withoutOpenPhrase(text, end, parse);
+  const food = parse(text).phrases.find((phrase) => phrase.end === end)?.food;
+  if (food && endsAName(word.split(' ').at(-1), food)) return text;
+  if (isOnlyChange(text, { start, end }, read)) return read;
+  return withoutOpenPhrase(text.slice(0, start) + text.slice(end), start, parse);
 };

@@ -1,0 +1,117 @@
+import { shiftDate } from '../../model/basics/dates.js';
+import { withRememberedAmount } from '../../model/meals/lessons.js';
+import { applyParsedText, hasUnparsedText, repeatAnew, withShownItems } from '../../model/meals/parsedText.js';
+import { cursorAfterKey, readyText } from '../../model/meals/text/typing.js';
+import { MAX_MEAL_TEXT, parseMeal } from '../../model/parsing/parseMeal.js';
+import { loadSavedMeals } from '../../model/storage/meals.js';
+import { diaryQuery, readAhead } from '../common/queries.js';
+import { foodContext, mealContext, useFoodContext } from './foods.js';
+import { useMealDraft } from './mealDraft.js';
+import { refineOnline } from './onlineParse.js';
+
+// Describe's text is read on the device as it is typed. Only Parse asks the server.
+
+/** After a keystroke, which is drawn first. */
+const READ_AFTER_MS = 40;
+/** By now the word under the cursor is finished too. */
+const SETTLED_AFTER_MS = 1200;
+const PARSES_KEPT = 6;
+const DAYS_REPEATED = 7;
+
+const parses = new WeakMap();
+
+/** Each keystroke needs the parse of the text as it was before typing began, so the latest are kept. */
+export const parsedOf = (typed, context = foodContext()) => {
+  const text = typed ?? '';
+  const latest = parses.get(context) ?? [];
+  const parse = () => {
+    const parsed = parseMeal(text, context);
+    return { ...parsed, text, phrases: parsed.phrases.map((phrase) => withRememberedAmount(phrase, context)) };
+  };
+  const parsed = latest.find((kept) => kept.text === text) ?? parse();
+  parses.set(context, [parsed, ...latest.filter((kept) => kept !== parsed)].slice(0, PARSES_KEPT));
+  return parsed;
+};
+
+export const isTooLong = (text) => text?.length > MAX_MEAL_TEXT;
+
+/** A recipe's text has a reader of its own. */
+export const readTextOf = ({ editsRecipeId, parsedText }) =>
+  editsRecipeId || isTooLong(parsedText) ? null : parsedText;
+
+/** The parse that the rows were made from. */
+export const useParsedText = () => parsedOf(useMealDraft(readTextOf), useFoodContext());
+
+const repeatsAMeal = (parsed) => parsed.meals.some(({ repeats }) => repeats);
+
+/** None when the read fails, which `readAhead` reports. */
+const mealsAround = async (date) => {
+  const [first, last] = [-DAYS_REPEATED, DAYS_REPEATED].map((days) => shiftDate(date, days));
+  const [read] = await readAhead(
+    diaryQuery(['meals around', date], (session) => loadSavedMeals(session, first, last), { savedOnly: true }),
+  );
+  return read.value ?? [];
+};
+
+/**
+ * Makes rows of `text`, at once unless it repeats a meal. That is part of the typing, so it starts again from the draft
+ * before the first keystroke: a correction outlasts whatever its words pass through, and one Undo takes back both.
+ */
+const read = async (meal, text) => {
+  const { sourceText, parsedText, date } = meal.current();
+  if (text === (parsedText ?? '')) return;
+  const parsed = parsedOf(text);
+  const earlierMeals = repeatsAMeal(parsed) ? await mealsAround(date) : [];
+  const shown = meal.current();
+  if (shown.sourceText !== sourceText) return;
+  meal.edit((draft) => {
+    const context = { ...mealContext(meal), opened: meal.original ?? draft, earlierMeals };
+    const applied = applyParsedText({ ...draft, sourceText: text || null }, parsed, parsedOf(readTextOf(draft)), context);
+    return withShownItems({ ...applied, sourceText }, shown);
+  }, 'text');
+};
+
+const timers = new WeakMap();
+
+const stopTimers = (meal) => timers.get(meal)?.forEach(clearTimeout);
+
+const isReadable = ({ editsRecipeId, sourceText }) => !editsRecipeId && !isTooLong(sourceText);
+
+/** Reads whatever has not been read. */
+export const takeInText = async (meal) => {
+  stopTimers(meal);
+  const draft = meal.current();
+  if (isReadable(draft) && hasUnparsedText(draft)) await read(meal, draft.sourceText ?? '');
+};
+
+export const typeMealText = (meal, text) => {
+  const shown = meal.current();
+  const cursor = cursorAfterKey(shown.sourceText ?? '', text);
+  meal.edit(() => ({ ...shown, sourceText: text || null }), 'text');
+  const readWhatIsReady = () => {
+    const draft = meal.current();
+    if ((draft.sourceText ?? '') !== text || !isReadable(draft)) return;
+    read(meal, readyText(text, cursor, draft.parsedText ?? '', parsedOf));
+  };
+  stopTimers(meal);
+  timers.set(meal, [setTimeout(readWhatIsReady, READ_AFTER_MS), setTimeout(() => takeInText(meal), SETTLED_AFTER_MS)]);
+};
+
+export const parseMealText = async (meal) => {
+  await takeInText(meal);
+  const parsed = parsedOf(meal.current().parsedText);
+  // Nothing waits for the server.
+  refineOnline(meal, parsed.phrases);
+};
+
+/** Applies `change(draft)`, an edit of slots, days or times, which decide what "same as yesterday" is. */
+export const changeWhen = async (meal, change) => {
+  const parsed = parsedOf(readTextOf(meal.current()));
+  const follows = !meal.current().editsMealId && repeatsAMeal(parsed);
+  const earlierMeals = follows ? await mealsAround(change(meal.current()).date) : [];
+  meal.edit((draft) =>
+    follows && draft.parsedText === parsed.text
+      ? repeatAnew(change(draft), parsed, { ...mealContext(meal), earlierMeals })
+      : change(draft),
+  );
+};
