@@ -1,38 +1,42 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { Text } from 'react-native';
-import { allItems } from '../../model/meals/tree.js';
-import { useTheme } from '../../styles/theme.js';
-import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
+import { StyleSheet, View } from 'react-native';
+import { useDraftMeals, useMeal } from '../../viewmodel/meal/mealDraft.js';
 import Card from '../common/Card.jsx';
 import ItemList from './ItemList.jsx';
+import MealHeading from './MealHeading.jsx';
 import NutrientLine from './NutrientLine.jsx';
 import RelinkSheet from './RelinkSheet.jsx';
 
+/** The draft's rows, in a card for each meal. */
 const DraftItems = () => {
-  const { type } = useTheme();
   const meal = useMeal();
   const navigation = useNavigation();
-  const items = useMealDraft((draft) => draft.items);
+  const meals = useDraftMeals();
   const [relinking, setRelinking] = useState(null);
   const handleOpen = useCallback(
     (item) => navigation.navigate('MealItem', { itemId: item.id, heldId: meal.id }),
     [navigation, meal],
   );
-  if (items.length === 0) return null;
+  if (meals[0].items.length === 0) return null;
+  const spansDays = meals.some(({ date }) => date !== meals[0].date);
   return (
     <>
-      <Card list>
-        <ItemList items={items} onOpen={handleOpen} onRelink={setRelinking} />
-        <NutrientLine items={items} />
-      </Card>
-      <Text style={type.muted}>
-        Tap a name to change the food, or an amount to edit.
-        {allItems(items).some((item) => item.amountAssumed || item.linkUnsure) && ' A “?” marks what was assumed.'}
-      </Text>
+      {meals.map((section) => (
+        <View key={section.key}>
+          {meals.length > 1 && <MealHeading section={section} namesDay={spansDays} />}
+          <Card list style={styles.card}>
+            <ItemList items={section.items} onOpen={handleOpen} onRelink={setRelinking} />
+            {meals.length === 1 && <NutrientLine items={section.items} />}
+          </Card>
+        </View>
+      ))}
       {relinking && <RelinkSheet item={relinking} onClose={() => setRelinking(null)} />}
     </>
   );
 };
+
+// A row in doubt is tinted up to the card's corners.
+const styles = StyleSheet.create({ card: { paddingVertical: 0, overflow: 'hidden' } });
 
 export default DraftItems;

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { space } from '../../styles/tokens.js';
@@ -10,13 +11,13 @@ import DescribeTab from './DescribeTab.jsx';
 import QuickAddTab from './QuickAddTab.jsx';
 import SearchTab from './SearchTab.jsx';
 
-const TABS = { describe: 'Describe', search: 'Search', quickAdd: 'Quick add' };
+const tabNames = () => ({ describe: t`Describe`, search: t`Search`, quickAdd: t`Quick add` });
 
-const OBSTACLES = {
-  empty: 'There is nothing to save yet. Describe, search or quick add a food.',
-  describe: 'The text is too long to save.',
-  quickAdd: 'Quick add has a value to correct first.',
-};
+const obstacleWords = () => ({
+  empty: t`There is nothing to save yet. Describe, search or quick add a food.`,
+  describe: t`The text is too long to save.`,
+  quickAdd: t`Quick add has a value to correct first.`,
+});
 
 /** `readyToSave()` opens the tab that holds Save back, if one does, and says why. */
 export const useFoodTabs = () => {
@@ -26,25 +27,25 @@ export const useFoodTabs = () => {
   const readyToSave = () => {
     const obstacle = saveObstacle(meal.current());
     if (!obstacle) return true;
-    showNotice(OBSTACLES[obstacle]);
-    if (obstacle in TABS) setTab(obstacle);
+    showNotice(obstacleWords()[obstacle]);
+    if (obstacle in tabNames()) setTab(obstacle);
     setRefusals(refusals + 1);
     return false;
   };
   return { tab, setTab, refusals, readyToSave };
 };
 
-/** The three ways to add to the draft. */
-const FoodTabs = ({ tabs: { tab, setTab, refusals }, scrollRef }) => {
+/** The three ways to add to the draft. `describe` stands in for a meal's text box. */
+const FoodTabs = ({ tabs: { tab, setTab, refusals }, scrollRef, describe }) => {
   const top = useRef(0);
   // A keyboard or a short screen leaves little room, and the results need it.
   const handleNeedRoom = () => scrollPage(scrollRef, top.current - space.s);
   return (
     <>
       <View onLayout={({ nativeEvent }) => (top.current = nativeEvent.layout.y)}>
-        <Segments options={TABS} value={tab} onChange={setTab} />
+        <Segments options={tabNames()} value={tab} onChange={setTab} />
       </View>
-      {tab === 'describe' && <DescribeTab onNeedRoom={handleNeedRoom} />}
+      {tab === 'describe' && (describe ?? <DescribeTab />)}
       {tab === 'search' && <SearchTab onFocus={handleNeedRoom} />}
       {tab === 'quickAdd' && <QuickAddTab refusals={refusals} />}
     </>

@@ -1,13 +1,13 @@
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Text, View } from 'react-native';
-import { countOf } from '../../model/basics/format.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { gradeLabel } from '../../model/nutrition/mealGrade.js';
 import { layout } from '../../styles/shared.js';
 import { useTheme } from '../../styles/theme.js';
 import { BAR_TEXT_SCALE, TARGET } from '../../styles/tokens.js';
 import { useFormat } from '../../viewmodel/common/format.js';
-import { useMealDraft } from '../../viewmodel/meal/mealDraft.js';
+import { useDraftMeals, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import Button from '../common/Button.jsx';
 import GradeBadge from '../common/GradeBadge.jsx';
 import Icon from '../common/Icon.jsx';
@@ -15,7 +15,8 @@ import Touch from '../common/Touch.jsx';
 import UndoButton from './UndoButton.jsx';
 import WhySheet from './WhySheet.jsx';
 
-const Totals = ({ items }) => {
+/** A day gets no grade, so several meals show theirs in their headings alone. */
+const Totals = ({ items, servings, graded }) => {
   const { colors, fontSize, type } = useTheme();
   const format = useFormat();
   const [explaining, setExplaining] = useState(false);
@@ -24,36 +25,39 @@ const Totals = ({ items }) => {
     style: [style, { fontSize: fontSize(points, BAR_TEXT_SCALE) }],
   });
   const { kcal, grade, unknown } = summariseItems(items);
-  const count = countOf(items.length, 'item');
-  const energy = format.energy(kcal);
-  const detail = unknown.kcal > 0 ? `${countOf(unknown.kcal, 'item')} not counted` : energy && count;
+  const count = plural(items.length, { one: '# item', other: '# items' });
+  const energy = format.energy(servings > 1 ? kcal && kcal / servings : kcal);
+  const uncounted = unknown.kcal;
+  const detail = uncounted > 0 ? plural(uncounted, { one: '# item not counted', other: '# items not counted' }) : energy && count;
+  const rating = gradeLabel(grade);
   return (
     <View style={layout.spread}>
       <View>
         <Text testID="meal-total" {...sized(type.figure, 20)}>
-          {energy ?? count}
+          {energy && servings > 1 ? t`${energy} a serving` : (energy ?? count)}
         </Text>
         {detail && <Text {...sized(type.muted, 14)}>{detail}</Text>}
       </View>
-      <Touch
-        label={`Meal grade: ${gradeLabel(grade)}. Why?`}
+      {graded && <Touch
+        label={t`Meal grade: ${rating}. Why?`}
         onPress={() => setExplaining(true)}
         style={[layout.row, { minHeight: TARGET }]}
       >
         <GradeBadge grade={grade} />
-        <Text {...sized(type.body, 16)}>{gradeLabel(grade)}</Text>
+        <Text {...sized(type.body, 16)}>{rating}</Text>
         <Icon name="information-circle-outline" size={20} color={colors.muted} />
-      </Touch>
+      </Touch>}
       {explaining && <WhySheet items={items} onClose={() => setExplaining(false)} />}
     </View>
   );
 };
 
-const MealFooter = ({ title, onSave }) => {
+const MealFooter = ({ title, servings, onSave }) => {
   const items = useMealDraft((draft) => draft.items);
+  const meals = useDraftMeals();
   return (
     <>
-      {items.length > 0 && <Totals items={items} />}
+      {items.length > 0 && <Totals items={items} servings={servings} graded={meals.length === 1} />}
       <View style={layout.row}>
         <UndoButton />
         <Button title={title} onPress={onSave} style={layout.fill} />

@@ -1,30 +1,20 @@
 import { clockOf } from '../../model/basics/dates.js';
-import { SLOTS } from '../../model/basics/vocabulary.js';
-import { moveDraft } from '../../model/meals/draft.js';
-import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
-import Choice from '../common/Choice.jsx';
+import { useDraftMeals, useMeal } from '../../viewmodel/meal/mealDraft.js';
+import { chooseDay, chooseMoment } from '../../viewmodel/meal/mealWhen.js';
 import WhenPicker from '../common/WhenPicker.jsx';
+import SlotChoice from './SlotChoice.jsx';
 
-const MealWhen = () => {
+/** The slot of a single meal, and while `open` its date and time. Several meals have only their day here. */
+const MealWhen = ({ open }) => {
   const meal = useMeal();
-  const slot = useMealDraft((draft) => draft.slot);
-  const date = useMealDraft((draft) => draft.date);
-  const time = useMealDraft((draft) => draft.time);
+  const [first, ...others] = useDraftMeals();
+  if (others.length > 0) {
+    return <WhenPicker open={open} date={first.date} onChange={({ date }) => chooseDay(meal, first.date, date)} />;
+  }
   return (
     <>
-      <Choice
-        label="Meal"
-        showLabel={false}
-        oneRow
-        options={SLOTS}
-        value={slot}
-        onChange={(picked) => meal.edit((draft) => ({ ...draft, slot: picked }))}
-      />
-      <WhenPicker
-        date={date}
-        clock={clockOf(time)}
-        onChange={(when) => meal.edit((draft) => moveDraft(draft, when.date, when.clock))}
-      />
+      <WhenPicker open={open} date={first.date} clock={clockOf(first.time)} onChange={(when) => chooseMoment(meal, first, when)} />
+      <SlotChoice section={first} />
     </>
   );
 };

@@ -57,6 +57,8 @@ export const rivalAmounts = ({ quantity, unit, food: snapshot }, catalogueFood) 
 export const isUnknownFood = (item) =>
   item.labelTyped && !item.food && !isParent(item) && Object.keys(item.overrides).length === 0;
 
+export const isLinkInDoubt = (item) => Boolean(item.linkUnsure && item.food) && !isParent(item);
+
 /** Yes is a choice like any other, and is remembered as one. */
 export const confirmLink = (item) => ({ ...item, linkUnsure: false, linkChosen: item.labelTyped });
 

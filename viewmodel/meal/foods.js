@@ -1,6 +1,7 @@
+import { t } from '@lingui/core/macro';
 import { dateOf } from '../../model/basics/dates.js';
 import { newId } from '../../model/device/ids.js';
-import { phoneLanguage, phoneRegion } from '../../model/device/locale.js';
+import { phoneRegion } from '../../model/device/locale.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { itemOfPhrase } from '../../model/meals/text/mergePhrases.js';
 import { candidateFoods } from '../../model/parsing/linking.js';
@@ -8,6 +9,7 @@ import { parseMeal } from '../../model/parsing/parseMeal.js';
 import { loadCatalogue } from '../../model/storage/foods.js';
 import { announceChange, diaryStore } from '../common/diary.js';
 import { showFailure } from '../common/notice.js';
+import { currentLanguage } from '../language/language.js';
 import { personalFoods, usePersonalFoods } from './personalFoods.js';
 
 // Required on first use, so that the catalogue is not read before Home shows.
@@ -17,9 +19,10 @@ const contexts = new WeakMap();
 
 /** `{ foods, links, amounts, lang }`: the catalogue with the person's own foods and choices, for search and the parser. */
 export const foodContext = (personal = personalFoods()) => {
-  if (!contexts.has(personal)) {
+  const lang = currentLanguage();
+  if (contexts.get(personal)?.lang !== lang) {
     const foods = bundledFoods().withPersonal(personal);
-    contexts.set(personal, { foods, links: personal.links, amounts: personal.amounts, lang: phoneLanguage() });
+    contexts.set(personal, { foods, links: personal.links, amounts: personal.amounts, lang });
   }
   return contexts.get(personal);
 };
@@ -57,6 +60,6 @@ export const prepareCatalogue = async () => {
     }
     if (await loadCatalogue(diaryStore(), catalogue)) await announceChange();
   } catch (error) {
-    showFailure('The lists of popular foods could not be prepared.', error, prepareCatalogue);
+    showFailure(t`The lists of popular foods could not be prepared.`, error, prepareCatalogue);
   }
 };

@@ -7,10 +7,12 @@ import { findItem, leavesOf } from '../../model/meals/tree.js';
 import { candidateFoods } from '../../model/parsing/linking.js';
 import { parseMeal } from '../../model/parsing/parseMeal.js';
 import { mealContext } from './foods.js';
+import { itemNameOf } from './itemNames.js';
 import { useMealDraft } from './mealDraft.js';
 import { showNotice } from '../common/notice.js';
 
 const RUNNERS_UP = 6;
+const RIVALS = 2;
 
 export const useDraftItem = (id) => useMealDraft((draft) => findItem(draft.items, id));
 
@@ -34,6 +36,12 @@ export const runnersUp = (item, context) => {
   return [...new Set([...others.slice(0, 1), twin, ...others].filter(Boolean))].slice(0, RUNNERS_UP);
 };
 
+/** The few that a row in doubt offers. */
+export const rivalFoods = ({ label, foodId }, context) =>
+  candidateFoods(label, { ...context, limit: RIVALS + 1 })
+    .filter((food) => food.id !== foodId && isLinkable(food))
+    .slice(0, RIVALS);
+
 export const ingredientsOf = (meal, item) => {
   const context = mealContext(meal);
   return ingredientParts(item, context.foods, context);
@@ -54,9 +62,10 @@ export const combine = (meal, ids, label) =>
 
 export const separate = (meal, id) => meal.edit((draft) => takeApart(draft, id));
 
-const editWithNotice = (meal, change, text) => meal.edit(change) && showNotice(text, { label: t`Undo`, run: meal.undo });
-
-export const remove = (meal, { id, label }) => editWithNotice(meal, (draft) => removeItem(draft, id), t`${label} removed`);
+export const remove = (meal, item) => {
+  const name = itemNameOf(item);
+  if (meal.edit((draft) => removeItem(draft, item.id))) showNotice(t`${name} removed`, { label: t`Undo`, run: meal.undo });
+};
 
 export const setAside = (meal, item) => meal.edit((draft) => markNotAFood(draft, item));
 

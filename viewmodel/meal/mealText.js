@@ -1,6 +1,7 @@
 import { shiftDate } from '../../model/basics/dates.js';
 import { withRememberedAmount } from '../../model/meals/lessons.js';
 import { applyParsedText, hasUnparsedText, repeatAnew, withShownItems } from '../../model/meals/parsedText.js';
+import { lacksRepeatedMeal } from '../../model/meals/text/repeats.js';
 import { cursorAfterKey, readyText } from '../../model/meals/text/typing.js';
 import { MAX_MEAL_TEXT, parseMeal } from '../../model/parsing/parseMeal.js';
 import { loadSavedMeals } from '../../model/storage/meals.js';
@@ -41,6 +42,8 @@ export const readTextOf = ({ editsRecipeId, parsedText }) =>
 
 /** The parse that the rows were made from. */
 export const useParsedText = () => parsedOf(useMealDraft(readTextOf), useFoodContext());
+
+export const useLacksRepeatedMeal = () => useMealDraft(lacksRepeatedMeal);
 
 const repeatsAMeal = (parsed) => parsed.meals.some(({ repeats }) => repeats);
 

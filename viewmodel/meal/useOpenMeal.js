@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { newId } from '../../model/device/ids.js';
 import { dateOf } from '../../model/basics/dates.js';
 import { fieldText } from '../../model/basics/numbers.js';
@@ -25,7 +26,7 @@ import { useOpenDraft } from '../drafts/useOpenDraft.js';
 const RULES = { contentOf: draftContent, isBlank: isEmptyDraft, textsOf: draftTexts };
 
 const mustExist = (found) => {
-  if (!found) throw new Error('It is no longer in the diary.');
+  if (!found) throw new Error(t`It is no longer in the diary.`);
   return found;
 };
 
@@ -47,6 +48,8 @@ const draftOfRecipe = (recipe) => {
       name: recipe.name,
       servings: fieldText(recipe.servings),
       cookedGrams: fieldText(recipe.cookedGrams),
+      method: recipe.method ?? '',
+      notes: recipe.notes ?? '',
     },
     items: freshItems(recipe.items, newId),
   };

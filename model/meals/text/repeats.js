@@ -1,10 +1,14 @@
 import { shiftDate } from '../../basics/dates.js';
+import { allItems } from '../tree.js';
 
 // "Same as yesterday" and "yesterday's dinner" stand for the items of an earlier meal.
 
 const PREFIX = '=';
 
 export const isRepeatKey = (key) => key.startsWith(PREFIX);
+
+export const lacksRepeatedMeal = ({ phraseKeys, items }) =>
+  phraseKeys.some((key) => isRepeatKey(key) && !allItems(items).some((item) => item.phraseKey === key));
 
 const keyOf = ({ slot, repeats }) => `${PREFIX}${repeats.dayOffset} ${repeats.slot ?? slot}`;
 
