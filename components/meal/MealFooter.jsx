@@ -2,7 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Text, View } from 'react-native';
 import { summariseItems } from '../../model/meals/figures.js';
-import { gradeLabel } from '../../model/nutrition/mealGrade.js';
+import { gradeLabel, knownGradeText } from '../../viewmodel/foods/gradeWords.js';
 import { layout } from '../../styles/shared.js';
 import { useTheme } from '../../styles/theme.js';
 import { BAR_TEXT_SCALE, TARGET } from '../../styles/tokens.js';
@@ -24,12 +24,14 @@ const Totals = ({ items, servings, graded }) => {
     maxFontSizeMultiplier: BAR_TEXT_SCALE,
     style: [style, { fontSize: fontSize(points, BAR_TEXT_SCALE) }],
   });
-  const { kcal, grade, unknown } = summariseItems(items);
+  const figures = summariseItems(items);
+ const { kcal, grade, unknown } = figures;
   const count = plural(items.length, { one: '# item', other: '# items' });
-  const energy = format.energy(servings > 1 ? kcal && kcal / servings : kcal);
+  const energy = format.energyOf({ ...figures, kcal: servings > 1 ? kcal && kcal / servings : kcal });
   const uncounted = unknown.kcal;
   const detail = uncounted > 0 ? plural(uncounted, { one: '# item not counted', other: '# items not counted' }) : energy && count;
-  const rating = gradeLabel(grade);
+  const known = graded ? knownGradeText(items) : null;
+ const rating = known ?? gradeLabel(grade);
   return (
     <View style={layout.spread}>
       <View>
@@ -44,9 +46,10 @@ const Totals = ({ items, servings, graded }) => {
         style={[layout.row, { minHeight: TARGET }]}
       >
         <GradeBadge grade={grade} />
-        <Text {...sized(type.body, 16)}>{rating}</Text>
+        <Text {...sized(type.body, 16)}>{gradeLabel(grade)}</Text>
         <Icon name="information-circle-outline" size={20} color={colors.muted} />
       </Touch>}
+{known && <Text {...sized([type.muted, { width: '100%' }], 14)}>{known}</Text>}
       {explaining && <WhySheet items={items} onClose={() => setExplaining(false)} />}
     </View>
   );

@@ -13,7 +13,7 @@ import { dayName } from '../../viewmodel/language/phrases.js';
 import { slotName } from '../../viewmodel/language/vocabulary.js';
 import { useMeal } from '../../viewmodel/meal/mealDraft.js';
 import { chooseMoment } from '../../viewmodel/meal/mealWhen.js';
-import { gradeLabel } from 'GRADEWORDS';
+import { gradeLabel, knownGradeText } from '../../viewmodel/foods/gradeWords.js';
 import Icon from '../common/Icon.jsx';
 import Touch from '../common/Touch.jsx';
 import WhenPicker from '../common/WhenPicker.jsx';
@@ -26,10 +26,10 @@ const MealHeading = ({ section, namesDay }) => {
   const format = useFormat();
   const today = useToday();
   const [open, setOpen] = useState(false);
-  const { kcal, grade } = summariseItems(section.items);
+  const figures = summariseItems(section.items);
   const clock = clockOf(section.time);
   const name = details(slotName(section.slot), namesDay && dayName(section.date, today), clock && formatClock(clock));
-  const total = details(format.energy(kcal), gradeLabel(grade));
+  const total = details(format.energyOf(figures), knownGradeText(section.items) ?? gradeLabel(figures.grade));
   return (
     <>
       <Touch label={t`${name}, ${total}, change the meal or time`} aria-expanded={open} onPress={() => setOpen(!open)} style={[layout.spread, styles.heading]}>

@@ -1,17 +1,16 @@
 import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { slotName } from '../../viewmodel/language/vocabulary.js';
-import { itemNameOf } from '../../viewmodel/meal/itemNames.js';
 import { useMeal } from '../../viewmodel/meal/mealDraft.js';
 import { moveToMeal, useMoveTargets } from '../../viewmodel/meal/moving.js';
-import { mealTitle } from 'TITLEWORDS';
+import { itemName, mealTitle } from '../../viewmodel/foods/foodNames.js';
 import ListRow from '../common/ListRow.jsx';
 import Sheet from '../common/Sheet.jsx';
 
 const MoveSheet = ({ item, onClose, onMoved }) => {
   const meal = useMeal();
   const targets = useMoveTargets(item);
-  const name = itemNameOf(item);
+  const name = itemName(item);
   const handlePick = (target) => {
     moveToMeal(meal, item, target);
     onClose();

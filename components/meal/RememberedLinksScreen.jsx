@@ -3,9 +3,9 @@ import { blankItem } from '../../model/meals/items.js';
 import { NOT_A_FOOD } from '../../model/meals/text/ignoredWords.js';
 import { useTheme } from '../../styles/theme.js';
 import { useFoodContext } from '../../viewmodel/meal/foods.js';
-import { foodNameOf } from '../../viewmodel/meal/itemNames.js';
+import { nameOfFood } from '../../viewmodel/foods/foodNames.js';
 import { forgetAmount, forgetLink, useRemembered } from '../../viewmodel/meal/remembered.js';
-import { amountText } from 'AMOUNTWORDS';
+import { amountText } from '../../viewmodel/foods/amountWords.js';
 import Card from '../common/Card.jsx';
 import EmptyState from '../common/EmptyState.jsx';
 import IconButton from '../common/IconButton.jsx';
@@ -13,7 +13,7 @@ import ListRow from '../common/ListRow.jsx';
 import Page from '../common/Page.jsx';
 import PageList from '../common/PageList.jsx';
 
-const nameIn = ({ foodId, foodName }) => foodNameOf({ foodId, food: { name: foodName } });
+const nameIn = ({ foodId, foodName }) => nameOfFood(foodId, foodName);
 
 const portionText = (portion) => portion && amountText({ ...blankItem(null, ''), ...portion });
 

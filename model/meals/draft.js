@@ -25,9 +25,6 @@ export const newDraft = ({ id, date, now, loggedSlots = [] }) => ({
   sections: null,
   notFoods: null,
   quickAdd: null,
-  recipeId: null,
-  recipeName: null,
-  recipeShare: null,
   status: 'draft',
   editsMealId: null,
   editsRecipeId: null,
@@ -68,12 +65,10 @@ export const draftContent = ({
   sections,
   sourceText,
   quickAdd,
-  recipeId,
-  recipeShare,
   recipeFields,
   items,
 }) => ({
-  ...(recipeFields ?? { date, slot, time, recipeId, recipeShare }),
+  ...(recipeFields ?? { date, slot, time }),
   ...(sections && { sections }),
   sourceText,
   quickAdd,
@@ -103,12 +98,6 @@ export const moveDraft = (draft, date, clock = clockOf(draft.time)) => ({
 
 export const addItems = (draft, items) => ({ ...draft, items: [...draft.items, ...items] });
 
-/** A meal comes from a recipe only for as long as it holds some of it. */
-export const forgetSpentRecipe = (draft) =>
-  draft.recipeId == null || allItems(draft.items).some((item) => item.fromRecipe)
-    ? draft
-    : { ...draft, recipeId: null, recipeName: null, recipeShare: null };
-
 const replaceItem = (draft, id, replace) => ({
   ...draft,
   items: replaceItems(draft.items, (item) => item.id === id, replace),
@@ -117,12 +106,10 @@ const replaceItem = (draft, id, replace) => ({
 /** Applies an item edit. The item is then the person's, and no parser replaces it. */
 export const editItem = (draft, id, edit) => replaceItem(draft, id, (item) => [{ ...edit(item), touched: true }]);
 
-export const removeItem = (draft, id) => forgetSpentRecipe(replaceItem(draft, id, () => []));
+export const removeItem = (draft, id) => replaceItem(draft, id, () => []);
 
-/** More or less of a recipe is still that recipe. */
 export const scaleDraft = (draft, factor) => ({
   ...draft,
-  recipeShare: draft.recipeShare && draft.recipeShare * factor,
   items: draft.items.map((item) => ({ ...scaleItem(item, factor), touched: true })),
 });
 

@@ -1,13 +1,12 @@
 import { NUTRIENT_KEYS } from '../basics/nutrients.js';
 import { mapKeys } from '../basics/objects.js';
-import { shownName } from '../foods/names.js';
-import { gramsPerUnit } from '../foods/portions.js';
+import { gramsPerUnit, measuredAmount } from '../foods/portions.js';
 import { isMeasure } from '../foods/units.js';
 import { itemFigures, overrideValue } from '../nutrition/itemFigures.js';
 import { sumKnown, tidy } from '../nutrition/totals.js';
 import { gramsOf, measuredQuantity, withAmountOnly } from './amounts.js';
 import { summariseItems } from './figures.js';
-import { defaultAmount, itemFromFood, linkTo, weightAmount } from './items.js';
+import { defaultAmount, itemFromFood, linkTo } from './items.js';
 import { leavesOf, replaceItems } from './tree.js';
 
 // Each edit takes an item and gives a new one.
@@ -37,13 +36,13 @@ const amountFor = (item, food) => {
 };
 
 /** A stated amount is kept, an assumed one becomes the new food's default, and typed values stay as typed. */
-export const relinkItem = (item, food, lang) => {
+export const relinkItem = (item, food) => {
   // Relinking typed words corrects them, and is remembered. Relinking a food that was picked or reused swaps it.
   const ownWords = item.labelTyped || item.food == null;
   return {
     ...withAmountOnly(item, amountFor(item, food)),
-    ...linkTo(food, lang),
-    label: ownWords ? item.label : shownName(food, lang),
+    ...linkTo(food),
+    label: ownWords ? item.label : food.nameEn,
     linkUnsure: false,
     linkChosen: item.labelTyped,
   };
@@ -56,7 +55,7 @@ export const ingredientParts = (item, foods, context) => {
   const grams = item.grams ?? defaultAmount(dish).grams;
   return dish.ingredients.map(({ foodId, share }) => ({
     ...itemFromFood(foods.byId(foodId), context),
-    ...weightAmount(grams * share),
+    ...measuredAmount(foods.byId(foodId), grams * share),
     amountAssumed: item.amountAssumed,
   }));
 };
@@ -79,7 +78,7 @@ export const shareWeight = (item, parts) => {
   if (remaining <= 0) return parts;
   const usual = sumKnown(open.map((part) => part.grams));
   return parts.map((part) =>
-    open.includes(part) ? { ...part, ...weightAmount((remaining * part.grams) / usual) } : part,
+    open.includes(part) ? { ...part, ...measuredAmount(part.food, (remaining * part.grams) / usual) } : part,
   );
 };
 

@@ -1,10 +1,9 @@
 import { capitalise } from '../basics/format.js';
 import { FoodSnapshot } from '../basics/schemas/meals.js';
-import { shownName } from '../foods/names.js';
 import { defaultPortion } from '../foods/portions.js';
 import { tidy } from '../nutrition/totals.js';
 
-// Functions that make items take a `context` of `{ newId, lang }`.
+// Functions that make items take a `context` of `{ newId }`.
 
 export const blankItem = (id, label) => ({
   id,
@@ -33,9 +32,9 @@ export const blankItem = (id, label) => ({
   children: [],
 });
 
-export const linkTo = (food, lang) => ({
+export const linkTo = (food) => ({
   foodId: food.id,
-  food: FoodSnapshot.parse({ ...food, name: shownName(food, lang), table: food.source.table }),
+  food: FoodSnapshot.parse({ ...food, name: food.nameEn, table: food.source.table }),
 });
 
 export const defaultAmount = (food) => {
@@ -54,9 +53,9 @@ export const phraseAmount = ({ quantity, unit, grams, amountAssumed, amountUnsur
   amountUsual,
 });
 
-export const itemFromFood = (food, { newId, lang }) => ({
-  ...blankItem(newId(), shownName(food, lang)),
-  ...linkTo(food, lang),
+export const itemFromFood = (food, { newId }) => ({
+  ...blankItem(newId(), food.nameEn),
+  ...linkTo(food),
   ...defaultAmount(food),
 });
 
@@ -71,7 +70,7 @@ export const itemFromPhrase = (phrase, context) => {
   const { parts = [], isTyped = true } = phrase;
   return {
     ...blankItem(context.newId(), capitalise(phrase.label)),
-    ...(phrase.food && linkTo(phrase.food, context.lang)),
+    ...(phrase.food && linkTo(phrase.food)),
     ...phraseAmount(phrase),
     kind: parts.length > 0 ? 'split' : 'food',
     children: parts.map((part) => itemFromPhrase(part, context)),

@@ -35,14 +35,14 @@ const namesBetterFood = (phrase, item) => {
 };
 
 /** The link is the server's guess and not the person's choice, so it is never remembered. */
-const linkedByReply = (row, food, lang, linkUnsure) => ({
-  ...relinkItem(row, food, lang),
+const linkedByReply = (row, food, linkUnsure) => ({
+  ...relinkItem(row, food),
   linkChosen: false,
   linkUnsure,
 });
 
-const withReplyFood = (row, phrase, item, { lang }) =>
-  namesBetterFood(phrase, item) && item.food.id !== row.foodId ? linkedByReply(row, item.food, lang, true) : row;
+const withReplyFood = (row, phrase, item) =>
+  namesBetterFood(phrase, item) && item.food.id !== row.foodId ? linkedByReply(row, item.food, true) : row;
 
 /** Not for a stated amount, a regional portion, a splash or spread that the text implies, or an amount of some other food. */
 const takesAmount = (row, phrase, item) =>
@@ -64,7 +64,7 @@ const partsOf = (row, phrase, items, context) => {
   if (!isDoubtful(phrase) || hasStatedAmount(phrase) || !items.every((item) => item.food)) return [row];
   return items.map((item) => {
     const blank = itemFromPhrase({ label: item.label, unit: null, amountAssumed: true }, context);
-    const part = linkedByReply({ ...blank, phraseKey: phrase.key, section: row.section }, item.food, context.lang, item.unsure);
+    const part = linkedByReply({ ...blank, phraseKey: phrase.key, section: row.section }, item.food, item.unsure);
     return withReplyAmount(part, phrase, item);
   });
 };
@@ -72,7 +72,7 @@ const partsOf = (row, phrase, items, context) => {
 const rowsFor = (row, { phrase, items }, context) =>
   items.length > 1
     ? partsOf(row, phrase, items, context)
-    : [withReplyAmount(withReplyFood(row, phrase, items[0], context), phrase, items[0])];
+    : [withReplyAmount(withReplyFood(row, phrase, items[0]), phrase, items[0])];
 
 /**
  * The draft with what a server's `reply` adds to it, or the very same draft when the reply is refused or agrees.

@@ -7,7 +7,7 @@ import { findItem, leavesOf } from '../../model/meals/tree.js';
 import { candidateFoods } from '../../model/parsing/linking.js';
 import { parseMeal } from '../../model/parsing/parseMeal.js';
 import { mealContext } from './foods.js';
-import { itemNameOf } from './itemNames.js';
+import { itemName } from '../foods/foodNames.js';
 import { useMealDraft } from './mealDraft.js';
 import { showNotice } from '../common/notice.js';
 
@@ -21,7 +21,7 @@ export const changeItem = (meal, id, edit, typing = null) =>
   meal.edit((draft) => (edit ? editItem(draft, id, edit) : draft), typing && `${id} ${typing}`);
 
 export const relink = (meal, id, food) =>
-  changeItem(meal, id, (item) => relinkItem(item, food, mealContext(meal).lang));
+  changeItem(meal, id, (item) => relinkItem(item, food));
 
 /** A saved recipe stands for several items, so one item cannot be linked to it. */
 export const isLinkable = (food) => !food.recipe;
@@ -63,7 +63,7 @@ export const combine = (meal, ids, label) =>
 export const separate = (meal, id) => meal.edit((draft) => takeApart(draft, id));
 
 export const remove = (meal, item) => {
-  const name = itemNameOf(item);
+  const name = itemName(item);
   if (meal.edit((draft) => removeItem(draft, item.id))) showNotice(t`${name} removed`, { label: t`Undo`, run: meal.undo });
 };
 

@@ -8,7 +8,7 @@ import { space } from '../../../styles/tokens.js';
 import { useFoodContext } from '../../../viewmodel/meal/foods.js';
 import { changeItem, relink, rivalFoods } from '../../../viewmodel/meal/itemActions.js';
 import { useMeal } from '../../../viewmodel/meal/mealDraft.js';
-import { amountText } from 'AMOUNTWORDS';
+import { amountText } from '../../../viewmodel/foods/amountWords.js';
 import Chip from '../../common/Chip.jsx';
 
 const Question = ({ text, children }) => {

@@ -8,10 +8,10 @@ import { isParent } from '../../../model/meals/tree.js';
 import { itemFigures } from '../../../model/nutrition/itemFigures.js';
 import { useFormat } from '../../../viewmodel/common/format.js';
 import { remove } from '../../../viewmodel/meal/itemActions.js';
-import { foodNameOf, itemNameOf } from '../../../viewmodel/meal/itemNames.js';
+import { foodName, itemName } from '../../../viewmodel/foods/foodNames.js';
 import { useMeal } from '../../../viewmodel/meal/mealDraft.js';
-import { amountText } from 'AMOUNTWORDS';
-import { gradeLabel } from 'GRADEWORDS';
+import { amountText } from '../../../viewmodel/foods/amountWords.js';
+import { gradeLabel } from '../../../viewmodel/foods/gradeWords.js';
 import Doubt from './Doubt.jsx';
 import RowFrame from './RowFrame.jsx';
 import UnknownRow from './UnknownRow.jsx';
@@ -19,7 +19,7 @@ import UnknownRow from './UnknownRow.jsx';
 const foodWords = (item) => {
   const count = item.children.length;
   if (count > 0) return plural(count, { one: '# part', other: '# parts' });
-  const name = foodNameOf(item);
+  const name = foodName(item);
   if (name) return item.linkUnsure ? t`${name}? Unsure link` : name;
   return Object.keys(item.overrides).length > 0 ? t`Typed in` : null;
 };
@@ -32,9 +32,9 @@ const ItemRow = ({ item, depth, divided, onOpen, onRelink }) => {
   const meal = useMeal();
   const format = useFormat();
   const figures = isParent(item) ? summariseItems([item]) : itemFigures(item);
-  const { kcal, grade, overridden, saltEstimated } = figures;
-  const [name, food, amount] = [itemNameOf(item), foodWords(item), amountText(item)];
-  const result = details(format.energy(kcal), gradeLabel(grade));
+  const { grade, overridden, saltEstimated } = figures;
+  const [name, food, amount] = [itemName(item), foodWords(item), amountText(item)];
+  const result = details(format.energyOf(figures), gradeLabel(grade));
   const estimate = saltEstimated && `${format.saltUnit} ${format.salt(figures)}`;
   const edited = overridden && item.food != null && t`overridden`;
   const spoken = [
@@ -46,7 +46,7 @@ const ItemRow = ({ item, depth, divided, onOpen, onRelink }) => {
   if (onRelink && isUnknownFood(item)) return <UnknownRow {...row} item={item} onFind={handleRelink} />;
 
   const asksForLink = onRelink && isLinkInDoubt(item);
-  const title = ((asksForLink || item.line) && foodNameOf(item)) || name;
+  const title = ((asksForLink || item.line) && foodName(item)) || name;
   const namesFood = !asksForLink && !isParent(item) && (!food || saysMore(food, title));
   const choose = isParent(item)
     ? { label: t`Edit ${name}`, onPress: row.open.onPress }

@@ -1,0 +1,103 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { clockOf } from '../../../model/basics/dates.js';
+import { addItems, combineItems, draftToEdit, newDraft, takeApart } from '../../../model/meals/draft.js';
+import { repeatAnew } from '../../../model/meals/parsedText.js';
+import { changeSection, mealsOf, moveItem } from '../../../model/meals/sections.js';
+import { lacksRepeatedMeal } from '../../../model/meals/text/repeats.js';
+import { separateMeals } from '../../../model/meals/text/separateMeals.js';
+import { parseMeal } from '../../../model/parsing/parseMeal.js';
+import { loadMealDraft, loadSavedMeals, putMeal, putMealDraft, saveMeals } from '../../../model/storage/meals.js';
+import { openStore } from '../../../model/storage/store.js';
+import { openSqlite } from '../../../tools/lib/sqlite.js';
+import { describeInto, mealOf, newId, testContext } from '../../support/diary.js';
+import { madeUpItem } from '../../support/items.js';
+
+const [YESTERDAY, TODAY] = ['2027-01-05', '2027-01-06'];
+const DAY = 'breakfast porridge, coffee. lunch soup, coffee. for dinner lasagne';
+
+const opened = newDraft({ id: 'new', date: TODAY, now: new Date(2027, 0, 6, 21, 30) });
+const earlierMeals = [mealOf('lunch 320 g soup, bread', YESTERDAY), mealOf('dinner lasagne', YESTERDAY)];
+const context = { ...testContext(), opened, earlierMeals };
+
+const typed = (text, draft = opened) => describeInto(draft, text, context);
+const lineOf = ({ slot, items }) => `${slot}: ${items.map(({ label }) => label).join(', ')}`;
+const outline = (draft) => mealsOf(draft).map(lineOf);
+
+const saveInto = async (store, draft) => {
+  const meals = separateMeals(draft, parseMeal(draft.parsedText, context));
+  await store.write((session) => saveMeals(session, meals, newId));
+  const saved = await store.read((session) => loadSavedMeals(session, YESTERDAY, TODAY));
+  return saved.sort((one, other) => one.slot.localeCompare(other.slot));
+};
+
+test('a whole day has a section for each meal, and none claims the time of typing', () => {
+  assert.deepEqual(outline(typed(DAY)), ['breakfast: Porridge, Coffee', 'lunch: Soup, Coffee', 'dinner: Lasagne']);
+  assert.deepEqual(mealsOf(typed(DAY)).map(({ time }) => time), [null, null, null]);
+  assert.equal(typed('lunch soup').time, opened.time);
+});
+
+test('a time gives its meal a slot, and a day word dates every meal after it', () => {
+  const whens = (text) => mealsOf(typed(text)).map(({ slot, date, time }) => [slot, date, clockOf(time)]);
+  assert.deepEqual(whens('8:00 toast\n13:15 soup'), [['breakfast', TODAY, '08:00'], ['lunch', TODAY, '13:15']]);
+  assert.deepEqual(whens('Ayer. Desayuno: tostada. Cena: sopa'), [['breakfast', YESTERDAY, null], ['dinner', YESTERDAY, null]]);
+});
+
+test('a chosen slot, a moved item and one that was searched for stay put when a meal is typed in front', () => {
+  let draft = typed('lunch soup, apple. dinner lasagne', addItems(typed('lunch soup, apple'), [madeUpItem('Bar', 40)]));
+  const [lunch, dinner] = mealsOf(draft);
+  draft = moveItem(draft, lunch.items[1].id, dinner);
+  draft = changeSection(draft, lunch.key, (section) => ({ ...section, slot: 'snack' }));
+  assert.deepEqual(outline(typed(`breakfast toast. ${draft.sourceText}`, draft)), ['breakfast: Toast', 'snack: Soup, Bar', 'dinner: Apple, Lasagne']);
+});
+
+test('combined items stay in their meal, also when taken apart', () => {
+  const draft = typed(DAY);
+  const combined = combineItems(draft, [draft.items[0].id, draft.items[1].id], { id: 'both', label: 'Both' });
+  assert.equal(outline(combined)[0], 'breakfast: Both');
+  assert.deepEqual(outline(takeApart(combined, 'both')), outline(draft));
+});
+
+test('an unfinished day comes back with its meals', async () => {
+  const store = await openStore(openSqlite());
+  await store.write((session) => putMealDraft(session, typed(DAY)));
+  assert.deepEqual(outline(await store.read((session) => loadMealDraft(session, opened.id))), outline(typed(DAY)));
+});
+
+test('each saved meal keeps its own words, which can then be edited alone', async () => {
+  const [breakfast, dinner, lunch] = await saveInto(await openStore(openSqlite()), typed(DAY));
+  assert.equal([breakfast, lunch, dinner].map(({ sourceText }) => sourceText).join(' '), DAY);
+  assert.equal(lunch.sourceText, 'lunch soup, coffee.');
+  assert.deepEqual(outline(typed('lunch soup, tea', draftToEdit(lunch, newId))), ['lunch: Soup, Tea']);
+});
+
+test('an item of a saved meal joins another or starts a new one, and a meal that is left empty goes', async () => {
+  const store = await openStore(openSqlite());
+  for (const meal of earlierMeals) await store.write((session) => putMeal(session, meal));
+  const moveFirst = (meal, target) => {
+    const draft = draftToEdit(meal, newId);
+    return saveInto(store, moveItem(draft, draft.items[0].id, target));
+  };
+  const [dinner, lunch] = await moveFirst(earlierMeals[0], { ...earlierMeals[1], key: earlierMeals[1].id });
+  assert.deepEqual([dinner, lunch].map(lineOf), ['dinner: Lasagne, Soup', 'lunch: Bread']);
+  const left = await moveFirst(lunch, { key: newId(), slot: 'snack', date: YESTERDAY, time: null });
+  assert.deepEqual(left.map(lineOf), ['dinner: Lasagne, Soup', 'snack: Bread']);
+  assert.deepEqual((await moveFirst(left[1], { ...dinner, key: dinner.id })).map(lineOf), ['dinner: Lasagne, Soup, Bread']);
+});
+
+test('words that repeat a meal bring it in today, in four languages, unless a food follows', () => {
+  for (const text of ['same as yesterday', "yesterday's dinner", 'hetzelfde als gisteren', 'lo mismo que ayer', 'comme hier']) {
+    assert.deepEqual([typed(text).date, ...outline(typed(text))], [TODAY, 'dinner: Lasagne'], text);
+  }
+  const day = typed('breakfast toast. lunch same as yesterday');
+  assert.deepEqual([...outline(day), day.items[1].grams], ['breakfast: Toast', 'lunch: Soup, Bread', 320]);
+  const dated = typed("yesterday's dinner pizza");
+  assert.deepEqual([dated.date, ...outline(dated)], [YESTERDAY, 'dinner: Pizza']);
+});
+
+test('the repeated meal follows the slot that is chosen, and may be missing', () => {
+  const draft = typed('same as yesterday');
+  const inSlot = (slot) => repeatAnew({ ...draft, slot }, parseMeal(draft.sourceText, context), context);
+  assert.deepEqual(outline(inSlot('lunch')), ['lunch: Soup, Bread']);
+  assert.deepEqual([draft, inSlot('snack')].map(lacksRepeatedMeal), [false, true]);
+});
