@@ -11,14 +11,47 @@ import FieldFrame from './FieldFrame.jsx';
 import MomentInput from './MomentInput';
 import TimeField from './TimeField.jsx';
 
-/**
- * Names the day that a logger logs to, and opens to change it. Without `clock` (null is "no time") there is no time field.
- * `onChange` gets `{ date, clock }`.
- */
-const WhenPicker = ({ date, clock, onChange, dateLabel = t`Date` }) => {
+// Without `clock` (null is "no time") there is no time field. `onChange` gets `{ date, clock }`.
+
+export const WhenFields = ({ date, clock, onChange, dateLabel = t`Date` }) => {
+  const today = useToday();
+  return (
+    <View style={layout.wrap}>
+      <FieldFrame label={dateLabel} style={{ flexGrow: 1 }}>
+        <MomentInput
+          mode="date"
+          label={dateLabel}
+          value={date}
+          latest={today}
+          onChange={(picked) => onChange({ date: picked, clock })}
+        />
+      </FieldFrame>
+      {clock !== undefined && (
+        <TimeField
+          label={t({ message: 'Time', context: 'time of day' })}
+          clearLabel={t`Clear time`}
+          value={clock}
+          onChange={(picked) => onChange({ date, clock: picked })}
+        />
+      )}
+    </View>
+  );
+};
+
+/** What is logged just after midnight is often of the day before. */
+export const YesterdayChip = ({ date, clock, onChange }) => {
+  const today = useToday();
+  const [smallHours] = useState(() => isSmallHours(new Date()));
+  if (!smallHours || date !== today) return null;
+  const yesterday = { date: shiftDate(today, -1), clock: clock === undefined ? clock : null };
+  return <Chip title={t`Yesterday`} style={{ alignSelf: 'flex-start' }} onPress={() => onChange(yesterday)} />;
+};
+
+/** Names the day that a logger logs to, and opens to change it. */
+const WhenPicker = (props) => {
+  const { date, clock } = props;
   const today = useToday();
   const [open, setOpen] = useState(false);
-  const [smallHours] = useState(() => isSmallHours(new Date()));
   const when = details(capitalise(dayName(date, today)), formatClock(clock));
   const timed = clock !== undefined;
   return (
@@ -32,34 +65,9 @@ const WhenPicker = ({ date, clock, onChange, dateLabel = t`Date` }) => {
           aria-expanded={open}
           onPress={() => setOpen(!open)}
         />
-        {smallHours && date === today && (
-          <Chip
-            title={t`Yesterday`}
-            onPress={() => onChange({ date: shiftDate(today, -1), clock: timed ? null : clock })}
-          />
-        )}
+        <YesterdayChip {...props} />
       </View>
-      {open && (
-        <View style={layout.wrap}>
-          <FieldFrame label={dateLabel} style={{ flexGrow: 1 }}>
-            <MomentInput
-              mode="date"
-              label={dateLabel}
-              value={date}
-              latest={today}
-              onChange={(picked) => onChange({ date: picked, clock })}
-            />
-          </FieldFrame>
-          {timed && (
-            <TimeField
-              label={t({ message: 'Time', context: 'time of day' })}
-              clearLabel={t`Clear time`}
-              value={clock}
-              onChange={(picked) => onChange({ date, clock: picked })}
-            />
-          )}
-        </View>
-      )}
+      {open && <WhenFields {...props} />}
     </View>
   );
 };

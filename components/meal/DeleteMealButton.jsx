@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { isEmptyDraft } from '../../model/meals/draft.js';
 import { deleteMeal } from '../../viewmodel/meal/mealActions.js';
@@ -10,7 +11,7 @@ const DeleteMealButton = () => {
   const isSaved = useMealDraft((draft) => draft.editsMealId != null);
   // A resumed draft has its Discard at the top.
   const isBegun = useMealDraft((draft) => !meal.resumed && draft !== meal.original && !isEmptyDraft(draft));
-  const title = isSaved ? 'Delete meal' : isBegun && 'Discard';
+  const title = isSaved ? t`Delete meal` : isBegun && t`Discard`;
   const handlePress = async () => {
     if (await (isSaved ? deleteMeal(meal) : meal.discard())) navigation.goBack();
   };

@@ -2,22 +2,22 @@ import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Keyboard, Platform, Text, View } from 'react-native';
-import { formatNumber } from '../../model/basics/format.js';
 import { isEmptyDraft } from '../../model/meals/draft.js';
-import { MAX_MEAL_TEXT } from '../../model/parsing/parseMeal.js';
 import { makeStyles, useTheme } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
 import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
-import { isTooLong, parseMealText, takeInText, typeMealText, useLacksRepeatedMeal } from '../../viewmodel/meal/mealText.js';
+import {
+  isTooLong,
+  parseMealText,
+  takeInText,
+  textProblem,
+  typeMealText,
+  useLacksRepeatedMeal,
+} from '../../viewmodel/meal/mealText.js';
 import { useSendsMealText } from '../../viewmodel/meal/onlineParse.js';
 import Button from '../common/Button.jsx';
 import FieldFrame from '../common/FieldFrame.jsx';
 import FocusInput from '../common/FocusInput.jsx';
-
-const tooLongWords = (text) => {
-  const [most, length] = [MAX_MEAL_TEXT, text.length].map((count) => formatNumber(count));
-  return t`Use at most ${most} characters; this is ${length}.`;
-};
 
 const DescribeTab = () => {
   const { colors, surface, type } = useTheme();
@@ -36,16 +36,18 @@ const DescribeTab = () => {
     // The app may have been ended between a keystroke and its reading.
     if (meal.resumed) takeInText(meal);
   }, [meal]);
-  const problem = isTooLong(text)
-    ? tooLongWords(text)
-    : namesNoFood && text === finishedText && t`This names no food. Add one, or save it as it is.`;
+  const noFood = namesNoFood && text === finishedText;
+  const problem = textProblem(text) ?? (noFood ? t`This names no food. Add one, or save it as it is.` : null);
   const handleParse = async () => {
     Keyboard.dismiss();
     await parseMealText(meal);
     setFinishedText(text);
   };
   return (
-    <FieldFrame problem={problem} hint={lacksMeal && t`That meal is not in your diary. Choose another meal, or type its foods.`}>
+    <FieldFrame
+      problem={problem}
+      hint={lacksMeal && t`That meal is not in your diary. Choose another meal, or type its foods.`}
+    >
       <View style={[surface.input, styles.box, focused && styles.focused, problem && styles.invalid]}>
         <FocusInput
           aria-label={t`Describe your meal`}

@@ -16,10 +16,21 @@ const IgnoredWords = () => {
   if (ignored.length === 0) return null;
   return (
     <View style={layout.wrap}>
-      <Text style={type.muted}>{t({ message: 'Not counted', comment: 'Before words of a meal that are not taken as food' })}</Text>
+      <Text style={type.muted}>
+        {t({ message: 'Not counted', comment: 'Before words of a meal that are not taken as food' })}
+      </Text>
       {ignored.map((words) => {
         const { key, label } = words;
-        return <Chip key={key} icon="add" iconColor={colors.action} title={label} label={t`Bring back ${label}`} onPress={() => restoreWords(meal, words)} />;
+        return (
+          <Chip
+            key={key}
+            icon="add"
+            iconColor={colors.action}
+            title={label}
+            label={t`Bring back ${label}`}
+            onPress={() => restoreWords(meal, words)}
+          />
+        );
       })}
     </View>
   );

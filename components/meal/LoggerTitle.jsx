@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { Text, View } from 'react-native';
 import { clockOf } from '../../model/basics/dates.js';
-import { details, formatClock } from '../../model/basics/format.js';
+import { capitalise, details, formatClock } from '../../model/basics/format.js';
 import { makeStyles, useTheme } from '../../styles/theme.js';
 import { BAR_TEXT_SCALE, TARGET, space } from '../../styles/tokens.js';
 import { useToday } from '../../viewmodel/common/today.js';
@@ -17,9 +17,14 @@ const LoggerTitle = ({ title, open, onPress }) => {
   const today = useToday();
   const [{ date, time }, ...others] = useDraftMeals();
   const isAlone = others.length === 0;
-  const when = details(dayName(date, today), isAlone && time && formatClock(clockOf(time)));
+  const when = details(capitalise(dayName(date, today)), isAlone && formatClock(clockOf(time)));
   return (
-    <Touch label={isAlone ? t`${when}, change date or time` : t`${when}, change date`} aria-expanded={open} onPress={onPress} style={styles.touch}>
+    <Touch
+      label={isAlone ? t`${when}, change date or time` : t`${when}, change date`}
+      aria-expanded={open}
+      onPress={onPress}
+      style={styles.touch}
+    >
       <Text aria-hidden numberOfLines={2} maxFontSizeMultiplier={BAR_TEXT_SCALE} style={[type.title, styles.title]}>
         {title}
       </Text>

@@ -25,13 +25,14 @@ const Totals = ({ items, servings, graded }) => {
     style: [style, { fontSize: fontSize(points, BAR_TEXT_SCALE) }],
   });
   const figures = summariseItems(items);
- const { kcal, grade, unknown } = figures;
+  const { kcal, grade, unknown } = figures;
   const count = plural(items.length, { one: '# item', other: '# items' });
   const energy = format.energyOf({ ...figures, kcal: servings > 1 ? kcal && kcal / servings : kcal });
   const uncounted = unknown.kcal;
-  const detail = uncounted > 0 ? plural(uncounted, { one: '# item not counted', other: '# items not counted' }) : energy && count;
+  const detail =
+    uncounted > 0 ? plural(uncounted, { one: '# item not counted', other: '# items not counted' }) : energy && count;
   const known = graded ? knownGradeText(items) : null;
- const rating = known ?? gradeLabel(grade);
+  const rating = known ?? gradeLabel(grade);
   return (
     <View style={layout.spread}>
       <View>
@@ -40,16 +41,18 @@ const Totals = ({ items, servings, graded }) => {
         </Text>
         {detail && <Text {...sized(type.muted, 14)}>{detail}</Text>}
       </View>
-      {graded && <Touch
-        label={t`Meal grade: ${rating}. Why?`}
-        onPress={() => setExplaining(true)}
-        style={[layout.row, { minHeight: TARGET }]}
-      >
-        <GradeBadge grade={grade} />
-        <Text {...sized(type.body, 16)}>{gradeLabel(grade)}</Text>
-        <Icon name="information-circle-outline" size={20} color={colors.muted} />
-      </Touch>}
-{known && <Text {...sized([type.muted, { width: '100%' }], 14)}>{known}</Text>}
+      {graded && (
+        <Touch
+          label={t`Meal grade: ${rating}. Why?`}
+          onPress={() => setExplaining(true)}
+          style={[layout.row, { minHeight: TARGET }]}
+        >
+          <GradeBadge grade={grade} />
+          <Text {...sized(type.body, 16)}>{gradeLabel(grade)}</Text>
+          <Icon name="information-circle-outline" size={20} color={colors.muted} />
+        </Touch>
+      )}
+      {known && <Text {...sized([type.muted, { width: '100%' }], 14)}>{known}</Text>}
       {explaining && <WhySheet items={items} onClose={() => setExplaining(false)} />}
     </View>
   );

@@ -16,7 +16,7 @@ import { chooseMoment } from '../../viewmodel/meal/mealWhen.js';
 import { gradeLabel, knownGradeText } from '../../viewmodel/foods/gradeWords.js';
 import Icon from '../common/Icon.jsx';
 import Touch from '../common/Touch.jsx';
-import WhenPicker from '../common/WhenPicker.jsx';
+import { WhenFields } from '../common/WhenPicker.jsx';
 import SlotChoice from './SlotChoice.jsx';
 
 /** Over one of several meals: its slot and total. It opens to change when that meal was. */
@@ -28,11 +28,16 @@ const MealHeading = ({ section, namesDay }) => {
   const [open, setOpen] = useState(false);
   const figures = summariseItems(section.items);
   const clock = clockOf(section.time);
-  const name = details(slotName(section.slot), namesDay && dayName(section.date, today), clock && formatClock(clock));
+  const name = details(slotName(section.slot), namesDay && dayName(section.date, today), formatClock(clock));
   const total = details(format.energyOf(figures), knownGradeText(section.items) ?? gradeLabel(figures.grade));
   return (
     <>
-      <Touch label={t`${name}, ${total}, change the meal or time`} aria-expanded={open} onPress={() => setOpen(!open)} style={[layout.spread, styles.heading]}>
+      <Touch
+        label={t`${name}, ${total}, change the meal or time`}
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        style={[layout.spread, styles.heading]}
+      >
         <View style={[layout.row, layout.shrink]}>
           <Text style={[type.strong, layout.shrink]}>{name}</Text>
           <Icon name={open ? 'chevron-up' : 'chevron-down'} size={16} color={colors.muted} />
@@ -42,7 +47,7 @@ const MealHeading = ({ section, namesDay }) => {
       {open && (
         <View style={[layout.stack, styles.choices]}>
           <SlotChoice section={section} />
-          <WhenPicker open date={section.date} clock={clock} onChange={(when) => chooseMoment(meal, section, when)} />
+          <WhenFields date={section.date} clock={clock} onChange={(when) => chooseMoment(meal, section, when)} />
         </View>
       )}
     </>

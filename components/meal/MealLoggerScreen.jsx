@@ -50,7 +50,7 @@ const Logger = () => {
     <DraftPage
       draft={meal}
       title={title}
- header={<LoggerTitle title={title} open={choosingWhen} onPress={handleWhen} />}
+      header={<LoggerTitle title={title} open={choosingWhen} onPress={handleWhen} />}
       scrollRef={scrollRef}
       action={<Button kind="link" title={t`Past meals`} onPress={() => pickFrom('PastMeals')} />}
       footer={<MealFooter title={plural(count, { one: 'Save meal', other: 'Save # meals' })} onSave={handleSave} />}
@@ -60,11 +60,13 @@ const Logger = () => {
       <FoodTabs tabs={tabs} scrollRef={scrollRef} />
       <ResumeOffer />
       <DraftItems />
-<IgnoredWords />
+      <IgnoredWords />
       <FieldsInError value={fields}>
-{count === 1 && <RecipePanel />}
+        <RecipePanel />
       </FieldsInError>
-      <View style={layout.wrap}><Chip icon="book-outline" title={t`Recipes`} onPress={() => pickFrom('Recipes')} /></View>
+      <View style={layout.wrap}>
+        <Chip icon="book-outline" title={t`Recipes`} onPress={() => pickFrom('Recipes')} />
+      </View>
       <DeleteMealButton />
     </DraftPage>
   );

@@ -20,7 +20,13 @@ const MoveSheet = ({ item, onClose, onMoved }) => {
     <Sheet title={t`Move ${name} to another meal`} onClose={onClose}>
       <View>
         {targets.map((target, place) => (
-          <ListRow key={target.key ?? target.slot} title={slotName(target.slot)} detail={target.key ? mealTitle(target.items) : t`A new meal`} divided={place > 0} onPress={() => handlePick(target)} />
+          <ListRow
+            key={target.key ?? target.slot}
+            title={slotName(target.slot)}
+            detail={target.key ? mealTitle(target.items) : t`A new meal`}
+            divided={place > 0}
+            onPress={() => handlePick(target)}
+          />
         ))}
       </View>
     </Sheet>

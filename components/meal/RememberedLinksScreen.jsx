@@ -21,7 +21,11 @@ const LessonCard = ({ title, detail, ...removal }) => {
   const { colors } = useTheme();
   return (
     <Card list>
-      <ListRow title={title} detail={detail} action={<IconButton icon="trash-outline" size={20} color={colors.muted} {...removal} />} />
+      <ListRow
+        title={title}
+        detail={detail}
+        action={<IconButton icon="trash-outline" size={20} color={colors.muted} {...removal} />}
+      />
     </Card>
   );
 };
@@ -31,14 +35,28 @@ const LinkCard = ({ link }) => {
   const { words, foodId } = link;
   const name = nameIn(link);
   const detail = foods.byId(foodId) ? t`Links to ${name}` : t`Not in use: ${name} no longer exists`;
-  return <LessonCard title={t`“${words}”`} detail={foodId === NOT_A_FOOD ? t`Not a food` : detail} label={t`Remove the link for ${words}`} onPress={() => forgetLink(link)} />;
+  return (
+    <LessonCard
+      title={t`“${words}”`}
+      detail={foodId === NOT_A_FOOD ? t`Not a food` : detail}
+      label={t`Remove the link for ${words}`}
+      onPress={() => forgetLink(link)}
+    />
+  );
 };
 
 const AmountCard = ({ row }) => {
   const [name, amount, typed] = [nameIn(row), portionText(row.amount), portionText(row.typed)];
   const usually = row.role === 'added' ? t`Usually ${amount} when added to something` : t`Usually ${amount}`;
   const answer = typed === amount ? t`${typed} is right` : t`${typed} is taken as ${amount}`;
-  return <LessonCard title={name} detail={typed ? answer : usually} label={t`Remove the amount ${amount} for ${name}`} onPress={() => forgetAmount({ ...row, foodName: name })} />;
+  return (
+    <LessonCard
+      title={name}
+      detail={typed ? answer : usually}
+      label={t`Remove the amount ${amount} for ${name}`}
+      onPress={() => forgetAmount({ ...row, foodName: name })}
+    />
+  );
 };
 
 const renderLesson = ({ item }) => (item.words ? <LinkCard link={item} /> : <AmountCard row={item} />);

@@ -6,7 +6,16 @@ import Choice from '../common/Choice.jsx';
 
 const SlotChoice = ({ section }) => {
   const meal = useMeal();
-  return <Choice label={t`Meal`} showLabel={false} oneRow options={slotNames()} value={section.slot} onChange={(slot) => chooseSlot(meal, section, slot)} />;
+  return (
+    <Choice
+      label={t`Meal`}
+      showLabel={false}
+      oneRow
+      options={slotNames()}
+      value={section.slot}
+      onChange={(slot) => chooseSlot(meal, section, slot)}
+    />
+  );
 };
 
 export default SlotChoice;

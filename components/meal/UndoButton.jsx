@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useTheme } from '../../styles/theme.js';
 import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import IconButton from '../common/IconButton.jsx';
@@ -10,7 +11,7 @@ const UndoButton = () => {
     <IconButton
       repeats
       icon="arrow-undo-outline"
-      label="Undo last edit"
+      label={t`Undo last edit`}
       color={colors.action}
       disabled={!canUndo}
       onPress={meal.undo}

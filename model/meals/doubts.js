@@ -36,7 +36,11 @@ export const rivalAmounts = ({ quantity, unit, food: snapshot }, catalogueFood) 
   const usual = defaultPortion(food);
   if (!(usual?.grams > 0)) return [];
   const measure = isLiquid(food) ? 'ml' : 'g';
-  const amountOf = (count, name) => ({ quantity: tidy(count), unit: name, grams: tidy(count * gramsPerUnit(food, name)) });
+  const amountOf = (count, name) => ({
+    quantity: tidy(count),
+    unit: name,
+    grams: tidy(count * gramsPerUnit(food, name)),
+  });
   const asMeasured = (rival) =>
     rival.quantity < 1 ? amountOf(Math.round(rival.grams / gramsPerUnit(food, measure)), measure) : rival;
   const slips = isMeasure(unit)

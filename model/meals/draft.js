@@ -58,16 +58,7 @@ export const draftToEdit = (meal, newId) => ({
 export const draftKey = (draft) => draft.editsMealId ?? draft.editsRecipeId ?? draft.id;
 
 /** What the draft says, without ids or traces of how it came about. A recipe has no date. */
-export const draftContent = ({
-  date,
-  slot,
-  time,
-  sections,
-  sourceText,
-  quickAdd,
-  recipeFields,
-  items,
-}) => ({
+export const draftContent = ({ date, slot, time, sections, sourceText, quickAdd, recipeFields, items }) => ({
   ...(recipeFields ?? { date, slot, time }),
   ...(sections && { sections }),
   sourceText,
@@ -135,5 +126,9 @@ export const combineItems = (draft, ids, { id, label }) => {
 
 export const takeApart = (draft, id) =>
   replaceItem(draft, id, (parent) =>
-    parent.children.map((child) => ({ ...child, phraseKey: child.phraseKey ?? parent.phraseKey, section: parent.section })),
+    parent.children.map((child) => ({
+      ...child,
+      phraseKey: child.phraseKey ?? parent.phraseKey,
+      section: parent.section,
+    })),
   );

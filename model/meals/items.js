@@ -1,6 +1,7 @@
 import { capitalise } from '../basics/format.js';
 import { FoodSnapshot } from '../basics/schemas/meals.js';
 import { defaultPortion } from '../foods/portions.js';
+import { ADDITION_UNITS } from '../foods/units.js';
 import { tidy } from '../nutrition/totals.js';
 
 // Functions that make items take a `context` of `{ newId }`.
@@ -39,7 +40,13 @@ export const linkTo = (food) => ({
 
 export const defaultAmount = (food) => {
   const portion = defaultPortion(food);
-  return { quantity: 1, unit: portion?.unit ?? 'serving', grams: portion?.grams ?? null, amountAssumed: true, amountUsual: false };
+  return {
+    quantity: 1,
+    unit: portion?.unit ?? 'serving',
+    grams: portion?.grams ?? null,
+    amountAssumed: true,
+    amountUsual: false,
+  };
 };
 
 export const weightAmount = (grams) => ({ quantity: tidy(grams), unit: 'g', grams: tidy(grams) });
@@ -64,7 +71,7 @@ export const phraseOverrides = ({ nutrients = {}, grams, quantity }) =>
   Object.fromEntries(Object.entries(nutrients).map(([key, value]) => [key, { value, grams, quantity }]));
 
 /** Milk in coffee and a glass of milk each have their own usual amount. */
-export const roleOf = ({ isAdded }) => (isAdded ? 'added' : 'alone');
+export const roleOf = ({ isAdded, unit }) => (isAdded || ADDITION_UNITS.includes(unit) ? 'added' : 'alone');
 
 export const itemFromPhrase = (phrase, context) => {
   const { parts = [], isTyped = true } = phrase;

@@ -15,7 +15,8 @@ const sectionOf = (item, sections) =>
 export const inSection = (item, section) => (item.section === section ? item : { ...item, section });
 
 /** The items, each naming its section, also in a draft of one meal. */
-export const placedItems = (draft) => draft.items.map((item) => inSection(item, sectionOf(item, sectionsOf(draft)).key));
+export const placedItems = (draft) =>
+  draft.items.map((item) => inSection(item, sectionOf(item, sectionsOf(draft)).key));
 
 /** The draft itself has the slot, date and time of its first section. */
 export const withSections = (draft, sections) => {

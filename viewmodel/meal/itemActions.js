@@ -20,8 +20,7 @@ export const useDraftItem = (id) => useMealDraft((draft) => findItem(draft.items
 export const changeItem = (meal, id, edit, typing = null) =>
   meal.edit((draft) => (edit ? editItem(draft, id, edit) : draft), typing && `${id} ${typing}`);
 
-export const relink = (meal, id, food) =>
-  changeItem(meal, id, (item) => relinkItem(item, food));
+export const relink = (meal, id, food) => changeItem(meal, id, (item) => relinkItem(item, food));
 
 /** A saved recipe stands for several items, so one item cannot be linked to it. */
 export const isLinkable = (food) => !food.recipe;
@@ -49,10 +48,7 @@ export const ingredientsOf = (meal, item) => {
 
 export const typedParts = (meal, item, text) => {
   const context = mealContext(meal);
-  return shareWeight(
-    item,
-    leavesOf(parseMeal(text, context).phrases.map((phrase) => itemOfPhrase(phrase, context))),
-  );
+  return shareWeight(item, leavesOf(parseMeal(text, context).phrases.map((phrase) => itemOfPhrase(phrase, context))));
 };
 
 export const split = (meal, id, parts) => changeItem(meal, id, (item) => splitItem(item, parts));
@@ -64,7 +60,8 @@ export const separate = (meal, id) => meal.edit((draft) => takeApart(draft, id))
 
 export const remove = (meal, item) => {
   const name = itemName(item);
-  if (meal.edit((draft) => removeItem(draft, item.id))) showNotice(t`${name} removed`, { label: t`Undo`, run: meal.undo });
+  if (meal.edit((draft) => removeItem(draft, item.id)))
+    showNotice(t`${name} removed`, { label: t`Undo`, run: meal.undo });
 };
 
 export const setAside = (meal, item) => meal.edit((draft) => markNotAFood(draft, item));

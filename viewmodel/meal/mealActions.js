@@ -17,8 +17,13 @@ import { mealContext } from './foods.js';
 import { settleLabel } from './labelQuestions.js';
 import { isTooLong, parsedOf, readTextOf, takeInText } from './mealText.js';
 
+export { mealContext, takeInText };
+export { textProblem } from './mealText.js';
+
 export const addFromPast = (meal, { kind, entry }) =>
-  meal.edit((draft) => (kind === 'recipe' ? addRecipe : addPastMeal)(draft, entry, newId));
+  meal.edit((draft) =>
+    kind === 'recipe' ? addRecipe(draft, entry, mealContext(meal)) : addPastMeal(draft, entry, newId),
+  );
 
 const pickedItem = (food, context) => ({
   ...itemFromFood(food, context),
@@ -44,7 +49,8 @@ const quickAdded = async (meal, typed) => {
 export const addLabel = async (meal, label) => {
   const { item, ownFood } = (await quickAdded(meal, label)) ?? {};
   if (item) meal.edit((draft) => withQuickAdd(draft, item));
-  if (ownFood) await perform((session) => putOwnFood(session, ownFood), { done: `${ownFood.nameEn} kept in My foods` });
+  const name = ownFood?.nameEn;
+  if (ownFood) await perform((session) => putOwnFood(session, ownFood), { done: t`${name} kept in My foods` });
 };
 
 /** What stands in the way of Save: 'empty', 'describe' or 'quickAdd'; null when nothing does. */
@@ -73,14 +79,21 @@ export const storeWhatDraftTaught = async (session, { draft, ownFood }) => {
 const amountsTaught = (meal, draft, { phrases }) => {
   const context = mealContext(meal);
   const before = draft.editsMealId ? (meal.original?.items ?? []) : [];
-  const items = draft.items.filter((item) => !before.some((old) => old.foodId === item.foodId && old.grams === item.grams && old.amountUnsure === item.amountUnsure));
+  const items = draft.items.filter(
+    (item) =>
+      !before.some(
+        (old) => old.foodId === item.foodId && old.grams === item.grams && old.amountUnsure === item.amountUnsure,
+      ),
+  );
   return [...usualAmountsTaught(items, context), ...answersTaught(items, phrases, context)];
 };
 
 const savedWords = (meals) =>
   meals.length > 1
     ? plural(meals.length, { one: '# meal saved', other: '# meals saved' })
-    : { breakfast: t`Breakfast saved`, lunch: t`Lunch saved`, dinner: t`Dinner saved`, snack: t`Snack saved` }[meals[0].slot];
+    : { breakfast: t`Breakfast saved`, lunch: t`Lunch saved`, dinner: t`Dinner saved`, snack: t`Snack saved` }[
+        meals[0].slot
+      ];
 
 export const saveMeal = async (meal, done = null) => {
   const now = new Date();

@@ -1,4 +1,6 @@
+import { t } from '@lingui/core/macro';
 import { shiftDate } from '../../model/basics/dates.js';
+import { formatNumber } from '../../model/basics/format.js';
 import { withRememberedAmount } from '../../model/meals/lessons.js';
 import { applyParsedText, hasUnparsedText, repeatAnew, withShownItems } from '../../model/meals/parsedText.js';
 import { lacksRepeatedMeal } from '../../model/meals/text/repeats.js';
@@ -36,6 +38,12 @@ export const parsedOf = (typed, context = foodContext()) => {
 
 export const isTooLong = (text) => text?.length > MAX_MEAL_TEXT;
 
+export const textProblem = (text) => {
+  if (!isTooLong(text)) return null;
+  const [most, length] = [MAX_MEAL_TEXT, text.length].map((count) => formatNumber(count));
+  return t`Use at most ${most} characters; this is ${length}.`;
+};
+
 /** A recipe's text has a reader of its own. */
 export const readTextOf = ({ editsRecipeId, parsedText }) =>
   editsRecipeId || isTooLong(parsedText) ? null : parsedText;
@@ -69,7 +77,12 @@ const read = async (meal, text) => {
   if (shown.sourceText !== sourceText) return;
   meal.edit((draft) => {
     const context = { ...mealContext(meal), opened: meal.original ?? draft, earlierMeals };
-    const applied = applyParsedText({ ...draft, sourceText: text || null }, parsed, parsedOf(readTextOf(draft)), context);
+    const applied = applyParsedText(
+      { ...draft, sourceText: text || null },
+      parsed,
+      parsedOf(readTextOf(draft)),
+      context,
+    );
     return withShownItems({ ...applied, sourceText }, shown);
   }, 'text');
 };

@@ -10,4 +10,6 @@ export const chooseMoment = (meal, { key }, { date, clock }) =>
 
 /** Moves all the draft's meals of one day. */
 export const chooseDay = (meal, from, to) =>
-  changeWhen(meal, (draft) => changeSections(draft, (section) => (section.date === from ? moveDraft(section, to) : section)));
+  changeWhen(meal, (draft) =>
+    changeSections(draft, (section) => (section.date === from ? moveDraft(section, to) : section)),
+  );

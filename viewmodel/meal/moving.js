@@ -1,4 +1,4 @@
-import { SLOTS } from '../../model/basics/vocabulary.js';
+import { SLOT_CODES } from '../../model/basics/vocabulary.js';
 import { newId } from '../../model/device/ids.js';
 import { mealsOf, moveItem } from '../../model/meals/sections.js';
 import { useStored } from '../common/useStored.js';
@@ -18,7 +18,7 @@ export const useMoveTargets = (item) => {
   if (!saved) return [];
   const isDrafted = ({ id }) => id === draft.editsMealId || drafted.some(({ key }) => key === id);
   const meals = [...drafted, ...saved.filter((meal) => !isDrafted(meal)).map((meal) => ({ ...meal, key: meal.id }))];
-  return Object.keys(SLOTS).flatMap((slot) => {
+  return SLOT_CODES.flatMap((slot) => {
     const ofSlot = meals.filter((meal) => meal.slot === slot);
     const isFree = !ofSlot.some(({ date }) => date === own.date);
     const fresh = { key: null, slot, date: own.date, time: null, items: [] };

@@ -1,5 +1,5 @@
 import { ownFoodAsFood } from '../../model/meals/ownFoods.js';
-import { recipeAsFood } from '../../model/meals/recipes.js';
+import { recipeAsFood } from '../../model/recipes/recipe.js';
 import { loadFoodUsage } from '../../model/storage/foods.js';
 import { loadRecipes } from '../../model/storage/recipes.js';
 import { readDiary } from '../common/diary.js';
@@ -7,7 +7,11 @@ import { standingQuery } from '../common/queries.js';
 
 const loadPersonalFoods = async (session) => {
   const recipes = await loadRecipes(session);
-  const { own, links, amounts } = await session.selectMany({ own: ['OwnFood'], links: ['FoodLink'], amounts: ['RememberedAmount'] });
+  const { own, links, amounts } = await session.selectMany({
+    own: ['OwnFood'],
+    links: ['FoodLink'],
+    amounts: ['RememberedAmount'],
+  });
   return {
     recipes,
     ownFoods: [...recipes.map(recipeAsFood), ...own.map(ownFoodAsFood)],

@@ -11,7 +11,7 @@ import {
   newDraft,
   startedAt,
 } from '../../model/meals/draft.js';
-import { blankRecipe, freshItems } from '../../model/meals/recipes.js';
+import { blankRecipe, freshItems } from '../../model/recipes/recipe.js';
 import { addPastMeal, addRecipe } from '../../model/meals/reuse.js';
 import { allItems } from '../../model/meals/tree.js';
 import { loadLoggedSlots, loadMeal, loadMealDraft } from '../../model/storage/meals.js';
@@ -22,6 +22,7 @@ import { useStored } from '../common/useStored.js';
 import { openDraft } from '../drafts/lifecycle.js';
 import { mealPlace } from '../drafts/places.js';
 import { useOpenDraft } from '../drafts/useOpenDraft.js';
+import { foodContext } from './foods.js';
 
 const RULES = { contentOf: draftContent, isBlank: isEmptyDraft, textsOf: draftTexts };
 
@@ -36,7 +37,9 @@ const blankDraft = (date, loggedSlots) => newDraft({ id: newId(), date, now: new
 export const startDraft = async (session, { date, reuseMealId, reuseRecipeId }) => {
   const draft = blankDraft(date, await loadLoggedSlots(session, date));
   if (reuseMealId) return addPastMeal(draft, mustExist(await loadMeal(session, reuseMealId)), newId);
-  return reuseRecipeId ? addRecipe(draft, mustExist(await loadRecipe(session, reuseRecipeId)), newId) : draft;
+  return reuseRecipeId
+    ? addRecipe(draft, mustExist(await loadRecipe(session, reuseRecipeId)), { ...foodContext(), newId })
+    : draft;
 };
 
 const draftOfRecipe = (recipe) => {

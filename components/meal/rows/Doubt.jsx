@@ -27,7 +27,12 @@ const LinkDoubt = ({ item, onOther }) => {
   const { id, label } = item;
   return (
     <Question text={t`Is “${label}” this?`}>
-      <Chip icon="checkmark" title={t`Yes`} label={t`Yes, keep the food of ${label}`} onPress={() => changeItem(meal, id, confirmLink)} />
+      <Chip
+        icon="checkmark"
+        title={t`Yes`}
+        label={t`Yes, keep the food of ${label}`}
+        onPress={() => changeItem(meal, id, confirmLink)}
+      />
       {rivalFoods(item, context).map((food) => {
         const name = shownName(food, context.lang);
         return <Chip key={food.id} title={name} label={`${label}: ${name}`} onPress={() => relink(meal, id, food)} />;

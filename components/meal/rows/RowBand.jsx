@@ -10,7 +10,9 @@ const RowBand = ({ inDoubt, depth, divided, children }) => {
   const styles = useStyles();
   return (
     <View style={[divided && surface.divided, inDoubt && styles.doubt]}>
-      <View style={depth > 0 && [styles.part, { marginLeft: Math.min(depth, DEEPEST_INDENT) * space.m }]}>{children}</View>
+      <View style={depth > 0 && [styles.part, { marginLeft: Math.min(depth, DEEPEST_INDENT) * space.m }]}>
+        {children}
+      </View>
     </View>
   );
 };

@@ -53,7 +53,14 @@ const RowFrame = ({ grade, title, lines, amount, open, choose, onRemove, name = 
               <AmountPill amount={amount} />
             </Touch>
             {onRemove && (
-              <IconButton icon="close" size={20} color={colors.muted} label={t`Remove ${name}`} style={styles.remove} onPress={onRemove} />
+              <IconButton
+                icon="close"
+                size={20}
+                color={colors.muted}
+                label={t`Remove ${name}`}
+                style={styles.remove}
+                onPress={onRemove}
+              />
             )}
           </View>
         </View>

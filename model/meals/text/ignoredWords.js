@@ -4,7 +4,7 @@ import { addItems, removeItem } from '../draft.js';
 import { defaultAmount, itemFromPhrase } from '../items.js';
 import { sectionsOf, textSectionKey, withSections } from '../sections.js';
 import { allItems } from '../tree.js';
-import { keyedPhrases } from './phraseKeys.js';
+import { formsOf, keyedPhrases } from './phraseKeys.js';
 
 // Words of the text that have no row: those that the parser set aside, and those that the person said are no food.
 
@@ -12,7 +12,7 @@ import { keyedPhrases } from './phraseKeys.js';
 export const NOT_A_FOOD = 'none';
 
 export const isNotAFood = ({ food, label }, draft, { links }) =>
-  !food && Boolean(draft.notFoods?.includes(linkKey(label)) || links?.get(linkKey(label)) === NOT_A_FOOD);
+  !food && formsOf(label).some((words) => draft.notFoods?.includes(words) || links?.get(words) === NOT_A_FOOD);
 
 export const markNotAFood = (draft, { id, label }) => ({
   ...removeItem(draft, id),

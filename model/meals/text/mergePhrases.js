@@ -1,5 +1,4 @@
 import { capitalise } from '../../basics/format.js';
-import { wordsKey } from '../../foods/text.js';
 import { isMeasure } from '../../foods/units.js';
 import { followRecipePhrase, recipeItemOfPhrase } from '../../recipes/phrases.js';
 import { freshItems } from '../../recipes/recipe.js';
@@ -8,7 +7,7 @@ import { itemFromPhrase, phraseAmount } from '../items.js';
 import { inSection, sectionsOf, textSectionKey } from '../sections.js';
 import { allItems, replaceItems } from '../tree.js';
 import { isNotAFood } from './ignoredWords.js';
-import { keysOf, withoutPhrases } from './phraseKeys.js';
+import { formsOf, keysOf, withoutPhrases } from './phraseKeys.js';
 import { repeatedItems } from './repeats.js';
 
 // From the phrases of a changed text to the draft's items, keeping what the person corrected.
@@ -16,13 +15,16 @@ import { repeatedItems } from './repeats.js';
 export const itemOfPhrase = (phrase, context) =>
   (phrase.food?.recipe ? recipeItemOfPhrase : itemFromPhrase)(phrase, context);
 
+/** A recipe stays as it was logged, whatever has become of the saved one. */
+const isKept = (item) => item.touched || item.recipe != null;
+
 const contentsOf = ({ parts, nutrients }) => JSON.stringify([keysOf(parts), nutrients]);
 
 /** "1 egg" and "2 eggs" are about the same food. A dish with other parts is written out afresh. */
 const sameFood = (one, other) =>
   !one.repeats &&
   contentsOf(one) === contentsOf(other) &&
-  (one.food ? one.food.id === other.food?.id : wordsKey(one.label) === wordsKey(other.label));
+  (one.food ? one.food.id === other.food?.id : formsOf(one.label).some((form) => formsOf(other.label).includes(form)));
 
 /** A corrected item whose phrase now has another amount: the amount follows the text, the corrections stay. */
 const followAmount = (item, phrase, earlier) => {
@@ -64,14 +66,14 @@ const followSameWords = (items, phrase, earlier, context) => {
   const readsDifferently = readingOf(phrase) !== readingOf(earlier) && allItems(items).filter(isOwn).length === 1;
   const renewed = ({ id, phraseKey, section }) => ({ ...itemOfPhrase(phrase, context), id, phraseKey, section });
   return items.map((item) =>
-    isOwn(item) ? placed(readsDifferently && !item.touched ? renewed(item) : item, phrase, earlier) : item,
+    isOwn(item) ? placed(readsDifferently && !isKept(item) ? renewed(item) : item, phrase, earlier) : item,
   );
 };
 
 /** The items, with the one that was corrected under the phrase's earlier words brought along; null if there is none. */
 const followCorrected = (items, phrase, dropped, context) => {
   const earlierKeys = keysOf(dropped.filter((earlier) => sameFood(earlier, phrase)));
-  const corrected = allItems(items).find((item) => item.touched && earlierKeys.includes(item.phraseKey));
+  const corrected = allItems(items).find((item) => isKept(item) && earlierKeys.includes(item.phraseKey));
   if (!corrected || (phrase.food?.recipe && !corrected.recipe)) return null;
   const earlier = dropped.find(({ key }) => key === corrected.phraseKey);
   const followed = (phrase.food?.recipe ? followRecipePhrase : followAmount)(corrected, phrase, earlier, context);

@@ -1,6 +1,12 @@
+import { singulars } from '../../foods/match/words/grammar.js';
+import { LANGUAGES } from '../../foods/names.js';
+import { wordsKey } from '../../foods/text.js';
 import { replaceItems } from '../tree.js';
 
 // An item is tied to the phrase that made it by its `phraseKey`.
+
+/** Words that match no food are in no known language: they are the same as any singular that they could have. */
+export const formsOf = (label) => [wordsKey(label), ...LANGUAGES.flatMap((lang) => singulars(wordsKey(label), lang))];
 
 export const keysOf = (phrases) => phrases.map((phrase) => phrase.key);
 

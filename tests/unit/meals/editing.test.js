@@ -14,7 +14,7 @@ import {
 import { blankItem } from '../../../model/meals/items.js';
 import { BLANK_LABEL, LabelForm } from '../../../model/meals/label.js';
 import { quickAddItem } from '../../../model/meals/quickAdd.js';
-import { settledItems } from '../../../model/meals/recipes.js';
+import { settledItems } from '../../../model/recipes/recipe.js';
 import { itemFigures } from '../../../model/nutrition/itemFigures.js';
 import { loadMeal, saveDraft } from '../../../model/storage/meals.js';
 import { openStore } from '../../../model/storage/store.js';

@@ -46,13 +46,14 @@ test('an amount that was saved twice running is the usual one, until another is'
 
 test('a food alone and the same food added to something each have their own', () => {
   const twice = ['coffee with 80 g milk', 'tea with 80 g milk'];
-  assert.deepEqual([usualGrams('coffee with milk', ...twice), usualGrams('milk', ...twice)], [80, null]);
+  assert.deepEqual([usualGrams('coffee, milk', ...twice), usualGrams('milk', ...twice)], [80, null]);
   assert.equal(usualGrams('coffee, milk', '400 g milk', '400 g milk'), null);
 });
 
 test('assumed amounts, the parts of a dish and reused meals teach no amount', () => {
   const reused = addPastMeal(draftOf(''), draftOf('70 g cheese'), newId);
-  for (const meal of ['cheese', 'omelette (3 eggs, 70 g cheese)', reused]) assert.equal(afterSaving(meal).amounts.size, 0);
+  for (const meal of ['cheese', 'omelette (3 eggs, 70 g cheese)', reused])
+    assert.equal(afterSaving(meal).amounts.size, 0);
 });
 
 test('an answer about an amount is not asked for again, and holds for that amount alone', () => {
@@ -61,7 +62,11 @@ test('an answer about an amount is not asked for again, and holds for that amoun
     answered('2kg rice', (item) => settleAmount(item, { quantity: 200, unit: 'g', grams: 200 })),
   );
   const reading = (text) => ['quantity', 'amountUnsure'].map((field) => lastPhrase(text, context)[field]);
-  assert.deepEqual(['13 eggs', '2 kg rice', '3 kg rice'].map(reading), [[13, false], [200, false], [3, true]]);
+  assert.deepEqual(['13 eggs', '2 kg rice', '3 kg rice'].map(reading), [
+    [13, false],
+    [200, false],
+    [3, true],
+  ]);
 });
 
 test('rival amounts are ones that a person might have meant', () => {
@@ -77,19 +82,25 @@ test('rival amounts are ones that a person might have meant', () => {
 
 test('Yes and a chosen food are remembered, also for the plural', () => {
   const yoghurt = foodNamed('greek yoghurt');
-  const context = afterSaving(answered('chic', confirmLink), answered('xqzzo', (item) => relinkItem(item, yoghurt)));
-  assert.deepEqual([afterSaving(), context].map((person) => lastPhrase('chic', person).linkUnsure), [true, false]);
-  assert.equal(lastPhrase('2 xqzzos', context).food.id, yoghurt.id);
+  const context = afterSaving(
+    answered('chic', confirmLink),
+    answered('xqzzer', (item) => relinkItem(item, yoghurt)),
+  );
+  assert.deepEqual(
+    [afterSaving(), context].map((person) => lastPhrase('chic', person).linkUnsure),
+    [true, false],
+  );
+  assert.equal(lastPhrase('2 xqzzers', context).food.id, yoghurt.id);
 });
 
 test('a word that is no food gets no row next time, also in the plural, and can be brought back', () => {
-  const first = draftOf('tea, xqzzo');
+  const first = draftOf('tea, xqzzer');
   const context = afterSaving(markNotAFood(first, first.items[1]));
-  const draft = describeInto(draftOf(''), 'toast, XQZZOS', context);
+  const draft = describeInto(draftOf(''), 'toast, XQZZERS', context);
   const ignoredIn = ({ items, parsedText }) => ignoredWords(items, parseMeal(parsedText, context));
-  assert.deepEqual([draft.items.length, ignoredIn(draft).map(({ label }) => label)], [1, ['XQZZOS']]);
+  assert.deepEqual([draft.items.length, ignoredIn(draft).map(({ label }) => label)], [1, ['XQZZERS']]);
   const back = bringBack(draft, ignoredIn(draft)[0], context);
-  assert.deepEqual([back.items[1].label, ignoredIn(back)], ['XQZZOS', []]);
-  assert.equal(describeInto(back, 'toast, XQZZOS, tea', context).items.length, 3);
+  assert.deepEqual([back.items[1].label, ignoredIn(back)], ['XQZZERS', []]);
+  assert.equal(describeInto(back, 'toast, XQZZERS, tea', context).items.length, 3);
   assert.equal(describeInto(back, 'toast', context).items.length, 1);
 });

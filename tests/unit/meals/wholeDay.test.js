@@ -25,7 +25,7 @@ const lineOf = ({ slot, items }) => `${slot}: ${items.map(({ label }) => label).
 const outline = (draft) => mealsOf(draft).map(lineOf);
 
 const saveInto = async (store, draft) => {
-  const meals = separateMeals(draft, parseMeal(draft.parsedText, context));
+  const meals = separateMeals(draft, parseMeal(draft.parsedText ?? '', context));
   await store.write((session) => saveMeals(session, meals, newId));
   const saved = await store.read((session) => loadSavedMeals(session, YESTERDAY, TODAY));
   return saved.sort((one, other) => one.slot.localeCompare(other.slot));
@@ -33,14 +33,23 @@ const saveInto = async (store, draft) => {
 
 test('a whole day has a section for each meal, and none claims the time of typing', () => {
   assert.deepEqual(outline(typed(DAY)), ['breakfast: Porridge, Coffee', 'lunch: Soup, Coffee', 'dinner: Lasagne']);
-  assert.deepEqual(mealsOf(typed(DAY)).map(({ time }) => time), [null, null, null]);
+  assert.deepEqual(
+    mealsOf(typed(DAY)).map(({ time }) => time),
+    [null, null, null],
+  );
   assert.equal(typed('lunch soup').time, opened.time);
 });
 
 test('a time gives its meal a slot, and a day word dates every meal after it', () => {
   const whens = (text) => mealsOf(typed(text)).map(({ slot, date, time }) => [slot, date, clockOf(time)]);
-  assert.deepEqual(whens('8:00 toast\n13:15 soup'), [['breakfast', TODAY, '08:00'], ['lunch', TODAY, '13:15']]);
-  assert.deepEqual(whens('Ayer. Desayuno: tostada. Cena: sopa'), [['breakfast', YESTERDAY, null], ['dinner', YESTERDAY, null]]);
+  assert.deepEqual(whens('8:00 toast\n13:15 soup'), [
+    ['breakfast', TODAY, '08:00'],
+    ['lunch', TODAY, '13:15'],
+  ]);
+  assert.deepEqual(whens('Ayer. Desayuno: tostada. Cena: sopa'), [
+    ['breakfast', YESTERDAY, null],
+    ['dinner', YESTERDAY, null],
+  ]);
 });
 
 test('a chosen slot, a moved item and one that was searched for stay put when a meal is typed in front', () => {
@@ -48,7 +57,11 @@ test('a chosen slot, a moved item and one that was searched for stay put when a 
   const [lunch, dinner] = mealsOf(draft);
   draft = moveItem(draft, lunch.items[1].id, dinner);
   draft = changeSection(draft, lunch.key, (section) => ({ ...section, slot: 'snack' }));
-  assert.deepEqual(outline(typed(`breakfast toast. ${draft.sourceText}`, draft)), ['breakfast: Toast', 'snack: Soup, Bar', 'dinner: Apple, Lasagne']);
+  assert.deepEqual(outline(typed(`breakfast toast. ${draft.sourceText}`, draft)), [
+    'breakfast: Toast',
+    'snack: Soup, Bar',
+    'dinner: Apple, Lasagne',
+  ]);
 });
 
 test('combined items stay in their meal, also when taken apart', () => {
@@ -82,11 +95,19 @@ test('an item of a saved meal joins another or starts a new one, and a meal that
   assert.deepEqual([dinner, lunch].map(lineOf), ['dinner: Lasagne, Soup', 'lunch: Bread']);
   const left = await moveFirst(lunch, { key: newId(), slot: 'snack', date: YESTERDAY, time: null });
   assert.deepEqual(left.map(lineOf), ['dinner: Lasagne, Soup', 'snack: Bread']);
-  assert.deepEqual((await moveFirst(left[1], { ...dinner, key: dinner.id })).map(lineOf), ['dinner: Lasagne, Soup, Bread']);
+  assert.deepEqual((await moveFirst(left[1], { ...dinner, key: dinner.id })).map(lineOf), [
+    'dinner: Lasagne, Soup, Bread',
+  ]);
 });
 
 test('words that repeat a meal bring it in today, in four languages, unless a food follows', () => {
-  for (const text of ['same as yesterday', "yesterday's dinner", 'hetzelfde als gisteren', 'lo mismo que ayer', 'comme hier']) {
+  for (const text of [
+    'same as yesterday',
+    "yesterday's dinner",
+    'hetzelfde als gisteren',
+    'lo mismo que ayer',
+    'comme hier',
+  ]) {
     assert.deepEqual([typed(text).date, ...outline(typed(text))], [TODAY, 'dinner: Lasagne'], text);
   }
   const day = typed('breakfast toast. lunch same as yesterday');
