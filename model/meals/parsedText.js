@@ -16,6 +16,23 @@ const renumberingOf = ({ sourceText, parsedText }, parsed, before) => {
   return renumbering(parsed.phrases, before.phrases, textBefore.length - unchangedTail(textBefore, text));
 };
 
+const contentOf = (item) => JSON.stringify(mapItems([item], () => ({ id: null })));
+
+/** Where `draft` has made an item anew that `shown` has already, it takes that one, whose row is then not drawn again. */
+export const withShownItems = (draft, shown) => {
+  const ids = new Set(allItems(draft.items).map((item) => item.id));
+  const unused = new Set(shown.items);
+  const isTwin = (item, other) =>
+    (other.id === item.id || (!ids.has(other.id) && other.phraseKey === item.phraseKey)) &&
+    contentOf(other) === contentOf(item);
+  const items = draft.items.map((item) => {
+    const twin = [...unused].find((other) => isTwin(item, other));
+    unused.delete(twin);
+    return twin ?? item;
+  });
+  return { ...draft, items };
+};
+
 /**
  * Brings the draft in line with its parsed text, changing only what the changed words are about. `before` is the parse
  * of the text as it was last time. `context` is `{ newId, lang, today, foods }`, and may have the person's `links`, the
@@ -39,7 +56,8 @@ export const applyParsedText = (draft, parsed, before, context) => {
     phraseKeys: draft.phraseKeys.map(renumber),
     items: rekeyItems(withoutPhrases(items, deletedAsides), renumber),
   };
-  return withSections(mergePhrases(aligned, keyedPhrases(phrasesOf(parsed)), phrasesBefore, context), sections);
+  const merged = mergePhrases(aligned, keyedPhrases(phrasesOf(parsed)), phrasesBefore, context);
+  return withShownItems(withSections(merged, sections), draft);
 };
 
 /** After a change of slot or day, "same as yesterday" is another meal, unless its items were corrected already. */
@@ -51,21 +69,6 @@ export const repeatAnew = (draft, parsed, context) => {
   const cleared = { ...draft, phraseKeys: draft.phraseKeys.filter(isKept), items: withoutPhrases(draft.items, stale) };
   const kept = phrases.filter(({ key }) => isKept(key));
   return withSections(mergePhrases(cleared, phrases, kept, context), sectionsOf(draft));
-};
-
-const contentOf = (item) => JSON.stringify(mapItems([item], () => ({ id: null })));
-
-/** Where `draft` has made an item anew that `shown` has already, it takes that one, whose row then stays as it is. */
-export const withShownItems = (draft, shown) => {
-  const ids = new Set(allItems(draft.items).map((item) => item.id));
-  const replaced = new Map(shown.items.filter(({ id }) => !ids.has(id)).map((item) => [contentOf(item), item]));
-  const items = draft.items.map((item) => {
-    const content = contentOf(item);
-    const twin = replaced.get(content);
-    replaced.delete(content);
-    return twin ?? item;
-  });
-  return { ...draft, items };
 };
 
 /** Cuts the items loose from the text that they came from, as if they were added by hand. */
