@@ -19,7 +19,8 @@ import LogAgainButton from '../recipes/LogAgainButton.jsx';
 const MealCard = ({ meal, brief }) => {
   const navigation = useNavigation();
   const format = useFormat();
-  const { kcal, grade, partial } = summariseItems(meal.items);
+  const figures = summariseItems(meal.items);
+  const { grade, partial } = figures;
   const facts = details(
     formatClock(clockOf(meal.time)),
     knownGradeText(meal.items) ?? gradeLabel(grade),
@@ -32,7 +33,7 @@ const MealCard = ({ meal, brief }) => {
     <Card list>
       <ListRow
         start={<GradeBadge grade={grade} size={36} />}
-        title={[slotName(meal.slot), format.energy(kcal)].filter(Boolean).join(', ')}
+        title={[slotName(meal.slot), format.energyOf(figures)].filter(Boolean).join(', ')}
         detail={[names, facts].filter(Boolean).join('\n')}
         onPress={() => openEntry(navigation, 'meal', meal)}
         action={<LogAgainButton kind="meal" entry={meal} name={slotName(meal.slot)} />}

@@ -21,10 +21,10 @@ const PastMealRow = ({ meal, times, onLog }) => {
   const pick = usePickFromPast();
   const name = fullMealName(meal);
   const format = useFormat();
-  const { kcal, grade } = summariseItems(meal.items);
+  const { grade, ...figures } = summariseItems(meal.items);
   const when = dayName(meal.date, today);
   const often = details(plural(times, { one: 'Once', other: '# times' }), times === 1 ? when : t`Last: ${when}`);
-  const detail = `${details(slotName(meal.slot), format.energy(kcal), gradeLabel(grade))}\n${often}`;
+  const detail = `${details(slotName(meal.slot), format.energyOf(figures), gradeLabel(grade))}\n${often}`;
   return (
     <Card list>
       <ListRow

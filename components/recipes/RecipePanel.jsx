@@ -6,7 +6,7 @@ import { canScale } from '../../model/meals/amounts.js';
 import { scaleDraft } from '../../model/meals/draft.js';
 import { recipeItemsOf } from '../../model/recipes/recipeItem.js';
 import { layout } from '../../styles/shared.js';
-import { takeInText } from '../../viewmodel/meal/mealActions.js';
+import { takeInText } from '../../viewmodel/meal/mealText.js';
 import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';

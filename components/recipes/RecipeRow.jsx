@@ -22,9 +22,9 @@ const RecipeRow = ({ recipe, original, depth = 0, divided }) => {
   const { params } = useRoute();
   const pick = usePickFromPast();
   const format = useFormat();
-  const { kcal, grade } = summariseItems(servingItems(recipe));
+  const { grade, ...figures } = summariseItems(servingItems(recipe));
   const { name } = recipe;
-  const energy = format.energy(kcal);
+  const energy = format.energyOf(figures);
   const facts = details(energy && recipe.servings ? t`${energy} a serving` : energy, gradeLabel(grade));
   const difference = original && differenceLine(changesBetween(servingItems(original), servingItems(recipe)));
   const detail = [difference, facts].filter(Boolean).join('\n');

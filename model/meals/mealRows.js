@@ -3,7 +3,6 @@ import { mapKeys } from '../basics/objects.js';
 import { wordsKey } from '../foods/text.js';
 import { itemFigures } from '../nutrition/itemFigures.js';
 import { recipeColumns, withRecipeGathered } from '../recipes/mealColumns.js';
-import { searchTextOf } from './pastSearch.js';
 import { isParent } from './tree.js';
 
 const NO_NUTRIENTS = {
@@ -66,7 +65,7 @@ export const mealRows = (meal) => {
       ...row,
       ...recipeColumns(items),
       signature: saved ? signatureOf(items) : null,
-      searchText: saved ? searchTextOf([meal.sourceText], items) : null,
+      searchText: null,
     },
     items: itemRows(items).map((item) => ({ ...item, mealId: meal.id })),
   };

@@ -13,7 +13,7 @@ export const addPastMeal = (draft, { items, slot, sourceText }, newId) => {
 
 /** Adds one serving, to the recipe's row if the meal has one. `context` is `{ newId, foods }`. */
 export const addRecipe = (draft, recipe, context) => {
-  const added = addItems(draft, [recipeItem(recipe, context.newId ? context : { newId: context })]);
+  const added = addItems(draft, [recipeItem(recipe, context)]);
   const serving = added.items.at(-1);
   const row = draft.items.find(
     (item) => item.recipe && item.section === serving.section && isSameRecipe(item.recipe, serving.recipe),

@@ -1,16 +1,18 @@
 import { LANGUAGES, namesIn } from '../foods/names.js';
+import { words } from '../foods/text.js';
 import { isMeasure } from '../foods/units.js';
-import { holdsTerms, searchTerms, searchTextOf } from '../meals/pastSearch.js';
-import { replaceItems } from '../meals/tree.js';
+import { findItem, replaceItems } from '../meals/tree.js';
 import { tweaksOf } from './difference.js';
 import { freshItems, servingsOf } from './recipe.js';
 import { ONE_SERVING, plateGrams, potOrServing, recipeItem, withPlateWeight, withRecipeAmount } from './recipeItem.js';
+import { addIngredients, replacementsOf } from './sides.js';
 
 // What a recipe's name in a typed meal stands for.
 
 /** These have a size of their own. A bowl, plate, glass or piece of a recipe is a serving. */
 const SMALL_MEASURES = ['cup', 'tbsp', 'tsp', 'pinch', 'handful', 'scoop', 'sip', 'bite'];
 const WHOLE_UNITS = ['whole', 'pot'];
+const SHORT_WORD = 3;
 
 /** `{ quantity, unit, amountUnsure }` of the copied recipe. */
 const amountOfPhrase = (phrase, recipe) => {
@@ -30,11 +32,13 @@ const amountOfPhrase = (phrase, recipe) => {
 /** "without milk" also leaves out the oat milk, and "zonder bonen" the kidney beans. */
 const isLeftOut = (label, { foods, lang }) => {
   const meant = foods.search(label, { lang, limit: 1 })[0]?.food.id;
-  const terms = searchTerms(label);
+  // A longer word also counts inside another.
+  const terms = words(label).map((word) => (word.length > SHORT_WORD ? word : ` ${word}`));
   return (item) => {
     const food = item.foodId && foods.byId(item.foodId);
     const names = food ? LANGUAGES.map((language) => namesIn(food, language)[0]) : [];
-    return item.foodId === meant || (terms.length > 0 && holdsTerms(searchTextOf([item.label, ...names], []), terms));
+    const text = ['', ...words([item.label, ...names].join(' '))].join(' ');
+    return item.foodId === meant || (terms.length > 0 && terms.every((term) => text.includes(term)));
   };
 };
 
@@ -67,4 +71,14 @@ export const followRecipePhrase = (logged, phrase, earlier, context) => {
   );
   const children = [...resized.children, ...freshItems(returning, context.newId)];
   return { ...resized, children: leaveOut(children, phrase.without, context) };
+};
+
+/**
+ * The `followed` row, and the meal's `items` to put it in. A replacement that was added by hand goes along; a typed one
+ * weighs what the text says.
+ */
+export const followRecipeInMeal = (items, id, phrase, earlier, context) => {
+  const byHand = replacementsOf(items, id).filter(({ phraseKey }) => phraseKey == null);
+  const joined = byHand.length > 0 ? addIngredients(items, id, byHand) : items;
+  return { items: joined, followed: followRecipePhrase(findItem(joined, id), phrase, earlier, context) };
 };

@@ -16,11 +16,6 @@ export const putRecipe = (session, recipe) => session.put('Recipe', [recipeRow(r
 /** Meals hold copies of its items and variants hold their own, so nothing goes with it. */
 export const removeRecipe = (session, id) => session.remove('Recipe', [id]);
 
-export const markRecipeUsed = async (session, id, now) => {
-  const row = id && (await session.get('Recipe', id));
-  if (row) await session.put('Recipe', [{ ...row, lastUsed: now.toISOString() }]);
-};
-
 export const markRecipesUsed = async (session, items, now) => {
   const ids = recipeItemsOf(items).map((item) => item.recipe.id);
   const rows = ids.length > 0 ? await session.select('Recipe', ...among('id', ids)) : [];

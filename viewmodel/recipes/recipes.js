@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { newId } from '../../model/device/ids.js';
-import { holdsTerms, searchTerms, searchTextOf } from '../../model/meals/pastSearch.js';
+import { findsRecipe } from '../../model/find/findMeals.js';
 import { freeName } from '../../model/recipes/names.js';
 import { freshItems, inFamilies } from '../../model/recipes/recipe.js';
 import { putRecipe, removeRecipe } from '../../model/storage/recipes.js';
@@ -8,6 +8,7 @@ import { perform } from '../common/diary.js';
 import { discardDraft } from '../drafts/lifecycle.js';
 import { mealPlace } from '../drafts/places.js';
 import { personalFoods, usePersonalFoods } from '../meal/personalFoods.js';
+import { useMealSearch } from './pastMeals.js';
 
 export const useRecipes = () => usePersonalFoods((personal) => personal.recipes);
 
@@ -15,9 +16,8 @@ export const useRecipe = (id) => useRecipes().find((recipe) => recipe.id === id)
 
 /** The recipes whose name or ingredients hold the words, as `inFamilies` lists them. */
 export const useRecipeFamilies = (query) => {
-  const terms = searchTerms(query);
-  const matches = ({ name, items }) => terms.length === 0 || holdsTerms(searchTextOf([name], items), terms);
-  return inFamilies(useRecipes().filter(matches));
+  const search = useMealSearch(query);
+  return inFamilies(useRecipes().filter((recipe) => !search || findsRecipe(search, recipe)));
 };
 
 export const asNewRecipe = (recipe, name) => ({

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { newId } from '../../model/device/ids.js';
-import { itemsOfPhrase } from '../../model/meals/parsedText.js';
+import { itemOfPhrase } from '../../model/meals/text/mergePhrases.js';
 import { leavesOf } from '../../model/meals/tree.js';
 import { parseMeal } from '../../model/parsing/parseMeal.js';
 import { blankRecipe, settledItems } from '../../model/recipes/recipe.js';
@@ -9,7 +9,7 @@ import { asLogged, gatherMeal, moveToRecipe, tweakedRecipe } from '../../model/r
 import { putRecipe } from '../../model/storage/recipes.js';
 import { perform } from '../common/diary.js';
 import { showNotice, useNotice } from '../common/notice.js';
-import { mealContext } from '../meal/mealActions.js';
+import { mealContext } from '../meal/foods.js';
 import { asNewRecipe } from './recipes.js';
 
 // Changing a recipe within the open `meal`, where it is the row `item`, and keeping those changes.
@@ -23,7 +23,7 @@ export const changeRecipeAmount = (meal, { id }, amount, typing = null) =>
 /** Weights are raw, as in the recipe. */
 export const typedIngredients = (meal, item, text) => {
   const context = { ...mealContext(meal), raw: true, insideRecipeId: item.recipe.id };
-  return leavesOf(parseMeal(text, context).phrases.flatMap((phrase) => itemsOfPhrase(phrase, context)));
+  return leavesOf(parseMeal(text, context).phrases.map((phrase) => itemOfPhrase(phrase, context)));
 };
 
 export const addToRecipe = (meal, { id }, added) => editItems(meal, (items) => addIngredients(items, id, added));

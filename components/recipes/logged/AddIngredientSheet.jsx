@@ -6,7 +6,7 @@ import { layout } from '../../../styles/shared.js';
 import { useTheme } from '../../../styles/theme.js';
 import { amountText } from '../../../viewmodel/foods/amountWords.js';
 import { foodName, itemName } from '../../../viewmodel/foods/foodNames.js';
-import { textProblem } from '../../../viewmodel/meal/mealActions.js';
+import { textProblem } from '../../../viewmodel/meal/mealText.js';
 import { useMeal, useMealDraft } from '../../../viewmodel/meal/mealDraft.js';
 import { recipeAmountText } from '../../../viewmodel/recipes/mealWords.js';
 import { addToRecipe, typedIngredients } from '../../../viewmodel/recipes/tweaks.js';

@@ -46,7 +46,7 @@ const RecipeAmountSheet = ({ item, onClose }) => {
   return (
     <Sheet
       title={item.label}
-      subtitle={details(recipeAmountText(item), format.energy(summariseItems([item]).kcal))}
+      subtitle={details(recipeAmountText(item), format.energyOf(summariseItems([item])))}
       onClose={onClose}
       footer={<Button title={t`Done`} onPress={() => allValid() && onClose()} />}
     >

@@ -131,4 +131,6 @@ test('another amount in an old meal’s text is of the recipe as it was logged',
   const since = { ...CHILI, items: porridge.items, servings: 8 };
   const [row] = describeInto(described('chili'), '2 servings chili', knowing(since)).items;
   assert.deepEqual([row.recipe.servings, row.children[0].grams], [4, 250]);
+  const [ofDeleted] = describeInto(described('chili'), '600 g chili', knowing()).items;
+  assert.equal(ofDeleted.children[0].grams, 250);
 });

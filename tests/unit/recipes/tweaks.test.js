@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setQuantity } from '../../../model/meals/amounts.js';
-import { editItem, removeItem } from '../../../model/meals/draft.js';
+import { addItems, editItem, removeItem } from '../../../model/meals/draft.js';
 import { relinkItem } from '../../../model/meals/itemEdits.js';
 import { leavesOf } from '../../../model/meals/tree.js';
 import { tweaksOf } from '../../../model/recipes/difference.js';
@@ -42,6 +42,14 @@ for (const [text, removed, other, scales] of [
     assert.deepEqual([after / before, doubled.length], scales ? [2, 1] : [1, 2]);
   });
 }
+
+test('a replacement that was picked follows the servings in the text, and a typed one weighs what it says', () => {
+  const picked = addItems(described('chili'), [madeUpItem('Turkey', 83, { group: 'meat' })]);
+  const turkey = (draft, text) =>
+    outline(describeInto(without(draft, 'Beef mince'), text, knowing(CHILI)).items).at(-1);
+  assert.equal(turkey(picked, '2 servings chili'), 'Turkey 166');
+  assert.equal(turkey(described('chili, 83 g turkey'), '2 servings chili, 83 g turkey'), 'Turkey 83');
+});
 
 test('a tweak is told as amounts, swaps, additions and removals', () => {
   const typed = described('morning porridge without honey, 15 g walnuts');
