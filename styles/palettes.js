@@ -21,6 +21,7 @@ const LIGHT = {
     onNotice: '#FFFFFF',
     danger: '#C23B2B',
     onFill: '#FFFFFF',
+    onShade: '#1A1A1A',
     scrim: 'rgba(0, 0, 0, 0.35)',
     clear: 'transparent',
   },
@@ -45,14 +46,12 @@ const LIGHT = {
   },
   // Five steps of a category's colour, each with the name of the ink that keeps 4.5:1 on it.
   shades: [
-    [0.1, 'text'],
-    [0.25, 'text'],
-    [0.42, 'text'],
-    [0.6, 'text'],
+    [0.13, 'onShade'],
+    [0.3, 'onShade'],
+    [0.5, 'onShade'],
+    [0.72, 'onShade'],
     [1, 'onFill'],
   ],
-  // The strongest wash of a category's colour on which `text` keeps 4.5:1.
-  fullWash: 0.5,
   shadows: { card: '0 2px 6px rgba(0, 0, 0, 0.08)', floating: '0 1px 5px rgba(0, 0, 0, 0.3)' },
 };
 
@@ -77,6 +76,7 @@ const DARK = {
     onNotice: '#E8EAED',
     danger: '#FF8F80',
     onFill: '#111418',
+    onShade: '#FFFFFF',
     scrim: 'rgba(0, 0, 0, 0.6)',
     clear: 'transparent',
   },
@@ -99,13 +99,12 @@ const DARK = {
     unrated: { fill: '#3A424C', edge: '#7F8994', ink: '#E8EAED' },
   },
   shades: [
-    [0.1, 'text'],
-    [0.24, 'text'],
-    [0.42, 'text'],
+    [0.13, 'onShade'],
+    [0.28, 'onShade'],
+    [0.47, 'onShade'],
     [0.75, 'onFill'],
     [1, 'onFill'],
   ],
-  fullWash: 0.42,
   shadows: { card: '0 2px 6px rgba(0, 0, 0, 0.3)', floating: '0 1px 5px rgba(0, 0, 0, 0.6)' },
 };
 

@@ -2,13 +2,14 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { space } from '../../styles/tokens.js';
 
 /** One line of chips that runs to the edges of the page and scrolls sideways. */
-const ChipScroller = ({ children }) => (
+const ChipScroller = ({ children, ...props }) => (
   <ScrollView
     horizontal
     showsHorizontalScrollIndicator={false}
     keyboardShouldPersistTaps="handled"
     style={styles.scroller}
     contentContainerStyle={styles.chips}
+    {...props}
   >
     {children}
   </ScrollView>

@@ -1,10 +1,10 @@
 import { Text, View } from 'react-native';
 import { makeStyles, useTheme } from '../../styles/theme.js';
-import { TARGET, radius } from '../../styles/tokens.js';
+import { BAR_TEXT_SCALE, TARGET, radius } from '../../styles/tokens.js';
 import Touch from './Touch.jsx';
 
-/** Tabs within a screen; `options` is an object of value to title. */
-const Segments = ({ options, value, onChange }) => {
+/** Tabs within a screen; `options` is an object of value to title. `inBar` is for those in its header. */
+const Segments = ({ options, value, onChange, inBar = false }) => {
   const { type } = useTheme();
   const styles = useStyles();
   return (
@@ -17,7 +17,12 @@ const Segments = ({ options, value, onChange }) => {
           onPress={() => onChange(option)}
           style={[styles.segment, option === value && styles.current]}
         >
-          <Text style={[styles.title, type.centred, option === value && styles.currentTitle]}>{title}</Text>
+          <Text
+            maxFontSizeMultiplier={inBar ? BAR_TEXT_SCALE : undefined}
+            style={[styles.title, type.centred, inBar && styles.barTitle, option === value && styles.currentTitle]}
+          >
+            {title}
+          </Text>
         </Touch>
       ))}
     </View>
@@ -38,6 +43,7 @@ const useStyles = makeStyles(({ colors, fontSize, largeText }) => ({
   },
   current: { backgroundColor: colors.thumb },
   title: { fontSize: fontSize(15), color: colors.text },
+  barTitle: { fontSize: fontSize(15, BAR_TEXT_SCALE) },
   currentTitle: { fontWeight: '600' },
 }));
 

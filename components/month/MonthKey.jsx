@@ -1,65 +1,50 @@
-import { Text, View } from 'react-native';
-import { formatMonth, monthOf } from '../../model/diary/calendar.js';
-import { LENSES } from '../../model/diary/lenses.js';
-import { DAY_STATUSES } from '../../model/basics/vocabulary.js';
-import { CATEGORIES } from '../../model/diary/logTypes.js';
+import { t } from '@lingui/core/macro';
+import { StyleSheet, Text, View } from 'react-native';
+import { monthOf } from '../../model/diary/calendar.js';
+import { showsIn } from '../../model/diary/month/lenses.js';
 import { layout } from '../../styles/shared.js';
-import { makeStyles, useTheme } from '../../styles/theme.js';
+import { useTheme } from '../../styles/theme.js';
 import { space, statusIcons } from '../../styles/tokens.js';
+import { useFormat } from '../../viewmodel/common/format.js';
 import { useToday } from '../../viewmodel/common/today.js';
+import { categoryName, dayStatusName } from '../../viewmodel/language/vocabulary.js';
+import { monthName, monthTitle, stillToCome } from '../../viewmodel/month/calendarWords.js';
+import { monthNote, noneInMonth } from '../../viewmodel/month/lensWords.js';
 import Button from '../common/Button.jsx';
 import Icon from '../common/Icon.jsx';
-import CategoryMark from './CategoryMark.jsx';
-import { LENS_KEYS } from './lensKeys.jsx';
+import IconCircle from '../common/IconCircle.jsx';
+import LensKey from './lenses/LensKey.jsx';
 
-const explainEmpty = (month, today) =>
-  month > monthOf(today)
-    ? `${formatMonth(month)} is still to come.`
-    : `Nothing logged in ${formatMonth(month)}. Tap a date to open that day; what you log there shows here.`;
+const explainEmpty = (shown, today) => {
+  if (shown > monthOf(today)) return stillToCome(monthTitle(shown));
+  const month = monthName(shown);
+  return t`Nothing logged in ${month}. Tap a date to open that day; what you log there shows here.`;
+};
 
 const StatusKey = () => {
   const { colors, type } = useTheme();
   return (
-    <View style={[layout.wrap, { justifyContent: 'center', columnGap: space.l }]}>
+    <View style={[layout.wrap, styles.statuses]}>
       {['done', 'rest'].map((status) => (
         <View key={status} style={[layout.row, { gap: space.xs }]}>
           <Icon name={statusIcons[status]} size={14} color={colors.active} />
-          <Text style={type.muted}>{DAY_STATUSES[status]}</Text>
+          <Text style={type.muted}>{dayStatusName(status)}</Text>
         </View>
       ))}
     </View>
   );
 };
 
-const LensKey = ({ lens, days }) => {
-  const { largeText } = useTheme();
-  const styles = useStyles();
-  const { items, note, none } = LENS_KEYS[lens];
-  return (
-    <>
-      <View style={styles.items}>
-        {items.map(({ title, mark, asWideAsWords }) => (
-          <View key={title} style={[styles.item, asWideAsWords && !largeText && styles.fitted]}>
-            {mark}
-            <Text style={styles.title}>{title}</Text>
-          </View>
-        ))}
-      </View>
-      <Text style={styles.note}>{days.some(({ summary }) => LENSES[lens].read(summary)) ? note : none}</Text>
-    </>
-  );
-};
-
 const AloneKey = ({ category, onShowAll }) => {
   const { type } = useTheme();
-  const styles = useStyles();
+  const name = categoryName(category);
   return (
-    <View style={[layout.spread, styles.alone]}>
-      <View style={layout.row}>
-        <CategoryMark category={category} />
-        <Text style={type.strong}>{CATEGORIES[category]} only</Text>
+    <View style={[layout.spread, styles.inset]}>
+      <View style={[layout.row, layout.shrink]}>
+        <IconCircle category={category} size={30} />
+        <Text style={[type.strong, layout.shrink]}>{t`${name} only`}</Text>
       </View>
-      <Button kind="link" title="Show all" onPress={onShowAll} />
+      <Button kind="link" title={t`Show all`} onPress={onShowAll} />
     </View>
   );
 };
@@ -67,14 +52,15 @@ const AloneKey = ({ category, onShowAll }) => {
 /** Under the grid: how to read it, or why it is blank. */
 const MonthKey = ({ view, lens, alone, onShowAll }) => {
   const { surface, type } = useTheme();
-  const styles = useStyles();
+  const format = useFormat();
   const today = useToday();
+  const note = view.days.some(({ figures }) => showsIn(lens, figures)) ? monthNote(lens, format) : noneInMonth(lens);
   return (
     <View testID="month-key" style={[surface.divided, styles.key, view.empty && !alone && styles.blank]}>
       {alone && <AloneKey category={alone} onShowAll={onShowAll} />}
-      {!alone && !view.empty && <LensKey lens={lens} days={view.days} />}
+      {!alone && !view.empty && <LensKey lens={lens} note={note} />}
       {view.empty ? (
-        <Text style={[type.muted, type.centred, styles.alone]}>{explainEmpty(view.month, today)}</Text>
+        <Text style={[type.muted, type.centred, styles.inset]}>{explainEmpty(view.month, today)}</Text>
       ) : (
         <StatusKey />
       )}
@@ -82,16 +68,12 @@ const MonthKey = ({ view, lens, alone, onShowAll }) => {
   );
 };
 
-const useStyles = makeStyles(({ colors, fontSize, hugeText, largeText }) => ({
+const styles = StyleSheet.create({
   // As high as the tallest key, so that a change of lens moves nothing either.
-  key: { minHeight: 114, justifyContent: 'space-evenly', gap: space.xs, paddingTop: space.s },
-  blank: { minHeight: 0, paddingTop: space.m },
-  items: { flexDirection: 'row', flexWrap: largeText ? 'wrap' : 'nowrap', rowGap: space.s },
-  item: { flexGrow: 1, flexBasis: hugeText ? '100%' : largeText ? '45%' : 0, alignItems: 'center', gap: 2 },
-  fitted: { flexBasis: 'auto' },
-  title: { fontSize: fontSize(11), color: colors.muted, textAlign: 'center' },
-  note: { fontSize: fontSize(13), color: colors.muted, textAlign: 'center' },
-  alone: { paddingHorizontal: space.m },
-}));
+  key: { minHeight: 108, justifyContent: 'space-between', gap: space.xs, paddingTop: space.m },
+  blank: { minHeight: 0 },
+  statuses: { justifyContent: 'center', columnGap: space.l },
+  inset: { paddingHorizontal: space.m },
+});
 
 export default MonthKey;

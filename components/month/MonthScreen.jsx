@@ -1,83 +1,97 @@
-import { useCallback, useRef, useState } from 'react';
-import { monthOf, shiftMonth } from '../../model/diary/calendar.js';
-import { layout } from '../../styles/shared.js';
+import { t } from '@lingui/core/macro';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { monthOf, shiftMonth, yearOf } from '../../model/diary/calendar.js';
+import { useTheme } from '../../styles/theme.js';
+import { space } from '../../styles/tokens.js';
 import { scrollPage } from '../../viewmodel/common/appearance.js';
-import { chooseLens, useMonthLens, useMonthView } from '../../viewmodel/month/month.js';
 import { useToday } from '../../viewmodel/common/today.js';
-import BelowFold from '../common/BelowFold.jsx';
-import Button from '../common/Button.jsx';
+import { chooseLens, useLens } from '../../viewmodel/month/lens.js';
+import IconButton from '../common/IconButton.jsx';
 import Page from '../common/Page.jsx';
-import Swipe from '../common/Swipe.jsx';
-import DaySummarySheet from './DaySummarySheet.jsx';
-import LensChips from './LensChips.jsx';
-import MonthGrid from './MonthGrid.jsx';
-import MonthHeader from './MonthHeader.jsx';
-import MonthKey from './MonthKey.jsx';
-import RhythmCard from './RhythmCard.jsx';
-import WeekdayCard from './WeekdayCard.jsx';
+import Segments from '../common/Segments.jsx';
+import MonthStepper from './calendar/MonthStepper.jsx';
+import PeriodStepper, { PeriodName } from './calendar/PeriodStepper.jsx';
+import LensChips from './lenses/LensChips.jsx';
+import MonthTab from './MonthTab.jsx';
+import YearTab from './year/YearTab.jsx';
+
+const MONTHS_A_STEP = { month: 1, year: 12 };
 
 /** `date` is the day being viewed. Browsing to another month lasts until the screen is given a date again. */
 const MonthScreen = ({ navigation, route }) => {
+  const { colors } = useTheme();
   const today = useToday();
   const { params } = route;
   const date = params?.date ?? today;
   // Not a param, since a change of those draws every navigator again.
   const [browsed, setBrowsed] = useState(null);
-  const month = browsed && browsed.params === params ? browsed.month : monthOf(date);
-  const view = useMonthView(month);
-  const lens = useMonthLens();
+  const { month, tab } = browsed && browsed.params === params ? browsed : { month: monthOf(date), tab: 'month' };
+  const lens = useLens();
   const [alone, setAlone] = useState(null);
-  const [heldDate, setHeldDate] = useState(null);
   const scrollRef = useRef(null);
-  const held = view.days.find((day) => day.date === heldDate);
+  const tabs = { month: t`Month`, year: t`Year` };
 
-  const handleShow = (next) => setBrowsed({ params, month: next });
-  const handleStep = (months) => handleShow(shiftMonth(month, months));
-  const handleToday = () => navigation.setParams({ date: today });
+  const browse = (change) => setBrowsed({ params, month, tab, ...change });
+  const handleStep = (steps) => browse({ month: shiftMonth(month, steps * MONTHS_A_STEP[tab]) });
   const handleLens = (chosen) => {
     setAlone(null);
     chooseLens(chosen);
   };
-  const handleOpen = useCallback(
-    (opened) => {
-      setHeldDate(null);
-      navigation.setParams({ date: opened });
-      navigation.push('Day', { date: opened });
-    },
-    [navigation],
-  );
-  const handleAlone = useCallback((category) => {
+  const handleAlone = (category) => {
     setAlone(category);
     // The grid is what changes, and on most phones it has scrolled out of sight.
     if (category) scrollPage(scrollRef, 0);
-  }, []);
+  };
+  const handleOpenDay = (opened) => {
+    navigation.setParams({ date: opened });
+    navigation.push('Day', { date: opened });
+  };
+  const handleOpenMonth = (opened) => {
+    browse({ month: opened, tab: 'month' });
+    scrollPage(scrollRef, 0);
+  };
+  const handleFind = (tag) => navigation.push('FindDays', { month, tag });
 
   return (
-    <Page title="Month" scrollRef={scrollRef} action={<Button kind="link" title="Today" onPress={handleToday} />}>
-      <Swipe testID="month-swipe" onStep={handleStep} style={layout.stack}>
-        <MonthHeader month={view.month} onStep={handleStep} onShow={handleShow}>
-          <LensChips lens={alone ? null : lens} onChange={handleLens} />
-        </MonthHeader>
-        <MonthGrid
-          view={view}
-          lens={alone ? 'logged' : lens}
-          alone={alone}
+    <Page
+      title={tabs[tab]}
+      scrollRef={scrollRef}
+      header={<Segments inBar options={tabs} value={tab} onChange={(chosen) => browse({ tab: chosen })} />}
+      action={<IconButton icon="search" label={t`Find days`} color={colors.action} onPress={() => handleFind()} />}
+    >
+      <View style={styles.controls}>
+        {tab === 'month' ? (
+          <MonthStepper
+            month={month}
+            onShow={(shown) => browse({ month: shown })}
+            onToday={() => navigation.setParams({ date: today })}
+          />
+        ) : (
+          <PeriodStepper unit="year" onStep={handleStep} onToday={() => browse({ month: monthOf(today) })}>
+            <PeriodName>{yearOf(month)}</PeriodName>
+          </PeriodStepper>
+        )}
+        <LensChips lens={lens} onChange={handleLens} />
+      </View>
+      {tab === 'month' ? (
+        <MonthTab
+          month={month}
+          lens={lens}
+          alone={lens === 'logged' ? alone : null}
           viewedDate={date}
-          onOpen={handleOpen}
-          onHold={setHeldDate}
-        >
-          <MonthKey view={view} lens={lens} alone={alone} onShowAll={() => setAlone(null)} />
-        </MonthGrid>
-      </Swipe>
-      {view.rhythm && (
-        <BelowFold>
-          <RhythmCard rhythm={view.rhythm} length={view.days.length} alone={alone} onAlone={handleAlone} />
-          <WeekdayCard rhythm={view.rhythm} alone={alone} />
-        </BelowFold>
+          onStep={handleStep}
+          onAlone={handleAlone}
+          onOpen={handleOpenDay}
+          onFindTag={handleFind}
+        />
+      ) : (
+        <YearTab year={yearOf(month)} lens={lens} onStep={handleStep} onOpen={handleOpenMonth} />
       )}
-      {held && <DaySummarySheet monthDay={held} onOpen={handleOpen} onClose={() => setHeldDate(null)} />}
     </Page>
   );
 };
+
+const styles = StyleSheet.create({ controls: { marginTop: -space.s, gap: space.xs } });
 
 export default MonthScreen;

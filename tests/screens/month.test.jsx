@@ -1,13 +1,26 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { formatMonth, monthOf, shiftMonth, yearOf } from '../../model/diary/calendar.js';
+import { monthOf, shiftMonth, yearOf } from '../../model/diary/calendar.js';
 import { putMeal } from '../../model/storage/meals.js';
 import { changeSettings } from '../../model/storage/settings.js';
+import { monthTitle } from '../../viewmodel/month/calendarWords.js';
+import { yearQuery } from '../../viewmodel/month/year.js';
 import { monthQuery } from '../../viewmodel/month/month.js';
 import { keptResult } from '../../viewmodel/common/queries.js';
 import { draftOf, mealOf, newId } from '../support/diary.js';
-import { hold, launchApp, openTab, press, restartApp, settle, storedRows, tap, today } from './support/app.jsx';
+import {
+  hold,
+  launchApp,
+  openTab,
+  press,
+  restartApp,
+  settle,
+  storedRows,
+  tap,
+  today,
+  typeInto,
+} from './support/app.jsx';
 import { disk } from './support/nativeSqlite.js';
 
 const entry = (day, fields) => ({ id: newId(), date: `2021-03-${day}`, createdAt: '2021-03-01T12:00:00Z', ...fields });
@@ -17,10 +30,14 @@ const seedMarch = async (session) => {
   await changeSettings(session, { weekStart: 1 });
   await putMeal(session, mealOf('an apple and cola', '2021-03-02'));
   await putMeal(session, draftOf('an apple', '2021-03-04'));
+  await session.put('Tag', [{ id: 'garden', name: 'Garden' }]);
+  await session.put('WaterEntry', [entry('12', { ml: 1500 }), entry('12', { ml: 250 })]);
   await session.put('MoodEntry', [
-    entry('02', { mood: 1 }),
-    entry('02', { mood: 5 }),
+    entry('02', { mood: 1, partOfDay: 'morning', tagIds: ['garden'] }),
+    entry('02', { mood: 5, partOfDay: 'evening', tagIds: ['garden'] }),
     entry('10', { mood: 3, energy: 2 }),
+    entry('16', { mood: 4, partOfDay: 'morning', tagIds: ['garden'] }),
+    entry('01', { date: '2021-04-01', mood: 2 }),
   ]);
   await session.put('SleepEntry', [entry('02', { minutes: 420, quality: 4 }), entry('02', { minutes: 30 })]);
   await session.put(
@@ -67,7 +84,7 @@ const jumpTo = async (month) => {
   const year = String(yearOf(month));
   while (!screen.queryByRole('button', { name: year })) await tap('Previous years');
   await tap(year);
-  await tap(formatMonth(month));
+  await tap(monthTitle(month));
 };
 
 const openMarch = async () => {
@@ -98,7 +115,7 @@ test('month rhythm: a tour of the dots, the lenses, the strips and the weekdays'
     cell('Tuesday 2 March')
       .getAllByText(/\d/)
       .map(({ props }) => props.children),
-  ).toEqual([2, 1, 5]);
+  ).toEqual([2, '1–5']);
   expect(cell('Wednesday 10 March').getByText('3')).toBeOnTheScreen();
   await chooseLens('Energy');
   expect(button('Wednesday 10 March, mood and energy logged. Energy: Low')).toBeOnTheScreen();
@@ -109,16 +126,102 @@ test('month rhythm: a tour of the dots, the lenses, the strips and the weekdays'
   expect(screen.getAllByTestId('grade-mix')).toHaveLength(1);
   expect(button(/^Tuesday 2 March.*Grade mix: 1 Super Healthy, 1 Very Unhealthy$/)).toBeOnTheScreen();
 
+  expect(screen.queryByText('Rhythm')).toBeNull();
+  await chooseLens('Logged');
   await tap('Activity, recorded on 4 days');
   expect(within(screen.getByTestId('month-grid')).getAllByTestId('activity-alone')).toHaveLength(4);
-  expect(screen.queryByTestId('grade-mix')).toBeNull();
+  expect(screen.queryByTestId('grid-dots', HIDDEN)).toBeNull();
   expect(screen.getAllByText(/Activity: .*4 of 5 Tuesdays/)).toHaveLength(1);
   await tap('Show all');
-  expect(lensChip('Grades')).toBeSelected();
+  expect(dotsOf('Friday 5 March')).toEqual(['steps']);
 
+  await chooseLens('Grades');
   await restartApp();
   await tap(/open Month$/);
   expect(lensChip('Grades')).toBeSelected();
+});
+
+const figure = () => screen.getByTestId('lens-figure');
+const image = (name) => screen.getByRole('img', { name });
+const openYear = () => tap('Year', 'tab');
+
+test('the figures follow the lens: the average, the month before, weekdays, parts of day and tags', async () => {
+  await openMarch();
+  expect(figure()).toHaveTextContent(/^Logged in March7 days/);
+  expect(within(image(/^Energy: 0 of 5 Mondays/)).queryByText(/\d/)).toBeNull();
+
+  await chooseLens('Mood');
+  expect(figure()).toHaveTextContent('Mood in March3.3Average of 3 days');
+  for (const name of [
+    'Tuesday: 3.5 on average over 2 days',
+    'Monday: not recorded',
+    'Morning: 2.5 on average over 2 days',
+    'No part of day: 3.0 on 1 day',
+  ]) {
+    expect(image(name)).toBeOnTheScreen();
+  }
+  expect(button('Garden, 2 days')).toBeOnTheScreen();
+  await tap('Next month');
+  expect(figure()).toHaveTextContent('Mood in April2.0From 1 day · March: 3.3');
+  expect(screen.queryByText('Tags this month')).toBeNull();
+
+  await chooseLens('Energy');
+  expect(figure()).toHaveTextContent('Energy in April—No day has a value · March: 2.0');
+  expect(screen.queryByText('By part of day')).toBeNull();
+});
+
+test('water, activity, steps and calories are lenses, and Calories goes with hidden energy', async () => {
+  await openMarch();
+  for (const [lens, day, value, whole] of [
+    ['Water', 'Friday 12 March', '1,750', /1,750 mlFrom 1 day$/],
+    ['Activity', 'Tuesday 9 March', '30m', /30 minAverage of 4 days$/],
+    ['Steps', 'Friday 5 March', '0', /0 stepsFrom 1 day$/],
+    ['Calories', 'Tuesday 2 March', /^\d{3}$/, /\d{3} kcalFrom 1 day$/],
+  ]) {
+    await chooseLens(lens);
+    expect(cell(day).getByText(value)).toBeOnTheScreen();
+    expect(figure()).toHaveTextContent(whole);
+  }
+  await openTab('Settings');
+  await tap('Hidden');
+  await openTab('Home');
+  expect(lensChip('Logged')).toBeSelected();
+  expect(screen.queryByText(/Calories|kcal/)).toBeNull();
+});
+
+test('Year sums up each month in the same lens, opens it on a tap, and follows an edit', async () => {
+  await openMarch();
+  await openYear();
+  expect(within(screen.getByTestId('year-grid')).getAllByRole('button')).toHaveLength(12);
+  expect(button('March 2021. Logged: 7 days')).toBeOnTheScreen();
+  await chooseLens('Mood');
+  expect(button('March 2021. Mood: 3.3 on average over 3 days')).toBeOnTheScreen();
+  expect(figure()).toHaveTextContent('Mood in 20213.0Average of 4 days');
+  const cellsByShade = screen.getAllByTestId('year-fill', HIDDEN).map(({ props }) => props.d.match(/M/g).length);
+  expect(cellsByShade).toEqual([2, 1, 1]);
+
+  await chooseLens('Steps');
+  await tap('May 2021. Steps: not recorded');
+  expectMonth('May 2021');
+  await tap(/^Monday 3 May, /);
+  await tap(/^Steps, /);
+  await typeInto('Number of steps', '4321');
+  await tap(/^Save/);
+  await tap('Back');
+  await openYear();
+  expect(button('May 2021. Steps: 4,321 steps on 1 day')).toBeOnTheScreen();
+});
+
+test('a year with nothing says so, its months to come stay closed, and Today returns', async () => {
+  await launchApp();
+  await tap(/open Month$/);
+  await openYear();
+  const year = yearOf(today());
+  await tap('Next year');
+  expect(screen.getByText(`${year + 1} is still to come.`)).toBeOnTheScreen();
+  expect(button(`January ${year + 1}, still to come`)).toBeDisabled();
+  await tap('Today');
+  expect(screen.getByText(`Nothing logged in ${year}. Tap a month to open it.`)).toBeOnTheScreen();
 });
 
 test('a date opens its day, and Back returns to the same month and lens with what changed there', async () => {
@@ -163,10 +266,10 @@ test('swipes and arrows change the month, days to come stay closed, and Today re
   );
   await settle();
   const next = shiftMonth(monthOf(today()), 1);
-  expect(screen.getByText(`${formatMonth(next)} is still to come.`)).toBeOnTheScreen();
+  expect(screen.getByText(`${monthTitle(next)} is still to come.`)).toBeOnTheScreen();
   for (const day of screen.getAllByLabelText(/, still to come$/)) expect(day).toBeDisabled();
   await tap('Next month');
-  expectMonth(formatMonth(shiftMonth(next, 1)));
+  expectMonth(monthTitle(shiftMonth(next, 1)));
   await tap('Today');
   expect(button(/, today, nothing logged$/)).toBeSelected();
 });
@@ -184,7 +287,7 @@ test('the week start in Settings redraws the grid', async () => {
 test('the next month is read ahead, in one statement, and another lens reads nothing', async () => {
   const readAhead = (month) => waitFor(() => expect(keptResult(monthQuery(month))).toBeDefined());
   await openMarch();
-  await readAhead('2021-04');
+  await waitFor(() => expect(keptResult(yearQuery(2021))).toBeDefined());
   const reads = [];
   disk.failure = (sql) => void (sql.includes('FROM StepsEntry') && reads.push(sql));
   await chooseLens('Mood');

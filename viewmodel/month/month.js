@@ -1,36 +1,31 @@
 import { useMemo } from 'react';
-import { shiftMonth } from '../../model/diary/calendar.js';
-import { blankMonthDays, hasRecords } from '../../model/diary/monthDays.js';
-import { rhythmOf } from '../../model/diary/rhythm.js';
+import { shiftMonth, yearOf } from '../../model/diary/calendar.js';
+import { soFar } from '../../model/diary/month/lensFigures.js';
+import { blankMonthDays, hasRecords } from '../../model/diary/month/monthDays.js';
 import { loadMonth } from '../../model/storage/month.js';
 import { diaryQuery } from '../common/queries.js';
-import { showAndSaveSettings, useSettings, useWeekStart } from '../settings/settings.js';
 import { useToday } from '../common/today.js';
 import { useReadAhead, useStored } from '../common/useStored.js';
+import { figuresQuery, yearInSteps } from './year.js';
 
 export const monthQuery = (month) =>
   diaryQuery(['month', month], (session) => loadMonth(session, month), { savedOnly: true });
 
-/** `{ month, days, rhythm, empty }`. The month before stays, whole, until the `wanted` one is read. */
+/** `{ month, days, daysSoFar, empty }`. The month before stays, whole, until the `wanted` one is read. */
 export const useMonthView = (wanted) => {
   const today = useToday();
-  const weekStart = useWeekStart();
   const stored = useStored(monthQuery(wanted));
-  useReadAhead([-1, 1].map((months) => monthQuery(shiftMonth(wanted, months))));
+  useReadAhead([...[-1, 1].map((months) => monthQuery(shiftMonth(wanted, months))), ...yearInSteps(yearOf(wanted))]);
   const month = stored?.month ?? wanted;
   return useMemo(() => {
     const days = stored?.days ?? blankMonthDays(month);
-    const recorded = days.some(hasRecords);
-    const begun = days[0].date <= today;
-    return {
-      month,
-      days,
-      rhythm: recorded && begun ? rhythmOf(days, today, weekStart) : null,
-      empty: stored != null && !recorded,
-    };
-  }, [stored, month, today, weekStart]);
+    return { month, days, daysSoFar: soFar(days, today), empty: stored != null && !days.some(hasRecords) };
+  }, [stored, month, today]);
 };
 
-export const useMonthLens = () => useSettings((settings) => settings.monthLens);
-
-export const chooseLens = (monthLens) => showAndSaveSettings({ monthLens });
+/** `{ month, figures }` of the month before this one, or null until it is read. */
+export const useMonthBefore = (month) => {
+  const before = shiftMonth(month, -1);
+  const stored = useStored(figuresQuery([before]))?.[0];
+  return before !== month && stored?.month === before ? stored : null;
+};

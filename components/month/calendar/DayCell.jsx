@@ -25,7 +25,7 @@ const DayCell = ({ date, status = 'open', marked, look, viewed, onOpen, children
         <View style={styles.top}>
           <Text
             maxFontSizeMultiplier={SMALL_SCALE}
-            style={[styles.number, date === today ? styles.today : { color: ink }]}
+            style={[styles.number, children && styles.overMark, date === today ? styles.today : { color: ink }]}
           >
             {dayNumberOf(date)}
           </Text>
@@ -44,9 +44,10 @@ const DayCell = ({ date, status = 'open', marked, look, viewed, onOpen, children
 const useStyles = makeStyles(({ colors, fontSize }) => ({
   cell: { flex: 1, padding: CELL.inset, userSelect: 'none' },
   ground: { flex: 1, justifyContent: 'center', borderRadius: radius.control },
-  viewed: { boxShadow: `0 0 0 ${CELL.inset}px ${colors.active}` },
+  viewed: { outlineWidth: CELL.inset, outlineStyle: 'solid', outlineColor: colors.active },
   top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 1, height: CELL.number },
-  number: { fontSize: fontSize(14, SMALL_SCALE), textAlign: 'center' },
+  number: { fontSize: fontSize(15, SMALL_SCALE), textAlign: 'center' },
+  overMark: { fontSize: fontSize(13, SMALL_SCALE) },
   today: {
     minWidth: CELL.number,
     paddingHorizontal: 2,

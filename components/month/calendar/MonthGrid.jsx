@@ -1,7 +1,8 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { WEEKDAYS, monthGrid, weekdaysFrom } from '../../../model/diary/calendar.js';
+import { monthGrid, weekdaysFrom } from '../../../model/diary/calendar.js';
 import { layout } from '../../../styles/shared.js';
 import { space } from '../../../styles/tokens.js';
+import { weekdayName } from '../../../viewmodel/month/calendarWords.js';
 import { useWeekStart } from '../../../viewmodel/settings/settings.js';
 import { COMPACT_GRID_HEIGHT, GRID_HEIGHT } from './gridLayout.js';
 import { SMALL_SCALE, useSmallType } from './smallType.js';
@@ -18,7 +19,7 @@ const MonthGrid = ({ month, compact = false, renderDay, children }) => {
       <View aria-hidden style={styles.weekdays}>
         {weekdaysFrom(weekStart).map((weekday) => (
           <Text key={weekday} maxFontSizeMultiplier={SMALL_SCALE} style={[smallType.label, layout.fill]}>
-            {WEEKDAYS[weekday].slice(0, 3)}
+            {weekdayName(weekday, 'EEE')}
           </Text>
         ))}
       </View>

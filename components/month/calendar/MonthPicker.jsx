@@ -1,7 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FIRST_YEAR, LAST_YEAR, formatMonth, monthsOfYear, yearOf } from '../../../model/diary/calendar.js';
+import { FIRST_YEAR, LAST_YEAR, monthsOfYear, yearOf } from '../../../model/diary/calendar.js';
 import { layout } from '../../../styles/shared.js';
+import { monthTitle } from '../../../viewmodel/month/calendarWords.js';
 import Chip from '../../common/Chip.jsx';
 import Sheet from '../../common/Sheet.jsx';
 import Stepper from '../../common/Stepper.jsx';
@@ -24,10 +26,10 @@ const MonthPicker = ({ month, onPick, onClose }) => {
       ? {
           unit: 'year',
           step: (step) => showMonths(year + step),
-          toggle: { title: String(year), label: `${year}, choose a year`, endIcon: 'chevron-down' },
+          toggle: { title: String(year), label: t`${year}, choose a year`, endIcon: 'chevron-down' },
           options: monthsOfYear(year).map((option) => ({
-            title: formatMonth(option, 'MMM'),
-            label: formatMonth(option),
+            title: monthTitle(option, 'MMM'),
+            label: monthTitle(option),
             selected: option === month,
             onPress: () => onPick(option),
           })),
@@ -44,7 +46,7 @@ const MonthPicker = ({ month, onPick, onClose }) => {
         };
   const handleToggle = () => (firstYear == null ? showYears(year - YEARS_A_PAGE + 2) : showMonths(year));
   return (
-    <Sheet title="Choose a month" onClose={onClose}>
+    <Sheet title={t`Choose a month`} onClose={onClose}>
       <Stepper unit={page.unit} onStep={page.step}>
         <Chip {...page.toggle} onPress={handleToggle} />
       </Stepper>

@@ -1,19 +1,21 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { formatMonth, shiftMonth } from '../../../model/diary/calendar.js';
+import { StyleSheet } from 'react-native';
+import { shiftMonth } from '../../../model/diary/calendar.js';
 import { layout } from '../../../styles/shared.js';
 import { TARGET, space } from '../../../styles/tokens.js';
+import { monthTitle } from '../../../viewmodel/month/calendarWords.js';
 import Icon from '../../common/Icon.jsx';
 import Touch from '../../common/Touch.jsx';
-import { NARROW_PHONE } from './gridLayout.js';
+import { IS_NARROW } from './gridLayout.js';
 import MonthPicker from './MonthPicker.jsx';
 import PeriodStepper, { PeriodName } from './PeriodStepper.jsx';
 
-/** A month's name, which opens the picker, and its arrows. `named` is the month on show while `month` is being read. */
-const MonthStepper = ({ month, named = month, small = false, onShow, onToday }) => {
+/** A month's name, which opens the picker, and its arrows. */
+const MonthStepper = ({ month, small = false, onShow, onToday }) => {
   const [picking, setPicking] = useState(false);
-  const cramped = useWindowDimensions().width < NARROW_PHONE && onToday != null;
-  const name = formatMonth(named);
+  const cramped = IS_NARROW && onToday != null;
+  const name = monthTitle(month);
   const handlePick = (picked) => {
     setPicking(false);
     onShow(picked);
@@ -21,8 +23,8 @@ const MonthStepper = ({ month, named = month, small = false, onShow, onToday }) 
   return (
     <>
       <PeriodStepper unit="month" onStep={(months) => onShow(shiftMonth(month, months))} onToday={onToday}>
-        <Touch label={`${name}, choose a month`} onPress={() => setPicking(true)} style={[layout.row, styles.name]}>
-          <PeriodName small={small}>{cramped ? formatMonth(named, 'MMM yyyy') : name}</PeriodName>
+        <Touch label={t`${name}, choose a month`} onPress={() => setPicking(true)} style={[layout.row, styles.name]}>
+          <PeriodName small={small}>{cramped ? monthTitle(month, 'MMM yyyy') : name}</PeriodName>
           <Icon name="chevron-down" size={16} />
         </Touch>
       </PeriodStepper>

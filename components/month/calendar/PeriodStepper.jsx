@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Text, View } from 'react-native';
 import { layout } from '../../../styles/shared.js';
 import { makeStyles, useTheme } from '../../../styles/theme.js';
@@ -30,7 +31,7 @@ const PeriodStepper = ({ unit, onStep, onToday, children }) => {
     <Stepper unit={unit} onStep={onStep} arrowsAtEnd={onToday != null}>
       <View style={[layout.row, layout.shrink, onToday && styles.spread]}>
         {children}
-        <InBar value>{onToday && <Button kind="link" title="Today" onPress={onToday} />}</InBar>
+        <InBar value>{onToday && <Button kind="link" title={t`Today`} onPress={onToday} />}</InBar>
       </View>
     </Stepper>
   );

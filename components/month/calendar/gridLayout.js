@@ -1,12 +1,13 @@
+import { Dimensions } from 'react-native';
 import { space } from '../../../styles/tokens.js';
 
 // Four, five or six weeks share one height, so nothing under the grid moves from month to month.
 export const GRID_HEIGHT = 6 * 50;
 export const COMPACT_GRID_HEIGHT = 6 * 40;
 
-export const GRID_PADDING = space.xs;
+export const IS_NARROW = Dimensions.get('window').width < 360;
 
-// A cell centres its number and its mark, on a ground that stands `inset` from its edges.
-export const CELL = { number: 22, gap: 0, mark: 20, inset: 1.5 };
+export const GRID_PADDING = IS_NARROW ? space.xs : space.s;
 
-export const NARROW_PHONE = 360;
+// A cell's ground stands `inset` from its edges. Its mark is centred between its number and `lift` above its foot.
+export const CELL = { number: 22, lift: 6, inset: 1.5 };

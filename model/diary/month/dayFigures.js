@@ -1,13 +1,12 @@
-import { summariseDay } from '../daySummary.js';
-import { CATEGORIES } from '../logTypes.js';
+import { CATEGORY_CODES } from '../logTypes.js';
 
 /** Raise this when a day's figures, or a rule behind them, change: those that are stored are then worked out again. */
 export const FIGURE_RULES = 1;
 
-/** The little of a day that the lenses read. Unknown is null, never 0. */
-export const figuresOf = (day, summary = summariseDay(day)) => ({
-  date: day.date,
-  logged: Object.keys(CATEGORIES).filter((category) => summary.logged[category]),
+/** The little of a day's summary that the lenses read. Unknown is null, never 0. */
+export const figuresOf = (summary) => ({
+  date: summary.date,
+  logged: CATEGORY_CODES.filter((category) => summary.logged[category]),
   mood: summary.mood?.mean ?? null,
   energy: summary.energy?.mean ?? null,
   sleepMinutes: summary.sleep.minutes,
@@ -16,5 +15,6 @@ export const figuresOf = (day, summary = summariseDay(day)) => ({
   activityMinutes: summary.activity.minutes,
   steps: summary.steps,
   kcal: summary.meals.total.kcal,
-  partialMeals: summary.meals.partialCount,
+  kcalEstimated: summary.meals.total.kcalEstimated,
+  kcalIsPartial: summary.meals.total.kcal != null && summary.meals.partialCount > 0,
 });

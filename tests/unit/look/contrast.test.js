@@ -21,7 +21,7 @@ const holds = (least, inks, grounds) => {
   }
 };
 
-for (const [name, { colors, categoryColors, macroColors, gradeColors, shades, fullWash }] of Object.entries(PALETTES)) {
+for (const [name, { colors, categoryColors, macroColors, gradeColors, shades }] of Object.entries(PALETTES)) {
   const categories = Object.values(categoryColors);
   const grades = Object.values(gradeColors);
   const grounds = [colors.page, colors.card, colors.well];
@@ -36,7 +36,7 @@ for (const [name, { colors, categoryColors, macroColors, gradeColors, shades, fu
     holds(TEXT, [colors.onNotice], [colors.notice]);
     holds(TEXT, [colors.onFill], [colors.action, colors.active, colors.danger, ...categories]);
     for (const { ink, fill } of grades) holds(TEXT, [ink], [fill]);
-    for (const [opacity, ink] of [...shades, [fullWash, 'text']]) {
+    for (const [opacity, ink] of shades) {
       holds(
         TEXT,
         [colors[ink]],

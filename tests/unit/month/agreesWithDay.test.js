@@ -1,12 +1,11 @@
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { tileFaces } from '../../../components/day/tileFaces.js';
 import { datesOfMonth } from '../../../model/diary/calendar.js';
 import { timelineOf } from '../../../model/diary/days.js';
 import { summariseDay } from '../../../model/diary/daySummary.js';
-import { formatDate, formatDuration } from '../../../model/basics/format.js';
-import { LENSES } from '../../../model/diary/lenses.js';
+import { formatDate } from '../../../model/basics/format.js';
+import { LENSES, showsIn } from '../../../model/diary/month/lenses.js';
 import { DEFAULT_SETTINGS } from '../../../model/basics/schemas/app.js';
 import { leavesOf } from '../../../model/meals/tree.js';
 import { itemFigures } from '../../../model/nutrition/itemFigures.js';
@@ -15,8 +14,18 @@ import { putMeal } from '../../../model/storage/meals.js';
 import { loadMonth } from '../../../model/storage/month.js';
 import { openStore } from '../../../model/storage/store.js';
 import { openSqlite } from '../../../tools/lib/sqlite.js';
-import { formatIn } from '../../../viewmodel/common/unitFormat.js';
 import { mealOf, newId } from '../../support/diary.js';
+import '../../support/english.js';
+
+const { tileFaces } = await import('../../../components/day/tileFaces.js');
+const { formatIn } = await import('../../../viewmodel/common/unitFormat.js');
+const { dateTitle } = await import('../../../viewmodel/month/calendarWords.js');
+const { cellText } = await import('../../../viewmodel/month/dayWords.js');
+const { valueText } = await import('../../../viewmodel/month/lensWords.js');
+
+const format = formatIn({ ...DEFAULT_SETTINGS, waterUnit: 'oz', energyUnit: 'kJ' });
+const AMOUNTS = ['sleep', 'water', 'activity', 'steps', 'calories'];
+const digitsOf = (text) => text.match(/[\d.,]+|—/g);
 
 const MONTH = '2028-02';
 
@@ -53,7 +62,7 @@ const write = async (session, { meals, steps, statuses, entries }) => {
 
 /** What a person would work out from Day's timeline and tiles. */
 const readOffDay = (day) => {
-  const faces = tileFaces({ day, summary: summariseDay(day), mealDrafts: [] }, formatIn(DEFAULT_SETTINGS));
+  const faces = tileFaces({ day, summary: summariseDay(day), mealDrafts: [] }, format);
   const cards = (wanted) => timelineOf(day).flatMap(({ kind, entry }) => (kind === wanted ? [entry] : []));
   const range = (track) => {
     const ratings = cards('mood').flatMap((entry) => entry[track] ?? []);
@@ -75,21 +84,26 @@ const readOffDay = (day) => {
     dots: Object.keys(dots).filter((category) => dots[category]),
     mood: range('mood'),
     energy: range('energy'),
-    sleep: dots.sleep ? faces.sleep.value : null,
+    amounts: AMOUNTS.map((lens) => LENSES[lens].category).map((tile) => dots[tile] && digitsOf(faces[tile].value)),
     grades: foods.flatMap(({ water, grade }) => (water ? [] : [grade ?? 'unrated'])).sort(),
   };
 };
 
-const readOffCell = ({ name, summary }) => {
-  const [logged, mood, energy, sleep, grades] = Object.values(LENSES).map((lens) => lens.read(summary));
-  const range = (value) => (value?.min == null ? null : [value.min, value.max]);
+const readOffCell = (monthDay) => {
+  const { figures, summary } = monthDay;
+  const [logged, grades] = [LENSES.logged.read(figures), LENSES.grades.read(figures)];
+  const range = (track) => {
+    const ratings = cellText(track, monthDay, format).match(/\d/g);
+    return ratings && [ratings[0], ratings.at(-1)].map(Number);
+  };
+  const amount = (lens) => digitsOf(valueText(lens, LENSES[lens].read(figures, format), format));
   return {
-    name,
+    name: dateTitle(monthDay.date),
     status: summary.status,
-    dots: Object.keys(logged ?? {}).filter((category) => logged[category]),
-    mood: range(mood),
-    energy: range(energy),
-    sleep: sleep && formatDuration(sleep.minutes),
+    dots: logged ?? [],
+    mood: range('mood'),
+    energy: range('energy'),
+    amounts: AMOUNTS.map((lens) => showsIn(lens, figures) && amount(lens)),
     grades: Object.entries(grades ?? {}).flatMap(([grade, count]) => Array(count).fill(grade)),
   };
 };

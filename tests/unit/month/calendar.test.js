@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { formatDate } from '../../../model/basics/format.js';
 import { datesOfMonth, monthGrid, shiftMonth, weekdayOf, weekdaysFrom } from '../../../model/diary/calendar.js';
 import { dateOf, stampOf } from '../../../model/basics/dates.js';
 import { loadMonth } from '../../../model/storage/month.js';
@@ -79,7 +80,7 @@ for (const [zone, date, length, name, ...edges] of CLOCK_CHANGES) {
     const wetDays = async () =>
       (await store.read((session) => loadMonth(session, month))).days
         .filter(({ summary }) => summary.logged.water)
-        .map((day) => [day.name, day.summary.water.ml]);
+        .map((day) => [formatDate(day.date, 'EEEE d MMMM'), day.summary.water.ml]);
     assert.deepEqual(await wetDays(), [[name, 500]]);
     process.env.TZ = 'Asia/Tokyo';
     assert.deepEqual(await wetDays(), [[name, 500]]);

@@ -1,28 +1,30 @@
-import { Dimensions } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { CATEGORIES } from '../../model/diary/logTypes.js';
-import { useTheme } from '../../styles/theme.js';
+import { CATEGORY_CODES } from '../../../model/diary/logTypes.js';
+import { useTheme } from '../../../styles/theme.js';
+import { IS_NARROW } from '../calendar/gridLayout.js';
 
 // On a narrow phone, smaller dots keep one day's apart from the next day's.
-const SIZE = Dimensions.get('window').width < 360 ? 6 : 7;
+const SIZE = IS_NARROW ? 6 : 7;
 const PITCH = SIZE + 2;
 const TOP_ROW = 4;
 
-// Four places above and three below, each always the same category's, measured from the middle.
-const PLACES = Object.keys(CATEGORIES).map((category, index) => {
+// Four places above and three below, each always the same category's, in pitches from the middle.
+const PLACES = CATEGORY_CODES.map((category, index) => {
   const [row, column] = index < TOP_ROW ? [0, index] : [1, index - TOP_ROW + 0.5];
-  return { category, right: (column - (TOP_ROW - 1) / 2) * PITCH, down: (row - 0.5) * PITCH };
+  return { category, right: column - (TOP_ROW - 1) / 2, down: row - 0.5 };
 });
 
-const dotsPath = (days, { right, down }) => days.map(({ x, y }) => `M${x + right} ${y + down}h0.01`).join('');
-
 /** The dots of `days`, each `{ x, y, logged }`, as one path a colour. A view a dot would be 217 views in a month. */
-export const DotPaths = ({ days }) => {
+export const DotPaths = ({ days, size = SIZE, pitch = PITCH }) => {
   const { categoryColors, colors } = useTheme();
-  const where = ({ category }, filled) => days.filter(({ logged }) => Boolean(logged[category]) === filled);
+  const pathOf = ({ category, right, down }, filled) =>
+    days
+      .filter(({ logged }) => logged.includes(category) === filled)
+      .map(({ x, y }) => `M${x + right * pitch} ${y + down * pitch}h0.01`)
+      .join('');
   const layers = [
-    ['open', colors.line, PLACES.map((place) => dotsPath(where(place, false), place)).join('')],
-    ...PLACES.map((place) => [place.category, categoryColors[place.category], dotsPath(where(place, true), place)]),
+    ['open', colors.line, PLACES.map((place) => pathOf(place, false)).join('')],
+    ...PLACES.map((place) => [place.category, categoryColors[place.category], pathOf(place, true)]),
   ];
   return layers.map(
     ([name, color, path]) =>
@@ -33,7 +35,7 @@ export const DotPaths = ({ days }) => {
           d={path}
           fill="none"
           stroke={color}
-          strokeWidth={SIZE}
+          strokeWidth={size}
           strokeLinecap="round"
         />
       ),
