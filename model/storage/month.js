@@ -2,7 +2,7 @@ import { datesOfMonth } from '../diary/calendar.js';
 import { FIGURE_RULES } from '../diary/month/dayFigures.js';
 import { monthDayOf } from '../diary/month/monthDays.js';
 import { loadDays } from './days.js';
-import { loadDigests } from './monthDigests.js';
+import { loadDigests, makeMissingDigests } from './monthDigests.js';
 
 /** `{ month, days }`, from one statement however long the diary is. */
 export const loadMonth = async (session, month) => ({
@@ -15,6 +15,8 @@ const FIGURES = {
   kind: `figures ${FIGURE_RULES}`,
   make: async (session, month) => (await loadMonth(session, month)).days.map(({ figures }) => figures),
 };
+
+export const prepareMonthFigures = (read) => makeMissingDigests(read, FIGURES);
 
 /** `{ month, figures }` for each of `months`. One that holds nothing has no figures. */
 export const loadMonthFigures = async (session, months) => {

@@ -6,7 +6,7 @@ import { loadMonth } from '../../model/storage/month.js';
 import { diaryQuery } from '../common/queries.js';
 import { useToday } from '../common/today.js';
 import { useReadAhead, useStored } from '../common/useStored.js';
-import { figuresQuery, yearInSteps } from './year.js';
+import { figuresQuery, yearQuery } from './year.js';
 
 export const monthQuery = (month) =>
   diaryQuery(['month', month], (session) => loadMonth(session, month), { savedOnly: true });
@@ -15,7 +15,7 @@ export const monthQuery = (month) =>
 export const useMonthView = (wanted) => {
   const today = useToday();
   const stored = useStored(monthQuery(wanted));
-  useReadAhead([...[-1, 1].map((months) => monthQuery(shiftMonth(wanted, months))), ...yearInSteps(yearOf(wanted))]);
+  useReadAhead([...[-1, 1].map((months) => monthQuery(shiftMonth(wanted, months))), yearQuery(yearOf(wanted))]);
   const month = stored?.month ?? wanted;
   return useMemo(() => {
     const days = stored?.days ?? blankMonthDays(month);
