@@ -18,6 +18,7 @@ import {
   unitGrams,
   unitsFor,
 } from '../../model/meals/amounts.js';
+import { isLinkInDoubt } from '../../model/meals/doubts.js';
 import { layout } from '../../styles/shared.js';
 import { makeStyles, useTheme } from '../../styles/theme.js';
 import { radius } from '../../styles/tokens.js';
@@ -29,6 +30,7 @@ import Card from '../common/Card.jsx';
 import Chip from '../common/Chip.jsx';
 import IconButton from '../common/IconButton.jsx';
 import Problem from '../common/Problem.jsx';
+import DoubtBand from './DoubtBand.jsx';
 import LiveNumber from './LiveNumber.jsx';
 
 const unitTitle = (item, unit) => {
@@ -87,6 +89,7 @@ const AmountCard = ({ item }) => {
           <Chip title="2×" label={t`Double`} {...scaleBy(2)} />
         </View>
       </View>
+      {item.amountUnsure && !isLinkInDoubt(item) && <DoubtBand item={item} />}
       <View role="group" aria-label={t`Unit`} style={layout.wrap}>
         {unitsFor(item).map((unit) => (
           <Chip

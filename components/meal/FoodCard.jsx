@@ -5,6 +5,7 @@ import { textField } from '../../model/basics/numbers.js';
 import { problem } from '../../model/basics/problems.js';
 import { LIMITS } from '../../model/basics/vocabulary.js';
 import { shownName } from '../../model/foods/names.js';
+import { isLinkInDoubt } from '../../model/meals/doubts.js';
 import { isParent } from '../../model/meals/tree.js';
 import { layout } from '../../styles/shared.js';
 import { useTheme } from '../../styles/theme.js';
@@ -18,6 +19,7 @@ import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
 import Chip from '../common/Chip.jsx';
 import ChipScroller from '../common/ChipScroller.jsx';
+import DoubtBand from './DoubtBand.jsx';
 import { LiveField } from './LiveNumber.jsx';
 import RelinkSheet from './RelinkSheet.jsx';
 
@@ -70,7 +72,11 @@ const FoodCard = ({ item }) => {
         </View>
         <Button kind="link" title={food ? t`Relink` : t`Choose a food`} onPress={() => setRelinking(true)} />
       </View>
-      <RunnersUp id={item.id} label={item.label} foodId={item.foodId} />
+      {isLinkInDoubt(item) ? (
+        <DoubtBand item={item} />
+      ) : (
+        <RunnersUp id={item.id} label={item.label} foodId={item.foodId} />
+      )}
       {relinking && <RelinkSheet item={item} onClose={() => setRelinking(false)} />}
     </Card>
   );

@@ -7,9 +7,11 @@ import { makeStyles, useTheme } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
 import { changeItem, separate } from '../../viewmodel/meal/itemActions.js';
 import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
+import { useCanMove } from '../../viewmodel/meal/moving.js';
 import Icon from '../common/Icon.jsx';
 import Touch from '../common/Touch.jsx';
 import CombineSheet from './CombineSheet.jsx';
+import MoveSheet from './MoveSheet.jsx';
 import SplitSheet from './SplitSheet.jsx';
 
 const Action = ({ icon, title, ...props }) => {
@@ -23,11 +25,12 @@ const Action = ({ icon, title, ...props }) => {
   );
 };
 
-const ItemActions = ({ item, onRemove, onCombined }) => {
+const ItemActions = ({ item, onRemove, onCombined, onMoved }) => {
   const styles = useStyles();
   const meal = useMeal();
   const [sheet, setSheet] = useState(null);
   const siblings = useMealDraft((draft) => siblingsOf(draft.items, item.id));
+  const canMove = useCanMove(item);
   const handleClose = () => setSheet(null);
   return (
     <View style={styles.actions}>
@@ -45,7 +48,9 @@ const ItemActions = ({ item, onRemove, onCombined }) => {
       {siblings.length > 1 && (
         <Action icon="git-merge-outline" title={t`Combine`} onPress={() => setSheet('combine')} />
       )}
+      {canMove && <Action icon="arrow-forward-outline" title={t`Move`} onPress={() => setSheet('move')} />}
       <Action icon="trash-outline" title={t`Remove`} onPress={onRemove} />
+      {sheet === 'move' && <MoveSheet item={item} onClose={handleClose} onMoved={onMoved} />}
       {sheet === 'split' && <SplitSheet item={item} onClose={handleClose} />}
       {sheet === 'combine' && (
         <CombineSheet item={item} siblings={siblings} onClose={handleClose} onCombined={onCombined} />

@@ -64,6 +64,9 @@ const ItemEditor = ({ opened }) => {
     if (saves && (await (meal.current().items.length > 0 ? saveMeal(meal, t`${name} removed`) : deleteMeal(meal))))
       navigation.goBack();
   };
+  const handleMoved = async () => {
+    if (!saves || (await saveMeal(meal, t`${name} moved`))) navigation.goBack();
+  };
   const footer = (
     <View style={layout.row}>
       <UndoButton />
@@ -74,7 +77,7 @@ const ItemEditor = ({ opened }) => {
     <DraftPage draft={meal} title={name || t`Item`} footer={footer}>
       <FieldsInError value={fields}>
         <FoodCard item={item} />
-        <ItemActions item={item} onRemove={handleRemove} onCombined={showWholeMeal} />
+        <ItemActions item={item} onRemove={handleRemove} onCombined={showWholeMeal} onMoved={handleMoved} />
         <AmountCard item={item} />
         {isParent(item) ? (
           <Card list title={t`Parts`}>

@@ -6,7 +6,7 @@ import { useTheme } from '../../styles/theme.js';
 import { amountText } from '../../viewmodel/foods/amountWords.js';
 import { foodName, itemName } from '../../viewmodel/foods/foodNames.js';
 import { ingredientsOf, split, typedParts } from '../../viewmodel/meal/itemActions.js';
-import { textProblem } from '../../viewmodel/meal/mealActions.js';
+import { textProblem } from '../../viewmodel/meal/mealText.js';
 import { useMeal } from '../../viewmodel/meal/mealDraft.js';
 import Button from '../common/Button.jsx';
 import Field from '../common/Field.jsx';

@@ -1,22 +1,3 @@
-export const FOOD_GROUPS = {
-  fruit: 'Fruit',
-  vegetables: 'Vegetables',
-  pulses: 'Pulses and soya',
-  nuts: 'Nuts and seeds',
-  bread: 'Bread and crackers',
-  starches: 'Cereals, pasta, rice and potatoes',
-  dairy: 'Milk, yoghurt and cheese',
-  eggs: 'Eggs',
-  meat: 'Meat and poultry',
-  fish: 'Fish and seafood',
-  fats: 'Fats and oils',
-  sauces: 'Sauces and seasonings',
-  sweets: 'Sweets, cakes and desserts',
-  snacks: 'Savoury snacks',
-  dishes: 'Dishes and soups',
-  drinks: 'Drinks',
-};
-
 export const FOOD_GROUP_CODES = [
   'fruit',
   'vegetables',

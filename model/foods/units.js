@@ -24,15 +24,5 @@ export const HOUSEHOLD_UNITS = [
 
 export const UNITS = [...MEASURE_UNITS, ...HOUSEHOLD_UNITS];
 
-const UNCHANGED_IN_PLURAL = new Set([...MEASURE_UNITS, ...SIZE_UNITS, 'tbsp', 'tsp', 'whole']);
-const IRREGULAR_PLURALS = { glass: 'glasses', pinch: 'pinches', splash: 'splashes', bunch: 'bunches', leaf: 'leaves' };
-
 /** True for weights and volumes, whose size does not depend on the food. */
 export const isMeasure = (unit) => MEASURE_UNITS.includes(unit);
-
-export const unitLabel = (unit, quantity = 1) => {
-  if (!unit) return '';
-  if (unit === 'floz') return 'fl oz';
-  if (!(quantity > 1) || UNCHANGED_IN_PLURAL.has(unit) || !HOUSEHOLD_UNITS.includes(unit)) return unit;
-  return IRREGULAR_PLURALS[unit] ?? `${unit}s`;
-};

@@ -1,7 +1,6 @@
-import { formatGrams, formatNumber } from '../basics/format.js';
 import { problem } from '../basics/problems.js';
-import { gramsPerUnit, isDrink, isLiquid, isPourable, MAX_ITEM_GRAMS } from '../foods/portions.js';
-import { VOLUME_UNITS, isMeasure, unitLabel } from '../foods/units.js';
+import { gramsPerUnit, isDrink, isPourable, MAX_ITEM_GRAMS } from '../foods/portions.js';
+import { isMeasure } from '../foods/units.js';
 import { overrideValue } from '../nutrition/itemFigures.js';
 import { sumKnown, tidy } from '../nutrition/totals.js';
 import { isParent, leavesOf } from './tree.js';
@@ -38,8 +37,8 @@ export const measuredQuantity = (item) =>
     ? tidy(gramsOf(item) / unitGrams({ ...item, unit: null }, item.unit))
     : item.quantity;
 
-/** A parent's parts may have changed since, so its weight is theirs. */
-export const quantityOf = (item) => (isParent(item) ? measuredQuantity(item) : item.quantity);
+/** A parent's parts may have changed since, so its weight is theirs. A recipe's is that of the cooked dish. */
+export const quantityOf = (item) => (isParent(item) && !item.recipe ? measuredQuantity(item) : item.quantity);
 
 /** Gives the item another amount while its typed values stay what they are now. */
 export const withAmountOnly = (item, amount) => {
@@ -130,18 +129,4 @@ export const stepQuantity = (item, direction) => {
   const steps = tidy(quantity / step);
   const next = (direction > 0 ? Math.floor(steps) + 1 : Math.ceil(steps) - 1) * step;
   return next > 0 ? next : quantity || 1;
-};
-
-const weightText = (item, grams) =>
-  isLiquid(item.food) && !isParent(item) ? `${formatNumber(grams / unitGrams(item, 'ml'))} ml` : formatGrams(grams);
-
-/** "2 pieces · 100 g", with "?" after an assumed or unsure amount; null when there is no amount. */
-export const amountText = (item) => {
-  const quantity = quantityOf(item);
-  const grams = gramsOf(item);
-  if (quantity == null) return grams == null ? null : formatGrams(grams);
-  const count = `${formatNumber(quantity, quantity < 10 ? 2 : 0)} ${unitLabel(item.unit, quantity)}`.trim();
-  const stated = item.amountAssumed || item.amountUnsure ? `${count}?` : count;
-  const saysItself = grams == null || item.unit === 'g' || VOLUME_UNITS.includes(item.unit);
-  return saysItself ? stated : `${stated} · ${weightText(item, grams)}`;
 };

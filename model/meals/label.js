@@ -14,8 +14,6 @@ import { tooHeavy } from './amounts.js';
 
 // A nutrition label as people type it, for Quick add and for their own foods.
 
-export const LABEL_BASES = { eaten: 'All I ate', per100: 'Per 100 g', portion: 'Per portion' };
-
 export const LABEL_BASIS_CODES = ['eaten', 'per100', 'portion'];
 
 const LABEL_CATEGORIES = ['general', 'beverage', 'cheese', 'redMeat', 'fat', 'alcohol'];

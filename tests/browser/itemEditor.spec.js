@@ -12,7 +12,7 @@ for (const { name, textScale, ...phone } of PHONES) {
   test.describe(name, () => {
     test.use(phone);
 
-    test('sums, a label without energy, and the grade of a meal with wine', async ({ page }) => {
+    test('a meal with wine, a sum, a label without energy, and a doubt', async ({ page }) => {
       const check = async (step) => {
         await sheetAtRest(page);
         if (process.env.TOUR_PICTURES)
@@ -46,6 +46,14 @@ for (const { name, textScale, ...phone } of PHONES) {
       await check('label');
       await tap(page, 'Add to meal');
       await expect(control(page, /^Quick add, .*≈ 170 kcal/)).toBeVisible();
+
+      await tap(page, 'Describe', 'tab');
+      await field(page, 'Describe your meal').fill('100 g salad and a glass of wine, 40 bananas');
+      await tap(page, /^Bananas, /);
+      await expect(control(page, 'Done')).toBeVisible();
+      await check('doubt');
+      await tap(page, /^Keep the amount/);
+      await expect(text(page, 'Is this amount right?')).toHaveCount(0);
     });
   });
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import { putMeal } from '../../model/storage/meals.js';
 import { mealOf } from '../support/diary.js';
 import { button, describeMeal, launchApp, restartApp, storedRows, tap, today, typeInto } from './support/app.jsx';
@@ -12,6 +13,7 @@ const openQuickAdd = async () => {
 const field = (label) => screen.getByLabelText(label);
 
 test('a number field offers the signs that its keypad lacks, and keeps the result', async () => {
+  TextInput.prototype.setSelection = jest.fn();
   await launchApp();
   await tap(/^Steps, /);
   expect(screen.queryByLabelText('Plus')).toBeNull();
@@ -20,6 +22,7 @@ test('a number field offers the signs that its keypad lacks, and keeps the resul
   await tap('Times');
   await tap('Plus');
   expect(field('Number of steps')).toHaveDisplayValue('4000+');
+  expect(TextInput.prototype.setSelection).toHaveBeenLastCalledWith(5, 5);
   await typeInto('Number of steps', '4000+250');
   expect(screen.getByText('= 4250')).toBeOnTheScreen();
   await fireEvent(field('Number of steps'), 'blur');

@@ -10,7 +10,10 @@ export const measureText = (food, grams) =>
   isDrink(food) ? `${formatNumber(grams / gramsPerUnit(food, 'ml'))} ml` : formatGrams(grams);
 
 /** The item's `measureText`, or null when it has no weight. */
-export const weightText = (item) => (gramsOf(item) == null ? null : measureText(item.food, gramsOf(item)));
+export const weightText = (item) => {
+  const grams = item.recipe ? item.grams : gramsOf(item);
+  return grams == null ? null : measureText(item.food, grams);
+};
 
 /** "2 pieces", or null when the item has no quantity. */
 export const countText = (item) => {

@@ -3,7 +3,6 @@ import { newId } from '../../model/device/ids.js';
 import { BLANK_LABEL, foodAsLabel, labelAsFood } from '../../model/meals/label.js';
 import { loadFormDraft } from '../../model/storage/formDrafts.js';
 import { putOwnFood, removeOwnFood } from '../../model/storage/ownFoods.js';
-import { perform } from '../common/diary.js';
 import { currentFormat } from '../common/format.js';
 import { diaryQuery } from '../common/queries.js';
 import { useStored } from '../common/useStored.js';
@@ -13,11 +12,8 @@ import { useOpenDraft } from '../drafts/useOpenDraft.js';
 import { settleLabel } from './labelQuestions.js';
 
 const loadFoodsByName = (session) => session.select('OwnFood', 'ORDER BY nameEn COLLATE NOCASE');
-const loadLinks = (session) => session.select('FoodLink', 'ORDER BY words');
 
 export const useOwnFoods = () => useStored(diaryQuery(['own foods'], loadFoodsByName));
-
-export const useRememberedLinks = () => useStored(diaryQuery(['links'], loadLinks));
 
 const FORM = 'OwnFood';
 const NEW_FOOD = { ...BLANK_LABEL, basis: 'per100', keep: true };
@@ -54,6 +50,3 @@ export const saveOwnFood = async ({ id, draft }, typed) => {
 
 export const deleteOwnFood = ({ food: { id, nameEn: name }, draft }) =>
   draft.deleteSaved((session) => removeOwnFood(session, id), { done: t`${name} deleted` });
-
-export const forgetLink = (link) =>
-  perform((session) => session.remove('FoodLink', [link.words]), { done: `Link for “${link.words}” removed` });
