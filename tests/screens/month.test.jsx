@@ -1,4 +1,5 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { monthOf, shiftMonth, yearOf } from '../../model/diary/calendar.js';
@@ -46,6 +47,10 @@ const seedMarch = async (session) => {
   );
   await session.put('StepsEntry', [{ date: '2021-03-05', steps: 0 }]);
 };
+
+const window = Dimensions.get('window');
+const setTextScale = (fontScale) => act(() => Dimensions.set({ window: { ...window, fontScale } }));
+beforeEach(() => void setTextScale(1));
 
 const HIDDEN = { includeHiddenElements: true };
 
@@ -160,7 +165,9 @@ test('the figures follow the lens: the average, the month before, weekdays, part
   ]) {
     expect(image(name)).toBeOnTheScreen();
   }
-  expect(button('Garden, 2 days')).toBeOnTheScreen();
+  await tap('Garden, 2 days');
+  expect(await screen.findByTestId('found-count')).toHaveTextContent(/^2 days/);
+  await tap('Back');
   await tap('Next month');
   expect(figure()).toHaveTextContent('Mood in April2.0From 1 day · March: 3.3');
   expect(screen.queryByText('Tags this month')).toBeNull();
@@ -210,6 +217,15 @@ test('Year sums up each month in the same lens, opens it on a tap, and follows a
   await tap('Back');
   await openYear();
   expect(button('May 2021. Steps: 4,321 steps on 1 day')).toBeOnTheScreen();
+});
+
+test('with large text, Year lists its months, and still speaks each once', async () => {
+  await openMarch();
+  await openYear();
+  setTextScale(2);
+  await screen.findByText('By month');
+  expect(screen.getAllByRole('button', { name: / 2021\. Logged: / })).toHaveLength(12);
+  expect(button('March 2021. Logged: 7 days')).toHaveTextContent('March7 days');
 });
 
 test('a year with nothing says so, its months to come stay closed, and Today returns', async () => {
