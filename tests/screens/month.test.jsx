@@ -169,11 +169,11 @@ test('the figures follow the lens: the average, the month before, weekdays, part
   expect(await screen.findByTestId('found-count')).toHaveTextContent(/^2 days/);
   await tap('Back');
   await tap('Next month');
-  expect(figure()).toHaveTextContent('Mood in April2.0From 1 day · March: 3.3');
+  expect(figure()).toHaveTextContent('Mood in April2.0From 1 dayMarch: 3.3');
   expect(screen.queryByText('Tags this month')).toBeNull();
 
   await chooseLens('Energy');
-  expect(figure()).toHaveTextContent('Energy in April—No day has a value · March: 2.0');
+  expect(figure()).toHaveTextContent('Energy in April—No day has a valueMarch: 2.0');
   expect(screen.queryByText('By part of day')).toBeNull();
 });
 

@@ -1,6 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
 import { StyleSheet, Text, View } from 'react-native';
-import { details } from '../../../model/basics/format.js';
 import { figuresByWeekday, lensFigure } from '../../../model/diary/month/lensFigures.js';
 import { layout } from '../../../styles/shared.js';
 import { useTheme } from '../../../styles/theme.js';
@@ -61,7 +60,10 @@ const LensCard = ({ lens, period, figures, before }) => {
           </Text>
           {!isMix && <Text style={[type.figure, layout.shrink]}>{headline(lens, whole, figures, format)}</Text>}
         </View>
-        <Text style={type.muted}>{details(figureBasis(lens, whole), earlierText)}</Text>
+        <View style={layout.spread}>
+          <Text style={[type.muted, layout.shrink]}>{figureBasis(lens, whole)}</Text>
+          {earlierText && <Text style={[type.muted, layout.shrink]}>{earlierText}</Text>}
+        </View>
       </View>
       {isMix && whole.value && <GradeMixBar mix={whole.value} />}
       {isMix && earlier.value && <FigureRow lens={lens} label={before.name} figure={earlier} />}

@@ -1,6 +1,6 @@
 import { Path } from 'react-native-svg';
 import { datesOfMonth } from '../../../model/diary/calendar.js';
-import { LENSES, showsIn } from '../../../model/diary/month/lenses.js';
+import { LENSES } from '../../../model/diary/month/lenses.js';
 import { sumKnown } from '../../../model/nutrition/totals.js';
 import { useTheme } from '../../../styles/theme.js';
 import { useFormat } from '../../../viewmodel/common/format.js';
@@ -56,7 +56,7 @@ const joinByColour = (shapes) => {
 
 const dotsOf = ({ x, y, width, figures }) => ({ x: x + width / 2, y: y + HEIGHT / 2, logged: figures.logged });
 
-/** A year's days as one path a colour, since a view a day would be 365 views. A day with nothing is an outline. */
+/** A year's days as one path a colour, since a view a day would be 365 views. A day with no value is an outline. */
 const YearCells = ({ months, lens, width }) => {
   const theme = useTheme();
   const format = useFormat();
@@ -67,7 +67,7 @@ const YearCells = ({ months, lens, width }) => {
     datesOfMonth(month).map((date, row) => ({ ...box(column, HEAD + row * ROW), date, figures: figures[row] })),
   );
   const feet = months.map(({ figure }, column) => ({ ...box(column, HEAD + DAYS_HEIGHT + FOOT - ROW), ...figure }));
-  const isShown = ({ figures }) => figures != null && showsIn(lens, figures);
+  const isShown = ({ figures }) => figures != null && LENSES[lens].read(figures, format) != null;
   const shown = cells.filter(isShown);
   const { active, line } = theme.colors;
   const outlines = [

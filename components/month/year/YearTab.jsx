@@ -34,8 +34,8 @@ const YearTab = ({ year, lens, onStep, onOpen }) => {
         )}
       </GridCard>
       <BelowFold>
-        {recorded && <LensCard lens={lens} period={String(view.year)} figures={figures} />}
         {view.isRead && largeText && <MonthRows months={view.months} lens={lens} onOpen={onOpen} />}
+        {recorded && <LensCard lens={lens} period={String(view.year)} figures={figures} />}
       </BelowFold>
     </>
   );
