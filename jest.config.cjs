@@ -12,7 +12,10 @@ module.exports = {
     transform: {
       '^(?!.*/(node_modules|tests)/).*\\.jsx?$': [
         'babel-jest',
-        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+        {
+          caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true },
+          plugins: ['./tests/screens/support/importAsRequire.cjs'],
+        },
       ],
       '\\.po$': './tests/screens/support/catalogueTransform.cjs',
     },

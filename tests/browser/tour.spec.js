@@ -4,20 +4,17 @@ import { energyWords, seriousProblems, textOffScreen, underFeedbackButton } from
 import { openApp, openTab, setTextScale, tap, text } from './support/actions.js';
 import { restoreBackup } from './support/backup.js';
 import { expect, test } from './support/test.js';
-import { tourApp } from './support/tour.js';
+import { keepPicture, tourApp } from './support/tour.js';
 
 test.describe.configure({ timeout: 600000 });
 
 const LAYOUT = [textOffScreen, underFeedbackButton];
 const NOT_DIARY = ['library', 'article', 'settings', 'credits'];
 
-/** With TOUR_PICTURES set to a folder, each screen's picture is kept there. */
 const problemsOnTour = async (page, checks = [seriousProblems, ...LAYOUT]) => {
   const problems = [];
   await tourApp(page, async (screen) => {
-    const folder = process.env.TOUR_PICTURES;
-    if (folder)
-      await page.screenshot({ path: `${folder}/${test.info().title.replace(/[^a-z0-9]+/g, '-')}/${screen}.png` });
+    await keepPicture(page, test.info().title.replace(/[^a-z0-9]+/g, '-'), screen);
     for (const check of checks) problems.push(...(await check(page, screen)).map((problem) => `${screen}: ${problem}`));
   });
   return problems;

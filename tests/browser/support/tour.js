@@ -35,7 +35,9 @@ const loggers = async (page, show) => {
   for (let glass = 0; glass < 2; glass++) await tap(page, /^Add a glass of water/);
   await tap(page, /open Day view/);
   await show('day-water', /entries of water/, /^Log again, Water/, 'Back');
-  await show('activity', /^Activity, /, 'Save activity', 'Back');
+  await show('activity', /^Activity, /, 'Save activity');
+  await show('activity-types', 'All types', 'Close', 'Close');
+  await tap(page, 'Back');
   await show('sleep', /^Sleep, /, 'Save sleep', 'Back');
   await show('steps', /^Steps, /, 'Save steps', 'Back');
   await tap(page, /^Mood, /);
@@ -67,6 +69,7 @@ const tabs = async (page, show) => {
   await show('article', /^Salt and sodium/, 'Back', 'Back');
   await openTab(page, 'Settings');
   await show('settings', null, /^Credits/);
+  await show('language', /^Language, /, 'Back', 'Back');
   await show('credits', /^Credits/, 'Back', 'Back');
   await show('remembered-links', /^Remembered links/, 'Back', 'Back');
   await show('own-foods', /^My foods/, 'New food');
@@ -76,13 +79,17 @@ const tabs = async (page, show) => {
   await show('erase', 'Delete all data', 'Delete everything', 'Close');
 };
 
-/** From Home, uses every screen and sheet, and calls `visit(name)` on each. */
+/** With TOUR_PICTURES set to a folder, each screen's picture is kept there. */
+export const keepPicture = (page, tour, screen) =>
+  process.env.TOUR_PICTURES && page.screenshot({ path: `${process.env.TOUR_PICTURES}/${tour}/${screen}.png` });
+
+/** From Home, uses every screen and sheet, and calls `visit(name, control)` on each, with a control that it holds. */
 export const tourApp = async (page, visit) => {
   const show = async (name, opener, awaited, closer) => {
     if (opener) await tap(page, opener);
     await control(page, awaited).first().waitFor();
     await sheetAtRest(page);
-    await visit(name);
+    await visit(name, control(page, awaited).first());
     if (closer) await tap(page, closer);
   };
   await show('home', null, /^Meals, /);

@@ -1,4 +1,4 @@
-import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { openDatabase } from '../../../model/device/database.js';
 import { dateOf, shiftDate } from '../../../model/basics/dates.js';
 import { bundledFoods } from '../../../model/foods/bundled.js';
@@ -9,6 +9,7 @@ import { flushAutosaves } from '../../../viewmodel/drafts/autosave.js';
 import { diaryStore } from '../../../viewmodel/common/diary.js';
 import { dismissNotice } from '../../../viewmodel/common/notice.js';
 import { queryClient } from '../../../viewmodel/common/queries.js';
+import { categoryName } from '../../../viewmodel/language/vocabulary.js';
 import { phone } from './phone.js';
 
 // A test taps faster than anyone, and the app would take two of its taps for a double tap.
@@ -46,7 +47,7 @@ export const launchApp = async (seed) => {
   await loadCatalogue(store, bundledFoods().catalogue);
   if (seed) await store.write(seed);
   renderApp();
-  await screen.findByRole('button', { name: /^Meals, / });
+  await waitFor(() => button(new RegExp(`^${categoryName('meals')}, `)));
   await settle();
 };
 

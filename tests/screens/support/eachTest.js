@@ -17,5 +17,5 @@ afterEach(async () => {
   await closeApp();
   jest.useRealTimers();
   disk.database = null;
-  phone.locales = null;
+  Object.assign(phone, { locales: null, twelveHours: false });
 });

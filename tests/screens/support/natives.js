@@ -14,7 +14,12 @@ jest.mock('../../../model/basics/onceAsync.js', () => ({
 jest.mock('../../../model/device/timeZone', () => ({ phoneZone: () => require('./phone.js').phone.zone }));
 jest.mock('expo-localization', () => {
   const real = jest.requireActual('expo-localization');
-  return { ...real, getLocales: () => require('./phone.js').phone.locales ?? real.getLocales() };
+  const { phone } = require('./phone.js');
+  return {
+    ...real,
+    getLocales: () => phone.locales ?? real.getLocales(),
+    getCalendars: () => [{ ...real.getCalendars()[0], uses24hourClock: !phone.twelveHours }],
+  };
 });
 // The usual phone writes its dates as the browser tests' one does, the day first.
 jest.mock('../../../model/device/notation.js', () => ({

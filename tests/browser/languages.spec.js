@@ -1,0 +1,79 @@
+import { dateOf } from '../../model/basics/dates.js';
+import { LANGUAGES } from '../../model/foods/names.js';
+import { sampleBackup } from '../../tools/sample/diary.js';
+import { seriousProblems, textOffScreen } from './support/access.js';
+import { control, openApp, openTab, tap } from './support/actions.js';
+import { follow, placeOf, recordSteps } from './support/follow.js';
+import { restoreBackup } from './support/backup.js';
+import { expect, test } from './support/test.js';
+import { keepPicture, tourApp } from './support/tour.js';
+import { wordingChecks } from './support/wording.js';
+
+test.use({ viewport: { width: 320, height: 640 } });
+
+const TYPED_FIELDS = ['note', 'sourceText', 'name', 'nameEn', 'type', 'text', 'method'];
+
+test('a chosen language shows at once, and a launch loads no other', async ({ page }) => {
+  const scripts = () =>
+    page.evaluate(() =>
+      performance
+        .getEntriesByType('resource')
+        .map(({ name }) => name)
+        .filter((name) => name.endsWith('.js')),
+    );
+  await openApp(page);
+  const inEnglish = await scripts();
+  for (const url of inEnglish)
+    expect((await (await page.request.get(url)).text()).includes('Instellingen')).toBe(false);
+  await openTab(page, 'Settings');
+  await tap(page, /^Language, /);
+  await tap(page, 'Nederlands', 'radio');
+  await expect(control(page, 'Taal', 'heading')).toBeVisible();
+  await expect(page.locator('html')).toHaveAttribute('lang', 'nl');
+
+  await page.reload();
+  await control(page, 'Instellingen', 'tab').waitFor();
+  expect((await scripts()).filter((url) => !inEnglish.includes(url))).toHaveLength(1);
+});
+
+test('in each language, every screen is translated, whole and accessible at 320 points', async ({ page, browser }) => {
+  test.setTimeout(900000);
+  const toured = process.env.TOUR_LANGUAGES?.split(',') ?? LANGUAGES.filter((language) => language !== 'en');
+  const sample = sampleBackup(0.1, dateOf(new Date()));
+  const file = { name: 'sample.json', mimeType: 'application/json', buffer: Buffer.from(JSON.stringify(sample)) };
+  const typed = Object.values(sample.tables)
+    .flat()
+    .flatMap((row) => TYPED_FIELDS.map((name) => row[name]));
+
+  const followers = await Promise.all(
+    toured.map(async (language) => {
+      const { region } = new Intl.Locale(language).maximize();
+      const own = await browser.newPage({ locale: `${language}-${region}` });
+      own.on('filechooser', (chooser) => chooser.setFiles(file));
+      await own.goto('/');
+      await expect(own.locator('html')).toHaveAttribute('lang', language);
+      return { language, own, ...(await wordingChecks(language)) };
+    }),
+  );
+  const newSteps = await recordSteps(page);
+  await openApp(page);
+  await restoreBackup(page, file);
+
+  await tourApp(page, async (screen, awaited) => {
+    const [steps, arrival] = [await newSteps(), await placeOf(awaited)];
+    typed.push(...steps.map((step) => step.typed));
+    const check = async ({ language, own, englishLeft, cutOff }) => {
+      await follow(own, steps, arrival);
+      await keepPicture(own, language, screen);
+      const found = await Promise.all([
+        englishLeft(own, page, typed),
+        cutOff(own),
+        textOffScreen(own),
+        seriousProblems(own),
+      ]);
+      expect.soft(found.flat(), `${language}, ${screen}`).toEqual([]);
+    };
+    await Promise.all(followers.map((follower) => test.step(`${follower.language}, ${screen}`, () => check(follower))));
+  });
+  for (const { own } of followers) await own.close();
+});
