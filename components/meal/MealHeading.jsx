@@ -55,7 +55,7 @@ const MealHeading = ({ section, namesDay }) => {
 };
 
 const styles = StyleSheet.create({
-  heading: { minHeight: TARGET, marginTop: -space.s },
+  heading: { minHeight: TARGET, marginTop: -space.s, paddingVertical: space.s },
   choices: { paddingBottom: space.m },
 });
 

@@ -4,7 +4,7 @@ import { tidy } from '../nutrition/totals.js';
 import { gramsOf, scaleItem, STATED_AMOUNT, withAmountOnly } from './amounts.js';
 import { isParent } from './tree.js';
 
-const MOST_RIVAL_AMOUNTS = 3;
+const MOST_RIVAL_AMOUNTS = 2;
 /** How many times more, or less, than the usual portion a rival may be. */
 const FARTHEST_FROM_USUAL = 4;
 const SLIPPED_POINTS = [10, 100, 0.1, 0.01];

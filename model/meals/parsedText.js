@@ -1,13 +1,11 @@
 import { sectionsOf, withSections } from './sections.js';
 import { asidesOf } from './text/ignoredWords.js';
-import { itemOfPhrase, mergePhrases } from './text/mergePhrases.js';
+import { mergePhrases } from './text/mergePhrases.js';
 import { keyedPhrases, keysOf, rekeyItems, renumbering, withoutPhrases } from './text/phraseKeys.js';
 import { isRepeatKey, repeatPhrases } from './text/repeats.js';
 import { earlierPlaces, followMeals } from './text/textSections.js';
 import { unchangedTail } from './text/typing.js';
 import { allItems, mapItems } from './tree.js';
-
-export const itemsOfPhrase = (phrase, context) => [itemOfPhrase(phrase, context)];
 
 const phrasesOf = ({ meals, phrases }) => [...repeatPhrases(meals), ...phrases].sort((a, b) => a.meal - b.meal);
 

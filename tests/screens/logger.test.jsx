@@ -1,7 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { putMeal } from '../../model/storage/meals.js';
 import { mealOf } from '../support/diary.js';
-import { button, daysAgo, describeMeal, launchApp, logMeal, openTab, restartApp, storedRows, tap, today, typeInto } from './support/app.jsx';
+import {
+  button,
+  daysAgo,
+  describeMeal,
+  launchApp,
+  logMeal,
+  openTab,
+  restartApp,
+  storedRows,
+  tap,
+  today,
+  typeInto,
+} from './support/app.jsx';
 import { disk } from './support/nativeSqlite.js';
 
 const DAY = 'breakfast porridge. lunch soup, apple. for dinner lasagne';
@@ -13,7 +25,9 @@ const noRow = (name) => waitFor(() => expect(screen.queryAllByRole('button', { n
 const savedMeals = async () => {
   const items = await storedRows('MealItem');
   const meals = (await storedRows('Meal')).filter(({ status }) => status === 'saved');
-  return Object.fromEntries(meals.map(({ id, slot }) => [slot, items.filter(({ mealId }) => mealId === id).map(({ label }) => label)]));
+  return Object.fromEntries(
+    meals.map(({ id, slot }) => [slot, items.filter(({ mealId }) => mealId === id).map(({ label }) => label)]),
+  );
 };
 
 test('rows follow the typing, a correction outlasts the retyping of its word, and one Undo takes the typing back', async () => {
@@ -100,7 +114,8 @@ test('each doubt takes one tap, is remembered on Save, and asks again once remov
   await tap('Discard');
   await openTab('Settings');
   await tap(/Remembered links/);
-  for (const name of ['Remove the link for chic', 'Remove the link for xqzzer', /^Remove the amount 200 g/]) await tap(name);
+  for (const name of ['Remove the link for chic', 'Remove the link for xqzzer', /^Remove the amount 200 g/])
+    await tap(name);
   await openTab('Home');
   await describeMeal('chic, 2kg rice, xqzzer');
   expect(asked()).toEqual(answers);

@@ -17,9 +17,6 @@ import { mealContext } from './foods.js';
 import { settleLabel } from './labelQuestions.js';
 import { isTooLong, parsedOf, readTextOf, takeInText } from './mealText.js';
 
-export { mealContext, takeInText };
-export { textProblem } from './mealText.js';
-
 export const addFromPast = (meal, { kind, entry }) =>
   meal.edit((draft) =>
     kind === 'recipe' ? addRecipe(draft, entry, mealContext(meal)) : addPastMeal(draft, entry, newId),

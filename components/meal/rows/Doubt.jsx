@@ -8,10 +8,10 @@ import { space } from '../../../styles/tokens.js';
 import { useFoodContext } from '../../../viewmodel/meal/foods.js';
 import { changeItem, relink, rivalFoods } from '../../../viewmodel/meal/itemActions.js';
 import { useMeal } from '../../../viewmodel/meal/mealDraft.js';
-import { amountText } from '../../../viewmodel/foods/amountWords.js';
+import { countText } from '../../../viewmodel/foods/amountWords.js';
 import Chip from '../../common/Chip.jsx';
 
-const Question = ({ text, children }) => {
+export const Question = ({ text, children }) => {
   const { colors, type } = useTheme();
   return (
     <View style={{ gap: space.xs }}>
@@ -52,7 +52,7 @@ const AmountDoubt = ({ item }) => {
     <Question text={t`Is this amount right?`}>
       <Chip icon="checkmark" title={t`Yes`} label={t`Keep the amount of ${label}`} onPress={() => handleAnswer(null)} />
       {rivals.map((rival) => {
-        const title = amountText(settleAmount({ ...item, children: [] }, rival));
+        const title = countText({ ...rival, children: [] });
         return <Chip key={title} title={title} label={`${label}: ${title}`} onPress={() => handleAnswer(rival)} />;
       })}
     </Question>

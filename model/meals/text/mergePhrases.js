@@ -1,6 +1,6 @@
 import { capitalise } from '../../basics/format.js';
 import { isMeasure } from '../../foods/units.js';
-import { followRecipePhrase, recipeItemOfPhrase } from '../../recipes/phrases.js';
+import { followRecipeInMeal, recipeItemOfPhrase } from '../../recipes/phrases.js';
 import { freshItems } from '../../recipes/recipe.js';
 import { gramsOf, scaleItem, setQuantity, setUnit } from '../amounts.js';
 import { itemFromPhrase, phraseAmount } from '../items.js';
@@ -76,10 +76,12 @@ const followCorrected = (items, phrase, dropped, context) => {
   const corrected = allItems(items).find((item) => isKept(item) && earlierKeys.includes(item.phraseKey));
   if (!corrected || (phrase.food?.recipe && !corrected.recipe)) return null;
   const earlier = dropped.find(({ key }) => key === corrected.phraseKey);
-  const followed = (phrase.food?.recipe ? followRecipePhrase : followAmount)(corrected, phrase, earlier, context);
+  const { items: around, followed } = corrected.recipe
+    ? followRecipeInMeal(items, corrected.id, phrase, earlier, context)
+    : { items, followed: followAmount(corrected, phrase, earlier) };
   return replaceItems(
-    items,
-    (item) => item === corrected,
+    around,
+    (item) => item.id === corrected.id,
     () => [placed({ ...followed, phraseKey: phrase.key, section: corrected.section }, phrase, earlier)],
   );
 };
