@@ -1,4 +1,4 @@
-import { isLiquid } from '../foods/portions.js';
+import { isDrink } from '../foods/portions.js';
 import { leavesOf } from '../meals/tree.js';
 import { sumKnown } from '../nutrition/totals.js';
 
@@ -23,7 +23,7 @@ const yieldOf = ({ foodId, food }, { catalogue }) => {
   return cooking.state.test(food.nameEn) ? cooking.usual : 1;
 };
 
-const isWatery = (food) => isLiquid(food) || (food?.group === 'sauces' && food.kcal100 <= MOST_KCAL100_OF_STOCK);
+const isWatery = (food) => isDrink(food) || (food?.group === 'sauces' && food.kcal100 <= MOST_KCAL100_OF_STOCK);
 
 /** What the ingredients weigh on the plate, or null when none has a weight. With nothing raw or dry, that is their sum. */
 export const estimateCookedGrams = (items, foods) => {

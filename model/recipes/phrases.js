@@ -1,6 +1,8 @@
 import { LANGUAGES, namesIn } from '../foods/names.js';
 import { words } from '../foods/text.js';
 import { isMeasure } from '../foods/units.js';
+import { splitItem } from '../meals/itemEdits.js';
+import { phraseOverrides } from '../meals/items.js';
 import { findItem, replaceItems } from '../meals/tree.js';
 import { tweaksOf } from './difference.js';
 import { freshItems, servingsOf } from './recipe.js';
@@ -53,7 +55,10 @@ const leaveOut = (ingredients, labels, context) =>
 export const recipeItemOfPhrase = (phrase, context) => {
   const item = recipeItem(phrase.food.recipe, context, (copy) => amountOfPhrase(phrase, copy));
   const { amountUnsure } = amountOfPhrase(phrase, item.recipe);
-  return { ...item, amountUnsure, children: leaveOut(item.children, phrase.without, context) };
+  // The ingredients share what the text states, as in "chili 500 kcal".
+  const stated = { ...item, overrides: phraseOverrides({ nutrients: phrase.nutrients }) };
+  const { children } = splitItem(stated, leaveOut(item.children, phrase.without, context));
+  return { ...item, amountUnsure, children };
 };
 
 /** A tweaked recipe whose phrase has changed: what the text newly says is applied, and the tweaks stay. */

@@ -1,4 +1,4 @@
-import { MAX_ITEM_GRAMS, isLiquid } from '../foods/portions.js';
+import { MAX_ITEM_GRAMS, isDrink } from '../foods/portions.js';
 import { STATED_AMOUNT, setUnit } from '../meals/amounts.js';
 import { blankItem } from '../meals/items.js';
 import { allItems, isParent, leavesOf, mapItems } from '../meals/tree.js';
@@ -60,7 +60,7 @@ export const scaleIngredients = (items, factor) =>
   factor === 1
     ? items
     : mapItems(scaleItems(items, factor), (item) =>
-        isAwkwardCount(item) ? setUnit(item, isLiquid(item.food) ? 'ml' : 'g') : null,
+        isAwkwardCount(item) ? setUnit(item, isDrink(item.food) ? 'ml' : 'g') : null,
       );
 
 const amountFields = (recipe, { quantity, unit }) => ({

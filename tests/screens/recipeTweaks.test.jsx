@@ -119,7 +119,7 @@ test('after a rename and a new yield, Past meals, Day and the logger show the me
   await tap('Back');
   await tap(/open Day view/);
   expect(button(/^Chili, 1 serving, \d+ kcal/)).toBeOnTheScreen();
-  await tap(/^. Breakfast, /);
+  await tap(/Breakfast, \d+ kcal/);
   expect(button(/^Chili, 1 serving, \d+ kcal/)).toBeOnTheScreen();
   await tap('Amount of Chili: 1 serving');
   expect(screen.getByLabelText('Grams eaten')).toHaveDisplayValue('300');

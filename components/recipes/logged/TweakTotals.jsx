@@ -20,7 +20,7 @@ const TweakTotals = ({ item, changes }) => {
     <View style={[layout.spread, styles.totals]}>
       {format.showsEnergy ? (
         <Text style={type.body}>
-          {format.energyNumber(before.kcal)} → <Text style={type.strong}>{format.energyOf(after)}</Text>
+          {format.energyNumberOf(before)} → <Text style={type.strong}>{format.energyOf(after)}</Text>
         </Text>
       ) : (
         <Text style={type.body}>{t`Grade`}</Text>

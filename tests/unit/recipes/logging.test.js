@@ -36,6 +36,7 @@ test('an 1,800 kcal recipe for 4 that cooks to 1,200 g is logged by servings, we
     typed.map((text) => kcalOf(described(text))),
     [300, 900, 225, 1800],
   );
+  assert.equal(kcalOf(described('hotpot 500 kcal')), 500);
   assert.ok(kcalOf(described('2 tbsp hotpot')) < 60);
 });
 
