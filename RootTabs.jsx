@@ -163,9 +163,11 @@ const Tabs = () => {
   );
 };
 
-/** Opens on the screens of the one that it replaces. */
+/** Opens on the tabs of the one that it replaces. A logger closes, and its draft waits under Unfinished. */
 const Navigation = () => {
-  const [initialState] = useState(() => (navigationRef.isReady() ? navigationRef.getRootState() : undefined));
+  const [initialState] = useState(() =>
+    navigationRef.isReady() ? { routes: navigationRef.getRootState().routes.slice(0, 1) } : undefined,
+  );
   return (
     <NavigationContainer
       ref={navigationRef}

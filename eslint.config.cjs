@@ -54,13 +54,27 @@ const NOT_FOR_PEOPLE = {
     '^[MLHVCSQTAZmlhvcsqtaz][\\d\\s.,-]([\\d\\s.,-]|[MLHVCSQTAZmlhvcsqtaz](?![a-z]{2}))*$',
   ],
   ignoreNames: ['route', 'screen', 'table', 'tables', 'form', 'id', 'key', 'testID', 'd', 'transform', 'fontFamily'],
-  ignoreFunctions: ['*.navigate', 'navigate', 'navigation.*', 'session.*', 'tables.has', 'formPlace', 'require'],
+  ignoreFunctions: [
+    '*.navigate',
+    'navigate',
+    'navigation.*',
+    'session.*',
+    'tables.has',
+    'formPlace',
+    'pickFrom',
+    '*Query',
+    'require',
+  ],
 };
 // Lingui's rule cannot tell a lone small word from a code, except by where it stands.
 const SHOWN = '/^(title|label|caption|hint|detail|text|placeholder|aria-label|accessibilityHint)$/';
-const BARE_WORDS = ['JSXText[value=/[a-z]{2}/i]', `JSXAttribute[name.name=${SHOWN}] > Literal[value=/[a-z]{2}/i]`].map(
-  (selector) => ({ selector, message: 'Text for people goes through t`…`: see docs/languages.md.' }),
-);
+const IN_MESSAGE = ':matches(TaggedTemplateExpression, CallExpression[callee.name=/^(t|msg|plural|select)$/]) *';
+const NO_SYMBOL = '(?!(kcal|kg|mg|ml)\\b)';
+const BARE_WORDS = [
+  'JSXText[value=/[a-z]{2}/i]',
+  `JSXAttribute[name.name=${SHOWN}] > Literal[value=/^${NO_SYMBOL}[a-z]{2}/]`,
+  `TemplateElement[value.raw=/ ${NO_SYMBOL}[a-z]{2}|^[a-z]{2,} /]:not(${IN_MESSAGE}, Property[key.name=testID] *)`,
+].map((selector) => ({ selector, message: 'Text for people goes through t`…`: see docs/languages.md.' }));
 
 module.exports = [
   { ignores: ['build/', 'data/', '.expo/', 'test-results/', 'ios/', 'android/', '**/node_modules/'] },

@@ -9,11 +9,13 @@ import { screenName } from '../../viewmodel/language/screenNames.js';
 import {
   button,
   launchApp,
+  logMeal,
   openTab,
   restartApp,
   setClock,
   settle,
   storedRows,
+  tabBarAtRest,
   tap,
   today,
   typeInto,
@@ -36,6 +38,7 @@ const choose = async (name) => {
   await openTab(t`Settings`);
   await tap(new RegExp(`^${t`Language`}, `));
   await tap(name, 'radio');
+  await tabBarAtRest();
 };
 
 const typeLabel = () => t({ message: 'Type', context: 'kind of activity' });
@@ -60,12 +63,16 @@ test('a choice applies at once on the same screen, lasts, and can be given back 
   expect(screen.getByRole('heading', { name: 'Language' })).toBeOnTheScreen();
 });
 
-test('a change of the phone’s language shows on the return to the app', async () => {
+test('a change of the phone’s language shows on the return to the app, and loses nothing typed', async () => {
   AppState.addEventListener.mockClear();
   await launchApp();
+  await open('Activity');
+  await typeInto('Note', 'Half a thought');
   phone.locales = [locale('nl', 'BE')];
   await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
-  expect(await screen.findByLabelText('Instellingen')).toBeOnTheScreen();
+  await tabBarAtRest();
+  expect(screen.getByLabelText('Instellingen')).toBeOnTheScreen();
+  expect(await screen.findByText(/Half a thought/)).toBeOnTheScreen();
 });
 
 test('a language that cannot be loaded says so, and Retry loads it', async () => {
@@ -74,6 +81,7 @@ test('a language that cannot be loaded says so, and Retry loads it', async () =>
   await choose('Nederlands');
   expect(screen.getByText('The language could not be loaded. Offline')).toBeOnTheScreen();
   await tap('Retry');
+  await tabBarAtRest();
   expect(screen.getByRole('heading', { name: 'Taal' })).toBeOnTheScreen();
 });
 
@@ -126,6 +134,16 @@ test('a listed activity is stored the same in every language, and other types st
   await open('Activity');
   expect(screen.getAllByRole('button', { name: /^Walking/ })).toHaveLength(2);
   expect(button(/^Wandelen met oma/)).toBeOnTheScreen();
+});
+
+test('a meal logged in English shows its foods in the present language', async () => {
+  await launchApp();
+  await logMeal('buttermilk');
+  const saved = await storedRows('MealItem');
+  await choose('Nederlands');
+  await openTab(t`Home`);
+  expect(screen.getAllByText(/karnemelk/i)).not.toEqual([]);
+  expect(await storedRows('MealItem')).toEqual(saved);
 });
 
 test('every screen has a name', () => {

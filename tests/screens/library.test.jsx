@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { ARTICLES } from '../../assets/articles/index.js';
+import { articles } from '../../assets/articles/index.js';
 import { launchApp, openTab, settle, tap } from './support/app.jsx';
 
 let mockSetOnline;
@@ -23,7 +23,7 @@ test('every explainer opens offline', async () => {
   await launchApp();
   await setOnline(false);
   await openTab('Library');
-  for (const { title, summary, sections } of ARTICLES) {
+  for (const { title, summary, sections } of articles()) {
     await tap(`${title}. ${summary}`);
     expect(screen.getByText(Object.values(sections).flat().at(-1))).toBeOnTheScreen();
     await tap('Back');

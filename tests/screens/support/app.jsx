@@ -102,10 +102,12 @@ export const hold = async (name) => {
   await settle();
 };
 
+/** The tab bar ends its change of tab on a timer. */
+export const tabBarAtRest = () => act(() => new Promise((resolve) => setTimeout(resolve, 60)));
+
 export const openTab = async (title) => {
   press(screen.getByLabelText(title));
-  // The tab bar ends its change of tab on a timer.
-  await act(() => new Promise((resolve) => setTimeout(resolve, 60)));
+  await tabBarAtRest();
   await settle();
 };
 
