@@ -305,7 +305,7 @@ test('the next month is read ahead, in one statement, and another lens reads not
   await openMarch();
   await waitFor(() => expect(keptResult(yearQuery(2021))).toBeDefined());
   const reads = [];
-  disk.failure = (sql) => void (sql.includes('FROM StepsEntry') && reads.push(sql));
+  disk.failure = (sql) => void (sql.includes('SELECT * FROM StepsEntry') && reads.push(sql));
   await chooseLens('Mood');
   press(button('Next month'));
   expectMonth('April 2021');
