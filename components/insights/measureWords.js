@@ -1,9 +1,9 @@
 import { plural, t } from '@lingui/core/macro';
-import { UNKNOWN, formatDuration, formatGrams, formatNumber } from '../../model/basics/format.js';
+import { UNKNOWN, formatGrams, formatNumber } from '../../model/basics/format.js';
 import { MACROS, MORE_NUTRIENTS } from '../../model/basics/nutrients.js';
 import { mapKeys } from '../../model/basics/objects.js';
 import { SALT_REFERENCE_G } from '../../model/diary/insights.js';
-import { formatMinutes, stepsText } from '../../viewmodel/language/phrases.js';
+import { formatDuration, formatMinutes, stepsText } from '../../viewmodel/language/phrases.js';
 import { nutrientName } from '../../viewmodel/language/vocabulary.js';
 
 const items = (count) => plural(count, { one: '# item without a value', other: '# items without a value' });

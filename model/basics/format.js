@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { noonOf, shiftDate } from './dates.js';
+import { noonOf } from './dates.js';
 
 export const UNKNOWN = '—';
 
@@ -27,20 +27,10 @@ export const countOf = (count, one, many = `${one}s`) => `${formatNumber(count)}
 
 export const capitalise = (text) => text.replace(/^./u, (first) => first.toUpperCase());
 
-/** "meals, water and mood" */
-export const listOf = (parts) =>
-  parts.length < 2 ? parts.join('') : `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}`;
-
 /** Joins the details that are known. */
 export const details = (...parts) => parts.filter(Boolean).join(' · ');
 
 export const formatGrams = (grams) => `${formatNumber(grams, grams < 10 ? 1 : 0)} g`;
-
-export const formatDuration = (minutes) => {
-  if (minutes == null) return UNKNOWN;
-  const rounded = Math.round(minutes);
-  return `${Math.floor(rounded / 60)} h ${rounded % 60} m`;
-};
 
 export const waterParts = (ml, waterUnit) =>
   waterUnit === 'oz' ? [formatNumber(ml == null ? null : ml / ML_PER_FL_OZ, 1), 'fl oz'] : [formatNumber(ml), 'ml'];
@@ -61,11 +51,3 @@ export const formatClock = (clock) => {
 /** "Wed 6 January", with the year unless it is this one. */
 export const formatDay = (date, today) =>
   formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'EEE d MMMM' : 'EEE d MMMM yyyy');
-
-export const nearDayName = (date, today) =>
-  date === today ? 'Today' : date === shiftDate(today, -1) ? 'Yesterday' : null;
-
-export const dayName = (date, today) => nearDayName(date, today) ?? formatDay(date, today);
-
-/** "for today", "for Mon 4 January" */
-export const inDayPhrase = (date, today) => `for ${nearDayName(date, today)?.toLowerCase() ?? formatDay(date, today)}`;

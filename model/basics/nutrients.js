@@ -4,14 +4,14 @@
  * has a column in an item's row. `kcalPerGram` marks a macronutrient, and `partOf` one that is counted in another.
  */
 export const NUTRIENTS = {
-  kcal: { name: 'Energy', unit: 'kcal', per100: 'kcal100', main: true },
-  protein: { name: 'Protein', unit: 'g', per100: 'protein100', main: true, kcalPerGram: 4 },
-  carbs: { name: 'Carbs', unit: 'g', per100: 'carbs100', main: true, kcalPerGram: 4 },
-  fat: { name: 'Fat', unit: 'g', per100: 'fat100', main: true, kcalPerGram: 9 },
-  saltG: { name: 'Salt', unit: 'g', per100: 'sodiumMg100', main: true },
-  sugar: { name: 'Sugars', unit: 'g', per100: 'sugar100', partOf: 'carbs' },
-  satFat: { name: 'Saturated fat', unit: 'g', per100: 'satFat100', partOf: 'fat' },
-  fibre: { name: 'Fibre', unit: 'g', per100: 'fibre100' },
+  kcal: { unit: 'kcal', per100: 'kcal100', main: true },
+  protein: { unit: 'g', per100: 'protein100', main: true, kcalPerGram: 4 },
+  carbs: { unit: 'g', per100: 'carbs100', main: true, kcalPerGram: 4 },
+  fat: { unit: 'g', per100: 'fat100', main: true, kcalPerGram: 9 },
+  saltG: { unit: 'g', per100: 'sodiumMg100', main: true },
+  sugar: { unit: 'g', per100: 'sugar100', partOf: 'carbs' },
+  satFat: { unit: 'g', per100: 'satFat100', partOf: 'fat' },
+  fibre: { unit: 'g', per100: 'fibre100' },
 };
 
 export const NUTRIENT_KEYS = Object.keys(NUTRIENTS);

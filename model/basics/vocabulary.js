@@ -6,22 +6,7 @@ export const PART_OF_DAY_CODES = ['morning', 'afternoon', 'evening', 'night'];
 
 export const DAY_STATUS_CODES = ['open', 'done', 'rest'];
 
-export const SLOTS = { breakfast: 'Breakfast', lunch: 'Lunch', dinner: 'Dinner', snack: 'Snack' };
-
-export const INTENSITIES = { light: 'Light', moderate: 'Moderate', vigorous: 'Vigorous' };
-
-export const PARTS_OF_DAY = { morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening', night: 'Night' };
-
 export const PART_OF_DAY_STARTS = { morning: '05:00', afternoon: '12:00', evening: '18:00', night: '22:00' };
-
-export const DAY_STATUSES = { open: 'Day open', done: 'Day done', rest: 'Rest day' };
-
-const RATING_WORDS = {
-  mood: ['Very low', 'Low', 'Okay', 'Good', 'Great'],
-  energy: ['Drained', 'Low', 'Steady', 'Lively', 'Full'],
-};
-
-export const ratingWord = (track, rating) => RATING_WORDS[track][rating - 1];
 
 export const LIMITS = {
   waterMl: 3000,

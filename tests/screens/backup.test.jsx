@@ -266,3 +266,15 @@ test('deleting all data also clears half-typed feedback', async () => {
   await tap('Send feedback');
   expect(screen.getByLabelText('Your feedback')).toHaveDisplayValue('');
 });
+
+test('a backup made in another language restores, and the language that was chosen here stays', async () => {
+  const backup = sample();
+  backup.tables.Settings = [{ ...DEFAULT_SETTINGS, language: 'fr' }];
+  await launchApp((session) => session.put('Settings', [{ ...DEFAULT_SETTINGS, language: 'en' }]));
+  await openBackup();
+  await choose(JSON.stringify(backup));
+  await tap('Replace my diary');
+  await screen.findByText('Backup restored');
+  expect(await storedRows('Settings')).toMatchObject([{ language: 'en' }]);
+  expect(await storedRows('Meal')).toHaveLength(backup.tables.Meal.length);
+});

@@ -17,17 +17,33 @@ const meal = async (page, show) => {
   await show('quick-add', 'More', 'Per portion');
   await tap(page, 'Search', 'tab');
   await show('search', 'Dutch', /^Add /);
-  await show('save-tweak', 'Save tweak', 'Save as a recipe');
+  await show('save-recipe', 'Save as a recipe', 'Close');
   await field(page, 'Name').fill('Big breakfast');
-  await tap(page, 'Save as a recipe');
+  await tap(page.getByRole('dialog'), 'Save as a recipe');
+  await show('recipe-row', /^Big breakfast, /, 'Add an ingredient');
+  await show('add-ingredient', 'Add an ingredient', 'Close', 'Close');
+  await show('recipe-amount', /^Amount of Big breakfast/, 'Done', 'Done');
+  await tap(page, /^Big breakfast, /);
   await tapFirst(page, /^Add /);
   await show('tweak-difference', 'Save tweak', 'Save as a variant');
   await tap(page, 'Save as a variant');
   await show('past-meals', 'Past meals', /^Use recipe/);
+  await show('recipes', 'All recipes', 'Open Big breakfast', 'Back');
   await show('recipe', 'Open Big breakfast', 'Use in a meal');
   await show('recipe-editor', 'Edit or rename', 'Save recipe', 'Back');
   for (const name of ['Back', 'Back']) await tap(page, name);
   await show('day', 'Save meal', /^Log again, /, 'Back');
+};
+
+const severalMeals = async (page, show) => {
+  await tap(page, /^Meals, /);
+  await field(page, 'Describe your meal').fill('breakfast porridge, chic. lunch 2kg rice, xqzzer. dinner lasagne');
+  await show('several-meals', 'Parse', 'Not a food: Xqzzer');
+  await show('not-counted', 'Not a food: Xqzzer', /^Porridge, /, /^Porridge, /);
+  await show('move', 'Move', 'Close', 'Close');
+  await tap(page, 'Done');
+  await show('meal-time', /^Lunch, .*change the meal or time/, 'Snack', 'Back');
+  await show('home-unfinished', null, /^Meals, /);
 };
 
 const loggers = async (page, show) => {
@@ -41,6 +57,10 @@ const loggers = async (page, show) => {
   await show('sleep', /^Sleep, /, 'Save sleep', 'Back');
   await show('steps', /^Steps, /, 'Save steps', 'Back');
   await tap(page, /^Mood, /);
+  await show('new-tag', 'New tag', 'Close', 'Close');
+  await show('tags', 'Edit tags', 'Close');
+  await tap(page.getByRole('dialog'), /^Work/);
+  await show('tag', null, 'Close', 'Close');
   await show('mood', 'Energy, low, 2 of 5', 'Save energy', 'Save energy');
   await show('day-status', /Mark done/, 'Rest day', 'Rest day');
   await show('feedback', 'Send feedback', 'Send');
@@ -53,7 +73,14 @@ const month = async (page, show) => {
   await hold(page, /, today, /);
   await show('month-day', null, 'Close', 'Close');
   await show('month-jump', /choose a month/, 'Close', 'Close');
-  for (const lens of ['Mood', 'Energy', 'Sleep', 'Grades']) await show(`month-${lens.toLowerCase()}`, lens, lens);
+  for (const lens of ['Mood', 'Energy', 'Sleep', 'Grades', 'Water', 'Activity', 'Steps']) {
+    await show(`month-${lens.toLowerCase()}`, lens, lens);
+  }
+  await show('find-days', 'Find days', 'Alcoholic drinks');
+  for (const sheet of ['Mood', 'Tag']) await show(`find-${sheet.toLowerCase()}`, sheet, 'Close', 'Close');
+  await show('found-days', 'Alcoholic drinks', 'Previous month', 'Back');
+  await tap(page, 'Year', 'tab');
+  await show('year', null, 'Previous year');
   await tap(page, 'Back');
 };
 
@@ -93,5 +120,5 @@ export const tourApp = async (page, visit) => {
     if (closer) await tap(page, closer);
   };
   await show('home', null, /^Meals, /);
-  for (const part of [meal, loggers, month, tabs]) await part(page, show);
+  for (const part of [meal, severalMeals, loggers, month, tabs]) await part(page, show);
 };

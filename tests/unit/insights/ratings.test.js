@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { datesFrom } from '../../../model/basics/dates.js';
 import { emptyDay } from '../../../model/diary/days.js';
 import { dayInsights, weekInsights } from '../../../model/diary/insights.js';
-import { PARTS_OF_DAY } from '../../../model/basics/vocabulary.js';
+import { PART_OF_DAY_CODES } from '../../../model/basics/vocabulary.js';
 
 const DATES = datesFrom('2027-01-04', 7);
 
@@ -54,7 +54,7 @@ const entry = fc.record({
   day: fc.nat(6),
   mood: rating,
   energy: rating,
-  partOfDay: fc.constantFrom(null, ...Object.keys(PARTS_OF_DAY)),
+  partOfDay: fc.constantFrom(null, ...PART_OF_DAY_CODES),
 });
 const edit = fc.record({ action: fc.constantFrom('add', 'change', 'delete'), at: fc.nat(), entry });
 
