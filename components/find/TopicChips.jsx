@@ -10,6 +10,8 @@ import { topicName } from './findWords.js';
 
 const TOPICS_A_STEP = 8;
 
+const TopicChip = ({ name, ...props }) => <Chip title={name} label={t`Count only: ${name}`} {...props} />;
+
 /** What the count is made of, such as apples and apple pie, to narrow it by. */
 const TopicChips = ({ finder: { answer, search, context, change } }) => {
   const { type } = useTheme();
@@ -20,9 +22,9 @@ const TopicChips = ({ finder: { answer, search, context, change } }) => {
       <Text style={type.muted}>{t`Count only`}</Text>
       <ChipScroller>
         {answer.topics.slice(0, count).map((topic, place) => (
-          <Chip
+          <TopicChip
             key={place}
-            title={topicName(topic, context)}
+            name={topicName(topic, context)}
             selected={search.topicIds.includes(topic.id)}
             onPress={() => change({ topicIds: toggled(search.topicIds, topic.id) })}
           />

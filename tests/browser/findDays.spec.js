@@ -68,7 +68,7 @@ for (const [colorScheme, width, scale] of [
     await expect(control(page, 'Garden')).toHaveAttribute('aria-pressed', 'true');
     await holds('tags');
     await tap(page, 'Edit tags');
-    await tap(page, /^Choir On/);
+    await tap(page, /^Choir, On/);
     await holds('edit-tag');
     await tap(page, 'Merge into Friends');
     await expect(text(page, 'Choir merged into Friends')).toBeVisible();

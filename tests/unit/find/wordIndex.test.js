@@ -6,13 +6,14 @@ import { eraseDiary, scrubDatabase } from '../../../model/storage/backup.js';
 import { putMeal, removeMeal } from '../../../model/storage/meals.js';
 import { makeMissingDigests } from '../../../model/storage/monthDigests.js';
 import { reverseChanges } from '../../../model/storage/session.js';
-import { openStore } from '../../../model/storage/store.js';
+import { SCHEMA_VERSION, openStore } from '../../../model/storage/store.js';
 import { removeTag, saveMoodEntry } from '../../../model/storage/tags.js';
 import { WORDS, loadWordIndex } from '../../../model/storage/wordIndex.js';
 import { openSqlite } from '../../../tools/lib/sqlite.js';
 import { mealOf } from '../../support/diary.js';
 import { entryOn } from '../../support/workedWeek.js';
-import { exportText, restoreText, runs, sampleOf, scratchPath, storeWith } from '../backup/diaries.js';
+import { anyTables } from '../backup/anyDiary.js';
+import { EXPORTED_AT, exportText, restoreText, runs, sampleOf, scratchPath, storeWith } from '../backup/diaries.js';
 import { datesFound } from './finding.js';
 
 const indexOf = (store) => loadWordIndex(store.read);
@@ -77,6 +78,16 @@ test('after any writes, Undo, failures, restores and restarts, the index equals 
   };
   const anySteps = fc.array(anyStep, { minLength: 15, maxLength: 25 });
   await fc.assert(fc.asyncProperty(anySteps, staysRight), { seed: 22, numRuns: runs(15, 150) });
+});
+
+test('any diary that can be restored can be indexed and searched', async () => {
+  const findsRatedDays = async (tables) => {
+    const index = await indexOf(await storeWith({ schemaVersion: SCHEMA_VERSION, exportedAt: EXPORTED_AT, tables }));
+    const rated = new Set(tables.MoodEntry.filter((entry) => entry.mood).map((entry) => entry.date));
+    assert.deepEqual(datesFound(index, { mood: [1, 2, 3, 4, 5] }), [...rated].sort());
+    assert.deepEqual(['fish', 'xylophone'].flatMap((typed) => datesFound(index, { typed })), []);
+  };
+  await fc.assert(fc.asyncProperty(anyTables, findsRatedDays), { seed: 22, numRuns: runs(40, 1000) });
 });
 
 test('a save outdates its own month alone, and a draft none', async () => {
