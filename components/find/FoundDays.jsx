@@ -1,11 +1,12 @@
 import { t } from '@lingui/core/macro';
 import { StyleSheet, Text, View } from 'react-native';
-import { capitalise, formatDate } from '../../model/basics/format.js';
+import { capitalise } from '../../model/basics/format.js';
 import { layout } from '../../styles/shared.js';
 import { useTheme } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
 import { useToday } from '../../viewmodel/common/today.js';
 import { dayName } from '../../viewmodel/language/phrases.js';
+import { monthName } from '../../viewmodel/month/calendarWords.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
 import Icon from '../common/Icon.jsx';
@@ -40,7 +41,7 @@ const FoundDays = ({ finder: { answer, tags, context, showMonth }, onOpen }) => 
     return <Text style={[type.muted, type.centred]}>{t`Try another word, or choose less above.`}</Text>;
   }
   if (days.length === 0) {
-    const month = formatDate(`${nearest}-01`, 'MMMM yyyy');
+    const month = monthName(nearest);
     return <Button kind="secondary" title={t`Show ${month}`} onPress={() => showMonth(nearest)} />;
   }
   return (

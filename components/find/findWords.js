@@ -1,4 +1,4 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { details, formatDay } from '../../model/basics/format.js';
 import { yearOf } from '../../model/diary/calendar.js';
 import { ratingOfDay } from '../../model/find/wordIndex.js';
@@ -7,6 +7,7 @@ import { countText } from '../../viewmodel/foods/amountWords.js';
 import { itemName } from '../../viewmodel/foods/foodNames.js';
 import { currentLanguage } from '../../viewmodel/language/language.js';
 import { formatDuration } from '../../viewmodel/language/phrases.js';
+import { countDays } from '../../viewmodel/month/calendarWords.js';
 import { ratingsText, shortened, tagsText } from '../day/entryWords.js';
 
 export const kindName = (kindId) =>
@@ -39,9 +40,9 @@ export const topicName = ({ id, subject }, { foods, nameOf }) => {
 /** "10 days · 94 in 2026 · last on Thu 31 December" */
 export const daysText = ({ dates, inYear, last }, month, today) => {
   if (!last) return t`No day matches`;
-  const [count, year, lastDay] = [dates.length, String(yearOf(month)), formatDay(last, today)];
+  const [year, lastDay] = [String(yearOf(month)), formatDay(last, today)];
   return details(
-    plural(count, { one: '# day', other: '# days' }),
+    countDays(dates.length),
     t({ message: `${inYear} in ${year}`, comment: 'A number of days in a year: 94 in 2026' }),
     t({ message: `last on ${lastDay}`, comment: 'The latest day that was found' }),
   );

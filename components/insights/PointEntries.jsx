@@ -5,15 +5,18 @@ import { clockOf } from '../../model/basics/dates.js';
 import { details, formatClock, formatDate } from '../../model/basics/format.js';
 import { useTheme } from '../../styles/theme.js';
 import { openEntry } from '../../viewmodel/common/routes.js';
+import { useTags } from '../../viewmodel/find/tags.js';
 import { partOfDayName, ratingWord } from '../../viewmodel/language/vocabulary.js';
 import Icon from '../common/Icon.jsx';
 import ListRow from '../common/ListRow.jsx';
+import { tagsText } from '../day/entryWords.js';
 import RatingIcon from '../mood/RatingIcon.jsx';
 
 /** The entries and notes behind a point of one track. Each opens in its logger. */
 const PointEntries = ({ track, point, dated }) => {
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const tags = useTags();
   const period = point.name;
   return (
     <View role="group" aria-label={track === 'mood' ? t`Mood entries, ${period}` : t`Energy entries, ${period}`}>
@@ -37,7 +40,7 @@ const PointEntries = ({ track, point, dated }) => {
               )
             }
             title={rating == null ? t`Note` : t`${word}, ${rating} of 5`}
-            detail={[when, entry.note].filter(Boolean).join('\n')}
+            detail={[when, tagsText(tags, entry.tagIds), entry.note].filter(Boolean).join('\n')}
             onPress={() => openEntry(navigation, 'mood', entry)}
           />
         );

@@ -23,7 +23,7 @@ const logType = (own) => ({
  *
  * - `table`, `schema` and `key` store it, and `saved` is the SQL condition on rows that count.
  * - `list` holds a day's entries, which stand at their `place`: a clock.
- * - `categories` are its tiles and Month's dots, `title` is its logger's, and `counted` its line in a backup's overview.
+ * - `categories` are its tiles and Month's dots, and `route` is its logger's.
  * - An entry that `isPartial` lacks its main value, and stays out of that value's averages.
  */
 export const LOG_TYPES = {
@@ -33,9 +33,7 @@ export const LOG_TYPES = {
     saved: "status = 'saved'",
     list: 'meals',
     route: 'MealLogger',
-    title: 'Meal',
-    counted: 'Meals',
-    categories: { meals: 'Meals' },
+    categories: ['meals'],
     place: (meal) => clockOf(meal.time) ?? USUAL_CLOCKS[meal.slot],
     isPartial: ({ items }) => items.length === 0 || leavesOf(items).some((leaf) => itemFigures(leaf).kcal == null),
     repeatable: true,
@@ -45,9 +43,7 @@ export const LOG_TYPES = {
     schema: WaterEntry,
     list: 'water',
     route: 'Water',
-    title: 'Water',
-    counted: 'Water',
-    categories: { water: 'Water' },
+    categories: ['water'],
     repeatable: true,
   }),
   activity: logType({
@@ -55,9 +51,7 @@ export const LOG_TYPES = {
     schema: ActivityEntry,
     list: 'activities',
     route: 'Activity',
-    title: 'Activity',
-    counted: 'Activities',
-    categories: { activity: 'Activity' },
+    categories: ['activity'],
     isPartial: lacksMinutes,
     repeatable: true,
   }),
@@ -66,9 +60,7 @@ export const LOG_TYPES = {
     schema: SleepEntry,
     list: 'sleep',
     route: 'Sleep',
-    title: 'Sleep',
-    counted: 'Sleep',
-    categories: { sleep: 'Sleep' },
+    categories: ['sleep'],
     place: (entry) => clockOf(entry.wakeTime) ?? '00:00',
     isPartial: lacksMinutes,
   }),
@@ -77,9 +69,7 @@ export const LOG_TYPES = {
     schema: MoodEntry,
     list: 'moods',
     route: 'Mood',
-    title: 'Mood and energy',
-    counted: 'Mood and energy',
-    categories: { mood: 'Mood', energy: 'Energy' },
+    categories: ['mood', 'energy'],
     place: (entry) => clockOf(entry.time) ?? PART_OF_DAY_STARTS[entry.partOfDay] ?? END_OF_DAY,
     isPartial: (entry) => entry.mood == null && entry.energy == null,
   }),
@@ -89,19 +79,15 @@ export const LOG_TYPES = {
     key: 'date',
     list: 'steps',
     route: 'Steps',
-    title: 'Steps',
-    counted: 'Steps',
-    categories: { steps: 'Steps' },
+    categories: ['steps'],
   }),
 };
 
 const LOG_KINDS = Object.keys(LOG_TYPES);
 
-export const CATEGORIES = Object.assign({}, ...Object.values(LOG_TYPES).map((type) => type.categories));
+export const CATEGORY_CODES = Object.values(LOG_TYPES).flatMap((type) => type.categories);
 
-export const CATEGORY_CODES = Object.keys(CATEGORIES);
-
-export const kindOfCategory = (category) => LOG_KINDS.find((kind) => category in LOG_TYPES[kind].categories);
+export const kindOfCategory = (category) => LOG_KINDS.find((kind) => LOG_TYPES[kind].categories.includes(category));
 
 export const isPartial = (kind, entry) => LOG_TYPES[kind].isPartial(entry);
 

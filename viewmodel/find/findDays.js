@@ -62,6 +62,7 @@ export const useFindDays = ({ month: firstMonth, typed = '', tag: tagId = null }
   return {
     ready: index != null && shown != null,
     month: shown?.month ?? wanted,
+    wanted,
     search,
     tag,
     tags,
