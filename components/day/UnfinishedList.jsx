@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { details } from '../../model/basics/format.js';
 import { LOG_TYPES } from '../../model/diary/logTypes.js';
 import { draftKey } from '../../model/meals/draft.js';
-import { mealTitle } from '../../model/meals/figures.js';
+import { mealTitle } from '../../viewmodel/foods/foodNames.js';
 import { useTheme } from '../../styles/theme.js';
 import { discardFormDraft, discardMealDraft } from '../../viewmodel/day/day.js';
 import { useToday } from '../../viewmodel/common/today.js';

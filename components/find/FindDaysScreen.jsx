@@ -27,7 +27,13 @@ const FindDaysScreen = ({ navigation, route }) => {
       {finder.ready && !answer && <Suggestions finder={finder} />}
       {answer && (
         <>
-          <FoundCalendar answer={answer} month={month} wanted={finder.wanted} onShow={finder.showMonth} onOpen={handleOpen} />
+          <FoundCalendar
+            answer={answer}
+            month={month}
+            wanted={finder.wanted}
+            onShow={finder.showMonth}
+            onOpen={handleOpen}
+          />
           <TopicChips finder={finder} />
           <FoundDays finder={finder} onOpen={handleOpen} />
         </>

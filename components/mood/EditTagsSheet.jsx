@@ -63,7 +63,7 @@ const EditTagsSheet = ({ tags, onClose }) => {
               divided={place > 0}
               title={tag.name}
               detail={usesText(tag)}
- label={`${tag.name}, ${usesText(tag)}`}
+              label={`${tag.name}, ${usesText(tag)}`}
               onPress={() => setOpenId(tag.id)}
             />
           ))}

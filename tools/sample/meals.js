@@ -1,7 +1,6 @@
 import { stampAt } from '../../model/basics/dates.js';
 import { bundledFoods } from '../../model/foods/bundled.js';
 import { addItems, combineItems, editItem, scaleDraft } from '../../model/meals/draft.js';
-import { mealTitle } from '../../model/meals/figures.js';
 import { ingredientParts, overrideNutrient, splitItem } from '../../model/meals/itemEdits.js';
 import { blankItem, itemFromFood } from '../../model/meals/items.js';
 import { ownFoodAsFood } from '../../model/meals/ownFoods.js';
@@ -31,7 +30,10 @@ const splitDish = (draft, chance) => {
 const combineFirstTwo = (draft, chance) => {
   const [one, other] = draft.items;
   if (!other) return draft;
-  return combineItems(draft, [one.id, other.id], { id: chance.newId(), label: mealTitle([one, other]) });
+  return combineItems(draft, [one.id, other.id], {
+    id: chance.newId(),
+    label: `${one.label}, ${other.label.toLowerCase()}`,
+  });
 };
 
 const typeKcal = (draft, chance) =>

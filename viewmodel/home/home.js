@@ -4,6 +4,7 @@ import { insightsQuery } from '../insights/insights.js';
 import { journalQuery } from '../journal/journal.js';
 import { ACTIVITY, MOOD, REGULARS, SLEEP, STEPS, WATER, lastMinutesQuery } from '../loggers/loggers.js';
 import { monthQuery } from '../month/month.js';
+import { PREPARE_YEARS } from '../month/year.js';
 import { pastMealsQuery } from '../recipes/pastMeals.js';
 import { openingQuery } from '../loggers/useOpenedEntry.js';
 import { useReadAhead } from '../common/useStored.js';
@@ -19,4 +20,5 @@ export const useReadAheadFromHome = (date, today) =>
     journalQuery(),
     monthQuery(monthOf(date)),
     PREPARE_WORD_INDEX,
+    PREPARE_YEARS,
   ]);

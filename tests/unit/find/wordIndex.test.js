@@ -85,7 +85,10 @@ test('any diary that can be restored can be indexed and searched', async () => {
     const index = await indexOf(await storeWith({ schemaVersion: SCHEMA_VERSION, exportedAt: EXPORTED_AT, tables }));
     const rated = new Set(tables.MoodEntry.filter((entry) => entry.mood).map((entry) => entry.date));
     assert.deepEqual(datesFound(index, { mood: [1, 2, 3, 4, 5] }), [...rated].sort());
-    assert.deepEqual(['fish', 'xylophone'].flatMap((typed) => datesFound(index, { typed })), []);
+    assert.deepEqual(
+      ['fish', 'xylophone'].flatMap((typed) => datesFound(index, { typed })),
+      [],
+    );
   };
   await fc.assert(fc.asyncProperty(anyTables, findsRatedDays), { seed: 22, numRuns: runs(40, 1000) });
 });

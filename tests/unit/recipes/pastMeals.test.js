@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { shiftDate } from '../../../model/basics/dates.js';
 import { mealsToOffer, waterToOffer } from '../../../model/diary/logAgain.js';
-import { mealTitle } from '../../../model/meals/figures.js';
 import { findMeals, mealSearchOf } from '../../../model/find/findMeals.js';
 import { bundledFoods } from '../../../model/foods/bundled.js';
 import { blankItem } from '../../../model/meals/items.js';
@@ -35,7 +34,9 @@ const diaryOf = async (meals) => {
   };
 };
 
-const outline = ({ rows }) => rows.map(({ meal, times }) => `${mealTitle(meal.items)} ${times} ${meal.date}`);
+const labelsOf = ({ items }) => items.map(({ label }, place) => (place ? label.toLowerCase() : label)).join(', ');
+
+const outline = ({ rows }) => rows.map(({ meal, times }) => `${labelsOf(meal)} ${times} ${meal.date}`);
 
 test('identical meals fold into one row, with how often and when last', async () => {
   const find = await diaryOf([
