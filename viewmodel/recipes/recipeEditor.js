@@ -4,12 +4,25 @@ import { recipeForm } from '../../model/recipes/form.js';
 import { blankRecipe, settledItems } from '../../model/recipes/recipe.js';
 import { loadRecipe, putRecipe } from '../../model/storage/recipes.js';
 import { completedDraft, storeWhatDraftTaught } from '../meal/mealActions.js';
+import { useMeal, useMealDraft } from '../meal/mealDraft.js';
 import { personalFoods } from '../meal/personalFoods.js';
 
-export const recipeFormFor = (recipeId) => recipeForm(personalFoods().recipes.filter(({ id }) => id !== recipeId));
+export const checkRecipeFields = ({ editsRecipeId, recipeFields }) =>
+  recipeForm(personalFoods().recipes.filter(({ id }) => id !== editsRecipeId)).safeParse(recipeFields);
 
-export const typeRecipeFields = (meal, fields) =>
-  meal.edit((draft) => ({ ...draft, recipeFields: fields }), 'recipeFields');
+/** Gives `bind(name)`, the props of one of the open recipe's fields. */
+export const useRecipeFields = (showProblems) => {
+  const meal = useMeal();
+  const recipeFields = useMealDraft((draft) => draft.recipeFields);
+  const editsRecipeId = useMealDraft((draft) => draft.editsRecipeId);
+  const issues = showProblems ? checkRecipeFields({ editsRecipeId, recipeFields }).error?.issues : null;
+  return (name) => ({
+    value: recipeFields[name] ?? '',
+    onChangeText: (text) =>
+      meal.edit((draft) => ({ ...draft, recipeFields: { ...draft.recipeFields, [name]: text } }), 'recipeFields'),
+    problem: issues?.find((issue) => issue.path[0] === name)?.message,
+  });
+};
 
 /** Ends the recipe editor's draft as a recipe. Nothing is logged. */
 export const saveRecipeDraft = async (meal, fields) => {

@@ -2,6 +2,8 @@
 import { fieldText } from '../../basics/numbers.js';
 import { itemsOfPhrase, releaseItems } from '../../meals/parsedText.js';
 import { allItems, mapItems, replaceItems } from '../../meals/tree.js';
+import { linkKey } from '../../parsing/linking.js';
+import { readRecipe } from './readRecipe.js';
 import { listText } from './writeLines.js';
 
 /** Ties the items to the `lines` that `writeLines` gave for them, whose text the person is about to change. */
@@ -13,6 +15,19 @@ export const withItemsInText = (draft, lines) => {
     phraseKeys: lines.map(({ line }) => line),
     items: mapItems(draft.items, ({ id }) => ({ phraseKey: lineById.get(id) ?? null })),
   };
+};
+
+/** Reads the draft's text, knowing its ingredients so far and the foods that were chosen for them. */
+export const readDraftText = ({ sourceText, recipeFields, phraseKeys, items }, context) => {
+  const chosen = allItems(items).flatMap(({ linkChosen, label, foodId }) =>
+    linkChosen ? [[linkKey(label), foodId]] : [],
+  );
+  return readRecipe(sourceText, {
+    ...context,
+    links: chosen.length > 0 ? new Map([...(context.links ?? []), ...chosen]) : context.links,
+    isNamed: recipeFields.name.trim() !== '' || items.length > 0,
+    knownLines: phraseKeys,
+  });
 };
 
 /** An unchanged line keeps its item with every correction, and stays out if its row was removed meanwhile. */

@@ -2,11 +2,10 @@ import { isOfSort } from '../../foods/facts.js';
 import { learnedModel } from '../../parsing/learned.js';
 import { MAX_MEAL_TEXT } from '../../parsing/parseMeal.js';
 import { readText } from '../../parsing/text/readText.js';
+import { MAX_RECIPE_TEXT } from '../form.js';
 import { readLine } from './line/readLine.js';
 import { splitLine } from './line/splitLine.js';
 import { readPage } from './page/readPage.js';
-
-export const MAX_RECIPE_TEXT = 20000;
 
 /** The lines with a digit tell best, since a page may open with a menu in any language. */
 export const languageOfRecipe = (text, options) => {
@@ -17,7 +16,8 @@ export const languageOfRecipe = (text, options) => {
 
 /**
  * Reads a pasted or typed recipe as `{ name, servings, cookedGrams, ingredients, method, notes }`. An ingredient is
- * `{ line, heading, phrase }`. The options are those of `parseMeal`, and `isNamed` for a recipe that has its name.
+ * `{ line, heading, phrase }`. The options are those of `parseMeal`, `isNamed` for a recipe that has its name,
+ * and the `knownLines` that are ingredients whatever they look like.
  */
 export const readRecipe = (text, given) => {
   if (text.length > MAX_RECIPE_TEXT)
@@ -29,10 +29,13 @@ export const readRecipe = (text, given) => {
     const isSeasoning = food && !linkUnsure && isOfSort(food, 'trimming', given.foods.catalogue);
     return !isSeasoning || line.text[0] !== line.text[0].toLowerCase();
   };
-  const { list, ...parts } = readPage(text, options.lang, mayBeName);
+  const { list, ...parts } = readPage(text, { ...options, mayBeName });
   const ingredients = list
     .flatMap(({ text: typed, heading }) =>
-      splitLine(typed, list.length === 1, options).map((line) => ({ line, heading })),
+      (given.knownLines?.includes(typed) ? [typed] : splitLine(typed, list.length === 1, options)).map((line) => ({
+        line,
+        heading,
+      })),
     )
     .map((ingredient) => ({ ...ingredient, phrase: readLine(ingredient.line, options) }))
     .filter(({ phrase }) => phrase);

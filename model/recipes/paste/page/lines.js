@@ -105,6 +105,12 @@ export const linesOf = (text, lang) =>
       return line.section?.rest ? [line, { ...describe(line.section.rest, lang), followsHeading: true }] : line;
     });
 
+export const asIngredient = (line) => ({
+  ...line,
+  ...{ hasAmount: true, hasNumber: true, opensWithAmount: true, isOnlyAmount: false },
+  ...{ isClutter: false, statesYield: false, section: null },
+});
+
 /** Some sites copy as "200", "g" and "de farine" on three lines, or put the amount on the line below its food. */
 export const withAmountsJoined = (lines, lang) => {
   const filled = lines.filter(({ isBlank }) => !isBlank);

@@ -1,6 +1,6 @@
 // Finds the parts of a pasted recipe: by their headings where it has them, and else by the look of its lines.
 import { underHeadings } from './headings.js';
-import { linesOf, withAmountsJoined } from './lines.js';
+import { asIngredient, linesOf, withAmountsJoined } from './lines.js';
 import { cookedGramsOf, isNumberLine, isWeightLine, isYieldLine, servingsOf } from './yields.js';
 
 const SENTENCE = { fewestWords: 3, wordsWithoutStop: 12, wordsAfterAmount: 16 };
@@ -157,8 +157,10 @@ const listIn = (lines, lang) => {
  * `{ name, servings, cookedGrams, list: [{ text, heading }], method, notes }`. `mayBeName(line)` settles whether a
  * first line that stands right above the ingredients is the name or one of them.
  */
-export const readPage = (text, lang, mayBeName) => {
-  const lines = linesOf(text, lang).filter((line) => line.isBlank || line.words.length > 0);
+export const readPage = (text, { lang, mayBeName, knownLines = [] }) => {
+  const lines = linesOf(text, lang)
+    .map((line) => (knownLines.includes(line.text) ? asIngredient(line) : line))
+    .filter((line) => line.isBlank || line.words.length > 0);
   const heading = listHeading(lines);
   const start = heading === undefined ? listStart(lines, mayBeName) : heading + 1;
   const end = listEnd(lines, start);
