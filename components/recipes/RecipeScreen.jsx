@@ -1,7 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Text } from 'react-native';
-import { shareOfServings } from '../../model/recipes/recipe.js';
 import { useTheme } from '../../styles/theme.js';
 import { shareRecipe } from '../../viewmodel/recipes/cooking.js';
 import { deleteRecipe, duplicateRecipe, useRecipe, useRecipes } from '../../viewmodel/recipes/recipes.js';
@@ -42,7 +41,7 @@ const RecipeScreen = ({ navigation, route }) => {
     );
   }
   const servings = cookedFor ?? recipe.servings ?? 1;
-  const factor = shareOfServings(recipe, servings);
+  const factor = servings / (recipe.servings ?? 1);
   const handleEdit = () => {
     setCookedFor(null);
     navigation.navigate('RecipeEditor', { asRecipe: true, recipeId });

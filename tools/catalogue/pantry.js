@@ -1,15 +1,15 @@
 // What the recipe reader knows beyond the diary's catalogue: curation/pantry.
-import { isLinkingWord } from '../../model/foods/match/words/grammar.js';
 import { LANGUAGES } from '../../model/foods/names.js';
 import { words } from '../../model/foods/text.js';
+import { countsInName } from '../../model/recipes/paste/words/index.js';
 import { readCurationFile, splitList, splitWeights } from './curationFiles.js';
 import { portionProblems } from './entries.js';
 
 const STATES = 'bought fresh dried ground tinned juice zest onBone lean spooned poured counted'.split(' ');
 
-const keyOf = (name) =>
+const keyOf = (name, lang) =>
   words(name)
-    .filter((word) => !isLinkingWord(word))
+    .filter((word) => countsInName(word, lang))
     .join(' ');
 
 const objectOf = (pairs) => (pairs.length > 0 ? Object.fromEntries(pairs) : undefined);
@@ -49,7 +49,7 @@ const readNames = (curation, lang) => {
   const rows = readCurationFile(curation.folder, `pantry/${lang}.psv`, ['names', 'food', 'portions'], curation.report);
   return rows.map((row) => {
     const cells = cellsOf(row, curation);
-    const keys = [...new Set(splitList(row.names).map(keyOf))];
+    const keys = [...new Set(splitList(row.names).map((name) => keyOf(name, lang)))];
     keys.forEach((key) => claim(key, key, row.place));
     return [keys.join(';'), cells.food(row.food), cells.portions(row.portions)].filter(Boolean);
   });

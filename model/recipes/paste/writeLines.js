@@ -5,7 +5,8 @@ import { itemFigures } from '../../nutrition/itemFigures.js';
 import { LANGUAGE_FILES } from '../../parsing/languages/index.js';
 import { readLine } from './line/readLine.js';
 import { scaledLines, writeNumber } from './line/scaleLine.js';
-import { languageOfRecipe } from './readRecipe.js';
+import { splitLine } from './line/splitLine.js';
+import { languageOfLines } from './readRecipe.js';
 
 /** Scaled amounts are rounded to what a cook can measure. */
 const ROUNDING_WHEN_SCALED = 0.04;
@@ -22,7 +23,7 @@ const typedValues = (item, { nutrients }, factor) => {
 };
 
 /** The item in our own words, the plainest first. The last way always reads back. */
-const plainLines = (item, factor, { foods, lang }) => {
+const plainLines = (item, factor, { foods, writtenIn: lang }) => {
   const words = LANGUAGE_FILES[lang];
   const { quantity, unit, grams } = item;
   const values = typedValues(item, words, factor);
@@ -51,7 +52,10 @@ const lineOf = (item, factor, options) => {
   const phrase = written.length > 0 && readLine(item.line, options);
   if (phrase?.amountAssumed && !isMeasure(phrase.unit) && readsAs(item.grams)(item.line)) return item.line;
   const plain = plainLines(item, factor, options);
-  return plain.find(readsAs(item.grams * factor)) ?? plain.at(-1);
+  return (
+    plain.find((line) => readsAs(item.grams * factor)(line) && splitLine(line, false, options).length === 1) ??
+    plain.at(-1)
+  );
 };
 
 /** A split or combined item gives its parts. */
@@ -65,8 +69,12 @@ const leavesUnder = (items, heading = null) =>
 /** `{ item, heading, line }` for each ingredient, `factor` times as much: as it was written, where that still holds. */
 export const writeLines = (items, factor, given) => {
   const leaves = leavesUnder(items);
-  const options = { ...given, lang: languageOfRecipe(leaves.map(({ item }) => item.line ?? '').join('\n'), given) };
-  return leaves.map((leaf) => ({ ...leaf, line: lineOf(leaf.item, factor, options) }));
+  const writtenIn = languageOfLines(leaves.flatMap(({ item }) => item.line ?? []), given);
+  const readIn = (lang) => leaves.map((leaf) => ({ ...leaf, line: lineOf(leaf.item, factor, { ...given, lang, writtenIn }) }));
+  const lines = readIn(writtenIn);
+  // A few names may look like another language, and must then read back in that.
+  const seeming = languageOfLines(lines.map(({ line }) => line), given);
+  return seeming === writtenIn ? lines : readIn(seeming);
 };
 
 /** Written lines as one text, with a sub-heading wherever a new one starts. */

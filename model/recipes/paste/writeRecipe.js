@@ -1,4 +1,3 @@
-import { capitalise } from '../../basics/format.js';
 import { writeNumber } from './line/scaleLine.js';
 import { pageWord } from './words/index.js';
 import { listText } from './writeLines.js';
@@ -8,7 +7,7 @@ import { listText } from './writeLines.js';
  * headings are the reader's own words, so that no translation can break the way back.
  */
 export const writeRecipe = ({ name, servings, cookedGrams, method, notes }, lines, factor, lang) => {
-  const word = (kind) => capitalise(pageWord(kind, lang));
+  const word = (kind) => pageWord(kind, lang);
   const head = [
     name,
     servings && `${word('servings')}: ${writeNumber(servings * factor)}`,

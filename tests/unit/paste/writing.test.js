@@ -71,7 +71,7 @@ test('typed values and unlinked items paste back too', () => {
   const overrides = { kcal: { value: 200, grams: 50, quantity: 50 } };
   const items = [
     { ...blankItem('a', 'Zxqv'), ...weightAmount(50), overrides },
-    { ...blankItem('b', 'Cheese'), ...weightAmount(30) },
+    { ...blankItem('b', 'Wvutq'), ...weightAmount(30) },
   ];
   assertPastesBack({ ...blankRecipe('id', new Date()), name: 'Mine', items }, 'en');
 });

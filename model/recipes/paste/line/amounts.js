@@ -7,6 +7,7 @@ import { isMark } from './tokens.js';
 export const PACKS = ['can', 'packet', 'pot', 'bottle', 'bar'];
 const SPOONS_AND_CUPS = ['cup', 'tbsp', 'tsp'];
 const LARGEST_COUNT_AT_END = 30;
+const MOST_WORDS_BEFORE_AMOUNT = 4;
 const WATER = { density: 1 };
 
 const isWeight = (measure) => WEIGHT_UNITS.includes(measure?.unit);
@@ -75,14 +76,18 @@ export const amountsIn = (tokens) => {
 /** Amounts after the name belong to another food once the line says "or" or "plus". */
 const ofFirstFood = (found, tokens) => {
   const named = found.findLast(({ opens }) => opens)?.to ?? found[0].to;
-  const isTurn = (token) => token.own.or || token.is.plus || (token.own.and && token.opens.remarks);
+  const isTurn = (token) => token.own.or || token.is.plus || token.opens.otherwise;
   const turnsBefore = ({ from }) =>
     tokens.slice(named, from).some((token) => {
       const isInEarlierBrackets =
         token.depth > 0 && tokens.slice(token.place, from).some((one) => isMark(one, 'close'));
       return isTurn(token) && !isInEarlierBrackets && !(token.depth === 0 && isMark(tokens[from - 1], 'open'));
     });
-  return found.filter((one) => one.opens || !turnsBefore(one));
+  // So does one that stands deep in a sentence.
+  const isInSentence = ({ from }) =>
+    from - tokens.findLastIndex((token) => token.place < from && isMark(token)) > MOST_WORDS_BEFORE_AMOUNT + 1 &&
+    tokens[from].depth > 0;
+  return found.filter((one, place) => place === 0 || one.opens || !(turnsBefore(one) || isInSentence(one)));
 };
 
 const millilitresOf = ({ count, unit, measure }) =>
@@ -97,6 +102,7 @@ const withOther = (amount, { from, amount: other, opens }, { tokens, says }) => 
   if (isUnitAlone({ amount }) && !other.measure) return { ...other, unit: other.unit ?? amount.unit };
   if (amount.measure) {
     const isOnePack = PACKS.includes(other.unit) && !amount.unit && other.count === null;
+    if (says.drainedWeight && other.measure) return { ...amount, measure: other.measure };
     if (isOnePack) return { ...amount, unit: other.unit };
     return !isWeight(amount.measure) && isWeight(other.measure) ? { ...amount, measure: other.measure } : amount;
   }

@@ -36,7 +36,7 @@ const parsedNames = (tokens, text, { foods, lang, links, insideRecipeId }) => {
         isPersonal,
         isUnsure: doubtOf(item).isUnsure,
         isLocal: Boolean(core?.match.entry.regions),
-        isExact: core?.food.id === food.id && [BANDS.exact, BANDS.plural].includes(core?.match.band),
+        isExact: core?.food.id === food.id && core.match.band.floor >= BANDS.foreignPlural.floor,
       };
     })
     .filter(({ used }) => used.length > 0);

@@ -1,8 +1,9 @@
 // What words and foods mean to a cook, where that differs from a diary: tools/catalogue/curation/pantry.
 import pantry from '../../../../assets/catalogue/pantry.json' with { type: 'json' };
 import { remembering } from '../../../foods/match/memo.js';
-import { baseForms, isLinkingWord } from '../../../foods/match/words/grammar.js';
+import { baseForms } from '../../../foods/match/words/grammar.js';
 import { reweighed, withPortionsFirst } from '../../../foods/portions.js';
+import { countsInName } from '../words/index.js';
 
 const portionsOf = (grams = {}) => Object.keys(grams).map((unit) => ({ unit, grams: grams[unit] }));
 
@@ -19,7 +20,7 @@ const namesOf = remembering((lang) => {
 
 /** `{ used, food, portions }` for each pantry name among these tokens, those that are spelt as typed first. */
 export const pantryNamesIn = (tokens, lang, foods) => {
-  const words = tokens.filter(({ text }) => !isLinkingWord(text) && text !== '&');
+  const words = tokens.filter(({ text }) => countsInName(text, lang));
   const forms = words.map(({ text }) => [text, ...baseForms(text, lang)]);
   return words.flatMap((_, from) =>
     forms[from]

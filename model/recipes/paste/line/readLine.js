@@ -6,10 +6,8 @@ import { amountOfLine, amountsIn, statedNutrients } from './amounts.js';
 import { nameOfLine } from './name.js';
 import { withKitchenPortions } from './pantry.js';
 import { foodAsWritten } from './state.js';
-import { blank, tokensOfLine } from './tokens.js';
+import { blank, QUOTED, tokensOfLine } from './tokens.js';
 import { weighLine } from './weighLine.js';
-
-const QUOTED = /“(.+)”/;
 
 /** A food's whole name in quotation marks is that very food. Shared text writes it so where no other words would do. */
 const quotedFood = (text, { foods, lang }) => {

@@ -2,10 +2,12 @@
 import { amountsIn } from './amounts.js';
 import { isTelling } from './link.js';
 import { nameOfLine } from './name.js';
-import { isMark, tokensOfLine } from './tokens.js';
+import { isMark, QUOTED, tokensOfLine } from './tokens.js';
 
 const isJoiner = (token) => Boolean(token.own.and && !token.opens.remarks) || token.text === '&';
-const isBreak = (token) => token.depth === 0 && (isJoiner(token) || (isMark(token) && ',;'.includes(token.sign)));
+const isAdding = ({ is, own }) => Boolean(is.plus || own.with);
+const isBreak = (token) =>
+  token.depth === 0 && (isJoiner(token) || isAdding(token) || (isMark(token) && ',;'.includes(token.sign)));
 
 const glanceAt = (text, options) => {
   const line = tokensOfLine(text, options.lang);
@@ -22,16 +24,16 @@ const firstCut = (text, isList, options) => {
   const takesBareNames = isList || (!offersChoice && amounts.every(({ amount }) => amount.unit === 'pinch'));
   for (const [place, cut] of breaks.entries()) {
     const next = glanceAt(text.slice(cut.end, breaks[place + 1]?.start), options);
-    const opener = next.tokens.find((token) => isTelling(token) || token.opens.remarks || token.opens.company);
+    const opener = next.tokens.slice(next.amounts[0]?.opens ? next.amounts[0].to : 0).find((token) => isTelling(token) || token.opens.remarks || token.opens.company);
     if (!opener || opener.opens.remarks || opener.opens.company || opener.own.or) continue;
-    if (!takesBareNames && !next.amounts[0]?.opens) continue;
+    if ((!takesBareNames || (cut.own.with && !isList)) && !next.amounts[0]?.opens) continue;
     const [first, second] = [glanceAt(text.slice(0, cut.start), options).name().link, next.name().link];
-    const isOneName =
-      isJoiner(cut) && name().link?.used.some(({ start }) => start > cut.start) && !next.amounts[0]?.opens;
+    const whole = isMark(cut) || next.amounts[0]?.opens ? null : name().link;
+    const isOneName = whole?.used.some(({ start }) => start > cut.start) && whole.food.id !== first?.food.id;
     const isAnother = second
       ? second.food.id !== first?.food.id && (isList || !second.isUnsure)
       : isList && next.amounts[0]?.opens;
-    const isPartOfFruit = first?.used.every(({ within }) => within.zest || within.juice);
+    const isPartOfFruit = [first, second].some((link) => link?.used.every(({ within }) => within.zest || within.juice));
     if ((first || isList) && isAnother && !isOneName && !isPartOfFruit) return cut;
   }
   return null;
@@ -39,6 +41,7 @@ const firstCut = (text, isList, options) => {
 
 /** The line's ingredients, each in its own words. In a line that `isList`, a food needs no amount to stand apart. */
 export const splitLine = (text, isList, options) => {
+  if (QUOTED.test(text)) return [text];
   const pieces = [];
   let rest = text;
   for (let cut = firstCut(rest, isList, options); cut; cut = firstCut(rest, isList, options)) {

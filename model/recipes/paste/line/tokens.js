@@ -14,6 +14,8 @@ const SQUEEZED_FRACTION = /\b([1-9])([13]\/[2-4])\b/g;
 /** "2 - 8 oz boxes" are two boxes: no cook leaves a weight that open. */
 const COUNT_AND_SIZE = /^(\d) ?[-–] ?(\d+)(?=[\d.]*[ -]?(?:oz|ounce|lb|pound|g\b))/i;
 
+export const QUOTED = /“(.+)”/;
+
 export const blank = (text) => ' '.repeat(text.length);
 
 export const isMark = (token, ...kinds) => token?.type === 'mark' && (kinds.length === 0 || kinds.includes(token.text));

@@ -52,7 +52,7 @@ const sectionOf = (text, all, phrases) => {
 const isClutter = (text, all, phrases) => {
   if (all.length === 0 || ADDRESS.test(text)) return true;
   if (phrases.some(({ from, is }) => from === 0 && is.labels)) return true;
-  const known = phrases.filter(({ is }) => is.facts || is.buttons || is.servings);
+  const known = phrases.filter(({ is }) => is.facts || is.buttons || is.servings || is.makes);
   const isScaler = all.at(-1) === 'x';
   return (known.length > 0 || isScaler) && wordsBeyond(all, known).length === 0;
 };
@@ -66,7 +66,8 @@ const describe = (typed, lang) => {
   const body = isNumbered ? text.replace(STEP_NUMBER, '') : text;
   const { tokens } = tokensOfLine(body, lang);
   const amounts = amountsIn(tokens).filter(({ amount }) => !amount.nutrients);
-  const [first] = amounts;
+  // "15-minute soup" counts no soups.
+  const first = /^\d+-[a-z]/i.test(body) && !amounts[0]?.amount.measure ? undefined : amounts[0];
   // "Pinch of salt" has an amount, but not "Pinch the edges together to seal them well".
   const hasNumber =
     first &&

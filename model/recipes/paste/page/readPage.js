@@ -64,10 +64,10 @@ const listStart = (lines, mayBeName) => {
     !isNumberLine(lines[start - 1])
   )
     start -= 1;
-  return start === top && start < first && mayBeName(lines[top]) ? start + 1 : start;
+  return start === top && start < first && mayBeName(lines[top], lines[top + 1].isBlank) ? start + 1 : start;
 };
 
-const listEnd = (lines, start) => {
+const listEnd = (lines, start, namesFood) => {
   const limit = indexFrom(lines, start, (line, place) => {
     if (!line.section || opens('ingredients')(line)) return false;
     // "Note: use a ripe one" may stand amid the ingredients.
@@ -88,7 +88,8 @@ const listEnd = (lines, start) => {
   const lastAmount = lines.slice(0, prose).findLastIndex(isMeasuredOut);
   const gap = indexFrom(lines, Math.max(start, lastAmount), ({ isBlank }) => isBlank);
   const isDoubleSpaced = lastAmount > start && lines[lastAmount - 1].isBlank;
-  return gap < prose && prose < limit && !isDoubleSpaced ? gap : prose;
+  const areSteps = () => prose < limit || !lines.slice(gap, limit).some((line) => !line.isBlank && namesFood(line));
+ return gap < prose && !isDoubleSpaced && areSteps() ? gap : prose;
 };
 
 /** The title stands last before the first rating, time or sentence, where a site's menu comes before it. */
@@ -99,15 +100,10 @@ const nameIn = (head) => {
   const end = indexFrom(
     head,
     first + 1,
-    (line) => !line.isBlank && !line.isButton && !line.isAddress && (isFact(line) || isProse(line) || line.section),
+    (line) => (isFact(line) && /\d/.test(line.text) && !line.isAddress) || isProse(line) || line.section,
   );
   const titles = head.slice(first, end).filter(isTitle);
-  // A recipe may well be called "Easy" or "Dinner for 2 people".
-  const lone =
-    head[1] && isYieldLine(head[1]) && !head[0].isButton && !head[0].statesYield && !/\d/.test(head[0].text)
-      ? head[0]
-      : null;
-  return (titles.length > 2 ? titles.at(-1) : (titles[0] ?? lone))?.text || null;
+  return (titles.length > 2 ? titles.at(-1) : titles[0])?.text || null;
 };
 
 /** The method and the notes as they were typed. What follows a heading such as "Nutrition" is dropped. */
@@ -154,16 +150,16 @@ const listIn = (lines, lang) => {
 };
 
 /**
- * `{ name, servings, cookedGrams, list: [{ text, heading }], method, notes }`. `mayBeName(line)` settles whether a
+ * `{ name, servings, cookedGrams, list: [{ text, heading }], method, notes }`. `mayBeName` settles whether a
  * first line that stands right above the ingredients is the name or one of them.
  */
-export const readPage = (text, { lang, mayBeName, knownLines = [] }) => {
+export const readPage = (text, { lang, mayBeName, namesFood, knownLines = [] }) => {
   const lines = linesOf(text, lang)
     .map((line) => (knownLines.includes(line.text) ? asIngredient(line) : line))
     .filter((line) => line.isBlank || line.words.length > 0);
   const heading = listHeading(lines);
   const start = heading === undefined ? listStart(lines, mayBeName) : heading + 1;
-  const end = listEnd(lines, start);
+  const end = listEnd(lines, start, namesFood);
   const head = lines.slice(0, heading ?? start);
   const methodAbove =
     heading === undefined || lines.slice(end).some(isProse) ? head.length : indexFrom(head, 0, opens('method'));

@@ -1,5 +1,7 @@
 // The word lists of pasted recipes, compiled into two tables: a phrase, and what it is in each language.
+import { capitalise } from '../../../basics/format.js';
 import { once } from '../../../foods/match/memo.js';
+import { isLinkingWord } from '../../../foods/match/words/grammar.js';
 import { wordsKey } from '../../../foods/text.js';
 import { en } from './en.js';
 import { es } from './es.js';
@@ -50,7 +52,7 @@ const inAnyLanguage = (byLanguage) => Object.assign({}, ...Object.values(byLangu
 export const pagePhrases = (words) => phrasesIn(words, pageTable(), inAnyLanguage);
 
 /** The usual word for a part of a page. */
-export const pageWord = (kind, lang) => WORD_FILES[lang].page[kind].split(',')[0];
+export const pageWord = (kind, lang) => capitalise(WORD_FILES[lang].page[kind].split(',')[0]);
 
 /** The same as `pagePhrases` for the words of an ingredient line, as `lang` reads them. */
 export const linePhrases = (words, lang) =>
@@ -59,3 +61,6 @@ export const linePhrases = (words, lang) =>
     lineTable(),
     (byLanguage, key) => byLanguage[lang] ?? (key.length > LONGEST_FALSE_FRIEND && inAnyLanguage(byLanguage)),
   );
+
+/** Pantry names are compared without "of" and "the". An "and" stays, so that "onion and salt" is no onion salt. */
+export const countsInName = (word, lang) => !isLinkingWord(word) || Boolean(lineTable().get(word)?.[lang]?.company);
