@@ -34,7 +34,7 @@ test('a pasted recipe is saved, scaled, shared and pasted back', async ({ page }
   expect(await seriousProblems(page)).toEqual([]);
   await tap(page, 'Save recipe');
 
-  await tap(page, /^(Open|More).*Weeknight chili/);
+  await tap(page, 'Open Weeknight chili');
   await tap(page, 'Cook more servings');
   await tap(page, 'Cook more servings');
   await expect(text(page, '3 (14 oz) cans tomatoes, with their juices')).toBeVisible();

@@ -27,14 +27,20 @@ const paste = async (text) => {
 const openSaved = async () => {
   await paste(PAGE);
   await tap('Save recipe');
-  await tap(/^(Open|More).*Weeknight chili/);
+  await tap('Open Weeknight chili');
 };
 
 test('a pasted page fills the fields, shows each line with its food, and Undo brings the text back', async () => {
   await paste(PAGE);
   await tap('Parse');
-  expect(['Recipe name', 'Servings it makes', 'Method', 'Notes'].map(valueOf)).toEqual(['Weeknight chili', '3', 'Brown the beef.', 'It freezes well.']);
-  for (const text of ['Raw beef mince', '600 g ground beef ($6.99)', 'To serve']) expect(screen.getByText(text)).toBeOnTheScreen();
+  expect(['Recipe name', 'Servings it makes', 'Method', 'Notes'].map(valueOf)).toEqual([
+    'Weeknight chili',
+    '3',
+    'Brown the beef.',
+    'It freezes well.',
+  ]);
+  for (const text of ['Raw beef mince', '600 g ground beef ($6.99)', 'To serve'])
+    expect(screen.getByText(text)).toBeOnTheScreen();
   await tap(/^Undo/);
   expect([valueOf('Describe the ingredients'), valueOf('Recipe name')]).toEqual([PAGE, '']);
 });
@@ -45,10 +51,14 @@ test('the text of the ingredients can be edited, also across a restart', async (
   await tap('Edit the text');
   await typeInto('Describe the ingredients', valueOf('Describe the ingredients').replace('3 onions, diced', '1 leek'));
   await restartApp();
-  await tap(/Weeknight chili/);
+  await tap(/^(?!Discard).*Weeknight chili/);
   await tap('Save recipe');
   const [{ items, method }] = await storedRows('Recipe');
-  expect(items.map(({ food, heading }) => [food.nameEn, heading])).toEqual([['Raw beef mince', null], ['Raw leek', null], ['Sour cream', 'To serve']]);
+  expect(items.map(({ food, heading }) => [food.nameEn, heading])).toEqual([
+    ['Raw beef mince', null],
+    ['Raw leek', null],
+    ['Sour cream', 'To serve'],
+  ]);
   expect(method).toBe('Brown the beef.');
 });
 

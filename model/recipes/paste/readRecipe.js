@@ -43,9 +43,12 @@ export const readRecipe = (text, given) => {
   const shared = readShared(text);
   const options = { ...given, lang: languageOfLines(shared?.list.map((line) => line.text) ?? text.split('\n'), given) };
   const { list, ...parts } = shared ?? readPage(text, { ...options, ...judges(options) });
-  const piecesOf = (line) => (given.knownLines?.includes(line) ? [line] : splitLine(line, !shared && list.length === 1, options));
+  const piecesOf = (line) =>
+    given.knownLines?.includes(line) ? [line] : splitLine(line, !shared && list.length === 1, options);
   const ingredients = list
-    .flatMap(({ text: typed, heading }) => piecesOf(typed).map((line) => ({ line, heading, phrase: readLine(line, options) })))
+    .flatMap(({ text: typed, heading }) =>
+      piecesOf(typed).map((line) => ({ line, heading, phrase: readLine(line, options) })),
+    )
     .filter(({ phrase }) => phrase);
   return { ...parts, ingredients };
 };

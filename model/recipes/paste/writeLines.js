@@ -69,11 +69,18 @@ const leavesUnder = (items, heading = null) =>
 /** `{ item, heading, line }` for each ingredient, `factor` times as much: as it was written, where that still holds. */
 export const writeLines = (items, factor, given) => {
   const leaves = leavesUnder(items);
-  const writtenIn = languageOfLines(leaves.flatMap(({ item }) => item.line ?? []), given);
-  const readIn = (lang) => leaves.map((leaf) => ({ ...leaf, line: lineOf(leaf.item, factor, { ...given, lang, writtenIn }) }));
+  const writtenIn = languageOfLines(
+    leaves.flatMap(({ item }) => item.line ?? []),
+    given,
+  );
+  const readIn = (lang) =>
+    leaves.map((leaf) => ({ ...leaf, line: lineOf(leaf.item, factor, { ...given, lang, writtenIn }) }));
   const lines = readIn(writtenIn);
   // A few names may look like another language, and must then read back in that.
-  const seeming = languageOfLines(lines.map(({ line }) => line), given);
+  const seeming = languageOfLines(
+    lines.map(({ line }) => line),
+    given,
+  );
   return seeming === writtenIn ? lines : readIn(seeming);
 };
 

@@ -24,7 +24,9 @@ const firstCut = (text, isList, options) => {
   const takesBareNames = isList || (!offersChoice && amounts.every(({ amount }) => amount.unit === 'pinch'));
   for (const [place, cut] of breaks.entries()) {
     const next = glanceAt(text.slice(cut.end, breaks[place + 1]?.start), options);
-    const opener = next.tokens.slice(next.amounts[0]?.opens ? next.amounts[0].to : 0).find((token) => isTelling(token) || token.opens.remarks || token.opens.company);
+    const opener = next.tokens
+      .slice(next.amounts[0]?.opens ? next.amounts[0].to : 0)
+      .find((token) => isTelling(token) || token.opens.remarks || token.opens.company);
     if (!opener || opener.opens.remarks || opener.opens.company || opener.own.or) continue;
     if ((!takesBareNames || (cut.own.with && !isList)) && !next.amounts[0]?.opens) continue;
     const [first, second] = [glanceAt(text.slice(0, cut.start), options).name().link, next.name().link];

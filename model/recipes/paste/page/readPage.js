@@ -89,7 +89,7 @@ const listEnd = (lines, start, namesFood) => {
   const gap = indexFrom(lines, Math.max(start, lastAmount), ({ isBlank }) => isBlank);
   const isDoubleSpaced = lastAmount > start && lines[lastAmount - 1].isBlank;
   const areSteps = () => prose < limit || !lines.slice(gap, limit).some((line) => !line.isBlank && namesFood(line));
- return gap < prose && !isDoubleSpaced && areSteps() ? gap : prose;
+  return gap < prose && !isDoubleSpaced && areSteps() ? gap : prose;
 };
 
 /** The title stands last before the first rating, time or sentence, where a site's menu comes before it. */
