@@ -4,6 +4,7 @@ import { stampOf } from '../model/basics/dates.js';
 import { bundledFoods } from '../model/foods/bundled.js';
 import { summariseItems } from '../model/meals/figures.js';
 import { leavesWithDoubt } from '../model/meals/doubts.js';
+import { mealsOf } from '../model/meals/sections.js';
 import { itemFigures } from '../model/nutrition/itemFigures.js';
 import { nutriScore } from '../model/nutrition/nutriScore.js';
 import { exportBackup, restoreBackup } from '../model/storage/backup.js';
@@ -53,8 +54,11 @@ const itemAnswer = (item, slot) => {
 };
 
 const parse = ({ text, lang, region }) => {
-  const { items, slot } = draftOfText(text, lang ?? 'en', region);
-  return { items: leavesWithDoubt(items).map((item) => itemAnswer(item, slot)), grade: summariseItems(items).grade };
+  const draft = draftOfText(text, lang ?? 'en', region);
+  const answers = mealsOf(draft).flatMap(({ items, slot }) =>
+    leavesWithDoubt(items).map((item) => itemAnswer(item, slot)),
+  );
+  return { items: answers, grade: summariseItems(draft.items).grade };
 };
 
 const recipe = ({ text, lang, region }) => {

@@ -41,6 +41,28 @@ test('parse prints the draft, and an error in the place of a line that it cannot
   assert.deepEqual(empty, { items: [], grade: null });
 });
 
+test("parse gives each food of a whole day its own meal's slot", () => {
+  const [{ items }] = ask('parse', { text: 'breakfast porridge and coffee. lunch ham sandwich. for dinner pizza' });
+  assert.deepEqual(
+    items.map(({ slot }) => slot),
+    ['breakfast', 'breakfast', 'lunch', 'dinner'],
+  );
+});
+
+test('recipe prints what the editor makes of a paste', () => {
+  const [{ items, ...rest }, tooLong] = ask(
+    'recipe',
+    { text: 'Plain rice\nServes 4\n300 g rice\nBoil until soft.' },
+    { text: 'x'.repeat(20001) },
+  );
+  assert.deepEqual(rest, { name: 'Plain rice', servings: 4, method: 'Boil until soft.' });
+  assert.deepEqual(
+    items.map(({ nameEn, grams, line }) => [nameEn, grams, line]),
+    [['Dry white rice', 300, '300 g rice']],
+  );
+  assert.match(tooLong.error, /20000 characters/);
+});
+
 test('score prints the score and grade', () => {
   const per100 = { energyKj: 1700, sugar: 0, satFat: 0, fat: 0, saltG: 0, fibre: 0, protein: 0, fruitVegPct: 0 };
   assert.deepEqual(ask('score', { category: 'general', per100 }), [{ score: 5, grade: 'C' }]);
