@@ -59,11 +59,11 @@ const LogAgainChips = ({ date }) => {
   );
 };
 
-const useStyles = makeStyles(({ largeText }) => ({
+const useStyles = makeStyles(() => ({
   section: { gap: space.s },
   heading: { marginVertical: -space.s },
   links: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.l },
-  chip: { maxWidth: largeText ? 280 : 250 },
+  chip: { maxWidth: 288 },
 }));
 
 export default memo(LogAgainChips);

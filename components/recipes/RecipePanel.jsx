@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { formatNumber } from '../../model/basics/format.js';
 import { canScale } from '../../model/meals/amounts.js';
-import { scaleDraft } from '../../model/meals/draft.js';
+import { scaleMeal } from '../../model/meals/reuse.js';
 import { recipeItemsOf } from '../../model/recipes/recipeItem.js';
 import { layout } from '../../styles/shared.js';
 import { takeInText } from '../../viewmodel/meal/mealText.js';
-import { useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
+import { useDraftMeals, useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
 import Chip from '../common/Chip.jsx';
@@ -26,7 +26,7 @@ const ScaleChip = ({ title, factor }) => {
       title={title}
       label={t`Whole meal times ${number}`}
       disabled={!possible}
-      onPress={() => meal.edit((draft) => scaleDraft(draft, factor))}
+      onPress={() => meal.edit((draft) => scaleMeal(draft, factor))}
     />
   );
 };
@@ -38,8 +38,8 @@ const RecipePanel = () => {
   const isFromPast = useMealDraft((draft) => draft.editsMealId != null || draft.holdsPastMeal);
   const [saving, setSaving] = useState(null);
   const recipes = recipeItemsOf(items);
-  const isOneMeal = new Set(items.map((item) => item.section ?? null)).size === 1;
-  if (!isOneMeal && recipes.length === 0) return null;
+  const isOneMeal = useDraftMeals().length === 1;
+  if ((isOneMeal ? items : recipes).length === 0) return null;
   const tweaked = recipes.find(({ id }) => id === saving);
   const wholeMealTitle = isFromPast ? t`Save tweak` : t`Save as a recipe`;
   const opening = (what) => () => {

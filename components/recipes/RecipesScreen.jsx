@@ -43,7 +43,7 @@ const RecipesScreen = () => {
         renderItem={renderCard}
         ListHeaderComponent={
           hasRecipes ? (
-            <SearchField label={t`Search recipes`} placeholder={t`Search names and ingredients`} onSearch={setQuery} />
+            <SearchField label={t`Search recipes`} placeholder={t`Search recipes`} onSearch={setQuery} />
           ) : null
         }
         ListEmptyComponent={<EmptyState icon="bookmark-outline" text={emptyText} />}

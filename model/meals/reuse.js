@@ -1,8 +1,8 @@
 import { freshItems } from '../recipes/recipe.js';
-import { amountIn, recipeItem } from '../recipes/recipeItem.js';
+import { amountIn, inPlainAmounts, recipeItem } from '../recipes/recipeItem.js';
 import { isSameRecipe } from '../recipes/difference.js';
 import { setRecipeAmount } from '../recipes/sides.js';
-import { addItems, holdsNoFood } from './draft.js';
+import { addItems, holdsNoFood, scaleDraft } from './draft.js';
 
 /** Adds a copy of an earlier meal. A draft that is still blank takes its slot too, or its text if that is all it has. */
 export const addPastMeal = (draft, { items, slot, sourceText }, newId) => {
@@ -21,4 +21,10 @@ export const addRecipe = (draft, recipe, context) => {
   if (!row) return added;
   const amount = { quantity: amountIn(row, 'serving') + 1, unit: 'serving' };
   return { ...draft, items: setRecipeAmount(draft.items, row.id, amount) };
+};
+
+export const scaleMeal = (draft, factor) => {
+  const scaled = scaleDraft(draft, factor);
+  const tidied = (item) => (item.recipe ? { ...item, children: inPlainAmounts(item.children) } : item);
+  return { ...scaled, items: scaled.items.map(tidied) };
 };

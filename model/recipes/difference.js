@@ -1,6 +1,7 @@
 import { wordsKey } from '../foods/text.js';
 import { leavesOf } from '../meals/tree.js';
 import { itemFigures } from '../nutrition/itemFigures.js';
+import { sumKnown } from '../nutrition/totals.js';
 import { ingredientsOfCopy, scaleIngredients, shareOf } from './recipeItem.js';
 
 // Scaling by thirds and back leaves a remainder, which is no tweak.
@@ -57,6 +58,14 @@ export const changesBetween = (itemsBefore, itemsAfter) => {
     ...[...right].map((after) => ({ kind: 'added', after })),
     ...[...left].map((before) => ({ kind: 'removed', before })),
   ];
+};
+
+/** For each food that both lists of leaves weigh, its weight in the first over that in the second. */
+export const weightRatios = (leaves, others) => {
+  const gramsIn = (list, leaf) => sumKnown(list.map((one) => (sameFood(one, leaf) ? one.grams : null)));
+  return leaves
+    .map((leaf) => gramsIn(leaves, leaf) / gramsIn(others, leaf))
+    .filter((ratio) => ratio > 0 && Number.isFinite(ratio));
 };
 
 /** As much of the recipe as the item holds, as the recipe had it when it was logged. */

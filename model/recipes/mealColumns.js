@@ -1,5 +1,5 @@
 import { leavesOf, mapItems } from '../meals/tree.js';
-import { close, sameFood } from './difference.js';
+import { close, weightRatios } from './difference.js';
 import { servingsOf } from './recipe.js';
 import { copyOfRecipe, gatherAsRecipe, recipeItemsOf } from './recipeItem.js';
 
@@ -15,9 +15,7 @@ export const recipeColumns = (items) => {
 
 /** The stored share is wrong if the batch was resized before the upgrade, which shows in all its weights alike. */
 const trueShare = (storedShare, copy, ingredients) => {
-  const [first, ...others] = leavesOf(ingredients)
-    .map((leaf) => leaf.grams / copy.ingredients.find((whole) => sameFood(whole, leaf))?.grams)
-    .filter((share) => share > 0 && Number.isFinite(share));
+  const [first, ...others] = weightRatios(leavesOf(ingredients), copy.ingredients);
   const wasResized = first && !close(first, storedShare) && others.every((share) => close(share, first));
   return wasResized ? first : storedShare;
 };

@@ -38,7 +38,7 @@ export const withPlateWeight = (item, foods) =>
       };
 
 /** How many of the unit the whole recipe makes. */
-export const yieldIn = (copy, unit) => ({ whole: 1, g: plateGrams(copy) })[unit] ?? servingsOf(copy);
+export const yieldIn = (copy, unit) => (unit === 'whole' ? 1 : (unit === 'g' && plateGrams(copy)) || servingsOf(copy));
 
 /** The part of the whole recipe that the item stands for. */
 export const shareOf = ({ recipe, quantity, unit }) => (quantity || 1) / yieldIn(recipe, unit);
@@ -53,15 +53,13 @@ export const mostEaten = (item, unit) => {
 };
 
 const isAwkwardCount = (item) =>
-  !isParent(item) && item.grams > 0 && !['g', 'ml'].includes(item.unit) && !Number.isInteger(item.quantity * 2);
+  !isParent(item) && item.grams > 0 && !['g', 'ml'].includes(item.unit) && !Number.isInteger(item.quantity);
 
-/** Nobody eats 0.17 of an onion, so what is not counted in wholes or halves goes by weight. */
-export const scaleIngredients = (items, factor) =>
-  factor === 1
-    ? items
-    : mapItems(scaleItems(items, factor), (item) =>
-        isAwkwardCount(item) ? setUnit(item, isDrink(item.food) ? 'ml' : 'g') : null,
-      );
+/** Nobody eats 0.17 of an onion, so what is not counted in wholes goes by weight. */
+export const inPlainAmounts = (items) =>
+  mapItems(items, (item) => (isAwkwardCount(item) ? setUnit(item, isDrink(item.food) ? 'ml' : 'g') : null));
+
+export const scaleIngredients = (items, factor) => (factor === 1 ? items : inPlainAmounts(scaleItems(items, factor)));
 
 const amountFields = (recipe, { quantity, unit }) => ({
   quantity: tidy(quantity),

@@ -1,5 +1,5 @@
 import { allItems, findItem, leavesOf, mapItems, replaceItems } from '../meals/tree.js';
-import { changesBetween, sameFood, sizeOf, tweaksOf, untweakedIngredients } from './difference.js';
+import { changesBetween, close, sameFood, sizeOf, tweaksOf, untweakedIngredients, weightRatios } from './difference.js';
 import { rawGrams, scaleItems, servingsOf, settledItems } from './recipe.js';
 import { ONE_SERVING, copyOfRecipe, gatherAsRecipe, ingredientsOfCopy, shareOf, yieldIn } from './recipeItem.js';
 import { AS_INGREDIENT, addIngredients, replacementsOf, sidesOf } from './sides.js';
@@ -35,9 +35,17 @@ const applyChanges = (items, changes, factor) => {
 /** The amount eaten, with only these changes. */
 export const ingredientsWith = (item, changes) => applyChanges(untweakedIngredients(item), changes, 1);
 
-/** The whole `recipe` with the item's changes, serving for serving. Its cooked weight follows its ingredients'. */
+/** How much the batch has grown since the copy was made. More servings from the same pot are no growth. */
+const batchGrowth = (recipe, copy) => {
+  const ratios = weightRatios(leavesOf(recipe.items), copy.ingredients);
+  const byServings = servingsOf(recipe) / servingsOf(copy);
+  const votes = (growth) => ratios.filter((ratio) => close(ratio, growth)).length;
+  return [1, ...ratios].reduce((best, growth) => (votes(growth) > votes(best) ? growth : best), byServings);
+};
+
+/** The whole `recipe` with the item's changes, in proportion. Its cooked weight follows its ingredients'. */
 export const tweakedRecipe = (recipe, item, changes, newId) => {
-  const factor = servingsOf(recipe) / (shareOf(item) * servingsOf(item.recipe));
+  const factor = batchGrowth(recipe, item.recipe) / shareOf(item);
   const items = settledItems(applyChanges(recipe.items, changes, factor), newId);
   const growth = rawGrams(recipe.items) > 0 && rawGrams(items) > 0 ? rawGrams(items) / rawGrams(recipe.items) : 1;
   return { ...recipe, items, cookedGrams: recipe.cookedGrams && Math.max(1, Math.round(recipe.cookedGrams * growth)) };

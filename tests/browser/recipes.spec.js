@@ -45,6 +45,7 @@ test('recipe tweak: a meal becomes a recipe, a change becomes its variant, and o
   await expect(control(page, 'Removed: Honey, 10 g', 'checkbox')).toBeChecked();
   await tap(page, 'Save as a variant');
   await tap(page, 'Discard');
+  await control(page, /^Meals, /).waitFor();
   await openApp(page);
   await tap(page, 'Log again: Morning porridge, with walnuts, 1 serving');
   await check(page, 'home');
@@ -74,7 +75,7 @@ for (const [look, setUp] of Object.entries(LOOKS)) {
     await control(page, '¼ of the pot').scrollIntoViewIfNeeded();
     await check(page, 'doubt');
     await tap(page, '¼ of the pot');
-    await tap(page, /^Sunday chili, 1 serving, Tofu for/);
+    await tap(page, /^Sunday chili, 1 serving, Without/);
     await check(page, 'open');
     for (const [sheet, opener] of Object.entries({
       amount: /^Amount of Sunday/,
@@ -87,6 +88,7 @@ for (const [look, setUp] of Object.entries(LOOKS)) {
     }
     await tap(page, 'Save meal');
     await control(page, 'Day', 'heading').waitFor();
+    await expect(control(page, /^Sunday chili, 1 serving, Without/)).toBeInViewport();
     await check(page, 'day');
   });
 }

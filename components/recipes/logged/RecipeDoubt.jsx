@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { potOrServing } from '../../../model/recipes/recipeItem.js';
+import { potOrServing, withRecipeAmount } from '../../../model/recipes/recipeItem.js';
+import { changeItem } from '../../../viewmodel/meal/itemActions.js';
 import { useMeal } from '../../../viewmodel/meal/mealDraft.js';
 import { fractionText } from '../../../viewmodel/recipes/mealWords.js';
-import { changeRecipeAmount } from '../../../viewmodel/recipes/tweaks.js';
 import Chip from '../../common/Chip.jsx';
 import { Question } from '../../meal/rows/Doubt.jsx';
 
@@ -12,7 +12,7 @@ const RecipeDoubt = ({ item, onOther }) => {
   const { label, quantity, unit } = item;
   const [pot, serving] = potOrServing(item);
   const fraction = fractionText(quantity);
-  const answer = (amount) => () => changeRecipeAmount(meal, item, amount);
+  const answer = (amount) => () => changeItem(meal, item.id, (present) => withRecipeAmount(present, amount));
   return pot ? (
     <Question text={t`Of the whole pot, or of a serving?`}>
       <Chip title={t`${fraction} of the pot`} onPress={answer(pot)} />

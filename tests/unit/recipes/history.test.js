@@ -147,7 +147,7 @@ test('a version 1 meal and its repeat fold into one row of Past meals', async ()
   const store = await restored();
   const meals = await chilis(store);
   await store.write((session) => saveDraft(session, addPastMeal(draftOf('', '2027-02-01'), meals[0], newId)));
-  const [latest] = (await store.read((session) => loadPastMeals(session, {}))).rows;
+  const [latest] = (await store.read((session) => loadPastMeals(session))).rows;
   assert.deepEqual([fullMealName(latest.meal), latest.times], ['Sunday chili, 1 serving', meals.length + 1]);
 });
 

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { editItem, scaleDraft } from '../../../model/meals/draft.js';
+import { editItem } from '../../../model/meals/draft.js';
 import { summariseItems } from '../../../model/meals/figures.js';
 import { relinkItem } from '../../../model/meals/itemEdits.js';
-import { addRecipe } from '../../../model/meals/reuse.js';
+import { addRecipe, scaleMeal } from '../../../model/meals/reuse.js';
 import { leavesOf } from '../../../model/meals/tree.js';
 import { tweaksOf } from '../../../model/recipes/difference.js';
 import { amountIn, potOrServing } from '../../../model/recipes/recipeItem.js';
@@ -44,7 +44,9 @@ test('each recipe in a meal is one row, with no fraction of a piece in it', () =
   const { items } = described('2 servings chili, morning porridge and a coffee');
   assert.deepEqual(labels(items), ['Chili', 'Morning porridge', 'Coffee']);
   const onionOf = ({ children }) => `${children[2].quantity} ${children[2].unit}`;
-  assert.equal(onionOf(items[0]), '0.5 piece');
+  const pot = described('4 servings chili');
+  assert.equal(onionOf(pot.items[0]), '1 piece');
+  assert.equal(onionOf(scaleMeal(pot, 0.5).items[0]), onionOf(items[0]));
   assert.equal(onionOf(rowOf('chili')), `${CHILI.items[2].grams / 4} g`);
 });
 
@@ -57,7 +59,7 @@ test('another amount of a recipe is no tweak', () => {
   for (const draft of [
     withAmount(served(CHILI), 4 / 3),
     withAmount(served(CHILI), 7, 'g'),
-    scaleDraft(served(CHILI), 0.75),
+    scaleMeal(served(CHILI), 0.75),
     twice,
   ])
     assert.deepEqual(tweaksOf(draft.items[0]), []);

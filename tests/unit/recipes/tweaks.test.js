@@ -98,6 +98,7 @@ test('from an old meal, an update keeps what the recipe has gained, and a varian
   const since = { ...stew, servings: 12, items: [...scaleItems(stew.items, 2), madeUpItem('Leek', 100)] };
   const keptIn = (recipe) => outline(tweakedRecipe(recipe, row, choicesOf(draft), newId).items);
   assert.deepEqual(keptIn(since), ['Beef 1800', 'Couscous 600', 'Red wine 240', 'Leek 100']);
+  assert.deepEqual(keptIn({ ...stew, servings: 12 }), ['Beef 900', 'Couscous 300', 'Red wine 120']);
   assert.deepEqual(keptIn(asLogged(since, row)), ['Beef 900', 'Couscous 300', 'Red wine 120']);
 });
 
