@@ -87,3 +87,15 @@ test('Why says so when all items have one letter', async () => {
   expect(screen.getByText('Every item that counts is graded A.')).toBeOnTheScreen();
   expect(screen.queryByText(/^Moved it/)).toBeNull();
 });
+
+test('an item of a saved meal is moved from its editor', async () => {
+  await launchApp((session) => putMeal(session, mealOf('toast, apple', today(), { slot: 'lunch' })));
+  await tap(/1 entry/);
+  await tap(/^Apple, /);
+  await tap('Move');
+  await tap(/^Snack/);
+  expect(screen.getByText('Apple moved')).toBeOnTheScreen();
+  const slots = Object.fromEntries((await storedRows('Meal')).map(({ id, slot }) => [id, slot]));
+  const placed = (await storedRows('MealItem')).map(({ label, mealId }) => [label, slots[mealId]]);
+  expect(Object.fromEntries(placed)).toEqual({ Toast: 'lunch', Apple: 'snack' });
+});

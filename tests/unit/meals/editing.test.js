@@ -21,6 +21,9 @@ import { openStore } from '../../../model/storage/store.js';
 import { openSqlite } from '../../../tools/lib/sqlite.js';
 import { describeInto, draftOf, newId, testContext } from '../../support/diary.js';
 import { foodNamed, madeUpItem } from '../../support/items.js';
+import '../../support/english.js';
+
+const { problemText } = await import('../../../viewmodel/language/problems/index.js');
 
 const context = { ...testContext(), now: new Date() };
 const itemOf = (text) => draftOf(text).items[0];
@@ -172,7 +175,7 @@ test('the text sets the slot and the day once, and never undoes a later choice',
 const check = (fields) => LabelForm.safeParse({ ...BLANK_LABEL, ...fields });
 const quickAdd = (fields) => quickAddItem(check(fields).data, context);
 const problems = (fields) =>
-  Object.fromEntries(check(fields).error.issues.map((issue) => [issue.path[0], issue.message]));
+  Object.fromEntries(check(fields).error.issues.map((issue) => [issue.path[0], problemText(issue.message)]));
 
 test('any one field makes a quick add', () => {
   assert.equal(itemFigures(quickAdd({ name: 'Canteen lunch' }).item).kcal, null);
