@@ -9,10 +9,11 @@ import { recipeItemsOf, withRecipeAmount } from './recipeItem.js';
 const MOST_TIMES_HEAVIER = 3;
 
 export const sidesOf = (items, id) => {
-  const section = findItem(items, id).section ?? null;
-  return siblingsOf(items, id).filter(
-    (item) => (item.section ?? null) === section && recipeItemsOf([item]).length === 0,
-  );
+  const siblings = siblingsOf(items, id);
+  // In a draft of several meals, what was added by hand has no section yet, and belongs to the last.
+  const sectionOf = (item) => item.section ?? siblings.findLast(({ section }) => section != null)?.section;
+  const own = sectionOf(findItem(items, id));
+  return siblings.filter((item) => sectionOf(item) === own && recipeItemsOf([item]).length === 0);
 };
 
 const weighsAlike = (side, gone) => Math.abs(Math.log(gramsOf(side) / gone.grams)) <= Math.log(MOST_TIMES_HEAVIER);

@@ -76,6 +76,14 @@ test('a variant leaves out the sides, which stay in the meal', () => {
   assert.deepEqual(outline(moved), outline(items));
 });
 
+test('in a whole day, only the foods of the recipe’s own meal are beside it', () => {
+  const { items } = addItems(described('breakfast toast. dinner 2 servings chili'), [madeUpItem('Bread', 40)]);
+  assert.deepEqual(
+    tweakChoices(items, items[1].id).map(({ after }) => after.label),
+    ['Bread'],
+  );
+});
+
 test('only the chosen changes are kept, for the whole recipe and in their place', () => {
   const [dough, filling] = ['Dough', 'Filling'].map((heading, place) => ({
     ...madeUpItem('Butter', 200 - place * 160),
