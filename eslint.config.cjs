@@ -120,10 +120,8 @@ module.exports = [
       'lingui/t-call-in-function': 'error',
       'lingui/no-expression-in-message': 'error',
       'lingui/no-single-variables-to-translate': 'error',
-      ...(process.env.BARE && {
-        'lingui/no-unlocalized-strings': ['error', NOT_FOR_PEOPLE],
-        'no-restricted-syntax': ['error', ...COLOURS_OUTSIDE_THEME, ...BARE_WORDS],
-      }),
+      'lingui/no-unlocalized-strings': ['error', NOT_FOR_PEOPLE],
+      'no-restricted-syntax': ['error', ...COLOURS_OUTSIDE_THEME, ...BARE_WORDS],
     },
   },
   { files: ['model/device/**'], rules: banImports(['node:*'], 'Phones have no Node.') },

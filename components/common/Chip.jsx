@@ -47,7 +47,7 @@ const useStyles = makeStyles(({ colors, fontSize }) => ({
   },
   selected: { backgroundColor: colors.active, borderColor: colors.active },
   title: { fontSize: fontSize(15), flexShrink: 1, color: colors.text },
-  detail: { fontSize: fontSize(14), color: colors.muted },
+  detail: { flexShrink: 0, maxWidth: '55%', fontSize: fontSize(14), color: colors.muted },
   selectedTitle: { color: colors.onFill },
 }));
 

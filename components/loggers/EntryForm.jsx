@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useTheme } from '../../styles/theme.js';
+import { logTypeName } from '../../viewmodel/language/vocabulary.js';
 import { useEntryForm } from '../../viewmodel/loggers/useEntryForm.js';
 import Button from '../common/Button.jsx';
 import IconButton from '../common/IconButton.jsx';
@@ -21,7 +22,7 @@ const EntryForm = ({ logger, opened, dateLabel, Fields }) => {
     <IconButton icon="trash-outline" label={t`Delete entry`} color={colors.danger} onPress={form.remove} />
   );
   return (
-    <DraftPage draft={opened.draft} title={logger.title} action={action} footer={footer}>
+    <DraftPage draft={opened.draft} title={logTypeName(logger.kind)} action={action} footer={footer}>
       <ResumedCard
         draft={opened.draft}
         changes={opened.entry != null}

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { logTypeName } from '../../viewmodel/language/vocabulary.js';
 import { useOpenedEntry } from '../../viewmodel/loggers/useOpenedEntry.js';
 import EmptyState from '../common/EmptyState.jsx';
 import Page from '../common/Page.jsx';
@@ -11,7 +12,7 @@ const EntryLogger = ({ logger, ...props }) => {
     return <EntryForm logger={logger} opened={opened} {...props} />;
   }
   return (
-    <Page title={logger.title}>
+    <Page title={logTypeName(logger.kind)}>
       {opened && <EmptyState icon="trash-outline" text={t`This entry is no longer in the diary.`} />}
     </Page>
   );

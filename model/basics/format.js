@@ -23,8 +23,6 @@ export const formatNumber = (value, decimals = 0) => {
   return fraction ? `${grouped}${notation.decimalMark}${fraction}` : grouped;
 };
 
-export const countOf = (count, one, many = `${one}s`) => `${formatNumber(count)} ${count === 1 ? one : many}`;
-
 export const capitalise = (text) => text.replace(/^./u, (first) => first.toUpperCase());
 
 /** Joins the details that are known. */

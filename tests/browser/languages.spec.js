@@ -48,7 +48,7 @@ test('in each language, every screen is translated, whole and accessible at 320 
   const followers = await Promise.all(
     toured.map(async (language) => {
       const { region } = new Intl.Locale(language).maximize();
-      const own = await browser.newPage({ locale: `${language}-${region}` });
+      const own = await (await browser.newContext({ locale: `${language}-${region}` })).newPage();
       own.on('filechooser', (chooser) => chooser.setFiles(file));
       await own.goto('/');
       await expect(own.locator('html')).toHaveAttribute('lang', language);
@@ -75,5 +75,5 @@ test('in each language, every screen is translated, whole and accessible at 320 
     };
     await Promise.all(followers.map((follower) => test.step(`${follower.language}, ${screen}`, () => check(follower))));
   });
-  for (const { own } of followers) await own.close();
+  for (const { own } of followers) await own.context().close();
 });

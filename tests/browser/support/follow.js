@@ -16,7 +16,7 @@ const record = () => {
     down = { place: placeOf(target.closest('[role=button], [role=tab], [aria-checked]')), timeStamp };
   });
   on('pointerup', ({ timeStamp }) => steps.push({ place: down.place, held: timeStamp - down.timeStamp >= 800 }));
-  on('input', ({ target }) => steps.push({ place: placeOf(target), typed: target.value }));
+  on('input', ({ target }) => target.type !== 'file' && steps.push({ place: placeOf(target), typed: target.value }));
 };
 
 /** Call it before the app is opened. Gives a function that resolves to the steps since it was last called. */
