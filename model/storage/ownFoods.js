@@ -11,8 +11,9 @@ export const putOwnFood = async (session, food, formerId = food.id) => {
   );
 };
 
-/** The links that point to it go too. */
+/** The links that point to it go too, and its usual amounts. */
 export const removeOwnFood = async (session, id) => {
   await session.removeWhere('FoodLink', 'WHERE foodId = ?', [id]);
+  await session.removeWhere('RememberedAmount', 'WHERE foodId = ?', [id]);
   await session.remove('OwnFood', [id]);
 };

@@ -19,6 +19,6 @@ export const refineOnline = async (meal, phrases) => {
   if (!asked.sourceText?.trim() || !sendsMealText(currentSettings()) || !isWorthTrying()) return;
   const { ok, reply } = await postMealText(asked.sourceText);
   if (!ok) return;
-  const isAsAsked = (draft) => draft.sourceText === asked.sourceText && draft.parsedText === asked.sourceText;
+  const isAsAsked = (draft) => draft.sourceText === asked.sourceText && draft.parsedText === asked.parsedText;
   meal.edit((draft) => (isAsAsked(draft) ? mergeReply(draft, phrases, reply, { ...foodContext(), newId }) : draft));
 };

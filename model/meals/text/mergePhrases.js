@@ -88,7 +88,7 @@ const followCorrected = (items, phrase, dropped, context) => {
 
 const newItems = (draft, phrase, dropped, context) => {
   if (phrase.repeats) {
-    return freshItems(repeatedItems(phrase.repeats, sectionsOf(draft)[phrase.meal], context), context.newId);
+    return freshItems(repeatedItems(phrase.repeats, sectionsOf(draft)[phrase.meal] ?? draft, context), context.newId);
   }
   if (isNotAFood(phrase, draft, context) && Object.keys(phrase.nutrients).length === 0) return [];
   return [withCorrectedParts(itemOfPhrase(phrase, context), phrase, dropped, draft.items)];

@@ -41,11 +41,12 @@ const isOnlyChange = (text, { start, end }, read) => {
   return isAround && [...read.slice(start, read.length - tail.length)].every((letter) => IN_WORD.test(letter));
 };
 
-/** "2 slices of" is no unknown food while its food is still to come. */
-const withoutOpenPhrase = (text, cursor, parse) => {
+/** "2 slices of" is no unknown food while its food is still to come. A row that shows already stays. */
+const withoutOpenPhrase = (text, cursor, read, parse) => {
   const last = parse(text).phrases.findLast(({ end }) => end <= cursor);
-  const isOpen = last && !last.food && !ENDS_PHRASE.test(text.slice(last.end, cursor));
-  return isOpen ? withoutOpenPhrase(text.slice(0, last.start) + text.slice(cursor), last.start, parse) : text;
+  const isNew = last && !parse(read).phrases.some(({ key }) => key === last.key);
+  const isOpen = isNew && !last.food && !ENDS_PHRASE.test(text.slice(last.end, cursor));
+  return isOpen ? withoutOpenPhrase(text.slice(0, last.start) + text.slice(cursor), last.start, read, parse) : text;
 };
 
 /** What of `text` is ready to be read, with the cursor there. `read` is what was read last. */
@@ -53,9 +54,9 @@ export const readyText = (text, cursor, read, parse) => {
   if (cursor == null) return text;
   const { start, end } = wordAt(text, cursor);
   const word = wordsKey(text.slice(start, end));
-  if (/^\d*$/.test(word)) return withoutOpenPhrase(text, end, parse);
+  if (/^\d*$/.test(word)) return withoutOpenPhrase(text, end, read, parse);
   const food = parse(text).phrases.find((phrase) => phrase.end === end)?.food;
   if (food && endsAName(word.split(' ').at(-1), food)) return text;
   if (isOnlyChange(text, { start, end }, read)) return read;
-  return withoutOpenPhrase(text.slice(0, start) + text.slice(end), start, parse);
+  return withoutOpenPhrase(text.slice(0, start) + text.slice(end), start, read, parse);
 };

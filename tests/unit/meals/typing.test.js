@@ -101,6 +101,7 @@ test('half a word, or an amount that still lacks its food, makes no row', () => 
 test('an unknown word gets its row when its phrase ends, and at once when it is pasted', () => {
   assert.deepEqual(rowsWhileTyping('xqzzy, tea'), ['', 'xqzzy', 'xqzzy, tea']);
   assert.equal(readyText('tea, xqzzy', cursorAfterKey('', 'tea, xqzzy'), '', parse), 'tea, xqzzy');
+  assert.equal(readyText('xqzzy ', 6, 'xqzzy', parse), 'xqzzy ');
 });
 
 test('a row whose words did not change stays the same item when the text is read again', () => {
