@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDraftMeals, useMeal } from '../../viewmodel/meal/mealDraft.js';
+import { useDraftMeals, useMeal, useMealDraft } from '../../viewmodel/meal/mealDraft.js';
 import Card from '../common/Card.jsx';
 import ItemList from './ItemList.jsx';
 import MealHeading from './MealHeading.jsx';
@@ -13,6 +13,7 @@ const DraftItems = () => {
   const meal = useMeal();
   const navigation = useNavigation();
   const meals = useDraftMeals();
+  const writesRecipe = useMealDraft((draft) => draft.editsRecipeId != null);
   const [relinking, setRelinking] = useState(null);
   const handleOpen = useCallback(
     (item) => navigation.navigate('MealItem', { itemId: item.id, heldId: meal.id }),
@@ -27,7 +28,7 @@ const DraftItems = () => {
           {meals.length > 1 && <MealHeading section={section} namesDay={spansDays} />}
           <Card list style={styles.card}>
             <ItemList items={section.items} onOpen={handleOpen} onRelink={setRelinking} />
-            {meals.length === 1 && <NutrientLine items={section.items} />}
+            {meals.length === 1 && !writesRecipe && <NutrientLine items={section.items} />}
           </Card>
         </View>
       ))}

@@ -6,10 +6,7 @@ const kcalOf = async (page, name) =>
 
 test.beforeEach(({ page }) => openApp(page));
 
-test('acceptance 3: offline, a typed breakfast takes three taps and is there after a restart', async ({
-  page,
-  context,
-}) => {
+test('acceptance 3: offline, a parsed breakfast is there after a restart', async ({ page, context }) => {
   await context.setOffline(true);
   await logMeal(page, '2 eggs, toast and coffee');
   let total = 0;

@@ -35,7 +35,7 @@ test('a differing valid reply changes the draft', async ({ page }) => {
   await page.route('**/api/parse-meal', (route) => route.fulfill({ json }));
   await openApp(page);
   await describeMeal(page, MEAL);
-  await expect(control(page, /^Toast, .*2 slices · 60 g, assumed/)).toBeVisible();
+  await expect(control(page, /^Toast, .*about 60 g/)).toBeVisible();
 });
 
 test('with the server down, a meal parses and saves without an error', async ({ page, server }) => {

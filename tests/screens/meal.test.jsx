@@ -28,7 +28,7 @@ const openDayWith = async (text, date = today()) => {
   await tap(/open Day view/);
 };
 
-test('acceptance 3: offline, a typed breakfast takes three taps and is there after a restart', async () => {
+test('acceptance 3: offline, a parsed breakfast is there after a restart', async () => {
   NetInfo.fetch.mockResolvedValue({ isConnected: false });
   await launchApp();
   await logMeal('2 eggs, toast and coffee');

@@ -77,9 +77,9 @@ test('only Parse sends, and only the text, as the line under the box says', asyn
 
 test('the device’s draft shows at once, and a differing valid reply then changes it', async () => {
   const answer = await parseAndHold();
-  expect(toastRow()).toMatch(/1 slice/);
+  expect(toastRow()).toMatch(/about 28 g/);
   await answer(TWO_TOASTS);
-  expect(toastRow()).toMatch(/2 slices · 60 g, assumed/);
+  expect(toastRow()).toMatch(/about 60 g/);
 });
 
 test.each([
@@ -102,7 +102,7 @@ test('a reply that arrives after the text was edited is dropped', async () => {
   const answer = await parseAndHold();
   await typeInto('Describe your meal', `${MEAL} and a pear`);
   await answer(TWO_TOASTS);
-  expect(toastRow()).toMatch(/1 slice/);
+  expect(toastRow()).toMatch(/about 28 g/);
 });
 
 test('a reply that arrives after a row was edited leaves that row', async () => {
@@ -126,7 +126,7 @@ test('Save does not wait, and a reply after it changes neither that meal nor the
   await tap('Parse');
   await answer(TWO_TOASTS);
   await act(() => late);
-  expect(toastRow()).toMatch(/1 slice/);
+  expect(toastRow()).toMatch(/about 28 g/);
   expect(await storedRows('MealItem')).toEqual(expect.arrayContaining(saved));
 });
 

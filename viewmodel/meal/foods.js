@@ -4,6 +4,7 @@ import { newId } from '../../model/device/ids.js';
 import { phoneRegion } from '../../model/device/locale.js';
 import { summariseItems } from '../../model/meals/figures.js';
 import { itemOfPhrase } from '../../model/meals/text/mergePhrases.js';
+import { WARM_UP_TEXTS } from '../../model/meals/text/warmUpTexts.js';
 import { candidateFoods } from '../../model/parsing/linking.js';
 import { parseMeal } from '../../model/parsing/parseMeal.js';
 import { loadCatalogue } from '../../model/storage/foods.js';
@@ -39,15 +40,6 @@ export const mealContext = (meal) => {
 const pause = () => new Promise((resolve) => setTimeout(resolve));
 
 // The first use of each part of the parser and search is slow. Spent here in small steps, no tap has to wait for it.
-const WARM_UP_TEXTS = [
-  '',
-  'tea',
-  '2 slices of bread with ham',
-  'boterham met kaas',
-  'pan con tomate',
-  'un café au laitt',
-];
-
 export const prepareCatalogue = async () => {
   try {
     const { catalogue } = bundledFoods();
