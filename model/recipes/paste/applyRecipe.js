@@ -1,6 +1,7 @@
 // The recipe editor's text and its draft. While the text is being edited, an item's `phraseKey` is its line in it.
 import { fieldText } from '../../basics/numbers.js';
-import { itemsOfPhrase, releaseItems } from '../../meals/parsedText.js';
+import { releaseItems } from '../../meals/parsedText.js';
+import { itemOfPhrase } from '../../meals/text/mergePhrases.js';
 import { allItems, mapItems, replaceItems } from '../../meals/tree.js';
 import { linkKey } from '../../parsing/linking.js';
 import { readRecipe } from './readRecipe.js';
@@ -37,10 +38,7 @@ const mergedItems = (draft, ingredients, context) => {
   const placed = new Set();
   const inTextOrder = ingredients.flatMap(({ line, heading, phrase }) => {
     const kept = [...unmatched].find(({ phraseKey }) => phraseKey === line);
-    if (!kept)
-      return removedLines.includes(line)
-        ? []
-        : itemsOfPhrase(phrase, context).map((item) => ({ ...item, line, heading }));
+    if (!kept) return removedLines.includes(line) ? [] : { ...itemOfPhrase(phrase, context), line, heading };
     unmatched.delete(kept);
     const row = draft.items.find((item) => allItems([item]).includes(kept));
     if (placed.has(row)) return [];
