@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { useTheme } from '../../styles/theme.js';
 import { useFindDays } from '../../viewmodel/find/findDays.js';
 import EmptyState from '../common/EmptyState.jsx';
 import Page from '../common/Page.jsx';
@@ -11,6 +12,7 @@ import TopicChips from './TopicChips.jsx';
 
 /** May be opened with the `month` to show, with words that are `typed` already, or with a `tag`. */
 const FindDaysScreen = ({ navigation, route }) => {
+  const { largeText } = useTheme();
   const finder = useFindDays(route.params);
   const { answer, month } = finder;
   const handleOpen = (date) => navigation.push('Day', { date });
@@ -18,7 +20,7 @@ const FindDaysScreen = ({ navigation, route }) => {
     <Page title={t`Find days`}>
       <SearchField
         label={t`Find days with`}
-        placeholder={t`Food, activity, tag or note`}
+        placeholder={largeText ? t`Search` : t`Food, activity, tag or note`}
         initialText={route.params?.typed}
         onSearch={finder.type}
       />

@@ -30,6 +30,7 @@ const RatingsSheet = ({ track, chosen, onChange, onClose }) => (
     onClose={onClose}
   >
     <View style={layout.wrap}>
+      <Chip title={t`All`} selected={chosen.length === 0} onPress={() => onChange({ [track]: [] })} />
       {RATINGS.map((rating) => (
         <Chip
           key={rating}

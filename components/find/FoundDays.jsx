@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { useDeferredValue } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { capitalise } from '../../model/basics/format.js';
 import { layout } from '../../styles/shared.js';
@@ -33,10 +34,27 @@ const FoundDay = ({ day, what, tags, divided, onOpen }) => {
   );
 };
 
+const Rows = ({ answer: { days, matches }, start = 0, end, context, ...props }) =>
+  days
+    .slice(start, end)
+    .map(({ day, found }, place) => (
+      <FoundDay
+        key={place}
+        day={day}
+        what={foundText(found, matches == null, context)}
+        divided={start + place > 0}
+        {...props}
+      />
+    ));
+
+const ROWS_IN_SIGHT = 3;
+
 /** The found days of the month on show. A month without any leads to the nearest that has some. */
 const FoundDays = ({ finder: { answer, tags, context, showMonth }, onOpen }) => {
   const { type } = useTheme();
   const { days, matches, nearest } = answer;
+  // The rows that are out of sight follow a frame later, so that a keystroke never waits for them.
+  const settled = useDeferredValue(answer, null);
   if (!nearest) {
     return <Text style={[type.muted, type.centred]}>{t`Try another word, or choose less above.`}</Text>;
   }
@@ -46,16 +64,8 @@ const FoundDays = ({ finder: { answer, tags, context, showMonth }, onOpen }) => 
   }
   return (
     <Card list>
-      {days.map(({ day, found }, place) => (
-        <FoundDay
-          key={place}
-          day={day}
-          what={foundText(found, matches == null, context)}
-          tags={tags}
-          divided={place > 0}
-          onOpen={onOpen}
-        />
-      ))}
+      <Rows answer={answer} end={ROWS_IN_SIGHT} tags={tags} context={context} onOpen={onOpen} />
+      {settled && <Rows answer={settled} start={ROWS_IN_SIGHT} tags={tags} context={context} onOpen={onOpen} />}
     </Card>
   );
 };

@@ -21,6 +21,13 @@ const Suggestions = ({ finder: { kinds, change, chooseKind } }) => {
   const { type } = useTheme();
   return (
     <>
+      <Card title={t`How you felt`}>
+        <View style={layout.wrap}>
+          {feelings().map(({ title, search }) => (
+            <Chip key={title} title={title} onPress={() => change(search)} />
+          ))}
+        </View>
+      </Card>
       <Card title={t`What you ate and drank`}>
         {kinds.length === 0 ? (
           <Text
@@ -33,13 +40,6 @@ const Suggestions = ({ finder: { kinds, change, chooseKind } }) => {
             ))}
           </View>
         )}
-      </Card>
-      <Card title={t`How you felt`}>
-        <View style={layout.wrap}>
-          {feelings().map(({ title, search }) => (
-            <Chip key={title} title={title} onPress={() => change(search)} />
-          ))}
-        </View>
       </Card>
     </>
   );

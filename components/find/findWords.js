@@ -71,13 +71,11 @@ export const foundText = (found, namesOnly, { nameOf }) => {
   return [...new Set(found.map(textOf))].join(namesOnly ? ', ' : ' · ');
 };
 
-/** "Mood: Good · Energy: Low · Sleep: 8 h 5 m · Family" */
+/** "Mood: Good · Energy: Low · Sleep: 8 h 5 m", and the day's tags below. */
 export const dayFactsText = (day, tags) => {
   const duration = formatDuration(day.sleepMinutes);
+  const ratings = ratingsText({ mood: ratingOfDay(day, 'mood'), energy: ratingOfDay(day, 'energy') });
   const tagIds = day.moods.flatMap((entry) => entry.tagIds);
-  return details(
-    ratingsText({ mood: ratingOfDay(day, 'mood'), energy: ratingOfDay(day, 'energy') }),
-    day.sleepMinutes != null && t`Sleep: ${duration}`,
-    tagsText(tags, tagIds),
-  );
+  const lines = [details(ratings, day.sleepMinutes != null && t`Sleep: ${duration}`), tagsText(tags, tagIds)];
+  return lines.filter(Boolean).join('\n');
 };

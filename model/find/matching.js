@@ -67,9 +67,10 @@ const matchWords = (index, terms, meant, context) => {
   const { foods } = context;
   const hasName = foodsNamedWith(terms, foods);
   const isKin = meant ? kinshipWith(meant, terms, foods) : () => true;
+  const english = meant && termsOf(meant.nameEn, foods);
   // A pizza's "tomato pasta sauce" is made of tomato, and holds no pasta.
   const isMadeOfIt = ({ group, nameEn }) =>
-    !meant || group === meant.group || termsOf(meant.nameEn, foods).some((term) => term.forms.has(words(nameEn)[0]));
+    !meant || group === meant.group || english.some((term) => term.forms.has(words(nameEn)[0]));
   const isJustThat = (name) => name.filter((word) => !isLinkingWord(word)).length === terms.length;
   const isCalledThat = (food, { label }) =>
     fitsOne([label, ...LANGUAGES.flatMap((lang) => namesIn(food, lang))].map(words).filter(isJustThat), terms, asWord);

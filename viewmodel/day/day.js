@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useMemo } from 'react';
 import { tapHaptic } from '../../model/device/haptics.js';
 import { shiftDate } from '../../model/basics/dates.js';
@@ -50,7 +51,7 @@ export const markDay = (date, status) => perform((session) => setDayStatus(sessi
 
 export const addGlass = async (date) => {
   if (!(await addWater(date, currentSettings().glassMl))) return;
-  await tapHaptic().catch((error) => showFailure('The water was added, but the phone could not vibrate.', error));
+  await tapHaptic().catch((error) => showFailure(t`The water was added, but the phone could not vibrate.`, error));
 };
 
 export const discardFormDraft = (row) => discardDraft(formPlace(row.form, keyOfDraft(row)));
