@@ -17,10 +17,3 @@ export const summariseItems = (items) => {
     partial: leaves.length === 0 || total.unknown.kcal > 0,
   };
 };
-
-/** A label as it reads in the middle of a sentence; "BLT" keeps its capitals. */
-export const inSentence = (label) => label.replace(/^\p{Lu}(?=\p{Ll})/u, (first) => first.toLowerCase());
-
-/** "Eggs, toast, coffee" */
-export const mealTitle = (items) =>
-  items.map(({ label }, index) => (index === 0 ? label : inSentence(label))).join(', ');

@@ -1,10 +1,6 @@
 import { gradeOfScore } from './nutriScore.js';
 import { sumKnown, tidy } from './totals.js';
 
-export const GRADE_LABELS = { A: 'Super Healthy', B: 'Healthy', C: 'Moderate', D: 'Unhealthy', E: 'Very Unhealthy' };
-
-export const gradeLabel = (grade) => GRADE_LABELS[grade] ?? 'Not rated';
-
 const BEVERAGE_ON_GENERAL_SCALE = { 2: 2, 3: 4, 4: 6, 5: 8, 6: 10, 7: 12, 8: 15, 9: 18 };
 
 /** An item's score on the scale for general foods, where it keeps its letter. */
