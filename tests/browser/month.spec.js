@@ -165,6 +165,6 @@ test.describe('in a region whose week starts on Sunday', () => {
   test('so does the grid', async ({ page }) => {
     await tap(page, /open Month$/);
     const secondWeek = page.getByTestId('month-week').nth(1);
-    await expect(secondWeek.getByRole('button').first()).toHaveAccessibleName(/^Sunday 4 April/);
+    await expect(secondWeek.getByRole('button').first()).toHaveAccessibleName(/^Sunday, April 4/);
   });
 });
