@@ -132,7 +132,7 @@ export const parseMeal = (text, options) => {
     }
     result.meals.push({ start, slot, dayOffset, time, repeats });
   });
-  return { ...result, slot: result.meals[0].slot, dayOffset: result.meals[0].dayOffset };
+  return result;
 };
 
 /** The phrases that are summed: a split dish gives its parts. */

@@ -47,7 +47,7 @@ export const tuneThreshold = (keptAside, { weights, doubt }) => {
         isMarked: isUnlinked || links.some(({ keys }) => keys.length > 0 && sumOf(keys, doubt) > threshold),
       })),
     ).needless;
-  let tenths = -40;
-  while (needlessAt(tenths / 10) > MOST_NEEDLESS_PERCENT) tenths += 1;
-  return tenths / 10;
+  let hundredths = -400;
+  while (needlessAt(hundredths / 100) > MOST_NEEDLESS_PERCENT) hundredths += 2;
+  return hundredths / 100;
 };

@@ -150,7 +150,7 @@ export const en = {
   descriptors: `fresh, freshly, raw, cooked, uncooked, boiled, steamed, grilled, chargrilled, stir fried, baked, roast,
     roasted, toasted, poached, braised, stewed, saute, sauteed, broiled, smoked, barbecued, microwaved, seared, brewed,
     coated, marinated, seasoned, melted, mashed, dry, frozen, canned, tinned, bottled, instant, chopped, sliced, diced,
-    minced, grated, shredded, crushed, ground, peeled, cubed, halved, pitted, drained, finely, thinly, roughly,
+    minced, grated, shredded, crushed, ground, peeled, shelled, cubed, halved, pitted, drained, finely, thinly, roughly,
     lightly, mixed, assorted, plain, natural, organic, homemade, home made, home cooked, leftover, leftovers, takeaway,
     take away, takeout, take out, fast food, restaurant, school, cafeteria, deli, ready, hot, cold, warm, iced,
     chilled, cool, ripe, sweet, sweetened, salted, unsalted, salty, spicy, spiced, mild, strong, weak, low, reduced,

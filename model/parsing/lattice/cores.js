@@ -68,10 +68,13 @@ const isInListing = (core, tokens) =>
   );
 
 /** Words from several of a food's names make that food only if it is like one that they name themselves. */
-const isFarFetched = (core, wholes) => {
+const isFarFetched = (core, wholes, tokens) => {
   if (core.isWhole || core.match.extraWords !== null || core.used.length < 2) return false;
   const named = wholes.filter((whole) => whole.food && isExact(whole) && isInside(whole, core));
-  const isOutdone = named.some(({ from, to }) => to - from > 1);
+  const isOutdone = named.some(
+    ({ from, to }) =>
+      to - from > 1 || tokens[core.from].listings.some((one) => one.is.shop && one.to === from && to === core.to),
+  );
   return isOutdone || (named.length > 0 && !named.some(({ food }) => food.sort === core.food.sort));
 };
 
@@ -102,7 +105,9 @@ export const coresOf = (context) => {
   return ranked(kept.concat(partialNames(context, wholes, isInExact)))
     .filter(
       (core) =>
-        (core.rank === 0 || !isInExact(core)) && !isInListing(core, context.tokens) && !isFarFetched(core, wholes),
+        (core.rank === 0 || !isInExact(core)) &&
+        !isInListing(core, context.tokens) &&
+        !isFarFetched(core, wholes, context.tokens),
     )
     .sort((a, b) => a.from - b.from)
     .map((core) => {

@@ -9,6 +9,7 @@ const MOST_MODIFIERS = 5;
 const MOST_FOOD_MODIFIERS = 3;
 const LEAST_SAUCE_GRAMS = 25;
 const FILLING_GROUPS = ['meat', 'fish', 'eggs', 'dishes', 'pulses'];
+const MEATLESS_GROUPS = ['drinks', 'sweets', 'fruit'];
 const ZERO_DIETS = ['alcoholFree', 'lowFat', 'sugarless'];
 
 /** A food cannot swallow just any other: "lamb steak" and "chilli cashews" may be one food, but "ham roll" is no ham. */
@@ -46,7 +47,7 @@ const replacesMeat = (head, { food }, { catalogue }) =>
   (isOfSort(head, 'made', catalogue) || food.sort === 'meatSubstitute');
 
 /** What the head may be with this modifier: `[{ food, how }]`. */
-const outcomesOf = ({ food }, placed, context) => {
+const outcomesOf = ({ food, core }, placed, context) => {
   const { modifier } = placed;
   const { foods } = context;
   const twin = (diet) => (food.twins?.[diet] ? [{ food: foods.byId(food.twins[diet]), how: 'twin' }] : []);
@@ -57,8 +58,10 @@ const outcomesOf = ({ food }, placed, context) => {
   }
   if (!modifier.food)
     return [{ food, how: 'same' }].concat(modifier.isPreparation ? preparedAs(food, modifier.text, foods) : []);
+  // A guess at a drink or a sweet takes in no meat.
+  const losesMeat = !core.isWhole && hasTrait(modifier.food, 'meat') && MEATLESS_GROUPS.includes(food.group);
   return varietiesOf(food, modifier.food, foods).concat(
-    mayTakeIn(food, placed, context) ? { food, how: 'same' } : [],
+    !losesMeat && mayTakeIn(food, placed, context) ? { food, how: 'same' } : [],
     replacesMeat(food, modifier, foods) ? twin('meatless') : [],
   );
 };

@@ -66,3 +66,8 @@ test('a share of fat is no amount', () => {
   assert.ok(onlyPhrase('ground beef 90/10').amountAssumed);
   assert.equal(onlyPhrase('kaas 48+ 2 plakken', 'nl').quantity, 2);
 });
+
+test('a loose match hides no food that is named', () => {
+  assert.deepEqual(namesOf('two burger king whoppers'), namesOf('two whoppers'));
+  assert.match(namesOf('quinoa with enhanced turkey').join(), /turkey/i);
+});
