@@ -78,7 +78,8 @@ test("the page has one serving's figures, scales without changing the recipe, an
   await openSaved();
   const stored = await storedRows('Recipe');
   const sum = (key) => stored[0].items.reduce((total, item) => total + item[key], 0);
-  expect(screen.getByText(`Makes 3 servings · ${sum('kcal').toLocaleString('en')} kcal in all`)).toBeOnTheScreen();
+  expect(screen.getByText('Makes 3 servings')).toBeOnTheScreen();
+  expect(screen.getByText(`${sum('kcal').toLocaleString('en')} kcal in all`)).toBeOnTheScreen();
   const protein = Number(screen.getByText(/^Protein/).props.children.match(/[\d.]+/)[0]);
   expect(protein).toBeCloseTo(sum('protein') / 3, 0);
   await tap('Cook more servings');

@@ -129,7 +129,7 @@ export const compileCatalogue = (tableRows, curationFolder) => {
     sorts,
     retired: readRetired(curation, entries),
     emoji: readEmoji(curation),
-    pantry: readPantry(curation),
+    pantry: readPantry(curation, sorts),
     errors: errors.sort(new Intl.Collator('en', { numeric: true }).compare),
   };
 };

@@ -5,7 +5,7 @@ import { countsInName } from '../../model/recipes/paste/words/index.js';
 import { readCurationFile, splitList, splitWeights } from './curationFiles.js';
 import { portionProblems } from './entries.js';
 
-const STATES = 'bought fresh dried ground tinned juice zest onBone lean spooned poured counted'.split(' ');
+const STATES = 'bought fresh dried ground tinned juice zest onBone lean spooned poured counted bulk'.split(' ');
 
 const keyOf = (name, lang) =>
   words(name)
@@ -55,7 +55,7 @@ const readNames = (curation, lang) => {
   });
 };
 
-const readFoods = (curation) => {
+const readFoods = (curation, sorts) => {
   const claim = onlyOnce(curation.report);
   const columns = ['foods', 'twins', 'portions', 'drained', 'edible'];
   return readCurationFile(curation.folder, 'pantry/foods.psv', columns, curation.report).flatMap((row) => {
@@ -67,7 +67,7 @@ const readFoods = (curation) => {
       edible: cells.share(row.edible),
     };
     return splitList(row.foods).map((name) => {
-      const id = cells.food(name);
+      const id = name.startsWith('sort:') && name.slice('sort:'.length) in sorts ? name : cells.food(name);
       claim(id ?? name, name, row.place);
       return [id, facts];
     });
@@ -75,7 +75,7 @@ const readFoods = (curation) => {
 };
 
 /** `{ names: { lang: [[names, id, portions]] }, foods: { id: { twins, portions, drained, edible } } }` */
-export const readPantry = (curation) => ({
+export const readPantry = (curation, sorts) => ({
   names: Object.fromEntries(LANGUAGES.map((lang) => [lang, readNames(curation, lang)])),
-  foods: Object.fromEntries(readFoods(curation)),
+  foods: Object.fromEntries(readFoods(curation, sorts)),
 });

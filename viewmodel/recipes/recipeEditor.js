@@ -19,7 +19,7 @@ export const useRecipeFields = (showProblems) => {
   return (name) => ({
     value: recipeFields[name] ?? '',
     onChangeText: (text) =>
-      meal.edit((draft) => ({ ...draft, recipeFields: { ...draft.recipeFields, [name]: text } }), 'recipeFields'),
+      meal.edit((draft) => ({ ...draft, recipeFields: { ...recipeFields, [name]: text } }), 'recipeFields'),
     problem: issues?.find((issue) => issue.path[0] === name)?.message,
   });
 };

@@ -22,7 +22,10 @@ const RecipeText = ({ refusedText, onParse }) => {
       <Field
         label={t`Describe the ingredients`}
         caption={null}
-        placeholder={t`Paste a whole recipe, or list its ingredients: 300 g rice, 500 g chicken, 2 onions`}
+        placeholder={t`Paste a whole recipe, or list its ingredients: 300 g rice, 500 g chicken, 2 onions`.replace(
+          /: /,
+          ':\n',
+        )}
         multiline
         scrollEnabled
         value={text}

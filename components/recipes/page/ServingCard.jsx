@@ -1,10 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
-import { Text } from 'react-native';
 import { details, formatGrams } from '../../../model/basics/format.js';
 import { summariseItems } from '../../../model/meals/figures.js';
 import { servingItems } from '../../../model/recipes/recipe.js';
-import { useTheme } from '../../../styles/theme.js';
-import { space } from '../../../styles/tokens.js';
 import { useFormat } from '../../../viewmodel/common/format.js';
 import { gradeLabel } from '../../../viewmodel/foods/gradeWords.js';
 import { servingsText } from '../../../viewmodel/recipes/mealWords.js';
@@ -15,7 +12,6 @@ import NutrientLine from '../../meal/NutrientLine.jsx';
 
 /** The figures of one serving, and apart from them what the whole recipe makes. */
 const ServingCard = ({ recipe, original }) => {
-  const { surface, type } = useTheme();
   const format = useFormat();
   const whole = summariseItems(recipe.items);
   const serving = servingItems(recipe);
@@ -25,11 +21,11 @@ const ServingCard = ({ recipe, original }) => {
   const weight = recipe.cookedGrams && formatGrams(recipe.cookedGrams);
   const name = original?.name;
   const uncounted = whole.unknown.kcal;
-  const makes = details(
+  const makes = [
     servings && t`Makes ${servings}`,
     servings && recipe.servings !== 1 && total && t`${total} in all`,
     weight && t`${weight} cooked`,
-  );
+  ].filter(Boolean);
   return (
     <Card list>
       <ListRow
@@ -42,7 +38,7 @@ const ServingCard = ({ recipe, original }) => {
         )}
       />
       <NutrientLine items={serving} />
-      {makes ? <Text style={[type.body, surface.divided, { paddingVertical: space.m }]}>{makes}</Text> : null}
+      {makes.length > 0 && <ListRow divided title={makes[0]} detail={details(...makes.slice(1))} />}
     </Card>
   );
 };

@@ -37,6 +37,8 @@ const KINDS = {
     '2 T sugar': 'Sugar 24',
     '4 (5 oz) salmon fillets': 'Raw salmon 567',
     '4 salmon fillets (600 g total)': 'Raw salmon 600',
+    '4 large (200 g) eggs': 'Raw egg 200',
+    '2 eggs plus 1 yolk': 'Raw egg 100 + Raw egg yolk 17',
     '2 onions (about 2 cups)': 'Onion 220',
   },
   'tins are counted, and lose their liquid where it is not eaten': {
@@ -70,6 +72,8 @@ const KINDS = {
     '1 pepper, sliced': 'Bell pepper 140',
     '4 cloves': 'Ground cloves 0',
     '4 garlic cloves': 'Garlic 12',
+    '1 bag tortilla chips': 'Tortilla chips 250',
+    '800 g diced tomatoes with juices': 'Chopped tomatoes 800',
     '1 cauliflower': 'Raw cauliflower 600',
     '2 tbsp tomato purée': 'Tomato paste 32',
     '1 litre sunflower oil, for deep frying': 'Sunflower oil 146',

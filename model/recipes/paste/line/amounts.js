@@ -121,8 +121,11 @@ export const amountOfLine = (line, found) => {
   if (!measure) return amount;
   if (line.says.inAll || SPOONS_AND_CUPS.includes(unit) || isMeasure(unit))
     return { ...amount, count: null, unit: PACKS.includes(unit) ? unit : null };
-  // "4 (6 oz) fillets" weigh that each, but "3 to 4 (1 lb) fillets" together.
-  const isSizeOfOne = first.amount.measure && first.amount.isEach && Number.isInteger(amount.count);
+  // "2 16 oz steaks" weigh that each. For "4 (200 g) eggs", the usual weight of one decides.
+  const isSizeOfOne =
+    first.amount.measure &&
+    first.amount.isEach &&
+    line.tokens.slice(first.from, first.to).every(({ depth }) => depth === 0);
   return { ...amount, isEach: Boolean(line.says.each || isSizeOfOne) || PACKS.includes(unit) };
 };
 

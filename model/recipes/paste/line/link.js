@@ -54,11 +54,14 @@ export const isTelling = (token) => {
   return type === 'word' && !(within.preparation || within.qualities || isState || isGrammar);
 };
 
+const tellingAmong = (words) => words.filter((token) => isTelling(token) && !token.own.unit);
+const headWordOf = (words, lang) => tellingAmong(words).at(LANGUAGE_FILES[lang].headFirst ? 0 : -1);
+
 /** The parser may take the telling word for a description of another, as in "tart apples". It then gets it alone. */
 const namesOfHead = (words, found, parse, lang) => {
   const { headFirst } = LANGUAGE_FILES[lang];
-  const telling = words.filter((token) => isTelling(token) && !token.own.unit);
-  const hasHead = ({ used }) => used.includes(telling.at(headFirst ? 0 : -1));
+  const telling = tellingAmong(words);
+  const hasHead = ({ used }) => used.includes(headWordOf(words, lang));
   if (words.length < 2 || found.some(hasHead)) return [];
   return [2, 1]
     .flatMap((count) => parse(headFirst ? telling.slice(0, count) : telling.slice(-count)))
@@ -92,7 +95,9 @@ export const linkWords = (tokens, end, text, options) => {
   const beforeEnd = plain.filter(({ start }) => start < end);
   // "Tuna in oil" is one name, but "tomatoes with juice" is no tomato juice.
   const acrossEnd =
-    beforeEnd.length < plain.length ? parsedIn(plain).filter((name) => name.isExact && endOf(name) > end) : [];
+    beforeEnd.length < plain.length
+      ? parsedIn(plain).filter((name) => name.isExact && endOf(name) > end && !name.used.at(-1).within.juice)
+      : [];
   const read = [...parsedIn(beforeEnd), ...acrossEnd];
   // A recipe seldom asks for a whole dish, so one that is only loosely named is the last resort.
   const likely = read.filter(
@@ -113,5 +118,8 @@ export const linkWords = (tokens, end, text, options) => {
   const longest = all.filter(
     (name) => !all.some((other) => other.used.length > name.used.length && covers(other, name)),
   );
-  return longest.length > 0 ? headOf(longest, lang) : null;
+  if (longest.length === 0) return null;
+  const head = headOf(longest, lang);
+  const missesHead = head.portions && headWordOf(beforeEnd, lang) && !head.used.includes(headWordOf(beforeEnd, lang));
+  return missesHead ? { ...head, isUnsure: true } : head;
 };

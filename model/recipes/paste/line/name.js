@@ -14,7 +14,8 @@ const clausesOf = (tokens, amounts) => {
     const amount = amounts.find(({ from, to }) => from <= token.place && token.place < to);
     // A unit may be a part of the name: "feuilles de brick".
     if (amount?.opens && token.type === 'word') clauses.at(-1).tokens.push({ ...token, isOfAmount: true });
-    else if (amount || isMark(token) || token.own.or || token.is.plus) clauses.push({ tokens: [], after: token });
+    else if (amount || isMark(token) || token.own.or || token.is.plus || (token.own.and && token.opens.remarks))
+      clauses.push({ tokens: [], after: token });
     else clauses.at(-1).tokens.push(token);
   }
   return levels.flat().filter((clause) => clause.tokens.length > 0);

@@ -2,7 +2,7 @@
 import pantry from '../../../../assets/catalogue/pantry.json' with { type: 'json' };
 import { remembering } from '../../../foods/match/memo.js';
 import { baseForms } from '../../../foods/match/words/grammar.js';
-import { reweighed, withPortionsFirst } from '../../../foods/portions.js';
+import { gramsPerUnit, listedGrams, reweighed, withPortionsFirst } from '../../../foods/portions.js';
 import { countsInName } from '../words/index.js';
 
 const portionsOf = (grams = {}) => Object.keys(grams).map((unit) => ({ unit, grams: grams[unit] }));
@@ -37,8 +37,19 @@ export const pantryNamesIn = (tokens, lang, foods) => {
 /** `{ twins, drained, edible, portions }`, each of which may be missing. */
 export const kitchenFacts = (food) => pantry.foods[food.id] ?? {};
 
-/** The food with the weights that a cook means: of the name that it went by, else its own. */
+const ML_PER_CUP = gramsPerUnit({ density: 1 }, 'cup');
+
+/** A cook's bag or jar is of family size, so one of under half its sort's is taken for a single helping. */
+const familyPacks = (food) =>
+  portionsOf(pantry.foods[`sort:${food.sort}`]?.portions).filter(
+    ({ unit, grams }) => listedGrams(food, unit) < grams / 2,
+  );
+
+/** The food with the weights that a cook means: of the name that it went by, else its own, else its sort's. */
 export const withKitchenPortions = (food, ofName = []) => {
-  const reweighedFood = { ...food, portions: reweighed(food.portions, portionsOf(kitchenFacts(food).portions)) };
-  return ofName.length > 0 ? withPortionsFirst(reweighedFood, ofName) : reweighedFood;
+  const portions = reweighed(reweighed(food.portions, familyPacks(food)), portionsOf(kitchenFacts(food).portions));
+  const cup = listedGrams({ portions }, 'cup');
+  // "250 ml flour" is a cup of it.
+  const inKitchen = { ...food, portions, density: food.density ?? (cup && cup / ML_PER_CUP) };
+  return ofName.length > 0 ? withPortionsFirst(inKitchen, ofName) : inKitchen;
 };

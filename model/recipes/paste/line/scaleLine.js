@@ -3,7 +3,17 @@ const NO_AMOUNT_AFTER = /^[ -]?(?:%|°|["”]|cm\b|mm\b|inch)/;
 const NO_AMOUNT_BEFORE = /[€$£a-z]$/i;
 const METRIC_AFTER = /^ ?(?:k?g|gr|gram|[mcd]?l\b)/i;
 const RANGE_BETWEEN = /^ ?(?:[-–]|[a-zà]{1,3}) ?$/;
-const FRACTIONS = { '⅛': 1 / 8, '¼': 1 / 4, '⅓': 1 / 3, '⅜': 3 / 8, '½': 1 / 2, '⅔': 2 / 3, '¾': 3 / 4 };
+const FRACTIONS = {
+  '⅛': 1 / 8,
+  '¼': 1 / 4,
+  '⅓': 1 / 3,
+  '⅜': 3 / 8,
+  '½': 1 / 2,
+  '⅔': 2 / 3,
+  '⅝': 5 / 8,
+  '¾': 3 / 4,
+  '⅞': 7 / 8,
+};
 const FEWEST_WITHOUT_DECIMALS = 20;
 
 /** At most two decimals, since "1.125 g" might be read as over a thousand. */

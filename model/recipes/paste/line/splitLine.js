@@ -5,7 +5,7 @@ import { nameOfLine } from './name.js';
 import { isMark, QUOTED, tokensOfLine } from './tokens.js';
 
 const isJoiner = (token) => Boolean(token.own.and && !token.opens.remarks) || token.text === '&';
-const isAdding = ({ is, own }) => Boolean(is.plus || own.with);
+const isAdding = ({ is, own }) => Boolean(is.plus || own.with || own.and);
 const isBreak = (token) =>
   token.depth === 0 && (isJoiner(token) || isAdding(token) || (isMark(token) && ',;'.includes(token.sign)));
 
@@ -28,7 +28,7 @@ const firstCut = (text, isList, options) => {
       .slice(next.amounts[0]?.opens ? next.amounts[0].to : 0)
       .find((token) => isTelling(token) || token.opens.remarks || token.opens.company);
     if (!opener || opener.opens.remarks || opener.opens.company || opener.own.or) continue;
-    if ((!takesBareNames || (cut.own.with && !isList)) && !next.amounts[0]?.opens) continue;
+    if ((!takesBareNames || ((cut.own.with || cut.opens.remarks) && !isList)) && !next.amounts[0]?.opens) continue;
     const [first, second] = [glanceAt(text.slice(0, cut.start), options).name().link, next.name().link];
     const whole = isMark(cut) || next.amounts[0]?.opens ? null : name().link;
     const isOneName = whole?.used.some(({ start }) => start > cut.start) && whole.food.id !== first?.food.id;

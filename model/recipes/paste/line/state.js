@@ -10,10 +10,11 @@ const MOST_FAT_IF_LEAN = 10;
 
 const saysAny = (tokens, kind) => tokens.some(({ own }) => own[kind]);
 
-const stateOfAmount = ({ unit, measure }, link) => {
+const stateOfAmount = ({ count, unit, measure }, link) => {
   if (['tsp', 'tbsp'].includes(unit)) return 'spooned';
   if (['cup', 'glass'].includes(unit) || VOLUME_UNITS.includes(measure?.unit)) return 'poured';
-  return (unit ?? 'piece') === 'piece' && !measure && !link.portions?.length && 'counted';
+  if (measure && count === null) return ['lb', 'kg'].includes(measure.unit) && 'bulk';
+  return ['piece', 'whole'].includes(unit ?? 'piece') && !link.portions?.length && 'counted';
 };
 
 /** The kinds of twin that the line asks for, the most telling first. */
@@ -23,13 +24,15 @@ const statesOf = ({ says, tokens }, name, amount) => {
   const isCalled = (kind) => [...name.tokens, next].some((token) => token?.within[kind]);
   const isTinned = says.tinned || amount?.unit === 'can' || (says.drained && !isCalled('dried'));
   const isRaw = saysAny(name.tokens, 'uncooked');
+  // Meat goes into a cup only after it is cooked.
+  const isCutUp = amount?.unit === 'cup' && hasTrait(name.link.food, 'meat');
   const percent = Number(tokens.find(({ type }) => type === 'percent')?.text);
   return [
     says.juice && !isTinned && 'juice',
     says.zest && 'zest',
     isTinned && 'tinned',
     // "200 g cooked rice" is weighed cooked, and "200 g rice, cooked" is not.
-    saysAny(name.tokens, 'cooked') && !isRaw && 'cooked',
+    saysAny(isCutUp && next ? [...name.tokens, next] : name.tokens, 'cooked') && !isRaw && 'cooked',
     ...['ground', 'dried', 'fresh'].filter(isCalled),
     says.onBone && 'onBone',
     Math.min(percent, 100 - percent) <= MOST_FAT_IF_LEAN && 'lean',

@@ -8,7 +8,7 @@ import { eatenShare } from './state.js';
 /** A recipe's amounts are for the whole pot. */
 const MOST_SERVINGS_IN_POT = 12;
 /** Food takes up a few spoonfuls of frying fat whole, and about a tenth of the rest of a panful. */
-const FRYING = { takenWholeGrams: 60, shareOfRest: 0.1, panfulGrams: 450 };
+const FRYING = { takenWholeGrams: 60, shareOfRest: 0.1, panfulGrams: 450, assumedSpoons: 2 };
 const FEWEST_GRAMS_TYPED_BARE = 50;
 
 const has = (food, unit) => listedGrams(food, unit) !== null;
@@ -39,9 +39,14 @@ const statedPortion = (food, amount, { link, tokens }) => {
   const unit = said && (said !== 'whole' || has(food, said)) ? said : countedUnit(food, link.portions ?? []);
   if (!unit && !amount.measure && amount.count >= FEWEST_GRAMS_TYPED_BARE) return portionOf(food, amount.count, 'g');
   const { count, measure, isEach } = amount;
-  if (measure && isEach && count < 1) return portionOf(food, (count ?? 1) * measure.quantity, measure.unit);
+  if (measure && (!unit || (isEach && count < 1)))
+    return portionOf(food, (count ?? 1) * measure.quantity, measure.unit);
   // "1 cebolla grande"
-  const laterSize = !stated && tokens.find((token) => token.own.size && !link.used.includes(token))?.own.size;
+  const laterSize =
+    !stated &&
+    tokens.find(
+      (token, place) => token.own.size && !link.used.includes(token) && !tokens[place - 1]?.within.preparation,
+    )?.own.size;
   return weigh(
     { food },
     { ...amount, size: amount.size ?? (laterSize || null), unit: unit ?? defaultPortion(food)?.unit ?? 'piece' },
@@ -65,6 +70,8 @@ const unlinkedPortion = (amount) => {
 /** `{ quantity, unit, grams, amountAssumed, amountUnsure }` of what goes into the pot and is eaten. */
 export const weighLine = (food, amount, line, name, { catalogue }) => {
   if (!food) return { ...unlinkedPortion(amount), amountAssumed: !amount, amountUnsure: false };
+  if (!amount && line.says.frying && food.group === 'fats')
+    return { ...portionOf(food, FRYING.assumedSpoons, 'tbsp'), amountAssumed: true, amountUnsure: false };
   if (!amount) return { ...assumedPortion(food, catalogue), amountAssumed: true, amountUnsure: false };
   const stated = statedPortion(food, amount, name);
   const grams = stated.grams && !name.isQuoted ? eatenGrams(food, stated.grams, line, name, amount) : stated.grams;
