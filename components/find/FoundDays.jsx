@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { useDeferredValue } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { capitalise } from '../../model/basics/format.js';
 import { layout } from '../../styles/shared.js';
@@ -8,6 +7,7 @@ import { space } from '../../styles/tokens.js';
 import { useToday } from '../../viewmodel/common/today.js';
 import { dayName } from '../../viewmodel/language/phrases.js';
 import { monthName } from '../../viewmodel/month/calendarWords.js';
+import BelowFold from '../common/BelowFold.jsx';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
 import Icon from '../common/Icon.jsx';
@@ -52,9 +52,7 @@ const ROWS_IN_SIGHT = 3;
 /** The found days of the month on show. A month without any leads to the nearest that has some. */
 const FoundDays = ({ finder: { answer, tags, context, showMonth }, onOpen }) => {
   const { type } = useTheme();
-  const { days, matches, nearest } = answer;
-  // The rows that are out of sight follow a frame later, so that a keystroke never waits for them.
-  const settled = useDeferredValue(answer, null);
+  const { days, nearest } = answer;
   if (!nearest) {
     return <Text style={[type.muted, type.centred]}>{t`Try another word, or choose less above.`}</Text>;
   }
@@ -65,7 +63,9 @@ const FoundDays = ({ finder: { answer, tags, context, showMonth }, onOpen }) => 
   return (
     <Card list>
       <Rows answer={answer} end={ROWS_IN_SIGHT} tags={tags} context={context} onOpen={onOpen} />
-      {settled && <Rows answer={settled} start={ROWS_IN_SIGHT} tags={tags} context={context} onOpen={onOpen} />}
+      <BelowFold>
+        <Rows answer={answer} start={ROWS_IN_SIGHT} tags={tags} context={context} onOpen={onOpen} />
+      </BelowFold>
     </Card>
   );
 };
