@@ -27,6 +27,7 @@ const stored = () => ({
   mood: 4,
   energy: 2,
   partOfDay: 'night',
+  tagIds: [],
   note: null,
   createdAt: `${today()}T00:00:07Z`,
 });

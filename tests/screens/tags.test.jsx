@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { entryOn } from '../support/workedWeek.js';
-import { button, daysAgo, launchApp, openTab, restartApp, storedRows, tap, typeInto } from './support/app.jsx';
+import { button, daysAgo, launchApp, restartApp, storedRows, tap, typeInto } from './support/app.jsx';
 
 const openLogger = async (...tagIds) => {
   await launchApp((session) =>
@@ -19,7 +19,7 @@ const name = async (typed, action) => {
   await tap(action);
 };
 
-test('tags alone are an entry, outlast a restart as a draft, and show in Journal', async () => {
+test('tags alone are an entry, outlast a restart as a draft, and show in Day view', async () => {
   await openLogger();
   await tap('Work');
   await tap('New tag');
@@ -30,8 +30,7 @@ test('tags alone are an entry, outlast a restart as a draft, and show in Journal
   await tap('Save entry');
   const [tag] = await storedRows('Tag');
   expect(await storedTags()).toEqual([['work', tag.id]]);
-  await openTab('Journal');
-  await tap('Mood');
+  await tap(/open Day view/);
   expect(screen.getByText(/Work, Choir night/)).toBeOnTheScreen();
 });
 
@@ -67,6 +66,7 @@ test('a tag is renamed, merged and deleted, each with Undo, and the open form fo
   await tap(/^Work.+1 entry/);
   await tap('Merge into Family');
   expect(button(/^Family.+2 entries/)).toBeOnTheScreen();
+  await tap('Close');
   expect(button('Family')).toBeSelected();
   await tap('Save entry');
   expect(await storedTags()).toEqual([['family'], ['family'], ['family']]);
