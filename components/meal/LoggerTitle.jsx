@@ -12,12 +12,13 @@ import Touch from '../common/Touch.jsx';
 
 /** The header names the day and time, which leaves the page to the foods. */
 const LoggerTitle = ({ title, open, onPress }) => {
-  const { colors, type } = useTheme();
+  const { colors, largeText, type } = useTheme();
   const styles = useStyles();
   const today = useToday();
   const [{ date, time }, ...others] = useDraftMeals();
   const isAlone = others.length === 0;
-  const when = details(capitalise(dayName(date, today)), isAlone && formatClock(clockOf(time)));
+  const day = capitalise(dayName(date, today));
+  const when = details(day, isAlone && formatClock(clockOf(time)));
   return (
     <Touch
       label={isAlone ? t`${when}, change date or time` : t`${when}, change date`}
@@ -30,7 +31,7 @@ const LoggerTitle = ({ title, open, onPress }) => {
       </Text>
       <View style={styles.line}>
         <Text maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.when}>
-          {when}
+          {largeText ? day : when}
         </Text>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} size={14} color={colors.muted} />
       </View>
@@ -38,9 +39,9 @@ const LoggerTitle = ({ title, open, onPress }) => {
   );
 };
 
-const useStyles = makeStyles(({ colors, fontSize }) => ({
+const useStyles = makeStyles(({ colors, fontSize, largeText }) => ({
   touch: { minHeight: TARGET, justifyContent: 'center', paddingRight: space.xs },
-  title: { fontSize: fontSize(18, BAR_TEXT_SCALE) },
+  title: { fontSize: fontSize(largeText ? 15 : 18, BAR_TEXT_SCALE) },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   when: { flexShrink: 1, fontSize: fontSize(13, BAR_TEXT_SCALE), color: colors.muted },
 }));

@@ -19,7 +19,7 @@ const afterSaving = (...meals) => {
     const { phrases } = parseMeal(draft.parsedText, context);
     const amounts = [...usualAmountsTaught(draft.items, context), ...answersTaught(draft.items, phrases, context)];
     for (const row of amounts) context.amounts.set(row.id, row);
-    for (const { words, foodId } of linksTaught(draft, now)) context.links.set(words, foodId);
+    context.links = new Map([...context.links, ...linksTaught(draft, now).map((link) => [link.words, link.foodId])]);
   }
   return context;
 };

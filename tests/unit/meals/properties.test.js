@@ -8,10 +8,12 @@ import { loadMeal, putMeal, removeMeal } from '../../../model/storage/meals.js';
 import { reverseChanges } from '../../../model/storage/session.js';
 import { openStore } from '../../../model/storage/store.js';
 import { openSqlite } from '../../../tools/lib/sqlite.js';
-import { connectDiary } from '../../../viewmodel/common/diary.js';
-import { openDraft } from '../../../viewmodel/drafts/lifecycle.js';
-import { mealPlace } from '../../../viewmodel/drafts/places.js';
 import { anyDraft, anyEdit } from '../../support/edits.js';
+import '../../support/english.js';
+
+const { connectDiary } = await import('../../../viewmodel/common/diary.js');
+const { openDraft } = await import('../../../viewmodel/drafts/lifecycle.js');
+const { mealPlace } = await import('../../../viewmodel/drafts/places.js');
 
 const SEEDED = { seed: 2027, numRuns: 150 };
 
