@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, createNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens, screensEnabled } from 'react-native-screens';
 import Icon from './components/common/Icon.jsx';
@@ -102,6 +103,9 @@ const navigationTheme = ({ dark, colors }) => ({
 });
 
 const TAB_BAR_HEIGHT = 56;
+// So that “Bibliothèque” fits a fifth of the narrowest phone.
+const WHOLE_WIDTH = { paddingHorizontal: 0 };
+const NARROW_BELOW = 360;
 // iOS 26 would take any swipe to the right for Back, also one to the day or month before.
 const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
@@ -127,11 +131,14 @@ const Screens = ({ screens, ...options }) => (
 );
 
 // A tap that closes a logger must not go on to the tab that comes to lie under it.
-const tabButton = ({ href, hoverEffect, pressOpacity, ...props }) => <Touch {...props} />;
+const tabButton = ({ href, hoverEffect, pressOpacity, style, ...props }) => (
+  <Touch style={[style, WHOLE_WIDTH]} {...props} />
+);
 
 const Tabs = () => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const options = {
     headerShown: false,
     tabBarButton: tabButton,
@@ -139,7 +146,7 @@ const Tabs = () => {
     tabBarAllowFontScaling: false,
     tabBarActiveTintColor: colors.active,
     tabBarInactiveTintColor: colors.muted,
-    tabBarLabelStyle: { fontSize: 12 },
+    tabBarLabelStyle: { fontSize: width < NARROW_BELOW ? 10 : 12 },
     tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
   };
   return (

@@ -3,13 +3,13 @@ import { LANGUAGES } from '../../model/foods/names.js';
 import { sampleBackup } from '../../tools/sample/diary.js';
 import { seriousProblems, textOffScreen } from './support/access.js';
 import { control, openApp, openTab, tap } from './support/actions.js';
-import { follow, placeOf, recordSteps } from './support/follow.js';
+import { follow, newFollower, placeOf, recordSteps } from './support/follow.js';
 import { restoreBackup } from './support/backup.js';
 import { expect, test } from './support/test.js';
 import { keepPicture, tourApp } from './support/tour.js';
 import { wordingChecks } from './support/wording.js';
 
-test.use({ viewport: { width: 320, height: 640 } });
+test.use({ viewport: { width: 320, height: 640 }, contextOptions: { reducedMotion: 'reduce' } });
 
 const TYPED_FIELDS = ['note', 'sourceText', 'name', 'nameEn', 'type', 'text', 'method'];
 
@@ -48,7 +48,7 @@ test('in each language, every screen is translated, whole and accessible at 320 
   const followers = await Promise.all(
     toured.map(async (language) => {
       const { region } = new Intl.Locale(language).maximize();
-      const own = await (await browser.newContext({ locale: `${language}-${region}` })).newPage();
+      const own = await newFollower(browser, `${language}-${region}`);
       own.on('filechooser', (chooser) => chooser.setFiles(file));
       await own.goto('/');
       await expect(own.locator('html')).toHaveAttribute('lang', language);
