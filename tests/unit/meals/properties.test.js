@@ -15,6 +15,7 @@ const { connectDiary } = await import('../../../viewmodel/common/diary.js');
 const { openDraft } = await import('../../../viewmodel/drafts/lifecycle.js');
 const { mealPlace } = await import('../../../viewmodel/drafts/places.js');
 
+const NO_RECIPE = { recipeId: null, recipeName: null, recipeShare: null, recipeAtUpgrade: null };
 const SEEDED = { seed: 2027, numRuns: 150 };
 
 test('after any edits, the total is the sum of the stored leaves, and parents hold nothing', () => {
@@ -83,11 +84,11 @@ test('any draft is read back as it was stored, also after deleting it and Undo',
     fc.asyncProperty(anyDraft, async (draft) => {
       const stored = () => store.read((session) => loadMeal(session, draft.id));
       await store.write((session) => putMeal(session, draft));
-      assert.deepEqual(await stored(), draft);
+      assert.deepEqual(await stored(), { ...draft, ...NO_RECIPE });
       const changes = await store.write((session) => removeMeal(session, draft.id));
       assert.equal(await stored(), null);
       await store.write((session) => reverseChanges(session, changes));
-      assert.deepEqual(await stored(), draft);
+      assert.deepEqual(await stored(), { ...draft, ...NO_RECIPE });
     }),
     { ...SEEDED, numRuns: 60 },
   );
