@@ -25,7 +25,10 @@ const pieceAt = (tokens, from) => {
   if (token.type === 'number') return { ...token, is: { number: token.value }, isDigits: true, to: from + 1 };
   if (token.type === 'mark') return { is: { [token.text]: true, per: token.sign === '/' }, to: from + 1 };
   // The "mille" of "mille-feuille" counts nothing.
-  const opensWord = token.is.multiplier && tokens[from + 1]?.isHyphenated && !tokens[from + 1].listings.length;
+  const opensWord =
+    token.is.multiplier &&
+    tokens[from + 1]?.isHyphenated &&
+    (tokens[from + 1].is.unit || !tokens[from + 1].listings.length);
   const listing =
     token.glue === 'compound' || opensWord ? null : (token.listings.find(isOfAmount) ?? token.listings[0]);
   // "L", "el" and "g" are units only after a number.
