@@ -41,6 +41,7 @@ export const makeHabits = (chance, since) => ({
 /** The habits as rows, with the use that the days' `tables` made of them. */
 export const habitRows = ({ weightKg, regulars, recipes, ownFood }, tables, since) => {
   const [{ food: tea }] = bundledFoods().search('tea with milk');
+  const mug = { quantity: 1, unit: 'mug', grams: 300 };
   return {
     Recipe: recipes.map((recipe) => ({
       ...recipeRow(recipe),
@@ -54,6 +55,17 @@ export const habitRows = ({ weightKg, regulars, recipes, ownFood }, tables, sinc
     Tag: [OWN_TAG],
     OwnFood: [ownFood],
     FoodLink: [{ words: linkKey('brew'), foodId: tea.id, foodName: tea.nameEn, updatedAt: since }],
+    RememberedAmount: [
+      {
+        id: `${tea.id} alone`,
+        foodId: tea.id,
+        foodName: tea.nameEn,
+        role: 'alone',
+        amount: mug,
+        latest: mug,
+        updatedAt: since,
+      },
+    ],
     Settings: [{ weightKg }],
   };
 };

@@ -31,7 +31,7 @@ import {
 } from './diaries.js';
 
 // Rebuilt by the app from its bundled assets.
-const NOT_THE_PERSONS = ['Food', 'Catalogue'];
+const NOT_THE_PERSONS = ['MonthDigest', 'Food', 'Catalogue'];
 
 const emptyStore = () => openStore(openSqlite());
 
@@ -45,7 +45,7 @@ const roundTrip = async (store) => {
   return JSON.parse(text).tables;
 };
 
-test('a backup holds every table and column of the database but the catalogue', async () => {
+test('a backup holds every table and column of the database but the catalogue and the digests', async () => {
   const store = await storeWith(sampleOf(10));
   const columns = await store.read((session) =>
     session.query(`SELECT list.name AS owner, info.name FROM sqlite_schema AS list, pragma_table_info(list.name) AS info
