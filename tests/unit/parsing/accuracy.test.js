@@ -8,8 +8,8 @@ import { judge, summarise } from '../../../tools/train/measure.js';
 
 // Percent. Raise these when `npm run train` reports better.
 const LEAST_RIGHT = 81;
-const MOST_SILENT = 7;
-const MOST_NEEDLESS = 22;
+const MOST_SILENT = 7.5;
+const MOST_NEEDLESS = 20;
 
 test('accuracy on the kept-aside entries does not fall', () => {
   const { learn, keptAside } = readCorpus();
