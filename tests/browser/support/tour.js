@@ -25,8 +25,9 @@ const meal = async (page, show) => {
   await show('recipe-amount', /^Amount of Big breakfast/, 'Done', 'Done');
   await tap(page, /^Big breakfast, /);
   await tapFirst(page, /^Add /);
-  await show('tweak-difference', 'Save tweak', 'Save as a variant');
-  await tap(page, 'Save as a variant');
+  await tap(page, 'Save tweak');
+  await tap(page, /^Added: /, 'checkbox');
+  await show('tweak-difference', null, 'Save as a variant', 'Save as a variant');
   await show('past-meals', 'Past meals', /^Use recipe/);
   await show('recipes', 'All recipes', 'Open Big breakfast', 'Back');
   await show('recipe', 'Open Big breakfast', 'Use in a meal');
