@@ -22,10 +22,7 @@ const RecipeText = ({ refusedText, onParse }) => {
       <Field
         label={t`Describe the ingredients`}
         caption={null}
-        placeholder={t`Paste a whole recipe, or list its ingredients: 300 g rice, 500 g chicken, 2 onions`.replace(
-          /: /,
-          ':\n',
-        )}
+        placeholder={t`Paste a whole recipe, or list its ingredients: 300 g rice, 500 g chicken, 2 onions`}
         multiline
         scrollEnabled
         value={text}

@@ -41,16 +41,16 @@ const plainLines = (item, factor, { foods, writtenIn: lang }) => {
 const lineOf = (item, factor, options) => {
   const readsAs = (grams) => (line) => {
     const phrase = readLine(line, options);
-    const allowed = SAME_GRAMS + (factor === 1 ? 0 : ROUNDING_WHEN_SCALED * grams);
+    const allowed = SAME_GRAMS + (factor === 1 ? 0 : SAME_GRAMS + ROUNDING_WHEN_SCALED * grams);
     return phrase && (phrase.food?.id ?? null) === item.foodId && Math.abs(phrase.grams - grams) <= allowed;
   };
   const hasValues = Object.keys(item.overrides).length > 0;
   const written = item.line && !hasValues ? scaledLines(item.line, factor) : [];
   const fitting = written.find(readsAs(item.grams * factor));
   if (fitting) return fitting;
-  // "Salt, to taste" is the same for any number of people.
+  // "Salt, to taste" and frying oil do not grow in step.
   const phrase = written.length > 0 && readLine(item.line, options);
-  if (phrase?.amountAssumed && !isMeasure(phrase.unit) && readsAs(item.grams)(item.line)) return item.line;
+  if (phrase?.amountAssumed && readsAs(item.grams)(item.line)) return written[0];
   const plain = plainLines(item, factor, options);
   return (
     plain.find((line) => readsAs(item.grams * factor)(line) && splitLine(line, false, options).length === 1) ??

@@ -76,7 +76,7 @@ export const amountsIn = (tokens) => {
 /** Amounts after the name belong to another food once the line says "or" or "plus". */
 const ofFirstFood = (found, tokens) => {
   const named = found.findLast(({ opens }) => opens)?.to ?? found[0].to;
-  const isTurn = (token) => token.own.or || token.is.plus || token.opens.otherwise;
+  const isTurn = (token) => token.own.or || token.is.plus || token.opens.otherwise || token.own.from;
   const turnsBefore = ({ from }) =>
     tokens.slice(named, from).some((token) => {
       const isInEarlierBrackets =
@@ -106,6 +106,8 @@ const withOther = (amount, { from, amount: other, opens }, { tokens, says }) => 
     if (isOnePack) return { ...amount, unit: other.unit };
     return !isWeight(amount.measure) && isWeight(other.measure) ? { ...amount, measure: other.measure } : amount;
   }
+  // "1 cup beans (a 15 oz can)" says where the cupful comes from.
+  if (SPOONS_AND_CUPS.includes(amount.unit) && PACKS.includes(other.unit)) return amount;
   if (other.measure) return { ...amount, unit: amount.unit ?? (opens ? other.unit : null), measure: other.measure };
   // "2 onions (about 2 cups)" stays two onions, but juice is known better by the spoon than by the fruit.
   return (says.juice || says.zest) && !amount.unit && SPOONS_AND_CUPS.includes(other.unit) ? other : amount;

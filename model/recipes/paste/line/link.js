@@ -92,6 +92,10 @@ export const linkWords = (tokens, end, text, options) => {
   const pantryIn = (one) => [tokens, plain].flatMap((some) => pantryNamesIn(some, one, foods)).filter(isWanted);
 
   const ownPantry = pantryIn(lang);
+  const [whole] = ownPantry
+    .filter(({ used }) => plain.every((token) => used.includes(token)))
+    .sort((a, b) => b.used.length - a.used.length);
+  if (whole) return whole;
   const beforeEnd = plain.filter(({ start }) => start < end);
   // "Tuna in oil" is one name, but "tomatoes with juice" is no tomato juice.
   const acrossEnd =

@@ -4,6 +4,7 @@ import { LANGUAGE_FILES } from '../../../parsing/languages/index.js';
 import { isTelling, linkWords, typedWords } from './link.js';
 import { isMark } from './tokens.js';
 
+const LONGEST_KIND = 2;
 const MOST_CLAUSES_TRIED = 4;
 
 /** `{ tokens, after }` for each stretch between signs, amounts and "or". Those in brackets go last. */
@@ -12,9 +13,17 @@ const clausesOf = (tokens, amounts) => {
   for (const token of tokens.slice(amounts[0]?.opens ? amounts[0].from : 0)) {
     const clauses = levels[Math.min(token.depth, 1)];
     const amount = amounts.find(({ from, to }) => from <= token.place && token.place < to);
+    const leadsToAmount = (token.own.range || token.own.times) && amounts.some(({ from }) => from === token.place + 1);
     // A unit may be a part of the name: "feuilles de brick".
     if (amount?.opens && token.type === 'word') clauses.at(-1).tokens.push({ ...token, isOfAmount: true });
-    else if (amount || isMark(token) || token.own.or || token.is.plus || (token.own.and && token.opens.remarks))
+    else if (
+      amount ||
+      leadsToAmount ||
+      isMark(token) ||
+      token.own.or ||
+      token.is.plus ||
+      (token.own.and && token.opens.remarks)
+    )
       clauses.push({ tokens: [], after: token });
     else clauses.at(-1).tokens.push(token);
   }
@@ -41,17 +50,25 @@ const labelOf = (tokens, link, text) => {
   return typedWords(kept.slice(kept.findIndex(isWord), kept.findLastIndex(isWord) + 1), text);
 };
 
-/** "Chicken or vegetable stock" is chicken stock. */
-const withSharedHead = (tokens, later, text, options) => {
+/** Later words that may complete a name: those of "chicken or vegetable stock" and of "sugar, brown". */
+const completions = (later, lang) => {
   const other = later.find(({ after }) => after?.own.or || after?.sign === '/');
-  if (!other || other.tokens[0].depth > 0 || LANGUAGE_FILES[options.lang].headFirst || endOfName(tokens) < Infinity)
-    return null;
-  const words = other.tokens.filter(({ start }) => start < endOfName(other.tokens));
-  for (let from = 1; from < words.length; from++) {
-    const joined = [...tokens, ...words.slice(from)];
+  if (other?.tokens[0].depth === 0) {
+    const words = LANGUAGE_FILES[lang].headFirst
+      ? []
+      : other.tokens.filter(({ start }) => start < endOfName(other.tokens));
+    return words.slice(1).map((_, place) => words.slice(place + 1));
+  }
+  const isKind = ({ within, own, depth }) => depth === 0 && !within.preparation && !within.remarks && !own.cooked;
+  return later[0]?.tokens.length <= LONGEST_KIND && later[0].tokens.every(isKind) ? [later[0].tokens] : [];
+};
+
+const completedName = (tokens, later, text, options) => {
+  for (const more of endOfName(tokens) < Infinity ? [] : completions(later, options.lang)) {
+    const joined = [...tokens, ...more];
     const link = linkWords(joined, Infinity, text, options);
-    if (link && !link.isUnsure && [tokens.at(-1), words[from]].every((token) => link.used.includes(token)))
-      return { link, tokens: joined };
+    const isOneName = link && [tokens.at(-1), more[0]].every((token) => link.used.includes(token));
+    if (isOneName && !link.isUnsure && !link.food.ingredients) return { link, tokens: joined };
   }
   return null;
 };
@@ -62,14 +79,21 @@ export const nameOfLine = ({ text, tokens }, amounts, options) => {
   const tried = [];
   let described = [];
   for (const [place, clause] of clauses.entries()) {
-    const words = [...described, ...clause.tokens].sort((one, other) => one.start - other.start);
+    // "White or brown rice" is white rice.
+    const replacesQuality =
+      clause.after?.own.or &&
+      described.some(({ within }) => within.qualities) &&
+      clause.tokens.slice(1).some((token) => namesSomething(token) && token.start < endOfName(clause.tokens));
+    const words = [...described, ...clause.tokens.slice(replacesQuality ? 1 : 0)].sort(
+      (one, other) => one.start - other.start,
+    );
     // The words of "boneless, skinless" and "kippen- of" wait for their food.
     const waits = !clause.tokens.some(namesSomething);
     described = waits ? words : [];
     if (waits || text.startsWith('- ', words.at(-1).end)) continue;
-    const shared = withSharedHead(words, clauses.slice(place + 1), text, options);
+    const completed = completedName(words, clauses.slice(place + 1), text, options);
     const end = endOfName(words);
-    tried.push(shared ?? { tokens: words, link: linkWords(words, end, text, options) });
+    tried.push(completed ?? { tokens: words, link: linkWords(words, end, text, options) });
     if (!tried.at(-1).link && end < Infinity)
       tried.push({ tokens: words, link: linkWords(words, Infinity, text, options) });
     if (tried.at(-1).link || tried.length === MOST_CLAUSES_TRIED) break;

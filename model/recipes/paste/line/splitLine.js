@@ -44,6 +44,17 @@ const firstCut = (text, isList, options) => {
 /** The line's ingredients, each in its own words. In a line that `isList`, a food needs no amount to stand apart. */
 export const splitLine = (text, isList, options) => {
   if (QUOTED.test(text)) return [text];
+  const { tokens, amounts } = glanceAt(text, options);
+  const each =
+    amounts[0]?.opens &&
+    tokens
+      .slice(1, amounts[0].to + 1)
+      .find(({ opens, place, depth }) => opens.each && depth === 0 && tokens[place - 1].own.unit);
+  // "1 tsp each salt and pepper"
+  if (each && amounts.length === 1)
+    return splitLine(text.slice(each.end).replace(/^[ :]+/, ''), true, options).map(
+      (food) => text.slice(0, each.start) + food,
+    );
   const pieces = [];
   let rest = text;
   for (let cut = firstCut(rest, isList, options); cut; cut = firstCut(rest, isList, options)) {

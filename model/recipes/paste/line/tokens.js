@@ -6,9 +6,10 @@ import { linePhrases } from '../words/index.js';
 const LONGEST_READ = 240;
 /** The size of a piece or a tin counts nothing: "1 (9-inch) crust", "a 2 to 3 cm piece". */
 const LENGTH = /(?:[\d./½¼¾⅛]+ ?(?:x|-|to|by) ?)?[\d./½¼¾⅛]+[ -]*(?:inch(?:es)?\b|in\.|cm\b|mm\b|["”″])/gi;
-/** The signs of "pincée(s)", "14- ounce" and "1, 14 oz can". */
-const IDLE_SIGNS = /\((?:s|e|es|x|n|en)\)|(?<=\d)-(?= [a-z])|(?<=^\d),(?= \d)/g;
+/** The signs of "pincée(s)", "14- ounce", "c/s" and "1, 14 oz can". */
+const IDLE_SIGNS = /\((?:s|e|es|x|n|en)\)|(?<=\d)-(?= [a-z])|(?<=\bc)\/(?=[scu]\b)|(?<=^\d),(?= \d)/g;
 
+const SPACED_FRACTION = /\b([1-7]) \/ ([2-48])\b/g;
 /** "1 1/2" that has lost its space. */
 const SQUEEZED_FRACTION = /\b([1-9])([13]\/[2-4])\b/g;
 /** "2 - 8 oz boxes" are two boxes: no cook leaves a weight that open. */
@@ -33,6 +34,7 @@ const spelledOut = (token, before, text) =>
 export const tokensOfLine = (line, lang) => {
   const text = line
     .slice(0, LONGEST_READ)
+    .replace(SPACED_FRACTION, '$1/$2')
     .replace(SQUEEZED_FRACTION, '$1 $2')
     .replace(COUNT_AND_SIZE, (typed, count, size) => (size >= 3 * count ? `${count} ${size}` : typed))
     .replace(LENGTH, blank)

@@ -29,7 +29,8 @@ const assumedPortion = (food, catalogue) => {
 
 const statedPortion = (food, amount, { link, tokens }) => {
   const isInName =
-    link.portions && link.used.some(({ isOfAmount, is }) => is.unit && (isOfAmount || link.used.length === 1));
+    link.portions &&
+    link.used.some(({ isOfAmount, listings }) => listings[0]?.is.unit && (isOfAmount || link.used.length === 1));
   const stated = isInName && !has(food, amount.unit) ? null : amount.unit;
   // "2 garlic cloves", "4 lemon slices"
   const trailing = tokens.map(({ own }) => own.unit?.unit).findLast((unit) => unit && !isMeasure(unit));
@@ -49,7 +50,11 @@ const statedPortion = (food, amount, { link, tokens }) => {
     )?.own.size;
   return weigh(
     { food },
-    { ...amount, size: amount.size ?? (laterSize || null), unit: unit ?? defaultPortion(food)?.unit ?? 'piece' },
+    {
+      ...amount,
+      size: unit === 'cup' ? null : (amount.size ?? (laterSize || null)),
+      unit: unit ?? defaultPortion(food)?.unit ?? 'piece',
+    },
     {},
   );
 };

@@ -1,4 +1,5 @@
 // The sub-headings of an ingredient list: "For the sauce", "Topping:", "DOUGH".
+import { linesOf, wordsOf } from './lines.js';
 
 const LONGEST_HEADING = 8;
 const LONGEST_BARE_HEADING = 4;
@@ -27,11 +28,22 @@ const isHeading = (line, place, lines) => {
   return part.from === 0 || (next.hasAmount && (opensGroup || (endsAs('components') && isTitleCase(line))));
 };
 
+/** "Sauce: 2 tbsp soy sauce" has a heading of its own. */
+const inlineHeading = ({ text, phrases }, lang) => {
+  const [, heading, rest] = text.match(/^([^:\d]+?) ?: (\S+ .*[a-z]{3}.*)$/i) ?? [];
+  if (!heading || linesOf(rest, lang)[0].isOnlyAmount) return null;
+  const namesPart = ({ from, to, is }) =>
+    (from === 0 && is.headingOpeners) || (to === wordsOf(heading).length && (is.components || is.foodComponents));
+  return phrases.some(namesPart) ? { text: rest, heading } : null;
+};
+
 /** `{ text, heading }` for each line of the list that is no heading itself. */
-export const underHeadings = (lines) => {
+export const underHeadings = (lines, lang) => {
   let heading = null;
   return lines.flatMap((line, place) => {
     if (line.isBlank) return [];
+    const inline = inlineHeading(line, lang);
+    if (inline) return inline;
     if (!isHeading(line, place, lines)) return { text: line.body, heading };
     heading = line.text.replace(/ ?:$/, '');
     return [];

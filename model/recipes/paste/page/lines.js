@@ -18,7 +18,7 @@ const LONGEST_HEADING = 9;
 const LONGEST_SERVINGS_LINE = 20;
 
 /** Digits stand apart, so that "15mins" and "2x" are read like "15 mins". */
-const wordsOf = (text) =>
+export const wordsOf = (text) =>
   words(
     text
       .replace(/\((?:s|es|en)\)/g, '')
@@ -49,9 +49,10 @@ const sectionOf = (text, all, phrases) => {
   return isTitled && all.length <= LONGEST_HEADING && !text.endsWith('.') ? { kind, rest: '', isTitled } : null;
 };
 
-const isClutter = (text, all, phrases) => {
+const isClutter = (text, all, phrases, amount) => {
   if (all.length === 0 || ADDRESS.test(text)) return true;
-  if (phrases.some(({ from, is }) => from === 0 && is.labels)) return true;
+  if (phrases.some(({ from, is }) => from === 0 && is.labels))
+    return text.includes(':') || !(amount?.unit || amount?.measure);
   const known = phrases.filter(({ is }) => is.facts || is.buttons || is.servings || is.makes);
   const isScaler = all.at(-1) === 'x';
   return (known.length > 0 || isScaler) && wordsBeyond(all, known).length === 0;
@@ -88,7 +89,7 @@ const describe = (typed, lang) => {
     opensWithAmount: Boolean(isCounted && first.opens),
     // "4 cloves" are a spice.
     isOnlyAmount: first?.from === 0 && first.amount.unit !== 'clove' && tokens.slice(first.to).every(({ is }) => is.of),
-    isClutter: isClutter(text, all, phrases),
+    isClutter: isClutter(text, all, phrases, first?.amount),
     isButton: phrases.some(({ from, to, is }) => is.buttons && from === 0 && to === all.length),
     statesYield: all.length <= LONGEST_SERVINGS_LINE && phrases.some(({ is }) => is.servings || is.makes),
     section: sectionOf(text, all, phrases),

@@ -141,12 +141,8 @@ const listIn = (lines, lang) => {
     (line.section && !line.section.isTitled) ||
     isAside(line, place) ||
     (isNumberLine(line) && isBesideYield(place));
-  return underHeadings(
-    withAmountsJoined(
-      lines.filter((line, place) => line.isBlank || !isDropped(line, place)),
-      lang,
-    ),
-  );
+  const kept = lines.filter((line, place) => line.isBlank || !isDropped(line, place));
+  return underHeadings(withAmountsJoined(kept, lang), lang);
 };
 
 /**

@@ -67,7 +67,7 @@ export const en = {
       liquid, mix, blend, bits, flakes, meats, rounds, pulp, concentrate, puree, no salt added, low salt, center cut`,
     remarks: `for, to, plus, such as, like, from, cut, at, as, if, preferably, ideally, i, we, you, see, eg, e g, use,
       depending, of choice, of your choice, per, into, broken, reserved, that, which, but, not, note`,
-    otherwise: 'plus, but, instead, substitute, sub, if, alternatively',
+    otherwise: 'plus, but, instead, substitute, sub, if, alternatively, dissolved, soaked in, mixed with',
     company: 'with, in, and, without',
     juice: 'juice, juices, juiced',
     zest: 'zest, zested, rind, peel',

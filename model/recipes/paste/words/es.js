@@ -47,7 +47,7 @@ export const es = {
     remarks: `para, al gusto, a gusto, a temperatura, a tu gusto, más, como, tipo, por, según, si, que, preferiblemente,
       mejor, cortado, cortada, cortados, cortadas, cantidad necesaria, c n, en dados, en rodajas, en trozos, en tiras,
       en juliana, en cubos, en taquitos, en lonchas, de buena calidad`,
-    otherwise: 'más, pero, si',
+    otherwise: 'más, pero, si, disuelto, disuelta',
     company: 'con, en, y, e, sin',
     juice: 'zumo, jugo, exprimido, exprimida, exprimidos',
     zest: 'ralladura, piel, cáscara, corteza',

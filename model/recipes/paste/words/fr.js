@@ -51,7 +51,7 @@ export const fr = {
     remarks: `pour, selon, plus, comme, type, par, si, au goût, à volonté, à température, de préférence, au choix,
       de votre choix, du moulin, coupé, coupée, coupés, coupées, en dés, en morceaux, en rondelles, en lamelles,
       en tranches, en cubes`,
-    otherwise: 'plus, mais, sinon, à défaut',
+    otherwise: 'plus, mais, sinon, à défaut, dilué, diluée, délayé, délayée',
     company: 'avec, en, et, sans',
     juice: 'jus, pressé, pressée, pressés',
     zest: 'zeste, zestes, écorce',

@@ -52,7 +52,7 @@ export const nl = {
     qualities: 'vers, verse, rode, groene, gele, witte, zwarte, bruine, magere, volle, halfvolle, jonge, oude, milde',
     remarks: `voor, om, naar, plus, zoals, bijvoorbeeld, bijv, bv, liefst, op, ter, uit, van, per, als, zie, à,
       in blokjes, in reepjes, in stukjes, in plakjes, in ringen, in roosjes, in stukken, in partjes`,
-    otherwise: 'plus, maar, anders',
+    otherwise: 'plus, maar, anders, opgelost',
     company: 'met, in, en, zonder',
     juice: 'sap, uitgeperst, uitgeperste',
     zest: 'rasp, schil, zeste',
