@@ -83,6 +83,31 @@ const headOf = (names, lang) => {
   return { ...head, isUnsure: Boolean(head.isUnsure) || isOpen };
 };
 
+/** A recipe seldom asks for a whole dish, so one that is only loosely named is the last resort. */
+const isLooseDish = ({ food, isExact, isLocal }, { catalogue }) =>
+  food.ingredients
+    ? !isExact || isLocal
+    : !isExact && ['portioned', 'made'].every((trait) => isOfSort(food, trait, catalogue));
+
+/** The parser's names for these words. It may keep silent where the pantry has an answer. */
+const likelyNames = (words, end, parse, fromPantry, { foods, lang }) => {
+  const beforeEnd = words.filter(({ start }) => start < end);
+  // "Tuna in oil" is one name, but "tomatoes with juice" is no tomato juice.
+  const crossesEnd = (name) => name.isExact && endOf(name) > end && !name.used.at(-1).within.juice;
+  const read = [...parse(beforeEnd), ...(beforeEnd.length < words.length ? parse(words).filter(crossesEnd) : [])];
+  const likely = read.filter((name) => !isLooseDish(name, foods));
+  const withHead = [...likely, ...namesOfHead(beforeEnd, [...likely, ...fromPantry], parse, lang)];
+  return withHead.length + fromPantry.length > 0 ? withHead : read;
+};
+
+/** A name gives way to a longer one around it, and the parser's to the pantry's for the same words. */
+const longestOf = (fromPantry, parsed) => {
+  const yields = (name) =>
+    fromPantry.some((other) => covers(other, name) || (name.isUnsure && !name.isExact && covers(name, other)));
+  const all = [...fromPantry, ...parsed.filter((name) => !yields(name))];
+  return all.filter((name) => !all.some((other) => other.used.length > name.used.length && covers(other, name)));
+};
+
 /** `{ food, used, isUnsure, isPersonal, portions }` or null. `used` are the tokens that name it; it starts before `end`. */
 export const linkWords = (tokens, end, text, options) => {
   const { foods, lang } = options;
@@ -92,38 +117,22 @@ export const linkWords = (tokens, end, text, options) => {
   const pantryIn = (one) => [tokens, plain].flatMap((some) => pantryNamesIn(some, one, foods)).filter(isWanted);
 
   const ownPantry = pantryIn(lang);
-  const [whole] = ownPantry
-    .filter(({ used }) => plain.every((token) => used.includes(token)))
-    .sort((a, b) => b.used.length - a.used.length);
+  const whole = longestOf(ownPantry, []).find((name) => covers(name, { used: plain }));
   if (whole) return whole;
-  const beforeEnd = plain.filter(({ start }) => start < end);
-  // "Tuna in oil" is one name, but "tomatoes with juice" is no tomato juice.
-  const acrossEnd =
-    beforeEnd.length < plain.length
-      ? parsedIn(plain).filter((name) => name.isExact && endOf(name) > end && !name.used.at(-1).within.juice)
-      : [];
-  const read = [...parsedIn(beforeEnd), ...acrossEnd];
-  // A recipe seldom asks for a whole dish, so one that is only loosely named is the last resort.
-  const likely = read.filter(
-    ({ food, isExact, isLocal }) =>
-      (isExact && !(isLocal && food.ingredients)) ||
-      !(food.ingredients || (isOfSort(food, 'portioned', foods.catalogue) && isOfSort(food, 'made', foods.catalogue))),
-  );
-  const withHead = [...likely, ...namesOfHead(beforeEnd, [...likely, ...ownPantry], parsedIn, lang)];
-  const parsed = withHead.length + ownPantry.length > 0 ? withHead : read;
-  const personal = parsed.find(({ isPersonal }) => isPersonal);
+
+  const parsed = likelyNames(plain, end, parsedIn, ownPantry, options);
   const isSure = parsed.some(({ isUnsure }) => !isUnsure);
   const fromPantry = ownPantry.length > 0 || isSure ? ownPantry : LANGUAGES.flatMap(pantryIn);
+  const personal = parsed.find(({ isPersonal }) => isPersonal);
   if (personal && fromPantry.every((name) => covers(personal, name))) return personal;
 
-  const yields = (name) =>
-    fromPantry.some((other) => covers(other, name) || (name.isUnsure && !name.isExact && covers(name, other)));
-  const all = [...fromPantry, ...parsed.filter((name) => !yields(name))];
-  const longest = all.filter(
-    (name) => !all.some((other) => other.used.length > name.used.length && covers(other, name)),
-  );
+  const longest = longestOf(fromPantry, parsed);
   if (longest.length === 0) return null;
   const head = headOf(longest, lang);
-  const missesHead = head.portions && headWordOf(beforeEnd, lang) && !head.used.includes(headWordOf(beforeEnd, lang));
+  const headWord = headWordOf(
+    plain.filter(({ start }) => start < end),
+    lang,
+  );
+  const missesHead = fromPantry.some(({ used }) => used === head.used) && headWord && !head.used.includes(headWord);
   return missesHead ? { ...head, isUnsure: true } : head;
 };
