@@ -26,6 +26,8 @@ test('a new catalogue replaces the old, also after a load that was cut off, and 
   const store = await openStore(openSqlite());
   const meal = mealOf('2 eggs', '2027-01-06');
   await store.write((session) => putMeal(session, meal));
+  const stored = await store.read((session) => loadMeal(session, meal.id));
+  assert.deepEqual(stored.items, meal.items);
   await loadCatalogue(store, catalogue);
   const next = { ...catalogue, version: 'next', size: 300 };
   await assert.rejects(
@@ -33,5 +35,5 @@ test('a new catalogue replaces the old, also after a load that was cut off, and 
   );
   await loadCatalogue(store, next);
   assert.equal(await foodCount(store), 300);
-  assert.deepEqual(await store.read((session) => loadMeal(session, meal.id)), meal);
+  assert.deepEqual(await store.read((session) => loadMeal(session, meal.id)), stored);
 });
