@@ -11,7 +11,7 @@ import { wordingChecks } from './support/wording.js';
 
 test.use({ viewport: { width: 320, height: 640 }, contextOptions: { reducedMotion: 'reduce' } });
 
-const TYPED_FIELDS = ['note', 'sourceText', 'name', 'nameEn', 'type', 'text', 'method', 'phrase'];
+const TYPED_FIELDS = ['note', 'sourceText', 'name', 'nameEn', 'type', 'text', 'method', 'words'];
 
 test('a chosen language shows at once, and a launch loads no other', async ({ page }) => {
   const scripts = () =>

@@ -2,14 +2,15 @@ import { t } from '@lingui/core/macro';
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { INTERFACE_LANGUAGES } from '../../locales/index.js';
+import { putMeal } from '../../model/storage/meals.js';
 import { changeSettings } from '../../model/storage/settings.js';
 import { OVER_TABS, TABS, navigationRef } from '../../RootTabs.jsx';
 import { currentLanguage } from '../../viewmodel/language/language.js';
 import { screenName } from '../../viewmodel/language/screenNames.js';
+import { mealOf } from '../support/diary.js';
 import {
   button,
   launchApp,
-  logMeal,
   openTab,
   restartApp,
   setClock,
@@ -72,7 +73,8 @@ test('a change of the phone’s language shows on the return to the app, and los
   await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
   await tabBarAtRest();
   expect(screen.getByLabelText('Instellingen')).toBeOnTheScreen();
-  expect(await screen.findByText(/Half a thought/)).toBeOnTheScreen();
+  await open('Activity');
+  expect(await screen.findByLabelText(t`Note`)).toHaveDisplayValue('Half a thought');
 });
 
 test('a language that cannot be loaded says so, and Retry loads it', async () => {
@@ -136,13 +138,15 @@ test('a listed activity is stored the same in every language, and other types st
   expect(button(/^Wandelen met oma/)).toBeOnTheScreen();
 });
 
-test('a meal logged in English shows its foods in the present language', async () => {
-  await launchApp();
-  await logMeal('buttermilk');
+test('a food that the app named in English shows in the present language', async () => {
+  const meal = mealOf('buttermilk', today());
+  const items = meal.items.map((item) => ({ ...item, label: item.food.name, labelTyped: false }));
+  await launchApp((session) => putMeal(session, { ...meal, items }));
   const saved = await storedRows('MealItem');
   await choose('Nederlands');
   await openTab(t`Home`);
-  expect(screen.getAllByText(/karnemelk/i)).not.toEqual([]);
+  await open('Day');
+  expect(await screen.findAllByText(/karnemelk/i)).not.toEqual([]);
   expect(await storedRows('MealItem')).toEqual(saved);
 });
 
