@@ -13,6 +13,7 @@ const LAYERS = [
   ['./locales'],
   ['./model/storage', './model/network', './model/device'],
   ['./model/replies'],
+  ['./model/find'],
   ['./model/diary'],
   ['./model/meals', './model/recipes'],
   ['./model/parsing'],

@@ -87,7 +87,8 @@ const phraseOf = (anyRow, reading) => {
     key: keyOf(label, item?.amount, without, parts),
     ...{ label, food, quantity, unit, grams, amountAssumed, without, parts },
     ...(item && placeOf(item.span, context)),
-    isAdded: ['added', 'leading'].includes(item?.step?.role),
+    isAdded: Boolean(row.times),
+    times: row.times ?? 1,
     unitStated: Boolean(item?.amount?.unit || item?.amount?.measure),
     isTyped: Boolean(item),
     isLocal: Boolean(item?.span.core?.match.entry.regions & context.foods.indexes[0].region),
@@ -120,13 +121,13 @@ export const parseMeal = (text, options) => {
   mealsIn(whole).forEach((stretch, place, { length }) => {
     const { start, slot, dayOffset, time, repeats } = stretch;
     const meal = result.meals.length;
-    if (!repeats) {
+    if (!repeats || stretch.hasFood) {
       const reading =
-        length === 1
+        length === 1 && !stretch.isGuessed
           ? readContext(whole)
           : readMeal(textOfMeal(whole.text, stretch), { ...options, textLanguage: whole.lang });
       const rows = withPlatesShared(rowsOf(reading.items, reading.context));
-      if (rows.length === 0 && (meal > 0 || place < length - 1)) return;
+      if (rows.length === 0 && !repeats && (meal > 0 || place < length - 1)) return;
       result.phrases.push(...rows.map((row) => ({ ...phraseOf(row, reading), meal })));
       result.ignored.push(...ignoredIn(reading).map((words) => ({ ...words, meal })));
     }

@@ -1,11 +1,14 @@
 // Cuts a day's text into meals: between each two cues, at the place that scores best.
-import { agree, comesBefore, cuesOf, slotOf, wordsOf } from './cues.js';
+import { agree, comesBefore, cuesOf, slotOf } from './cues.js';
+import { wordsOf } from './words.js';
 
 const NEEDS_NEXT = ['number', 'one', 'fraction', 'size', 'with', 'madeOf', 'on', 'of', 'the', 'without', 'descriptor'];
 const OPENS_AMOUNT = ['number', 'one', 'fraction', 'unit'];
 const SCORES = { heading: 5, closing: 1.5, leading: 1.4, amount: 0.3, insideFood: -2, emptyMeal: -9 };
 /** An hour under this is in the afternoon or evening: "lunch at 1". */
 const EARLIEST_HOURS = { breakfast: 0, lunch: 6, dinner: 12, snack: 6 };
+
+const MEAL_BEFORE = { lunch: 'breakfast', dinner: 'lunch' };
 
 const hasFood = (words, from, to) => words.slice(from, to).some(({ isFood }) => isFood);
 
@@ -37,13 +40,26 @@ const bestCut = (words, start, cue, next) => {
       Number(!isBeside(at, next.from)) +
     (isBeside(start, at) || (next.stance === 'closing' && isBeside(at, next.from)) ? SCORES.emptyMeal : 0);
   let best = { at: next.from, score: scoreOf(next.from) };
-  for (let at = next.from - 1; at >= cue.to; at--) if (scoreOf(at) > best.score) best = { at, score: scoreOf(at) };
+  for (let at = next.from - 1; at >= Math.max(1, cue.to); at--)
+    if (scoreOf(at) > best.score) best = { at, score: scoreOf(at) };
   return best.at;
+};
+
+/** The porridge of "porridge. lunch soup" is the meal before. */
+const impliedBefore = ([first, second], words) => {
+  const opensSentence = distanceIn(words.slice(0, first.from).reverse()) > 1;
+  const isApart =
+    first.stance === 'heading'
+      ? second || opensSentence || words[first.to]?.sign === ':'
+      : first.stance === 'leading' && opensSentence;
+  const slot = MEAL_BEFORE[slotOf(first)];
+  return slot && isApart && hasFood(words, 0, first.from) ? [{ from: 0, to: 0, slot, stance: 'heading' }] : [];
 };
 
 /** `{ cue, words }` for each stretch. The "yesterday" of "lunch soup and an apple yesterday" opens no other. */
 const stretchesOf = (words) => {
   const cues = cuesOf(words).map((cue, place, all) => ({ ...cue, stance: stanceOf(all, place, words) }));
+  if (cues.length > 0) cues.unshift(...impliedBefore(cues, words));
   const stretches = [{ cue: cues[0] ?? {}, from: 0 }];
   cues.slice(1).forEach((cue) => {
     const last = stretches.at(-1);
@@ -72,6 +88,12 @@ const borrowed = (one, other) => {
   return { cue: { slot: slotOf(target) }, words, repeats: { slot: slotOf(source), dayOffset: Number(day ?? 0) } };
 };
 
+/** "Same as yesterday plus an apple" adds to the earlier meal. */
+const isJoinedAfterDay = (words) => {
+  const [day, food] = [words.findIndex(({ is }) => is.day), words.findIndex(({ isFood }) => isFood)];
+  return words.slice(day, Math.max(day, food)).some(({ is, parting }) => parting > 0 || is.with || is.without);
+};
+
 /** With no food, "same as yesterday" and "yesterday's dinner" repeat a meal. */
 const withRepeats = (stretches) => {
   const all = [];
@@ -80,9 +102,13 @@ const withRepeats = (stretches) => {
     const { cue, words } = stretch;
     const pair = borrowed(stretch, stretches[place + 1]);
     const isSame = says(stretch, 'same') || says(stretch, 'like');
-    const isRepeat = cue.day < 0 && !hasFood(words) && !says(stretch, 'nothing') && (isSame || slotOf(cue));
-    const repeats = { slot: slotOf(cue), dayOffset: Number(cue.day) };
-    all.push(pair ?? (isRepeat ? { cue: { ...cue, day: undefined }, words, repeats } : stretch));
+    const addsTo = says(stretch, 'same') && isJoinedAfterDay(words);
+    const isRepeat =
+      cue.day < 0 && (addsTo || (!hasFood(words) && !says(stretch, 'nothing') && (isSame || slotOf(cue))));
+    const repeats = isRepeat ? { slot: slotOf(cue), dayOffset: Number(cue.day) } : null;
+    // "Pizza, same as yesterday" is today's pizza.
+    const isToday = isRepeat || (isSame && cue.stance === 'closing');
+    all.push(pair ?? (isToday ? { cue: { ...cue, day: undefined }, words, repeats } : stretch));
     if (pair) place += 1;
   }
   return all;
@@ -95,20 +121,23 @@ const timeOf = ({ hour, minute, isExact }, slot, before) => {
   return [hour + (isLate ? 12 : 0), minute].map((part) => String(part).padStart(2, '0')).join(':');
 };
 
-/** `{ start, end, cue, slot, dayOffset, time, repeats }` for each meal. `cue` is where its words for when stand. */
+/** `{ start, end, cue, hasFood, isGuessed, slot, dayOffset, time, repeats }` for each meal. `cue` is where its words for when stand. */
 export const mealsIn = (context) => {
   const words = wordsOf(context);
   const stretches = withRepeats(stretchesOf(words));
   const meals = [];
-  stretches.forEach(({ cue, repeats = null }, place) => {
+  stretches.forEach(({ cue, repeats = null, words: own }, place) => {
     const before = meals.at(-1);
     const slot = slotOf(cue);
     // After "last night pizza", a breakfast is today's.
-    const carriedDay = comesBefore(slot, before?.slot) ? null : (before?.dayOffset ?? null);
+    const isNextDay = comesBefore(slot, before?.slot) && (cue.timeOfDay || stretches[place - 1].cue.timeOfDay);
+    const carriedDay = isNextDay ? null : (before?.dayOffset ?? null);
     meals.push({
       start: before?.end ?? 0,
       end: stretches[place + 1]?.words[0].start ?? context.text.length,
-      cue: cue.to ? { start: words[cue.from].start, end: words[cue.to - 1].end } : null,
+      cue: cue.to ? { start: words[cue.from].start, end: words[cue.to - 1].end } : { start: 0, end: 0 },
+      hasFood: hasFood(own),
+      isGuessed: own.some(({ is }) => is.guess),
       slot,
       dayOffset: cue.day ? Number(cue.day) : carriedDay,
       time: cue.clock ? timeOf(cue.clock, slot, before) : null,

@@ -79,6 +79,7 @@ export const en = {
   hour: 'o clock, oclock, ish',
   halvesOfDay: { 0: 'am, a m', 12: 'pm, p m' },
   then: 'then, later, afterwards',
+  beside: 'after, before',
   same: 'same, ditto, repeat, again',
   nothing: 'nothing, none, skipped',
   per: 'per',

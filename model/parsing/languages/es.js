@@ -70,6 +70,7 @@ export const es = {
   at: 'a las, a la, sobre las',
   hour: 'horas, h',
   then: 'luego, después, más tarde',
+  beside: 'después, antes',
   same: 'mismo, misma, igual, ídem',
   nothing: 'nada',
   lunched: 'comí, comimos, comido',

@@ -65,6 +65,7 @@ export const fr = {
   otherUnits: 'degrés',
   hour: 'h, heure, heures',
   then: 'puis, ensuite, plus tard',
+  beside: 'après, avant',
   same: 'même, même chose, pareil, idem',
   nothing: 'rien',
   per: 'pour, aux',

@@ -81,6 +81,7 @@ export const nl = {
   at: 'om',
   hour: 'uur, u',
   then: 'daarna, toen, dan, later',
+  beside: 'na',
   same: 'zelfde, hetzelfde, dezelfde, idem, net als',
   nothing: 'niets, niks, overgeslagen',
   per: 'per',

@@ -28,7 +28,7 @@ const joinerOf = (is) => {
 
 const isParted = (tokens, place) => PARTING.includes(tokens[place]?.wordClass ?? 'edge') || tokens[place].is.and;
 
-const endOfWord = (tokens, from) => {
+export const endOfWord = (tokens, from) => {
   let to = from + 1;
   while (tokens[to]?.glue === 'compound') to += 1;
   return to;

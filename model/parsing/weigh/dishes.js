@@ -1,5 +1,6 @@
 // Items to rows: {item, food, quantity, unit, grams, amountAssumed, covers}. A row `covers` its own item and those that
-// it holds already. A dish that is split has rows as its `parts`.
+// it holds already. A dish that is split has rows as its `parts`. A food that is added to another has the `times`
+// that it is: once for each slice or cup.
 import { hasTrait, isOfSort, relationOf } from '../../foods/facts.js';
 import { BRAND } from '../../foods/match/index/layout.js';
 import { isLiquid, measuredAmount } from '../../foods/portions.js';
@@ -52,7 +53,8 @@ const asServedIn = (host, item, { foods, tokens }) => {
 const contentRows = (items, host, context) =>
   items
     .map((item) => asServedIn(host.food, item, context))
-    .map((item) => rowOf(item, context, () => additionOf(item.span.food, host, context.foods.catalogue)));
+    .map((item) => rowOf(item, context, () => additionOf(item.span.food, host, context.foods.catalogue)))
+    .map((row) => ({ ...row, times: host.food ? timesFor(host) : 1 }));
 
 /** The foods in the dish's own name: the turkey of "turkey sandwich". */
 const namedContents = ({ span }, { cores }) => {
@@ -164,7 +166,8 @@ const dealPartsOf = (deal, context) => {
 };
 
 const rowsOfItem = (item, meal, context) => {
-  const dish = rowOf(item, context, () => pouredOn(item.span.food, meal, context.foods.catalogue));
+  const poured = pouredOn(item.span.food, meal, context.foods.catalogue);
+  const dish = { ...rowOf(item, context, () => poured), ...(poured && { times: 1 }) };
   const parts = dish.food && (dealPartsOf(dish, context) ?? partsOf(dish, context));
   if (parts) return [{ ...dish, parts }];
   const held = item.contents.filter((content) => holds(dish, content, context));

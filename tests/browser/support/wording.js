@@ -72,7 +72,11 @@ export const wordingChecks = async (language) => {
     ...(await dateWords(language)),
     ...IN_EVERY_LANGUAGE,
   ]);
-  const foodWords = wordsIn(bundledFoods().catalogue.all().map((food) => namesIn(food, language)[0]));
+  const foodWords = wordsIn(
+    bundledFoods()
+      .catalogue.all()
+      .map((food) => namesIn(food, language)[0]),
+  );
   return {
     /** Text with a word of the English page that is neither in this language nor in what the person `typed`. */
     englishLeft: async (page, englishPage, typed) => {

@@ -80,3 +80,40 @@ test('an hour is read by its meal, and is no amount', () => {
 test('words that were set aside are given with their places', () => {
   assert.deepEqual(parse('I had a pear with my brother').ignored, [{ text: 'brother', start: 21, end: 28, meal: 0 }]);
 });
+
+const outline = (text, lang) => {
+  const { meals, phrases } = parse(text, lang);
+  const foodsOf = (place) => phrases.filter(({ meal }) => meal === place).map(({ label }) => label);
+  const repeated = ({ repeats }) => (repeats ? [`=${repeats.slot}`] : []);
+  return meals
+    .map((meal, place) => [whenOf(meal) ?? meal.dayOffset ?? 'now', ...repeated(meal), ...foodsOf(place)].join(' '))
+    .join('|');
+};
+
+for (const [text, expected, lang = 'en'] of [
+  ['porridge. lunch soup. dinner chili', 'b porridge|l soup|d chili'],
+  ['toast and coffee\nlunch: soup', 'b toast coffee|l soup'],
+  ['same as yesterday plus an apple', 'now =null apple'],
+  ['pizza, same as yesterday', 'now pizza'],
+  ["'s ochtends yoghurt 's middags soep 's avonds pasta", 'b yoghurt|l soep|d pasta', 'nl'],
+  ['yesterday: dinner pizza, lunch soup', 'd-1 pizza|l-1 soup'],
+  ["lunch yesterday's soup. dinner pizza", 'l soup|d pizza'],
+  ["lunch yesterday's dinner. dinner pizza", 'l =dinner|d pizza'],
+  ['lunch soup, after lunch a coffee, dinner pizza, after dinner ice cream', 'l soup|s coffee|d pizza|s ice cream'],
+  ['breakfst toast. lunhc soup. diner pizza', 'b toast|l soup|d pizza'],
+  ['B: toast L: soup D: pizza', 'b toast|l soup|d pizza'],
+  ['lunch kibbeling avondeten roti', 'l kibbeling|d roti', 'nl'],
+]) {
+  test(`${JSON.stringify(text)} is ${expected}`, () => assert.equal(outline(text, lang), expected));
+}
+
+test('a food is added also where a bare list implies it, and once for each slice', () => {
+  assert.deepEqual(
+    phrasesOf('coffee, 30 ml milk').map(({ isAdded }) => isAdded),
+    [false, true],
+  );
+  assert.deepEqual(
+    phrasesOf('3 toast with butter').map(({ times }) => times),
+    [1, 3],
+  );
+});
