@@ -63,7 +63,7 @@ export const useLoggedDay = (date) => {
 };
 
 export const lastMinutesQuery = ({ table }) =>
-  diaryQuery([t`last minutes`, table], (session) => loadLastMinutes(session, table), { savedOnly: true });
+  diaryQuery(['lastMinutes', table], (session) => loadLastMinutes(session, table), { savedOnly: true });
 
 export const useLastMinutes = (logger) => useStored(lastMinutesQuery(logger));
 

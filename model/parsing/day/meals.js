@@ -83,7 +83,7 @@ const borrowed = (one, other) => {
   if (hasFood(words) || between.some(({ parting }) => parting > 0) || (one.cue.day && other.cue.day)) return null;
   if (!day && !says({ words }, 'same')) return null;
   const isSourceLast =
-    other.cue.day || between.at(-2).is.day || between.some(({ is, sign }) => is.same || sign === ':');
+    other.cue.day || between.at(-2)?.is.day || between.some(({ is, sign }) => is.same || sign === ':');
   const [target, source] = isSourceLast ? [one.cue, other.cue] : [other.cue, one.cue];
   return { cue: { slot: slotOf(target) }, words, repeats: { slot: slotOf(source), dayOffset: Number(day ?? 0) } };
 };
