@@ -1,8 +1,9 @@
+import { freshItems } from '../recipes/recipe.js';
 import { sectionsOf, withSections } from './sections.js';
 import { asidesOf } from './text/ignoredWords.js';
-import { mergePhrases } from './text/mergePhrases.js';
+import { mergePhrases, withRepeatedItems } from './text/mergePhrases.js';
 import { keyedPhrases, keysOf, rekeyItems, renumbering, withoutPhrases } from './text/phraseKeys.js';
-import { isRepeatKey, repeatPhrases } from './text/repeats.js';
+import { repeatedMeal, repeatPhrases } from './text/repeats.js';
 import { earlierPlaces, followMeals } from './text/textSections.js';
 import { unchangedTail } from './text/typing.js';
 import { allItems, mapItems } from './tree.js';
@@ -31,6 +32,23 @@ export const withShownItems = (draft, shown) => {
   return { ...draft, items };
 };
 
+const repeatsIn = ({ meals }) => keyedPhrases(repeatPhrases(meals));
+
+/** A repeat is copied when it is new, and again when it comes to mean other foods, unless it was saved or corrected. */
+const followRepeats = (draft, parsed, earlier, before, context) => {
+  const sourceIn = (whole, { repeats, meal }) =>
+    repeatedMeal(repeats, sectionsOf(whole)[meal] ?? whole, whole, context);
+  const gistOf = (source) => JSON.stringify({ ...source, items: freshItems(source.items, () => null) });
+  const followed = repeatsIn(parsed).reduce((present, phrase) => {
+    const source = sourceIn(present, phrase);
+    const known = repeatsIn(before).find(({ key }) => key === phrase.key);
+    const isCorrected = allItems(present.items).some((item) => item.touched && item.phraseKey === phrase.key);
+    const stays = known && (draft.editsMealId || isCorrected || gistOf(sourceIn(earlier, known)) === gistOf(source));
+    return stays ? present : withRepeatedItems(present, phrase, source.items, context);
+  }, draft);
+  return withSections(followed, sectionsOf(draft));
+};
+
 /**
  * Brings the draft in line with its parsed text, changing only what the changed words are about. `before` is the parse
  * of the text as it was last time. `context` is `{ newId, lang, today, foods }`, and may have the person's `links`, the
@@ -55,19 +73,12 @@ export const applyParsedText = (draft, parsed, before, context) => {
     items: rekeyItems(withoutPhrases(items, deletedAsides), renumber),
   };
   const merged = mergePhrases(aligned, keyedPhrases(phrasesOf(parsed)), phrasesBefore, context);
-  return withShownItems(withSections(merged, sections), draft);
+  return withShownItems(followRepeats(merged, parsed, draft, before, context), draft);
 };
 
-/** After a change of slot or day, "same as yesterday" is another meal, unless its items were corrected already. */
-export const repeatAnew = (draft, parsed, context) => {
-  const phrases = keyedPhrases(phrasesOf(parsed));
-  const isCorrected = (key) => allItems(draft.items).some((item) => item.touched && item.phraseKey === key);
-  const stale = keysOf(phrases).filter((key) => isRepeatKey(key) && !isCorrected(key));
-  const isKept = (key) => !stale.includes(key);
-  const cleared = { ...draft, phraseKeys: draft.phraseKeys.filter(isKept), items: withoutPhrases(draft.items, stale) };
-  const kept = phrases.filter(({ key }) => isKept(key));
-  return withSections(mergePhrases(cleared, phrases, kept, context), sectionsOf(draft));
-};
+/** Applies `change(draft)`, an edit of slots, days or times, after which "same as yesterday" may be another meal. */
+export const applyWhen = (draft, change, parsed, context) =>
+  followRepeats(change(draft), parsed, draft, parsed, context);
 
 /** Cuts the items loose from the text that they came from, as if they were added by hand. */
 export const releaseItems = (draft) => ({

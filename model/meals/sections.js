@@ -49,7 +49,10 @@ export const changeSection = (draft, key, change) =>
 export const moveItem = (draft, id, { key, slot, date, time }) => {
   const sections = sectionsOf(draft);
   return withSections(
-    { ...draft, items: placedItems(draft).map((item) => (item.id === id ? inSection(item, key) : item)) },
+    {
+      ...draft,
+      items: placedItems(draft).map((item) => (item.id === id ? { ...item, section: key, touched: true } : item)),
+    },
     sections.some((section) => section.key === key) ? sections : [...sections, { key, slot, date, time }],
   );
 };

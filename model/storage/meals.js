@@ -53,14 +53,16 @@ export const saveDraft = (session, draft) =>
   putMeal(session, { ...draft, id: draftKey(draft), editsMealId: null, startedFrom: null, status: 'saved' });
 
 /**
- * Stores what `separateMeals` made of one draft. Items that were moved to a saved meal join it. Of the other meals the
- * first takes the draft's place, and a saved meal whose items have all left goes.
+ * Stores what `separateMeals` made of one draft. Items that were moved to a saved meal join it, unless their section
+ * was given another day, slot or time. Of the other meals the first takes the draft's place, and a saved meal whose items
+ * have all left goes.
  */
 export const saveMeals = async (session, meals, newId) => {
   const own = [];
   for (const meal of meals) {
     const joined = isTextSection(meal) ? null : await loadMeal(session, meal.key);
-    if (joined) await putMeal(session, { ...addItems(joined, meal.items), updatedAt: meal.updatedAt });
+    const joins = joined && ['date', 'slot', 'time'].every((field) => joined[field] === meal[field]);
+    if (joins) await putMeal(session, { ...addItems(joined, meal.items), updatedAt: meal.updatedAt });
     else own.push(meal);
   }
   const [first, ...others] = own;

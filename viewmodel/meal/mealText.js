@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { shiftDate } from '../../model/basics/dates.js';
 import { formatNumber } from '../../model/basics/format.js';
 import { withRememberedAmount } from '../../model/meals/lessons.js';
-import { applyParsedText, hasUnparsedText, repeatAnew, withShownItems } from '../../model/meals/parsedText.js';
+import { applyParsedText, applyWhen, hasUnparsedText, withShownItems } from '../../model/meals/parsedText.js';
 import { lacksRepeatedMeal } from '../../model/meals/text/repeats.js';
 import { cursorAfterKey, readyText } from '../../model/meals/text/typing.js';
 import { MAX_MEAL_TEXT, parseMeal } from '../../model/parsing/parseMeal.js';
@@ -76,7 +76,7 @@ const read = async (meal, text) => {
   const shown = meal.current();
   if (shown.sourceText !== sourceText) return;
   meal.edit((draft) => {
-    const context = { ...mealContext(meal), opened: meal.original ?? draft, earlierMeals };
+    const context = { ...mealContext(meal), opened: meal.original, earlierMeals };
     const applied = applyParsedText(
       { ...draft, sourceText: text || null },
       parsed,
@@ -127,7 +127,7 @@ export const changeWhen = async (meal, change) => {
   const earlierMeals = follows ? await mealsAround(change(meal.current()).date) : [];
   meal.edit((draft) =>
     follows && draft.parsedText === parsed.text
-      ? repeatAnew(change(draft), parsed, { ...mealContext(meal), earlierMeals })
+      ? applyWhen(draft, change, parsed, { ...mealContext(meal), earlierMeals })
       : change(draft),
   );
 };

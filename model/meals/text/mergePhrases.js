@@ -4,11 +4,10 @@ import { followRecipeInMeal, recipeItemOfPhrase } from '../../recipes/phrases.js
 import { freshItems } from '../../recipes/recipe.js';
 import { gramsOf, scaleItem, setQuantity, setUnit } from '../amounts.js';
 import { itemFromPhrase, phraseAmount } from '../items.js';
-import { inSection, sectionsOf, textSectionKey } from '../sections.js';
+import { inSection, textSectionKey } from '../sections.js';
 import { allItems, replaceItems } from '../tree.js';
 import { isNotAFood } from './ignoredWords.js';
 import { formsOf, keysOf, withoutPhrases } from './phraseKeys.js';
-import { repeatedItems } from './repeats.js';
 
 // From the phrases of a changed text to the draft's items, keeping what the person corrected.
 
@@ -26,10 +25,14 @@ const sameFood = (one, other) =>
   contentsOf(one) === contentsOf(other) &&
   (one.food ? one.food.id === other.food?.id : formsOf(one.label).some((form) => formsOf(other.label).includes(form)));
 
+const saysSameAmount = (one, other) =>
+  one.amountAssumed === other.amountAssumed &&
+  (one.amountAssumed || ['quantity', 'unit', 'grams'].every((field) => one[field] === other[field]));
+
 /** A corrected item whose phrase now has another amount: the amount follows the text, the corrections stay. */
 const followAmount = (item, phrase, earlier) => {
   const renamed = { ...item, label: item.labelTyped ? capitalise(phrase.label) : item.label };
-  if ((phrase.amountAssumed && earlier.amountAssumed) || phrase.quantity == null) return renamed;
+  if (saysSameAmount(phrase, earlier) || phrase.quantity == null) return renamed;
   // A count is of the whole, whatever the parts that it was split into weigh.
   const grams = isMeasure(phrase.unit) ? gramsOf(item) : item.grams;
   if (item.foodId === phrase.food?.id && phrase.grams != null && grams > 0) {
@@ -87,15 +90,15 @@ const followCorrected = (items, phrase, dropped, context) => {
 };
 
 const newItems = (draft, phrase, dropped, context) => {
-  if (phrase.repeats) {
-    return freshItems(repeatedItems(phrase.repeats, sectionsOf(draft)[phrase.meal] ?? draft, context), context.newId);
-  }
+  if (phrase.repeats) return [];
   if (isNotAFood(phrase, draft, context) && Object.keys(phrase.nutrients).length === 0) return [];
   return [withCorrectedParts(itemOfPhrase(phrase, context), phrase, dropped, draft.items)];
 };
 
 /** After the item of the nearest earlier phrase, so that what was added by hand stays below. */
-const insertAfter = (items, earlierKeys, added) => {
+const withItemsOf = ({ key, meal }, own, items, keys) => {
+  const added = own.map((item) => ({ ...item, phraseKey: key, section: textSectionKey(meal) }));
+  const earlierKeys = keys.slice(0, keys.indexOf(key));
   const holdsEarlier = (item) => allItems([item]).some((part) => earlierKeys.includes(part.phraseKey));
   const after = items.findLastIndex(holdsEarlier);
   const firstFromText = items.findIndex((item) => item.phraseKey != null);
@@ -118,20 +121,24 @@ const keysToRemove = (storedKeys, dropped, before) => {
   return [...keysOf(dropped), ...(dropped.some(({ key }) => !storedKeys.includes(key)) ? readDifferently : [])];
 };
 
-/** Both lists of phrases are keyed, and number their meals alike. */
+/** Copies of the `repeated` items take the place of those that the phrase had. */
+export const withRepeatedItems = (draft, phrase, repeated, { newId }) => {
+  const others = withoutPhrases(draft.items, [phrase.key]);
+  return { ...draft, items: withItemsOf(phrase, freshItems(repeated, newId), others, draft.phraseKeys) };
+};
+
+/** Both lists of phrases are keyed, and number their meals alike. A new repeat has no items yet. */
 export const mergePhrases = (draft, phrases, before, context) => {
   const keys = keysOf(phrases);
   const dropped = before.filter(({ key }) => !keys.includes(key));
   const leaving = keysToRemove(draft.phraseKeys, dropped, before).filter((key) => !keys.includes(key));
-  const withPhrase = (items, phrase, place) => {
+  const withPhrase = (items, phrase) => {
     const earlier = before.find(({ key }) => key === phrase.key);
     if (earlier) return followSameWords(items, phrase, earlier, context);
     if (draft.phraseKeys.includes(phrase.key)) return items;
     const followed = followCorrected(items, phrase, dropped, context);
     if (followed) return followed;
-    const tie = { phraseKey: phrase.key, section: textSectionKey(phrase.meal) };
-    const added = newItems({ ...draft, items }, phrase, dropped, context).map((item) => ({ ...item, ...tie }));
-    return insertAfter(items, keys.slice(0, place), added);
+    return withItemsOf(phrase, newItems({ ...draft, items }, phrase, dropped, context), items, keys);
   };
   const items = withoutPhrases(phrases.reduce(withPhrase, draft.items), leaving);
   return { ...draft, phraseKeys: keys, items: inTextOrder(items, keys) };

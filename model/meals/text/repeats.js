@@ -1,11 +1,12 @@
 import { shiftDate } from '../../basics/dates.js';
+import { mealsOf } from '../sections.js';
 import { allItems } from '../tree.js';
 
 // "Same as yesterday" and "yesterday's dinner" stand for the items of an earlier meal.
 
 const PREFIX = '=';
 
-export const isRepeatKey = (key) => key.startsWith(PREFIX);
+const isRepeatKey = (key) => key.startsWith(PREFIX);
 
 export const lacksRepeatedMeal = ({ phraseKeys, items }) =>
   phraseKeys.some((key) => isRepeatKey(key) && !allItems(items).some((item) => item.phraseKey === key));
@@ -20,8 +21,15 @@ export const repeatPhrases = (meals) =>
       : [],
   );
 
-/** Counted from the day of the `section` that repeats them, and of its slot unless the words name another. */
-export const repeatedItems = ({ slot, dayOffset }, section, { earlierMeals = [] }) =>
-  earlierMeals
-    .filter((meal) => meal.date === shiftDate(section.date, dayOffset) && meal.slot === (slot ?? section.slot))
+/**
+ * The `{ date, slot, items }` that a section of the draft repeats: counted from its day, and of its slot unless the words
+ * name another. "Dinner same as lunch" may mean a lunch of the same text.
+ */
+export const repeatedMeal = (repeats, section, draft, { earlierMeals = [] }) => {
+  const [date, slot] = [shiftDate(section.date, repeats.dayOffset), repeats.slot ?? section.slot];
+  const typedAbove = mealsOf(draft).filter(({ key }) => Number(key) < Number(section.key));
+  const items = [...earlierMeals.filter(({ id }) => id !== draft.editsMealId), ...typedAbove]
+    .filter((meal) => meal.date === date && meal.slot === slot)
     .flatMap((meal) => meal.items);
+  return { date, slot, items };
+};

@@ -5,6 +5,7 @@ import { words, wordsKey } from '../../foods/text.js';
 
 const IN_WORD = /[\p{L}\p{M}\p{N}'’]/u;
 const ENDS_PHRASE = /[,;:.!?)\n]/;
+const ENDS_SENTENCE = /[.;!]\s*$/;
 const SHORTEST_NAME = 3;
 
 /** How many characters at the end of `text` are as they were `before`. */
@@ -49,14 +50,33 @@ const withoutOpenPhrase = (text, cursor, read, parse) => {
   return isOpen ? withoutOpenPhrase(text.slice(0, last.start) + text.slice(cursor), last.start, read, parse) : text;
 };
 
+/** The meal at the cursor, if it repeats another and did not when the text was `read`. */
+const newRepeatAt = (text, cursor, read, parse) => {
+  const count = (typed) => parse(typed).meals.filter(({ repeats }) => repeats).length;
+  const meal = parse(text).meals.findLast(({ start }) => start <= cursor);
+  return meal?.repeats && count(text) > count(read) ? meal : null;
+};
+
+/** "Yesterday breakfast" repeats that meal only if no food is to come. */
+const mayBeHeading = ({ slot, repeats }) => slot != null && slot === repeats.slot;
+
+const withoutOpenWords = (text, cursor, read, parse) => {
+  const ready = withoutOpenPhrase(text, cursor, read, parse);
+  const end = cursor - (text.length - ready.length);
+  const repeat = newRepeatAt(ready, end, read, parse);
+  return repeat && mayBeHeading(repeat) && !ENDS_SENTENCE.test(ready.slice(0, end)) ? read : ready;
+};
+
 /** What of `text` is ready to be read, with the cursor there. `read` is what was read last. */
 export const readyText = (text, cursor, read, parse) => {
   if (cursor == null) return text;
   const { start, end } = wordAt(text, cursor);
   const word = wordsKey(text.slice(start, end));
-  if (/^\d*$/.test(word)) return withoutOpenPhrase(text, end, read, parse);
+  if (/^\d*$/.test(word)) return withoutOpenWords(text, end, read, parse);
   const food = parse(text).phrases.find((phrase) => phrase.end === end)?.food;
   if (food && endsAName(word.split(' ').at(-1), food)) return text;
+  const repeat = newRepeatAt(text, cursor, read, parse);
+  if (repeat && !mayBeHeading(repeat)) return text;
   if (isOnlyChange(text, { start, end }, read)) return read;
-  return withoutOpenPhrase(text.slice(0, start) + text.slice(end), start, read, parse);
+  return withoutOpenWords(text.slice(0, start) + text.slice(end), start, read, parse);
 };

@@ -42,6 +42,7 @@ const anyWords = fc
         'at 8:30',
         'same as yesterday',
         "yesterday's dinner",
+        'dinner same as lunch',
       ],
     ),
     fc.constantFrom(' ', ', ', '. ', ' and ', ' with ', '\n'),
@@ -81,8 +82,8 @@ const rowsWhileTyping = (words) => {
   let ready = '';
   const lists = keystrokes([{ words }]).map((text, place, texts) => {
     ready = readyText(text, cursorAfterKey(texts[place - 1] ?? '', text), ready, parse);
-    return parse(ready)
-      .phrases.map(({ label }) => label)
+    return read(opened, ready)
+      .items.map(({ label }) => label.toLowerCase())
       .join(', ');
   });
   return lists.filter((list, place) => list !== lists[place - 1]);
@@ -102,6 +103,13 @@ test('an unknown word gets its row when its phrase ends, and at once when it is 
   assert.deepEqual(rowsWhileTyping('xqzzy, tea'), ['', 'xqzzy', 'xqzzy, tea']);
   assert.equal(readyText('tea, xqzzy', cursorAfterKey('', 'tea, xqzzy'), '', parse), 'tea, xqzzy');
   assert.equal(readyText('xqzzy ', 6, 'xqzzy', parse), 'xqzzy ');
+});
+
+test('a heading brings in no meal while its food may still come, and a plain repeat does at once', () => {
+  for (const text of ['yesterday lunch 2 eggs', 'yesterday dinner: eggs'])
+    assert.deepEqual(rowsWhileTyping(text), ['', 'egg', 'eggs']);
+  for (const text of ['same as yesterday', "yesterday's dinner."])
+    assert.deepEqual(rowsWhileTyping(text), ['', 'lasagne']);
 });
 
 test('a row whose words did not change stays the same item when the text is read again', () => {

@@ -1,8 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { clockOf } from '../../../model/basics/dates.js';
-import { addItems, combineItems, draftToEdit, newDraft, takeApart } from '../../../model/meals/draft.js';
-import { repeatAnew } from '../../../model/meals/parsedText.js';
+import { setQuantity } from '../../../model/meals/amounts.js';
+import {
+  addItems,
+  combineItems,
+  draftToEdit,
+  editItem,
+  moveDraft,
+  newDraft,
+  removeItem,
+  takeApart,
+} from '../../../model/meals/draft.js';
+import { applyWhen } from '../../../model/meals/parsedText.js';
 import { changeSection, mealsOf, moveItem } from '../../../model/meals/sections.js';
 import { lacksRepeatedMeal } from '../../../model/meals/text/repeats.js';
 import { separateMeals } from '../../../model/meals/text/separateMeals.js';
@@ -23,6 +33,10 @@ const context = { ...testContext(), opened, earlierMeals };
 const typed = (text, draft = opened) => describeInto(draft, text, context);
 const lineOf = ({ slot, items }) => `${slot}: ${items.map(({ label }) => label).join(', ')}`;
 const outline = (draft) => mealsOf(draft).map(lineOf);
+
+const withWhen = (draft, change) => applyWhen(draft, change, parseMeal(draft.sourceText, context), context);
+const datesOf = (draft) => mealsOf(draft).map(({ date }) => date);
+const clocksOf = (draft) => mealsOf(draft).map(({ time }) => clockOf(time));
 
 const saveInto = async (store, draft) => {
   const meals = separateMeals(draft, parseMeal(draft.parsedText ?? '', context));
@@ -118,7 +132,72 @@ test('words that repeat a meal bring it in today, in four languages, unless a fo
 
 test('the repeated meal follows the slot that is chosen, and may be missing', () => {
   const draft = typed('same as yesterday');
-  const inSlot = (slot) => repeatAnew({ ...draft, slot }, parseMeal(draft.sourceText, context), context);
+  const inSlot = (slot) => withWhen(draft, () => ({ ...draft, slot }));
   assert.deepEqual(outline(inSlot('lunch')), ['lunch: Soup, Bread']);
   assert.deepEqual([draft, inSlot('snack')].map(lacksRepeatedMeal), [false, true]);
+});
+
+test('a food that was removed from a repeated meal stays away when the time or the text changes', () => {
+  const draft = typed('lunch same as yesterday');
+  const less = removeItem(draft, draft.items[1].id);
+  assert.deepEqual(outline(withWhen(less, () => moveDraft(less, TODAY, '12:15'))), ['lunch: Soup']);
+  assert.equal(outline(typed(`breakfast toast. ${less.sourceText}`, less))[1], 'lunch: Soup');
+});
+
+test('a meal can repeat one above it in the same text, and follows its words', () => {
+  const draft = typed('lunch pizza. dinner same as lunch');
+  assert.deepEqual(outline(draft), ['lunch: Pizza', 'dinner: Pizza']);
+  assert.deepEqual(outline(typed('lunch soup, apple. dinner same as lunch', draft)), [
+    'lunch: Soup, Apple',
+    'dinner: Soup, Apple',
+  ]);
+});
+
+test('a time that was chosen or saved stays with its meal when another meal is typed', () => {
+  const chosen = moveDraft(typed('lunch soup'), TODAY, '12:15');
+  assert.deepEqual(clocksOf(typed('lunch soup. dinner pizza', chosen)), ['12:15', null]);
+  assert.deepEqual(clocksOf(typed('yesterday lunch soup', chosen)), ['12:15']);
+  const saved = draftToEdit(chosen, newId);
+  const edited = describeInto(saved, 'breakfast toast. lunch soup', { ...context, opened: saved });
+  assert.deepEqual(clocksOf(edited), [null, '12:15']);
+});
+
+test('the day words of a resumed draft still count from today', () => {
+  const resumed = (text) => datesOf(describeInto(typed('yesterday dinner soup'), text, testContext()));
+  assert.deepEqual(resumed('yesterday dinner soup. today breakfast toast'), [YESTERDAY, TODAY]);
+  assert.deepEqual(resumed('dinner soup'), [TODAY]);
+});
+
+test('a whole day that is typed just after midnight is the day that has ended, unless it says otherwise', () => {
+  const late = newDraft({ id: 'late', date: TODAY, now: new Date(2027, 0, 6, 0, 30) });
+  const dates = (text) => [...new Set(datesOf(describeInto(late, text, { ...context, opened: late })))];
+  assert.deepEqual([DAY, '8:00 toast\n13:15 soup'].flatMap(dates), [YESTERDAY, YESTERDAY]);
+  assert.deepEqual([`today ${DAY}`, 'toast', 'snack apple. breakfast toast'].flatMap(dates), [TODAY, TODAY, TODAY]);
+});
+
+test('a moved item stays in its meal when its amount is retyped, and that meal follows the day of the text', () => {
+  const draft = typed('lunch soup, apple');
+  const moved = moveItem(draft, draft.items[1].id, { key: newId(), slot: 'snack', date: TODAY, time: null });
+  assert.deepEqual(outline(typed('lunch soup, 2 apples', moved)), ['lunch: Soup', 'snack: Apples']);
+  assert.deepEqual(datesOf(typed('yesterday lunch soup, apple', moved)), [YESTERDAY, YESTERDAY]);
+});
+
+test('an item that was moved to a saved meal and then to another day is saved on that day', async () => {
+  const store = await openStore(openSqlite());
+  const dinner = earlierMeals[1];
+  await store.write((session) => putMeal(session, dinner));
+  const draft = typed('yesterday lunch soup, apple');
+  const moved = moveItem(draft, draft.items[1].id, { ...dinner, key: dinner.id });
+  const saved = await saveInto(
+    store,
+    changeSection(moved, dinner.id, (section) => moveDraft(section, TODAY)),
+  );
+  assert.deepEqual(saved.filter(({ date }) => date === TODAY).map(lineOf), ['dinner: Apple']);
+});
+
+test('a corrected amount gives way only to another amount in the text', () => {
+  const draft = typed('2 coffees');
+  const corrected = editItem(draft, draft.items[0].id, (item) => setQuantity(item, 3));
+  const quantity = (text) => typed(text, corrected).items[0].quantity;
+  assert.deepEqual(['2 coffees no sugar', '2 black coffees', '4 coffees'].map(quantity), [3, 3, 4]);
 });
