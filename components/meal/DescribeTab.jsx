@@ -95,7 +95,13 @@ const useStyles = makeStyles(({ colors, fontSize, largeText }) => ({
     paddingHorizontal: space.m,
     paddingTop: largeText ? space.s : 0,
   },
-  note: { flex: largeText ? undefined : 1, maxWidth: '100%', fontSize: fontSize(12), color: colors.muted },
+  note: {
+    flex: largeText ? undefined : 1,
+    maxWidth: '100%',
+    paddingVertical: 6,
+    fontSize: fontSize(12),
+    color: colors.muted,
+  },
 }));
 
 export default DescribeTab;

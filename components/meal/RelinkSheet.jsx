@@ -29,7 +29,9 @@ const RelinkSheet = ({ item, onClose }) => {
       title={t`Which food is “${name}”?`}
       subtitle={linked && t`Now: ${linked}`}
       onClose={onClose}
-      footer={<FoodSearchField onSearch={setQuery} placeholder={t`Search for another food`} />}
+      footer={
+        <FoodSearchField autoFocus={likely.length === 0} onSearch={setQuery} placeholder={t`Search for another food`} />
+      }
     >
       <View>
         <FoodList hits={hits} onPick={handlePick} />

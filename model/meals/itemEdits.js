@@ -1,7 +1,7 @@
 import { NUTRIENT_KEYS } from '../basics/nutrients.js';
 import { mapKeys } from '../basics/objects.js';
-import { gramsPerUnit, measuredAmount } from '../foods/portions.js';
-import { isMeasure } from '../foods/units.js';
+import { gramsPerUnit, listedGrams, measuredAmount } from '../foods/portions.js';
+import { ADDITION_UNITS, isMeasure } from '../foods/units.js';
 import { itemFigures, overrideValue } from '../nutrition/itemFigures.js';
 import { sumKnown, tidy } from '../nutrition/totals.js';
 import { gramsOf, measuredQuantity, withAmountOnly } from './amounts.js';
@@ -23,7 +23,15 @@ export const typedValues = (item) => mapKeys(Object.keys(item.overrides), (key) 
 
 export const resetNutrients = (item) => ({ ...item, overrides: {} });
 
+const additionLike = ({ quantity, unit: before }, food) => {
+  const unit = [before, ...ADDITION_UNITS].find((one) => listedGrams(food, one) != null);
+  return unit && { unit, grams: tidy(listedGrams(food, unit) * quantity), amountUsual: false };
+};
+
 const amountFor = (item, food) => {
+  // Another milk in the coffee is still a splash, and not a glass.
+  const addition = item.amountAssumed && ADDITION_UNITS.includes(item.unit) && additionLike(item, food);
+  if (addition) return addition;
   if (item.amountAssumed || item.quantity == null) return defaultAmount(food);
   // The weight eaten stays, unless it was only the portion of a doubtful food. "2 x 125 g" states its own.
   const usualGrams = (gramsPerUnit(item.food, item.unit) ?? 0) * item.quantity;

@@ -1,4 +1,6 @@
+import { tidy } from '../nutrition/totals.js';
 import { linkKey } from '../parsing/linking.js';
+import { withAmountOnly } from './amounts.js';
 import { roleOf } from './items.js';
 import { NOT_A_FOOD } from './text/ignoredWords.js';
 import { keyedPhrases } from './text/phraseKeys.js';
@@ -28,14 +30,25 @@ const isStated = (item) =>
 
 const rowAbout = ({ foodId, food }, now) => ({ foodId, foodName: food.name, updatedAt: now.toISOString() });
 
-/** Only top-level items with a role count, which leaves out the parts of recipes and splits, and reused meals. */
-export const usualAmountsTaught = (items, { amounts, now }) => {
+const portionTimes = ({ quantity, unit, grams }, factor) => ({
+  quantity: tidy(quantity * factor),
+  unit,
+  grams: tidy(grams * factor),
+});
+
+/**
+ * Only top-level items with a role count, which leaves out the parts of recipes and splits, and reused meals. What is
+ * added is learnt for one slice or cup.
+ */
+export const usualAmountsTaught = (items, phrases, { amounts, now }) => {
+  const timesOf = new Map(keyedPhrases(phrases).map(({ key, times }) => [key, times]));
   const taught = new Map();
   for (const item of items.filter((one) => one.role && isStated(one))) {
     const id = usualId(item.foodId, item.role);
     const known = taught.get(id) ?? amounts.get(id);
-    const amount = known?.latest?.grams === item.grams ? portionOf(item) : (known?.amount ?? null);
-    taught.set(id, { ...rowAbout(item, now), id, role: item.role, amount, latest: portionOf(item) });
+    const latest = portionTimes(item, 1 / (timesOf.get(item.phraseKey) ?? 1));
+    const amount = known?.latest?.grams === latest.grams ? latest : (known?.amount ?? null);
+    if (isWeighed(latest)) taught.set(id, { ...rowAbout(item, now), id, role: item.role, amount, latest });
   }
   return [...taught.values()];
 };
@@ -51,15 +64,21 @@ export const answersTaught = (items, phrases, { now }) =>
     });
 
 /** The fields of an item in the amount that the person usually has; null if they have none. */
-export const usualAmount = (food, role, { amounts }) => {
-  const amount = amounts?.get(usualId(food.id, role))?.amount;
-  return amount ? { ...amount, amountAssumed: true, amountUsual: true } : null;
+const usualAmount = (foodId, role, { amounts }, times = 1) => {
+  const amount = amounts?.get(usualId(foodId, role))?.amount;
+  return amount ? { ...portionTimes(amount, times), amountAssumed: true, amountUsual: true } : null;
+};
+
+/** For an item whose food was just picked. */
+export const withUsualAmount = (item, context) => {
+  const usual = item.amountAssumed && usualAmount(item.foodId, item.role, context);
+  return usual ? withAmountOnly(item, usual) : item;
 };
 
 export const withRememberedAmount = (phrase, context) => {
   const { food, parts, nutrients } = phrase;
   if (!food || parts.length > 0 || Object.keys(nutrients).length > 0) return phrase;
-  if (phrase.amountAssumed) return { ...phrase, ...usualAmount(food, roleOf(phrase), context) };
+  if (phrase.amountAssumed) return { ...phrase, ...usualAmount(food.id, roleOf(phrase), context, phrase.times) };
   const answer = phrase.amountUnsure && context.amounts?.get(answerId(food.id, phrase))?.amount;
   if (!answer) return phrase;
   // Where the answer differs from what was typed, the row says so.

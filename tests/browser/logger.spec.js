@@ -33,6 +33,9 @@ test('foods appear while typing, and only Parse sends the text', async ({ page }
   await openLogger(page);
   await page.keyboard.type('2 eggs, xqzzer', { delay: 60 });
   await expect(control(page, /^Eggs, Boiled egg, 2 pieces/)).toBeVisible();
+  await tap(page, 'Find a food for Xqzzer');
+  await expect(field(page, 'Search foods')).toBeFocused();
+  await tap(page, 'Close');
   await tap(page, 'Not a food: Xqzzer');
   expect(sent).toEqual([]);
   await tap(page, 'Parse');

@@ -32,7 +32,9 @@ export const statedAmountText = (item) => {
 
 /** The same, but an amount that the person did not give is quiet: "about 150 g", or "usual 250 ml". */
 export const amountText = (item) => {
-  const amount = item.amountAssumed && (weightText(item) ?? countText(item));
+  // "Egg" that means the usual three says so.
+  const isCounted = item.amountUsual && item.quantity !== 1;
+  const amount = item.amountAssumed && (isCounted ? statedAmountText(item) : (weightText(item) ?? countText(item)));
   if (!amount) return statedAmountText(item);
   return item.amountUsual ? t`usual ${amount}` : t`about ${amount}`;
 };

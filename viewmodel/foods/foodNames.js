@@ -10,7 +10,7 @@ export const nameOfFood = (foodId, storedName) => {
   const language = currentLanguage();
   const food = foodId && language !== 'en' && catalogueFood(foodId);
   if (food) return shownName(food, language);
-  return storedName === UNNAMED_FOOD ? t`Quick add` : storedName;
+  return storedName === UNNAMED_FOOD ? t({ message: 'Quick add', context: 'name of a food' }) : storedName;
 };
 
 /** The name of the food that an item is linked to, or null. */

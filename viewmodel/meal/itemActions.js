@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { combineItems, editItem, removeItem, takeApart } from '../../model/meals/draft.js';
 import { ingredientParts, relinkItem, shareWeight, splitItem } from '../../model/meals/itemEdits.js';
+import { withUsualAmount } from '../../model/meals/lessons.js';
 import { bringBack, markNotAFood } from '../../model/meals/text/ignoredWords.js';
 import { itemOfPhrase } from '../../model/meals/text/mergePhrases.js';
 import { findItem, leavesOf } from '../../model/meals/tree.js';
@@ -20,7 +21,8 @@ export const useDraftItem = (id) => useMealDraft((draft) => findItem(draft.items
 export const changeItem = (meal, id, edit, typing = null) =>
   meal.edit((draft) => (edit ? editItem(draft, id, edit) : draft), typing && `${id} ${typing}`);
 
-export const relink = (meal, id, food) => changeItem(meal, id, (item) => relinkItem(item, food));
+export const relink = (meal, id, food) =>
+  changeItem(meal, id, (item) => withUsualAmount(relinkItem(item, food), mealContext(meal)));
 
 /** A saved recipe stands for several items, so one item cannot be linked to it. */
 export const isLinkable = (food) => !food.recipe;

@@ -3,7 +3,7 @@ import { newId } from '../../model/device/ids.js';
 import { addItems, holdsNoFood } from '../../model/meals/draft.js';
 import { itemFromFood } from '../../model/meals/items.js';
 import { QuickAddForm } from '../../model/meals/label.js';
-import { answersTaught, linksTaught, usualAmount, usualAmountsTaught } from '../../model/meals/lessons.js';
+import { answersTaught, linksTaught, usualAmountsTaught, withUsualAmount } from '../../model/meals/lessons.js';
 import { releaseItems } from '../../model/meals/parsedText.js';
 import { quickAddItem } from '../../model/meals/quickAdd.js';
 import { addPastMeal, addRecipe } from '../../model/meals/reuse.js';
@@ -22,11 +22,7 @@ export const addFromPast = (meal, { kind, entry }) =>
     kind === 'recipe' ? addRecipe(draft, entry, mealContext(meal)) : addPastMeal(draft, entry, newId),
   );
 
-const pickedItem = (food, context) => ({
-  ...itemFromFood(food, context),
-  role: 'alone',
-  ...usualAmount(food, 'alone', context),
-});
+const pickedItem = (food, context) => withUsualAmount({ ...itemFromFood(food, context), role: 'alone' }, context);
 
 export const addFood = (meal, food) =>
   food.recipe
@@ -82,7 +78,7 @@ const amountsTaught = (meal, draft, { phrases }) => {
         (old) => old.foodId === item.foodId && old.grams === item.grams && old.amountUnsure === item.amountUnsure,
       ),
   );
-  return [...usualAmountsTaught(items, context), ...answersTaught(items, phrases, context)];
+  return [...usualAmountsTaught(items, phrases, context), ...answersTaught(items, phrases, context)];
 };
 
 const savedWords = (meals) =>

@@ -10,13 +10,14 @@ import { changeItem, relink, rivalFoods } from '../../../viewmodel/meal/itemActi
 import { useMeal } from '../../../viewmodel/meal/mealDraft.js';
 import { countText } from '../../../viewmodel/foods/amountWords.js';
 import Chip from '../../common/Chip.jsx';
+import ChipScroller from '../../common/ChipScroller.jsx';
 
-export const Question = ({ text, children }) => {
-  const { colors, type } = useTheme();
+export const Question = ({ text, scrolls, children }) => {
+  const { colors, largeText, type } = useTheme();
   return (
     <View style={{ gap: space.xs }}>
       <Text style={[type.muted, { color: colors.text }]}>{text}</Text>
-      <View style={layout.wrap}>{children}</View>
+      {scrolls && !largeText ? <ChipScroller>{children}</ChipScroller> : <View style={layout.wrap}>{children}</View>}
     </View>
   );
 };
@@ -26,7 +27,7 @@ const LinkDoubt = ({ item, onOther }) => {
   const context = useFoodContext();
   const { id, label } = item;
   return (
-    <Question text={t`Is “${label}” this?`}>
+    <Question scrolls text={t`Is “${label}” this?`}>
       <Chip
         icon="checkmark"
         title={t`Yes`}

@@ -41,6 +41,7 @@ test('a drink reads in ml, and its powder in g', () => {
 test('an amount that was not given is quiet', () => {
   const rice = { ...itemOf('150 g rice'), quantity: 1, unit: 'serving', amountAssumed: true };
   assert.deepEqual([rice, { ...rice, amountUsual: true }].map(amountText), ['about 150 g', 'usual 150 g']);
+  assert.equal(amountText({ ...rice, amountUsual: true, quantity: 3, unit: 'piece' }), 'usual 3 pieces · 150 g');
 });
 
 test('units have their plurals', () => {

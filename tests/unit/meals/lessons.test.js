@@ -3,7 +3,13 @@ import { test } from 'node:test';
 import { confirmLink, rivalAmounts, settleAmount } from '../../../model/meals/doubts.js';
 import { editItem } from '../../../model/meals/draft.js';
 import { relinkItem } from '../../../model/meals/itemEdits.js';
-import { answersTaught, linksTaught, usualAmountsTaught, withRememberedAmount } from '../../../model/meals/lessons.js';
+import {
+  answersTaught,
+  linksTaught,
+  usualAmountsTaught,
+  withRememberedAmount,
+  withUsualAmount,
+} from '../../../model/meals/lessons.js';
 import { addPastMeal } from '../../../model/meals/reuse.js';
 import { bringBack, ignoredWords, markNotAFood } from '../../../model/meals/text/ignoredWords.js';
 import { parseMeal } from '../../../model/parsing/parseMeal.js';
@@ -17,7 +23,10 @@ const afterSaving = (...meals) => {
   const context = { ...testContext(), now, links: new Map(), amounts: new Map() };
   for (const draft of meals.map((meal) => (meal.items ? meal : draftOf(meal)))) {
     const { phrases } = parseMeal(draft.parsedText, context);
-    const amounts = [...usualAmountsTaught(draft.items, context), ...answersTaught(draft.items, phrases, context)];
+    const amounts = [
+      ...usualAmountsTaught(draft.items, phrases, context),
+      ...answersTaught(draft.items, phrases, context),
+    ];
     for (const row of amounts) context.amounts.set(row.id, row);
     context.links = new Map([...context.links, ...linksTaught(draft, now).map((link) => [link.words, link.foodId])]);
   }
@@ -48,6 +57,28 @@ test('a food alone and the same food added to something each have their own', ()
   const twice = ['coffee with 80 g milk', 'tea with 80 g milk'];
   assert.deepEqual([usualGrams('coffee, milk', ...twice), usualGrams('milk', ...twice)], [80, null]);
   assert.equal(usualGrams('coffee, milk', '400 g milk', '400 g milk'), null);
+});
+
+test('what is added is usual for each slice or cup', () => {
+  const saved = ['2 toast with 24 g butter', 'toast with 12 g butter'];
+  assert.deepEqual([usualGrams('toast with butter', ...saved), usualGrams('3 toast with butter', ...saved)], [12, 36]);
+});
+
+test('a food that is chosen for a row comes in its usual amount, unless one was stated', () => {
+  const context = afterSaving('210 g rice', '210 g rice');
+  const { food } = lastPhrase('rice', context);
+  const grams = (text) => withUsualAmount(relinkItem(draftOf(text).items[0], food), context).grams;
+  assert.deepEqual(['xqzzer', '90 g pasta'].map(grams), [210, 90]);
+});
+
+test('another food for a splash or spread weighs what it would have if it had been typed', () => {
+  for (const [host, first, other] of [
+    ['2 mugs of rooibos with', 'milk', 'oat milk'],
+    ['3 toast with', 'butter', 'jam'],
+  ]) {
+    const { food, grams } = lastPhrase(`${host} ${other}`, afterSaving());
+    assert.equal(relinkItem(draftOf(`${host} ${first}`).items[1], food).grams, grams, other);
+  }
 });
 
 test('assumed amounts, the parts of a dish and reused meals teach no amount', () => {
