@@ -47,17 +47,21 @@ const MonthScreen = ({ navigation, route }) => {
     navigation.setParams({ date: opened });
     navigation.push('Day', { date: opened });
   };
-  const handleOpenMonth = (opened) => {
-    browse({ month: opened, tab: 'month' });
+  // A step from last December to this year ends on a month that is still to come.
+  const monthInView =
+    tab === 'year' && yearOf(month) === yearOf(monthOf(today)) && month > today ? monthOf(today) : month;
+  const showTab = (chosen, shown = monthInView) => {
+    browse({ month: shown, tab: chosen });
     scrollPage(scrollRef, 0);
   };
-  const handleFind = (tag) => navigation.push('FindDays', { month, tag });
+  const handleOpenMonth = (opened) => showTab('month', opened);
+  const handleFind = (tag) => navigation.push('FindDays', { month: monthInView, tag });
 
   return (
     <Page
       title={tabs[tab]}
       scrollRef={scrollRef}
-      header={<Segments inBar options={tabs} value={tab} onChange={(chosen) => browse({ tab: chosen })} />}
+      header={<Segments inBar options={tabs} value={tab} onChange={(chosen) => showTab(chosen)} />}
       action={<IconButton icon="search" label={t`Find days`} color={colors.action} onPress={() => handleFind()} />}
     >
       <View style={styles.controls}>

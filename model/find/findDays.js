@@ -1,7 +1,7 @@
 import { yearOf } from '../diary/calendar.js';
 import { wordsKey } from '../foods/text.js';
 import { FOOD_KINDS } from './foodKinds.js';
-import { matchKind, matchTyped } from './matching.js';
+import { holdsKind, matchKind, matchTyped } from './matching.js';
 import { subjectOf, subjectsOfDay } from './subjects.js';
 import { EVERY_DAY, TRACKS, countDays, datesIn } from './wordIndex.js';
 
@@ -88,4 +88,4 @@ export const foundOnDay = (day, matches) => {
 
 /** The kinds of food that the diary holds. */
 export const kindsLogged = (index, context) =>
-  Object.keys(FOOD_KINDS).filter((kindId) => matchKind(index, kindId, context).size > 0);
+  Object.keys(FOOD_KINDS).filter((kindId) => holdsKind(index, kindId, context));

@@ -38,13 +38,22 @@ const foodOf = (subject, foods) => {
   return foodsOfSubjects.get(subject);
 };
 
-export const matchKind = (index, kindId, { foods }) => {
+const ofKind = (kindId, { foods }) => {
   const { has, inDishes } = FOOD_KINDS[kindId];
-  return matchEach(index, (subject) => {
+  return (subject) => {
     if (subject.kind !== 'food' || (subject.place === 'ingredient' && !inDishes)) return null;
     const food = foodOf(subject, foods);
     return has(food) ? ITSELF : inDishes && inside(subject, food, foods, has);
-  });
+  };
+};
+
+export const matchKind = (index, kindId, context) => matchEach(index, ofKind(kindId, context));
+
+/** Stops at the first food of the kind, which is nearly always in the latest months. */
+export const holdsKind = ({ subjects }, kindId, context) => {
+  const isOfKind = ofKind(kindId, context);
+  for (const subject of subjects.values()) if (isOfKind(subject)) return true;
+  return false;
 };
 
 const PLANT_GROUPS = ['fruit', 'vegetables'];

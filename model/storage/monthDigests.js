@@ -37,12 +37,26 @@ const monthsIn = ([table, saved]) => {
     SELECT month FROM hop WHERE month IS NOT NULL)`;
 };
 
-const LIST = `SELECT json_group_array(json_array(month, id)) AS json FROM (
-  SELECT month, (SELECT id FROM MonthDigest WHERE month = logged.month AND kind = ?) AS id
-  FROM (${Object.entries(DAY_TABLES).map(monthsIn).join(' UNION ')}) AS logged ORDER BY month DESC)`;
+const askedMonthsIn = ([table, saved]) =>
+  `SELECT asked.value AS month FROM json_each(?2) AS asked WHERE EXISTS (
+    SELECT 1 FROM ${table} WHERE ${saved} AND date > asked.value AND date < asked.value || '-99')
+  UNION SELECT (SELECT substr(date, 1, 7) FROM ${table} WHERE ${saved} ORDER BY date DESC)`;
 
-/** `[month, id]` for each month that holds anything, latest first. The id is null where its digest is not made. */
-const listMonths = async (session, { kind }) => JSON.parse((await session.query(LIST, [kind]))[0].json);
+const listOf = (monthsOf) => `SELECT json_group_array(json_array(month, id)) AS json FROM (
+  SELECT month, (SELECT id FROM MonthDigest WHERE month = logged.month AND kind = ?1) AS id
+  FROM (${Object.entries(DAY_TABLES).map(monthsOf).join(' UNION ')}) AS logged
+  WHERE month IS NOT NULL ORDER BY month DESC)`;
+
+const [LIST_ALL, LIST_ASKED] = [monthsIn, askedMonthsIn].map(listOf);
+
+/**
+ * `[month, id]` for each month that holds anything, or only for the latest and those `asked`, latest first.
+ * The id is null where its digest is not made.
+ */
+const listMonths = async (session, { kind }, asked) => {
+  const [sql, parameters] = asked ? [LIST_ASKED, [kind, JSON.stringify(asked)]] : [LIST_ALL, [kind]];
+  return JSON.parse((await session.query(sql, parameters))[0].json);
+};
 
 const openRow = ({ open = (stored) => stored }, { month, json }) => open(JSON.parse(json), month);
 
@@ -89,10 +103,9 @@ const gather = async (session, digest, latest, earlier) =>
 
 /** A Map of the digests of those of `months` that hold anything, latest first. Not for use inside a write. */
 export const loadDigests = async (session, digest, months) => {
-  const { latest, earlier } = splitLatest(await listMonths(session, digest));
-  const wanted = earlier.filter(([month]) => months.includes(month));
-  await hold(session, digest, notHeld(session, digest, wanted));
-  return gather(session, digest, months.includes(latest) && latest, wanted);
+  const { latest, earlier } = splitLatest(await listMonths(session, digest, months));
+  await hold(session, digest, notHeld(session, digest, earlier));
+  return gather(session, digest, months.includes(latest) && latest, earlier);
 };
 
 const untilAnswered = async (read, step) => (await read(step)) || untilAnswered(read, step);

@@ -22,6 +22,9 @@ const daysQuery = (month) =>
     { savedOnly: true },
   );
 
+/** What Find days opens with. */
+export const findQueries = (month) => [WORD_INDEX, daysQuery(month)];
+
 const useMatchContext = (tags) => {
   const { foods } = useFoodContext();
   return useMemo(() => {

@@ -6,16 +6,23 @@ import { loadMonth } from '../../model/storage/month.js';
 import { diaryQuery } from '../common/queries.js';
 import { useToday } from '../common/today.js';
 import { useReadAhead, useStored } from '../common/useStored.js';
+import { findQueries } from '../find/findDays.js';
 import { figuresQuery, yearQuery } from './year.js';
 
 export const monthQuery = (month) =>
   diaryQuery(['month', month], (session) => loadMonth(session, month), { savedOnly: true });
 
+export const monthBeforeQuery = (month) => figuresQuery([shiftMonth(month, -1)]);
+
 /** `{ month, days, daysSoFar, empty }`. The month before stays, whole, until the `wanted` one is read. */
 export const useMonthView = (wanted) => {
   const today = useToday();
   const stored = useStored(monthQuery(wanted));
-  useReadAhead([...[-1, 1].map((months) => monthQuery(shiftMonth(wanted, months))), yearQuery(yearOf(wanted))]);
+  useReadAhead([
+    ...[-1, 1].map((months) => monthQuery(shiftMonth(wanted, months))),
+    yearQuery(yearOf(wanted)),
+    ...findQueries(wanted),
+  ]);
   const month = stored?.month ?? wanted;
   return useMemo(() => {
     const days = stored?.days ?? blankMonthDays(month);
@@ -26,6 +33,6 @@ export const useMonthView = (wanted) => {
 /** `{ month, figures }` of the month before this one, or null until it is read. */
 export const useMonthBefore = (month) => {
   const before = shiftMonth(month, -1);
-  const stored = useStored(figuresQuery([before]))?.[0];
+  const stored = useStored(monthBeforeQuery(month))?.[0];
   return before !== month && stored?.month === before ? stored : null;
 };
