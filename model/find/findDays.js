@@ -45,8 +45,9 @@ const matchSearch = (index, { typed, asWords, kindId }, context) => {
 export const findDays = (index, search, context) => {
   const { kindId, matches: all } = matchSearch(index, search, context);
   const { topicIds, tagId } = search;
-  const matches =
-    all && topicIds.length > 0 ? new Map([...all].filter(([, one]) => topicIds.includes(topicOf(one)))) : all;
+  // A chosen topic may have been deleted since, and then has no chip to clear it by.
+  const chosen = all && topicIds.length > 0 ? [...all].filter(([, one]) => topicIds.includes(topicOf(one))) : [];
+  const matches = chosen.length > 0 ? new Map(chosen) : all;
   const isTag = ({ kind, label }) => kind === 'tag' && label === tagId;
   const conditions = [
     matches && ((month) => daysWith(month, (key) => matches.has(key))),

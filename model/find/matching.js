@@ -2,6 +2,7 @@ import { isLinkingWord } from '../foods/match/words/grammar.js';
 import { LANGUAGES, namesIn } from '../foods/names.js';
 import { words, wordsKey } from '../foods/text.js';
 import { FOOD_KINDS, kindCalled, kindStarting } from './foodKinds.js';
+import { looseReading } from './readings.js';
 import { asAnyWord, asPart, asStart, asWord, fitsOne, foodCalled, foodsNamedWith, termsOf } from './terms.js';
 
 // Which of the diary's subjects a search means, as a Map from key to `{ subject, ingredient }`, where `ingredient` is
@@ -93,19 +94,34 @@ const matchWords = (index, terms, meant, context) => {
   });
 };
 
-/**
- * `{ kindId, matches }` for what is typed: the kind of food that it names, unless it is to be taken `asWords`; else what
- * has its words; and while it is no word yet, what it is the start or a part of.
- */
-export const matchTyped = (index, typed, asWords, context) => {
+/** The kind that is named outright, or by another form of its name, as in "a beer" or "wijntje". */
+const kindNamed = (typed, terms, meant) => {
+  const spellings = meant && terms.length === 1 ? [...terms[0].forms] : [];
+  const isOfMeant = (kindId) => kindId && FOOD_KINDS[kindId].has(meant);
+  return kindCalled(wordsKey(typed)) ?? spellings.map(kindStarting).find(isOfMeant);
+};
+
+const matchAsTyped = (index, typed, asWords, context) => {
   const terms = termsOf(typed, context.foods);
   if (terms.length === 0) return { kindId: null, matches: new Map() };
   const byKind = (kindId) => kindId && !asWords && { kindId, matches: matchKind(index, kindId, context) };
-  const named = byKind(kindCalled(wordsKey(typed)));
-  if (named) return named;
   const meant = foodCalled(terms, context.foods);
+  const named = byKind(kindNamed(typed, terms, meant));
+  if (named) return named;
   const matches = wordsKey(typed).length > 1 ? matchWords(index, terms, meant, context) : new Map();
   if (meant || matches.size > 0) return { kindId: null, matches };
   const isPart = (subject) => fitsOne(namesOf(subject, context), terms, asPart) && ITSELF;
   return byKind(kindStarting(wordsKey(typed))) || { kindId: null, matches: matchEach(index, isPart) };
+};
+
+/**
+ * `{ kindId, matches }` for what is typed: the kind of food that it names, unless it is to be taken `asWords`; else what
+ * has its words; while it is no word yet, what it is the start or a part of; and last, the food that it loosely names.
+ */
+export const matchTyped = (index, typed, asWords, context) => {
+  const found = matchAsTyped(index, typed, asWords, context);
+  const isFood = (text) => kindCalled(text) || foodCalled(termsOf(text, context.foods), context.foods);
+  if (found.kindId || found.matches.size > 0 || isFood(typed)) return found;
+  const loose = looseReading(typed, context.foods);
+  return isFood(loose) ? matchAsTyped(index, loose, asWords, context) : found;
 };

@@ -142,6 +142,21 @@ test('in the dark, at 320 points and 200% text, Year lists its months at full si
   expect(await problems()).toEqual([]);
 });
 
+test('each tab opens at its top, and Year never hands on a month that is still to come', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await tap(page, /open Month$/);
+  await text(page, /^Nothing logged in/).scrollIntoViewIfNeeded();
+  await expect(control(page, 'Previous month')).not.toBeInViewport();
+  await tap(page, 'Year', 'tab');
+  await expect(control(page, 'Previous year')).toBeInViewport();
+  await tap(page, 'Previous year');
+  await tap(page, /^December 2026\. /);
+  await tap(page, 'Year', 'tab');
+  await tap(page, 'Next year');
+  await tap(page, 'Month', 'tab');
+  await expect(control(page, 'April 2027, choose a month')).toBeVisible();
+});
+
 test('four weeks and six take the same room, and cells stay large enough on a narrow phone', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 640 });
   await openApp(page);

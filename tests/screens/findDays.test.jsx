@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { putMeal } from '../../model/storage/meals.js';
+import { keptResult } from '../../viewmodel/common/queries.js';
+import { findQueries } from '../../viewmodel/find/findDays.js';
 import { mealOf } from '../support/diary.js';
 import { entryOn } from '../support/workedWeek.js';
-import { button, launchApp, openTab, setClock, tap, typeInto } from './support/app.jsx';
+import { button, launchApp, openTab, press, setClock, settle, tap, typeInto } from './support/app.jsx';
 
 const seed = async (session) => {
   await putMeal(session, mealOf('pizza and a beer', '2026-11-14'));
@@ -82,4 +84,13 @@ test('an empty diary says what will appear, and finds nothing', async () => {
   expect(screen.getByText(/appear here once you have logged them/)).toBeOnTheScreen();
   await typeInto('Find days with', 'coffee');
   expect(count()).toBe('No day matches');
+});
+
+test('from Month, the suggestions are there in the first drawing', async () => {
+  await start();
+  await tap(/open Month$/);
+  await waitFor(() => expect(findQueries('2027-01').map(keptResult)).not.toContain(undefined));
+  press(button('Find days'));
+  expect(button('Alcoholic drinks')).toBeOnTheScreen();
+  await settle();
 });

@@ -6,6 +6,7 @@ import { partOfDayName } from '../../../viewmodel/language/vocabulary.js';
 import { monthName, monthTitle } from '../../../viewmodel/month/calendarWords.js';
 import { useMonthBefore } from '../../../viewmodel/month/month.js';
 import { useWeekStart } from '../../../viewmodel/settings/settings.js';
+import BelowFold from '../../common/BelowFold.jsx';
 import Card from '../../common/Card.jsx';
 import FigureRows from './FigureRows.jsx';
 import LensCard from './LensCard.jsx';
@@ -32,10 +33,10 @@ const MonthFigures = ({ view, lens, alone, onAlone, onFindTag }) => {
         before={before && { name: monthTitle(before.month, 'MMMM'), figures: before.figures }}
       />
       {rhythm && (
-        <>
+        <BelowFold>
           <RhythmCard rhythm={rhythm} length={view.days.length} alone={alone} onAlone={onAlone} />
           <WeekdayCard rhythm={rhythm} alone={alone} />
-        </>
+        </BelowFold>
       )}
       {isRating(lens) && (
         <>

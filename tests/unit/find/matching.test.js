@@ -104,3 +104,34 @@ test('words must stand in one thing, whatever their case, accents or script, and
   );
   assert.deepEqual([found('%'), found('__proto__')], [[], []]);
 });
+
+test('a kind gives the same days in any form, after an amount, or with a plain slip', async () => {
+  const { found } = await diaryOf(
+    ...['Latte', 'Black coffee', 'Red wine', 'Sparkling wine', 'Coq au vin', 'Banana'].map((name) => food(name)),
+  );
+  for (const typed of ['coffe', 'cofee', 'koffietje', 'a coffee', '2 cups of coffee', 'una taza de café']) {
+    assert.deepEqual(found(typed), ['Latte', 'Black coffee'], typed);
+  }
+  for (const typed of ['wijntje', 'du vin', 'glass of wine', 'een glas wijn', 'un verre de vin', 'alchohol']) {
+    assert.deepEqual(found(typed), ['Red wine', 'Sparkling wine'], typed);
+  }
+  for (const typed of ['bannana', '2 bananas']) assert.deepEqual(found(typed), ['Banana'], typed);
+});
+
+test('a word that is no food is not respelt into one, and what is found as typed comes first', async () => {
+  const { found } = await diaryOf(
+    food('Red wine'),
+    food('Latte'),
+    food('Banana'),
+    food('Cake'),
+    'Spilt a glass of wine',
+  );
+  for (const typed of ['cough', 'coffin', 'wind', 'bandana', 'no coffee', '0% wine', 'pound cake'])
+    assert.deepEqual(found(typed), [], typed);
+  assert.deepEqual(found('glass of wine'), ['Spilt a glass of wine']);
+});
+
+test('a chosen topic that has left the diary no longer narrows the count', async () => {
+  const { found } = await diaryOf(food('Apple'));
+  assert.deepEqual(found('apple', { topicIds: ['inNotes'] }), ['Apple']);
+});
