@@ -12,7 +12,7 @@ import { fullMealName } from '../../viewmodel/recipes/mealWords.js';
 import Card from '../common/Card.jsx';
 import GradeBadge from '../common/GradeBadge.jsx';
 import ListRow from '../common/ListRow.jsx';
-import ItemList from '../meal/ItemList.jsx';
+import ItemList from '../meal/rows/ItemList.jsx';
 import NutrientLine from '../meal/NutrientLine.jsx';
 import LogAgainButton from '../recipes/LogAgainButton.jsx';
 

@@ -1,0 +1,24 @@
+import { memo } from 'react';
+import { useFoodContext } from '../../../viewmodel/meal/foods.js';
+import FoodRow from './FoodRow.jsx';
+
+/** Search hits or suggestions. With `items`, each row adds its food to that meal; without, it links an item to it. */
+const FoodList = ({ hits, items, onPick }) => {
+  const { lang } = useFoodContext();
+  // Keyed by place: redrawing a row's words costs less than making a new row at each keystroke.
+  return hits.map(({ food, matchedName }, index) => (
+    <FoodRow
+      key={index}
+      food={food}
+      matchedName={matchedName}
+      lang={lang}
+      divided={index > 0}
+      added={
+        items?.filter((item) => (food.recipe ? item.recipe?.id === food.recipe.id : item.foodId === food.id)).length
+      }
+      onPick={onPick}
+    />
+  ));
+};
+
+export default memo(FoodList);
