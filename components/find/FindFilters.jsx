@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { toggled } from '../../model/basics/toggled.js';
 import { TRACKS } from '../../model/find/wordIndex.js';
 import { layout } from '../../styles/shared.js';
+import { kindName } from '../../viewmodel/find/kindNames.js';
 import { categoryName, ratingWord } from '../../viewmodel/language/vocabulary.js';
 import Button from '../common/Button.jsx';
 import Chip from '../common/Chip.jsx';
 import ChipScroller from '../common/ChipScroller.jsx';
 import Choice from '../common/Choice.jsx';
 import Sheet from '../common/Sheet.jsx';
-import { kindName } from './findWords.js';
 
 const RATINGS = [1, 2, 3, 4, 5];
 

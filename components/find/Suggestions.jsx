@@ -2,9 +2,9 @@ import { t } from '@lingui/core/macro';
 import { Text, View } from 'react-native';
 import { layout } from '../../styles/shared.js';
 import { useTheme } from '../../styles/theme.js';
+import { kindName } from '../../viewmodel/find/kindNames.js';
 import Card from '../common/Card.jsx';
 import Chip from '../common/Chip.jsx';
-import { kindName } from './findWords.js';
 
 const LOW = [1, 2];
 const HIGH = [4, 5];

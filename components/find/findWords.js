@@ -10,25 +10,6 @@ import { formatDuration } from '../../viewmodel/language/phrases.js';
 import { countDays } from '../../viewmodel/month/calendarWords.js';
 import { ratingsText, shortened, tagsText } from '../day/entryWords.js';
 
-export const kindName = (kindId) =>
-  ({
-    alcohol: t`Alcoholic drinks`,
-    coffee: t`Coffee`,
-    sweets: t`Sweets and cakes`,
-    fish: t`Fish and seafood`,
-    meat: t`Meat`,
-    fruit: t`Fruit`,
-    vegetables: t`Vegetables`,
-    tea: t`Tea`,
-    softDrinks: t`Soft drinks`,
-    cheese: t`Cheese`,
-    bread: t`Bread`,
-    pasta: t`Pasta`,
-    nuts: t`Nuts and seeds`,
-    beer: t`Beer`,
-    wine: t`Wine`,
-  })[kindId];
-
 export const topicName = ({ id, subject }, { foods, nameOf }) => {
   if (id === 'inDishes') return t`Inside dishes`;
   if (id === 'inNotes') return t`In notes`;

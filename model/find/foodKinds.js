@@ -23,6 +23,14 @@ const isCoffee = (food) =>
 
 const isTea = (food) => food.sort === 'tea' || (food.sort === 'softDrink' && /\btea\b/i.test(food.nameEn));
 
+// The catalogue's cocktails list no ingredients, so their names say which are mostly beer or wine.
+const drinkOf = (sort, cocktails) => (food) =>
+  isAlcohol(food) && (food.sort === sort || (food.sort === 'cocktail' && cocktails.test(food.nameEn)));
+
+const isBeer = (food) => drinkOf('beer', /michelada/i)(food) && !/cider/i.test(food.nameEn);
+
+const isWine = drinkOf('wine', /wine|sangria|kalimotxo|spritz|mimosa|\bkir\b/i);
+
 // The catalogue has one trait for meat and fish, so the name decides for a dish that lists no ingredients.
 const SEAFOOD = /\b(fish|seafood|salmon|tuna|eel|crab|prawn)\b/i;
 const isUnlistedDish = (food) => food.group === 'dishes' && !food.ingredients && hasTrait(food, 'meat');
@@ -41,31 +49,34 @@ const alsoInDishes = kind(true);
 export const FOOD_KINDS = {
   alcohol: asServed(
     isAlcohol,
-    'alcohol, alcoholic drinks, alcoholic, booze, alcoholische dranken, bebidas alcoholicas, alcool, boissons alcoolisees',
+    'alcohol, alcoholic drinks, alcoholic, booze, alcoholische dranken, bebidas alcoholicas, bebida alcoholica, alcool, boisson alcoolisee, boissons alcoolisees',
   ),
-  coffee: asServed(isCoffee, 'coffees, koffie, cafes'),
+  coffee: asServed(isCoffee, 'coffees, koffie, cafes, cafecitos'),
   sweets: asServed(
     inGroup('sweets', 'sugar', 'sweetSpread', 'supplement', 'babyFood', 'drinkPowder'),
-    'sweets, sweets and cakes, zoetigheid, snoep, dulces, sucreries',
+    'sweets, sweets and cakes, zoetigheid, snoep, snoep en gebak, dulces, dulces y pasteles, sucreries, sucreries et gateaux',
   ),
-  fish: alsoInDishes(isFish, 'fish, seafood, fish and seafood, vis, pescados, poissons'),
+  fish: alsoInDishes(
+    isFish,
+    'fish, seafood, fish and seafood, vis, zeevruchten, vis en zeevruchten, pescados, mariscos, pescados y mariscos, poissons, fruits de mer, poissons et fruits de mer',
+  ),
   meat: alsoInDishes(isMeat, 'meats, vlees, carnes, viandes'),
   fruit: alsoInDishes(inGroup('fruit', 'aromatic', 'pickle'), 'fruits, frutas'),
   vegetables: alsoInDishes(
     inGroup('vegetables', 'herb', 'aromatic', 'condiment', 'supplement'),
-    'vegetables, veg, veggies, groenten, groentes, verduras, legumes',
+    'vegetables, veg, veggies, groenten, groentes, verduras, vegetales, hortalizas, legumes',
   ),
   tea: asServed(isTea, 'teas, thee, te, the'),
-  softDrinks: asServed(ofSort('softDrink'), 'soft drinks, sodas, frisdrank, frisdranken, refrescos'),
+  softDrinks: asServed(ofSort('softDrink'), 'soft drinks, sodas, frisdrank, frisdranken, refrescos, gaseosas'),
   cheese: alsoInDishes(ofSort('cheese', 'softCheese'), 'cheeses, kaas, quesos, fromages'),
   bread: alsoInDishes(ofSort('bread', 'roll', 'flatbread', 'sandwich'), 'breads, brood, pan'),
   pasta: alsoInDishes(ofSort('pasta', 'pastaDish'), 'pastas'),
-  nuts: alsoInDishes(inGroup('nuts'), 'nuts, nuts and seeds, noten, frutos secos, fruits a coque'),
-  beer: asServed(
-    (food) => isAlcohol(food) && food.sort === 'beer' && !/cider/i.test(food.nameEn),
-    'beers, bier, cervezas, bieres',
+  nuts: alsoInDishes(
+    inGroup('nuts'),
+    'nuts, nuts and seeds, noten, noten en zaden, frutos secos, frutos secos y semillas, fruits a coque, fruits a coque et graines',
   ),
-  wine: asServed((food) => isAlcohol(food) && food.sort === 'wine', 'wines, wijn, vinos, vins'),
+  beer: asServed(isBeer, 'beers, bier, cervezas, birras, chelas, bieres'),
+  wine: asServed(isWine, 'wines, wijn, vinos, vins'),
 };
 
 const kindWith = (fits) => Object.keys(FOOD_KINDS).find((id) => FOOD_KINDS[id].names.some(fits)) ?? null;
@@ -74,5 +85,11 @@ export const kindCalled = (folded) => kindWith((name) => name === folded || name
 
 const SHORTEST_START = 3;
 
-export const kindStarting = (folded) =>
-  folded.length >= SHORTEST_START ? kindWith((name) => name.startsWith(folded)) : null;
+/** The shortest name decides, so "frui" is on its way to "fruits", and not to "fruits de mer". */
+export const kindStarting = (folded) => {
+  if (folded.length < SHORTEST_START) return null;
+  const [shortest] = Object.values(FOOD_KINDS)
+    .flatMap(({ names }) => names.filter((name) => name.startsWith(folded)))
+    .sort((one, other) => one.length - other.length);
+  return kindWith((name) => name === shortest);
+};

@@ -3,11 +3,22 @@ import { LANGUAGES, namesIn } from '../foods/names.js';
 import { words, wordsKey } from '../foods/text.js';
 import { FOOD_KINDS, kindCalled, kindStarting } from './foodKinds.js';
 import { looseReading } from './readings.js';
-import { asAnyWord, asPart, asStart, asWord, fitsOne, foodCalled, foodsNamedWith, termsOf } from './terms.js';
+import {
+  asAnyWord,
+  asIngredient,
+  asPart,
+  asStart,
+  asWord,
+  fitsOne,
+  foodCalled,
+  foodsCalled,
+  foodsNamedWith,
+  termsOf,
+} from './terms.js';
 
 // Which of the diary's subjects a search means, as a Map from key to `{ subject, ingredient }`, where `ingredient` is
 // the food inside a dish that it was found by. `context` is `{ foods, nameOf }`, and `nameOf(subject)` gives the name
-// that a tag or an activity has in the interface.
+// that a tag, an activity or a kind has in the interface.
 
 const ITSELF = { ingredient: null };
 
@@ -69,6 +80,14 @@ const kinshipWith = (meant, terms, foods) => {
     food.ingredients?.some(({ foodId }) => isAlike(foods.catalogue.byId(foodId)));
 };
 
+/** The same for a dish that says so in one language only, as "patatas fritas" and "café con leche" do. */
+const dishesOf = (terms, foods) => {
+  const groups = foodsCalled(terms, foods).map(({ group }) => group);
+  return (food) =>
+    (groups.includes(food.group) && !PLANT_GROUPS.includes(food.group)) ||
+    LANGUAGES.some((lang) => asIngredient(terms[0], words(namesIn(food, lang)[0] ?? '')));
+};
+
 const namesOf = (subject, { nameOf }) =>
   subject.kind === 'tag' || subject.kind === 'activity' ? [...subject.names, words(nameOf(subject))] : subject.names;
 
@@ -77,6 +96,7 @@ const matchWords = (index, terms, meant, context) => {
   const { foods } = context;
   const hasName = foodsNamedWith(terms, foods);
   const isKin = meant ? kinshipWith(meant, terms, foods) : () => true;
+  const isDish = dishesOf(terms, foods);
   const english = meant && termsOf(meant.nameEn, foods);
   // A pizza's "tomato pasta sauce" is made of tomato, and holds no pasta.
   const isMadeOfIt = ({ group, nameEn }) =>
@@ -89,16 +109,20 @@ const matchWords = (index, terms, meant, context) => {
       return fitsOne(namesOf(subject, context), terms, meant ? asAnyWord : asStart) && ITSELF;
     const food = foods.catalogue.byId(subject.foodId);
     const isNamed = hasName(subject.foodId) || fitsOne(subject.names, terms, asWord);
-    if (isNamed && (!food || isKin(food) || isCalledThat(food, subject))) return ITSELF;
+    if (isNamed && (!food || isKin(food) || isDish(food) || isCalledThat(food, subject))) return ITSELF;
     return inside(subject, food, foods, (part) => hasName(part.id) && isKin(part) && isMadeOfIt(part));
   });
 };
 
-/** The kind that is named outright, or by another form of its name, as in "a beer" or "wijntje". */
-const kindNamed = (typed, terms, meant) => {
+/** Accents may be left out, but those that are typed tell "pâtés" from "pâtes". */
+const isSpeltAs = (typed, name) => [name.toLowerCase(), wordsKey(name)].includes(typed.trim().toLowerCase());
+
+/** The kind that is named as the interface shows it, outright, or by another form of its name, as in "a beer" or "wijntje". */
+const kindNamed = (typed, terms, meant, { nameOf }) => {
+  const shown = Object.keys(FOOD_KINDS).find((label) => isSpeltAs(typed, nameOf({ kind: 'kind', label })));
   const spellings = meant && terms.length === 1 ? [...terms[0].forms] : [];
   const isOfMeant = (kindId) => kindId && FOOD_KINDS[kindId].has(meant);
-  return kindCalled(wordsKey(typed)) ?? spellings.map(kindStarting).find(isOfMeant);
+  return shown ?? kindCalled(wordsKey(typed)) ?? spellings.map(kindStarting).find(isOfMeant);
 };
 
 const matchAsTyped = (index, typed, asWords, context) => {
@@ -106,7 +130,7 @@ const matchAsTyped = (index, typed, asWords, context) => {
   if (terms.length === 0) return { kindId: null, matches: new Map() };
   const byKind = (kindId) => kindId && !asWords && { kindId, matches: matchKind(index, kindId, context) };
   const meant = foodCalled(terms, context.foods);
-  const named = byKind(kindNamed(typed, terms, meant));
+  const named = byKind(kindNamed(typed, terms, meant, context));
   if (named) return named;
   const matches = wordsKey(typed).length > 1 ? matchWords(index, terms, meant, context) : new Map();
   if (meant || matches.size > 0) return { kindId: null, matches };

@@ -8,6 +8,7 @@ const MOST_TERMS = 8;
 const SHORT_WORD = 3;
 // The catalogue's hidden text that holds the parts of a food's Dutch compounds.
 const COMPOUND_PARTS = 1;
+const OF = ['de', 'd'];
 
 const isDenied = (list, at) => deniesNext(list[at - 1]) || deniesPrevious(list[at + 1]);
 
@@ -26,6 +27,10 @@ export const termsOf = (typed, { indexes: [index] }) => {
 /** "Sugar-free" has no sugar, and "eggplant" no egg. */
 export const asWord = (term, name) =>
   name.some((word, at) => term.forms.has(word) && isDenied(name, at) === term.denied);
+
+/** Named as what a dish is made of or comes with: "tortilla de patatas", but not the "pommes" of "pommes de terre". */
+export const asIngredient = (term, name) =>
+  name.some((word, at) => term.forms.has(word) && isLinkingWord(name[at - 1]) && !OF.includes(name[at + 1]));
 
 export const asAnyWord = (term, name) => name.some((word) => term.forms.has(word));
 
@@ -48,11 +53,14 @@ const entriesWithAll = (terms, index) => {
 
 const isWholeName = (entry, terms) => entry.lang !== HIDDEN && entry.size === terms.length;
 
-/** The catalogue's best-known food that has just these words as a name, or null. */
-export const foodCalled = (terms, { catalogue, indexes: [index] }) => {
-  const ids = entriesWithAll(terms, index).flatMap((entry) => (isWholeName(entry, terms) ? [entry.id] : []));
-  return ids.length > 0 ? catalogue.at(index.positionOfEntry(Math.min(...ids))) : null;
-};
+/** The catalogue's foods that have just these words as a name, best-known first. */
+export const foodsCalled = (terms, { catalogue, indexes: [index] }) =>
+  entriesWithAll(terms, index)
+    .filter((entry) => isWholeName(entry, terms))
+    .sort((one, other) => one.id - other.id)
+    .map((entry) => catalogue.at(entry.position));
+
+export const foodCalled = (terms, foods) => foodsCalled(terms, foods)[0] ?? null;
 
 /**
  * Tells of a food id whether its name in one of the four languages has all the terms. Its other names count only in

@@ -9,6 +9,7 @@ import { useToday } from '../common/today.js';
 import { useReadAhead, useStored } from '../common/useStored.js';
 import { activityName } from '../loggers/activityNames.js';
 import { useFoodContext } from '../meal/foods.js';
+import { kindName } from './kindNames.js';
 import { useTags } from './tags.js';
 import { WORD_INDEX } from './wordIndex.js';
 
@@ -29,7 +30,8 @@ const useMatchContext = (tags) => {
   const { foods } = useFoodContext();
   return useMemo(() => {
     const tagName = (id) => tagsWithIds(tags, [id])[0]?.name ?? '';
-    return { foods, nameOf: ({ kind, label }) => (kind === 'tag' ? tagName(label) : activityName(label)) };
+    const names = { tag: tagName, activity: activityName, kind: kindName };
+    return { foods, nameOf: ({ kind, label }) => names[kind](label) };
   }, [foods, tags]);
 };
 

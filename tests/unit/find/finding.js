@@ -4,7 +4,8 @@ import { bundledFoods } from '../../../model/foods/bundled.js';
 
 export const CONTEXT = { foods: bundledFoods(), nameOf: ({ label }) => label };
 
-export const find = (index, search) => findDays(index, { ...NO_SEARCH, ...search }, CONTEXT);
+export const find = (index, { context, ...search }) =>
+  findDays(index, { ...NO_SEARCH, ...search }, { ...CONTEXT, ...context });
 
 export const datesFound = (index, search) =>
   [...find(index, search).months].flatMap(([month, days]) => datesIn(month, days)).sort();

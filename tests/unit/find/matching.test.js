@@ -135,3 +135,26 @@ test('a chosen topic that has left the diary no longer narrows the count', async
   const { found } = await diaryOf(food('Apple'));
   assert.deepEqual(found('apple', { topicIds: ['inNotes'] }), ['Apple']);
 });
+
+test('a dish is found by a food that only its Spanish, French or Dutch name holds', async () => {
+  const meals = ['tortilla de patatas', 'patatas fritas', 'café con leche', 'croquettes de pommes de terre'];
+  const items = meals.map((text) => mealOf(text).items[0]);
+  const [tortilla, chips, coffee, croquettes] = items.map(({ label }) => label);
+  const { found } = await diaryOf(...items);
+  assert.deepEqual(found('patata'), [tortilla, chips, croquettes]);
+  for (const typed of ['leche', 'lait']) assert.ok(found(typed).includes(coffee), typed);
+  assert.deepEqual(found('pomme'), []);
+});
+
+test('a kind is found by its everyday words, and by the name that the interface gives it', async () => {
+  const names = ['Salmon nigiri', 'Banana', 'Sangria', 'Michelada', 'Gin', 'Lasagne'];
+  const { index, found } = await diaryOf(...names.map((name) => food(name)), 'Back pain');
+  for (const typed of ['mariscos', 'Pescados y mariscos', 'zeevruchten', 'fruits de mer']) {
+    assert.deepEqual(found(typed), ['Salmon nigiri'], typed);
+  }
+  assert.deepEqual([found('frui'), found('vino'), found('cerveza')], [['Banana'], ['Sangria'], ['Michelada']]);
+  const inFrench = { context: { nameOf: ({ label }) => ({ pasta: 'Pâtes', bread: 'Pain' })[label] ?? label } };
+  for (const typed of ['pâtes', 'Pates ']) assert.deepEqual(found(typed, inFrench), ['Lasagne'], typed);
+  assert.equal(find(index, { typed: 'pâtés', ...inFrench }).kindId, null);
+  assert.deepEqual([found('pain', inFrench), found('pain')], [[], ['Back pain']]);
+});
