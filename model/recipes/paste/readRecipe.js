@@ -29,7 +29,11 @@ const judges = (options) => {
     const isMade = isOfSort(food, 'made', options.foods.catalogue) && food.group !== 'fats';
     return isMade && line.text[0] !== line.text[0].toLowerCase();
   };
-  return { namesFood: sureFood, mayBeName: options.isNamed ? (_, standsApart) => standsApart : mayBeName };
+  return {
+    namesFood: sureFood,
+    mayNameFood: ({ text }) => readLine(text, options)?.food,
+    mayBeName: options.isNamed ? (_, standsApart) => standsApart : mayBeName,
+  };
 };
 
 /**

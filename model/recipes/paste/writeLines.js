@@ -14,11 +14,14 @@ const SAME_GRAMS = 0.051;
 
 const firstOf = (list) => list.split(',')[0].trim();
 
-const typedValues = (item, { nutrients }, factor) => {
+const typedValues = (item, factor, lang) => {
+  const { nutrients } = LANGUAGE_FILES[lang];
   const figures = itemFigures(item);
   const values = Object.keys(item.overrides)
     .filter((key) => nutrients[key] && figures[key] != null)
-    .map((key) => `${writeNumber(figures[key] * factor)} ${key === 'kcal' ? '' : 'g '}${firstOf(nutrients[key])}`);
+    .map(
+      (key) => `${writeNumber(figures[key] * factor, lang)} ${key === 'kcal' ? '' : 'g '}${firstOf(nutrients[key])}`,
+    );
   return values.length > 0 ? ` (${values.join(', ')})` : '';
 };
 
@@ -26,10 +29,10 @@ const typedValues = (item, { nutrients }, factor) => {
 const plainLines = (item, factor, { foods, writtenIn: lang }) => {
   const words = LANGUAGE_FILES[lang];
   const { quantity, unit, grams } = item;
-  const values = typedValues(item, words, factor);
+  const values = typedValues(item, factor, lang);
   const unitWord = words.units[unit] && unit !== 'piece' ? ` ${firstOf(words.units[unit])}` : '';
-  const counted = quantity ? `${writeNumber(quantity * factor)}${unitWord} ` : '';
-  const weighed = grams == null ? counted : `${writeNumber(grams * factor)} g `;
+  const counted = quantity ? `${writeNumber(quantity * factor, lang)}${unitWord} ` : '';
+  const weighed = grams == null ? counted : `${writeNumber(grams * factor, lang)} g `;
   if (!item.food) return [`${weighed}${item.label}${values}`];
   const food = foods.byId(item.foodId);
   const name = food ? shownName(food, lang) : item.food.name;
@@ -45,7 +48,7 @@ const lineOf = (item, factor, options) => {
     return phrase && (phrase.food?.id ?? null) === item.foodId && Math.abs(phrase.grams - grams) <= allowed;
   };
   const hasValues = Object.keys(item.overrides).length > 0;
-  const written = item.line && !hasValues ? scaledLines(item.line, factor) : [];
+  const written = item.line && !hasValues ? scaledLines(item.line, factor, options.writtenIn) : [];
   const fitting = written.find(readsAs(item.grams * factor));
   if (fitting) return fitting;
   // "Salt, to taste" and frying oil do not grow in step.

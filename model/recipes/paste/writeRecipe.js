@@ -10,8 +10,8 @@ export const writeRecipe = ({ name, servings, cookedGrams, method, notes }, line
   const word = (kind) => pageWord(kind, lang);
   const head = [
     name,
-    servings && `${word('servings')}: ${writeNumber(servings * factor)}`,
-    cookedGrams && `${word('cookedWeight')}: ${writeNumber(cookedGrams * factor)} g`,
+    servings && `${word('servings')}: ${writeNumber(servings * factor, lang)}`,
+    cookedGrams && `${word('cookedWeight')}: ${writeNumber(cookedGrams * factor, lang)} g`,
   ];
   const sections = Object.entries({ ingredients: listText(lines, '- '), method, notes })
     .filter(([, text]) => text)

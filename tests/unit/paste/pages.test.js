@@ -96,6 +96,45 @@ test('without headings, the parts are told by their look', () => {
   );
 });
 
+const SITE_LAYOUTS = {
+  'Food Weekly\nEasy chicken curry\nPen Name\nServes 4\nIngredients\nNutrition\n2 leeks': {
+    name: 'Easy chicken curry',
+    servings: 4,
+    lines: ['2 leeks'],
+  },
+  'Ingredients\n1 onion\nthinly sliced\n1 can chickpeas\n(400 g)\ndrained and rinsed\nchopped parsley\ncloves\n£4.50': {
+    lines: ['1 onion, thinly sliced', '1 can chickpeas (400 g), drained and rinsed', 'chopped parsley', 'cloves'],
+  },
+  'Hier is een lekker recept voor soep:\n\n## Preisoep\n### Ingrediënten\n* 2 preien\n### Bereiding\n**Snijd** de prei.':
+    { name: 'Preisoep', lines: ['2 preien'], method: 'Snijd de prei.' },
+  'Dinners\nMeals\nIngredients\nOccasions\nBeef stew\n12 reviews\nIngredients\n2 leeks': {
+    name: 'Beef stew',
+    lines: ['2 leeks'],
+  },
+  'Nasi (4 pers)\n400 g rijst\n3 eieren': { name: 'Nasi', servings: 4, lines: ['400 g rijst', '3 eieren'] },
+  'Nasi (versie 2)\n\n400 g rijst': { name: 'Nasi (versie 2)', lines: ['400 g rijst'] },
+  'Ingrediënten\nAantal personen\n4\n1,2 kg\naardappelen': { servings: 4, lines: ['1,2 kg aardappelen'] },
+  'Ingrediënten\n2 uien\nDit heb je nodig\nknoflookpers\nAan de slag\nBak.': { lines: ['2 uien'], method: 'Bak.' },
+  'Ingrediënten\n2 uien\nDit heb je nodig\nolijfolie': { lines: ['2 uien', 'olijfolie'] },
+  'Benodigdheden\nolijfolie\n2 uien': { lines: ['olijfolie', '2 uien'] },
+  'Ingrediënten\n2 uien\nHoe maak je erwtensoep?\nKook alles gaar.': { lines: ['2 uien'], method: 'Kook alles gaar.' },
+  'Ingrediënten\n2 uien\nHoe lang moet erwtensoep koken?': {
+    lines: ['2 uien'],
+    method: 'Hoe lang moet erwtensoep koken?',
+  },
+  'Ingrediënten\n2 uien\nBereiding\n1\nSnijd.\n2\nBak.\nReacties (34)\nHeerlijk!': {
+    lines: ['2 uien'],
+    method: '1. Snijd.\n2. Bak.',
+  },
+};
+
+test('menus, tabs, counters, remarks, equipment, questions and comments stay out of the name and the list', () => {
+  assert.deepEqual(
+    Object.keys(SITE_LAYOUTS).map(outline),
+    Object.values(SITE_LAYOUTS).map((parts) => ({ ...PLAIN, ...parts })),
+  );
+});
+
 test('20,000 characters are read, and one more is refused', () => {
   const text = '2 eggs\nMethod\n'.padEnd(20000, 'Stir well. ');
   assert.deepEqual(outline(text).lines, ['2 eggs']);

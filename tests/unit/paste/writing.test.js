@@ -92,6 +92,17 @@ test('scaled lines keep their words, and the size of a tin', () => {
   );
 });
 
+test('scaled amounts have the decimal sign of their language, and paste back', () => {
+  const recipe = recipeOfText('Stamppot\n3 personen\n1,2 kg aardappelen\n1.000 g boerenkool\n0,5 l melk', 'nl');
+  const text = writeRecipe(recipe, writeLines(recipe.items, 1.5, contextOf('nl')), 1.5, 'nl');
+  assert.equal(
+    text,
+    'Stamppot\nPorties: 4,5\n\nIngrediënten\n- 1,8 kg aardappelen\n- 1500 g boerenkool\n- 0,75 l melk',
+  );
+  const { servings, items } = recipeOfText(text, 'en');
+  assert.deepEqual([servings, items[0].grams], [4.5, 1800]);
+});
+
 test('a line that no longer tells the truth is written anew', () => {
   const [rice] = recipeOfText('300 g rice, rinsed').items;
   assert.equal(listText(writeLines([{ ...rice, ...weightAmount(450) }], 1, contextOf())), '450 g Dry white rice');

@@ -2,6 +2,7 @@ const NUMBER = /(?:\d+[ -])?\d+[/⁄]\d+|(?:\d+ ?)?[¼½¾⅓⅔⅛⅜⅝⅞]|\d
 const NO_AMOUNT_AFTER = /^[ -]?(?:%|°|["”]|cm\b|mm\b|inch)/;
 const NO_AMOUNT_BEFORE = /[€$£a-z]$/i;
 const METRIC_AFTER = /^ ?(?:k?g|gr|gram|[mcd]?l\b)/i;
+const IN_THOUSANDS = /^[1-9]\d?[.,]\d00$/;
 const RANGE_BETWEEN = /^ ?(?:[-–]|[a-zà]{1,3}) ?$/;
 const FRACTIONS = {
   '⅛': 1 / 8,
@@ -17,27 +18,27 @@ const FRACTIONS = {
 const FEWEST_WITHOUT_DECIMALS = 20;
 
 /** At most two decimals, since "1.125 g" might be read as over a thousand. */
-export const writeNumber = (value) => String(Number(value.toFixed(2)));
+export const writeNumber = (value, lang) => String(Number(value.toFixed(2))).replace('.', lang === 'en' ? '.' : ',');
 
 const valueOf = (typed) => {
   const spaced = typed.replace(/[¼-¾⅓-⅞]/, (sign) => ` ${sign.normalize('NFKD')}`);
-  if (!/[/⁄]/.test(spaced)) return Number(typed.replace(',', '.'));
+  if (!/[/⁄]/.test(spaced)) return Number(typed.replace(/[.,]/, IN_THOUSANDS.test(typed) ? '' : '.'));
   const [bottom, top, whole = 0] = spaced.match(/\d+/g).map(Number).reverse();
   return whole + top / bottom;
 };
 
-const cooksNumber = (value, isMetric) => {
+const cooksNumber = (value, isMetric, lang) => {
   if (value >= FEWEST_WITHOUT_DECIMALS) return String(Math.round(value));
   const whole = Math.floor(value);
   const sign = !isMetric && Object.keys(FRACTIONS).find((one) => Math.abs(value - whole - FRACTIONS[one]) < 0.005);
-  return sign ? `${whole || ''}${sign}` : writeNumber(Number(value.toPrecision(isMetric ? 3 : 2)));
+  return sign ? `${whole || ''}${sign}` : writeNumber(Number(value.toPrecision(isMetric ? 3 : 2)), lang);
 };
 
 /**
  * The ways in which a line might ask for `factor` times as much: with all its numbers scaled, as "1 cup (120 g)"
  * needs; with the first alone, as "2 (14 oz) cans" does; or with a count in front, for "pinch of salt".
  */
-export const scaledLines = (line, factor) => {
+export const scaledLines = (line, factor, lang) => {
   if (factor === 1) return [line];
   const scaled = (isFirstOnly) => {
     let lastEnd = null;
@@ -48,8 +49,8 @@ export const scaledLines = (line, factor) => {
       if (NO_AMOUNT_AFTER.test(after) || NO_AMOUNT_BEFORE.test(line.slice(0, start)) || (isFirstOnly && isLater))
         return typed;
       lastEnd = start + typed.length;
-      return cooksNumber(valueOf(typed) * factor, METRIC_AFTER.test(after));
+      return cooksNumber(valueOf(typed) * factor, METRIC_AFTER.test(after), lang);
     });
   };
-  return [...new Set([scaled(false), scaled(true), `${cooksNumber(factor, false)} × ${line}`])];
+  return [...new Set([scaled(false), scaled(true), `${cooksNumber(factor, false, lang)} × ${line}`])];
 };

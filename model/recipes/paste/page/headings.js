@@ -1,4 +1,5 @@
 // The sub-headings of an ingredient list: "For the sauce", "Topping:", "DOUGH".
+import { isTelling } from '../line/link.js';
 import { linesOf, wordsOf } from './lines.js';
 
 const LONGEST_HEADING = 8;
@@ -37,15 +38,28 @@ const inlineHeading = ({ text, phrases }, lang) => {
   return phrases.some(namesPart) ? { text: rest, heading } : null;
 };
 
+/** Some sites put "thinly sliced" or "(400 g)" on a line below its ingredient. */
+const isRemark = ({ text, tokens, isBulleted, hasNumber, words, phrases }) => {
+  if (isBulleted || text[0] !== text[0].toLowerCase()) return false;
+  if (/^\([^()]+\)$/.test(text)) return true;
+  const remarks = ({ within }) => within.preparation || within.drained || within.remarks || within.company;
+  const namesNothing = (token) => remarks(token) || !isTelling(token) || token.own.unit || token.own.fraction;
+  if (phrases.some(({ from, to, is }) => is.headingOpeners && to - from === words.length)) return true;
+  return !hasNumber && tokens.some(remarks) && tokens.every(namesNothing);
+};
+
 /** `{ text, heading }` for each line of the list that is no heading itself. */
 export const underHeadings = (lines, lang) => {
   let heading = null;
-  return lines.flatMap((line, place) => {
-    if (line.isBlank) return [];
+  const list = [];
+  for (const [place, line] of lines.entries()) {
+    if (line.isBlank) continue;
     const inline = inlineHeading(line, lang);
-    if (inline) return inline;
-    if (!isHeading(line, place, lines)) return { text: line.body, heading };
-    heading = line.text.replace(/ ?:$/, '');
-    return [];
-  });
+    if (inline) list.push(inline);
+    else if (isHeading(line, place, lines)) heading = line.text.replace(/ ?:$/, '');
+    else if (list.at(-1)?.heading === heading && isRemark(line))
+      list.at(-1).text += `${line.text.startsWith('(') ? '' : ','} ${line.text}`;
+    else list.push({ text: line.body, heading });
+  }
+  return list;
 };

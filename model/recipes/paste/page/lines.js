@@ -11,6 +11,7 @@ const BULLET = /^(?:\[[ x]?\]|[-–—*•·‣⁃+>\u2190-\u21ff\u25a0-\u27bf\u
 const EMPHASIS = /^#+ ?|\*\*|__/g;
 const STEP_NUMBER = /^\d{1,2} ?[.)]-?(?!\d) ?(?=\S)/;
 const ADDRESS = /^(?:https?:\/\/|www\.)\S+$| [>»›] /;
+const PRICE = /^(?:[€$£] ?[\d.,]+|[\d.,]+ ?€)$/;
 const NUMBER = /^\d+$/;
 const MOST_WORDS_READ = 40;
 const LONGEST_WITHOUT_NUMBER = 6;
@@ -40,7 +41,9 @@ const sectionOf = (text, all, phrases) => {
   if (!opener) return null;
   const kind = SECTIONS.find((one) => opener.is[one]);
   const isBare = wordsBeyond(all, phrases).length === 0;
-  if (isBare) return kind !== 'ingredients' && all.some((word) => NUMBER.test(word)) ? null : { kind, rest: '' };
+  // "Comments (34)" counts what is under it.
+  const mayCount = kind === 'ingredients' || (kind === 'otherSection' && /\(\d+\)$/.test(text));
+  if (isBare) return !mayCount && all.some((word) => NUMBER.test(word)) ? null : { kind, rest: '' };
   const [head, ...tail] = text.split(':');
   const headWords = wordsOf(head);
   if (tail.length > 0 && wordsBeyond(headWords, pagePhrases(headWords)).length === 0)
@@ -50,7 +53,7 @@ const sectionOf = (text, all, phrases) => {
 };
 
 const isClutter = (text, all, phrases, amount) => {
-  if (all.length === 0 || ADDRESS.test(text)) return true;
+  if (all.length === 0 || ADDRESS.test(text) || PRICE.test(text)) return true;
   if (phrases.some(({ from, is }) => from === 0 && is.labels))
     return text.includes(':') || !(amount?.unit || amount?.measure);
   const known = phrases.filter(({ is }) => is.facts || is.buttons || is.servings || is.makes);

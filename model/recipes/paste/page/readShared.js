@@ -6,12 +6,14 @@ const layoutIn = (lang) => {
   const word = (kind) => pageWord(kind, lang);
   return new RegExp(
     [
-      `^(.+)(?:\n${word('servings')}: (\\d+\\.?\\d*))?(?:\n${word('cookedWeight')}: (\\d+\\.?\\d*) g)?`,
+      `^(.+)(?:\n${word('servings')}: (\\d+[.,]?\\d*))?(?:\n${word('cookedWeight')}: (\\d+[.,]?\\d*) g)?`,
       `\n\n${word('ingredients')}((?:\n(?:- .+|(?!- ).+:))+)`,
       `(?:\n\n${word('method')}\n([^]+?))?(?:\n\n${word('notes')}\n([^]+))?$`,
     ].join(''),
   );
 };
+
+const numberOf = (typed) => Number(typed?.replace(',', '.')) || null;
 
 /** What `readPage` gives, or null for text in any other layout. */
 export const readShared = (text) => {
@@ -25,5 +27,5 @@ export const readShared = (text) => {
     if (line.startsWith('- ')) list.push({ text: line.slice(2), heading });
     else heading = line.slice(0, -1);
   }
-  return { name, servings: Number(servings) || null, cookedGrams: Number(cookedGrams) || null, list, method, notes };
+  return { name, servings: numberOf(servings), cookedGrams: numberOf(cookedGrams), list, method, notes };
 };
