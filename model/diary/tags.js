@@ -2,7 +2,7 @@ import { fold } from '../foods/text.js';
 
 // A tag is `{ id, name, uses, formerIds }`. A starter's name is null until it is renamed: the interface names it.
 
-export const STARTER_TAGS = ['work', 'friends', 'family', 'outdoors', 'headache', 'travel'];
+const STARTER_TAGS = ['work', 'friends', 'family', 'outdoors', 'headache', 'travel'];
 
 export const TAG_NAME_LENGTH = 30;
 

@@ -39,7 +39,7 @@ const isMereList = ({ kind, label, children }) =>
   kind === 'combined' && wordsKey(label) === wordsKey(children.map((part) => part.label).join(' '));
 
 /** `{ key, item, whole }` for each item. Its `place` is `ingredient`, `whole` when its parts are listed too, or none. */
-export const subjectsOfItems = (items, whole = null) =>
+const subjectsOfItems = (items, whole = null) =>
   items.flatMap((item) => {
     if (isMereList(item)) return subjectsOfItems(item.children, whole);
     const place = whole && isIngredient(item, whole) ? 'ingredient' : isParent(item) ? 'whole' : null;

@@ -36,11 +36,11 @@ const typedItem = (label, id) => {
  * The item for a checked label, and the OwnFood row to store when it is to be kept.
  * With a weight the label is a food like any other; without one its values are typed values.
  */
-export const quickAddItem = (label, { newId, lang, now }) => {
+export const quickAddItem = (label, { newId, now }) => {
   const portions = label.basis === 'portion' ? (label.portions ?? 1) : 1;
   if (labelGrams(label) == null) return { item: scaleItem(typedItem(label, newId()), portions), ownFood: null };
   const ownFood = labelAsFood(label, { id: label.replacesId ?? `own:${newId()}`, now });
-  const serving = { ...itemFromFood(ownFoodAsFood(ownFood), { newId, lang }), foodId: label.keep ? ownFood.id : null };
+  const serving = { ...itemFromFood(ownFoodAsFood(ownFood), { newId }), foodId: label.keep ? ownFood.id : null };
   const weighed =
     label.eatenGrams == null
       ? serving

@@ -4,7 +4,7 @@ import { sumKnown, tidy } from './totals.js';
 const BEVERAGE_ON_GENERAL_SCALE = { 2: 2, 3: 4, 4: 6, 5: 8, 6: 10, 7: 12, 8: 15, 9: 18 };
 
 /** An item's score on the scale for general foods, where it keeps its letter. */
-export const generalScore = ({ category, rating: { score } }) => {
+const generalScore = ({ category, rating: { score } }) => {
   if (category === 'fat') return score <= -6 ? score + 6 : Math.max(score, 1);
   if (category !== 'beverage') return score;
   return score >= 10 ? score + 9 : (BEVERAGE_ON_GENERAL_SCALE[score] ?? 1);

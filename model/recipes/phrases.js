@@ -62,7 +62,7 @@ export const recipeItemOfPhrase = (phrase, context) => {
 };
 
 /** A tweaked recipe whose phrase has changed: what the text newly says is applied, and the tweaks stay. */
-export const followRecipePhrase = (logged, phrase, earlier, context) => {
+const followRecipePhrase = (logged, phrase, earlier, context) => {
   const item = withPlateWeight(logged, context.foods);
   const [amount, amountBefore] = [phrase, earlier].map((said) => amountOfPhrase(said, item.recipe));
   const resized =

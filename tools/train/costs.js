@@ -25,7 +25,7 @@ const roleCost = (role, wanted) => {
 const isLocalName = ({ core }, label) =>
   core?.match.entry.regions > 0 && isExact(core) && core.from <= label.places[0] && core.to > label.places.at(-1);
 
-export const linkCost = (span, label) => {
+const linkCost = (span, label) => {
   const { food } = span;
   if (label.role === 'repeat' || label.role === 'denied') return food || label.role === 'denied' ? 0 : 0.5;
   if (!food) return label.foods.length > 0 ? UNLINKED : 0;

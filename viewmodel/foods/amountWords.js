@@ -10,7 +10,7 @@ export const measureText = (food, grams) =>
   isDrink(food) ? `${formatNumber(grams / gramsPerUnit(food, 'ml'))} ml` : formatGrams(grams);
 
 /** The item's `measureText`, or null when it has no weight. */
-export const weightText = (item) => {
+const weightText = (item) => {
   const grams = item.recipe ? item.grams : gramsOf(item);
   return grams == null ? null : measureText(item.food, grams);
 };

@@ -12,8 +12,6 @@ import { figuresQuery, yearQuery } from './year.js';
 export const monthQuery = (month) =>
   diaryQuery(['month', month], (session) => loadMonth(session, month), { savedOnly: true });
 
-export const monthBeforeQuery = (month) => figuresQuery([shiftMonth(month, -1)]);
-
 /** `{ month, days, daysSoFar, empty }`. The month before stays, whole, until the `wanted` one is read. */
 export const useMonthView = (wanted) => {
   const today = useToday();
@@ -33,6 +31,6 @@ export const useMonthView = (wanted) => {
 /** `{ month, figures }` of the month before this one, or null until it is read. */
 export const useMonthBefore = (month) => {
   const before = shiftMonth(month, -1);
-  const stored = useStored(monthBeforeQuery(month))?.[0];
+  const stored = useStored(figuresQuery([before]))?.[0];
   return before !== month && stored?.month === before ? stored : null;
 };

@@ -12,7 +12,7 @@ const CONTAINERS = ['plate', 'bowl', 'serving', 'packet', 'pot'];
 const KJ_PER_KCAL = 4.184;
 const WATER = { density: 1 };
 
-export const NO_AMOUNT = {
+const NO_AMOUNT = {
   ...{ count: null, isArticle: false, unit: null, size: null },
   ...{ measure: null, isEach: false, nutrients: null },
 };

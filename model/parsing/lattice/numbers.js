@@ -56,7 +56,7 @@ export const readAddedFraction = (pieces, start) => {
 };
 
 /** "Point five", "coma cinco". */
-export const readDecimals = (pieces, start) => {
+const readDecimals = (pieces, start) => {
   const digits = listedAt(pieces, start, 'point') ? readCardinal(pieces, start + 1) : null;
   return digits && { value: digits.value / 10 ** String(digits.value).length, end: digits.end };
 };

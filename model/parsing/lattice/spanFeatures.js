@@ -126,7 +126,7 @@ export const modifierFeatures = (applied, outcome, span, context) => {
   );
 };
 
-export const classBefore = ({ from }, tokens) => tokens[from - 1]?.wordClass ?? 'edge';
+const classBefore = ({ from }, tokens) => tokens[from - 1]?.wordClass ?? 'edge';
 export const classAfter = ({ to }, tokens) => tokens[to]?.wordClass ?? 'edge';
 
 export const neighbourFeatures = (span, { tokens }) => [

@@ -1,11 +1,10 @@
 import { readProblem } from '../../../model/basics/problems.js';
 import { ENTRY_PROBLEMS } from './entries.js';
 import { FIELD_PROBLEMS } from './fields.js';
-import { MEAL_PROBLEMS } from './meals.js';
 import { RECIPE_PROBLEMS } from './recipes.js';
 import { STORAGE_PROBLEMS } from './storage.js';
 
-export const PROBLEM_TABLES = [ENTRY_PROBLEMS, FIELD_PROBLEMS, MEAL_PROBLEMS, RECIPE_PROBLEMS, STORAGE_PROBLEMS];
+export const PROBLEM_TABLES = [ENTRY_PROBLEMS, FIELD_PROBLEMS, RECIPE_PROBLEMS, STORAGE_PROBLEMS];
 
 const SENTENCES = Object.assign({}, ...PROBLEM_TABLES);
 

@@ -1,1 +1,0 @@
-export const MEAL_PROBLEMS = {};
