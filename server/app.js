@@ -5,13 +5,17 @@ import { createHmac, randomBytes } from 'node:crypto';
 import { STATUS_CODES } from 'node:http';
 import { z } from 'zod';
 import { FeedbackPost } from '../model/basics/schemas/feedback.js';
-import { MealText } from '../model/replies/contract.js';
+import { MAX_MEAL_TEXT } from '../model/parsing/parseMeal.js';
 import { openFeedbackStore } from './feedbackStore.js';
 import { createMealParser } from './mealParser.js';
 
 // Room for 2,000 characters of any kind, each escaped.
 const BODY_LIMIT_BYTES = 32 * 1024;
 const REQUEST_TIMEOUT_MS = 15000;
+
+const MealPost = z.object({
+  text: z.string().refine((text) => text.length <= MAX_MEAL_TEXT, `At most ${MAX_MEAL_TEXT} characters`),
+});
 
 const validateWith =
   ({ schema }) =>
@@ -61,7 +65,7 @@ const buildServer = async (config, log = console.error) => {
   await app.register(rateLimit, { max: config.RATE_LIMIT, timeWindow: '1 minute', keyGenerator: clientKeys() });
 
   app.get('/health', { config: { rateLimit: false } }, async () => ({ ok: true }));
-  app.post('/parse-meal', { schema: { body: MealText } }, async ({ body }) => parse(body.text));
+  app.post('/parse-meal', { schema: { body: MealPost } }, async ({ body }) => parse(body.text));
   app.post('/feedback', { schema: { body: FeedbackPost } }, async ({ body }) => {
     feedback.add(body);
     return { ok: true };

@@ -2,7 +2,7 @@ import { serverAddress } from './address.js';
 
 const TIMEOUT_MS = 8000;
 
-/** Resolves to `{ ok: true, reply }`, or `{ ok: false, error }` after a timeout, a network error or a non-2xx. */
+/** Resolves to `{ ok: true, reply }`, or `{ ok: false }` with a non-2xx `status`, or a timeout's or network's `error`. */
 const post = async (path, body, readReply) => {
   try {
     const response = await fetch(serverAddress() + path, {
@@ -12,7 +12,7 @@ const post = async (path, body, readReply) => {
       credentials: 'omit',
       signal: AbortSignal.timeout(TIMEOUT_MS),
     });
-    if (!response.ok) throw new Error(`The server answered ${response.status}.`);
+    if (!response.ok) return { ok: false, status: response.status };
     return { ok: true, reply: await readReply(response) };
   } catch (error) {
     return { ok: false, error };

@@ -1,12 +1,7 @@
-// What travels to and from POST /parse-meal. The app and the server both check against these.
+// What POST /parse-meal answers. The app and the server both check against this.
 import { z } from 'zod';
 import { optional } from '../basics/schemas/fields.js';
 import { MAX_ITEM_GRAMS } from '../foods/portions.js';
-import { MAX_MEAL_TEXT } from '../parsing/parseMeal.js';
-
-export const MealText = z.object({
-  text: z.string().refine((text) => text.length <= MAX_MEAL_TEXT, `At most ${MAX_MEAL_TEXT} characters`),
-});
 
 const size = optional(z.number().positive().max(MAX_ITEM_GRAMS));
 

@@ -1,4 +1,4 @@
-import { findTreeProblem } from '../meals/itemRowRules.js';
+import { findTreeProblem } from './itemTreeCheck.js';
 import { monthsTouched } from './monthDigests.js';
 import { among, rowsParameter, selectAsJson, upsertSql } from './rowSql.js';
 import { TABLES } from './tables.js';

@@ -1,5 +1,5 @@
 import { mendFormDraft, mendMealDraft } from '../../diary/forms/draftFields.js';
-import { findTreeProblem } from '../../meals/itemRowRules.js';
+import { findTreeProblem } from '../itemTreeCheck.js';
 import { damaged, damagedRow } from './refusals.js';
 import { rowCheck } from './rowCheck.js';
 

@@ -6,7 +6,7 @@ import { test } from 'node:test';
 import { DEFAULT_SETTINGS } from '../../../model/basics/schemas/app.js';
 import { bundledFoods } from '../../../model/foods/bundled.js';
 import { combineItems } from '../../../model/meals/draft.js';
-import { MAX_ITEM_DEPTH } from '../../../model/meals/itemRowRules.js';
+import { MAX_ITEM_DEPTH } from '../../../model/storage/itemTreeCheck.js';
 import { itemFigures } from '../../../model/nutrition/itemFigures.js';
 import { eraseDiary, scrubDatabase } from '../../../model/storage/backup.js';
 import { loadCatalogue } from '../../../model/storage/foods.js';

@@ -17,7 +17,10 @@ const kindProblem = (row, hasParts) => {
   return hasParts ? 'has parts but is not split or combined' : `is ${row.kind} but has no parts`;
 };
 
-/** Why the flat item rows of whole meals, or of one recipe, do not form trees: `{ index, problem }`, or null. */
+/**
+ * Why the flat item rows of whole meals, or of one recipe, do not form trees: `{ index, problem }`, or null.
+ * The problem is a technical cause, like a refused backup's `detail`, and is not translated.
+ */
 export const findTreeProblem = (rows) => {
   const byId = new Map(rows.map((row) => [row.id, row]));
   const parentIds = new Set(rows.map((row) => row.parentItemId));
