@@ -1,5 +1,7 @@
 import { among } from './rowSql.js';
 
+export const loadOwnFoods = (session) => session.select('OwnFood', 'ORDER BY nameEn COLLATE NOCASE');
+
 /** Remembered links follow its name, and come over from the food `formerId`, whose place it takes. */
 export const putOwnFood = async (session, food, formerId = food.id) => {
   if (formerId !== food.id) await session.remove('OwnFood', [formerId]);

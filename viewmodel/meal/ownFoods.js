@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { newId } from '../../model/device/ids.js';
 import { BLANK_LABEL, foodAsLabel, labelAsFood } from '../../model/meals/label.js';
 import { loadFormDraft } from '../../model/storage/formDrafts.js';
-import { putOwnFood, removeOwnFood } from '../../model/storage/ownFoods.js';
+import { loadOwnFoods, putOwnFood, removeOwnFood } from '../../model/storage/ownFoods.js';
 import { currentFormat } from '../common/format.js';
 import { diaryQuery } from '../common/queries.js';
 import { useStored } from '../common/useStored.js';
@@ -11,9 +11,7 @@ import { formPlace, unfinishedForm } from '../drafts/places.js';
 import { useOpenDraft } from '../drafts/useOpenDraft.js';
 import { settleLabel } from './labelQuestions.js';
 
-const loadFoodsByName = (session) => session.select('OwnFood', 'ORDER BY nameEn COLLATE NOCASE');
-
-export const useOwnFoods = () => useStored(diaryQuery(['own foods'], loadFoodsByName));
+export const useOwnFoods = () => useStored(diaryQuery(['own foods'], loadOwnFoods));
 
 const FORM = 'OwnFood';
 const NEW_FOOD = { ...BLANK_LABEL, basis: 'per100', keep: true };

@@ -1,13 +1,8 @@
 import { t } from '@lingui/core/macro';
+import { loadRemembered } from '../../model/storage/remembered.js';
 import { perform } from '../common/diary.js';
 import { diaryQuery } from '../common/queries.js';
 import { useStored } from '../common/useStored.js';
-
-const loadRemembered = (session) =>
-  session.selectMany({
-    links: ['FoodLink', 'ORDER BY words'],
-    amounts: ['RememberedAmount', 'WHERE amount IS NOT NULL ORDER BY foodName COLLATE NOCASE'],
-  });
 
 /** `{ links, amounts }`: all that saved meals have taught. */
 export const useRemembered = () => useStored(diaryQuery(['remembered'], loadRemembered));
