@@ -3,7 +3,7 @@ import { UNKNOWN, formatGrams, formatNumber } from '../../model/basics/format.js
 import { MACROS, MORE_NUTRIENTS } from '../../model/basics/nutrients.js';
 import { mapKeys } from '../../model/basics/objects.js';
 import { SALT_REFERENCE_G } from '../../model/diary/insights.js';
-import { formatDuration, formatMinutes, stepsText } from '../../viewmodel/language/phrases.js';
+import { formatDuration, formatMinutes, hoursText, stepsText } from '../../viewmodel/language/phrases.js';
 import { nutrientName } from '../../viewmodel/language/vocabulary.js';
 
 const items = (count) => plural(count, { one: '# item without a value', other: '# items without a value' });
@@ -13,8 +13,6 @@ const portionsText = (exact) => {
   const shown = formatNumber(portions, 1);
   return plural(portions, { one: `${shown} portion`, other: `${shown} portions` });
 };
-
-const hoursText = (hours) => t`${hours} h`;
 
 const outOfFive = (rating) => t`${rating} of 5`;
 

@@ -1,9 +1,10 @@
 import { plural, t } from '@lingui/core/macro';
-import { UNKNOWN, decimalMark, details, formatDate } from '../../model/basics/format.js';
+import { details, formatDate, formatMean } from '../../model/basics/format.js';
 import { entriesText } from '../../viewmodel/language/phrases.js';
 import { partOfDayName } from '../../viewmodel/language/vocabulary.js';
+import { countDays } from '../../viewmodel/month/calendarWords.js';
 
-export const meanText = (ratings) => ratings?.mean.toFixed(1).replace('.', decimalMark()) ?? UNKNOWN;
+export const meanText = (ratings) => formatMean(ratings?.mean);
 
 const rangeText = ({ min, max }) => min < max && t`range ${min} to ${max}`;
 
@@ -11,8 +12,6 @@ const notesText = (count) => count > 0 && plural(count, { one: '# note', other: 
 
 /** "range 2 to 4 · 2 entries" */
 export const spreadText = (ratings) => ratings && details(rangeText(ratings), entriesText(ratings.count));
-
-const daysText = (count) => plural(count, { one: '# day', other: '# days' });
 
 const pointText = ({ ratings, entries }) => spreadText(ratings) ?? notesText(entries.length);
 
@@ -36,5 +35,5 @@ export const partPoints = ({ byPart, byDay }) =>
       key: point.part ?? 'unassigned',
       short: partOfDayName(point.part) ?? t`Not set`,
       name: partOfDayName(point.part) ?? t`No part of day`,
-      detail: details(pointText(point), byDay.length > 1 && point.ratings && daysText(point.ratings.recordedDays)),
+      detail: details(pointText(point), byDay.length > 1 && point.ratings && countDays(point.ratings.recordedDays)),
     }));

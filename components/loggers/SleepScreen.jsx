@@ -14,7 +14,7 @@ import { sleepWindow } from '../../model/diary/sleepWindow.js';
 import { layout } from '../../styles/shared.js';
 import { useTheme } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
-import { formatDuration } from '../../viewmodel/language/phrases.js';
+import { formatDuration, hoursText } from '../../viewmodel/language/phrases.js';
 import { SLEEP, useLoggedDay } from '../../viewmodel/loggers/loggers.js';
 import { useToday } from '../../viewmodel/common/today.js';
 import Button from '../common/Button.jsx';
@@ -38,10 +38,7 @@ const qualityWords = () => [
   t({ message: 'Very good', context: 'sleep quality' }),
 ];
 
-const shortDuration = (minutes) => {
-  const hours = minutes / 60;
-  return Number.isInteger(hours) ? t`${hours} h` : formatDuration(minutes);
-};
+const shortDuration = (minutes) => (minutes % 60 === 0 ? hoursText(minutes / 60) : formatDuration(minutes));
 
 const WindowDuration = ({ form }) => {
   const { type } = useTheme();

@@ -23,6 +23,9 @@ export const formatNumber = (value, decimals = 0) => {
   return fraction ? `${grouped}${notation.decimalMark}${fraction}` : grouped;
 };
 
+/** Always with its decimal, so that an average does not read as a rating. */
+export const formatMean = (mean) => mean?.toFixed(1).replace('.', notation.decimalMark) ?? UNKNOWN;
+
 export const capitalise = (text) => text.replace(/^./u, (first) => first.toUpperCase());
 
 /** Joins the details that are known. */

@@ -17,6 +17,8 @@ export const formatDuration = (allMinutes) => {
   return t`${hours} h ${minutes} m`;
 };
 
+export const hoursText = (hours) => t`${hours} h`;
+
 export const formatMinutes = (count) => {
   const minutes = formatNumber(count);
   return t`${minutes} min`;

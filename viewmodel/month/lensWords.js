@@ -1,8 +1,8 @@
-import { plural, t } from '@lingui/core/macro';
-import { UNKNOWN, decimalMark, formatNumber } from '../../model/basics/format.js';
+import { t } from '@lingui/core/macro';
+import { UNKNOWN, formatMean, formatNumber } from '../../model/basics/format.js';
 import { LENSES, isRating } from '../../model/diary/month/lenses.js';
 import { describeGradeMix } from '../foods/gradeWords.js';
-import { formatDuration } from '../language/phrases.js';
+import { formatDuration, formatMinutes, hoursText, stepsText } from '../language/phrases.js';
 import { categoryName } from '../language/vocabulary.js';
 import { countDays } from './calendarWords.js';
 
@@ -10,25 +10,15 @@ const OWN_NAMES = { logged: () => t`Logged`, grades: () => t`Grades`, calories: 
 
 export const lensName = (lens) => OWN_NAMES[lens]?.() ?? categoryName(lens);
 
-// Always with its decimal, so that an average does not read as a rating.
-const withDecimal = (mean) => mean.toFixed(1).replace('.', decimalMark());
-
 const IN_FULL = {
   logged: countDays,
-  mood: withDecimal,
-  energy: withDecimal,
+  mood: formatMean,
+  energy: formatMean,
   sleep: (minutes) => formatDuration(minutes),
   grades: (mix) => describeGradeMix(mix),
   water: (ml, format) => format.water(ml),
-  activity: (value) => {
-    const minutes = formatNumber(value);
-    return t`${minutes} min`;
-  },
-  steps: (value) => {
-    const count = Math.round(value);
-    const shown = formatNumber(count);
-    return plural(count, { one: `${shown} step`, other: `${shown} steps` });
-  },
+  activity: formatMinutes,
+  steps: (steps) => stepsText(Math.round(steps)),
   calories: (kcal, format) => format.energy(kcal),
 };
 
@@ -50,8 +40,8 @@ const inThousands = (number) => {
 /** A measure's value for a seventh of the screen, or with `tiny` for a twelfth. The key names its unit. */
 export const shortText = (lens, value, format, { tiny = false } = {}) => {
   if (value == null) return UNKNOWN;
-  if (isRating(lens)) return withDecimal(value);
-  if (lens === 'sleep') return tiny ? withDecimal(value / 60) : shortDuration(value);
+  if (isRating(lens)) return formatMean(value);
+  if (lens === 'sleep') return tiny ? formatMean(value / 60) : shortDuration(value);
   if (lens === 'activity') return tiny ? formatNumber(value) : shortDuration(value);
   const { steps, size } = LENSES[lens].scaleIn(format);
   const number = value / size;
@@ -60,9 +50,8 @@ export const shortText = (lens, value, format, { tiny = false } = {}) => {
 };
 
 const stepText = (lens, step) => {
-  if (lens === 'activity') return IN_FULL.activity(step);
-  const hours = step / 60;
-  return lens === 'sleep' ? t`${hours} h` : formatNumber(step);
+  if (lens === 'activity') return formatMinutes(step);
+  return lens === 'sleep' ? hoursText(step / 60) : formatNumber(step);
 };
 
 /** Where each of a measure's five shades starts. */
