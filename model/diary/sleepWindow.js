@@ -5,7 +5,7 @@ import { problem } from '../basics/problems.js';
 import { restamp } from './forms/when.js';
 import { LIMITS, PART_OF_DAY_STARTS } from '../basics/vocabulary.js';
 
-export const TOO_LONG = problem('sleepTooLong', { hours: LIMITS.sleepMinutes / 60 });
+export const SLEEP_TOO_LONG = problem('sleepTooLong', { hours: LIMITS.sleepMinutes / 60 });
 
 const isUnchanged = ({ date, bedtime, wakeTime }, entry) =>
   entry?.date === date && clockOf(entry.bedtime) === bedtime && clockOf(entry.wakeTime) === wakeTime;
@@ -21,7 +21,7 @@ const stampsOf = ({ date, bedtime, wakeTime }, entry) => {
 const problemWith = (times, minutes) => {
   if (times.bedtime === times.wakeTime) return problem('sameSleepTimes');
   if (minutes < 1) return problem('clocksChanged');
-  return minutes > LIMITS.sleepMinutes ? TOO_LONG : null;
+  return minutes > LIMITS.sleepMinutes ? SLEEP_TOO_LONG : null;
 };
 
 /**

@@ -1,3 +1,4 @@
+import { isInDrinksGroup } from '../foods/groups.js';
 import { words, wordsKey } from '../foods/text.js';
 import { isParent, leavesOf } from '../meals/tree.js';
 import { sumKnown } from '../nutrition/totals.js';
@@ -22,16 +23,15 @@ export const subjectOf = (key) => {
 const DRINKING_UNITS = ['glass', 'can', 'bottle', 'pint', 'shot', 'serving'];
 const LARGE_GLASS_GRAMS = 200;
 
-const isDrink = (item) => item.food?.group === 'drinks';
 const weightOf = (items) => sumKnown(items.map((item) => item.grams)) ?? 0;
 
 /** The wine in a stew is an ingredient. A whole glass is a drink, also in a recipe, as is all that goes into a cocktail. */
 const isIngredient = (item, whole) => {
-  if (whole.kind === 'split' && whole.food?.group) return !isDrink(whole);
+  if (whole.kind === 'split' && whole.food?.group) return !isInDrinksGroup(whole);
   if (item.food?.category !== 'alcohol') return false;
   const parts = leavesOf(whole.children);
   const isGlassful = (item.quantity >= 1 && DRINKING_UNITS.includes(item.unit)) || item.grams >= LARGE_GLASS_GRAMS;
-  return !isGlassful && weightOf(parts.filter(isDrink)) < weightOf(parts) / 2;
+  return !isGlassful && weightOf(parts.filter(isInDrinksGroup)) < weightOf(parts) / 2;
 };
 
 /** Foods that were combined under no name of their own, as "Eggs, toast". */

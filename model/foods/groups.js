@@ -16,3 +16,6 @@ export const FOOD_GROUP_CODES = [
   'dishes',
   'drinks',
 ];
+
+/** Of an item. Unlike `isDrink`, this holds for the powders and syrups too. */
+export const isInDrinksGroup = (item) => item.food?.group === 'drinks';

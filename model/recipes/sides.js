@@ -1,3 +1,4 @@
+import { isInDrinksGroup } from '../foods/groups.js';
 import { isMeasure } from '../foods/units.js';
 import { gramsOf } from '../meals/amounts.js';
 import { findItem, replaceItems, siblingsOf } from '../meals/tree.js';
@@ -18,12 +19,10 @@ export const sidesOf = (items, id) => {
 
 const weighsAlike = (side, gone) => Math.abs(Math.log(gramsOf(side) / gone.grams)) <= Math.log(MOST_TIMES_HEAVIER);
 
-const isDrink = (item) => item.food?.group === 'drinks';
-
 /** Likeliest first. A beer does not replace the stew's splash of wine, nor an apple its beef. */
 const SIGNS_OF_REPLACING = [
-  (side, gone) => roleOf(side) != null && roleOf(side) === roleOf(gone) && !isDrink(side),
-  (side, gone) => isDrink(side) === isDrink(gone) && isMeasure(side.unit) && weighsAlike(side, gone),
+  (side, gone) => roleOf(side) != null && roleOf(side) === roleOf(gone) && !isInDrinksGroup(side),
+  (side, gone) => isInDrinksGroup(side) === isInDrinksGroup(gone) && isMeasure(side.unit) && weighsAlike(side, gone),
 ];
 
 /** The sides that stand in for an ingredient that was removed. */

@@ -11,15 +11,15 @@ export const loadMonth = async (session, month) => ({
 });
 
 // A year of entries is too much to read at a tap, so the figures of a month's days are kept until it changes.
-const FIGURES = {
+const FIGURES_DIGEST = {
   kind: `figures ${FIGURE_RULES}`,
   make: async (session, month) => (await loadMonth(session, month)).days.map(({ figures }) => figures),
 };
 
-export const prepareMonthFigures = (read) => makeMissingDigests(read, FIGURES);
+export const prepareMonthFigures = (read) => makeMissingDigests(read, FIGURES_DIGEST);
 
 /** `{ month, figures }` for each of `months`. One that holds nothing has no figures. */
 export const loadMonthFigures = async (session, months) => {
-  const kept = await loadDigests(session, FIGURES, months);
+  const kept = await loadDigests(session, FIGURES_DIGEST, months);
   return months.map((month) => ({ month, figures: kept.get(month) ?? [] }));
 };

@@ -18,7 +18,7 @@ const SIGNATURES = `SELECT json_group_array(json_array(id, signature)) AS json F
   ORDER BY date DESC, createdAt DESC, id DESC)`;
 
 /** Raise the number when a release changes what `packMonth` writes. */
-export const WORDS = {
+export const WORDS_DIGEST = {
   kind: 'words 1',
   make: async (session, month) => {
     const dates = datesOfMonth(month);
@@ -29,4 +29,4 @@ export const WORDS = {
 };
 
 /** The word index of the whole diary, through `read(job)`. It takes over what it can of the one `before`. */
-export const loadWordIndex = async (read, before) => openWordIndex(await loadAllDigests(read, WORDS), before);
+export const loadWordIndex = async (read, before) => openWordIndex(await loadAllDigests(read, WORDS_DIGEST), before);

@@ -1,5 +1,5 @@
 import { makeMissingDigests } from '../../model/storage/monthDigests.js';
-import { WORDS, loadWordIndex } from '../../model/storage/wordIndex.js';
+import { WORDS_DIGEST, loadWordIndex } from '../../model/storage/wordIndex.js';
 import { onDiaryReset, readDiary } from '../common/diary.js';
 
 // Both take several short jobs, where a `diaryQuery` takes one.
@@ -17,6 +17,6 @@ export const WORD_INDEX = {
 /** Read ahead, so that the index of a restored or upgraded diary is there before the first search. */
 export const PREPARE_WORD_INDEX = {
   queryKey: ['wordIndexPrepared'],
-  queryFn: () => makeMissingDigests(readDiary, WORDS),
+  queryFn: () => makeMissingDigests(readDiary, WORDS_DIGEST),
   meta: { savedOnly: true },
 };

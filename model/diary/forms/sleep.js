@@ -3,7 +3,7 @@ import { clockOf, dateOf, shiftDate, stampOf } from '../../basics/dates.js';
 import { numberField, plainDigits } from '../../basics/numbers.js';
 import { problem } from '../../basics/problems.js';
 import { date, rating } from '../../basics/schemas/fields.js';
-import { TOO_LONG, sleepWindow } from '../sleepWindow.js';
+import { SLEEP_TOO_LONG, sleepWindow } from '../sleepWindow.js';
 import { LIMITS, PART_OF_DAY_STARTS } from '../../basics/vocabulary.js';
 import { clockField } from './when.js';
 
@@ -98,7 +98,7 @@ export const sleepForm = {
         const minutes = window.minutes ?? typedMinutes(values);
         if (withTimes) refuse('wakeTime', withTimes);
         if (minutes === 0) refuse('minutes', problem('sleepTooShort'));
-        if (minutes > LIMITS.sleepMinutes) refuse('hours', TOO_LONG);
+        if (minutes > LIMITS.sleepMinutes) refuse('hours', SLEEP_TOO_LONG);
         return { ...window, date: values.date, quality: values.quality, minutes };
       }),
   rowOf: (values) => values,

@@ -8,7 +8,7 @@ import { makeMissingDigests } from '../../../model/storage/monthDigests.js';
 import { reverseChanges } from '../../../model/storage/session.js';
 import { SCHEMA_VERSION, openStore } from '../../../model/storage/store.js';
 import { removeTag, saveMoodEntry } from '../../../model/storage/tags.js';
-import { WORDS, loadWordIndex } from '../../../model/storage/wordIndex.js';
+import { WORDS_DIGEST, loadWordIndex } from '../../../model/storage/wordIndex.js';
 import { openSqlite } from '../../../tools/lib/sqlite.js';
 import { mealOf } from '../../support/diary.js';
 import { entryOn } from '../../support/workedWeek.js';
@@ -96,7 +96,7 @@ test('any diary that can be restored can be indexed and searched', async () => {
 test('a save outdates its own month alone, and a draft none', async () => {
   const store = await storeWith(sampleOf(120));
   assert.deepEqual(await storedMonths(store), []);
-  await makeMissingDigests(store.read, WORDS);
+  await makeMissingDigests(store.read, WORDS_DIGEST);
   await store.write((session) => putMeal(session, mealOf('quince', '2026-10-05', { status: 'draft' })));
   await store.write((session) => putMeal(session, mealOf('quince', '2026-11-05')));
   assert.deepEqual(await storedMonths(store), ['2026-09', '2026-10', '2026-12']);
