@@ -37,6 +37,7 @@ import BackupScreen from './components/settings/BackupScreen.jsx';
 import CreditsScreen from './components/settings/CreditsScreen.jsx';
 import LanguageScreen from './components/settings/LanguageScreen.jsx';
 import SettingsScreen from './components/settings/SettingsScreen.jsx';
+import SpreadsheetScreen from './components/spreadsheet/SpreadsheetScreen.jsx';
 import { useTheme } from './styles/theme.js';
 import { useReducedMotion } from './viewmodel/common/appearance.js';
 import { retireNotice } from './viewmodel/common/notice.js';
@@ -46,7 +47,7 @@ import { screenName } from './viewmodel/language/screenNames.js';
 // Off in a browser, which would then keep laying out the tabs that are not in front.
 if (!screensEnabled()) enableScreens();
 
-const DAY_SCREENS = { Day: DayScreen, Month: MonthScreen, FindDays: FindDaysScreen };
+const DAY_SCREENS = { Day: DayScreen, Month: MonthScreen, FindDays: FindDaysScreen, Spreadsheet: SpreadsheetScreen };
 
 /** A tab opens on its first screen. */
 export const TABS = {
@@ -60,6 +61,7 @@ export const TABS = {
       Settings: SettingsScreen,
       Language: LanguageScreen,
       Backup: BackupScreen,
+      Spreadsheet: SpreadsheetScreen,
       Credits: CreditsScreen,
       OwnFoods: OwnFoodsScreen,
       RememberedLinks: RememberedLinksScreen,

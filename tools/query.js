@@ -16,7 +16,8 @@ import { openSqlite } from './lib/sqlite.js';
 
 // Asks the app's own rules: one JSON line in, one JSON line out.
 
-const USAGE = 'Usage: node tools/query.js foods | search | parse | recipe | score | backup FILE';
+const USAGE =
+  'Usage: node tools/query.js foods | search | parse | recipe | score | backup FILE | spreadsheet FILE days|entries';
 
 const printLine = (value) => print(`${JSON.stringify(value)}\n`);
 
@@ -76,7 +77,7 @@ const score = ({ category, per100 }) => {
   return rating;
 };
 
-const backup = async (path) => {
+const storeOfBackup = async (path) => {
   if (!path) throw new Error(USAGE);
   const handle = await open(path);
   const read = async (position, length) => {
@@ -88,7 +89,17 @@ const backup = async (path) => {
   };
   const store = await openStore(openSqlite());
   await restoreBackup(store, { size: (await handle.stat()).size, read }, { finish }).finally(() => handle.close());
-  await exportBackup(store, stampOf(new Date()), print);
+  return store;
+};
+
+const backup = async (path) => exportBackup(await storeOfBackup(path), stampOf(new Date()), print);
+
+const spreadsheet = async (path, layout) => {
+  if (!['days', 'entries'].includes(layout)) throw new Error(USAGE);
+  const store = await storeOfBackup(path);
+  // The app's words are slow to load.
+  const { measuredSpreadsheet } = await import('./lib/measuredSpreadsheet.js');
+  console.error(JSON.stringify(await store.read((session) => measuredSpreadsheet(session, layout, print))));
 };
 
 const VERBS = {
@@ -98,10 +109,11 @@ const VERBS = {
   recipe: answerLines(recipe),
   score: answerLines(score),
   backup,
+  spreadsheet,
 };
 
 await runCommand(() => {
-  const [verb, path] = process.argv.slice(2);
+  const [verb, ...operands] = process.argv.slice(2);
   if (!Object.hasOwn(VERBS, verb)) throw new Error(USAGE);
-  return VERBS[verb](path);
+  return VERBS[verb](...operands);
 });

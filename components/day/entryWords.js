@@ -2,7 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import { clockOf } from '../../model/basics/dates.js';
 import { details, formatClock, formatNumber } from '../../model/basics/format.js';
 import { isPartial } from '../../model/diary/logTypes.js';
-import { tagsWithIds } from '../../model/diary/tags.js';
+import { tagsText } from '../../viewmodel/find/tagWords.js';
 import { formatDuration, formatMinutes } from '../../viewmodel/language/phrases.js';
 import { intensityName, logTypeName, partOfDayName, ratingWord } from '../../viewmodel/language/vocabulary.js';
 import { activityName } from '../../viewmodel/loggers/activityNames.js';
@@ -20,11 +20,6 @@ export const ratingsText = (ratings) => {
   const [mood, energy] = ['mood', 'energy'].map((track) => ratings[track] && ratingWord(track, ratings[track]));
   return details(mood && t`Mood: ${mood}`, energy && t`Energy: ${energy}`);
 };
-
-export const tagsText = (tags, ids) =>
-  tagsWithIds(tags, ids)
-    .map((tag) => tag.name)
-    .join(', ');
 
 const WORDS = {
   water: ({ ml }, format) => {

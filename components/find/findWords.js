@@ -4,11 +4,12 @@ import { yearOf } from '../../model/diary/calendar.js';
 import { ratingOfDay } from '../../model/find/wordIndex.js';
 import { shownName } from '../../model/foods/names.js';
 import { countText } from '../../viewmodel/foods/amountWords.js';
+import { tagsText } from '../../viewmodel/find/tagWords.js';
 import { itemName } from '../../viewmodel/foods/foodNames.js';
 import { currentLanguage } from '../../viewmodel/language/language.js';
 import { formatDuration } from '../../viewmodel/language/phrases.js';
 import { countDays } from '../../viewmodel/month/calendarWords.js';
-import { ratingsText, shortened, tagsText } from '../day/entryWords.js';
+import { ratingsText, shortened } from '../day/entryWords.js';
 
 export const topicName = ({ id, subject }, { foods, nameOf }) => {
   if (id === 'inDishes') return t`Inside dishes`;

@@ -2,11 +2,14 @@ import { t } from '@lingui/core/macro';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { monthOf, shiftMonth, yearOf } from '../../model/diary/calendar.js';
+import { periodOfMonth, periodOfYear } from '../../model/diary/periods.js';
 import { useTheme } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
 import { scrollPage } from '../../viewmodel/common/appearance.js';
 import { useToday } from '../../viewmodel/common/today.js';
 import { chooseLens, useLens } from '../../viewmodel/month/lens.js';
+import BelowFold from '../common/BelowFold.jsx';
+import Button from '../common/Button.jsx';
 import IconButton from '../common/IconButton.jsx';
 import Page from '../common/Page.jsx';
 import Segments from '../common/Segments.jsx';
@@ -56,6 +59,8 @@ const MonthScreen = ({ navigation, route }) => {
   };
   const handleOpenMonth = (opened) => showTab('month', opened);
   const handleFind = (tag) => navigation.push('FindDays', { month: monthInView, tag });
+  const handleExport = () =>
+    navigation.push('Spreadsheet', { period: tab === 'month' ? periodOfMonth(month) : periodOfYear(yearOf(month)) });
 
   return (
     <Page
@@ -92,6 +97,13 @@ const MonthScreen = ({ navigation, route }) => {
       ) : (
         <YearTab year={yearOf(month)} lens={lens} onStep={handleStep} onOpen={handleOpenMonth} />
       )}
+      <BelowFold>
+        <Button
+          title={tab === 'month' ? t`Export this month` : t`Export this year`}
+          kind="secondary"
+          onPress={handleExport}
+        />
+      </BelowFold>
     </Page>
   );
 };

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import Button from '../common/Button.jsx';
 import Sheet from '../common/Sheet.jsx';
-import BackupProgress from './BackupProgress.jsx';
+import FileProgress from './FileProgress.jsx';
 
 /** Asks before the whole diary is replaced or deleted. It covers the app, and stays until the work is done. */
 const BackupQuestion = ({ confirm, onConfirm, backup: { working, exportBackup, saveToFolder, cancel }, ...sheet }) => (
@@ -11,7 +11,7 @@ const BackupQuestion = ({ confirm, onConfirm, backup: { working, exportBackup, s
     locked={working != null}
     footer={
       <>
-        {working && <BackupProgress step={working} />}
+        {working && <FileProgress step={working} />}
         <Button title={t`Export my diary first`} kind="secondary" disabled={working != null} onPress={exportBackup} />
         {saveToFolder && (
           <Button

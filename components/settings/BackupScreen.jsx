@@ -9,7 +9,7 @@ import Card from '../common/Card.jsx';
 import Page from '../common/Page.jsx';
 import { useSpoken } from '../common/Problem.jsx';
 import BackupComparison from './BackupComparison.jsx';
-import BackupProgress from './BackupProgress.jsx';
+import FileProgress from './FileProgress.jsx';
 import BackupQuestion from './BackupQuestion.jsx';
 import { contentsText, draftsText, eraseText, shortDate } from './backupWords.js';
 
@@ -36,7 +36,7 @@ const BackupScreen = () => {
   const contents = present && contentsText(present);
   const date = lastExportAt && shortDate(lastExportAt);
   const disabled = working != null || !present;
-  const progress = (...steps) => !question && steps.includes(working) && <BackupProgress step={working} />;
+  const progress = (...steps) => !question && steps.includes(working) && <FileProgress step={working} />;
   return (
     <Page title={t`Backup and restore`}>
       <Card title={t`Export`}>

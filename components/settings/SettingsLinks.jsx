@@ -18,6 +18,12 @@ const SettingsLinks = () => {
   const lastExportAt = useSettings((settings) => settings.lastExportAt);
   const links = [
     { route: 'Backup', icon: 'archive-outline', title: t`Backup and restore`, detail: lastBackup(lastExportAt) },
+    {
+      route: 'Spreadsheet',
+      icon: 'grid-outline',
+      title: t`Export a spreadsheet`,
+      detail: t`For yourself or a dietitian`,
+    },
     { route: 'OwnFoods', icon: 'nutrition-outline', title: t`My foods`, detail: t`Foods that you added` },
     { route: 'RememberedLinks', icon: 'link-outline', title: t`Remembered links`, detail: t`Your words for foods` },
     { route: 'Credits', icon: 'ribbon-outline', title: t`Credits`, detail: t`Icons and data sources` },

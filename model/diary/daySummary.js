@@ -36,7 +36,7 @@ const sleepQuality = (entries) => {
   return sumKnown(timed.map((entry) => entry.quality * entry.minutes)) / sumKnown(valuesOf(timed, 'minutes'));
 };
 
-const waterInMeals = (leaves) =>
+export const waterInMeals = (leaves) =>
   sumKnown(
     leaves
       .filter((leaf) => itemFigures(leaf).water && leaf.grams != null)

@@ -24,7 +24,7 @@ const fruitVegGrams = ({ food, grams }) =>
 const waterMeasure = ({ ml, loggedMl, mealMl }) => ({ value: ml, missing: 0, loggedMl, mealMl });
 
 /** Each figure of a day as `{ value, missing }`, where `missing` counts the meals, items or entries that it lacks. */
-const measuresOf = (day) => {
+export const measuresOf = (day) => {
   const { meals, water, activity, sleep, steps } = summariseDay(day);
   // A meal that is only a line of text has no items to count, and still leaves every total short.
   const unlisted = day.meals.filter((meal) => meal.items.length === 0).length;

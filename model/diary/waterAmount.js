@@ -5,7 +5,7 @@ import { LIMITS } from '../basics/vocabulary.js';
 
 // Water is stored in whole millilitres; ounces are for typing and showing only.
 
-const inOunces = (ml) => Math.round((ml / ML_PER_FL_OZ) * 10) / 10;
+export const inOunces = (ml) => Math.round((ml / ML_PER_FL_OZ) * 10) / 10;
 
 export const WATER_FIELDS = {
   ml: numberField({ min: 1, max: LIMITS.waterMl, whole: true, unit: 'ml' }),

@@ -23,6 +23,7 @@ import {
   today,
   typeInto,
 } from './support/app.jsx';
+import { filesIn, fillDisk, pickFolder } from './support/files.js';
 import { disk } from './support/nativeSqlite.js';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -41,9 +42,6 @@ const allRows = async () => {
   const tables = Object.keys(TABLES).map((table) => [table, [table]]);
   return diaryStore().read((session) => session.selectMany(Object.fromEntries(tables)));
 };
-
-const filesIn = (folder) =>
-  folder.exists ? folder.list().flatMap((entry) => (entry instanceof Directory ? filesIn(entry) : [entry.uri])) : [];
 
 const openBackup = async () => {
   await openTab('Settings');
@@ -175,13 +173,6 @@ test('an export that cannot be shared says why, and notes no date', async () => 
   expect(screen.getByText('Last export: none')).toBeOnTheScreen();
 });
 
-const pickFolder = (name) => {
-  const folder = new Directory(Paths.document, name);
-  folder.create();
-  jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValueOnce(folder);
-  return folder;
-};
-
 test('a backup saved to a folder notes its date, and a cancelled choice does nothing', async () => {
   await launchApp(seedOf(sample()));
   await openBackup();
@@ -201,13 +192,7 @@ test('an export to a full disk says so, and leaves no half file', async () => {
   await launchApp();
   await openBackup();
   const folder = pickFolder('Full');
-  const full = () => {
-    throw new Error('No space left on device.');
-  };
-  const failing =
-    Platform.OS === 'ios'
-      ? jest.spyOn(File.prototype, 'open').mockReturnValue({ writeBytes: full, close: () => {} })
-      : jest.spyOn(File.prototype, 'write').mockImplementation(full);
+  const failing = fillDisk();
   await tap('Save to a folder');
   failing.mockRestore();
   expect(await screen.findByText('The backup could not be saved. No space left on device.')).toBeOnTheScreen();

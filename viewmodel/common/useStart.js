@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { onceAsync } from '../../model/basics/onceAsync.js';
 import { openDatabase } from '../../model/device/database.js';
+import { removeCachedFiles } from '../../model/device/diaryFiles';
 import { askToKeepStorage } from '../../model/device/keepStorage';
 import { phoneRegion } from '../../model/device/locale.js';
 import { explainStartFailure, retryStart } from '../../model/device/startFailure';
@@ -32,9 +33,18 @@ const keepRunning = () => {
   };
 };
 
+const removeLastExport = () => {
+  try {
+    removeCachedFiles();
+  } catch (error) {
+    showFailure(t`The app’s copy of your last export could not be removed.`, error, removeLastExport);
+  }
+};
+
 // Android mounts the app again after a change of font or display size, while the store's queue may still be at work.
 const openDiary = onceAsync(async () => {
   await connectDiary(await openStore(await openDatabase(), phoneRegion()));
+  removeLastExport();
   // Not awaited, since a browser may put the question to the person.
   askToKeepStorage().catch((error) => showFailure(t`The browser could not be asked to keep the diary.`, error));
 });

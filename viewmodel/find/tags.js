@@ -5,28 +5,17 @@ import { TAG_NAME_LENGTH, tagCalled, tagsOf } from '../../model/diary/tags.js';
 import { loadTags, nameTag, removeTag } from '../../model/storage/tags.js';
 import { perform, readDiary } from '../common/diary.js';
 import { standingQuery } from '../common/queries.js';
+import { withTagNames } from './tagWords.js';
 
 const TAGS = standingQuery('tags', () => readDiary(loadTags), {
   tables: ['Tag', 'MoodEntry'],
   untilRead: tagsOf([], new Map()),
 });
 
-const starterNames = () => ({
-  work: t({ message: 'Work', context: 'tag' }),
-  friends: t({ message: 'Friends', context: 'tag' }),
-  family: t({ message: 'Family', context: 'tag' }),
-  outdoors: t({ message: 'Outdoors', context: 'tag' }),
-  headache: t({ message: 'Headache', context: 'tag' }),
-  travel: t({ message: 'Travel', context: 'tag' }),
-});
-
 /** Every tag, named in the interface's language, most used first. */
 export const useTags = () => {
   const tags = TAGS.useResult();
-  return useMemo(() => {
-    const starters = starterNames();
-    return tags.map((tag) => ({ ...tag, name: tag.name ?? starters[tag.id] }));
-  }, [tags]);
+  return useMemo(() => withTagNames(tags), [tags]);
 };
 
 /** What is wrong with a tidy name, or null. It must differ from those of the `others`. */

@@ -15,6 +15,7 @@ export const screenName = (route) =>
     Browser: t`Browser`,
     Language: t`Language`,
     Backup: t`Backup`,
+    Spreadsheet: t`Spreadsheet`,
     Credits: t`Credits`,
     OwnFoods: t`Own foods`,
     OwnFood: t`Own food`,

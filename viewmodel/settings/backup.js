@@ -1,13 +1,12 @@
 import { t } from '@lingui/core/macro';
 import { useEffect, useState } from 'react';
-import { create } from 'zustand';
 import {
-  handOverBackup,
+  handOverFile,
   pickBackupFile,
-  pickBackupFolder,
-  removeCachedBackups,
+  pickFolder,
+  removeCachedFiles,
   removePickedFile,
-} from '../../model/device/backupFiles';
+} from '../../model/device/diaryFiles';
 import { dateOf, stampOf } from '../../model/basics/dates.js';
 import { phoneRegion } from '../../model/device/locale.js';
 import { eraseDiary, exportBackup, restoreBackup, scrubDatabase } from '../../model/storage/backup.js';
@@ -21,12 +20,10 @@ import { dismissNotice, showFailure, showNotice } from '../common/notice.js';
 import { diaryQuery } from '../common/queries.js';
 import { useStored } from '../common/useStored.js';
 import { followLanguage } from '../language/choice.js';
+import { endProgress, onProgress } from './fileProgress.js';
 import { currentSettings } from './settings.js';
 
-/** How far the step under way is, in whole percent, or null when that is not known. */
-export const useBackupPercent = create(() => null);
-
-const onProgress = (share) => useBackupPercent.setState(Math.floor(share * 100));
+const JSON_FILE = { mimeType: 'application/json', UTI: 'public.json' };
 
 const fileName = (now) => `food-diary-${dateOf(now)}.json`;
 
@@ -39,7 +36,7 @@ const exportDiary = async (deliver, nameAt, done) => {
   const now = new Date();
   const lastExportAt = stampOf(now);
   const produce = (write) => exportBackup(diaryStore(), lastExportAt, write, onProgress);
-  const saved = await deliver(nameAt(now), produce, t`Save your backup`);
+  const saved = await deliver({ ...JSON_FILE, name: nameAt(now), dialogTitle: t`Save your backup` }, produce);
   const note = (session) => changeSettings(session, { lastExportAt });
   if (!saved || (await perform(note, { failed: t`The backup was made, but its date could not be noted.` }))) {
     showNotice(done);
@@ -67,7 +64,7 @@ const checkPickedFile = async (file) => {
 const removeLeftovers = async () => {
   try {
     await scrubDatabase(diaryStore());
-    removeCachedBackups();
+    removeCachedFiles();
     showNotice(t`All data deleted`);
   } catch (error) {
     showFailure(t`The diary was deleted, but traces of it may remain on this device.`, error, removeLeftovers);
@@ -98,7 +95,7 @@ export const useBackup = () => {
       setRefusal(error);
     } finally {
       setWorking(null);
-      useBackupPercent.setState(null);
+      endProgress();
     }
   };
 
@@ -118,12 +115,12 @@ export const useBackup = () => {
     refusal,
     exportBackup: attempt(t`The backup could not be made.`, () => {
       setWorking('export');
-      return exportDiary(handOverBackup, fileName, t`Backup file made. It is kept only if you saved or sent it.`);
+      return exportDiary(handOverFile, fileName, t`Backup file made. It is kept only if you saved or sent it.`);
     }),
     saveToFolder:
-      pickBackupFolder &&
+      pickFolder &&
       attempt(t`The backup could not be saved.`, async () => {
-        const saveThere = await pickBackupFolder();
+        const saveThere = await pickFolder();
         if (!saveThere) return;
         setWorking('export');
         await exportDiary(saveThere, nameInFolder, t`Backup saved to the folder`);

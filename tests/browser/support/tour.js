@@ -103,6 +103,7 @@ const tabs = async (page, show) => {
   await show('own-foods', /^My foods/, 'New food');
   await show('own-food', 'New food', 'Save food', 'Back');
   await tap(page, 'Back');
+  await show('spreadsheet', /^Export a spreadsheet/, 'Export the spreadsheet', 'Back');
   await show('backup', /^Backup and restore/, 'Export a backup');
   await show('erase', 'Delete all data', 'Delete everything', 'Close');
 };

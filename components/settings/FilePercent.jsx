@@ -1,9 +1,9 @@
 import { Text } from 'react-native';
-import { useBackupPercent } from '../../viewmodel/settings/backup.js';
+import { useFilePercent } from '../../viewmodel/settings/fileProgress.js';
 
 /** Hidden from screen readers, which would speak every step of it. */
-const BackupPercent = ({ style }) => {
-  const percent = useBackupPercent();
+const FilePercent = ({ style }) => {
+  const percent = useFilePercent();
   return percent == null ? null : (
     <Text aria-hidden style={style}>
       {percent}%
@@ -11,4 +11,4 @@ const BackupPercent = ({ style }) => {
   );
 };
 
-export default BackupPercent;
+export default FilePercent;

@@ -3,12 +3,11 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-// `produce(write)` hands a backup's text to `write`, a piece at a time.
+// A file to make is `{ name, mimeType, UTI, dialogTitle }`, and `produce(write)` hands its text to `write` in pieces.
 
 const EXPORTS = 'Backups';
 // Where expo-document-picker puts its copy of a picked file. Android cannot read every app's own file in parts.
 const PICKED = 'DocumentPicker';
-const JSON_TYPE = 'application/json';
 const CANCELLED = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
 const removeFromCache = (name) => {
@@ -32,35 +31,37 @@ const append = (file, piece) =>
     ? withHandle(file, FileMode.Append, (handle) => handle.writeBytes(new TextEncoder().encode(piece)))
     : file.write(piece, { append: true });
 
-/** Half a backup would pass for a whole one, so it is removed. */
-const fill = async (file, produce) => {
+const removeOnFailure = async (file, work) => {
   try {
-    await produce((piece) => append(file, piece));
+    await work();
   } catch (error) {
     file.delete();
     throw error;
   }
 };
 
+/** Half a file would pass for a whole one. */
+const fill = (file, produce) => removeOnFailure(file, () => produce((piece) => append(file, piece)));
+
 /**
  * Resolves to whether the file is known to be saved, which a share sheet never tells.
- * The file outlives the sheet, since on Android the app that receives it may read it later.
+ * The file stays until the next start, since on Android the app that receives it may read it later.
  */
-export const handOverBackup = async (name, produce, dialogTitle) => {
+export const handOverFile = async ({ name, ...sheet }, produce) => {
   removeFromCache(EXPORTS);
   const file = new File(Paths.cache, EXPORTS, name);
   file.create({ intermediates: true });
   await fill(file, produce);
-  await shareAsync(file.uri, { mimeType: JSON_TYPE, UTI: 'public.json', dialogTitle });
+  await removeOnFailure(file, () => shareAsync(file.uri, sheet));
   return false;
 };
 
-/** Resolves to a function like `handOverBackup` that saves into the picked folder, or to null when none is picked. */
-export const pickBackupFolder = async () => {
+/** Resolves to a function like `handOverFile` that saves into the picked folder, or to null when none is picked. */
+export const pickFolder = async () => {
   try {
     const folder = await Directory.pickDirectoryAsync();
-    return async (name, produce) => {
-      await fill(folder.createFile(name, JSON_TYPE), produce);
+    return async ({ name, mimeType }, produce) => {
+      await fill(folder.createFile(name, mimeType), produce);
       return true;
     };
   } catch (error) {
@@ -85,4 +86,4 @@ export const pickBackupFile = async () => {
   return { size: assets[0].size ?? file.size, read };
 };
 
-export const removeCachedBackups = () => [EXPORTS, PICKED].forEach(removeFromCache);
+export const removeCachedFiles = () => [EXPORTS, PICKED].forEach(removeFromCache);

@@ -2,24 +2,24 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 let lastDownload = null;
 
-export const removeCachedBackups = () => {
+export const removeCachedFiles = () => {
   if (lastDownload) URL.revokeObjectURL(lastDownload);
   lastDownload = null;
 };
 
 /** Browsers get a download. Its address outlives the click, since the browser reads from it later. */
-export const handOverBackup = async (name, produce) => {
-  removeCachedBackups();
+export const handOverFile = async ({ name, mimeType }, produce) => {
+  removeCachedFiles();
   // The browser keeps blobs outside the page's memory.
   const parts = [];
   await produce((piece) => parts.push(new Blob([piece])));
-  lastDownload = URL.createObjectURL(new Blob(parts, { type: 'application/json' }));
+  lastDownload = URL.createObjectURL(new Blob(parts, { type: mimeType }));
   Object.assign(document.createElement('a'), { href: lastDownload, download: name }).click();
   return true;
 };
 
 /** A download already goes to a folder. */
-export const pickBackupFolder = null;
+export const pickFolder = null;
 
 /** A browser reads the picked file in place. */
 export const removePickedFile = () => {};
