@@ -113,25 +113,42 @@ const textOfMeal = (text, { start, end, cue }) =>
   (' '.repeat(start) + text.slice(start, cue.start)).padEnd(cue.end) +
   text.slice(cue.end, end).replace(/^ *:/, (colon) => ' '.repeat(colon.length));
 
+const blanked = (text, { start, end }) => text.slice(0, start).padEnd(end) + text.slice(end);
+
+const textAddedToRepeat = (text, { end, changes }) =>
+  [{ start: 0, end: changes.ownEnd }, ...changes.omitted].reduce(blanked, text.slice(0, end));
+
+/** A repeat that leaves foods out gains `without`: `[{ label, food }]`. */
+const withOmissions = ({ when: { repeats }, changes }, text, read) => {
+  const without = (changes?.omitted ?? []).flatMap(({ foodsStart, end }) => {
+    const { items, context } = read(text.slice(foodsStart, end));
+    return items
+      .flatMap((item) => [item, ...item.contents, ...item.denied])
+      .map((item) => ({ label: labelOf([item], context), food: item.span.food ?? null }));
+  });
+  return without.length > 0 ? { ...repeats, without } : repeats;
+};
+
 /** Reads a meal or a whole day as people type it. docs/parsing.md describes the options and the result. */
 export const parseMeal = (text, options) => {
   if (text.length > MAX_MEAL_TEXT) throw new RangeError(`A meal's text holds at most ${MAX_MEAL_TEXT} characters.`);
   const whole = readWords(text, options);
   const result = { phrases: [], meals: [], ignored: [] };
+  const read = (part) => readMeal(part, { ...options, textLanguage: whole.lang });
   mealsIn(whole).forEach((stretch, place, { length }) => {
-    const { start, slot, dayOffset, time, repeats } = stretch;
+    const repeats = withOmissions(stretch, whole.text, read);
     const meal = result.meals.length;
-    if (!repeats || stretch.hasFood) {
+    if (!repeats || stretch.changes.addsFood) {
       const reading =
-        length === 1 && !stretch.isGuessed
+        length === 1 && !stretch.isGuessed && !repeats
           ? readContext(whole)
-          : readMeal(textOfMeal(whole.text, stretch), { ...options, textLanguage: whole.lang });
+          : read((repeats ? textAddedToRepeat : textOfMeal)(whole.text, stretch));
       const rows = withPlatesShared(rowsOf(reading.items, reading.context));
       if (rows.length === 0 && !repeats && (meal > 0 || place < length - 1)) return;
       result.phrases.push(...rows.map((row) => ({ ...phraseOf(row, reading), meal })));
       result.ignored.push(...ignoredIn(reading).map((words) => ({ ...words, meal })));
     }
-    result.meals.push({ start, slot, dayOffset, time, repeats });
+    result.meals.push({ start: stretch.start, ...stretch.when, repeats });
   });
   return result;
 };

@@ -3,8 +3,10 @@ import { shiftDate } from '../../model/basics/dates.js';
 import { formatNumber } from '../../model/basics/format.js';
 import { withRememberedAmount } from '../../model/meals/lessons.js';
 import { applyParsedText, applyWhen, hasUnparsedText, withShownItems } from '../../model/meals/parsedText.js';
+import { sectionsOf } from '../../model/meals/sections.js';
 import { lacksRepeatedMeal } from '../../model/meals/text/repeats.js';
 import { cursorAfterKey, readyText } from '../../model/meals/text/typing.js';
+import { reachOf } from '../../model/parsing/day/days.js';
 import { MAX_MEAL_TEXT, parseMeal } from '../../model/parsing/parseMeal.js';
 import { loadSavedMeals } from '../../model/storage/meals.js';
 import { diaryQuery, readAhead } from '../common/queries.js';
@@ -19,7 +21,6 @@ const READ_AFTER_MS = 40;
 /** By now the word under the cursor is finished too. */
 const SETTLED_AFTER_MS = 1200;
 const PARSES_KEPT = 6;
-const DAYS_REPEATED = 7;
 
 const parses = new WeakMap();
 
@@ -55,11 +56,16 @@ export const useLacksRepeatedMeal = () => useMealDraft(lacksRepeatedMeal);
 
 const repeatsAMeal = (parsed) => parsed.meals.some(({ repeats }) => repeats);
 
-/** None when the read fails, which `readAhead` reports. */
-const mealsAround = async (date) => {
-  const [first, last] = [-DAYS_REPEATED, DAYS_REPEATED].map((days) => shiftDate(date, days));
+const datesOf = (draft) => sectionsOf(draft).map(({ date }) => date);
+
+/** Those that a text about these dates can repeat. None when the read fails, which `readAhead` reports. */
+const mealsAround = async (dates, { meals }, before = { meals: [] }) => {
+  const reach = reachOf(meals) + reachOf(meals.flatMap(({ repeats }) => repeats ?? []));
+  const inOrder = [...dates].sort();
+  // The words `before` may have dated the draft back, and just after midnight a whole day moves by one more.
+  const [first, last] = [shiftDate(inOrder[0], -reach - 1), shiftDate(inOrder.at(-1), reachOf(before.meals) + 1)];
   const [read] = await readAhead(
-    diaryQuery(['meals around', date], (session) => loadSavedMeals(session, first, last), { savedOnly: true }),
+    diaryQuery(['meals around', first, last], (session) => loadSavedMeals(session, first, last), { savedOnly: true }),
   );
   return read.value ?? [];
 };
@@ -69,10 +75,12 @@ const mealsAround = async (date) => {
  * before the first keystroke: a correction outlasts whatever its words pass through, and one Undo takes back both.
  */
 const read = async (meal, text) => {
-  const { sourceText, parsedText, date } = meal.current();
+  const { sourceText, parsedText } = meal.current();
   if (text === (parsedText ?? '')) return;
   const parsed = parsedOf(text);
-  const earlierMeals = repeatsAMeal(parsed) ? await mealsAround(date) : [];
+  const earlierMeals = repeatsAMeal(parsed)
+    ? await mealsAround(datesOf(meal.current()), parsed, parsedOf(readTextOf(meal.current())))
+    : [];
   const shown = meal.current();
   if (shown.sourceText !== sourceText) return;
   meal.edit((draft) => {
@@ -124,7 +132,7 @@ export const parseMealText = async (meal) => {
 export const changeWhen = async (meal, change) => {
   const parsed = parsedOf(readTextOf(meal.current()));
   const follows = !meal.current().editsMealId && repeatsAMeal(parsed);
-  const earlierMeals = follows ? await mealsAround(change(meal.current()).date) : [];
+  const earlierMeals = follows ? await mealsAround(datesOf(change(meal.current())), parsed) : [];
   meal.edit((draft) =>
     follows && draft.parsedText === parsed.text
       ? applyWhen(draft, change, parsed, { ...mealContext(meal), earlierMeals })

@@ -1,11 +1,12 @@
-import { clockOf, isSmallHours, shiftDate, stampAt } from '../../basics/dates.js';
+import { clockOf, isSmallHours, stampAt } from '../../basics/dates.js';
+import { dateOfDay } from '../../parsing/day/days.js';
 import { moveDraft, slotAtHour } from '../draft.js';
 import { inSection, isTextSection, placedItems, sectionsOf, textSectionKey } from '../sections.js';
 
 // What a text says of its meals' slots, days and times. Each is set only when it is newly said, so that reading again
 // never undoes a choice made since, and goes back to what the logger opened with when its words are deleted.
 
-const headingOf = ({ slot, dayOffset, time }) => `${slot} ${dayOffset} ${time}`;
+const headingOf = ({ slot, dayOffset, weekday, time }) => `${slot} ${dayOffset} ${weekday} ${time}`;
 
 /** For each meal, its place among those `before`: the one under the same heading, or else one that is left over. */
 export const earlierPlaces = (meals, before) => {
@@ -34,7 +35,7 @@ const saidOf = (meals, draft, { today, opened }) =>
   meals.map((meal) => {
     const dayOffset = meal.dayOffset ?? (isOfEndedDay(meals, opened) ? -1 : 0);
     // "Yesterday" counts from today, so it moves neither a saved meal nor one that was opened for another day.
-    const date = !draft.editsMealId && opened.date === today ? shiftDate(today, dayOffset) : opened.date;
+    const date = !draft.editsMealId && opened.date === today ? dateOfDay({ ...meal, dayOffset }, today) : opened.date;
     // Several meals were not all eaten just now.
     const keepsClock = date === opened.date && (draft.editsMealId || meals.length === 1);
     return { slot: slotOf(meal), date, clock: meal.time, assumedClock: keepsClock ? clockOf(opened.time) : null };
@@ -55,12 +56,13 @@ const following = (section, said, saidBefore, opened) => {
   };
 };
 
-/** A resumed draft no longer knows how it was opened, but its text tells which day it was counted from. */
-const asOpened = (draft, [{ dayOffset }]) => ({ ...draft, date: shiftDate(draft.date, -(dayOffset ?? 0)) });
+/** A resumed draft no longer knows how it was opened, but its text tells whether it counts from today. */
+const asOpened = (draft, [first], today) =>
+  dateOfDay(first, today) === draft.date ? { ...draft, date: today } : draft;
 
 /** `{ sections, items }` for a text that held the meals `before` and now holds `meals`. Items stay with their meal. */
 export const followMeals = (draft, meals, before, context) => {
-  const opened = context.opened ?? asOpened(draft, before);
+  const opened = context.opened ?? asOpened(draft, before, context.today);
   const present = sectionsOf(draft);
   const ofText = present.filter(isTextSection);
   const [said, saidBefore] = [meals, before].map((list) => saidOf(list, draft, { today: context.today, opened }));

@@ -17,12 +17,21 @@ const opensMeal = (words, place, sure) => {
   return name === 'goes on' || !OPENS_A_FOOD.includes(before?.wordClass);
 };
 
+/** "Soup that I made on Sunday" and "soep, gisteren gemaakt" do not say when it was eaten. */
+const saysWhenMade = (words, place) => {
+  const isNearest = ({ is }) => !is.on && !is.the && !is.day && !is.timeOfDay;
+  const [before, [verb, next]] = [words.slice(0, place), words.slice(place + 1).filter(isNearest)];
+  const isMade = before.findLast(isNearest)?.is.made || (verb?.is.made && (!next || next.parting > 0));
+  return Boolean(isMade) && before.some(({ isFood }) => isFood);
+};
+
 const saidAt = (words, place, sure) => {
   const { is, name, isPossessive } = words[place];
   const before = words[place - 1];
-  // "Chili from last night" and "yesterday's soup" are eaten today.
+  // "Chili from last night", "yesterday's soup" and "my Sunday pancakes" are eaten today.
   const isOrigin =
-    (isPossessive && words[place + 1]?.isFood) ||
+    ((is.day || is.timeOfDay) && saysWhenMade(words, place)) ||
+    ((isPossessive || (is.weekday && (before?.isPossessive || before?.is.definite))) && words[place + 1]?.isFood) ||
     (words[place - 2]?.isFood && !before.is.at && (before.is.from || (before.is.of && is.day)));
   if (before?.is.without || isOrigin || (name && !opensMeal(words, place, sure))) return [];
   return KINDS.filter((kind) => is[kind]).map((kind) => [kind, is[kind]]);
@@ -54,7 +63,9 @@ export const cuesOf = (words) => {
     const cue = { from: place, to: place + 1, ...Object.fromEntries(said), ...besideMeal(words, place) };
     const closesFood = last && words.slice(0, last.from).findLast((one) => one.isFood || one.parting > 0)?.isFood;
     const isApart = (one) =>
-      one.isFood || (one.parting > 0 && (closesFood || (slotOf(cue) && slotOf(cue) === slotOf(last))));
+      one.isFood ||
+      (one.is.same && slotOf(cue) && slotOf(last)) ||
+      (one.parting > 0 && (closesFood || (slotOf(cue) && slotOf(cue) === slotOf(last))));
     if (!last || !agree(last, cue) || words.slice(last.to, place).some(isApart)) cues.push(cue);
     else Object.assign(last, cue, { from: last.from });
   });

@@ -1,6 +1,8 @@
 // Cuts a day's text into meals: between each two cues, at the place that scores best.
 import { agree, comesBefore, cuesOf, slotOf } from './cues.js';
-import { wordsOf } from './words.js';
+import { readDay } from './days.js';
+import { withRepeats } from './repeats.js';
+import { hasFood, wordsOf } from './words.js';
 
 const NEEDS_NEXT = ['number', 'one', 'fraction', 'size', 'with', 'madeOf', 'on', 'of', 'the', 'without', 'descriptor'];
 const OPENS_AMOUNT = ['number', 'one', 'fraction', 'unit'];
@@ -9,8 +11,6 @@ const SCORES = { heading: 5, closing: 1.5, leading: 1.4, amount: 0.3, insideFood
 const EARLIEST_HOURS = { breakfast: 0, lunch: 6, dinner: 12, snack: 6 };
 
 const MEAL_BEFORE = { lunch: 'breakfast', dinner: 'lunch' };
-
-const hasFood = (words, from, to) => words.slice(from, to).some(({ isFood }) => isFood);
 
 /** How far the cue is from the nearest food in these words, which run away from it. */
 const distanceIn = (words) => {
@@ -71,49 +71,6 @@ const stretchesOf = (words) => {
   return stretches.map(({ cue, from }, place) => ({ cue, words: words.slice(from, stretches[place + 1]?.from) }));
 };
 
-const says = ({ words }, kind) => words.some(({ is }) => is[kind]);
-
-/** "Lunch: yesterday's dinner" and "yesterday's dinner for lunch" name two slots, and one meal. */
-const borrowed = (one, other) => {
-  if (!other || !slotOf(one.cue) || !slotOf(other.cue) || says(one, 'nothing')) return null;
-  const words = [...one.words, ...other.words];
-  const day = one.cue.day ?? other.cue.day;
-  const slots = words.flatMap(({ is }, place) => (is.slot || is.timeOfDay ? place : []));
-  const between = words.slice(slots[0], slots.at(-1) + 1);
-  if (hasFood(words) || between.some(({ parting }) => parting > 0) || (one.cue.day && other.cue.day)) return null;
-  if (!day && !says({ words }, 'same')) return null;
-  const isSourceLast =
-    other.cue.day || between.at(-2)?.is.day || between.some(({ is, sign }) => is.same || sign === ':');
-  const [target, source] = isSourceLast ? [one.cue, other.cue] : [other.cue, one.cue];
-  return { cue: { slot: slotOf(target) }, words, repeats: { slot: slotOf(source), dayOffset: Number(day ?? 0) } };
-};
-
-/** "Same as yesterday plus an apple" adds to the earlier meal. */
-const isJoinedAfterDay = (words) => {
-  const [day, food] = [words.findIndex(({ is }) => is.day), words.findIndex(({ isFood }) => isFood)];
-  return words.slice(day, Math.max(day, food)).some(({ is, parting }) => parting > 0 || is.with || is.without);
-};
-
-/** With no food, "same as yesterday" and "yesterday's dinner" repeat a meal. */
-const withRepeats = (stretches) => {
-  const all = [];
-  for (let place = 0; place < stretches.length; place++) {
-    const stretch = stretches[place];
-    const { cue, words } = stretch;
-    const pair = borrowed(stretch, stretches[place + 1]);
-    const isSame = says(stretch, 'same') || says(stretch, 'like');
-    const addsTo = says(stretch, 'same') && isJoinedAfterDay(words);
-    const isRepeat =
-      cue.day < 0 && (addsTo || (!hasFood(words) && !says(stretch, 'nothing') && (isSame || slotOf(cue))));
-    const repeats = isRepeat ? { slot: slotOf(cue), dayOffset: Number(cue.day) } : null;
-    // "Pizza, same as yesterday" is today's pizza.
-    const isToday = isRepeat || (isSame && cue.stance === 'closing');
-    all.push(pair ?? (isToday ? { cue: { ...cue, day: undefined }, words, repeats } : stretch));
-    if (pair) place += 1;
-  }
-  return all;
-};
-
 const timeOf = ({ hour, minute, isExact }, slot, before) => {
   const earliest = EARLIEST_HOURS[slot ?? 'snack'];
   const isPast = (!slot || slot === 'snack') && before?.time && hour < Number(before.time.slice(0, 2));
@@ -121,27 +78,29 @@ const timeOf = ({ hour, minute, isExact }, slot, before) => {
   return [hour + (isLate ? 12 : 0), minute].map((part) => String(part).padStart(2, '0')).join(':');
 };
 
-/** `{ start, end, cue, hasFood, isGuessed, slot, dayOffset, time, repeats }` for each meal. `cue` is where its words for when stand. */
+/**
+ * `{ start, end, cue, isGuessed, changes, when }` for each meal. `cue` is where its words for when stand, and `when` is
+ * `{ slot, dayOffset, weekday?, time, repeats }`.
+ */
 export const mealsIn = (context) => {
   const words = wordsOf(context);
   const stretches = withRepeats(stretchesOf(words));
   const meals = [];
-  stretches.forEach(({ cue, repeats = null, words: own }, place) => {
-    const before = meals.at(-1);
+  let day = null;
+  stretches.forEach(({ cue, repeats = null, changes, words: own }, place) => {
+    const before = meals.at(-1)?.when;
     const slot = slotOf(cue);
     // After "last night pizza", a breakfast is today's.
     const isNextDay = comesBefore(slot, before?.slot) && (cue.timeOfDay || stretches[place - 1].cue.timeOfDay);
-    const carriedDay = isNextDay ? null : (before?.dayOffset ?? null);
+    day = cue.day ?? (isNextDay ? null : day);
+    const time = cue.clock ? timeOf(cue.clock, slot, before) : null;
     meals.push({
-      start: before?.end ?? 0,
+      start: meals.at(-1)?.end ?? 0,
       end: stretches[place + 1]?.words[0].start ?? context.text.length,
       cue: cue.to ? { start: words[cue.from].start, end: words[cue.to - 1].end } : { start: 0, end: 0 },
-      hasFood: hasFood(own),
       isGuessed: own.some(({ is }) => is.guess),
-      slot,
-      dayOffset: cue.day ? Number(cue.day) : carriedDay,
-      time: cue.clock ? timeOf(cue.clock, slot, before) : null,
-      repeats,
+      changes,
+      when: { slot, ...(day ? readDay(day) : { dayOffset: null }), time, repeats },
     });
   });
   return meals;

@@ -1,4 +1,7 @@
 // English. docs/parsing.md explains each list. Entries are comma-separated; case and accents do not matter.
+import { anyWeekday, eachWeekday } from './weekdays.js';
+
+const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 const THIN_SLICES = 'thin slice, thin slices';
 const THICK_SLICES = 'thick slice, thick slices';
 
@@ -81,6 +84,7 @@ export const en = {
   then: 'then, later, afterwards',
   beside: 'after, before',
   same: 'same, ditto, repeat, again',
+  instead: 'instead of',
   nothing: 'nothing, none, skipped',
   per: 'per',
   percent: 'pct, percent, per cent',
@@ -116,13 +120,22 @@ export const en = {
   timesOfDay: {
     breakfast: 'morning',
     lunch: 'noon, midday',
-    dinner: 'tonight, tonights, evening, last night, last nights',
+    dinner: `tonight, tonights, evening, last night, last nights, ${anyWeekday(WEEKDAYS, '# night, # nights, last # night')}`,
     snack: 'afternoon, mid morning, mid afternoon, before bed',
   },
   days: {
     0: 'today, todays',
     '-1': 'yesterday, yesterdays, last night, last nights',
-    '-2': 'day before yesterday, two days ago',
+    '-2': 'day before yesterday',
+  },
+  weekdays: eachWeekday(WEEKDAYS, '#, #s, # night, # nights'),
+  pastWeekdays: eachWeekday(WEEKDAYS, 'last #, last #s, last # night'),
+  daysAgo: '# days ago, # day ago',
+  hints: {
+    but: 'but',
+    twice: 'twice, double',
+    leftovers: 'leftover, leftovers, rest, part',
+    made: 'made, cooked, baked, prepared, bought',
   },
   diets: {
     meatless: 'vegetarian, vegan, veggie, meatless, meat free, no meat, without meat, plant based, quorn, vegi',
@@ -196,8 +209,8 @@ export const en = {
     energy boost, senses, spirits up, appetite, palate, taste buds, to drink, to sip, to eat, to go, wrapped up,
     rounded off, rounded out, round out, topped it off, top it off, topped off, woke, routine, moment, experience,
     addition, kind, type, sort, version, brand, chain, place, spot, shop, store, friend, friends, family, mum, mom,
-    dad, wife, husband, colleague, party, desk, car, train, tv, movie, walk, run, monday, tuesday, wednesday, thursday,
-    friday, saturday, sunday, weekend, week, would, could, should, will, did, do, does, dont, didnt, couldnt, cant,
+    dad, wife, husband, colleague, party, desk, car, train, tv, movie, walk, run,
+    weekend, week, would, could, should, will, did, do, does, dont, didnt, couldnt, cant,
     resist, let, gave, give, put, came, come, go, going, turned, brought, provided, hit, helped, help, know, think,
     guess, sure, much, many, most, less, even, ever, always, often, sometimes, usually, actually, simply, specifically,
     especially, than, if, how, where, why, though, although, however, instead, through, throughout, between, along,

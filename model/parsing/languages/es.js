@@ -1,4 +1,8 @@
 // Spanish, of Spain and Latin America. docs/parsing.md explains each list.
+import { eachWeekday } from './weekdays.js';
+
+const WEEKDAYS = ['domingo', 'lunes', 'martes', 'miércoles', 'jueves', 'viernes', 'sábado'];
+const INSTEAD = 'en vez de, en vez del, en lugar de, en lugar del';
 const THIN_SLICES = 'loncha fina, lonchas finas, rebanada fina, rebanadas finas';
 const THICK_SLICES = 'loncha gruesa, lonchas gruesas, rebanada gruesa, rebanadas gruesas';
 
@@ -72,6 +76,7 @@ export const es = {
   then: 'luego, después, más tarde',
   beside: 'después, antes',
   same: 'mismo, misma, igual, ídem',
+  instead: INSTEAD,
   nothing: 'nada',
   lunched: 'comí, comimos, comido',
   per: 'por, por cada',
@@ -83,7 +88,7 @@ export const es = {
   on: 'en, sobre',
   like: 'como',
   from: 'desde',
-  without: 'sin, nada de, pero sin, no',
+  without: `sin, nada de, pero sin, no, ${INSTEAD}`,
   nor: 'ni',
   of: 'de, del, al, a la, a las, a lo',
   the: `el, la, los, las, mi, mis, unos, unas, algo de, poco de, poquito de, algunos, algunas, esta, este, mucho,
@@ -103,6 +108,15 @@ export const es = {
     snack: 'tarde',
   },
   days: { 0: 'hoy', '-1': 'ayer, anoche', '-2': 'anteayer, antier, antes de ayer' },
+  weekdays: eachWeekday(WEEKDAYS, '#'),
+  pastWeekdays: eachWeekday(WEEKDAYS, '# pasado, pasado #'),
+  daysAgo: 'hace # días, hace # día',
+  hints: {
+    but: 'pero',
+    twice: 'doble',
+    leftovers: 'sobras, restos',
+    made: 'hice, hicimos, cociné, preparé, compré',
+  },
   diets: {
     meatless: 'vegetariano, vegetariana, vegetarianos, vegetarianas, vegano, vegana, veganos, veganas, sin carne',
     sugarless: 'sin azúcar, sin azúcares, zero, cero',
@@ -139,7 +153,7 @@ export const es = {
     bebido, piqué, pedí, hice, fue, era, para, por, durante, antes, pero, que, aproximadamente, aprox, casi,
     más o menos, primero, segundo, de postre, casa, trabajo, total, salimos, salí, fui, fuimos, estaba, estuve,
     tenía, tuve, había, ha, han, se, lo, le, pedimos, compré, preparé, hicimos, cociné, probé, acabo de, porque,
-    cuando, ya, hambre, sed, restaurante, oficina, gimnasio, entrenar, amigos, madre, abuela, lunes, martes, miércoles,
-    jueves, viernes, sábado, domingo, fin de semana, estoy, estamos, comiendo, tomando, bebiendo, dejó, niño, niña,
+    cuando, ya, hambre, sed, restaurante, oficina, gimnasio, entrenar, amigos, madre, abuela,
+    fin de semana, estoy, estamos, comiendo, tomando, bebiendo, dejó, niño, niña,
     niños, al gusto, no sé, postre, guarnición, plato único, opción, día, semana, preentreno, postentreno`,
 };

@@ -1,4 +1,8 @@
 // French. docs/parsing.md explains each list.
+import { eachWeekday } from './weekdays.js';
+
+const WEEKDAYS = ['dimanche', 'lundi', 'mardi', 'mercredi', 'jeudi', 'vendredi', 'samedi'];
+const INSTEAD = 'au lieu de, au lieu du, au lieu des, au lieu d, à la place de, à la place du, à la place des';
 const THIN_SLICES = 'tranche fine, tranches fines, fine tranche, fines tranches';
 const THICK_SLICES = 'tranche épaisse, tranches épaisses';
 
@@ -67,6 +71,7 @@ export const fr = {
   then: 'puis, ensuite, plus tard',
   beside: 'après, avant',
   same: 'même, même chose, pareil, idem',
+  instead: INSTEAD,
   nothing: 'rien',
   per: 'pour, aux',
   percent: 'pour cent',
@@ -78,20 +83,34 @@ export const fr = {
   on: 'sur, dans, en',
   like: 'comme',
   from: 'chez, de chez',
-  without: 'sans, pas de, pas d, mais sans, mais pas de, sauf',
+  without: `sans, pas de, pas d, mais sans, mais pas de, sauf, ${INSTEAD}`,
   nor: 'ni',
   of: 'de, d, du, des, de la, de l, au, aux, à la, à l, à',
   the: 'le, la, les, l, mon, ma, mes, ce, cet, cette, peu de, peu d, beaucoup de, autre, pas beaucoup de, pas trop de',
   some: 'peu de, peu d, du, des, pas beaucoup de, pas trop de',
   definite: 'mon, ma, mes',
   slots: {
-    breakfast: 'petit déjeuner, petit déj, ptit déj, p tit déj',
+    breakfast: 'petit déjeuner, petit déj, ptit déj, p tit déj, pdj',
     lunch: 'déjeuner, déjeuné, déj',
     dinner: 'dîner, dîné, souper',
-    snack: 'goûter, collation, encas, en-cas, grignoté, quatre heures',
+    snack: 'goûter, collation, encas, en-cas, grignoté, quatre heures, apéro',
   },
-  timesOfDay: { breakfast: 'matin', lunch: 'midi', dinner: 'soir', snack: 'après-midi, aprem' },
+  timesOfDay: {
+    breakfast: 'matin',
+    lunch: 'midi',
+    dinner: 'soir',
+    snack: 'après-midi, aprem, matinée, en soirée, dans la soirée',
+  },
   days: { 0: "aujourd'hui, aujourdhui", '-1': 'hier', '-2': 'avant-hier' },
+  weekdays: eachWeekday(WEEKDAYS, '#'),
+  pastWeekdays: eachWeekday(WEEKDAYS, '# dernier, # passé'),
+  daysAgo: 'il y a # jours, il y a # jour',
+  hints: {
+    but: 'mais',
+    twice: 'double',
+    leftovers: 'reste, restes',
+    made: 'fait, faite, préparé, préparée, cuisiné, acheté, achetée',
+  },
   diets: {
     meatless: 'végétarien, végétarienne, végétariens, végétariennes, végé, vegan, végane, végétalien, sans viande',
     sugarless: 'sans sucre, sans sucres, zéro, non sucré',
@@ -127,6 +146,6 @@ export const fr = {
     qui, repas, en dessert, au dessert, en entrée, qu, travail, boulot, chez moi, total, sommes, est, était,
     étais, avait, avais, il, elle, on, allé, allée, allés, acheté, préparé, goûté à, partagé, fini, terminé, viens de,
     manger, boire, parce que, car, donc, quand, faim, soif, sport, restaurant, resto, cantine, bureau, amis, maman,
-    mamie, lundi, mardi, mercredi, jeudi, vendredi, samedi, dimanche, week-end, ne, pas, sais, je ne sais pas, bien,
+    mamie, week-end, ne, pas, sais, je ne sais pas, bien,
     dessert, entrée, stock`,
 };

@@ -1,4 +1,7 @@
 // Dutch and Flemish. docs/parsing.md explains each list.
+import { anyWeekday, eachWeekday } from './weekdays.js';
+
+const WEEKDAYS = ['zondag', 'maandag', 'dinsdag', 'woensdag', 'donderdag', 'vrijdag', 'zaterdag'];
 const ONES = ['een', 'twee', 'drie', 'vier', 'vijf', 'zes', 'zeven', 'acht', 'negen'];
 const TENS = ['twintig', 'dertig', 'veertig', 'vijftig', 'zestig', 'zeventig', 'tachtig', 'negentig'];
 
@@ -83,6 +86,7 @@ export const nl = {
   then: 'daarna, toen, dan, later',
   beside: 'na',
   same: 'zelfde, hetzelfde, dezelfde, idem, net als',
+  instead: 'ipv, in plaats van',
   nothing: 'niets, niks, overgeslagen',
   per: 'per',
   percent: 'procent',
@@ -106,15 +110,25 @@ export const nl = {
     snack: 'tussendoor, tussendoortje, tussendoortjes, vieruurtje, tienuurtje, snack, snacks',
   },
   timesOfDay: {
-    breakfast: 'vanochtend, vanmorgen, ochtend, s ochtends, s morgens, gisterochtend, gisterenochtend, gistermorgen',
-    lunch: 'vanmiddag, middag, s middags, gistermiddag, gisterenmiddag',
-    dinner: 'vanavond, avond, s avonds, gisteravond, gisterenavond',
+    breakfast: `vanochtend, vanmorgen, ochtend, s ochtends, s morgens, gisterochtend, gisterenochtend, gistermorgen,
+      ${anyWeekday(WEEKDAYS, '#ochtend, #morgen')}`,
+    lunch: `vanmiddag, middag, s middags, gistermiddag, gisterenmiddag, ${anyWeekday(WEEKDAYS, '#middag')}`,
+    dinner: `vanavond, avond, s avonds, gisteravond, gisterenavond, ${anyWeekday(WEEKDAYS, '#avond')}`,
   },
   days: {
     0: 'vandaag',
     '-1': `gisteren, gister, gisteravond, gisterenavond, gistermiddag, gisterenmiddag, gisterochtend, gisterenochtend,
       gistermorgen`,
     '-2': 'eergisteren, eergister',
+  },
+  weekdays: eachWeekday(WEEKDAYS, '#, #ochtend, #morgen, #middag, #avond'),
+  pastWeekdays: eachWeekday(WEEKDAYS, 'afgelopen #, vorige #'),
+  daysAgo: '# dagen geleden, # dag geleden',
+  hints: {
+    but: 'maar',
+    twice: 'dubbel, dubbele',
+    leftovers: 'restje, restjes',
+    made: 'gemaakt, gekocht',
   },
   diets: {
     meatless: `vegetarisch, vegetarische, vega, vegan, veganistisch, veganistische, veggie, plantaardig, plantaardige,
@@ -155,8 +169,8 @@ export const nl = {
     erin, ernaast, erover, thuis, werk, maaltijd, eten, toe, als toetje, als dessert, vooraf, totaal, zijn, bent,
     heeft, hij, zij, ze, je, jij, mij, geweest, gegaan, ging, gingen, gaan, wilde, kreeg, gekregen, gekocht, gehaald,
     gepakt, pakte, maakte, sporten, sport, school, kantoor, kantine, restaurant, oma, opa, moeder, vader, vrienden,
-    onderweg, omdat, want, dus, toch, wel, nu, al, zo, hier, daar, honger, trek, dorst, zin, weekend, maandag, dinsdag,
-    woensdag, donderdag, vrijdag, zaterdag, zondag, fijngesneden, fijngehakt, gesnipperd, in blokjes, in plakjes,
+    onderweg, omdat, want, dus, toch, wel, nu, al, zo, hier, daar, honger, trek, dorst, zin, weekend,
+    fijngesneden, fijngehakt, gesnipperd, in blokjes, in plakjes,
     in reepjes, in ringen, naar smaak, op kamertemperatuur, weet, idee, ong, toetje, dessert, voorgerecht,
     hoofdgerecht, nagerecht`,
 };

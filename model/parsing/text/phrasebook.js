@@ -5,7 +5,7 @@ import { LANGUAGE_FILES } from '../languages/index.js';
 
 const SAME_NAMED_LISTS =
   `point range times one whole percent per at hour and then or with madeOf on from like without nor of the
-  some definite cooked uncooked praise chatter beside same nothing lunched`.split(/\s+/);
+  some definite cooked uncooked praise chatter beside same nothing lunched instead`.split(/\s+/);
 
 // Each list of a language file, and what it makes of its words.
 const FLAG_LISTS = {
@@ -21,6 +21,8 @@ const KEYED_LISTS = {
   slots: 'slot',
   timesOfDay: 'timeOfDay',
   days: 'day',
+  weekdays: 'weekday',
+  pastWeekdays: 'pastWeekday',
   halvesOfDay: 'halfOfDay',
   diets: 'diet',
   nutrients: 'nutrient',

@@ -85,7 +85,7 @@ export const readText = (typed, { foods, lang: phoneLanguage, textLanguage }, ev
   return {
     text,
     tokens,
-    times: all.filter(({ clock }) => clock),
+    times: all.filter(({ clock, day }) => clock || day),
     literals,
     foods,
     lang,

@@ -1,9 +1,10 @@
 // Text to tokens: {type, text, start, end}. `text` is folded, and `start` and `end` point at what was typed. The type
 // is 'word', 'number', 'percent', 'emoji' or 'mark'. A mark's text says what it does: 'comma', 'stop', 'dot' (which
 // may end an abbreviation), 'colon', 'open', 'close', 'dash' (between numbers) or 'silent'. A time is a
-// silent mark with a `clock`.
+// silent mark with a `clock`, and "3 days ago" one with a `day`.
 import { words } from '../../foods/text.js';
 import { clockOf } from './clock.js';
+import { daysAgoAt } from './daysAgo.js';
 import { isAbbreviation, listedAs } from './phrasebook.js';
 
 const LETTER = 'A-Za-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u02af\\u0300-\\u1fff\\u3040-\\ud7ff';
@@ -128,7 +129,9 @@ export const tokenize = (text) => {
   for (let place = 0; place < found.length;) {
     const token = found[place];
     let [read, length] = [token, 1];
+    const ago = daysAgoAt(found, place);
     if (numbering.has(place)) [read, length] = [mark('stop'), 2];
+    else if (ago) [read, length] = [{ ...mark('silent'), day: ago.day }, ago.length];
     else if (token.type === 'number' || token.typed) [read, length] = numberAt(found, place);
     else if (token.sign) read = signBetween(found[place - 1], token, found[place + 1], found);
     const isBullet = token.text === 'x' && text[token.start] === '*' && /(^|\n)\s*$/.test(text.slice(0, token.start));
