@@ -3,7 +3,10 @@ import { control } from './actions.js';
 
 /** What axe-core finds serious or critical on the screen. */
 export const seriousProblems = async (page) => {
-  const { violations } = await new AxeBuilder({ page }).options({ resultTypes: ['violations'] }).analyze();
+  // By default, each check loads axe again and opens a second page to gather frames, which the app has none of.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const axe = new AxeBuilder({ page, axeSource }).setLegacyMode();
+  const { violations } = await axe.options({ resultTypes: ['violations'] }).analyze();
   return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);

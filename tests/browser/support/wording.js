@@ -41,7 +41,7 @@ const dateWords = async (language) => {
 };
 
 /** All that is shown or spoken. */
-const textsOn = (page) =>
+export const textsOn = (page) =>
   page.evaluate(() =>
     [...document.querySelectorAll('[dir=auto], [aria-label], [placeholder]')]
       .filter((element) => element.checkVisibility())
@@ -78,9 +78,9 @@ export const wordingChecks = async (language) => {
       .map((food) => namesIn(food, language)[0]),
   );
   return {
-    /** Text with a word of the English page that is neither in this language nor in what the person `typed`. */
-    englishLeft: async (page, englishPage, typed) => {
-      const [english, own] = [wordsIn(await textsOn(englishPage)), wordsIn(typed)];
+    /** Text with a word of `englishTexts` that is neither in this language nor in what the person `typed`. */
+    englishLeft: async (page, englishTexts, typed) => {
+      const [english, own] = [wordsIn(englishTexts), wordsIn(typed)];
       const isEnglish = (word) => english.has(word) && ![interfaceWords, foodWords, own].some((set) => set.has(word));
       return [...new Set(await textsOn(page))]
         .filter((text) => !CITATIONS.includes(text) && [...wordsIn([text])].some(isEnglish))
