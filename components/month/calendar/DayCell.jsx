@@ -19,13 +19,16 @@ const DayCell = ({ date, status = 'open', marked, look, viewed, onOpen, children
   const styles = useStyles();
   const today = useToday();
   const { fill, ink } = look ?? plainLook(colors, marked);
+  // Among marked days, a dark circle would read as one of them.
+  const todayLook = marked === false ? styles.todayUnmarked : null;
+  const numberLook = date === today ? todayLook : { color: ink };
   return (
     <Touch selected={viewed} disabled={date > today} onPress={() => onOpen(date)} style={styles.cell} {...props}>
       <View style={[styles.ground, { backgroundColor: fill }, viewed && styles.viewed]}>
         <View style={styles.top}>
           <Text
             maxFontSizeMultiplier={SMALL_SCALE}
-            style={[styles.number, children && styles.overMark, date === today ? styles.today : { color: ink }]}
+            style={[styles.number, children && styles.overMark, date === today && styles.today, numberLook]}
           >
             {dayNumberOf(date)}
           </Text>
@@ -59,6 +62,7 @@ const useStyles = makeStyles(({ colors, fontSize }) => ({
     color: colors.onFill,
     fontWeight: '600',
   },
+  todayUnmarked: { borderColor: colors.active, backgroundColor: colors.card, color: colors.text },
 }));
 
 export default DayCell;

@@ -8,6 +8,7 @@ import { useFormat } from '../../../viewmodel/common/format.js';
 import { gradeLabel } from '../../../viewmodel/foods/gradeWords.js';
 import { categoryName, ratingWord } from '../../../viewmodel/language/vocabulary.js';
 import { shadeTitles } from '../../../viewmodel/month/lensWords.js';
+import { IS_NARROW } from '../calendar/gridLayout.js';
 import { SMALL_SCALE, useSmallType } from '../calendar/smallType.js';
 import Dots from './Dots.jsx';
 import { shadeLook } from './shades.js';
@@ -48,11 +49,11 @@ const LensKey = ({ lens, note }) => {
   const theme = useTheme();
   const styles = useStyles();
   const format = useFormat();
-  // Even columns are too narrow for “Unhealthy” on a small phone.
+  // Even columns are too narrow for the grades’ words, which take two rows on a small phone.
   const asWideAsWords = lens === 'grades' && !theme.largeText;
   return (
     <>
-      <View style={styles.items}>
+      <View style={[styles.items, asWideAsWords && styles.wrapping]}>
         {itemsOf(lens, theme, format).map(({ title, mark }, index) => (
           <View key={index} style={[styles.item, asWideAsWords && styles.fitted]}>
             {mark}
@@ -68,7 +69,8 @@ const LensKey = ({ lens, note }) => {
 const useStyles = makeStyles(({ colors, fontSize, hugeText, largeText }) => ({
   items: { flexDirection: 'row', flexWrap: largeText ? 'wrap' : 'nowrap', rowGap: space.s },
   item: { flexGrow: 1, flexBasis: hugeText ? '100%' : largeText ? '45%' : 0, alignItems: 'center', gap: 2 },
-  fitted: { flexBasis: 'auto' },
+  wrapping: { flexWrap: 'wrap', columnGap: space.xs },
+  fitted: { flexBasis: IS_NARROW ? '30%' : 'auto' },
   swatch: { width: 32, height: 18, justifyContent: 'center', borderRadius: 5 },
   title: { fontSize: fontSize(11), color: colors.muted, textAlign: 'center' },
   note: { paddingHorizontal: space.xs, fontSize: fontSize(13), color: colors.muted, textAlign: 'center' },
