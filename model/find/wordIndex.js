@@ -1,4 +1,5 @@
 import { mapKeys } from '../basics/objects.js';
+import { everydayWords } from '../diary/activityWords.js';
 import { datesOfMonth } from '../diary/calendar.js';
 import { summariseRatings } from '../diary/daySummary.js';
 import { words } from '../foods/text.js';
@@ -50,6 +51,7 @@ export const openSubject = (key) => {
   const subject = subjectOf(key);
   const { kind, label, name, nameEn } = subject;
   subject.names = kind === 'tag' ? [] : [...new Set([label, name, nameEn])].filter(Boolean).map(words);
+  if (kind === 'activity') subject.names.push(everydayWords(label));
   return subject;
 };
 

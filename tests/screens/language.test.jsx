@@ -7,6 +7,7 @@ import { changeSettings } from '../../model/storage/settings.js';
 import { OVER_TABS, TABS, navigationRef } from '../../RootTabs.jsx';
 import { currentLanguage } from '../../viewmodel/language/language.js';
 import { screenName } from '../../viewmodel/language/screenNames.js';
+import { tweakedName } from '../../viewmodel/recipes/tweakWords.js';
 import { mealOf } from '../support/diary.js';
 import {
   button,
@@ -138,6 +139,17 @@ test('a listed activity is stored the same in every language, and other types st
   expect(button(/^Wandelen met oma/)).toBeOnTheScreen();
 });
 
+test('an activity is offered by an everyday word, and Log again names it in the present language', async () => {
+  phone.locales = [locale('es', 'ES')];
+  await launchApp();
+  await open('Activity');
+  await typeInto(typeLabel(), 'pesas');
+  await tap('Ejercicios de fuerza');
+  await tap('30 min');
+  await tap(t`Save activity`);
+  expect(await screen.findByLabelText('Repetir: Ejercicios de fuerza 30 min')).toBeOnTheScreen();
+});
+
 test('a food that the app named in English shows in the present language', async () => {
   const meal = mealOf('buttermilk', today());
   const items = meal.items.map((item) => ({ ...item, label: item.food.name, labelTyped: false }));
@@ -148,6 +160,7 @@ test('a food that the app named in English shows in the present language', async
   await open('Day');
   expect(await screen.findAllByText(/karnemelk/i)).not.toEqual([]);
   expect(await storedRows('MealItem')).toEqual(saved);
+  expect(tweakedName('Pap', [{ kind: 'added', after: items[0] }])).toBe('Pap, met karnemelk');
 });
 
 test('every screen has a name', () => {

@@ -1,5 +1,6 @@
 import { msg, t } from '@lingui/core/macro';
 import { ACTIVITY_TYPES } from '../../model/diary/activities.js';
+import { everydayWords } from '../../model/diary/activityWords.js';
 import { wordsKey } from '../../model/foods/text.js';
 
 // A listed type is stored by its id, which version 1 made its English name. Any other type is the person's own text.
@@ -67,5 +68,9 @@ export const activityName = (type) => (Object.hasOwn(NAMES, type) ? t(NAMES[type
 export const typeNamed = (typed) =>
   ACTIVITY_TYPES.find((type) => wordsKey(activityName(type)) === wordsKey(typed)) ?? null;
 
-export const typesMatching = (typed) =>
-  ACTIVITY_TYPES.filter((type) => wordsKey(activityName(type)).includes(wordsKey(typed)));
+export const typesMatching = (typed) => {
+  const key = wordsKey(typed);
+  return ACTIVITY_TYPES.filter(
+    (type) => wordsKey(activityName(type)).includes(key) || everydayWords(type).some((word) => word.startsWith(key)),
+  );
+};

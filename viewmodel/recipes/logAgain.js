@@ -15,6 +15,7 @@ import { diaryQuery } from '../common/queries.js';
 import { usePersonalFoods } from '../meal/personalFoods.js';
 import { startDraft } from '../meal/useOpenMeal.js';
 import { useStored } from '../common/useStored.js';
+import { activityName } from '../loggers/activityNames.js';
 import { addWater } from '../loggers/water.js';
 import { nearDay } from '../language/phrases.js';
 import { slotName } from '../language/vocabulary.js';
@@ -96,7 +97,8 @@ const loadOffers = async (session, date) => {
 const OFFERS_FOLLOW_CLOCK_MS = 60000;
 
 const TITLES = {
-  activity: ({ type, minutes }) => [type ?? t`Activity`, minutes && t`${minutes} min`].filter(Boolean).join(' '),
+  activity: ({ type, minutes }) =>
+    [activityName(type) ?? t`Activity`, minutes && t`${minutes} min`].filter(Boolean).join(' '),
   water: ({ ml }, format) => format.water(ml),
 };
 

@@ -56,6 +56,6 @@ export const tweakedName = (name, changes) => {
   if (changes.length === 0) return name;
   const newFood = changes.find(({ kind }) => kind === 'added' || kind === 'swapped');
   if (!newFood) return `${name}, ${changePhrase(changes[0])}`;
-  const food = inSentence(newFood.before ? swappedNames(newFood)[1] : newFood.after.label);
+  const food = inSentence(newFood.before ? swappedNames(newFood)[1] : itemName(newFood.after));
   return `${name}, ${t`with ${food}`}`;
 };

@@ -158,3 +158,13 @@ test('a kind is found by its everyday words, and by the name that the interface 
   assert.equal(find(index, { typed: 'pâtés', ...inFrench }).kindId, null);
   assert.deepEqual([found('pain', inFrench), found('pain')], [[], ['Back pain']]);
 });
+
+test('a common activity is found by its everyday words in four languages', async () => {
+  const store = await openStore(openSqlite());
+  const entries = [entryOn('2026-12-01', { type: 'Swimming' }), entryOn('2026-12-02', { type: 'constructor' })];
+  await store.write((session) => session.put('ActivityEntry', entries));
+  const index = await loadWordIndex(store.read);
+  for (const typed of ['swim', 'zwemmen', 'nadar', 'natacion', 'nager']) {
+    assert.deepEqual(datesFound(index, { typed }), ['2026-12-01'], typed);
+  }
+});
