@@ -1,5 +1,3 @@
-import { fold } from '../foods/text.js';
-
 // A tag is `{ id, name, uses, formerIds }`. A starter's name is null until it is renamed: the interface names it.
 
 const STARTER_TAGS = ['work', 'friends', 'family', 'outdoors', 'headache', 'travel'];
@@ -23,7 +21,8 @@ export const tagsWithIds = (tags, ids) => [
 
 export const tidyTagName = (typed) => typed.normalize('NFC').trim().replace(/\s+/g, ' ');
 
-export const tagCalled = (tags, name) => tags.find((tag) => fold(tag.name) === fold(name)) ?? null;
+/** Accents count, since "pena" and "peña" are two words. A slip can be merged away. */
+export const tagCalled = (tags, name) => tags.find((tag) => tag.name.toLowerCase() === name.toLowerCase()) ?? null;
 
 // A form's fields are flat, so it holds its tags as one text.
 

@@ -41,7 +41,7 @@ test('a blank or long name is refused, and a known one chooses that tag', async 
   expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
   await name('x'.repeat(31), 'Add tag');
   expect(screen.getByText('Use at most 30 characters.')).toBeOnTheScreen();
-  await name('TRÁVEL', 'Add tag');
+  await name('TRAVEL', 'Add tag');
   expect(button('Travel')).toBeSelected();
   expect(await storedRows('Tag')).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { tagCalled } from '../../../model/diary/tags.js';
 import { reverseChanges } from '../../../model/storage/session.js';
 import { openStore } from '../../../model/storage/store.js';
 import { loadTags, nameTag, removeTag, saveMoodEntry } from '../../../model/storage/tags.js';
@@ -52,4 +53,9 @@ test('a draft follows its tags through merges, and loses a deleted one', async (
   }
   await save(store, ['work', 'travel', 'own', 'unknown']);
   assert.deepEqual(await storedTags(store), [['own']]);
+});
+
+test('a name is the same tag in any case, and another with other accents', () => {
+  const tags = [{ name: 'Peña' }];
+  assert.deepEqual([tagCalled(tags, 'PEÑA'), tagCalled(tags, 'pena')], [tags[0], null]);
 });
