@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { StyleSheet, Text, View } from 'react-native';
+import { formatNumber } from '../../model/basics/format.js';
 import { layout } from '../../styles/shared.js';
 import { useTheme } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
@@ -46,7 +47,7 @@ const GradeMixBar = ({ mix, height = 12, bare = false, lettered = false }) => {
             <Text style={{ fontWeight: '600', color: colors.text }}>
               {grade === 'unrated' ? gradeLabel(null) : grade}
             </Text>{' '}
-            {count}
+            {formatNumber(count)}
           </Text>
         ))}
       </View>

@@ -1,5 +1,7 @@
 import { t } from '@lingui/core/macro';
+import { useEffect, useRef } from 'react';
 import { useTheme } from '../../styles/theme.js';
+import { scrollPage } from '../../viewmodel/common/appearance.js';
 import { useFindDays } from '../../viewmodel/find/findDays.js';
 import EmptyState from '../common/EmptyState.jsx';
 import Page from '../common/Page.jsx';
@@ -15,9 +17,15 @@ const FindDaysScreen = ({ navigation, route }) => {
   const { largeText } = useTheme();
   const finder = useFindDays(route.params);
   const { answer, month } = finder;
+  const scrollRef = useRef(null);
+  const answered = answer != null;
+  // A suggestion may stand far down the page, and its count is at the top.
+  useEffect(() => {
+    if (answered) scrollPage(scrollRef, 0);
+  }, [answered]);
   const handleOpen = (date) => navigation.push('Day', { date });
   return (
-    <Page title={t`Find days`}>
+    <Page title={t`Find days`} scrollRef={scrollRef}>
       <SearchField
         label={t`Find days with`}
         placeholder={largeText ? t`Search` : t`Food, activity, tag or note`}

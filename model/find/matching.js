@@ -1,5 +1,5 @@
 import { isLinkingWord } from '../foods/match/words/grammar.js';
-import { LANGUAGES, namesIn } from '../foods/names.js';
+import { LANGUAGES, namesIn, shownName } from '../foods/names.js';
 import { words, wordsKey } from '../foods/text.js';
 import { FOOD_KINDS, kindCalled, kindStarting } from './foodKinds.js';
 import { looseReading } from './readings.js';
@@ -85,7 +85,16 @@ const dishesOf = (terms, foods) => {
   const groups = foodsCalled(terms, foods).map(({ group }) => group);
   return (food) =>
     (groups.includes(food.group) && !PLANT_GROUPS.includes(food.group)) ||
-    LANGUAGES.some((lang) => asIngredient(terms[0], words(namesIn(food, lang)[0] ?? '')));
+    LANGUAGES.some((lang) => asIngredient(terms[0], words(shownName(food, lang))));
+};
+
+/** Tells of a food id whether the term is half of its Dutch name, as "ei" of "roerei", and its English name agrees. */
+const compoundsWith = (meant, terms, foods) => {
+  const englishWord = terms.length === 1 && meant && namesIn(meant, 'en').find((name) => words(name).length === 1);
+  if (!englishWord) return () => false;
+  const hasEnglishWord = foodsNamedWith(termsOf(englishWord, foods), foods);
+  const isCompound = (word) => [...terms[0].forms].some((form) => word.startsWith(form) || word.endsWith(form));
+  return (id) => hasEnglishWord(id) && words(shownName(foods.catalogue.byId(id), 'nl')).some(isCompound);
 };
 
 const namesOf = (subject, { nameOf }) =>
@@ -94,7 +103,8 @@ const namesOf = (subject, { nameOf }) =>
 /** Foods by whole words. The rest also by a word's start, unless a food is `meant`: "tea" is not "team". */
 const matchWords = (index, terms, meant, context) => {
   const { foods } = context;
-  const hasName = foodsNamedWith(terms, foods);
+  const [hasWords, hasHalf] = [foodsNamedWith(terms, foods), compoundsWith(meant, terms, foods)];
+  const hasName = (foodId) => hasWords(foodId) || hasHalf(foodId);
   const isKin = meant ? kinshipWith(meant, terms, foods) : () => true;
   const isDish = dishesOf(terms, foods);
   const english = meant && termsOf(meant.nameEn, foods);

@@ -39,6 +39,9 @@ for (const [colorScheme, width, scale] of [
     await tap(page, 'Find days');
     await control(page, 'Low energy').waitFor();
     await holds('start');
+    await tap(page, 'Pasta');
+    await expect(count).toBeInViewport();
+    await tap(page, 'Pasta');
     await tap(page, 'Alcoholic drinks');
     await tap(page, 'Previous month');
     await expect(count).toHaveText(new RegExp(`^${decemberDaysWithAlcohol()} days? · `));

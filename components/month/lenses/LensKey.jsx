@@ -49,13 +49,14 @@ const LensKey = ({ lens, note }) => {
   const theme = useTheme();
   const styles = useStyles();
   const format = useFormat();
-  // Even columns are too narrow for the grades’ words, which take two rows on a small phone.
-  const asWideAsWords = lens === 'grades' && !theme.largeText;
+  // Even columns are too narrow for six or seven words, and the grades need two rows on a small phone.
+  const asWideAsWords = (lens === 'grades' || lens === 'logged') && !theme.largeText;
+  const width = lens === 'grades' && IS_NARROW ? styles.third : styles.fitted;
   return (
     <>
       <View style={[styles.items, asWideAsWords && styles.wrapping]}>
         {itemsOf(lens, theme, format).map(({ title, mark }, index) => (
-          <View key={index} style={[styles.item, asWideAsWords && styles.fitted]}>
+          <View key={index} style={[styles.item, asWideAsWords && width]}>
             {mark}
             <Text style={styles.title}>{title}</Text>
           </View>
@@ -70,7 +71,8 @@ const useStyles = makeStyles(({ colors, fontSize, hugeText, largeText }) => ({
   items: { flexDirection: 'row', flexWrap: largeText ? 'wrap' : 'nowrap', rowGap: space.s },
   item: { flexGrow: 1, flexBasis: hugeText ? '100%' : largeText ? '45%' : 0, alignItems: 'center', gap: 2 },
   wrapping: { flexWrap: 'wrap', columnGap: space.xs },
-  fitted: { flexBasis: IS_NARROW ? '30%' : 'auto' },
+  fitted: { flexBasis: 'auto' },
+  third: { flexBasis: '30%' },
   swatch: { width: 32, height: 18, justifyContent: 'center', borderRadius: 5 },
   title: { fontSize: fontSize(11), color: colors.muted, textAlign: 'center' },
   note: { paddingHorizontal: space.xs, fontSize: fontSize(13), color: colors.muted, textAlign: 'center' },

@@ -168,3 +168,12 @@ test('a common activity is found by its everyday words in four languages', async
     assert.deepEqual(datesFound(index, { typed }), ['2026-12-01'], typed);
   }
 });
+
+test('a Dutch word is found in its compounds, and not in a word that only ends like it', async () => {
+  const meals = ['roerei', 'prei', 'kippenbouillon', 'aardappel'];
+  const { found } = await diaryOf(...meals.map((text) => mealOf(text).items[0]));
+  assert.deepEqual(
+    ['ei', 'eieren', 'kip', 'appel'].map((typed) => found(typed)),
+    [['Roerei'], ['Roerei'], ['Kippenbouillon'], []],
+  );
+});
