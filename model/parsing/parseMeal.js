@@ -89,6 +89,7 @@ const phraseOf = (anyRow, reading) => {
     ...(item && placeOf(item.span, context)),
     isAdded: Boolean(row.times),
     times: row.times ?? 1,
+    size: item?.amount?.size ?? null,
     unitStated: Boolean(item?.amount?.unit || item?.amount?.measure),
     isTyped: Boolean(item),
     isLocal: Boolean(item?.span.core?.match.entry.regions & context.foods.indexes[0].region),

@@ -1,10 +1,11 @@
 import { LANGUAGES, namesIn } from '../foods/names.js';
+import { sizeFactor } from '../foods/portions.js';
 import { words } from '../foods/text.js';
 import { isMeasure } from '../foods/units.js';
 import { splitItem } from '../meals/itemEdits.js';
 import { phraseOverrides } from '../meals/items.js';
-import { findItem, replaceItems } from '../meals/tree.js';
-import { tweaksOf } from './difference.js';
+import { findItem, mapItems, replaceItems } from '../meals/tree.js';
+import { sameFood, tweaksOf, untweakedIngredients } from './difference.js';
 import { freshItems, servingsOf } from './recipe.js';
 import { ONE_SERVING, plateGrams, potOrServing, recipeItem, withPlateWeight, withRecipeAmount } from './recipeItem.js';
 import { addIngredients, replacementsOf } from './sides.js';
@@ -28,37 +29,59 @@ const amountOfPhrase = (phrase, recipe) => {
   const [pot, serving] = phrase.unitStated ? [] : potOrServing({ recipe, quantity });
   // Until the person answers, it is whichever is nearer to one serving.
   if (pot) return { ...(quantity * quantity * servingsOf(recipe) < 1 ? pot : serving), amountUnsure: true };
-  return { quantity, unit: WHOLE_UNITS.includes(unit) ? 'whole' : 'serving', amountUnsure };
+  if (WHOLE_UNITS.includes(unit)) return { quantity, unit: 'whole', amountUnsure };
+  return { quantity: quantity * sizeFactor(phrase.size), unit: 'serving', amountUnsure };
 };
 
 /** "without milk" also leaves out the oat milk, and "zonder bonen" the kidney beans. */
-const isLeftOut = (label, { foods, lang }) => {
-  const meant = foods.search(label, { lang, limit: 1 })[0]?.food.id;
+const isLeftOut = (label, recipe, { foods, lang }) => {
+  const meant = foods.search(label, { lang, limit: 1 })[0]?.food;
   // A longer word also counts inside another.
   const terms = words(label).map((word) => (word.length > SHORT_WORD ? word : ` ${word}`));
-  return (item) => {
+  const isCalledSo = (item) => {
     const food = item.foodId && foods.byId(item.foodId);
     const names = food ? LANGUAGES.map((language) => namesIn(food, language)[0]) : [];
     const text = ['', ...words([item.label, ...names].join(' '))].join(' ');
-    return item.foodId === meant || (terms.length > 0 && terms.every((term) => text.includes(term)));
+    return item.foodId === meant?.id || (terms.length > 0 && terms.every((term) => text.includes(term)));
   };
+  // Where there is beef, "without beef" spares the beef stock.
+  const isOfItsGroup = (item) => meant != null && item.food?.group === meant.group && isCalledSo(item);
+  return recipe.ingredients.some(isOfItsGroup) ? isOfItsGroup : isCalledSo;
 };
 
 /** A recipe with nothing left in it could not be shown, so its last ingredient stays. */
-const leaveOut = (ingredients, labels, context) =>
+const leaveOut = ({ recipe, children: ingredients }, labels, context) =>
   labels.reduce((items, label) => {
-    const left = replaceItems(items, isLeftOut(label, context), () => []);
+    const left = replaceItems(items, isLeftOut(label, recipe, context), () => []);
     return left.length > 0 ? left : items;
   }, ingredients);
+
+/** The ingredients share what the text states, as in "chili 500 kcal". */
+const sharingStated = (item, ingredients, { nutrients }) =>
+  splitItem({ ...item, overrides: phraseOverrides({ nutrients }) }, ingredients).children;
+
+/** The ingredients without their shares of what the text stated. One with no food has nothing else to go by. */
+const withoutStated = (item, { nutrients }) => {
+  const stated = Object.keys(phraseOverrides({ nutrients }));
+  if (stated.length === 0) return item.children;
+  const originals = untweakedIngredients(item);
+  const valuesOf = (one, isStated) =>
+    Object.entries(one?.overrides ?? {}).filter(([key]) => stated.includes(key) === isStated);
+  return mapItems(item.children, (part) => {
+    const original = originals.find((one) => sameFood(one, part));
+    return (
+      (original || part.food) && {
+        overrides: Object.fromEntries([...valuesOf(part, false), ...valuesOf(original, true)]),
+      }
+    );
+  });
+};
 
 /** `context` is `{ newId, foods, lang }`. */
 export const recipeItemOfPhrase = (phrase, context) => {
   const item = recipeItem(phrase.food.recipe, context, (copy) => amountOfPhrase(phrase, copy));
   const { amountUnsure } = amountOfPhrase(phrase, item.recipe);
-  // The ingredients share what the text states, as in "chili 500 kcal".
-  const stated = { ...item, overrides: phraseOverrides({ nutrients: phrase.nutrients }) };
-  const { children } = splitItem(stated, leaveOut(item.children, phrase.without, context));
-  return { ...item, amountUnsure, children };
+  return { ...item, amountUnsure, children: sharingStated(item, leaveOut(item, phrase.without, context), phrase) };
 };
 
 /** A tweaked recipe whose phrase has changed: what the text newly says is applied, and the tweaks stay. */
@@ -70,12 +93,14 @@ const followRecipePhrase = (logged, phrase, earlier, context) => {
       ? { ...item, amountUnsure: item.amountUnsure && amount.amountUnsure }
       : { ...withRecipeAmount(item, amount), amountUnsure: amount.amountUnsure };
   const onlyIn = (one, other) => one.without.filter((label) => !other.without.includes(label));
-  const isBack = (ingredient) => onlyIn(earlier, phrase).some((label) => isLeftOut(label, context)(ingredient));
+  const isBack = (ingredient) =>
+    onlyIn(earlier, phrase).some((label) => isLeftOut(label, item.recipe, context)(ingredient));
   const returning = tweaksOf(resized).flatMap(({ kind, before }) =>
     kind === 'removed' && isBack(before) ? before : [],
   );
-  const children = [...resized.children, ...freshItems(returning, context.newId)];
-  return { ...resized, children: leaveOut(children, phrase.without, context) };
+  const children = [...withoutStated(resized, earlier), ...freshItems(returning, context.newId)];
+  const left = leaveOut({ ...resized, children }, phrase.without, context);
+  return { ...resized, children: sharingStated(resized, left, phrase) };
 };
 
 /**

@@ -48,6 +48,15 @@ test('a recipe is one row that opens for a swap, which follows a new amount in t
   expect(button(/^Chili, 2 servings, Tofu for beef mince/)).toBeOnTheScreen();
 });
 
+test('kcal typed for a tweaked recipe keep the tweak, and read as one more change', async () => {
+  await withRecipes();
+  await describeMeal('chili');
+  await swapBeefForTofu();
+  await typeInto('Describe your meal', 'chili 600 kcal');
+  await tap('Save meal');
+  expect(button(/^Chili, 1 serving, Tofu for beef mince and own values, 600 kcal/)).toBeOnTheScreen();
+});
+
 test('a replacement and an added ingredient scale with the recipe, and a side does not', async () => {
   await withRecipes();
   await describeMeal('chili without beef, 83 g turkey mince, 30 g bread');

@@ -7,6 +7,7 @@ import { itemOfPhrase } from '../../model/meals/text/mergePhrases.js';
 import { findItem, leavesOf } from '../../model/meals/tree.js';
 import { candidateFoods } from '../../model/parsing/linking.js';
 import { parseMeal } from '../../model/parsing/parseMeal.js';
+import { foodForSwap } from '../../model/recipes/swaps.js';
 import { mealContext } from './foods.js';
 import { itemName } from '../foods/foodNames.js';
 import { useMealDraft } from './mealDraft.js';
@@ -21,8 +22,14 @@ export const useDraftItem = (id) => useMealDraft((draft) => findItem(draft.items
 export const changeItem = (meal, id, edit, typing = null) =>
   meal.edit((draft) => (edit ? editItem(draft, id, edit) : draft), typing && `${id} ${typing}`);
 
-export const relink = (meal, id, food) =>
-  changeItem(meal, id, (item) => withUsualAmount(relinkItem(item, food), mealContext(meal)));
+export const relink = (meal, id, picked) => {
+  const context = mealContext(meal);
+  return meal.edit((draft) =>
+    editItem(draft, id, (item) =>
+      withUsualAmount(relinkItem(item, foodForSwap(draft, id, picked, context.foods)), context),
+    ),
+  );
+};
 
 /** A saved recipe stands for several items, so one item cannot be linked to it. */
 export const isLinkable = (food) => !food.recipe;

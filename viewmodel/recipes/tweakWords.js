@@ -41,12 +41,19 @@ const changePhrase = (change) => {
   return { added: t`with ${food}`, removed: t`without ${food}`, values: t`other values for ${food}` }[kind];
 };
 
+/** "Chili 600 kcal" gives every ingredient other values, and is still one change. */
+const changePhrases = (changes) => {
+  const others = changes.filter(({ kind }) => kind !== 'values');
+  return changes.length - others.length > 1 ? [...others.map(changePhrase), t`own values`] : changes.map(changePhrase);
+};
+
 const CHANGES_IN_A_LINE = 3;
 
 /** "More oats, with walnuts and without honey" */
 export const differenceLine = (changes) => {
-  const phrases = changes.slice(0, CHANGES_IN_A_LINE).map(changePhrase);
-  const rest = changes.length - phrases.length;
+  const all = changePhrases(changes);
+  const phrases = all.slice(0, CHANGES_IN_A_LINE);
+  const rest = all.length - phrases.length;
   if (rest > 0) phrases.push(plural(rest, { one: '# other change', other: '# other changes' }));
   return capitalise(listOf(phrases)) || t`The same items`;
 };
@@ -55,7 +62,7 @@ export const differenceLine = (changes) => {
 export const tweakedName = (name, changes) => {
   if (changes.length === 0) return name;
   const newFood = changes.find(({ kind }) => kind === 'added' || kind === 'swapped');
-  if (!newFood) return `${name}, ${changePhrase(changes[0])}`;
+  if (!newFood) return `${name}, ${changePhrases(changes)[0]}`;
   const food = inSentence(newFood.before ? swappedNames(newFood)[1] : itemName(newFood.after));
   return `${name}, ${t`with ${food}`}`;
 };

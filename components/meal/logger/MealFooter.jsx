@@ -2,6 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Text, View } from 'react-native';
 import { summariseItems } from '../../../model/meals/figures.js';
+import { servingItems } from '../../../model/recipes/recipe.js';
 import { gradeLabel, knownGradeText } from '../../../viewmodel/foods/gradeWords.js';
 import { layout } from '../../../styles/shared.js';
 import { useTheme } from '../../../styles/theme.js';
@@ -25,9 +26,9 @@ const Totals = ({ items, servings, graded }) => {
     style: [style, { fontSize: fontSize(points, BAR_TEXT_SCALE) }],
   });
   const figures = summariseItems(items);
-  const { kcal, grade, unknown } = figures;
+  const { grade, unknown } = figures;
   const count = plural(items.length, { one: '# item', other: '# items' });
-  const energy = format.energyOf({ ...figures, kcal: servings > 1 ? kcal && kcal / servings : kcal });
+  const energy = format.energyOf(servings > 1 ? summariseItems(servingItems({ items, servings })) : figures);
   const uncounted = unknown.kcal;
   const detail =
     uncounted > 0 ? plural(uncounted, { one: '# item not counted', other: '# items not counted' }) : energy && count;

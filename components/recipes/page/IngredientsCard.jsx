@@ -47,10 +47,10 @@ const IngredientsCard = ({ items, servings, factor, onServings }) => {
       )}
       {lines.map(({ item, heading, line }, place) => {
         const opensGroup = heading && heading !== lines[place - 1]?.heading;
-        const food = details(
-          foodName(item),
-          item.food && item.grams != null && measureText(item.food, item.grams * shownFactor),
-        );
+        // A line that we wrote in grams says all that the second would.
+        const food =
+          !line.endsWith(` g ${foodName(item)}`) &&
+          details(foodName(item), item.food && item.grams != null && measureText(item.food, item.grams * shownFactor));
         return (
           <Fragment key={item.id}>
             {opensGroup ? (

@@ -17,9 +17,9 @@ export const itemOfPhrase = (phrase, context) =>
 /** A recipe stays as it was logged, whatever has become of the saved one. */
 const isKept = (item) => item.touched || item.recipe != null;
 
-const contentsOf = ({ parts, nutrients }) => JSON.stringify([keysOf(parts), nutrients]);
+const contentsOf = ({ food, parts, nutrients }) => (food?.recipe ? null : JSON.stringify([keysOf(parts), nutrients]));
 
-/** "1 egg" and "2 eggs" are about the same food. A dish with other parts is written out afresh. */
+/** "1 egg" and "2 eggs" are about the same food. A dish with other parts is written out afresh, but no recipe is. */
 const sameFood = (one, other) =>
   !one.repeats &&
   contentsOf(one) === contentsOf(other) &&

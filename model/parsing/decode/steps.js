@@ -127,6 +127,8 @@ export const foodRoles = (state, span, context) => {
   // The apple of "toast with butter and an apple with cheese" is eaten by itself.
   const hasOwnList = state.waiting && state.joiner === 'and' && context.tokens[span.to]?.wordClass === 'with';
   if (!hasOwnList && mayBeAdded(state, span.food, context)) roles.push('added');
+  // A saved recipe lists all that it holds, so a food that is named with it is extra.
+  if (host.span.food?.recipe) return roles;
   if (host.span.food && (context.isProse || !standsApart(state)) && mayRepeat(state, span, context))
     roles.push('repeat');
   return roles;

@@ -98,6 +98,8 @@ export const withPersonalSpans = (spans, cores, context) => {
     // A recipe that was ruled out above must not come back as a loose match.
     if (span.food.recipe && isRuledOut(span)) return [];
     const stretch = stretches.find((one) => isHere(one, span.core));
+    // In "small risotto" the size is left for the amount of the recipe.
+    if (stretch?.food.recipe && span.modifiers.some(({ kind }) => kind === 'size')) return [];
     if (!stretch || !span.modifiers.every(({ kind }) => PLAIN_MODIFIERS.includes(kind))) return [span];
     if (span.core.match.index.own || (stretch.isLink && span.modifiers.length > 0)) return stretch.isLink ? [span] : [];
     const own = { ...span, food: stretch.food, like: span.food, isPersonal: true };

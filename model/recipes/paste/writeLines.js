@@ -12,6 +12,8 @@ import { languageOfLines } from './readRecipe.js';
 const ROUNDING_WHEN_SCALED = 0.04;
 const SAME_GRAMS = 0.051;
 
+const inTenths = (grams) => (grams < 1 ? grams : Math.round(grams * 10) / 10);
+
 const firstOf = (list) => list.split(',')[0].trim();
 
 const typedValues = (item, factor, lang) => {
@@ -32,7 +34,7 @@ const plainLines = (item, factor, { foods, writtenIn: lang }) => {
   const values = typedValues(item, factor, lang);
   const unitWord = words.units[unit] && unit !== 'piece' ? ` ${firstOf(words.units[unit])}` : '';
   const counted = quantity ? `${writeNumber(quantity * factor, lang)}${unitWord} ` : '';
-  const weighed = grams == null ? counted : `${writeNumber(grams * factor, lang)} g `;
+  const weighed = grams == null ? counted : `${writeNumber(inTenths(grams * factor), lang)} g `;
   if (!item.food) return [`${weighed}${item.label}${values}`];
   const food = foods.byId(item.foodId);
   const name = food ? shownName(food, lang) : item.food.name;

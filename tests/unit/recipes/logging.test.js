@@ -8,6 +8,7 @@ import { leavesOf } from '../../../model/meals/tree.js';
 import { tweaksOf } from '../../../model/recipes/difference.js';
 import { amountIn, potOrServing } from '../../../model/recipes/recipeItem.js';
 import { setRecipeAmount } from '../../../model/recipes/sides.js';
+import { foodForSwap } from '../../../model/recipes/swaps.js';
 import { describeInto, draftOf, testContext } from '../../support/diary.js';
 import { foodNamed, madeUpItem } from '../../support/items.js';
 import { CHILI, knowing, recipeOf, served } from '../../support/recipes.js';
@@ -105,6 +106,46 @@ test('a swap outlasts a change of the amount in the text, and scales with it', (
   const { items } = described('2 servings chili', swapped);
   const [{ label, grams, linkChosen }] = items[0].children;
   assert.deepEqual([items.length, items[0].quantity, label, grams, linkChosen], [1, 2, 'Tofu', 250, false]);
+});
+
+test('a swap outlasts kcal that are typed, changed and taken back', () => {
+  const typed = described('chili');
+  const swapped = editItem(typed, typed.items[0].children[0].id, (beef) => relinkItem(beef, foodNamed('tofu')));
+  let draft = swapped;
+  for (const [text, kcal] of [
+    ['chili 600 kcal', 600],
+    ['2 servings chili 700 kcal', 700],
+    ['chili', kcalOf(swapped)],
+  ]) {
+    draft = described(text, draft);
+    assert.deepEqual([draft.items[0].children[0].label, kcalOf(draft)], ['Tofu', kcal], text);
+  }
+});
+
+test('a dry ingredient is swapped for a dry one, unless its own cooked form is picked', () => {
+  const draft = described('risotto, 50 g dry rice');
+  const [rice, side] = [draft.items[0].children[0], draft.items[1]];
+  const swap = ({ id }, name) => foodForSwap(draft, id, foodNamed(name), withRecipes.foods).nameEn;
+  assert.deepEqual(
+    [swap(rice, 'couscous'), swap(rice, 'white rice'), swap(side, 'couscous')],
+    ['Dry couscous', 'White rice', 'Couscous'],
+  );
+});
+
+test('a size is more or less than a serving', () => {
+  const typed = ['a large bowl of chili', 'small risotto', 'grote portie risotto', '3 plates of chili'];
+  assert.deepEqual(
+    typed.map((text) => amountIn(rowOf(text), 'serving')),
+    [1.4, 0.7, 1.4, 3],
+  );
+});
+
+test('a food that is typed with a recipe is counted, and “without” spares a mere namesake', () => {
+  const context = knowing(risotto, recipeOf('Beef stew', '500 g beef, 500 ml beef stock, 1 onion'));
+  const rows = (text) => describeInto(draftOf(''), text, context).items;
+  assert.deepEqual(labels(rows('beef stew with potatoes')), ['Beef stew', 'Potatoes']);
+  assert.equal(rows('risotto met extra kaas').length, 2);
+  assert.deepEqual(labels(rows('beef stew without beef')[0].children), ['Beef stock', 'Onion']);
 });
 
 test('a count before a recipe that is named like a list of foods is the first food’s', () => {
