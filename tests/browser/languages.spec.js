@@ -40,6 +40,17 @@ test('a chosen language shows at once, and a launch loads no other', async ({ pa
   expect((await scripts()).filter((url) => !inEnglish.includes(url))).toHaveLength(1);
 });
 
+test('the longest name of a month is whole on a middling phone', async ({ browser }) => {
+  const page = await newFollower(browser, 'es-ES');
+  await page.setViewportSize({ width: 375, height: 667 });
+  await page.clock.install({ time: new Date('2026-09-16T12:00:00Z') });
+  await page.goto('/');
+  await tap(page, /abrir Mes$/);
+  await control(page, /^Septiembre de 2026, /).waitFor();
+  expect(await (await wordingChecks('es')).cutOff(page)).toEqual([]);
+  await page.context().close();
+});
+
 test('in each language, every screen is translated, whole and accessible at 320 points', async ({ page, browser }) => {
   test.setTimeout(900000);
   const toured = process.env.TOUR_LANGUAGES?.split(',') ?? LANGUAGES.filter((language) => language !== 'en');

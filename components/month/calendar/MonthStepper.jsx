@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { shiftMonth } from '../../../model/diary/calendar.js';
 import { layout } from '../../../styles/shared.js';
 import { TARGET, space } from '../../../styles/tokens.js';
@@ -11,11 +11,16 @@ import { IS_NARROW } from './gridLayout.js';
 import MonthPicker from './MonthPicker.jsx';
 import PeriodStepper, { PeriodName } from './PeriodStepper.jsx';
 
+// Beside Today and the arrows, most phones have no room for “Septiembre de 2026”.
+const BESIDE_NAME = 200;
+const LETTER_WIDTH = 11.4;
+
 /** A month's name, which opens the picker, and its arrows. */
 const MonthStepper = ({ month, small = false, onShow, onToday }) => {
   const [picking, setPicking] = useState(false);
-  const cramped = IS_NARROW && onToday != null;
   const name = monthTitle(month);
+  const room = useWindowDimensions().width - BESIDE_NAME;
+  const cramped = onToday != null && (IS_NARROW || name.length * LETTER_WIDTH > room);
   const handlePick = (picked) => {
     setPicking(false);
     onShow(picked);
