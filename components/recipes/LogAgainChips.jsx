@@ -28,7 +28,7 @@ const LogAgainChips = ({ date }) => {
   return (
     <View style={styles.section}>
       <View style={[layout.spread, styles.heading]}>
-        {lines.length > 0 && <SectionTitle>{t`Log again`}</SectionTitle>}
+        {lines.length > 0 && <View style={styles.title}><SectionTitle>{t`Log again`}</SectionTitle></View>}
         <View style={styles.links}>
           <Button kind="link" title={t`Recipes`} onPress={() => navigation.navigate('Recipes', { date })} />
           {lines.length > 0 && (
@@ -62,6 +62,7 @@ const LogAgainChips = ({ date }) => {
 const useStyles = makeStyles(() => ({
   section: { gap: space.s },
   heading: { marginVertical: -space.s },
+  title: { paddingVertical: space.s },
   links: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.l },
   chip: { maxWidth: 288 },
 }));

@@ -5,6 +5,7 @@ import { INTERFACE_LANGUAGES } from '../../locales/index.js';
 import { putMeal } from '../../model/storage/meals.js';
 import { changeSettings } from '../../model/storage/settings.js';
 import { OVER_TABS, TABS, navigationRef } from '../../RootTabs.jsx';
+import { unitLabel } from '../../viewmodel/foods/unitWords.js';
 import { currentLanguage } from '../../viewmodel/language/language.js';
 import { screenName } from '../../viewmodel/language/screenNames.js';
 import { tweakedName } from '../../viewmodel/recipes/tweakWords.js';
@@ -51,6 +52,13 @@ test('the app starts in the first of the phone’s languages that it has, and lo
   await launchApp();
   expect(screen.getByLabelText('Instellingen')).toBeOnTheScreen();
   for (const load of others) expect(load).not.toHaveBeenCalled();
+});
+
+test('a slice has the word that suits its food', async () => {
+  phone.locales = [locale('nl', 'NL')];
+  await launchApp();
+  const words = ['bread', 'dairy', 'sweets'].map((group) => unitLabel('slice', 2, { group }));
+  expect(words).toEqual(['sneetjes', 'plakjes', 'punten']);
 });
 
 test('a choice applies at once on the same screen, lasts, and can be given back to the phone', async () => {

@@ -20,7 +20,7 @@ export const countText = (item) => {
   const exact = quantityOf(item);
   if (exact == null) return null;
   const quantity = Number(exact.toFixed(exact < 10 ? 2 : 0));
-  return `${formatNumber(quantity, 2)} ${unitLabel(item.unit, quantity)}`.trim();
+  return `${formatNumber(quantity, 2)} ${unitLabel(item.unit, quantity, item.food)}`.trim();
 };
 
 /** "2 pieces · 100 g", or null when there is no amount. */

@@ -1,8 +1,18 @@
-import { plural } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
+
+const CUT_FROM_A_WHOLE = ['dishes', 'sweets'];
+
+/** Other languages have one word for a slice of bread, another for one of ham, and a third for one of cake. */
+const sliceOf = (count, food) => {
+  if (!food || food.group === 'bread') return plural(count, { one: 'slice', other: 'slices' });
+  return CUT_FROM_A_WHOLE.includes(food.group)
+    ? t({ message: plural(count, { one: 'slice', other: 'slices' }), context: 'of cake or pizza' })
+    : t({ message: plural(count, { one: 'slice', other: 'slices' }), context: 'of cheese, meat, fruit or vegetables' });
+};
 
 const UNIT_WORDS = {
   piece: (count) => plural(count, { one: 'piece', other: 'pieces' }),
-  slice: (count) => plural(count, { one: 'slice', other: 'slices' }),
+  slice: sliceOf,
   serving: (count) => plural(count, { one: 'serving', other: 'servings' }),
   cup: (count) => plural(count, { one: 'cup', other: 'cups' }),
   glass: (count) => plural(count, { one: 'glass', other: 'glasses' }),
@@ -43,6 +53,6 @@ const UNIT_WORDS = {
 };
 
 /** The unit as it reads after `quantity`. Symbols, and a server's unit that the app does not know, stay as they are. */
-export const unitLabel = (unit, quantity = 1) =>
+export const unitLabel = (unit, quantity = 1, food = null) =>
   // A part of one is said of one: "0.5 cup".
-  Object.hasOwn(UNIT_WORDS, unit) ? UNIT_WORDS[unit](Math.max(quantity, 1)) : (unit ?? '');
+  Object.hasOwn(UNIT_WORDS, unit) ? UNIT_WORDS[unit](Math.max(quantity, 1), food) : (unit ?? '');

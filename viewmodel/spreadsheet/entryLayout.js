@@ -32,7 +32,7 @@ const foodCells = (item, nutrients) => {
     name: itemName(item),
     food: foodName(item),
     quantity: item.quantity,
-    unit: item.quantity == null ? null : unitLabel(item.unit, item.quantity),
+    unit: item.quantity == null ? null : unitLabel(item.unit, item.quantity, item.food),
     grams: item.grams,
     water: waterInMeals([item]),
     estimated: namesOf(nutrients.filter(({ key }) => estimated[key])),

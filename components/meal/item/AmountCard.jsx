@@ -35,7 +35,7 @@ import LiveNumber from '../LiveNumber.jsx';
 
 const unitTitle = (item, unit) => {
   const grams = isMeasure(unit) ? null : unitGrams(item, unit);
-  return details(unitLabel(unit), grams != null && measureText(item.food, grams));
+  return details(unitLabel(unit, 1, item.food), grams != null && measureText(item.food, grams));
 };
 
 const AmountCard = ({ item }) => {

@@ -49,7 +49,7 @@ const IngredientsCard = ({ items, servings, factor, onServings }) => {
         const opensGroup = heading && heading !== lines[place - 1]?.heading;
         // A line that we wrote in grams says all that the second would.
         const food =
-          !line.endsWith(` g ${foodName(item)}`) &&
+          !line.replace(/[“”]/g, '').endsWith(` g ${foodName(item)}`) &&
           details(foodName(item), item.food && item.grams != null && measureText(item.food, item.grams * shownFactor));
         return (
           <Fragment key={item.id}>
