@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { toggled } from '../../model/basics/toggled.js';
 import { TRACKS } from '../../model/find/wordIndex.js';
@@ -74,9 +74,14 @@ const FindFilters = ({ finder: { search, answer, tag, tags, change, chooseKind }
     ...TRACKS.map((id) => ({ id, title: ratingsTitle(id, search[id]), selected: search[id].length > 0 })),
     ...(tags.length > 0 ? [{ id: 'tag', title: tag?.name ?? t`Tag`, selected: tag != null }] : []),
   ].sort((one, other) => other.selected - one.selected);
+  const scroller = useRef(null);
+  const setCount = filters.filter(({ selected }) => selected).length + (answer?.kindId ? 1 : 0);
+  useEffect(() => {
+    if (setCount > 0) scroller.current?.scrollTo({ x: 0, animated: false });
+  }, [setCount]);
   return (
     <>
-      <ChipScroller>
+      <ChipScroller ref={scroller}>
         {answer?.kindId && (
           <Chip selected title={kindName(answer.kindId)} endIcon="close" onPress={() => chooseKind(null)} />
         )}

@@ -60,6 +60,9 @@ for (const [colorScheme, width, scale] of [
     await tap(page, /^Energy: Drained/);
     await holds('ratings');
     await tap(page, 'Show days');
+    await tap(page, 'Tag');
+    await tap(page.getByRole('dialog'), 'Work');
+    await expect(control(page, /^Energy: Drained/)).toBeInViewport();
     await tap(page, 'Back');
     await tap(page, 'Back');
 
