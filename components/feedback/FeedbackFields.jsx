@@ -1,12 +1,13 @@
 import { t } from '@lingui/core/macro';
 import { useController, useWatch } from 'react-hook-form';
 import { MAX_FEEDBACK_TEXT } from '../../model/basics/schemas/feedback.js';
+import { RATINGS } from '../../model/basics/vocabulary.js';
 import { charactersText } from '../../viewmodel/language/phrases.js';
 import { ratingWord } from '../../viewmodel/language/vocabulary.js';
 import Choice from '../common/Choice.jsx';
 import FormField from '../common/FormField.jsx';
 
-const moods = () => Object.fromEntries([1, 2, 3, 4, 5].map((rating) => [rating, ratingWord('mood', rating)]));
+const moods = () => Object.fromEntries(RATINGS.map((rating) => [rating, ratingWord('mood', rating)]));
 
 const FeedbackFields = ({ control }) => {
   const text = useWatch({ control, name: 'text' });

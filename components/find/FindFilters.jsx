@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { toggled } from '../../model/basics/toggled.js';
+import { RATINGS } from '../../model/basics/vocabulary.js';
 import { TRACKS } from '../../model/find/wordIndex.js';
 import { layout } from '../../styles/shared.js';
 import { kindName } from '../../viewmodel/find/kindNames.js';
@@ -11,8 +12,6 @@ import Chip from '../common/Chip.jsx';
 import ChipScroller from '../common/ChipScroller.jsx';
 import Choice from '../common/Choice.jsx';
 import Sheet from '../common/Sheet.jsx';
-
-const RATINGS = [1, 2, 3, 4, 5];
 
 const ratingsTitle = (track, chosen) => {
   const name = categoryName(track);

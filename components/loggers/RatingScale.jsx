@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro';
 import { Text, View, useWindowDimensions } from 'react-native';
+import { RATINGS } from '../../model/basics/vocabulary.js';
 import { makeStyles, useTheme } from '../../styles/theme.js';
 import { TARGET, radius, space } from '../../styles/tokens.js';
 import Card from '../common/Card.jsx';
 import Touch from '../common/Touch.jsx';
 
-const RATINGS = [1, 2, 3, 4, 5];
 // The narrowest screen on which five words of the usual size stand side by side.
 const ROW_WIDTH = 315;
 

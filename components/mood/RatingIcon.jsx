@@ -1,7 +1,6 @@
 import Svg, { Path } from 'react-native-svg';
+import { RATINGS } from '../../model/basics/vocabulary.js';
 import { useTheme } from '../../styles/theme.js';
-
-const LEVELS = [1, 2, 3, 4, 5];
 
 const OUTLINE = 'M1.5 12a10.5 10.5 0 0 0 21 0a10.5 10.5 0 0 0-21 0';
 const EYES = 'M8.6 9.5v0.01M15.4 9.5v0.01';
@@ -18,8 +17,8 @@ const face = (rating) => {
 const barsPath = (levels) => levels.map((level) => `M${level * 4.7 - 2.1} 20.4V${21.6 - level * 3.4}`).join('');
 
 const bars = (rating) => [
-  { d: barsPath(LEVELS), strokeWidth: 3.2, strokeOpacity: 0.25 },
-  { d: barsPath(LEVELS.slice(0, rating)), strokeWidth: 3.2 },
+  { d: barsPath(RATINGS), strokeWidth: 3.2, strokeOpacity: 0.25 },
+  { d: barsPath(RATINGS.slice(0, rating)), strokeWidth: 3.2 },
 ];
 
 /** A face for mood and bars for energy, from 1 to 5. Every rating has the same colour: a low one is no error. */

@@ -1,4 +1,5 @@
 import { GRADED_CATEGORIES } from '../basics/foodCategories.js';
+import { GRADES } from '../basics/vocabulary.js';
 
 // The updated Nutri-Score algorithm (foods 2022, drinks 2023). A lower score is better.
 
@@ -22,8 +23,6 @@ const FIBRE_STEPS = [3, 4.1, 5.2, 6.3, 7.4];
 const FRUIT_VEG_STEPS = [40, 60, 80];
 const KJ_PER_G_FAT = 37;
 const SWEETENER_POINTS = 4;
-
-export const GRADES = ['A', 'B', 'C', 'D', 'E'];
 
 // gradeLimits are the highest scores that still earn A, B, C and D.
 // Protein counts only while the unfavourable points stay under proteinCutoff.

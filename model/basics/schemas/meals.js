@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { FOOD_CATEGORIES } from '../foodCategories.js';
 import { MAIN_NUTRIENTS, NUTRIENT_KEYS, PER_100_FIELDS } from '../nutrients.js';
 import { mapKeys } from '../objects.js';
-import { SLOT_CODES } from '../vocabulary.js';
+import { GRADES, SLOT_CODES } from '../vocabulary.js';
 import { amount, date, flag, id, optional, stamp, startedFrom, text, typedFields } from './fields.js';
 
 const known = optional(amount);
@@ -91,7 +91,7 @@ const Item = z.object({
   ...mapKeys(MAIN_NUTRIENTS, () => known),
   saltEstimated: flag,
   overridden: flag,
-  grade: optional(z.enum(['A', 'B', 'C', 'D', 'E'])),
+  grade: optional(z.enum(GRADES)),
 });
 
 export const MealItem = Item.extend({ mealId: id });
