@@ -3,7 +3,7 @@ import { onceAsync } from '../basics/onceAsync.js';
 
 /**
  * The calls that the store makes. Each statement is prepared once and kept: every call to SQLite is a trip to
- * another thread, and preparing and finalising were two in five of them. The store has a few dozen statements.
+ * another thread, and preparing and finalising would be two in five of them. The store has a few dozen statements.
  *
  * There is one handle for the process: on Android two share one native object, and collecting either closes it.
  */

@@ -57,6 +57,9 @@ const SIMILAR_UNITS = {
   topping: ['spread', 'splash'],
 };
 
+/** Stands in for a food where a millilitre is to weigh a gram. */
+export const WATER = { density: 1 };
+
 export const isLiquid = (food) =>
   Boolean(food) && (food.group === 'drinks' || LIQUID_CATEGORIES.includes(food.category));
 
@@ -65,7 +68,9 @@ export const defaultPortion = (food) => food?.portions?.[0] ?? null;
 /** The food's own weight for one of this unit, or null when it lists none. */
 export const listedGrams = (food, unit) => food?.portions?.find((portion) => portion.unit === unit)?.grams ?? null;
 
-const listsAny = (food, units) => units.some((unit) => listedGrams(food, unit) !== null);
+export const listsUnit = (food, unit) => listedGrams(food, unit) !== null;
+
+const listsAny = (food, units) => units.some((unit) => listsUnit(food, unit));
 
 const DRUNK_FROM = ['glass', 'mug', 'bottle', 'can'];
 

@@ -1,5 +1,5 @@
 import { problem } from '../basics/problems.js';
-import { gramsPerUnit, isDrink, isPourable, MAX_ITEM_GRAMS } from '../foods/portions.js';
+import { MAX_ITEM_GRAMS, WATER, gramsPerUnit, isDrink, isPourable } from '../foods/portions.js';
 import { isMeasure } from '../foods/units.js';
 import { overrideValue } from '../nutrition/itemFigures.js';
 import { sumKnown, tidy } from '../nutrition/totals.js';
@@ -23,7 +23,7 @@ export const unitGrams = (item, unit) => {
   const grams = gramsOf(item);
   if (unit === item.unit && grams > 0 && item.quantity > 0) return grams / item.quantity;
   // With no food to give a density, a millilitre weighs a gram.
-  return gramsPerUnit(item.food ?? (isMeasure(unit) ? { density: 1 } : null), unit);
+  return gramsPerUnit(item.food ?? (isMeasure(unit) ? WATER : null), unit);
 };
 
 export const maxQuantity = (item) => {

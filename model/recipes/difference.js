@@ -7,7 +7,7 @@ import { ingredientsOfCopy, scaleIngredients, shareOf } from './recipeItem.js';
 // Scaling by thirds and back leaves a remainder, which is no tweak.
 const TOLERANCE = 0.002;
 
-export const close = (one, other) =>
+export const nearlyEqual = (one, other) =>
   one === other || (one != null && other != null && Math.abs(one - other) <= TOLERANCE * Math.max(one, other));
 
 export const sizeOf = (item) => item.grams ?? item.quantity ?? 1;
@@ -16,12 +16,16 @@ const labelKey = (item) => wordsKey(item.label);
 export const sameFood = (one, other) =>
   one.foodId === other.foodId && (one.foodId != null || labelKey(one) === labelKey(other));
 const sameAmount = (one, other) =>
-  (one.grams ?? other.grams) == null ? close(one.quantity ?? 1, other.quantity ?? 1) : close(one.grams, other.grams);
+  (one.grams ?? other.grams) == null
+    ? nearlyEqual(one.quantity ?? 1, other.quantity ?? 1)
+    : nearlyEqual(one.grams, other.grams);
 
 const sameValues = (one, other) =>
   Object.keys({ ...one.overrides, ...other.overrides }).every((key) => {
     const [before, after] = [itemFigures(one)[key], itemFigures(other)[key]];
-    return close(before, after) || (key === 'kcal' && before != null && after != null && Math.abs(before - after) <= 1);
+    return (
+      nearlyEqual(before, after) || (key === 'kcal' && before != null && after != null && Math.abs(before - after) <= 1)
+    );
   });
 
 const PROTEIN_GROUPS = ['meat', 'fish', 'eggs', 'pulses'];

@@ -1,5 +1,5 @@
 import { leavesOf, mapItems } from '../meals/tree.js';
-import { close, weightRatios } from './difference.js';
+import { nearlyEqual, weightRatios } from './difference.js';
 import { servingsOf } from './recipe.js';
 import { copyOfRecipe, gatherAsRecipe, recipeItemsOf } from './recipeItem.js';
 
@@ -16,7 +16,7 @@ export const recipeColumns = (items) => {
 /** The stored share is wrong if the batch was resized before the upgrade, which shows in all its weights alike. */
 const trueShare = (storedShare, copy, ingredients) => {
   const [first, ...others] = weightRatios(leavesOf(ingredients), copy.ingredients);
-  const wasResized = first && !close(first, storedShare) && others.every((share) => close(share, first));
+  const wasResized = first && !nearlyEqual(first, storedShare) && others.every((share) => nearlyEqual(share, first));
   return wasResized ? first : storedShare;
 };
 

@@ -1,5 +1,13 @@
 import { allItems, findItem, leavesOf, mapItems, replaceItems } from '../meals/tree.js';
-import { changesBetween, close, sameFood, sizeOf, tweaksOf, untweakedIngredients, weightRatios } from './difference.js';
+import {
+  changesBetween,
+  nearlyEqual,
+  sameFood,
+  sizeOf,
+  tweaksOf,
+  untweakedIngredients,
+  weightRatios,
+} from './difference.js';
 import { rawGrams, scaleItems, servingsOf, settledItems } from './recipe.js';
 import { ONE_SERVING, copyOfRecipe, gatherAsRecipe, ingredientsOfCopy, shareOf, yieldIn } from './recipeItem.js';
 import { AS_INGREDIENT, addIngredients, replacementsOf, sidesOf } from './sides.js';
@@ -39,7 +47,7 @@ export const ingredientsWith = (item, changes) => applyChanges(untweakedIngredie
 const batchGrowth = (recipe, copy) => {
   const ratios = weightRatios(leavesOf(recipe.items), copy.ingredients);
   const byServings = servingsOf(recipe) / servingsOf(copy);
-  const votes = (growth) => ratios.filter((ratio) => close(ratio, growth)).length;
+  const votes = (growth) => ratios.filter((ratio) => nearlyEqual(ratio, growth)).length;
   return [1, ...ratios].reduce((best, growth) => (votes(growth) > votes(best) ? growth : best), byServings);
 };
 

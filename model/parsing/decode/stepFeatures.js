@@ -1,6 +1,6 @@
 // Features of a span among its neighbours. Each has a weight for every role that the span may take.
 import { hasTrait, relationOf } from '../../foods/facts.js';
-import { isLiquid, listedGrams } from '../../foods/portions.js';
+import { isLiquid, listsUnit } from '../../foods/portions.js';
 import { ADDITION_UNITS } from '../../foods/units.js';
 import { classAfter, shapeOf } from '../lattice/spanFeatures.js';
 import { plausibilityOf, weigh } from '../weigh/grams.js';
@@ -16,10 +16,7 @@ const fitFeatures = (prefix, amount, span, context) => {
   if (!food || shape === 'article') return [`${prefix}:${shape}:${Boolean(food)}`];
   const keys = [`${prefix}:${shape}:${plausibilityOf(food, weigh(span, amount, context).grams)}`];
   if (amount.unit)
-    keys.push(
-      `${prefix}Listed:${listedGrams(food, amount.unit) !== null}`,
-      `${prefix}Unit:${amount.unit}:${food.group}`,
-    );
+    keys.push(`${prefix}Listed:${listsUnit(food, amount.unit)}`, `${prefix}Unit:${amount.unit}:${food.group}`);
   if (amount.measure) keys.push(`${prefix}Measure:${amount.measure.unit}:${isLiquid(food)}`);
   if (shape === 'count')
     keys.push(`${prefix}Plural:${amount.count > 1}:${isPlural(span, context)}:${span.modifiers.length > 0}`);
@@ -62,7 +59,7 @@ export const foodStepFeatures = (state, span, context) => {
     `foodSort:${sort}:${joiner}`,
     `foodAmount:${shapeOf(state.waiting)}:${joiner}`,
     `foodNext:${classAfter(span, context.tokens)}:${food?.group}`,
-    `foodAdds:${ADDITION_UNITS.some((unit) => listedGrams(food, unit) !== null)}:${joiner}`,
+    `foodAdds:${ADDITION_UNITS.some((unit) => listsUnit(food, unit))}:${joiner}`,
   ];
   if (joiner !== 'apart')
     keys.push(

@@ -1,6 +1,7 @@
 // Spans of numbers, units and sizes. An amount is {count, isArticle, unit, size, measure: {quantity, unit}, isEach,
 // nutrients}: "2 x 330 ml cans" has count 2, unit can and a measure of 330 ml for each.
-import { gramsPerUnit } from '../../foods/portions.js';
+import { kcalOfKj } from '../../basics/energy.js';
+import { WATER, gramsPerUnit } from '../../foods/portions.js';
 import { isMeasure } from '../../foods/units.js';
 import { readAddedFraction, readNumber } from './numbers.js';
 
@@ -9,8 +10,6 @@ const UNITS_WITHOUT_THOUSANDS = ['kg', 'l', 'lb'];
 const AMOUNT_KINDS = ['number', 'multiplier', 'fraction', 'one', 'unit', 'size', 'times', 'point', 'whole', 'nutrient'];
 const SMALLER_UNITS = { lb: ['oz'], kg: ['g'], l: ['ml', 'cl'], pint: ['floz', 'oz'] };
 const CONTAINERS = ['plate', 'bowl', 'serving', 'packet', 'pot'];
-const KJ_PER_KCAL = 4.184;
-const WATER = { density: 1 };
 
 const NO_AMOUNT = {
   ...{ count: null, isArticle: false, unit: null, size: null },
@@ -138,7 +137,7 @@ const nutrientOf = (pieces) => {
   const nutrient = named ?? pieces[at]?.is.nutrient;
   if (!nutrient || hasGrams === ['kcal', 'kj'].includes(nutrient)) return [];
   const value = (!hasGrams && pieces[number.end - 1].asThousands) || number.value;
-  const nutrients = nutrient === 'kj' ? { kcal: Math.round(value / KJ_PER_KCAL) } : { [nutrient]: value };
+  const nutrients = nutrient === 'kj' ? { kcal: Math.round(kcalOfKj(value)) } : { [nutrient]: value };
   const end = named ? afterUnit : at + 1;
   const per100 = pieces[end]?.is.per && pieces[end + 1]?.is.number === 100 && measureAfter(pieces, end + 2);
   if (per100) return [[{ ...NO_AMOUNT, nutrients, isPer100: true }, per100.end]];

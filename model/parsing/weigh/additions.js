@@ -1,11 +1,11 @@
 // Milk in coffee is a splash and butter on toast a spread: the portion of a food that goes on or in another.
 import { isOfSort } from '../../foods/facts.js';
-import { defaultPortion, isLiquid, listedGrams } from '../../foods/portions.js';
+import { defaultPortion, isLiquid, listedGrams, listsUnit } from '../../foods/portions.js';
 import { plausibilityOf, portionOf } from './grams.js';
 
 const MOST_SLICES = 6;
 
-const firstListed = (food, units) => units.find((unit) => listedGrams(food, unit) !== null) ?? null;
+const firstListed = (food, units) => units.find((unit) => listsUnit(food, unit)) ?? null;
 
 const additionUnit = (food, host, catalogue) => {
   const is = (one, trait) => isOfSort(one, trait, catalogue);

@@ -2,11 +2,12 @@
 import { BANDS } from '../../foods/match/scores.js';
 import { isOfSort } from '../../foods/facts.js';
 import {
+  MAX_ITEM_GRAMS,
   defaultPortion,
   gramsPerUnit,
   isLiquid,
   listedGrams,
-  MAX_ITEM_GRAMS,
+  listsUnit,
   plausibleRange,
   sizeFactor,
 } from '../../foods/portions.js';
@@ -28,7 +29,6 @@ const FEWEST_GRAMS_TYPED_BARE = 15;
 const MOST_UNWEIGHED = 1e6;
 
 const round = (value, digits) => Number(value.toFixed(digits));
-const has = (food, unit) => listedGrams(food, unit) !== null;
 
 /** 'low', 'plausible' or 'high'. */
 export const plausibilityOf = (food, grams) => {
@@ -49,12 +49,12 @@ const countedUnit = (span, count, context) => {
   const { catalogue } = context.foods;
   const usual = defaultPortion(food);
   if (!usual || isLiquid(food) || food.recipe) return usual?.unit ?? 'piece';
-  if (has(food, 'whole') && usual.unit !== 'piece') {
+  if (listsUnit(food, 'whole') && usual.unit !== 'piece') {
     if (!isOfSort(food, 'portioned', catalogue) || (count < LARGEST_SHARE_OF_WHOLE && food.group !== 'bread'))
       return 'whole';
   }
   const candidates = BULK_UNITS.includes(usual.unit) ? COUNTED_UNITS : ['piece'];
-  const unit = candidates.find((counted) => has(food, counted)) ?? usual.unit;
+  const unit = candidates.find((counted) => listsUnit(food, counted)) ?? usual.unit;
   if (listedGrams(food, unit) >= CRUMB_SHARE * usual.grams) return unit;
   if (isOfSort(food, 'counted', catalogue)) return count > 1 || !isPlural(span, context) ? unit : usual.unit;
   // "2 fries" are two portions, and "20 fries" twenty chips.
@@ -88,13 +88,13 @@ const isSizedUnit = (food, unit) =>
 const weighSized = (food, count, unit, size, isUnitStated) => {
   // A large piece of pizza is no large pizza.
   const isPartOfWhole =
-    has(food, 'whole') &&
+    listsUnit(food, 'whole') &&
     (unit === 'piece' || unit === 'slice') &&
     listedGrams(food, size) > 2 * gramsPerUnit(food, unit);
   const isSized = isUnitStated
     ? isSizedUnit(food, unit) && unit !== 'bottle' && !isPartOfWhole
-    : unit !== 'whole' || has(food, size);
-  if (isSized && has(food, size)) return portionOf(food, count, size);
+    : unit !== 'whole' || listsUnit(food, size);
+  if (isSized && listsUnit(food, size)) return portionOf(food, count, size);
   if (unit === 'packet' && food?.sort === 'crisps') return portionOf(food, count, unit, SNACK_BAG_GRAMS[size]);
   if (isSized && !isUnitStated && size !== 'medium') return portionOf(food, count, size);
   const each = gramsPerUnit(food, unit);
@@ -108,13 +108,15 @@ export const unitInWords = ({ food, modifiers = [], from, to }, { tokens }) => {
     .map((is) => (is.whole ? 'whole' : is.unit?.unit));
   // A peanut butter cup is no cupful, but "une grappe de raisin" is a bunch.
   const last = tokens[to - 1].is.unit?.unit;
-  const listed = units.concat(COUNTED_UNITS.includes(last) ? last : []).find((unit) => unit && has(food, unit));
+  const listed = units.concat(COUNTED_UNITS.includes(last) ? last : []).find((unit) => unit && listsUnit(food, unit));
   const first = to > from + 1 ? tokens[from].is.unit?.unit : null;
   return (
     listed ??
     (first &&
     (tokens[from + 1].is.of ||
-      (COUNTED_UNITS.includes(first) && has(food, first) && !food.nameEn.toLowerCase().startsWith(tokens[from].text)))
+      (COUNTED_UNITS.includes(first) &&
+        listsUnit(food, first) &&
+        !food.nameEn.toLowerCase().startsWith(tokens[from].text)))
       ? first
       : null)
   );
@@ -128,7 +130,7 @@ const countedBase = (span, count, context) => {
     base &&
     span.to > span.from + 1 &&
     context.foods.search(first, { lang: context.lang, limit: 1 })[0]?.food.id === base.id;
-  return namesBase && count > 1 && !isPlural(span, context) && has(base, 'piece')
+  return namesBase && count > 1 && !isPlural(span, context) && listsUnit(base, 'piece')
     ? portionOf(span.food, count * listedGrams(base, 'piece'), 'g')
     : null;
 };
@@ -137,10 +139,11 @@ const countedBase = (span, count, context) => {
 const weighBare = (span, count, context) => {
   const { food, like } = span;
   // "2 eggs" are still two eggs when the person has linked the word to an omelette.
-  if (like?.sort !== food?.sort && food?.sort && like?.group === food.group && has(like, 'piece'))
+  if (like?.sort !== food?.sort && food?.sort && like?.group === food.group && listsUnit(like, 'piece'))
     return portionOf(food, count, 'piece', listedGrams(like, 'piece'));
   const counted = countedBase(span, count, context) ?? portionOf(food, count, countedUnit(span, count, context));
-  const countsPieces = context.tokens[span.from - 1]?.value === count && has(food, 'piece') && isPlural(span, context);
+  const countsPieces =
+    context.tokens[span.from - 1]?.value === count && listsUnit(food, 'piece') && isPlural(span, context);
   if (plausibilityOf(food, counted.grams) !== 'high' || count < FEWEST_GRAMS_TYPED_BARE || countsPieces) return counted;
   const weighed = portionOf(food, count, isLiquid(food) ? 'ml' : 'g');
   return plausibilityOf(food, weighed.grams) === 'low' ? counted : weighed;
@@ -149,7 +152,7 @@ const weighBare = (span, count, context) => {
 export const weigh = (span, amount, context) => {
   if (amount.measure) return weighMeasure(span, amount, context);
   const count = amount.count ?? 1;
-  const stated = amount.unit === 'whole' && !has(span.food, 'whole') ? null : amount.unit;
+  const stated = amount.unit === 'whole' && !listsUnit(span.food, 'whole') ? null : amount.unit;
   const unit = stated ?? unitInWords(span, context);
   if (amount.size)
     return weighSized(span.food, count, unit ?? countedUnit(span, count, context), amount.size, unit !== null);

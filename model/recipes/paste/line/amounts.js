@@ -1,14 +1,13 @@
 // Where a line's amounts stand, and the one amount that they come to.
-import { gramsPerUnit } from '../../../foods/portions.js';
+import { WATER, gramsPerUnit } from '../../../foods/portions.js';
 import { isMeasure, WEIGHT_UNITS } from '../../../foods/units.js';
 import { amountsAt } from '../../../parsing/lattice/amounts.js';
 import { isMark } from './tokens.js';
 
-export const PACKS = ['can', 'packet', 'pot', 'bottle', 'bar'];
+const PACKS = ['can', 'packet', 'pot', 'bottle', 'bar'];
 const SPOONS_AND_CUPS = ['cup', 'tbsp', 'tsp'];
 const LARGEST_COUNT_AT_END = 30;
 const MOST_WORDS_BEFORE_AMOUNT = 4;
-const WATER = { density: 1 };
 
 const isWeight = (measure) => WEIGHT_UNITS.includes(measure?.unit);
 const isPlus = (token) => Boolean(token?.is.plus || token?.own.and);

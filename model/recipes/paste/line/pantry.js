@@ -2,7 +2,7 @@
 import pantry from '../../../../assets/catalogue/pantry.json' with { type: 'json' };
 import { remembering } from '../../../foods/match/memo.js';
 import { baseForms } from '../../../foods/match/words/grammar.js';
-import { gramsPerUnit, listedGrams, reweighed, withPortionsFirst } from '../../../foods/portions.js';
+import { WATER, gramsPerUnit, listedGrams, reweighed, withPortionsFirst } from '../../../foods/portions.js';
 import { countsInName } from '../words/index.js';
 
 const portionsOf = (grams = {}) => Object.keys(grams).map((unit) => ({ unit, grams: grams[unit] }));
@@ -37,7 +37,7 @@ export const pantryNamesIn = (tokens, lang, foods) => {
 /** `{ twins, drained, edible, portions }`, each of which may be missing. */
 export const kitchenFacts = (food) => pantry.foods[food.id] ?? {};
 
-const ML_PER_CUP = gramsPerUnit({ density: 1 }, 'cup');
+const ML_PER_CUP = gramsPerUnit(WATER, 'cup');
 
 /** A cook's bag or jar is of family size, so one of under half its sort's is taken for a single helping. */
 const familyPacks = (food) =>

@@ -1,5 +1,5 @@
 import { isOfSort } from '../../../foods/facts.js';
-import { defaultPortion, isLiquid, listedGrams, MAX_ITEM_GRAMS } from '../../../foods/portions.js';
+import { MAX_ITEM_GRAMS, defaultPortion, isLiquid, listsUnit } from '../../../foods/portions.js';
 import { ADDITION_UNITS, COUNTED_UNITS, isMeasure } from '../../../foods/units.js';
 import { plausibilityOf, portionOf, weigh } from '../../../parsing/weigh/grams.js';
 import { kitchenFacts } from './pantry.js';
@@ -11,19 +11,17 @@ const MOST_SERVINGS_IN_POT = 12;
 const FRYING = { takenWholeGrams: 60, shareOfRest: 0.1, panfulGrams: 450, assumedSpoons: 2 };
 const FEWEST_GRAMS_TYPED_BARE = 50;
 
-const has = (food, unit) => listedGrams(food, unit) !== null;
-
 /** A cook's "1 cauliflower" is the whole head, where a diary's is a portion. */
 const countedUnit = (food, ofName) => {
   const own = [...ofName.map(({ unit }) => unit), ...Object.keys(kitchenFacts(food).portions ?? {})];
   const countable = ['whole', ...COUNTED_UNITS];
-  return own.find((unit) => countable.includes(unit)) ?? countable.find((unit) => has(food, unit)) ?? null;
+  return own.find((unit) => countable.includes(unit)) ?? countable.find((unit) => listsUnit(food, unit)) ?? null;
 };
 
 /** With no amount, a seasoning or a garnish is a little, and anything else one portion. */
 const assumedPortion = (food, catalogue) => {
   const isLittle = isOfSort(food, 'trimming', catalogue) || !isLiquid(food);
-  const addition = isLittle && ADDITION_UNITS.find((unit) => has(food, unit));
+  const addition = isLittle && ADDITION_UNITS.find((unit) => listsUnit(food, unit));
   return portionOf(food, 1, addition || (defaultPortion(food)?.unit ?? 'serving'));
 };
 
@@ -31,13 +29,13 @@ const statedPortion = (food, amount, { link, tokens }) => {
   const isInName =
     link.portions &&
     link.used.some(({ isOfAmount, listings }) => listings[0]?.is.unit && (isOfAmount || link.used.length === 1));
-  const stated = isInName && !has(food, amount.unit) ? null : amount.unit;
+  const stated = isInName && !listsUnit(food, amount.unit) ? null : amount.unit;
   // "2 garlic cloves", "4 lemon slices"
   const trailing = tokens.map(({ own }) => own.unit?.unit).findLast((unit) => unit && !isMeasure(unit));
   const isCounted =
-    has(food, trailing) || (['slice', 'wedge', 'sprig', 'leaf'].includes(trailing) && !link.portions?.length);
+    listsUnit(food, trailing) || (['slice', 'wedge', 'sprig', 'leaf'].includes(trailing) && !link.portions?.length);
   const said = stated ?? (isCounted ? trailing : null);
-  const unit = said && (said !== 'whole' || has(food, said)) ? said : countedUnit(food, link.portions ?? []);
+  const unit = said && (said !== 'whole' || listsUnit(food, said)) ? said : countedUnit(food, link.portions ?? []);
   if (!unit && !amount.measure && amount.count >= FEWEST_GRAMS_TYPED_BARE) return portionOf(food, amount.count, 'g');
   const { count, measure, isEach } = amount;
   if (measure && (!unit || (isEach && count < 1)))
