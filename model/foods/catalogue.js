@@ -144,7 +144,8 @@ export const openCatalogue = ({ version, medianSodiumMg, sorts, retired, emoji, 
   const localName = (position, place) => {
     const [name, portions, sides] = JSON.parse(rows[position])[LOCAL_NAMES_COLUMN].split('\n')[place].split('|');
     if (!portions && !sides) return { name, food: at(position) };
-    const food = withPortionsFirst(at(position), unpackPortions(portions));
+    const own = unpackPortions(portions);
+    const food = { ...withPortionsFirst(at(position), own), unitsOfName: own.map(({ unit }) => unit) };
     return { name, food: { ...food, sides: unpackPairs(sides, 'foodId', 'grams') } };
   };
 

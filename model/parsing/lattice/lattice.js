@@ -43,6 +43,13 @@ const listedAsides = ({ listings, wordClass }, from) => {
     .map((listing) => ({ from, to: listing.to, listing, joiner: joinerOf(listing.is) }));
 };
 
+/** The "danone" of "café, un danone" is a food, but a colon or "with" goes on to say what it was. */
+const isCountedBrand = (tokens, from) => {
+  if (tokens[from].wordClass !== 'shop' || !['one', 'number'].includes(tokens[from - 1]?.wordClass)) return false;
+  const next = tokens[tokens[from].listings[0].to];
+  return !next || next.is.and || (next.type === 'mark' && ['comma', 'stop'].includes(next.text));
+};
+
 /** Only what is listed can be set aside: in a language file, as an everyday word, or by its ending. */
 const asidesAt = ({ tokens, cores, lang, isProse }, from, amounts) => {
   const token = tokens[from];
@@ -59,6 +66,7 @@ const asidesAt = ({ tokens, cores, lang, isProse }, from, amounts) => {
   }
   // With no food in the text, "Popeyes" or "fat free" is all that says what was eaten.
   if (cores.length === 0 && OF_A_FOOD.includes(token.wordClass) && !isProse) return [];
+  if (isCountedBrand(tokens, from)) return [];
   const listed = listedAsides(token, from);
   if (token.glue === 'compound') return listed.filter(({ joiner }) => JOINERS.includes(joiner));
   const to = endOfWord(tokens, from);

@@ -11,6 +11,7 @@ import {
   plausibleRange,
   sizeFactor,
 } from '../../foods/portions.js';
+import { words } from '../../foods/text.js';
 import { COUNTED_UNITS } from '../../foods/units.js';
 import { isPlural } from './plurals.js';
 
@@ -21,6 +22,8 @@ const BULK_UNITS = ['serving', 'handful', 'bowl', 'plate', 'cup', 'tbsp', 'tsp',
 const CRUMB_SHARE = 0.22;
 /** Nobody says "an eighth" of a slice. */
 const LARGEST_SHARE_OF_WHOLE = 0.3;
+const EATEN_ONE_BY_ONE = ['sweets', 'snacks'];
+const OTHER_NUMBER = [BANDS.plural, BANDS.foreignPlural];
 const MOST_PORTIONS_COUNTED = 4;
 const COUNTED_IN_PORTIONS = ['snacks', 'starches'];
 /** USDA's bags of crisps. The usual bag is the small one, so sizes cannot be taken as shares of it. */
@@ -43,12 +46,31 @@ export const portionOf = (food, quantity, unit, gramsEach = gramsPerUnit(food, u
   return { quantity: round(capped, 3), unit, grams: gramsEach === null ? null : round(capped * gramsEach, 1) };
 };
 
+/** A local name counts its own portions: "2 tartines beurrées" are no two baguettes. Null where the food's decide. */
+const unitOfLocalName = ({ food, core, from, to }, count, { tokens }) => {
+  const { unitsOfName: units = [] } = food;
+  const hasWhole = listsUnit(food, 'whole');
+  if (units.length === 0 || units.includes('whole')) return null;
+  if (units.includes('piece')) return hasWhole ? 'piece' : null;
+  // "A Sicilian pizza" is still a pizza.
+  const namesWhole = tokens.slice(from, to).some(({ text }) => text === words(food.nameEn).at(-1));
+  if (!BULK_UNITS.includes(units[0])) return hasWhole && namesWhole ? null : units[0];
+  const counted = units.find((unit) => COUNTED_UNITS.includes(unit));
+  if (counted) return hasWhole && namesWhole ? null : count > 1 ? counted : units[0];
+  if (hasWhole) return count < 1 ? null : units[0];
+  // "A Haribo" may be one sweet, and "a fishless finger" is one of the fingers.
+  const isOneOfThem = EATEN_ONE_BY_ONE.includes(food.group) || OTHER_NUMBER.includes(core?.match.band);
+  return count > 1 || isOneOfThem ? null : units[0];
+};
+
 /** What is counted in "3 eggs", "half a pizza" or "2 coffees". One and a half of a food count the same thing. */
 const countedUnit = (span, count, context) => {
   const { food } = span;
   const { catalogue } = context.foods;
   const usual = defaultPortion(food);
   if (!usual || isLiquid(food) || food.recipe) return usual?.unit ?? 'piece';
+  const local = unitOfLocalName(span, count, context);
+  if (local) return local;
   if (listsUnit(food, 'whole') && usual.unit !== 'piece') {
     if (!isOfSort(food, 'portioned', catalogue) || (count < LARGEST_SHARE_OF_WHOLE && food.group !== 'bread'))
       return 'whole';

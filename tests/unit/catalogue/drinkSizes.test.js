@@ -34,6 +34,9 @@ test('everyday drinks hold what their can or measure says', () => {
     ['GB', 'a shot of vodka', 25],
     ['US', 'a shot of vodka', 44],
     ['NL', 'een glas melk', 200],
+    ['FR', 'un demi de bière', 250],
+    ['FR', 'un cidre', 150],
+    ['FR', 'une bouteille de cidre', 750],
     ['FR', 'une bouteille de vin rouge', 750],
   ]) {
     const [{ food, grams }] = parseMeal(text, { foods: bundledFoods(region), lang: 'en' }).phrases;

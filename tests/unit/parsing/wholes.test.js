@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { bundledFoods } from '../../../model/foods/bundled.js';
 import { onlyPhrase, summedPhrases } from './meals.js';
 
-const namesOf = (text, lang) => summedPhrases(text, lang).map(({ food }) => food.nameEn);
+const namesOf = (text, lang, options) => summedPhrases(text, lang, options).map(({ food }) => food.nameEn);
 
 const gramsOf = (text, lang, name, options) =>
   summedPhrases(text, lang, options).reduce((sum, { food, grams }) => sum + (name.test(food.nameEn) ? grams : 0), 0);
@@ -70,4 +70,36 @@ test('a share of fat is no amount', () => {
 test('a loose match hides no food that is named', () => {
   assert.deepEqual(namesOf('two burger king whoppers'), namesOf('two whoppers'));
   assert.match(namesOf('quinoa with enhanced turkey').join(), /turkey/i);
+});
+
+test('a local name counts its own portions, unless it names the whole', () => {
+  for (const [region, lang, text, grams] of [
+    ['FR', 'fr', '2 tartines beurrées', 60],
+    ['FR', 'fr', 'une demi baguette beurrée', 125],
+    ['FR', 'fr', 'une planche de charcuterie', 90],
+    ['FR', 'fr', 'une raclette', 480],
+    ['FR', 'fr', 'une demi tablette de chocolat', 50],
+    ['US', 'en', '6 Bagel Bites', 132],
+    ['US', 'en', 'a Sicilian pizza', 400],
+    ['GB', 'en', "a Nando's quarter chicken", 150],
+    ['GB', 'en', 'a fishless finger', 28],
+    ['NL', 'nl', '1 pizzapunt', 90],
+    ['BE', 'nl', '3 stuutjes', 96],
+    ['BE', 'nl', "halve kip aan 't spit", 375],
+  ]) {
+    assert.equal(summedPhrases(text, lang, { foods: bundledFoods(region) })[0].grams, grams, text);
+  }
+});
+
+test('in France, poulet frites is not poulet frit', () => {
+  const inFrance = { foods: bundledFoods('FR') };
+  assert.deepEqual(namesOf('un poulet frites', 'fr', inFrance), ['Roast chicken', 'Thick-cut fries']);
+  assert.deepEqual(namesOf('du poulet frit', 'fr', inFrance), ['Fried chicken']);
+});
+
+test('a brand that is counted in a list is never dropped', () => {
+  assert.deepEqual(
+    summedPhrases('café, un danone et une pomme', 'fr').map(({ label }) => label),
+    ['café', 'danone', 'pomme'],
+  );
 });
