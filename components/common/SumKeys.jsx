@@ -11,6 +11,10 @@ const OfferKeys = createContext(null);
 // A browser would move the focus to the key, and so close the keypad.
 const KEEPS_FOCUS = Platform.OS === 'web' ? { onMouseDown: (event) => event.preventDefault() } : {};
 
+// A browser takes the focus away as a tap begins. Were the keys to go then, the page would shift under the finger.
+const TAP_MS = 400;
+const afterTap = Platform.OS === 'web' ? (action) => setTimeout(action, TAP_MS) : (action) => action();
+
 const KeyBar = ({ text, whole, onSign }) => {
   const styles = useStyles();
   const signs = { '+': t`Plus`, '−': t`Minus`, '×': t({ message: 'Times', context: 'sum' }), '÷': t`Divided by` };
@@ -57,7 +61,7 @@ export const useSumKeys = (input, { active, text, whole, onChangeText }) => {
     };
     const field = { text, whole, onSign };
     offer(field);
-    return () => offer((offered) => (offered === field ? null : offered));
+    return () => afterTap(() => offer((offered) => (offered === field ? null : offered)));
   }, [input, offer, active, text, whole, onChangeText]);
 };
 

@@ -28,9 +28,9 @@ const withOneDigitLess = (count) => {
 
 /**
  * What an implausible amount may have meant, as `{ quantity, unit, grams }`: a slipped decimal point or digit, the
- * number in another unit, or the usual portion.
+ * number in another unit, or the usual portion. A plausible one, as of leftovers, may have meant half.
  */
-export const rivalAmounts = ({ quantity, unit, food: snapshot }, catalogueFood) => {
+export const rivalAmounts = ({ quantity, unit, grams: present, food: snapshot }, catalogueFood) => {
   // The item has the portions that it was weighed by, and the catalogue has the range.
   const food = { ...snapshot, range: catalogueFood?.range };
   const usual = defaultPortion(food);
@@ -52,8 +52,9 @@ export const rivalAmounts = ({ quantity, unit, food: snapshot }, catalogueFood) 
   const rivals = [...slips, amountOf(quantity, measure), amountOf(quantity, usual.unit)].filter(
     ({ grams }) => grams >= fewest && grams <= Math.min(most, usual.grams * FARTHEST_FROM_USUAL),
   );
-  return [...rivals, amountOf(1, usual.unit)]
-    .filter(({ grams }, place, all) => all.findIndex((other) => other.grams === grams) === place)
+  const half = { quantity: tidy(quantity / 2), unit, grams: tidy(present / 2) };
+  return [...(present >= least && present <= most ? [half] : rivals), amountOf(1, usual.unit)]
+    .filter(({ grams }, place, all) => grams !== present && all.findIndex((other) => other.grams === grams) === place)
     .slice(0, MOST_RIVAL_AMOUNTS);
 };
 

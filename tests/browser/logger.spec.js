@@ -55,3 +55,15 @@ test('a day with every kind of doubt is accessible on a small phone with large t
   await sheetAtRest(page);
   expect([...(await seriousProblems(page)), ...(await textOffScreen(page))]).toEqual([]);
 });
+
+test('a tap at the end of the page lands while the keys for a sum go away', async ({ page }) => {
+  await openLogger(page);
+  await tap(page, 'Quick add', 'tab');
+  await tap(page, 'More');
+  await field(page, 'kcal').fill('36 x 4');
+  await expect(page.getByRole('toolbar')).toBeVisible();
+  await control(page, 'Discard').evaluate((button) => button.scrollIntoView());
+  await tap(page, 'Add to meal');
+  await expect(control(page, /^Quick add, .*144 kcal/)).toBeVisible();
+  await expect(page.getByRole('toolbar')).toBeHidden();
+});

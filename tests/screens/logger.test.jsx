@@ -133,3 +133,11 @@ test('an amount becomes usual when two meals had it, not when one is saved twice
   await describeMeal('porridge');
   expect(button(/^Porridge, .*usual 310 g/)).toBeOnTheScreen();
 });
+
+test('leftovers of a meal long ago are found, and their doubt stays in sight once saved', async () => {
+  await launchApp();
+  await logMeal('12 days ago dinner 310 g soup');
+  await restartApp();
+  await logMeal('leftovers of dinner 12 days ago');
+  expect(button(/^Soup, .*310 g/)).toHaveTextContent(/unsure amount/);
+});

@@ -37,8 +37,9 @@ const ItemRow = ({ item, depth, divided, onOpen, onRelink }) => {
   const result = details(format.energyOf(figures), gradeLabel(grade));
   const estimate = saltEstimated && `${format.saltUnit} ${format.salt(figures)}`;
   const edited = overridden && item.food != null && t`overridden`;
+  const unsure = item.amountUnsure && t`unsure amount`;
   const spoken = [
-    ...[name, food ?? t`no food linked`, amount ?? t`no amount`, item.amountUnsure && t`unsure amount`],
+    ...[name, food ?? t`no food linked`, amount ?? t`no amount`, unsure],
     ...[result, estimate, edited, item.line],
   ];
   const row = { depth, divided, open: { label: spoken.filter(Boolean).join(', '), onPress: () => onOpen(item) } };
@@ -55,7 +56,7 @@ const ItemRow = ({ item, depth, divided, onOpen, onRelink }) => {
     <RowFrame
       {...row}
       {...{ grade, title, name }}
-      lines={[namesFood && (food ?? t`Choose a food`), item.line ?? result, estimate, edited]}
+      lines={[namesFood && (food ?? t`Choose a food`), item.line ?? result, estimate, edited, !onRelink && unsure]}
       amount={amount ?? t`Amount`}
       choose={onRelink && choose}
       onRemove={() => remove(meal, item)}

@@ -100,7 +100,7 @@ const useStyles = makeStyles(({ colors, fontSize, largeText, hugeText }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.well,
   },
-  count: { fontSize: fontSize(14), color: colors.text },
+  count: { fontSize: fontSize(14), textAlign: largeText ? 'left' : 'center', color: colors.text },
   remove: { marginRight: -space.m },
   doubt: { paddingBottom: space.s },
   underName: { paddingLeft: largeText ? 0 : BADGE + space.s },

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { rivalAmounts } from '../../../model/meals/doubts.js';
 import { newDraft } from '../../../model/meals/draft.js';
 import { mealsOf } from '../../../model/meals/sections.js';
 import { describeInto, mealOf, testContext } from '../../support/diary.js';
@@ -100,5 +101,10 @@ test('an unknown share of an earlier meal asks for each amount', () => {
       text,
     );
   }
+  const [soup] = typed("leftovers from yesterday's dinner").items;
+  assert.deepEqual(
+    rivalAmounts(soup, context.foods.byId(soup.foodId)).map(({ grams }) => grams),
+    [160, 280],
+  );
   assert.equal(typed('hier soir des restes', 'fr').date, TUESDAY);
 });
