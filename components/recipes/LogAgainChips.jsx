@@ -28,7 +28,11 @@ const LogAgainChips = ({ date }) => {
   return (
     <View style={styles.section}>
       <View style={[layout.spread, styles.heading]}>
-        {lines.length > 0 && <View style={styles.title}><SectionTitle>{t`Log again`}</SectionTitle></View>}
+        {lines.length > 0 && (
+          <View style={styles.title}>
+            <SectionTitle>{t`Log again`}</SectionTitle>
+          </View>
+        )}
         <View style={styles.links}>
           <Button kind="link" title={t`Recipes`} onPress={() => navigation.navigate('Recipes', { date })} />
           {lines.length > 0 && (
