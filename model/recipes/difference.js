@@ -23,8 +23,9 @@ const sameAmount = (one, other) =>
 const sameValues = (one, other) =>
   Object.keys({ ...one.overrides, ...other.overrides }).every((key) => {
     const [before, after] = [itemFigures(one)[key], itemFigures(other)[key]];
+    const isRoundedTwice = key === 'kcal' && one.overrides.kcal && other.overrides.kcal;
     return (
-      nearlyEqual(before, after) || (key === 'kcal' && before != null && after != null && Math.abs(before - after) <= 1)
+      nearlyEqual(before, after) || (isRoundedTwice && before != null && after != null && Math.abs(before - after) <= 1)
     );
   });
 

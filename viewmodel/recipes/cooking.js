@@ -14,7 +14,8 @@ export const useIngredientLines = (items, factor = 1) => {
 };
 
 export const shareRecipe = async (recipe, factor) => {
-  const text = writeRecipe(recipe, writeLines(recipe.items, factor, foodContext()), factor, currentLanguage());
+  const lines = writeLines(recipe.items, factor, { ...foodContext(), isShared: true });
+  const text = writeRecipe(recipe, lines, factor, currentLanguage());
   try {
     const { copied } = await shareText(recipe.name, text);
     if (copied) showNotice(t`The recipe is copied as text.`);

@@ -44,10 +44,14 @@ const plainLines = (item, factor, { foods, writtenIn: lang }) => {
 };
 
 const lineOf = (item, factor, options) => {
+  const readers = options.isShared && options.links?.size > 0 ? [options, { ...options, links: new Map() }] : [options];
   const readsAs = (grams) => (line) => {
-    const phrase = readLine(line, options);
     const allowed = SAME_GRAMS + (factor === 1 ? 0 : SAME_GRAMS + ROUNDING_WHEN_SCALED * grams);
-    return phrase && (phrase.food?.id ?? null) === item.foodId && Math.abs(phrase.grams - grams) <= allowed;
+    return readers
+      .map((reader) => readLine(line, reader))
+      .every(
+        (phrase) => phrase && (phrase.food?.id ?? null) === item.foodId && Math.abs(phrase.grams - grams) <= allowed,
+      );
   };
   const hasValues = Object.keys(item.overrides).length > 0;
   const written = item.line && !hasValues ? scaledLines(item.line, factor, options.writtenIn) : [];
@@ -71,7 +75,10 @@ const leavesUnder = (items, heading = null) =>
       : { item, heading: heading ?? item.heading ?? null },
   );
 
-/** `{ item, heading, line }` for each ingredient, `factor` times as much: as it was written, where that still holds. */
+/**
+ * `{ item, heading, line }` for each ingredient, `factor` times as much: as it was written, where that still holds.
+ * What `isShared` must also read right on a phone without this one's remembered links.
+ */
 export const writeLines = (items, factor, given) => {
   const leaves = leavesUnder(items);
   const writtenIn = languageOfLines(

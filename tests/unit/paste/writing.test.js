@@ -6,6 +6,7 @@ import { bundledFoods } from '../../../model/foods/bundled.js';
 import { LANGUAGES } from '../../../model/foods/names.js';
 import { blankItem, itemFromFood, weightAmount } from '../../../model/meals/items.js';
 import { itemFigures } from '../../../model/nutrition/itemFigures.js';
+import { linkKey } from '../../../model/parsing/linking.js';
 import { applyRecipe, readDraftText, withItemsInText } from '../../../model/recipes/paste/applyRecipe.js';
 import { listText, writeLines } from '../../../model/recipes/paste/writeLines.js';
 import { writeRecipe } from '../../../model/recipes/paste/writeRecipe.js';
@@ -106,6 +107,15 @@ test('scaled amounts have the decimal sign of their language, and paste back', (
 test('a line that no longer tells the truth is written anew', () => {
   const [rice] = recipeOfText('300 g rice, rinsed').items;
   assert.equal(listText(writeLines([{ ...rice, ...weightAmount(450) }], 1, contextOf())), '450 g Dry white rice');
+});
+
+test('a shared line does not rest on a link that only this phone remembers', () => {
+  const couscous = { ...recipeOfText('300 g couscous').items[0], line: '300 g rice' };
+  const context = { ...contextOf(), links: new Map([[linkKey('rice'), couscous.foodId]]) };
+  assert.deepEqual(
+    [false, true].map((isShared) => listText(writeLines([couscous], 1, { ...context, isShared }))),
+    ['300 g rice', '300 g Dry couscous'],
+  );
 });
 
 test('editing the text keeps the items of unchanged lines, and what was typed in the fields', () => {

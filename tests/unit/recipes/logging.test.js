@@ -9,6 +9,7 @@ import { tweaksOf } from '../../../model/recipes/difference.js';
 import { amountIn, potOrServing } from '../../../model/recipes/recipeItem.js';
 import { setRecipeAmount } from '../../../model/recipes/sides.js';
 import { foodForSwap } from '../../../model/recipes/swaps.js';
+import { ingredientsWith } from '../../../model/recipes/tweaks.js';
 import { describeInto, draftOf, testContext } from '../../support/diary.js';
 import { foodNamed, madeUpItem } from '../../support/items.js';
 import { CHILI, knowing, recipeOf, served } from '../../support/recipes.js';
@@ -120,6 +121,12 @@ test('a swap outlasts kcal that are typed, changed and taken back', () => {
     draft = described(text, draft);
     assert.deepEqual([draft.items[0].children[0].label, kcalOf(draft)], ['Tofu', kcal], text);
   }
+});
+
+test('the tweaks of typed kcal add up to them, down to a share of one', () => {
+  const kcal = kcalOf(described('chili')) + 20;
+  const row = rowOf(`chili ${kcal} kcal`);
+  assert.equal(kcalOf({ items: ingredientsWith(row, tweaksOf(row)) }), kcal);
 });
 
 test('a dry ingredient is swapped for a dry one, unless its own cooked form is picked', () => {

@@ -1,7 +1,7 @@
 const NUMBER = /(?:\d+[ -])?\d+[/⁄]\d+|(?:\d+ ?)?[¼½¾⅓⅔⅛⅜⅝⅞]|\d+(?:[.,]\d+)?/g;
 const NO_AMOUNT_AFTER = /^[ -]?(?:%|°|["”]|cm\b|mm\b|inch)/;
 const NO_AMOUNT_BEFORE = /[€$£a-z]$/i;
-const METRIC_AFTER = /^ ?(?:k?g|gr|gram|[mcd]?l\b)/i;
+const METRIC_AFTER = /^ ?(?:k?g\b|gr\b|gram|[mcd]?l\b)/i;
 const IN_THOUSANDS = /^[1-9]\d?[.,]\d00$/;
 const RANGE_BETWEEN = /^ ?(?:[-–]|[a-zà]{1,3}) ?$/;
 const FRACTIONS = {
