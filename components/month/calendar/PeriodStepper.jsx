@@ -4,6 +4,7 @@ import { layout } from '../../../styles/shared.js';
 import { makeStyles, useTheme } from '../../../styles/theme.js';
 import { space } from '../../../styles/tokens.js';
 import Button, { InBar } from '../../common/Button.jsx';
+import IconButton from '../../common/IconButton.jsx';
 import Stepper from '../../common/Stepper.jsx';
 
 // The longest name must stay on one line beside the arrows, or the grid would move.
@@ -24,6 +25,19 @@ export const PeriodName = ({ small, children }) => {
   );
 };
 
+const MOST_LETTERS = 5;
+
+/** An icon where the word, such as “Aujourd’hui”, would take the name's room. */
+const TodayLink = ({ onPress }) => {
+  const { colors } = useTheme();
+  const title = t`Today`;
+  return title.length > MOST_LETTERS ? (
+    <IconButton icon="today-outline" label={title} color={colors.action} onPress={onPress} />
+  ) : (
+    <Button kind="link" title={title} onPress={onPress} />
+  );
+};
+
 /** Arrows around a month's or year's name. With `onToday` they follow the name and a Today link. */
 const PeriodStepper = ({ unit, onStep, onToday, children }) => {
   const styles = useStyles();
@@ -31,7 +45,7 @@ const PeriodStepper = ({ unit, onStep, onToday, children }) => {
     <Stepper unit={unit} onStep={onStep} arrowsAtEnd={onToday != null}>
       <View style={[layout.row, layout.shrink, onToday && styles.spread]}>
         {children}
-        <InBar value>{onToday && <Button kind="link" title={t`Today`} onPress={onToday} />}</InBar>
+        <InBar value>{onToday && <TodayLink onPress={onToday} />}</InBar>
       </View>
     </Stepper>
   );
