@@ -1,9 +1,9 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { firstOfWeek, shiftDate } from '../../model/basics/dates.js';
 import { formatDate } from '../../model/basics/format.js';
 import { changeSettings } from '../../model/storage/settings.js';
 import { WORKED_MONDAY_SPOKEN, WORKED_WEEK_SPOKEN, seedWorkedWeek } from '../support/workedWeek.js';
-import { launchApp, openTab, press, tap, today } from './support/app.jsx';
+import { launchApp, openTab, press, tabBarAtRest, tap, today } from './support/app.jsx';
 
 const lastMonday = () => shiftDate(firstOfWeek(today(), 1), -7);
 
@@ -42,8 +42,7 @@ test('without a weight, calories out points to Settings', async () => {
   await openTab('Insights');
   expect(screen.getByLabelText('Calories out: not recorded')).toBeOnTheScreen();
   press(screen.getByRole('button', { name: /^Add your weight in Settings/ }));
-  // The tab bar ends its change of tab on a timer.
-  await act(() => new Promise((resolve) => setTimeout(resolve, 60)));
+  await tabBarAtRest();
   expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
 });
 

@@ -5,8 +5,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { monthOf, shiftMonth, yearOf } from '../../model/diary/calendar.js';
 import { putMeal } from '../../model/storage/meals.js';
 import { changeSettings } from '../../model/storage/settings.js';
+import { findQueries } from '../../viewmodel/find/findDays.js';
 import { monthTitle } from '../../viewmodel/month/calendarWords.js';
-import { yearQuery } from '../../viewmodel/month/year.js';
 import { monthQuery } from '../../viewmodel/month/month.js';
 import { keptResult } from '../../viewmodel/common/queries.js';
 import { draftOf, mealOf, newId } from '../support/diary.js';
@@ -301,15 +301,15 @@ test('the week start in Settings redraws the grid', async () => {
 });
 
 test('the next month is read ahead, in one statement, and another lens reads nothing', async () => {
-  const readAhead = (month) => waitFor(() => expect(keptResult(monthQuery(month))).toBeDefined());
+  const isKept = (month) => keptResult(monthQuery(month)) !== undefined;
   await openMarch();
-  await waitFor(() => expect(keptResult(yearQuery(2021))).toBeDefined());
+  await waitFor(() => expect(findQueries('2021-03').every(keptResult)).toBe(true));
   const reads = [];
-  disk.failure = (sql) => void (sql.includes('SELECT * FROM StepsEntry') && reads.push(sql));
+  disk.failure = (sql) => void (sql.includes('SELECT * FROM StepsEntry') && !isKept('2021-05') && reads.push(sql));
   await chooseLens('Mood');
   press(button('Next month'));
   expectMonth('April 2021');
   expect(reads).toHaveLength(0);
-  await readAhead('2021-05');
+  await waitFor(() => expect(isKept('2021-05')).toBe(true));
   expect(reads).toHaveLength(1);
 });

@@ -145,8 +145,8 @@ test.each([
 
 test.each([
   ['with "Parse on this device only"', () => {}, (session) => changeSettings(session, { parseOnDeviceOnly: true })],
-  ['in a build with no server address', () => delete process.env.EXPO_PUBLIC_API_URL],
-])('nothing is sent %s', async (_, prepare, seed = undefined) => {
+  ['in a build with no server address', () => delete process.env.EXPO_PUBLIC_API_URL, null],
+])('nothing is sent %s', async (_, prepare, seed) => {
   connectTo(await startStandIn(() => TWO_TOASTS));
   const sent = jest.spyOn(globalThis, 'fetch');
   await prepare();

@@ -6,7 +6,7 @@ import Field from '../../components/common/Field.jsx';
 import Sheet from '../../components/common/Sheet.jsx';
 import ThemeProvider from '../../components/common/ThemeProvider.jsx';
 import { diaryStore } from '../../viewmodel/common/diary.js';
-import { hold, launchApp, renderApp, setClock, settle, storedRows, tap } from './support/app.jsx';
+import { hold, launchApp, renderApp, restartApp, setClock, settle, storedRows, tap } from './support/app.jsx';
 import { NativeDatabase } from './support/nativeSqlite.js';
 import { phone } from './support/phone.js';
 
@@ -19,8 +19,9 @@ const returnToApp = async () => {
 };
 
 test('two mounts in one process open the database once, and share one queue', async () => {
-  const opened = jest.spyOn(NativeDatabase.prototype, 'initAsync');
   await launchApp();
+  const opened = jest.spyOn(NativeDatabase.prototype, 'initAsync');
+  await restartApp();
   const store = diaryStore();
   await cleanupAsync();
   renderApp();

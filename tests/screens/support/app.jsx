@@ -10,11 +10,12 @@ import { diaryStore } from '../../../viewmodel/common/diary.js';
 import { dismissNotice } from '../../../viewmodel/common/notice.js';
 import { queryClient } from '../../../viewmodel/common/queries.js';
 import { categoryName } from '../../../viewmodel/language/vocabulary.js';
+import { disk, fillDisk } from './nativeSqlite.js';
 import { phone } from './phone.js';
 
 // A test taps faster than anyone, and the app would take two of its taps for a double tap.
 const PAUSE_BETWEEN_TAPS_MS = 500;
-const runningClock = performance.now.bind(performance);
+const runningClock = Date.now;
 let pausedMs = 0;
 performance.now = () => runningClock() + pausedMs;
 const pause = () => (pausedMs += PAUSE_BETWEEN_TAPS_MS);
@@ -33,18 +34,37 @@ export const settle = async () => {
   }
 };
 
-export const renderApp = () => {
+let App;
+let prepareCatalogue;
+
+export const loadApp = () => {
   // Required here, so that a test file's own mocks are in place first.
-  const App = require('../../../App.js').default;
+  App = require('../../../App.js').default;
+  prepareCatalogue = jest.spyOn(require('../../../viewmodel/meal/foods.js'), 'prepareCatalogue');
+};
+
+export const renderApp = () => {
   render(<App />);
+};
+
+let emptyDiary = null;
+
+/** The app would load the catalogue on a timer, in the middle of a test. Later tests start from a copy, which is quicker. */
+const openStoreWithCatalogue = async () => {
+  if (!emptyDiary) {
+    await loadCatalogue(await openStore(await openDatabase()), bundledFoods().catalogue);
+    emptyDiary = disk.database.export();
+    // Exporting ends the connection.
+    phone.process += 1;
+  }
+  if (!disk.database) await fillDisk(emptyDiary);
+  return openStore(await openDatabase());
 };
 
 /** Starts the whole app on Home. `seed(session)` fills the diary first. */
 export const launchApp = async (seed) => {
   pause();
-  const store = await openStore(await openDatabase());
-  // The app would do this on a timer, in the middle of a test.
-  await loadCatalogue(store, bundledFoods().catalogue);
+  const store = await openStoreWithCatalogue();
   if (seed) await store.write(seed);
   renderApp();
   await waitFor(() => button(new RegExp(`^${categoryName('meals')}, `)));
@@ -55,6 +75,8 @@ export const closeApp = async () => {
   await act(flushAutosaves);
   await settle();
   await cleanupAsync();
+  // The parser's warm-up would otherwise run on into the next test.
+  await Promise.all(prepareCatalogue.mock.results.map(({ value }) => value));
   dismissNotice();
   queryClient.clear();
   phone.process += 1;

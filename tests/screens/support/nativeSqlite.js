@@ -6,6 +6,11 @@ const sqlJs = initSqlJs();
 /** `failure(sql)` may give an error for that statement to throw. */
 export const disk = { database: null, failure: null };
 
+export const fillDisk = async (fileBytes) => {
+  const { Database } = await sqlJs;
+  disk.database = new Database(fileBytes.slice());
+};
+
 const failIfAsked = (sql) => {
   const error = disk.failure?.(sql);
   if (error) throw error;
