@@ -1,6 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { Text, View } from 'react-native';
-import { layout } from '../../styles/shared.js';
+import { Text } from 'react-native';
 import { useTheme } from '../../styles/theme.js';
 import { useToday } from '../../viewmodel/common/today.js';
 import { useSpreadsheet } from '../../viewmodel/spreadsheet/useSpreadsheet.js';
@@ -10,7 +9,6 @@ import Choice from '../common/Choice.jsx';
 import FieldFrame from '../common/FieldFrame.jsx';
 import MomentInput from '../common/MomentInput';
 import Page from '../common/Page.jsx';
-import Problem from '../common/Problem.jsx';
 import FileProgress from '../settings/FileProgress.jsx';
 
 const periodNames = () => ({
@@ -27,8 +25,8 @@ const layoutHints = () => ({
   entries: t`Each food with its amount, nutrients and grade, and every other entry.`,
 });
 
-const DayField = ({ label, ...input }) => (
-  <FieldFrame label={label} style={{ flexGrow: 1 }}>
+const DayField = ({ label, problem, ...input }) => (
+  <FieldFrame label={label} problem={problem}>
     <MomentInput mode="date" label={label} usual={useToday()} {...input} />
   </FieldFrame>
 );
@@ -37,8 +35,17 @@ const SpreadsheetScreen = ({ route }) => {
   const { type } = useTheme();
   const spreadsheet = useSpreadsheet(route.params?.period);
   const { period, setPeriod, problem, disabled, saveToFolder } = spreadsheet;
+  const footer = (
+    <>
+      {spreadsheet.working && <FileProgress step="spreadsheet" />}
+      <Button title={t`Export the spreadsheet`} disabled={disabled} onPress={spreadsheet.share} />
+      {saveToFolder && (
+        <Button title={t`Save to a folder`} kind="secondary" disabled={disabled} onPress={saveToFolder} />
+      )}
+    </>
+  );
   return (
-    <Page title={t`Spreadsheet`}>
+    <Page title={t`Spreadsheet`} footer={footer}>
       <Card title={t`Period`}>
         <Choice
           label={t`Period`}
@@ -47,10 +54,13 @@ const SpreadsheetScreen = ({ route }) => {
           value={spreadsheet.usualPeriod}
           onChange={spreadsheet.setUsualPeriod}
         />
-        <View style={layout.wrap}>
-          <DayField label={t`First day`} value={period.first} onChange={(first) => setPeriod({ ...period, first })} />
-          <DayField label={t`Last day`} value={period.last} onChange={(last) => setPeriod({ ...period, last })} />
-        </View>
+        <DayField label={t`First day`} value={period.first} onChange={(first) => setPeriod({ ...period, first })} />
+        <DayField
+          label={t`Last day`}
+          problem={problem}
+          value={period.last}
+          onChange={(last) => setPeriod({ ...period, last })}
+        />
       </Card>
       <Card title={t`Rows`}>
         <Choice
@@ -65,12 +75,6 @@ const SpreadsheetScreen = ({ route }) => {
       <Text
         style={type.muted}
       >{t`A CSV file for Excel or LibreOffice. It includes your notes, is not encrypted, and cannot be restored like a backup.`}</Text>
-      {problem && <Problem text={problem} />}
-      {spreadsheet.working && <FileProgress step="spreadsheet" />}
-      <Button title={t`Export the spreadsheet`} disabled={disabled} onPress={spreadsheet.share} />
-      {saveToFolder && (
-        <Button title={t`Save to a folder`} kind="secondary" disabled={disabled} onPress={saveToFolder} />
-      )}
     </Page>
   );
 };

@@ -8,11 +8,13 @@ const NEWLINE = '\r\n';
 const STARTS_LIKE_FORMULA = /^([\t\r\n]|\s*[=+\-@＝＋－＠])/;
 // LibreOffice may split at all three at once.
 const ANY_SEPARATOR = /[,;\t]/;
-const SEMICOLON_WITH_DECIMAL_POINT = ['CH', 'LI'];
+// Also in French, where a phone writes a decimal comma.
+const SWISS = { separator: ';', decimalMark: '.' };
+const REGION_MARKS = { CH: SWISS, LI: SWISS };
 
 /** Excel splits at the region's list separator, and does not look at the file. */
-const separatorIn = ({ decimalMark, region }) =>
-  decimalMark === ',' || SEMICOLON_WITH_DECIMAL_POINT.includes(region) ? ';' : ',';
+const marksIn = ({ decimalMark, region }) =>
+  REGION_MARKS[region] ?? { separator: decimalMark === ',' ? ';' : ',', decimalMark };
 
 /** A spreadsheet would make a date of the note "7/10". */
 const keptAsText = (text) => (/\d/.test(text) && !/\p{L}/u.test(text) ? `'${text}` : text);
@@ -27,13 +29,12 @@ const cellText = (value, { decimals, typed, convert = Number }, decimalMark) => 
  * Whole lines for these rows. A column has the `key` of its cell in a row. One of figures may have `decimals`, and
  * `convert` for another unit than the stored one. One that holds the person's own words is `typed`.
  */
-export const csvLines = (columns, rows, notation) =>
-  Papa.unparse(
-    rows.map((row) => columns.map((column) => cellText(row[column.key], column, notation.decimalMark))),
-    {
-      delimiter: separatorIn(notation),
-      newline: NEWLINE,
-      escapeFormulae: STARTS_LIKE_FORMULA,
-      quotes: (text) => ANY_SEPARATOR.test(text),
-    },
-  ) + NEWLINE;
+export const csvLines = (columns, rows, notation) => {
+  const { separator, decimalMark } = marksIn(notation);
+  const cells = rows.map((row) => columns.map((column) => cellText(row[column.key], column, decimalMark)));
+  const quotes = (text) => ANY_SEPARATOR.test(text);
+  return (
+    Papa.unparse(cells, { delimiter: separator, newline: NEWLINE, escapeFormulae: STARTS_LIKE_FORMULA, quotes }) +
+    NEWLINE
+  );
+};

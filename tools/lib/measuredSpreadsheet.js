@@ -22,14 +22,15 @@ const writeWholeDiary = async (session, layout, write) => {
   return dates.length;
 };
 
-/** Writes the whole diary in English, and resolves to `{ days, ms, peakHeapMb }`: the most that it added to the heap. */
+/** Writes the whole diary in English, and measures that. `peakHeapMb` is the most that it added to the live heap. */
 export const measuredSpreadsheet = async (session, layout, write) => {
   const before = liveHeapMb();
-  const start = performance.now();
+  const [start, cpuAtStart] = [performance.now(), process.cpuUsage()];
   const days = await writeWholeDiary(session, layout, write);
   const ms = Math.round(performance.now() - start);
+  const { user, system } = process.cpuUsage(cpuAtStart);
   // A second run, since collecting garbage at every piece would spoil the time.
   let peak = before;
   await writeWholeDiary(session, layout, () => (peak = Math.max(peak, liveHeapMb())));
-  return { days, ms, peakHeapMb: Number((peak - before).toFixed(1)) };
+  return { days, ms, cpuMs: Math.round((user + system) / 1000), peakHeapMb: Number((peak - before).toFixed(1)) };
 };

@@ -2,7 +2,6 @@ import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { create } from 'zustand';
 import { stampOf } from '../../model/basics/dates.js';
-import { problem } from '../../model/basics/problems.js';
 import { handOverFile, pickFolder } from '../../model/device/diaryFiles';
 import { phoneNotation } from '../../model/device/notation.js';
 import { periodProblem, usualPeriodKey, usualPeriods } from '../../model/diary/periods.js';
@@ -41,12 +40,13 @@ const saveToFolder = async (contents) => {
   showNotice(t`Spreadsheet saved`);
 };
 
-const exportPeriod = async (finish, { period, layout }, onEmpty) => {
+const exportPeriod = async (finish, period, layout) => {
   dismissNotice();
   useWorking.setState(true);
   try {
     const dates = await readDiary((session) => loadLoggedDates(session, period));
-    await (dates.length > 0 ? finish({ dates, layout }) : onEmpty(period));
+    if (dates.length > 0) await finish({ dates, layout });
+    else showNotice(t`Nothing is logged in this period. Choose other days.`);
   } catch (error) {
     showFailure(t`The spreadsheet could not be made.`, error);
   } finally {
@@ -60,12 +60,9 @@ export const useSpreadsheet = (givenPeriod) => {
   const today = useToday();
   const [period, setPeriod] = useState(givenPeriod ?? usualPeriods(today).last30Days);
   const [layout, setLayout] = useState('days');
-  const [foundEmpty, setFoundEmpty] = useState(null);
   const working = useWorking();
-  const exportWith = (finish) => () => {
-    setFoundEmpty(null);
-    return exportPeriod(finish, { period, layout }, setFoundEmpty);
-  };
+  const problem = periodProblem(period);
+  const exportWith = (finish) => () => exportPeriod(finish, period, layout);
   return {
     period,
     setPeriod,
@@ -74,8 +71,8 @@ export const useSpreadsheet = (givenPeriod) => {
     layout,
     setLayout,
     working,
-    disabled: working || periodProblem(period) != null,
-    problem: foundEmpty === period ? problem('periodEmpty') : periodProblem(period),
+    disabled: working || problem != null,
+    problem,
     share: exportWith(share),
     saveToFolder: pickFolder && exportWith(saveToFolder),
   };

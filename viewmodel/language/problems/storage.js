@@ -22,6 +22,5 @@ export const STORAGE_PROBLEMS = {
     return t`The file is too large: it is ${size} MB, and a backup is at most ${max} MB.`;
   },
   periodBackwards: () => t`The first day is after the last day. Change one of them.`,
-  periodEmpty: () => t`Nothing is logged in this period. Choose other days.`,
   backupDamaged: () => t`Part of the backup is damaged or was changed. Try another copy.`,
 };
