@@ -7,7 +7,7 @@ import { phone } from './phone.js';
 
 configure({ asyncUtilTimeout: 30000 });
 
-// On a cold cache this transforms the whole app, which must not count against the first test's time.
+// On a cold cache this transforms React Native, which must not count against the first test's time.
 const LOAD_TIMEOUT_MS = 600000;
 beforeAll(loadApp, LOAD_TIMEOUT_MS);
 
