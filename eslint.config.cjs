@@ -127,7 +127,7 @@ module.exports = [
   },
   { files: ['model/device/**'], rules: banImports(['node:*'], 'Phones have no Node.') },
   {
-    files: ['model/{storage,replies,parsing,meals,recipes,diary,foods,nutrition,basics}/**'],
+    files: ['model/{storage,replies,find,parsing,meals,recipes,diary,foods,nutrition,basics}/**'],
     rules: banImports(
       ['react', 'react-*', '@react-*', 'expo', 'expo-*', '@lingui/*', 'node:*'],
       'This code also runs in Node.',
