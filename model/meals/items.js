@@ -49,8 +49,6 @@ export const defaultAmount = (food) => {
   };
 };
 
-export const weightAmount = (grams) => ({ quantity: tidy(grams), unit: 'g', grams: tidy(grams) });
-
 export const phraseAmount = ({ quantity, unit, grams, amountAssumed, amountUnsure = false, amountUsual = false }) => ({
   quantity: tidy(quantity),
   unit,

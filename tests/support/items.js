@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import { blankItem, linkTo } from '../../model/meals/items.js';
 import { newId, testContext } from './diary.js';
 
+export const weightAmount = (grams) => ({ quantity: grams, unit: 'g', grams });
+
 /** An item of a made-up food, so that a test's figures do not depend on the catalogue. */
 export const madeUpItem = (label, grams, values = {}) => {
   const food = {
@@ -13,7 +15,7 @@ export const madeUpItem = (label, grams, values = {}) => {
     portions: [{ unit: 'serving', grams: 125 }],
     ...values,
   };
-  return { ...blankItem(newId(), label), ...linkTo(food), quantity: grams, unit: 'g', grams };
+  return { ...blankItem(newId(), label), ...linkTo(food), ...weightAmount(grams) };
 };
 
 const { catalogue } = testContext().foods;

@@ -1,7 +1,7 @@
 import { datesFrom } from '../../model/basics/dates.js';
 import { FoodSnapshot } from '../../model/basics/schemas/meals.js';
 import { newDraft } from '../../model/meals/draft.js';
-import { blankItem, weightAmount } from '../../model/meals/items.js';
+import { blankItem } from '../../model/meals/items.js';
 import { putMeal } from '../../model/storage/meals.js';
 import { changeSettings } from '../../model/storage/settings.js';
 
@@ -35,7 +35,9 @@ const nextId = () => `worked-${String(++ids).padStart(6, '0')}`;
 
 const weighed = (snapshot, grams) => ({
   ...blankItem(nextId(), snapshot.name),
-  ...weightAmount(grams),
+  quantity: grams,
+  unit: 'g',
+  grams,
   foodId: snapshot.name,
   food: snapshot,
 });

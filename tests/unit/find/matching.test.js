@@ -2,12 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { shiftDate } from '../../../model/basics/dates.js';
 import { ingredientParts, splitItem } from '../../../model/meals/itemEdits.js';
-import { blankItem, itemFromFood, weightAmount } from '../../../model/meals/items.js';
+import { blankItem, itemFromFood } from '../../../model/meals/items.js';
 import { putMeal } from '../../../model/storage/meals.js';
 import { openStore } from '../../../model/storage/store.js';
 import { loadWordIndex } from '../../../model/storage/wordIndex.js';
 import { openSqlite } from '../../../tools/lib/sqlite.js';
 import { mealOf, newId, testContext } from '../../support/diary.js';
+import { weightAmount } from '../../support/items.js';
 import { entryOn } from '../../support/workedWeek.js';
 import { CONTEXT, datesFound, find } from './finding.js';
 

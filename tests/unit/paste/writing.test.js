@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { bundledFoods } from '../../../model/foods/bundled.js';
 import { LANGUAGES } from '../../../model/foods/names.js';
-import { blankItem, itemFromFood, weightAmount } from '../../../model/meals/items.js';
+import { blankItem, itemFromFood } from '../../../model/meals/items.js';
 import { itemFigures } from '../../../model/nutrition/itemFigures.js';
 import { linkKey } from '../../../model/parsing/linking.js';
 import { applyRecipe, readDraftText, withItemsInText } from '../../../model/recipes/paste/applyRecipe.js';
@@ -12,6 +12,7 @@ import { listText, writeLines } from '../../../model/recipes/paste/writeLines.js
 import { writeRecipe } from '../../../model/recipes/paste/writeRecipe.js';
 import { blankRecipe, recipeAsFood } from '../../../model/recipes/recipe.js';
 import { recipeOfText } from '../../../tools/lib/recipeOfText.js';
+import { weightAmount } from '../../support/items.js';
 import { writtenRecipes } from './writtenRecipes.js';
 
 const foods = bundledFoods();
