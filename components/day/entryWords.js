@@ -1,9 +1,10 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { clockOf } from '../../model/basics/dates.js';
-import { details, formatClock, formatNumber } from '../../model/basics/format.js';
+import { details, formatClock } from '../../model/basics/format.js';
+import { TRACKS } from '../../model/basics/vocabulary.js';
 import { isPartial } from '../../model/diary/logTypes.js';
 import { tagsText } from '../../viewmodel/find/tagWords.js';
-import { formatDuration, formatMinutes } from '../../viewmodel/language/phrases.js';
+import { formatDuration, formatMinutes, stepsText } from '../../viewmodel/language/phrases.js';
 import { intensityName, logTypeName, partOfDayName, ratingWord } from '../../viewmodel/language/vocabulary.js';
 import { activityName } from '../../viewmodel/loggers/activityNames.js';
 
@@ -17,7 +18,7 @@ const sleepWindow = (entry) => {
 
 /** "Mood: Good · Energy: Low" */
 export const ratingsText = (ratings) => {
-  const [mood, energy] = ['mood', 'energy'].map((track) => ratings[track] && ratingWord(track, ratings[track]));
+  const [mood, energy] = TRACKS.map((track) => ratings[track] && ratingWord(track, ratings[track]));
   return details(mood && t`Mood: ${mood}`, energy && t`Energy: ${energy}`);
 };
 
@@ -53,10 +54,7 @@ const WORDS = {
       energy && !mood && t`mood not recorded`,
     ],
   }),
-  steps: ({ steps: count }) => {
-    const shown = formatNumber(count);
-    return { category: 'steps', title: plural(count, { one: `${shown} step`, other: `${shown} steps` }), facts: [] };
-  },
+  steps: ({ steps }) => ({ category: 'steps', title: stepsText(steps), facts: [] }),
 };
 
 const BRIEF_NOTE_LENGTH = 140;

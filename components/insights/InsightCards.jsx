@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { Text } from 'react-native';
+import { TRACKS } from '../../model/basics/vocabulary.js';
 import { withWaterIn } from '../../model/diary/insights.js';
 import { useTheme } from '../../styles/theme.js';
 import { useFormat } from '../../viewmodel/common/format.js';
@@ -39,7 +40,7 @@ const InsightCards = ({ span, first, insights }) => {
       {cardsOf(food.slice(0, 1))}
       <BelowFold>
         {cardsOf(food.slice(1))}
-        {['mood', 'energy'].map((track) => (
+        {TRACKS.map((track) => (
           <RatingCard key={track} track={track} span={span} first={first} period={insights[track]} />
         ))}
         {cardsOf(habits)}

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
+import { TRACKS } from '../../model/basics/vocabulary.js';
 import { choosePartOfDay } from '../../model/diary/forms/mood.js';
 import { tagIdsIn, tagsField } from '../../model/diary/tags.js';
-import { TRACKS } from '../../model/find/wordIndex.js';
 import { useTheme } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
 import { MOOD, useLoggedDay } from '../../viewmodel/loggers/loggers.js';

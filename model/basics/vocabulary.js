@@ -9,6 +9,9 @@ export const DAY_STATUS_CODES = ['open', 'done', 'rest'];
 export const GRADES = ['A', 'B', 'C', 'D', 'E'];
 export const RATINGS = [1, 2, 3, 4, 5];
 
+/** The two things that a mood entry rates, each by itself. */
+export const TRACKS = ['mood', 'energy'];
+
 export const PART_OF_DAY_STARTS = { morning: '05:00', afternoon: '12:00', evening: '18:00', night: '22:00' };
 
 export const LIMITS = {

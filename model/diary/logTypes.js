@@ -1,7 +1,7 @@
 import { clockOf } from '../basics/dates.js';
 import { ActivityEntry, MoodEntry, SleepEntry, StepsEntry, WaterEntry } from '../basics/schemas/entries.js';
 import { Meal } from '../basics/schemas/meals.js';
-import { PART_OF_DAY_STARTS } from '../basics/vocabulary.js';
+import { PART_OF_DAY_STARTS, TRACKS } from '../basics/vocabulary.js';
 import { leavesOf } from '../meals/tree.js';
 import { itemFigures } from '../nutrition/itemFigures.js';
 
@@ -69,7 +69,7 @@ export const LOG_TYPES = {
     schema: MoodEntry,
     list: 'moods',
     route: 'Mood',
-    categories: ['mood', 'energy'],
+    categories: TRACKS,
     place: (entry) => clockOf(entry.time) ?? PART_OF_DAY_STARTS[entry.partOfDay] ?? END_OF_DAY,
     isPartial: (entry) => entry.mood == null && entry.energy == null,
   }),

@@ -1,9 +1,10 @@
+import { TRACKS } from '../basics/vocabulary.js';
 import { yearOf } from '../diary/calendar.js';
 import { wordsKey } from '../foods/text.js';
 import { FOOD_KINDS } from './foodKinds.js';
 import { holdsKind, matchKind, matchTyped } from './matching.js';
 import { subjectOf, subjectsOfDay } from './subjects.js';
-import { EVERY_DAY, TRACKS, countDays, datesIn } from './wordIndex.js';
+import { EVERY_DAY, countDays, datesIn } from './wordIndex.js';
 
 /**
  * A day is found when it meets every part of the search that is set. `kindId` is a chosen kind of food, `topicIds`

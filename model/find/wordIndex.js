@@ -1,4 +1,5 @@
 import { mapKeys } from '../basics/objects.js';
+import { TRACKS } from '../basics/vocabulary.js';
 import { everydayWords } from '../diary/activityWords.js';
 import { datesOfMonth } from '../diary/calendar.js';
 import { summariseRatings } from '../diary/daySummary.js';
@@ -8,8 +9,6 @@ import { subjectOf, subjectsOfDay, subjectsOfMeal } from './subjects.js';
 // The index keeps, for each month, its subjects and the days and meals that hold each. It keeps nothing of the
 // catalogue but ids, so a new catalogue or language outdates none of it. A set of a month's days is a number with a
 // bit for each.
-
-export const TRACKS = ['mood', 'energy'];
 
 export const EVERY_DAY = 2 ** 31 - 1;
 

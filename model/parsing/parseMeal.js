@@ -3,7 +3,7 @@ import { wordsKey } from '../foods/text.js';
 import { mealsIn } from './day/meals.js';
 import { readContext, readMeal, readWords } from './learned.js';
 import { rowsOf } from './weigh/dishes.js';
-import { plausibilityOf, weigh } from './weigh/grams.js';
+import { isTooMuchForPot, plausibilityOf, weigh } from './weigh/grams.js';
 import { withPlatesShared } from './weigh/plates.js';
 
 export const MAX_MEAL_TEXT = 2000;
@@ -12,8 +12,6 @@ export const MAX_MEAL_TEXT = 2000;
 const WIDEST_LABEL_GAP = 4;
 const UNLISTED_ASIDES = ['everyday', 'ending'];
 const ABOUT_A_FOOD = ['number', 'unit', 'descriptor'];
-/** A recipe's amounts are for the whole pot. */
-const MOST_SERVINGS_IN_POT = 12;
 
 const typedText = (text, start, end) => {
   const label = text.slice(start, end).replace(/\s+/g, ' ');
@@ -64,9 +62,7 @@ const asWeighed = (row, context) => {
 const isImplausible = ({ food, grams, amountAssumed }, { raw }) => {
   if (grams >= MAX_ITEM_GRAMS) return true;
   if (amountAssumed || grams === null) return false;
-  return raw
-    ? plausibilityOf(food, grams / MOST_SERVINGS_IN_POT) === 'high'
-    : plausibilityOf(food, grams) !== 'plausible';
+  return raw ? isTooMuchForPot(food, grams) : plausibilityOf(food, grams) !== 'plausible';
 };
 
 const statedNutrients = (amount, grams) => {

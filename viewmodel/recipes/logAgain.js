@@ -17,7 +17,7 @@ import { startDraft } from '../meal/useOpenMeal.js';
 import { useStored } from '../common/useStored.js';
 import { activityName } from '../loggers/activityNames.js';
 import { addWater } from '../loggers/water.js';
-import { nearDay } from '../language/phrases.js';
+import { formatMinutes, nearDay } from '../language/phrases.js';
 import { slotName } from '../language/vocabulary.js';
 import { fullMealName, mealAmount, mealName, nameWithAmount, servingsText } from './mealWords.js';
 
@@ -98,7 +98,7 @@ const OFFERS_FOLLOW_CLOCK_MS = 60000;
 
 const TITLES = {
   activity: ({ type, minutes }) =>
-    [activityName(type) ?? t`Activity`, minutes && t`${minutes} min`].filter(Boolean).join(' '),
+    [activityName(type) ?? t`Activity`, minutes && formatMinutes(minutes)].filter(Boolean).join(' '),
   water: ({ ml }, format) => format.water(ml),
 };
 

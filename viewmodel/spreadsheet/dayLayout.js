@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { mapKeys } from '../../model/basics/objects.js';
+import { TRACKS } from '../../model/basics/vocabulary.js';
 import { timelineOf } from '../../model/diary/days.js';
 import { summariseRatings } from '../../model/diary/daySummary.js';
 import { measuresOf, withWaterIn } from '../../model/diary/insights.js';
@@ -35,7 +36,7 @@ export const dayLayout = (units, tags) => {
 
   const rowsOf = (day) => {
     const { measures, gradeMix } = withWaterIn(units.waterUnit, measuresOf(day));
-    const ratings = mapKeys(['mood', 'energy'], (track) => ({ value: summariseRatings(day.moods, track)?.mean }));
+    const ratings = mapKeys(TRACKS, (track) => ({ value: summariseRatings(day.moods, track)?.mean }));
     const figures = { ...measures, ...ratings, kcal: measures.kcalIn, saltG: measures.salt };
     const figuresThat = (match) => namesOf([...food, ...habits].filter(({ key }) => match(figures[key])));
     const leaves = day.meals.flatMap((meal) => leavesWithDoubt(meal.items));

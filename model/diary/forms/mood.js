@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { shiftDate } from '../../basics/dates.js';
 import { textField } from '../../basics/numbers.js';
 import { rating } from '../../basics/schemas/fields.js';
-import { LIMITS, PART_OF_DAY_CODES, PART_OF_DAY_STARTS } from '../../basics/vocabulary.js';
+import { LIMITS, PART_OF_DAY_CODES, PART_OF_DAY_STARTS, TRACKS } from '../../basics/vocabulary.js';
 import { tagIdsIn, tagsField } from '../tags.js';
 import { WHEN_SHAPE, hasPresetClock, moveWhen, newWhen, presetClock, timeOf, whenOf } from './when.js';
 
@@ -40,7 +40,7 @@ const move = (fields, picked, opened) => {
 
 /** What the form holds, for its button and its notice: "mood", "energy", "mood and energy", "note" or "entry". */
 export const moodSubject = (fields) =>
-  ['mood', 'energy'].filter((track) => fields[track] != null).join(' and ') || (fields.note.trim() ? 'note' : 'entry');
+  TRACKS.filter((track) => fields[track] != null).join(' and ') || (fields.note.trim() ? 'note' : 'entry');
 
 // `partChosen` tells a tapped part of day from the clock's, and `movedBack` a date that the part of day set.
 const UNCHOSEN = { partChosen: false, movedBack: false };

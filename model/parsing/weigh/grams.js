@@ -29,6 +29,7 @@ const COUNTED_IN_PORTIONS = ['snacks', 'starches'];
 /** USDA's bags of crisps. The usual bag is the small one, so sizes cannot be taken as shares of it. */
 const SNACK_BAG_GRAMS = { mini: 18, small: 28, medium: 57, large: 85 };
 const FEWEST_GRAMS_TYPED_BARE = 15;
+const MOST_SERVINGS_IN_POT = 12;
 const MOST_UNWEIGHED = 1e6;
 
 const round = (value, digits) => Number(value.toFixed(digits));
@@ -39,6 +40,9 @@ export const plausibilityOf = (food, grams) => {
   const [least, most] = plausibleRange(food);
   return grams < least ? 'low' : grams > most ? 'high' : 'plausible';
 };
+
+/** A recipe's amounts are for the whole pot. */
+export const isTooMuchForPot = (food, grams) => plausibilityOf(food, grams / MOST_SERVINGS_IN_POT) === 'high';
 
 /** No portion passes what the editor takes. */
 export const portionOf = (food, quantity, unit, gramsEach = gramsPerUnit(food, unit)) => {

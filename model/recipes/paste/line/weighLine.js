@@ -1,12 +1,10 @@
 import { isOfSort } from '../../../foods/facts.js';
 import { MAX_ITEM_GRAMS, defaultPortion, isLiquid, listsUnit } from '../../../foods/portions.js';
 import { ADDITION_UNITS, COUNTED_UNITS, isMeasure } from '../../../foods/units.js';
-import { plausibilityOf, portionOf, weigh } from '../../../parsing/weigh/grams.js';
+import { isTooMuchForPot, portionOf, weigh } from '../../../parsing/weigh/grams.js';
 import { kitchenFacts } from './pantry.js';
 import { eatenShare } from './state.js';
 
-/** A recipe's amounts are for the whole pot. */
-const MOST_SERVINGS_IN_POT = 12;
 /** Food takes up a few spoonfuls of frying fat whole, and about a tenth of the rest of a panful. */
 const FRYING = { takenWholeGrams: 60, shareOfRest: 0.1, panfulGrams: 450, assumedSpoons: 2 };
 const FEWEST_GRAMS_TYPED_BARE = 50;
@@ -82,6 +80,6 @@ export const weighLine = (food, amount, line, name, { catalogue }) => {
   return {
     ...(isEstimate ? portionOf(food, Math.round(grams), 'g') : stated),
     amountAssumed: isEstimate,
-    amountUnsure: grams >= MAX_ITEM_GRAMS || plausibilityOf(food, grams / MOST_SERVINGS_IN_POT) === 'high',
+    amountUnsure: grams >= MAX_ITEM_GRAMS || isTooMuchForPot(food, grams),
   };
 };
