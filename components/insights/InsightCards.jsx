@@ -10,10 +10,10 @@ import BelowFold from '../common/BelowFold.jsx';
 import Card from '../common/Card.jsx';
 import EmptyState from '../common/EmptyState.jsx';
 import GradeMixBar from '../common/GradeMixBar.jsx';
-import { dayCards } from './dayCards.js';
-import FigureCard from './FigureCard.jsx';
-import RatingCard from './RatingCard.jsx';
-import { weekCards } from './weekCards.js';
+import { dayCards } from './cards/dayCards.js';
+import FigureCard from './cards/FigureCard.jsx';
+import RatingCard from './ratings/RatingCard.jsx';
+import { weekCards } from './cards/weekCards.js';
 
 const CARDS = { day: dayCards, week: weekCards };
 

@@ -12,7 +12,7 @@ import { categoryName, dayStatusName } from '../../viewmodel/language/vocabulary
 import GradeMixBar from '../common/GradeMixBar.jsx';
 import Icon from '../common/Icon.jsx';
 import Touch from '../common/Touch.jsx';
-import { meanText, spreadText } from '../insights/ratingWords.js';
+import { meanText, spreadText } from '../insights/ratings/ratingWords.js';
 
 /** A day's name, with its grade mix, or with the one track that the Journal is narrowed to. A search shows neither. */
 const DayHeading = ({ summary, show, searching }) => {

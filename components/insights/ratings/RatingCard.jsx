@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro';
 import { Text } from 'react-native';
-import { useTheme } from '../../styles/theme.js';
-import { categoryName } from '../../viewmodel/language/vocabulary.js';
-import Card from '../common/Card.jsx';
-import Figure from './Figure.jsx';
+import { useTheme } from '../../../styles/theme.js';
+import { categoryName } from '../../../viewmodel/language/vocabulary.js';
+import Card from '../../common/Card.jsx';
+import Figure from '../cards/Figure.jsx';
 import RatingChart from './RatingChart.jsx';
-import { averageText } from './measureWords.js';
+import { averageText } from '../measureWords.js';
 import { dayPoints, meanText, partPoints, spreadText } from './ratingWords.js';
 
 /** One track, mood or energy. The two never share a card, a chart or a figure. */

@@ -1,6 +1,6 @@
 import { Text, View } from 'react-native';
-import { useTheme } from '../../styles/theme.js';
-import { spoken } from './measureWords.js';
+import { useTheme } from '../../../styles/theme.js';
+import { spoken } from '../measureWords.js';
 
 /** A headline figure. `name` is spoken, and `caption` is shown where the card's title does not say enough. */
 const Figure = ({ name, caption, value, detail, style }) => {

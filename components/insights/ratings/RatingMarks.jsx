@@ -1,7 +1,7 @@
 import { Text, View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
-import { useTheme } from '../../styles/theme.js';
-import { AXIS_WIDTH, COLUMN_TEXT_SCALE, useChart } from './chartLayout.js';
+import { useTheme } from '../../../styles/theme.js';
+import { AXIS_WIDTH, COLUMN_TEXT_SCALE, useChart } from '../chartLayout.js';
 
 // Every rating is drawn in its track's one colour: a low one is no error.
 

@@ -1,16 +1,16 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { clockOf } from '../../model/basics/dates.js';
-import { details, formatClock, formatDate } from '../../model/basics/format.js';
-import { useTheme } from '../../styles/theme.js';
-import { openEntry } from '../../viewmodel/common/routes.js';
-import { tagsText } from '../../viewmodel/find/tagWords.js';
-import { useTags } from '../../viewmodel/find/tags.js';
-import { partOfDayName, ratingWord } from '../../viewmodel/language/vocabulary.js';
-import Icon from '../common/Icon.jsx';
-import ListRow from '../common/ListRow.jsx';
-import RatingIcon from '../mood/RatingIcon.jsx';
+import { clockOf } from '../../../model/basics/dates.js';
+import { details, formatClock, formatDate } from '../../../model/basics/format.js';
+import { useTheme } from '../../../styles/theme.js';
+import { openEntry } from '../../../viewmodel/common/routes.js';
+import { tagsText } from '../../../viewmodel/find/tagWords.js';
+import { useTags } from '../../../viewmodel/find/tags.js';
+import { partOfDayName, ratingWord } from '../../../viewmodel/language/vocabulary.js';
+import Icon from '../../common/Icon.jsx';
+import ListRow from '../../common/ListRow.jsx';
+import RatingIcon from '../../mood/RatingIcon.jsx';
 
 /** The entries and notes behind a point of one track. Each opens in its logger. */
 const PointEntries = ({ track, point, dated }) => {

@@ -1,8 +1,8 @@
 import { plural, t } from '@lingui/core/macro';
-import { details, formatDate, formatMean } from '../../model/basics/format.js';
-import { entriesText } from '../../viewmodel/language/phrases.js';
-import { partOfDayName } from '../../viewmodel/language/vocabulary.js';
-import { countDays } from '../../viewmodel/month/calendarWords.js';
+import { details, formatDate, formatMean } from '../../../model/basics/format.js';
+import { entriesText } from '../../../viewmodel/language/phrases.js';
+import { partOfDayName } from '../../../viewmodel/language/vocabulary.js';
+import { countDays } from '../../../viewmodel/month/calendarWords.js';
 
 export const meanText = (ratings) => formatMean(ratings?.mean);
 

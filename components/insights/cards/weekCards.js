@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
-import { UNKNOWN, details, formatDate, formatNumber } from '../../model/basics/format.js';
-import { SALT_REFERENCE_G } from '../../model/diary/insights.js';
-import { averageText, lacksText, measureWords, spoken, valueText } from './measureWords.js';
+import { UNKNOWN, details, formatDate, formatNumber } from '../../../model/basics/format.js';
+import { SALT_REFERENCE_G } from '../../../model/diary/insights.js';
+import { averageText, lacksText, measureWords, spoken, valueText } from '../measureWords.js';
 import {
   assumedNote,
   estimateNote,

@@ -1,13 +1,13 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { Text, View } from 'react-native';
-import { layout } from '../../styles/shared.js';
-import { makeStyles, useTheme } from '../../styles/theme.js';
-import { space } from '../../styles/tokens.js';
-import Button from '../common/Button.jsx';
-import Card from '../common/Card.jsx';
-import BarRow from './BarRow.jsx';
-import DailyBars from './DailyBars.jsx';
+import { layout } from '../../../styles/shared.js';
+import { makeStyles, useTheme } from '../../../styles/theme.js';
+import { space } from '../../../styles/tokens.js';
+import Button from '../../common/Button.jsx';
+import Card from '../../common/Card.jsx';
+import BarRow from '../BarRow.jsx';
+import DailyBars from '../DailyBars.jsx';
 import Figure from './Figure.jsx';
 
 /** Lays out one card of dayCards.js or weekCards.js. */

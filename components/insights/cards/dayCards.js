@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
-import { formatNumber } from '../../model/basics/format.js';
-import { SALT_REFERENCE_G } from '../../model/diary/insights.js';
-import { lacksText, measureWords, valueText } from './measureWords.js';
+import { formatNumber } from '../../../model/basics/format.js';
+import { SALT_REFERENCE_G } from '../../../model/diary/insights.js';
+import { lacksText, measureWords, valueText } from '../measureWords.js';
 import {
   assumedNote,
   estimateNote,

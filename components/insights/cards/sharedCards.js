@@ -1,11 +1,11 @@
 import { plural, t } from '@lingui/core/macro';
-import { details } from '../../model/basics/format.js';
-import { MACROS, MORE_NUTRIENTS } from '../../model/basics/nutrients.js';
-import { FRUIT_VEG_PORTION_G } from '../../model/diary/insights.js';
-import { sumKnown } from '../../model/nutrition/totals.js';
-import { groupName } from '../../viewmodel/foods/catalogueWords.js';
-import { intensityNames } from '../../viewmodel/language/vocabulary.js';
-import { valueText } from './measureWords.js';
+import { details } from '../../../model/basics/format.js';
+import { MACROS, MORE_NUTRIENTS } from '../../../model/basics/nutrients.js';
+import { FRUIT_VEG_PORTION_G } from '../../../model/diary/insights.js';
+import { sumKnown } from '../../../model/nutrition/totals.js';
+import { groupName } from '../../../viewmodel/foods/catalogueWords.js';
+import { intensityNames } from '../../../viewmodel/language/vocabulary.js';
+import { valueText } from '../measureWords.js';
 
 // The parts that Day and Week word alike. A card is what FigureCard takes.
 
