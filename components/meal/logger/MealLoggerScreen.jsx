@@ -1,10 +1,11 @@
 import { plural, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { draftKey } from '../../../model/meals/draft.js';
 import { mealsOf } from '../../../model/meals/sections.js';
 import { layout } from '../../../styles/shared.js';
+import { useTheme } from '../../../styles/theme.js';
 import { scrollPage } from '../../../viewmodel/common/appearance.js';
 import { saveMeal } from '../../../viewmodel/meal/mealActions.js';
 import { useMeal, useMealDraft } from '../../../viewmodel/meal/mealDraft.js';
@@ -12,6 +13,7 @@ import { leaveToDay } from '../../../viewmodel/common/routes.js';
 import Button from '../../common/Button.jsx';
 import Chip from '../../common/Chip.jsx';
 import DraftPage from '../../common/DraftPage.jsx';
+import IconButton from '../../common/IconButton.jsx';
 import ResumedCard from '../../common/ResumedCard.jsx';
 import RecipePanel from '../../recipes/RecipePanel.jsx';
 import DeleteMealButton from './DeleteMealButton.jsx';
@@ -26,6 +28,21 @@ import OpenMeal from '../OpenMeal.jsx';
 import ResumeOffer from './ResumeOffer.jsx';
 
 const titleFor = (savedMealId) => (savedMealId ? t`Edit meal` : t`Log a meal`);
+
+const BESIDE_LINK = 245;
+const LETTER_WIDTH = 7.5;
+
+/** An icon where its words would break the title and the date over four lines. */
+const PastMealsLink = ({ onPress }) => {
+  const { colors } = useTheme();
+  const { width } = useWindowDimensions();
+  const title = t`Past meals`;
+  return title.length * LETTER_WIDTH > width - BESIDE_LINK ? (
+    <IconButton icon="time-outline" label={title} color={colors.action} onPress={onPress} />
+  ) : (
+    <Button kind="link" title={title} onPress={onPress} />
+  );
+};
 
 const Logger = () => {
   const navigation = useNavigation();
@@ -52,7 +69,7 @@ const Logger = () => {
       title={title}
       header={<LoggerTitle title={title} open={choosingWhen} onPress={handleWhen} />}
       scrollRef={scrollRef}
-      action={<Button kind="link" title={t`Past meals`} onPress={() => pickFrom('PastMeals')} />}
+      action={<PastMealsLink onPress={() => pickFrom('PastMeals')} />}
       footer={<MealFooter title={plural(count, { one: 'Save meal', other: 'Save # meals' })} onSave={handleSave} />}
     >
       <ResumedCard draft={meal} changes={savedMealId != null} onDiscarded={navigation.goBack} />
