@@ -185,7 +185,7 @@ export const weigh = (span, amount, context) => {
   return unit ? portionOf(span.food, count, unit) : weighBare(span, count, context);
 };
 
-/** The portion of a food with no stated amount: its default, or two of a drink or a small thing in the plural. */
+/** The portion of a food with no stated amount: its default in the size said, or two of a drink or a small thing in the plural. */
 export const assume = (span, context) => {
   const usual = defaultPortion(span.food);
   if (!usual) return { quantity: null, unit: null, grams: null };
@@ -193,5 +193,13 @@ export const assume = (span, context) => {
     (usual.unit === 'piece' && usual.grams <= LARGEST_EATEN_IN_PAIRS) ||
     (isLiquid(span.food) && span.core?.match.band === BANDS.plural && !span.core.match.entry.regions);
   const isSeveral = comesInPairs && isPlural(span, context);
-  return portionOf(span.food, isSeveral ? 2 : 1, usual.unit);
+  const count = isSeveral ? 2 : 1;
+  const sized = span.modifiers?.find(
+    ({ modifier }) => modifier.kind === 'size' && !context.tokens[modifier.from - 1]?.is.of,
+  );
+  const size = sized && context.tokens[sized.modifier.from].is.size;
+  // In "small potatoes" and "riz aux petits légumes" it is not the portion that is small.
+  return size && !isPlural(span, context)
+    ? weighSized(span.food, count, usual.unit, size, false)
+    : portionOf(span.food, count, usual.unit);
 };

@@ -103,3 +103,9 @@ test('a brand that is counted in a list is never dropped', () => {
     ['café', 'danone', 'pomme'],
   );
 });
+
+test('a size counts without an article too', () => {
+  assert.equal(onlyPhrase('small risotto').grams, onlyPhrase('a small risotto').grams);
+  assert.ok(onlyPhrase('large lasagne').grams > onlyPhrase('lasagne').grams);
+  assert.equal(gramsOf('boulgour aux petits légumes', 'fr', /Bulgur/), gramsOf('boulgour', 'fr', /Bulgur/));
+});
