@@ -1,5 +1,6 @@
 // Search tries ever looser readings of the query, and stops as soon as a stricter one has answered.
-import { words } from '../../text.js';
+import { LANGUAGES, namesIn } from '../../names.js';
+import { words, wordsKey } from '../../text.js';
 import { looseSplits, splitCompound } from '../words/compounds.js';
 import { BANDS } from '../scores.js';
 import { createResults } from './results.js';
@@ -87,6 +88,15 @@ const mayBeSlip = (results, queryWords) =>
   results.genericCountFrom(BANDS.prefix) < FEW_RESULTS &&
   !results.reaches(BANDS.wholeWord);
 
+/** In Dutch, "tofu" matches the word in Tofu sedoso, but Zijdentofu holds it as well. */
+const nameToShow = (matched, food, queryWords, lang) => {
+  const own = namesIn(food, lang);
+  if (own.length === 0 || own.includes(matched)) return matched;
+  const letters = wordsKey(own[0]);
+  const isForeign = () => LANGUAGES.some((other) => namesIn(food, other).includes(matched));
+  return queryWords.every((word) => letters.includes(word)) && isForeign() ? own[0] : matched;
+};
+
 /** [{food, matchedName, score}], best first and each food once. Scores run from 0.6 to 1. */
 export const searchIndexes = (indexes, query, options) => {
   const queryWords = words(query).slice(0, MOST_QUERY_WORDS);
@@ -99,6 +109,6 @@ export const searchIndexes = (indexes, query, options) => {
   else if (mayBeSlip(results, queryWords)) results.addMatches(corrected(asTyped, doubtfulPlaces(asTyped)));
   return results.best().map(({ index, entry, score }) => {
     const { name, food } = index.named(entry);
-    return { food, matchedName: name, score };
+    return { food, matchedName: nameToShow(name, food, queryWords, options.lang), score };
   });
 };
