@@ -17,7 +17,7 @@ export const WhenFields = ({ date, clock, onChange, dateLabel = t`Date` }) => {
   const today = useToday();
   return (
     <View style={layout.wrap}>
-      <FieldFrame label={dateLabel} style={{ flexGrow: 1 }}>
+      <FieldFrame label={dateLabel} style={{ flexGrow: 1, flexShrink: 1 }}>
         <MomentInput
           mode="date"
           label={dateLabel}
