@@ -7,13 +7,17 @@ import { useTheme } from '../../styles/theme.js';
 import Field from './Field.jsx';
 import IconButton from './IconButton.jsx';
 
-/** Holds its own text, so that a keystroke draws the field alone. `onSearch` follows, and never holds typing up. */
-const SearchField = ({ initialText = '', onSearch, ...props }) => {
+/**
+ * Holds its own text, so that a keystroke draws the field alone. `onSearch` follows, and never holds typing up.
+ * A search that costs less than a second frame would is drawn `atOnce`.
+ */
+const SearchField = ({ initialText = '', atOnce = false, onSearch, ...props }) => {
   const { colors } = useTheme();
   const [typed, setTyped] = useState(initialText);
   const handleChange = (text) => {
     setTyped(text);
-    startTransition(() => onSearch(text));
+    if (atOnce) onSearch(text);
+    else startTransition(() => onSearch(text));
   };
   return (
     <View style={layout.row}>

@@ -4,17 +4,22 @@ import { foldWater } from '../../model/diary/days.js';
 import EntryCard from './EntryCard.jsx';
 import WaterCard from './WaterCard.jsx';
 
-// About as many entries as fit under the tiles. The rest follow a moment after the screen opens.
-const FIRST_IN_SIGHT = 3;
+// About as many rows as fit under the tiles. The rest follow a moment after the screen opens.
+const ROWS_IN_SIGHT = 6;
+
+const cardsInSight = (cards) => {
+  let rows = 0;
+  return cards.findIndex(({ entry }) => (rows += 1 + (entry?.items?.length ?? 0)) >= ROWS_IN_SIGHT) + 1 || cards.length;
+};
 
 /** `onPlaced` gets the layout of the entry with `watchedId`. */
-const Timeline = ({ entries, watchedId, onPlaced }) =>
-  foldWater(entries)
-    .slice(0, useDeferredValue(Infinity, FIRST_IN_SIGHT))
-    .map(({ key, kind, entry, glasses }) => (
-      <View key={key} onLayout={watchedId && entry?.id === watchedId ? onPlaced : undefined}>
-        {glasses ? <WaterCard key={glasses[0].date} entries={glasses} /> : <EntryCard kind={kind} entry={entry} />}
-      </View>
-    ));
+const Timeline = ({ entries, watchedId, onPlaced }) => {
+  const cards = foldWater(entries);
+  return cards.slice(0, useDeferredValue(Infinity, cardsInSight(cards))).map(({ key, kind, entry, glasses }) => (
+    <View key={key} onLayout={watchedId && entry?.id === watchedId ? onPlaced : undefined}>
+      {glasses ? <WaterCard key={glasses[0].date} entries={glasses} /> : <EntryCard kind={kind} entry={entry} />}
+    </View>
+  ));
+};
 
 export default Timeline;

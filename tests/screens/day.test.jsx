@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { OVER_TABS, TABS, navigationRef } from '../../RootTabs.jsx';
+import { OVER_TABS, TABS } from '../../components/screens.js';
+import { navigationRef } from '../../viewmodel/common/routes.js';
 import { readDiary } from '../../viewmodel/common/diary.js';
 import { queryClient } from '../../viewmodel/common/queries.js';
 import { entryOn } from '../support/workedWeek.js';

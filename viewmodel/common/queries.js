@@ -1,5 +1,7 @@
 import { t } from '@lingui/core/macro';
-import { QueryCache, QueryClient, notifyManager, useQuery } from '@tanstack/react-query';
+import { QueryCache, QueryClient, notifyManager } from '@tanstack/react-query';
+import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { hasPendingAutosave } from '../drafts/autosave.js';
 import { isWriting, onDiaryChange, onDiaryReset, readDiary } from './diary.js';
 import { showFailure } from './notice.js';
@@ -42,13 +44,24 @@ export const pagedQuery = (key, loadPage) => ({
 
 const standingQueries = [];
 
-/** A query that is always at hand, also outside screens: it is read at the start, and when one of `tables` changes. */
+const whole = (result) => result;
+
+/**
+ * A query that is always at hand, also outside screens: it is read at the start, and when one of `tables` changes.
+ * Screens load late, so useStart.js must import the module that declares it.
+ */
 export const standingQuery = (name, read, { tables, untilRead }) => {
   const query = { queryKey: [name], queryFn: read, gcTime: Infinity, meta: { tables } };
   standingQueries.push(query);
+  const current = () => queryClient.getQueryData(query.queryKey) ?? untilRead;
+  // Nearly every row reads one, and `useQuery` would give each an observer of its own.
+  const useLatest = create(current);
+  queryClient.getQueryCache().subscribe((event) => {
+    if (event.query.queryKey[0] === name) useLatest.setState(current(), true);
+  });
   return {
-    current: () => queryClient.getQueryData(query.queryKey) ?? untilRead,
-    useResult: (select) => useQuery({ ...query, select, placeholderData: untilRead }, queryClient).data,
+    current,
+    useResult: (select = whole) => useLatest(useShallow(select)),
     showAtOnce: (change) => queryClient.setQueryData(query.queryKey, change),
   };
 };

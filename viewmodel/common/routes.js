@@ -1,4 +1,7 @@
+import { CommonActions, createNavigationContainerRef } from '@react-navigation/native';
 import { LOG_TYPES } from '../../model/diary/logTypes.js';
+
+export const navigationRef = createNavigationContainerRef();
 
 // Every logger takes `{ date, entryId? }`; without an id it starts a new entry.
 export const openEntry = (navigation, kind, entry) =>
@@ -6,9 +9,9 @@ export const openEntry = (navigation, kind, entry) =>
 
 /** Closes every logger and shows a date's Day view, with that meal in sight, in the tab that they were opened from. */
 export const leaveToDay = (navigation, date, mealId) => {
-  const tabs = navigation.getState().routes[0].state;
-  navigation.popTo('Tabs', {
-    screen: tabs?.routes[tabs.index].name ?? 'HomeTab',
-    params: { screen: 'Day', params: { date, mealId }, initial: false, pop: true },
-  });
+  const tabs = navigationRef.getRootState().routes[0].state;
+  // Sent straight to the tab's stack. As nested params, it would draw every navigator twice.
+  const target = tabs.routes[tabs.index].state.key;
+  navigation.dispatch({ ...CommonActions.navigate('Day', { date, mealId }, { pop: true }), target });
+  navigation.popTo('Tabs');
 };

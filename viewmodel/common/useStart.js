@@ -8,12 +8,18 @@ import { askToKeepStorage } from '../../model/device/keepStorage';
 import { phoneRegion } from '../../model/device/locale.js';
 import { explainStartFailure, retryStart } from '../../model/device/startFailure';
 import { openStore } from '../../model/storage/store.js';
+import { readDayAhead } from '../day/day.js';
 import { flushAutosaves } from '../drafts/autosave.js';
 import { connectDiary } from './diary.js';
 import { followLanguage } from '../language/choice.js';
 import { prepareCatalogue } from '../meal/foods.js';
 import { showFailure } from './notice.js';
-import { noticeNewDay } from './today.js';
+import { noticeNewDay, presentDate } from './today.js';
+// The standing queries, which the start reads.
+import '../settings/settings.js';
+import '../find/tags.js';
+import '../feedback/outbox.js';
+import '../meal/personalFoods.js';
 
 const DAY_CHECK_MS = 20000;
 // Home gets the first frames to itself.
@@ -49,12 +55,15 @@ const openDiary = onceAsync(async () => {
   askToKeepStorage().catch((error) => showFailure(t`The browser could not be asked to keep the diary.`, error));
 });
 
+// So that Home is drawn once, with its figures.
+const readToday = () => readDayAhead(presentDate());
+
 /** Opens the diary and loads its language while `loadAssets()` runs. `problem` says why that failed. */
 export const useStart = (loadAssets) => {
   const [{ ready, problem }, setState] = useState({ ready: false, problem: null });
   const start = useCallback(
     () =>
-      Promise.all([openDiary().finally(followLanguage), loadAssets()]).then(
+      Promise.all([openDiary().then(readToday).finally(followLanguage), loadAssets()]).then(
         () => setState({ ready: true, problem: null }),
         (error) => setState({ ready: false, problem: explainStartFailure(error) }),
       ),

@@ -6,6 +6,7 @@ const FoodSearchField = (props) => (
     label={t`Search foods`}
     placeholder={t`English, Dutch, Spanish or French`}
     selectTextOnFocus
+    atOnce
     {...props}
   />
 );
