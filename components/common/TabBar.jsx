@@ -7,7 +7,6 @@ import Icon from './Icon.jsx';
 import Touch from './Touch.jsx';
 
 const ON_IOS = Platform.OS === 'ios';
-const KEYBOARD_EVENT = ON_IOS ? 'keyboardWill' : 'keyboardDid';
 // So that “Bibliothèque” fits a fifth of the narrowest phone.
 const NARROW_BELOW = 360;
 
@@ -15,8 +14,8 @@ const useKeyboardShown = () => {
   const [shown, setShown] = useState(false);
   useEffect(() => {
     const listeners = [
-      Keyboard.addListener(`${KEYBOARD_EVENT}Show`, () => setShown(true)),
-      Keyboard.addListener(`${KEYBOARD_EVENT}Hide`, () => setShown(false)),
+      Keyboard.addListener(ON_IOS ? 'keyboardWillShow' : 'keyboardDidShow', () => setShown(true)),
+      Keyboard.addListener(ON_IOS ? 'keyboardWillHide' : 'keyboardDidHide', () => setShown(false)),
     ];
     return () => listeners.forEach((listener) => listener.remove());
   }, []);

@@ -4,6 +4,7 @@ import { Text } from 'react-native';
 import { useTheme } from '../../styles/theme.js';
 import { shareRecipe } from '../../viewmodel/recipes/cooking.js';
 import { deleteRecipe, duplicateRecipe, useRecipe, useRecipes } from '../../viewmodel/recipes/recipes.js';
+import BelowFold from '../common/BelowFold.jsx';
 import Button from '../common/Button.jsx';
 import Card from '../common/Card.jsx';
 import EmptyState from '../common/EmptyState.jsx';
@@ -54,19 +55,21 @@ const RecipeScreen = ({ navigation, route }) => {
       footer={<Button title={t`Use in a meal`} onPress={() => pick({ kind: 'recipe', entry: recipe })} />}
     >
       <ServingCard recipe={recipe} original={original} />
-      <IngredientsCard items={recipe.items} servings={servings} factor={factor} onServings={setCookedFor} />
-      <TextCard title={t`Method`} text={recipe.method} />
-      <TextCard title={t`Notes`} text={recipe.notes} />
-      {variants.length > 0 && (
-        <Card list title={t`Variants`}>
-          {variants.map((variant) => (
-            <RecipeRow key={variant.id} recipe={variant} original={recipe} divided />
-          ))}
-        </Card>
-      )}
-      <Button kind="secondary" title={t`Share as text`} onPress={() => shareRecipe(recipe, factor)} />
-      <Button kind="secondary" title={t`Duplicate`} onPress={() => duplicateRecipe(recipe)} />
-      <Button kind="danger" title={t`Delete recipe`} onPress={handleDelete} />
+      <BelowFold>
+        <IngredientsCard items={recipe.items} servings={servings} factor={factor} onServings={setCookedFor} />
+        <TextCard title={t`Method`} text={recipe.method} />
+        <TextCard title={t`Notes`} text={recipe.notes} />
+        {variants.length > 0 && (
+          <Card list title={t`Variants`}>
+            {variants.map((variant) => (
+              <RecipeRow key={variant.id} recipe={variant} original={recipe} divided />
+            ))}
+          </Card>
+        )}
+        <Button kind="secondary" title={t`Share as text`} onPress={() => shareRecipe(recipe, factor)} />
+        <Button kind="secondary" title={t`Duplicate`} onPress={() => duplicateRecipe(recipe)} />
+        <Button kind="danger" title={t`Delete recipe`} onPress={handleDelete} />
+      </BelowFold>
     </Page>
   );
 };

@@ -48,10 +48,11 @@ const whole = (result) => result;
 
 /**
  * A query that is always at hand, also outside screens: it is read at the start, and when one of `tables` changes.
+ * The start waits for it, unless it may come `afterHome`.
  * Screens load late, so useStart.js must import the module that declares it.
  */
-export const standingQuery = (name, read, { tables, untilRead }) => {
-  const query = { queryKey: [name], queryFn: read, gcTime: Infinity, meta: { tables } };
+export const standingQuery = (name, read, { tables, untilRead, afterHome = false }) => {
+  const query = { queryKey: [name], queryFn: read, gcTime: Infinity, meta: { tables, afterHome } };
   standingQueries.push(query);
   const current = () => queryClient.getQueryData(query.queryKey) ?? untilRead;
   // Nearly every row reads one, and `useQuery` would give each an observer of its own.
@@ -95,8 +96,9 @@ onDiaryChange((tables) => {
     followsEveryChange(query) && query.state.data !== undefined && (savedChanged || !query.meta.savedOnly);
   dropUnwatched(outdated);
   const standing = standingQueries.filter(({ meta }) => meta.tables.some((table) => tables.has(table)));
+  standing.filter(({ meta }) => meta.afterHome).forEach(readAgain);
   return Promise.all([
-    ...standing.map(readAgain),
+    ...standing.filter(({ meta }) => !meta.afterHome).map(readAgain),
     queryClient.invalidateQueries({ predicate: (query) => outdated(query) || query.state.status === 'error' }),
   ]);
 });

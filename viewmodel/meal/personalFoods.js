@@ -26,6 +26,7 @@ const readAfterScreens = () => new Promise((resolve) => setTimeout(resolve)).the
 
 const PERSONAL_FOODS = standingQuery('personal foods', readAfterScreens, {
   tables: ['OwnFood', 'Recipe', 'FoodLink', 'RememberedAmount', 'Meal'],
+  afterHome: true,
   untilRead: { ownFoods: [], recipes: [], links: new Map(), amounts: new Map(), usage: new Map() },
 });
 
