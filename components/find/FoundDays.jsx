@@ -14,10 +14,10 @@ import Icon from '../common/Icon.jsx';
 import Touch from '../common/Touch.jsx';
 import { dayFactsText, foundText } from './findWords.js';
 
-const FoundDay = ({ day, what, tags, divided, onOpen }) => {
+const FoundDay = ({ day, summary, what, tags, divided, onOpen }) => {
   const { colors, surface, type } = useTheme();
   const name = capitalise(dayName(day.date, useToday()));
-  const facts = dayFactsText(day, tags);
+  const facts = dayFactsText(day, summary, tags);
   return (
     <Touch
       testID="found-day"
@@ -37,10 +37,11 @@ const FoundDay = ({ day, what, tags, divided, onOpen }) => {
 const Rows = ({ answer: { days, matches }, start = 0, end, context, ...props }) =>
   days
     .slice(start, end)
-    .map(({ day, found }, place) => (
+    .map(({ day, summary, found }, place) => (
       <FoundDay
         key={place}
         day={day}
+        summary={summary}
         what={foundText(found, matches == null, context)}
         divided={start + place > 0}
         {...props}

@@ -54,10 +54,10 @@ export const foundText = (found, namesOnly, { nameOf }) => {
 };
 
 /** "Mood: Good · Energy: Low · Sleep: 8 h 5 m", and the day's tags below. */
-export const dayFactsText = (day, tags) => {
-  const duration = formatDuration(day.sleepMinutes);
+export const dayFactsText = (day, { sleep }, tags) => {
+  const duration = formatDuration(sleep.minutes);
   const ratings = ratingsText({ mood: ratingOfDay(day, 'mood'), energy: ratingOfDay(day, 'energy') });
   const tagIds = day.moods.flatMap((entry) => entry.tagIds);
-  const lines = [details(ratings, day.sleepMinutes != null && t`Sleep: ${duration}`), tagsText(tags, tagIds)];
+  const lines = [details(ratings, sleep.minutes != null && t`Sleep: ${duration}`), tagsText(tags, tagIds)];
   return lines.filter(Boolean).join('\n');
 };

@@ -5,7 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { monthOf, shiftMonth, yearOf } from '../../model/diary/calendar.js';
 import { putMeal } from '../../model/storage/meals.js';
 import { changeSettings } from '../../model/storage/settings.js';
-import { findQueries } from '../../viewmodel/find/findDays.js';
+import { WORD_INDEX } from '../../viewmodel/find/wordIndex.js';
 import { monthTitle } from '../../viewmodel/month/calendarWords.js';
 import { monthQuery } from '../../viewmodel/month/month.js';
 import { keptResult } from '../../viewmodel/common/queries.js';
@@ -303,7 +303,7 @@ test('the week start in Settings redraws the grid', async () => {
 test('the next month is read ahead, in one statement, and another lens reads nothing', async () => {
   const isKept = (month) => keptResult(monthQuery(month)) !== undefined;
   await openMarch();
-  await waitFor(() => expect(findQueries('2021-03').every(keptResult)).toBe(true));
+  await waitFor(() => expect(keptResult(WORD_INDEX)).toBeDefined());
   const reads = [];
   disk.failure = (sql) => void (sql.includes('SELECT * FROM StepsEntry') && !isKept('2021-05') && reads.push(sql));
   await chooseLens('Mood');

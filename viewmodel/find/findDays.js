@@ -1,30 +1,15 @@
 import { useMemo, useState } from 'react';
-import { datesOfMonth, monthOf, shiftMonth } from '../../model/diary/calendar.js';
-import { summariseDay } from '../../model/diary/daySummary.js';
+import { monthOf, shiftMonth } from '../../model/diary/calendar.js';
 import { tagsWithIds } from '../../model/diary/tags.js';
 import { NO_SEARCH, findDays, foundAround, foundOnDay, kindsLogged } from '../../model/find/findDays.js';
-import { loadDays } from '../../model/storage/days.js';
-import { diaryQuery } from '../common/queries.js';
 import { useToday } from '../common/today.js';
 import { useReadAhead, useStored } from '../common/useStored.js';
 import { activityName } from '../loggers/activityNames.js';
 import { useFoodContext } from '../meal/foods.js';
+import { monthQuery } from '../month/month.js';
 import { kindName } from './kindNames.js';
 import { useTags } from './tags.js';
 import { WORD_INDEX } from './wordIndex.js';
-
-const daysQuery = (month) =>
-  diaryQuery(
-    ['daysOfMonth', month],
-    async (session) => {
-      const days = await loadDays(session, datesOfMonth(month));
-      return { month, days: days.map((day) => ({ ...day, sleepMinutes: summariseDay(day).sleep.minutes })) };
-    },
-    { savedOnly: true },
-  );
-
-/** What Find days opens with. */
-export const findQueries = (month) => [WORD_INDEX, daysQuery(month)];
 
 const useMatchContext = (tags) => {
   const { foods } = useFoodContext();
@@ -45,9 +30,9 @@ export const useFindDays = ({ month: firstMonth, typed = '', tag: tagId = null }
   const [search, setSearch] = useState({ ...NO_SEARCH, typed, tagId });
   const tags = useTags();
   const context = useMatchContext(tags);
-  const shown = useStored(daysQuery(wanted));
+  const shown = useStored(monthQuery(wanted));
   const index = useStored(WORD_INDEX);
-  useReadAhead([daysQuery(shiftMonth(wanted, -1))]);
+  useReadAhead([monthQuery(shiftMonth(wanted, -1))]);
 
   // The chosen tag may be merged or deleted from a day that was opened here.
   const [tag] = tagsWithIds(tags, [search.tagId]);
@@ -60,7 +45,11 @@ export const useFindDays = ({ month: firstMonth, typed = '', tag: tagId = null }
     if (!found || !shown) return null;
     const around = foundAround(found, shown.month);
     const days = shown.days.filter(({ date }) => around.dates.includes(date)).reverse();
-    return { ...found, ...around, days: days.map((day) => ({ day, found: foundOnDay(day, found.matches) })) };
+    return {
+      ...found,
+      ...around,
+      days: days.map(({ day, summary }) => ({ day, summary, found: foundOnDay(day, found.matches) })),
+    };
   }, [found, shown]);
 
   const change = (changed) => setSearch((before) => ({ ...before, ...changed }));

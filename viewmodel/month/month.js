@@ -6,7 +6,7 @@ import { loadMonth } from '../../model/storage/month.js';
 import { diaryQuery } from '../common/queries.js';
 import { useToday } from '../common/today.js';
 import { useReadAhead, useStored } from '../common/useStored.js';
-import { findQueries } from '../find/findDays.js';
+import { WORD_INDEX } from '../find/wordIndex.js';
 import { figuresQuery, yearQuery } from './year.js';
 
 export const monthQuery = (month) =>
@@ -19,7 +19,7 @@ export const useMonthView = (wanted) => {
   useReadAhead([
     ...[-1, 1].map((months) => monthQuery(shiftMonth(wanted, months))),
     yearQuery(yearOf(wanted)),
-    ...findQueries(wanted),
+    WORD_INDEX,
   ]);
   const month = stored?.month ?? wanted;
   return useMemo(() => {
