@@ -54,7 +54,8 @@ const MonthKey = ({ view, lens, alone, onShowAll }) => {
   const { surface, type } = useTheme();
   const format = useFormat();
   const today = useToday();
-  const note = view.days.some(({ figures }) => showsIn(lens, figures)) ? monthNote(lens, format) : noneInMonth(lens);
+  const hasNone = view.isRead && !view.days.some(({ figures }) => showsIn(lens, figures));
+  const note = hasNone ? noneInMonth(lens) : monthNote(lens, format);
   return (
     <View testID="month-key" style={[surface.divided, styles.key, view.empty && !alone && styles.blank]}>
       {alone && <AloneKey category={alone} onShowAll={onShowAll} />}

@@ -12,7 +12,7 @@ import { figuresQuery, yearQuery } from './year.js';
 export const monthQuery = (month) =>
   diaryQuery(['month', month], (session) => loadMonth(session, month), { savedOnly: true });
 
-/** `{ month, days, daysSoFar, empty }`. The month before stays, whole, until the `wanted` one is read. */
+/** `{ month, days, daysSoFar, isRead, empty }`. The month before stays, whole, until the `wanted` one is read. */
 export const useMonthView = (wanted) => {
   const today = useToday();
   const stored = useStored(monthQuery(wanted));
@@ -24,7 +24,8 @@ export const useMonthView = (wanted) => {
   const month = stored?.month ?? wanted;
   return useMemo(() => {
     const days = stored?.days ?? blankMonthDays(month);
-    return { month, days, daysSoFar: soFar(days, today), empty: stored != null && !days.some(hasRecords) };
+    const isRead = stored != null;
+    return { month, days, daysSoFar: soFar(days, today), isRead, empty: isRead && !days.some(hasRecords) };
   }, [stored, month, today]);
 };
 
