@@ -1,9 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../../styles/shared.js';
 import { makeStyles } from '../../styles/theme.js';
 import { space } from '../../styles/tokens.js';
+import { scrollPage } from '../../viewmodel/common/appearance.js';
 import { InBar } from './Button.jsx';
 import PageHeader from './PageHeader.jsx';
 import PageNotice from './PageNotice.jsx';
@@ -18,6 +20,10 @@ const Page = ({ title, action, header, footer, scroll = true, scrollRef, locked 
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const ownRef = useRef(null);
+  const scroller = scrollRef ?? ownRef;
+  // Given the scroll view itself, the hook would animate in spite of reduce motion.
+  useScrollToTop(useRef({ scrollToTop: () => scrollPage(scroller, 0) }));
   const { routeNames } = navigation.getState();
   // Inside the tabs, the tab bar already clears the home bar.
   const bottom = routeNames.includes('Tabs') ? insets.bottom : 0;
@@ -30,7 +36,7 @@ const Page = ({ title, action, header, footer, scroll = true, scrollRef, locked 
         <View collapsable={false} style={[layout.fill, locked && styles.locked]}>
           {scroll ? (
             <ScrollView
-              ref={scrollRef}
+              ref={scroller}
               tabIndex={0}
               style={styles.scroll}
               contentContainerStyle={styles.content}

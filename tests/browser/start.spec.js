@@ -1,4 +1,4 @@
-import { control, openApp, tap, text } from './support/actions.js';
+import { control, openApp, openTab, tap, text } from './support/actions.js';
 import { expect, test } from './support/test.js';
 
 test('acceptance 1: a first launch opens on an empty Home for today, with no sign-in', async ({ page }) => {
@@ -28,4 +28,15 @@ test('the browser is asked to keep the diary', async ({ page }) => {
   });
   await openApp(page);
   expect(await page.evaluate(() => window.askedToKeep)).toBe(true);
+});
+
+test('tapping the open tab goes back to its first screen, and then to the top of that', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Settings');
+  await tap(page, /^Credits/);
+  await openTab(page, 'Settings');
+  await expect(control(page, /^Credits/)).toBeInViewport();
+  await expect(control(page, /^Language, /)).not.toBeInViewport();
+  await openTab(page, 'Settings');
+  await expect(control(page, /^Language, /)).toBeInViewport();
 });
