@@ -18,8 +18,12 @@ export const unchangedTail = (before, text) => {
 };
 
 /** Where one key has left the cursor. Null after pasting or dictating, which bring whole words. */
-export const cursorAfterKey = (before, text) =>
-  Math.abs(text.length - before.length) === 1 ? text.length - unchangedTail(before, text) : null;
+export const cursorAfterKey = (before, text) => {
+  const [shorter, longer] = before.length < text.length ? [before, text] : [text, before];
+  const tail = unchangedTail(before, text);
+  const isOneKey = longer.length === shorter.length + 1 && longer.startsWith(shorter.slice(0, shorter.length - tail));
+  return isOneKey ? text.length - tail : null;
+};
 
 const wordAt = (text, cursor) => {
   let [start, end] = [cursor, cursor];

@@ -109,6 +109,11 @@ test('an unknown word gets its row when its phrase ends, and at once when it is 
   assert.equal(readyText('xqzzy ', 6, 'xqzzy', parse), 'xqzzy ');
 });
 
+test('a pasted word that is one letter longer or shorter than the one it replaces is read at once', () => {
+  for (const text of ['tea, xqzz', 'tea, xqzzyy'])
+    assert.equal(readyText(text, cursorAfterKey('tea, toast', text), 'tea, toast', parse), text);
+});
+
 test('a heading brings in no meal while its food may still come, and a plain repeat does at once', () => {
   for (const text of ['yesterday lunch 2 eggs', 'yesterday dinner: eggs'])
     assert.deepEqual(rowsWhileTyping(text), ['', 'egg', 'eggs']);
