@@ -74,6 +74,10 @@ const recipe = ({ text, lang, region }) => {
 
 const score = ({ category, per100 }) => {
   const { points, ...rating } = nutriScore(category, per100);
+  // Left out, these would count as 0 and flatter the food.
+  const needed = category === 'water' ? [] : [category === 'fat' ? 'fat' : 'energyKj', 'sugar', 'satFat', 'saltG'];
+  const missing = needed.filter((key) => per100[key] === undefined);
+  if (missing.length > 0) throw new Error(`per100 lacks ${missing.join(', ')}.`);
   return rating;
 };
 

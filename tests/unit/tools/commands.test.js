@@ -68,6 +68,12 @@ test('score prints the score and grade', () => {
   assert.deepEqual(ask('score', { category: 'general', per100 }), [{ score: 5, grade: 'C' }]);
 });
 
+test('score names the values that are missing, and gives no grade without them', () => {
+  assert.deepEqual(ask('score', { category: 'general', per100: { energyKj: 1000, sugars: 40, satFat: 2, salt: 1 } }), [
+    { error: 'per100 lacks sugar, saltG.' },
+  ]);
+});
+
 test('backup gives back what sample printed, and refuses a cut copy with the app’s message', (t) => {
   const path = scratchPath(t);
   const { stdout: sample } = run(['tools/sample.js', '--years', '0.083']);
