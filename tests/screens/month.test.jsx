@@ -8,7 +8,8 @@ import { changeSettings } from '../../model/storage/settings.js';
 import { WORD_INDEX } from '../../viewmodel/find/wordIndex.js';
 import { monthTitle } from '../../viewmodel/month/calendarWords.js';
 import { monthQuery } from '../../viewmodel/month/month.js';
-import { keptResult } from '../../viewmodel/common/queries.js';
+import { figuresQuery, yearQuery } from '../../viewmodel/month/year.js';
+import { keptResult, readAhead } from '../../viewmodel/common/queries.js';
 import { draftOf, mealOf, newId } from '../support/diary.js';
 import {
   hold,
@@ -303,13 +304,17 @@ test('the week start in Settings redraws the grid', async () => {
 test('the next month is read ahead, in one statement, and another lens reads nothing', async () => {
   const isKept = (month) => keptResult(monthQuery(month)) !== undefined;
   await openMarch();
-  await waitFor(() => expect(keptResult(WORD_INDEX)).toBeDefined());
+  await waitFor(() => expect(isKept('2021-04')).toBe(true));
+  // The other screens' and cards' reads come at no fixed moment, so they are made before counting.
+  const others = [WORD_INDEX, yearQuery(2021), figuresQuery(['2021-02']), figuresQuery(['2021-03'])];
+  await act(() => Promise.all(others.map(readAhead)));
   const reads = [];
-  disk.failure = (sql) => void (sql.includes('SELECT * FROM StepsEntry') && !isKept('2021-05') && reads.push(sql));
+  disk.failure = (sql) => void (sql.includes('SELECT * FROM StepsEntry') && reads.push(sql));
   await chooseLens('Mood');
   press(button('Next month'));
   expectMonth('April 2021');
   expect(reads).toHaveLength(0);
   await waitFor(() => expect(isKept('2021-05')).toBe(true));
+  await settle();
   expect(reads).toHaveLength(1);
 });
