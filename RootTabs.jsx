@@ -10,6 +10,7 @@ import FeedbackHost from './components/feedback/FeedbackHost.jsx';
 import { OVER_TABS, TABS, loadScreensSoon } from './components/screens.js';
 import { useTheme } from './styles/theme.js';
 import { useReducedMotion } from './viewmodel/common/appearance.js';
+import { useDiaryNumber } from './viewmodel/common/diary.js';
 import { retireNotice } from './viewmodel/common/notice.js';
 import { navigationRef } from './viewmodel/common/routes.js';
 import { useFollowedLanguage } from './viewmodel/language/choice.js';
@@ -45,6 +46,11 @@ const NewTask = ({ children }) => {
 
 const asNewTask = ({ children }) => <NewTask>{children}</NewTask>;
 
+// A screen behind another keeps what it showed, which must not outlive a restore or an erase in Settings.
+const OfOneDiary = ({ children }) => <ScreenBoundary key={useDiaryNumber()}>{children}</ScreenBoundary>;
+
+const ofOneDiary = ({ children }) => <OfOneDiary>{children}</OfOneDiary>;
+
 const Screens = ({ screens, ...options }) => (
   <Stack.Navigator
     screenOptions={{ ...STACK_OPTIONS, animation: useReducedMotion() ? 'none' : 'default' }}
@@ -63,7 +69,7 @@ const Tabs = () => (
   <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={tabBar}>
     {Object.entries(TABS).map(([tab, { screens }]) => (
       <Tab.Screen key={tab} name={`${tab}Tab`}>
-        {() => <Screens screens={screens} />}
+        {() => <Screens screens={screens} screenLayout={tab === 'Settings' ? guarded : ofOneDiary} />}
       </Tab.Screen>
     ))}
   </Tab.Navigator>

@@ -96,3 +96,18 @@ test('deleting all data leaves no text of the diary in the browser’s files', a
   expect(await filesHolding('Sunday chili')).toBe(0);
   expect(await filesHolding('2024-03-')).toBe(0);
 });
+
+test('after deleting all data, the other tabs hold nothing of the old diary', async ({ page }) => {
+  await openApp(page);
+  await logMeal(page, 'porridge');
+  await openTab(page, 'Journal');
+  await expect(text(page, /Porridge/)).toBeVisible();
+  await openBackupScreen(page);
+  await deleteAllData(page);
+  // Hidden text too: it is what a tab would show first.
+  await expect(page.getByText('Porridge')).toHaveCount(0);
+  await openTab(page, 'Journal');
+  await expect(text(page, /^Nothing logged yet\./)).toBeVisible();
+  await openTab(page, 'Home');
+  await expect(control(page, 'Meals, nothing logged')).toBeVisible();
+});

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { create } from 'zustand';
 import { reverseChanges } from '../../model/storage/session.js';
 import { TABLES } from '../../model/storage/tables.js';
 import { dismissNotice, showFailure, showNotice } from './notice.js';
@@ -19,6 +20,11 @@ export const onDiaryChange = subscription(changeListeners);
 
 /** For state that must not outlive its diary: called before a start, a restore or an erase. */
 export const onDiaryReset = subscription(resetListeners);
+
+/** Goes up at each of those. */
+export const useDiaryNumber = create(() => 0);
+
+onDiaryReset(() => useDiaryNumber.setState((number) => number + 1));
 
 export const announceChange = (tables = []) =>
   Promise.all([...changeListeners].map((listener) => listener(new Set(tables))));

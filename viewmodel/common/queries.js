@@ -103,4 +103,8 @@ onDiaryChange((tables) => {
   ]);
 });
 
-onDiaryReset(() => dropUnwatched(() => true));
+onDiaryReset(() => {
+  dropUnwatched(() => true);
+  // A list behind another screen still watches its pages.
+  queryClient.resetQueries({ type: 'inactive', predicate: followsEveryChange });
+});
