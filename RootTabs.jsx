@@ -2,18 +2,22 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { enableScreens, screensEnabled } from 'react-native-screens';
 import QuestionHost from './components/common/QuestionHost.jsx';
 import ScreenBoundary from './components/common/ScreenBoundary.jsx';
 import TabBar from './components/common/TabBar.jsx';
+import ThemeProvider from './components/common/ThemeProvider.jsx';
 import FeedbackHost from './components/feedback/FeedbackHost.jsx';
 import { OVER_TABS, TABS, loadScreensSoon } from './components/screens.js';
+import { layout } from './styles/shared.js';
 import { useTheme } from './styles/theme.js';
 import { useReducedMotion } from './viewmodel/common/appearance.js';
 import { useDiaryNumber } from './viewmodel/common/diary.js';
 import { retireNotice } from './viewmodel/common/notice.js';
 import { navigationRef } from './viewmodel/common/routes.js';
 import { useFollowedLanguage } from './viewmodel/language/choice.js';
+import { useSettings } from './viewmodel/settings/settings.js';
 
 // Off in a browser, which would then keep laying out the tabs that are not in front.
 if (!screensEnabled()) enableScreens();
@@ -96,11 +100,13 @@ const Navigation = () => {
 const RootTabs = () => {
   useEffect(() => loadScreensSoon(), []);
   return (
-    <>
-      <Navigation key={useFollowedLanguage()} />
-      <FeedbackHost />
-      <QuestionHost />
-    </>
+    <GestureHandlerRootView style={layout.fill}>
+      <ThemeProvider choice={useSettings((settings) => settings.theme)}>
+        <Navigation key={useFollowedLanguage()} />
+        <FeedbackHost />
+        <QuestionHost />
+      </ThemeProvider>
+    </GestureHandlerRootView>
   );
 };
 

@@ -49,7 +49,7 @@ const whole = (result) => result;
 /**
  * A query that is always at hand, also outside screens: it is read at the start, and when one of `tables` changes.
  * The start waits for it, unless it may come `afterHome`.
- * Screens load late, so useStart.js must import the module that declares it.
+ * Screens load late, so running.js must import the module that declares it.
  */
 export const standingQuery = (name, read, { tables, untilRead, afterHome = false }) => {
   const query = { queryKey: [name], queryFn: read, gcTime: Infinity, meta: { tables, afterHome } };
