@@ -90,7 +90,8 @@ const phraseOf = (anyRow, reading) => {
     isTyped: Boolean(item),
     isLocal: Boolean(item?.span.core?.match.entry.regions & context.foods.indexes[0].region),
     nutrients: statedNutrients(item?.amount, grams),
-    linkUnsure: Boolean(item && food) && parts.length === 0 && row.covers.some((one) => doubtOf(one).isUnsure),
+    linkUnsure:
+      Boolean(item && food) && parts.length === 0 && row.covers.some((one) => row.isUnsure || doubtOf(one).isUnsure),
     amountUnsure: isImplausible(row, context),
   };
 };

@@ -5,6 +5,8 @@ import { ownerOf } from './steps.js';
 
 const newItem = (span, amount, step) => ({ span, amount, step, contents: [], repeats: [], denied: [] });
 
+export const joinerOf = ({ step }) => step.previous.state.joiner;
+
 /** "Four rolls, two with cheese and two with ham" are four in all. */
 const isSpeltOut = (whole, items) =>
   whole.contents.length === 0 &&

@@ -4,7 +4,7 @@ import { hasTrait, isOfSort, relationOf, sortFacts } from '../../foods/facts.js'
 import { isLiquid, listedGrams } from '../../foods/portions.js';
 import { BANDS } from '../../foods/match/scores.js';
 import { canMerge, isBareArticle, mergeAmounts } from '../lattice/amounts.js';
-import { isContent } from '../lattice/names.js';
+import { isContent, isExact } from '../lattice/names.js';
 import { isDescribedBy } from '../lattice/spanFeatures.js';
 
 /** A food is eaten by itself, added to the one before, added to the next, said again, or left out. */
@@ -114,7 +114,10 @@ export const foodRoles = (state, span, context) => {
   const roles = span.isOnlyAdded ? [] : ['item'];
   const isOneName =
     !span.core || (span.core.match.band !== BANDS.reordered && !span.modifiers.some(({ kind }) => kind === 'food'));
-  if (mayBeDenied(state) && isOneName && last?.role !== 'leading') roles.push('denied');
+  if (mayBeDenied(state) && isOneName && last?.role !== 'leading') {
+    if (host && span.core && isExact(span.core) && state.joiner === 'without' && !state.waiting) return ['denied'];
+    roles.push('denied');
+  }
   if (span.kind === 'unknown' || span.food.recipe) return roles;
   if (leadsOn(span, context) && !span.isOnlyAdded) roles.push('leading');
   if (!host || last.role === 'leading') return roles;

@@ -23,13 +23,14 @@ const pieceAt = (tokens, from) => {
   const token = tokens[from];
   if (token.type === 'number') return { ...token, is: { number: token.value }, isDigits: true, to: from + 1 };
   if (token.type === 'mark') return { is: { [token.text]: true, per: token.sign === '/' }, to: from + 1 };
-  // The "mille" of "mille-feuille" counts nothing.
+  // The "mille" of "mille-feuille" counts nothing, and the "g" of "g&t" weighs nothing.
   const opensWord =
     token.is.multiplier &&
     tokens[from + 1]?.isHyphenated &&
     (tokens[from + 1].is.unit || !tokens[from + 1].listings.length);
+  const isInitial = token.text.length === 1 && tokens[from + 1]?.text === '&' && /^[a-z]$/.test(tokens[from + 2]?.text);
   const listing =
-    token.glue === 'compound' || opensWord ? null : (token.listings.find(isOfAmount) ?? token.listings[0]);
+    token.glue === 'compound' || opensWord || isInitial ? null : (token.listings.find(isOfAmount) ?? token.listings[0]);
   // "L", "el" and "g" are units only after a number.
   return { is: {}, to: from + 1, ...listing, isShort: token.text.length <= 2 && listing?.to === from + 1 };
 };

@@ -3,6 +3,7 @@ import { BANDS } from '../../foods/match/scores.js';
 import { COUNTED_UNITS } from '../../foods/units.js';
 import { DESCRIBING } from './modifiers.js';
 import { isContent, isExact, partialNames, wholeNames } from './names.js';
+import { isPluralWord } from './spanFeatures.js';
 
 /** A rival whose match is this much weaker than the best of its stretch is none. */
 const RIVAL_SCORE_GAP = 0.09;
@@ -30,7 +31,8 @@ const isInside = (one, other) =>
   other.from <= one.from && one.to <= other.to && other.to - other.from > one.to - one.from;
 
 /** For each token, the names of several words over it that were typed just as the catalogue has them. */
-const exactNamesOver = (wholes, { tokens, lang }) => {
+const exactNamesOver = (wholes, context) => {
+  const { tokens, lang } = context;
   const over = tokens.map(() => []);
   wholes.forEach((whole) => {
     const { from, to, skipped, match } = whole;
@@ -40,7 +42,7 @@ const exactNamesOver = (wholes, { tokens, lang }) => {
     const mayMeasure = ({ is }) => isCounted && is.unit && !COUNTED_UNITS.includes(is.unit.unit);
     // With nothing but a name between two separators, no other cut is worth a look.
     whole.standsAlone =
-      !isContent(tokens[from - 1]) &&
+      !isContent(tokens[tokens[from - 1]?.is.of ? from - 2 : from - 1]) &&
       !isContent(tokens[to]) &&
       tokens
         .slice(from, to)
@@ -48,6 +50,7 @@ const exactNamesOver = (wholes, { tokens, lang }) => {
           (token) =>
             isContent(token) ||
             IN_ANY_NAME.includes(token.wordClass) ||
+            (token.is.size && match.band === BANDS.plural && isPluralWord(token.text, context)) ||
             (isPlain && (token.isLink || (token.isIndexed && !mayMeasure(token)))),
         );
     for (let place = from; place < to; place++) over[place].push(whole);

@@ -9,6 +9,7 @@ const MOST_MODIFIERS = 5;
 const MOST_FOOD_MODIFIERS = 3;
 const LEAST_SAUCE_GRAMS = 25;
 const FILLING_GROUPS = ['meat', 'fish', 'eggs', 'dishes', 'pulses'];
+const CARRIED_GROUPS = ['meat', 'fish', 'eggs', 'dairy'];
 const MEATLESS_GROUPS = ['drinks', 'sweets', 'fruit'];
 const ZERO_DIETS = ['alcoholFree', 'lowFat', 'sugarless'];
 
@@ -28,6 +29,15 @@ const mayTakeIn = (head, { modifier, side, link }, context) => {
     food.group !== head.group
   )
     return false;
+  // "Salami baguette" is no salami.
+  if (
+    side === 'after' &&
+    link === 'none' &&
+    context.order === 'last' &&
+    CARRIED_GROUPS.includes(head.group) &&
+    food.group === 'bread'
+  )
+    return false;
   if (!head.sort || !food.sort || modifier.isFarSlip || modifier.isBrand || food.group === head.group) return true;
   if (isDescribedBy(head, modifier, context)) return true;
   // In "fraises à la chantilly" the cream is not what was eaten.
@@ -41,10 +51,10 @@ const mayTakeIn = (head, { modifier, side, link }, context) => {
 };
 
 /** "Tajine de légumes" has no meat, but "lubina al hinojo" is still a fish. */
-const replacesMeat = (head, { food }, { catalogue }) =>
+const replacesMeat = (head, { modifier: { food }, side, link }, { catalogue }) =>
   hasTrait(head, 'meat') &&
   isOfSort(food, 'replacesMeat', catalogue) &&
-  (isOfSort(head, 'made', catalogue) || food.sort === 'meatSubstitute');
+  ((isOfSort(head, 'made', catalogue) && side !== 'inside' && link !== 'and') || food.sort === 'meatSubstitute');
 
 /** What the head may be with this modifier: `[{ food, how }]`. */
 const outcomesOf = ({ food, core }, placed, context) => {
@@ -62,7 +72,7 @@ const outcomesOf = ({ food, core }, placed, context) => {
   const losesMeat = !core.isWhole && hasTrait(modifier.food, 'meat') && MEATLESS_GROUPS.includes(food.group);
   return varietiesOf(food, modifier.food, foods).concat(
     !losesMeat && mayTakeIn(food, placed, context) ? { food, how: 'same' } : [],
-    replacesMeat(food, modifier, foods) ? twin('meatless') : [],
+    replacesMeat(food, placed, foods) ? twin('meatless') : [],
   );
 };
 
@@ -122,9 +132,14 @@ const isMeatForMeatless = ({ from, food, modifiers }, table) =>
   hasTrait(food, 'meat') &&
   [...modifiers.map(({ modifier }) => modifier), ...table.before[from]].some(({ diet }) => diet === 'meatless');
 
+/** The broccoli of "chicken broccoli pie" does not stand in for the meat. */
+const losesTypedMeat = ({ modifiers }) =>
+  modifiers.some(({ how, modifier: { food } }) => how === 'twin' && food && food.sort !== 'meatSubstitute') &&
+  modifiers.some(({ modifier }) => hasTrait(modifier.food, 'meat'));
+
 export const foodSpans = (context) => {
   const table = modifierTable(context.tokens, context.cores);
   return context.cores
     .flatMap((core) => (core.isHidden ? [] : spansOf(core, table, context)))
-    .filter((span) => !isMeatForMeatless(span, table));
+    .filter((span) => !isMeatForMeatless(span, table) && !losesTypedMeat(span));
 };

@@ -45,7 +45,8 @@ const listedAsides = ({ listings, wordClass }, from) => {
 
 /** The "danone" of "café, un danone" is a food, but a colon or "with" goes on to say what it was. */
 const isCountedBrand = (tokens, from) => {
-  if (tokens[from].wordClass !== 'shop' || !['one', 'number'].includes(tokens[from - 1]?.wordClass)) return false;
+  const before = tokens[tokens[from - 1]?.is.of ? from - 2 : from - 1];
+  if (tokens[from].wordClass !== 'shop' || !['one', 'number', 'unit'].includes(before?.wordClass)) return false;
   const next = tokens[tokens[from].listings[0].to];
   return !next || next.is.and || (next.type === 'mark' && ['comma', 'stop'].includes(next.text));
 };

@@ -1,7 +1,9 @@
 // The words beside a core that may belong to it: "fresh", "Tesco", "vegan" or "mango" before, "à la plancha" after.
 // A modifier is {from, to, kind, text}, with the `food` that it names or the `diet` that it asks for.
+import { hasTrait } from '../../foods/facts.js';
 import { BRAND } from '../../foods/match/index/layout.js';
 import { PLAIN_SLIP_COST } from '../../foods/match/words/spelling.js';
+import { LANGUAGE_FILES } from '../languages/index.js';
 import { classOfListing, textOf } from '../text/readText.js';
 
 const MOST_LINK_WORDS = 2;
@@ -61,10 +63,18 @@ export const modifierTable = (tokens, cores) => {
 
 const linkOf = (token) => token && LINKS[token.type === 'mark' ? token.text : token.wordClass];
 
-const mayLink = (link, side, { kind, from, to }, span, tokens) => {
+/** Whether a dish's name has a content on this side, which the food may be paired with. */
+const hasContentOn = (side, { food: dish, core }, food) => {
+  if (core.foodsInside < 2) return false;
+  if (!LANGUAGE_FILES[core.match.entry.lang]?.headFirst) return side === 'before' && hasTrait(dish, 'parts');
+  return side === 'after' && dish.group === 'dishes' && food.sort === 'vegetable';
+};
+
+const mayLink = (link, side, { kind, from, to, food }, span, tokens) => {
   const last = span.modifiers[span.modifiers.length - 1];
-  // "Swede and fennel soup"
-  if (link === 'and') return kind === 'food' && last?.side === side && last.kind === 'food';
+  // "Swede and fennel soup", and "kale and fruit smoothie", whose name has the other food in it already.
+  if (link === 'and')
+    return kind === 'food' && (last ? last.side === side && last.kind === 'food' : hasContentOn(side, span, food));
   // "Du pain du fromage" is some of each.
   const between = tokens[side === 'after' ? span.to : to];
   if (link === 'of' && between.is.some && between.text === tokens[Math.min(span.from, from) - 1]?.text) return false;

@@ -52,7 +52,13 @@ export const withWordsCut = (tokens, text, { indexes, lang, isKnown }) => {
     const typed = text.slice(start, end);
     return typed.search(HUMP) < 0 ? null : words(typed.replace(HUMP, '$1$3 $2$4'));
   };
+  // Initials take their plural on the last letter: "g&ts".
+  const asInitial = (token, place) =>
+    tokens[place - 1]?.text === '&' && /^.s$/.test(token.text) && isUnknown(token)
+      ? { ...token, text: token.text[0] }
+      : token;
   return tokens
+    .map(asInitial)
     .flatMap(cutting('hump', humpsIn))
     .flatMap(cutting('compound', (token) => partsOf(token.text, indexes, lang)));
 };

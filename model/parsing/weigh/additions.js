@@ -1,5 +1,5 @@
 // Milk in coffee is a splash and butter on toast a spread: the portion of a food that goes on or in another.
-import { isOfSort } from '../../foods/facts.js';
+import { hasTrait, isOfSort } from '../../foods/facts.js';
 import { defaultPortion, isLiquid, listedGrams, listsUnit } from '../../foods/portions.js';
 import { plausibilityOf, portionOf } from './grams.js';
 
@@ -16,8 +16,8 @@ const additionUnit = (food, host, catalogue) => {
   }
   if (isLiquid(food) && ['sweets', 'bread', 'snacks'].includes(host.group)) return null;
   if (isLiquid(food)) return firstListed(food, is(host, 'soaked') ? ['topping'] : ['splash']);
-  // Salad is a leaf in a sandwich, but a helping beside a steak.
-  if (is(food, 'side') && !is(host, 'carrier')) return null;
+  // Salad is a leaf in a sandwich, but a helping beside a steak. The salmon of a lasagne is no whole fillet.
+  if (is(food, 'side') && !is(host, 'carrier') && !(is(host, 'mixed') && hasTrait(food, 'meat'))) return null;
   return firstListed(food, host.group === 'bread' ? ['spread', 'topping', 'splash'] : ['topping', 'splash', 'spread']);
 };
 

@@ -3,18 +3,21 @@
 // that it is: once for each slice or cup.
 import { hasTrait, isOfSort, relationOf } from '../../foods/facts.js';
 import { BRAND } from '../../foods/match/index/layout.js';
-import { isLiquid, measuredAmount } from '../../foods/portions.js';
+import { isLiquid, sizeFactor } from '../../foods/portions.js';
+import { joinerOf } from '../decode/items.js';
 import { hasQuantity, isBareArticle } from '../lattice/amounts.js';
+import { isDescribedBy } from '../lattice/spanFeatures.js';
+import { preparedAs } from '../lattice/varieties.js';
 import { additionOf, pouredOn, timesFor } from './additions.js';
-import { assume, portionOf, weigh } from './grams.js';
+import { assume, impliedRow, portionOf, sizeInWords, weigh } from './grams.js';
+import { joinedItems } from './joined.js';
+import { afterOmissions } from './omissions.js';
 
 /** Listed contents make the whole dish when they come to this share of its usual weight. */
 const WHOLE_SHARE = 0.6;
 
 /** Any food of these groups can stand in for a base of that group. */
 const SHARED_BASES = ['bread', 'vegetables'];
-
-const joinerOf = ({ step }) => step.previous.state.joiner;
 
 const isWeighed = ({ amount }) => hasQuantity(amount) && !isBareArticle(amount);
 
@@ -33,20 +36,14 @@ const rowOf = (item, context, assumed = () => null) => {
   };
 };
 
-const impliedRow = (food, grams) => ({
-  food,
-  ...measuredAmount(food, Math.round(grams)),
-  amountAssumed: true,
-  covers: [],
-});
-
 /** The spinach of a salad is raw and the turkey on bread is sliced, unless the text says how they were cooked. */
 const asServedIn = (host, item, { foods, tokens }) => {
   const { food, from, to, isPersonal } = item.span;
   if (!food || isPersonal || tokens.slice(from, to).some(({ is }) => is.cooked)) return item;
   const isRaw = food.group === 'vegetables' && isOfSort(host, 'uncooked', foods.catalogue);
   const isSliced = item.amount?.unit === 'slice' || (host?.group === 'bread' && !item.amount?.measure);
-  const id = (isRaw && food.rawId) || (isSliced && food.twins?.sliced);
+  const [tinned] = item.amount?.unit === 'can' && food.group === 'fruit' ? preparedAs(food, 'tinned', foods) : [];
+  const id = tinned?.food.id || (isRaw && food.rawId) || (isSliced && food.twins?.sliced);
   return id ? { ...item, span: { ...item.span, food: foods.byId(id) } } : item;
 };
 
@@ -101,7 +98,14 @@ const partsOf = (dish, context) => {
     !(namesFilling || rows.some(isFilling))
   )
     return null;
-  const named = contentRows(namedContents(item, context), dish, context).filter(
+  const inName = contentRows(namedContents(item, context), dish, context);
+  // A tomato salad with tuna keeps its helping of tomato and its dressing.
+  const isOwnSalad =
+    food.sort === 'salad' &&
+    inName.some(({ item: { span } }) => isDescribedBy(food, context.tokens[span.from], context));
+  const isExtra = (one) => !isWeighed(one) && one.span.food.group !== 'vegetables';
+  if (isOwnSalad && !namesFilling && listed.every(isExtra)) return null;
+  const named = inName.filter(
     (row) =>
       !rows.some(
         (other) =>
@@ -112,7 +116,8 @@ const partsOf = (dish, context) => {
   const isBase = (row) =>
     base && (SHARED_BASES.includes(base.group) ? row.food.group === base.group : row.food.sort === base.sort);
   const baseGrams = base && food.base.grams * timesFor(dish);
-  const bases = base && ![...rows, ...named].some(isBase) ? [impliedRow(base, baseGrams)] : [];
+  const denied = item.denied.map(({ span }) => span).filter((span) => span.food);
+  const bases = base && ![...rows, ...named, ...denied].some(isBase) ? [impliedRow(base, baseGrams)] : [];
   // Bread that is named with no amount is as much as the dish cannot lack.
   const asBase = (row) =>
     isBase(row) && base.group !== 'vegetables' && row.amountAssumed
@@ -154,14 +159,19 @@ const dealPartsOf = (deal, context) => {
   // Six churros are still one helping.
   const times = Math.min(count, Math.max(1, Math.floor(deal.grams / food.portions[0].grams)));
   const named = [...item.contents, ...item.denied].map(({ span }) => span.food).filter(Boolean);
+  // A large meal has the same burger.
+  const size = food.sides.length > 1 ? (item.amount?.size ?? sizeInWords(item.span, context)) : null;
+  const dish = { ...deal, ...(size && portionOf(food, count, food.portions[0].unit)) };
   const sides = food.sides
-    .map(({ foodId, grams }) => impliedRow(context.foods.byId(foodId), grams * times))
+    .map(({ foodId, grams }) =>
+      impliedRow(context.foods.byId(foodId), grams * (size ? count * sizeFactor(size) : times)),
+    )
     .filter((side) => !named.some((one) => one.sort === side.food.sort || (isLiquid(one) && isLiquid(side.food))));
   const listed = item.contents.map((content) => rowOf(content, context));
   const main =
     listed[0]?.food.sort === food.sort && joinerOf(item.contents[0]) !== 'with'
       ? []
-      : [{ ...deal, item: undefined, covers: [] }];
+      : (afterOmissions(dish, context.foods).parts ?? [{ ...dish, item: undefined, covers: [] }]);
   return sides.length + listed.length > 0 ? [...main, ...sides, ...listed] : null;
 };
 
@@ -176,7 +186,7 @@ const rowsOfItem = (item, meal, context) => {
     dish,
     context,
   );
-  const whole = { ...dish, covers: [item, ...held, ...item.repeats] };
+  const whole = { ...dish, covers: [item, ...held, ...item.repeats], ...afterOmissions(dish, context.foods) };
   const isBefore = (row) => row.item.span.from < item.span.from;
   return [...added.filter(isBefore), whole, ...added.filter((row) => !isBefore(row))];
 };
@@ -187,5 +197,5 @@ export const rowsOf = (items, context) => {
     .filter(
       (food) => isOfSort(food, 'hot', context.foods.catalogue) || isOfSort(food, 'soaked', context.foods.catalogue),
     );
-  return items.flatMap((item) => rowsOfItem(asServedIn(null, item, context), meal, context));
+  return joinedItems(items, context).flatMap((item) => rowsOfItem(asServedIn(null, item, context), meal, context));
 };

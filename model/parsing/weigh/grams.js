@@ -8,6 +8,7 @@ import {
   isLiquid,
   listedGrams,
   listsUnit,
+  measuredAmount,
   plausibleRange,
   sizeFactor,
 } from '../../foods/portions.js';
@@ -49,6 +50,14 @@ export const portionOf = (food, quantity, unit, gramsEach = gramsPerUnit(food, u
   const capped = Math.min(quantity, gramsEach > 0 ? MAX_ITEM_GRAMS / gramsEach : MOST_UNWEIGHED);
   return { quantity: round(capped, 3), unit, grams: gramsEach === null ? null : round(capped * gramsEach, 1) };
 };
+
+/** The row of a food that a dish brings with it, untyped. */
+export const impliedRow = (food, grams) => ({
+  food,
+  ...measuredAmount(food, Math.round(grams)),
+  amountAssumed: true,
+  covers: [],
+});
 
 /** A local name counts its own portions: "2 tartines beurrées" are no two baguettes. Null where the food's decide. */
 const unitOfLocalName = ({ food, core, from, to }, count, { tokens }) => {
@@ -185,19 +194,31 @@ export const weigh = (span, amount, context) => {
   return unit ? portionOf(span.food, count, unit) : weighBare(span, count, context);
 };
 
+export const sizeInWords = ({ modifiers }, { tokens }) => {
+  const sized = modifiers?.find(({ modifier }) => modifier.kind === 'size' && !tokens[modifier.from - 1]?.is.of);
+  return sized && tokens[sized.modifier.from].is.size;
+};
+
 /** The portion of a food with no stated amount: its default in the size said, or two of a drink or a small thing in the plural. */
 export const assume = (span, context) => {
   const usual = defaultPortion(span.food);
   if (!usual) return { quantity: null, unit: null, grams: null };
+  // A helping of tacos is several, but "chicken taco" is one.
+  if (
+    span.food.sort === 'wrap' &&
+    usual.unit === 'serving' &&
+    !span.core?.match.entry.regions &&
+    listsUnit(span.food, 'piece') &&
+    !isPlural(span, context) &&
+    !sizeInWords(span, context)
+  )
+    return portionOf(span.food, 1, 'piece');
   const comesInPairs =
     (usual.unit === 'piece' && usual.grams <= LARGEST_EATEN_IN_PAIRS) ||
     (isLiquid(span.food) && span.core?.match.band === BANDS.plural && !span.core.match.entry.regions);
   const isSeveral = comesInPairs && isPlural(span, context);
   const count = isSeveral ? 2 : 1;
-  const sized = span.modifiers?.find(
-    ({ modifier }) => modifier.kind === 'size' && !context.tokens[modifier.from - 1]?.is.of,
-  );
-  const size = sized && context.tokens[sized.modifier.from].is.size;
+  const size = sizeInWords(span, context);
   // In "small potatoes" and "riz aux petits légumes" it is not the portion that is small.
   return size && !isPlural(span, context)
     ? weighSized(span.food, count, usual.unit, size, false)

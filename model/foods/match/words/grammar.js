@@ -19,6 +19,7 @@ export const deniesNext = (word) => WITHOUT.has(word);
 export const deniesPrevious = (word) => word === 'free';
 
 const SHORTEST_BASE = 3;
+const SHORT_NOUNS = ['ui', 'ei', 'te'];
 const VOICELESS = { v: 'f', z: 's' };
 
 // Dutch spelling changes before an ending: kipp(en) is kip, bon(en) is boon, druiv(en) is druif.
@@ -68,7 +69,7 @@ const strip = (word, rules) => {
   for (const { suffix, bases: basesOf } of rules) {
     if (word.endsWith(suffix)) bases.push(...basesOf(word.slice(0, -suffix.length)));
   }
-  return bases.filter((base) => base.length >= SHORTEST_BASE || base === 'ui' || base === 'ei');
+  return bases.filter((base) => base.length >= SHORTEST_BASE || SHORT_NOUNS.includes(base));
 };
 
 /** What the word's singular could be in a language. These are guesses: the index decides which exist. */
