@@ -10,6 +10,7 @@ import { learnDoubt, tuneThreshold } from './learnDoubt.js';
 import { judge, summarise } from './measure.js';
 
 const ASSET = new URL('../../assets/parser/weights.json', import.meta.url);
+const RUNS = 3;
 
 const corpus = readCorpus();
 const everyday = everydayLists(corpus.learn);
@@ -18,7 +19,7 @@ const [written, generated, keptAside] = [corpus.learn, generatedLines().map(read
 );
 console.log(`Learning from ${written.length} written and ${generated.length} generated entries...`);
 
-const weights = learnWeights([...written, ...generated]);
+const weights = learnWeights([...written, ...generated], RUNS);
 const doubt = learnDoubt(written, generated);
 const threshold = tuneThreshold(keptAside, { weights, doubt });
 writeFileSync(

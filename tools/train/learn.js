@@ -74,12 +74,10 @@ const learnFrom = ({ context, lattice, costs }, weights, move) => {
   );
 };
 
-/** An example is `{ context, lattice, costs }`. The result is a mean over the last rounds, which is steadier. */
-export const learnWeights = (examples) => {
+/** Adds to `mean` a `share` of the weights' mean over the last rounds, which is steadier than their end. */
+const addRun = (mean, share, examples, chance) => {
   const weights = structuredClone(SET_WEIGHTS);
-  const mean = {};
   const move = adaGrad(RATE);
-  const chance = chanceFrom(SEED);
   const sequence = Array.from({ length: ROUNDS }, () => shuffled(examples, chance)).flat();
   const spacing = Math.floor(sequence.length / 2 / SNAPSHOTS);
   sequence.forEach((example, place) => {
@@ -88,8 +86,15 @@ export const learnWeights = (examples) => {
     if (left % spacing !== 0 || left / spacing >= SNAPSHOTS) return;
     for (const [key, row] of Object.entries(weights)) {
       mean[key] ??= [];
-      row.forEach((weight, slot) => (mean[key][slot] = (mean[key][slot] ?? 0) + weight / SNAPSHOTS));
+      row.forEach((weight, slot) => (mean[key][slot] = (mean[key][slot] ?? 0) + (share * weight) / SNAPSHOTS));
     }
   });
+};
+
+/** An example is `{ context, lattice, costs }`. Close calls depend on the examples' order, so `runs` are averaged. */
+export const learnWeights = (examples, runs = 1) => {
+  const mean = {};
+  const chance = chanceFrom(SEED);
+  for (let run = 0; run < runs; run++) addRun(mean, 1 / runs, examples, chance);
   return tidied(mean, LEAST_WEIGHT);
 };

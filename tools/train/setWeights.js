@@ -19,6 +19,7 @@ export const SET_WEIGHTS = Object.fromEntries([
     [-3],
   ]),
   ['unknownInWord:end', [-6]],
+  ['unknown:inName', [-6]],
   ['unknown:unknown', [-1.5]],
   ['modifier:descriptor', [0.5]],
   ['modifier:diet', [1]],

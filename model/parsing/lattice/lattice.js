@@ -58,6 +58,7 @@ const asidesAt = ({ tokens, cores, lang, isProse }, from, amounts) => {
   if (token.type === 'mark') return [{ ...alone, basis: token.text, joiner: MARK_JOINERS[token.text] ?? token.text }];
   if (token.type === 'emoji') return [];
   if (token.type === 'percent') return [{ ...alone, basis: token.type, joiner: null }];
+  if (token.is.point && amounts[0]?.amount.measure) return [];
   if (COUNTING.includes(token.wordClass) && amounts.length > 0) {
     // A number is an amount, unless it has no unit and the words around it say otherwise.
     const mayCountNothing = isProse || tokens[from - 1]?.wordClass === 'slot';
@@ -83,11 +84,11 @@ const asidesAt = ({ tokens, cores, lang, isProse }, from, amounts) => {
 };
 
 /** An unknown never takes in a word that names a food by itself. */
-const unknownsAt = ({ tokens }, from, isNamed) => {
+const unknownsAt = ({ tokens }, from, { isNamed, hidden }) => {
   const found = [];
   if (tokens[from].type === 'mark' || tokens[from].type === 'emoji') return found;
   for (let to = endOfWord(tokens, from); found.length < LONGEST_UNKNOWN; to = endOfWord(tokens, to)) {
-    found.push({ from, to });
+    found.push({ from, to, isInName: hidden.has(from) });
     if (isNamed[to] || tokens[from].wordClass === 'chatter' || tokens[to]?.listings.some(({ is }) => is.and)) break;
     if (!['unknown', 'indexed', 'everyday', 'of', 'descriptor'].includes(tokens[to]?.wordClass)) break;
   }
@@ -106,7 +107,11 @@ const emojiSpans = ({ tokens, foods }, cores) =>
 
 /** A food's own name that stands by itself in a list is never set aside, whatever else the word can be. */
 const loneNames = (cores, { tokens, lang }) => {
-  const isLone = (core) => isExact(core) && isParted(tokens, core.from - 1) && isParted(tokens, core.to);
+  // "Sweet, red peppers"
+  const describesNext = ({ from }) =>
+    tokens[from].is.descriptor && tokens[from + 1]?.text === 'comma' && tokens[from + 2]?.is.descriptor;
+  const isLone = (core) =>
+    isExact(core) && isParted(tokens, core.from - 1) && isParted(tokens, core.to) && !describesNext(core);
   const isMeant = ({ from, match }) =>
     tokens[from].is.slot === undefined &&
     !(tokens[from].is.chatter && tokens[from + 1]?.text === 'colon') &&
@@ -174,7 +179,8 @@ const amountSpansAt = (context, from, foodsFrom) => {
     );
 };
 
-const otherSpansAt = (context, from, { foodsFrom, lone, isNamed }) => {
+const otherSpansAt = (context, from, names) => {
+  const { foodsFrom, lone, isNamed } = names;
   const { wordClass } = context.tokens[from];
   // "3 cheese pizza" and "un chocolat" are names.
   if ((wordClass === 'number' || wordClass === 'one') && opensName(from, context, foodsFrom)) return [];
@@ -188,7 +194,7 @@ const otherSpansAt = (context, from, { foodsFrom, lone, isNamed }) => {
     withFeatures(
       'unknown',
       from,
-      isGrammar || isNamed[from] ? [] : unknownsAt(context, from, isNamed),
+      isGrammar || isNamed[from] ? [] : unknownsAt(context, from, names),
       unknownFeatures,
       context,
     ),
@@ -209,6 +215,8 @@ export const latticeOf = (context) => {
   emojiSpans(context, cores).forEach((span) => foodsFrom[span.from].push(span));
   const lone = loneNames(cores, context);
   const isNamed = foodsFrom.map((spans) => spans.some((span) => isOwnWord(span, context) && !span.isOnlyAdded));
+  const hidden = new Set(cores.filter((core) => core.isHidden).map((core) => core.from));
+  const names = { foodsFrom, lone, isNamed, hidden };
   const known = [];
-  return (from) => (known[from] ??= foodsFrom[from].concat(otherSpansAt(context, from, { foodsFrom, lone, isNamed })));
+  return (from) => (known[from] ??= foodsFrom[from].concat(otherSpansAt(context, from, names)));
 };

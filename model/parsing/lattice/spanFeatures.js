@@ -142,7 +142,11 @@ export const unknownFeatures = (span, context) =>
       `unknown:${wordClass}:${place > 0}:${context.isProse}`,
       `unknownLength:${lengthClass(text.length)}:${span.to - span.from > 1}`,
     ])
-    .concat(neighbourFeatures(span, context), `unknownInWord:${placeInWord(span, context.tokens)}`);
+    .concat(
+      neighbourFeatures(span, context),
+      `unknownInWord:${placeInWord(span, context.tokens)}`,
+      span.isInName ? 'unknown:inName' : [],
+    );
 
 export const asideFeatures = (span, { tokens, isProse, lang }) => {
   const kind = span.listing ? classOfListing(span.listing.is) : span.basis;
