@@ -77,9 +77,9 @@ const month = async (page, show) => {
   for (const lens of ['Mood', 'Energy', 'Sleep', 'Grades', 'Water', 'Activity', 'Steps']) {
     await show(`month-${lens.toLowerCase()}`, lens, lens);
   }
-  await show('find-days', 'Find days', 'Alcoholic drinks');
+  await show('find-days', 'Find days', 'Coffee');
   for (const sheet of ['Mood', 'Tag']) await show(`find-${sheet.toLowerCase()}`, sheet, 'Close', 'Close');
-  await show('found-days', 'Alcoholic drinks', 'Previous month', 'Back');
+  await show('found-days', 'Coffee', 'Previous month', 'Back');
   await tap(page, 'Year', 'tab');
   await show('year', null, 'Previous year');
   await tap(page, 'Back');
