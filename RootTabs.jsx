@@ -81,6 +81,8 @@ const Tabs = () => (
 
 /** Opens on the tabs of the one that it replaces. A logger closes, and its draft waits under Unfinished. */
 const Navigation = () => {
+  const theme = useTheme();
+  useEffect(() => loadScreensSoon(theme), [theme]);
   const [initialState] = useState(() =>
     navigationRef.isReady() ? { routes: navigationRef.getRootState().routes.slice(0, 1) } : undefined,
   );
@@ -88,7 +90,7 @@ const Navigation = () => {
     <NavigationContainer
       ref={navigationRef}
       initialState={initialState}
-      theme={navigationTheme(useTheme())}
+      theme={navigationTheme(theme)}
       documentTitle={{ enabled: false }}
     >
       <Screens id="Root" screens={{ Tabs: () => Tabs, ...OVER_TABS }} screenLayout={asNewTask} />
@@ -97,17 +99,14 @@ const Navigation = () => {
 };
 
 // React Compiler remembers text, so another language needs new screens.
-const RootTabs = () => {
-  useEffect(() => loadScreensSoon(), []);
-  return (
-    <GestureHandlerRootView style={layout.fill}>
-      <ThemeProvider choice={useSettings((settings) => settings.theme)}>
-        <Navigation key={useFollowedLanguage()} />
-        <FeedbackHost />
-        <QuestionHost />
-      </ThemeProvider>
-    </GestureHandlerRootView>
-  );
-};
+const RootTabs = () => (
+  <GestureHandlerRootView style={layout.fill}>
+    <ThemeProvider choice={useSettings((settings) => settings.theme)}>
+      <Navigation key={useFollowedLanguage()} />
+      <FeedbackHost />
+      <QuestionHost />
+    </ThemeProvider>
+  </GestureHandlerRootView>
+);
 
 export default RootTabs;

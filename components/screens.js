@@ -1,3 +1,5 @@
+import { prepareStyles } from '../styles/theme.js';
+
 // Every route. A screen's code loads when it is first asked for, so that Home waits for no other.
 
 const DAY_SCREENS = {
@@ -55,12 +57,13 @@ export const OVER_TABS = {
 
 const LOAD_AFTER_MS = 200;
 
-/** Loads the other screens one at a time, so that no tap has to. Gives the function that stops. */
-export const loadScreensSoon = () => {
+/** Loads the other screens and their styles one at a time, so that no tap has to. Gives the function that stops. */
+export const loadScreensSoon = (theme) => {
   const waiting = [OVER_TABS, ...Object.values(TABS).map((tab) => tab.screens)].flatMap(Object.values);
   let timer;
   const loadNext = () => {
     waiting.shift()();
+    prepareStyles(theme);
     if (waiting.length > 0) timer = setTimeout(loadNext);
   };
   timer = setTimeout(loadNext, LOAD_AFTER_MS);

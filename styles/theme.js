@@ -57,6 +57,11 @@ export const ThemeContext = createContext(null);
 
 export const useTheme = () => use(ThemeContext);
 
+const unprepared = [];
+
+/** Makes the sheets of all code loaded since the last call. In a browser, a new sheet restyles the whole page. */
+export const prepareStyles = (theme) => unprepared.splice(0).forEach((sheetFor) => sheetFor(theme));
+
 /** A hook for the style sheet that `stylesOf(theme)` describes, which is made once for each theme. */
 export const makeStyles = (stylesOf) => {
   const sheets = new WeakMap();
@@ -64,6 +69,7 @@ export const makeStyles = (stylesOf) => {
     if (!sheets.has(theme)) sheets.set(theme, StyleSheet.create(stylesOf(theme)));
     return sheets.get(theme);
   };
+  unprepared.push(sheetFor);
   return function useStyles() {
     return sheetFor(useTheme());
   };

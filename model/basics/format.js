@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { noonOf } from './dates.js';
+import { remembering } from './memo.js';
 
 export const UNKNOWN = '—';
 
@@ -7,11 +8,17 @@ export const ML_PER_FL_OZ = 29.5735295625;
 
 const BRITISH = { decimalMark: '.', groupMark: ',', twelveHours: false, datePattern: (pattern) => pattern };
 
+// A calendar writes the same dates again at each change of lens.
+const dateWriters = ({ datePattern, dateWords }) =>
+  remembering((pattern) => remembering((date) => format(noonOf(date), datePattern(pattern), { locale: dateWords })));
+
 let notation = BRITISH;
+let writerOf = dateWriters(notation);
 
 /** How numbers, dates and times are written from now on. `dateWords` is a date-fns locale. */
 export const setNotation = (own) => {
   notation = { ...BRITISH, ...own };
+  writerOf = dateWriters(notation);
 };
 
 export const decimalMark = () => notation.decimalMark;
@@ -39,8 +46,7 @@ export const waterParts = (ml, waterUnit) =>
 export const formatWater = (ml, waterUnit) => waterParts(ml, waterUnit).join(' ');
 
 /** `pattern` is date-fns's, in the order weekday, day, month, year. The language and region rearrange it. */
-export const formatDate = (date, pattern) =>
-  format(noonOf(date), notation.datePattern(pattern), { locale: notation.dateWords });
+export const formatDate = (date, pattern) => writerOf(pattern)(date);
 
 /** 'HH:mm' as the phone's own clock shows it. */
 export const formatClock = (clock) => {

@@ -2,7 +2,7 @@ import foodsAsset from '../../assets/catalogue/foods.json' with { type: 'json' }
 import indexAsset from '../../assets/catalogue/index.json' with { type: 'json' };
 import { openCatalogue } from './catalogue.js';
 import { openFoods } from './foods.js';
-import { remembering } from './match/memo.js';
+import { remembering } from '../basics/memo.js';
 import { REGIONS } from './regions.js';
 
 const foodsIn = remembering((region) => openFoods(openCatalogue(foodsAsset, region), indexAsset, foodsIn));

@@ -1,6 +1,6 @@
 // What `npm run train` learned from the corpus.
 import learned from '../../assets/parser/weights.json' with { type: 'json' };
-import { once } from '../foods/match/memo.js';
+import { once } from '../basics/memo.js';
 import { unpackWeights } from './decode/weights.js';
 import { contextOf, everydayIn, prepare, readPrepared } from './reading.js';
 

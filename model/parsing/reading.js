@@ -1,6 +1,6 @@
 // Text to its one best reading: the stages that parseMeal, linkLabel and the trainer share.
 import { firstNotBefore } from '../foods/match/index/openIndex.js';
-import { remembering } from '../foods/match/memo.js';
+import { remembering } from '../basics/memo.js';
 import { bestSteps, searchReadings } from './decode/beam.js';
 import { doubtsOf, missesDiet } from './decode/doubt.js';
 import { itemsOf } from './decode/items.js';

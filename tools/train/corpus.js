@@ -2,7 +2,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { bundledFoods } from '../../model/foods/bundled.js';
 import { hashOf } from '../../model/foods/match/index/packing.js';
-import { once } from '../../model/foods/match/memo.js';
+import { once } from '../../model/basics/memo.js';
 import { namesIn } from '../../model/foods/names.js';
 import { wordsKey } from '../../model/foods/text.js';
 

@@ -1,7 +1,7 @@
 // Finds foods in running text, with the terms, candidates and ranking that Search uses for a query.
 import { words } from '../text.js';
 import { namesWithin } from './candidates.js';
-import { remembering } from './memo.js';
+import { remembering } from '../../basics/memo.js';
 import { rankName } from './rankName.js';
 import { createResults } from './search/results.js';
 import { isLinkingWord } from './words/grammar.js';

@@ -1,7 +1,7 @@
 // The foods that a head may become with another food as its modifier. They are found by English names and by sorts, so
 // that one catalogue name serves every language: cherry with yoghurt gives "fruit yoghurt", as does "yogur de cereza".
 import { sortFacts } from '../../foods/facts.js';
-import { remembering } from '../../foods/match/memo.js';
+import { remembering } from '../../basics/memo.js';
 import { namesJoining } from '../../foods/match/mentions.js';
 import { namesIn } from '../../foods/names.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { remembering } from '../../../model/foods/match/memo.js';
+import { remembering } from '../../../model/basics/memo.js';
 import { editItem, newDraft } from '../../../model/meals/draft.js';
 import { overrideNutrient } from '../../../model/meals/itemEdits.js';
 import { applyParsedText, withShownItems } from '../../../model/meals/parsedText.js';

@@ -3,7 +3,7 @@ import { LANGUAGES, namesIn } from '../../names.js';
 import { regionBits } from '../../regions.js';
 import { baseForms } from '../words/grammar.js';
 import { BRAND, ENTRY_LANGUAGES, HALF_ALPHABET, languageBit, SIZES_PER_REGION } from './layout.js';
-import { once, remembering } from '../memo.js';
+import { once, remembering } from '../../../basics/memo.js';
 import { hashOf, numberAt, openLists, placesOf } from './packing.js';
 
 const LAST_CHARACTER = '\uffff';

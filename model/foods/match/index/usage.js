@@ -1,5 +1,5 @@
 // What a person logs often, as an index sees it. Nothing is worked out until a search needs it.
-import { once } from '../memo.js';
+import { once } from '../../../basics/memo.js';
 
 const MOST_FAVOURITES = 100;
 

@@ -1,6 +1,6 @@
 // What words and foods mean to a cook, where that differs from a diary: tools/catalogue/curation/pantry.
 import pantry from '../../../../assets/catalogue/pantry.json' with { type: 'json' };
-import { remembering } from '../../../foods/match/memo.js';
+import { remembering } from '../../../basics/memo.js';
 import { baseForms } from '../../../foods/match/words/grammar.js';
 import { WATER, gramsPerUnit, listedGrams, reweighed, withPortionsFirst } from '../../../foods/portions.js';
 import { countsInName } from '../words/index.js';

@@ -1,6 +1,6 @@
 // The word lists of pasted recipes, compiled into two tables: a phrase, and what it is in each language.
 import { capitalise } from '../../../basics/format.js';
-import { once } from '../../../foods/match/memo.js';
+import { once } from '../../../basics/memo.js';
 import { isLinkingWord } from '../../../foods/match/words/grammar.js';
 import { wordsKey } from '../../../foods/text.js';
 import { en } from './en.js';
