@@ -1,5 +1,4 @@
 import { defineConfig } from '@playwright/test';
-import { availableParallelism } from 'node:os';
 import { PHONE, QUIET_FLAGS, ensureChromium } from './tools/lib/chromium.js';
 
 export default defineConfig({
@@ -7,7 +6,7 @@ export default defineConfig({
   outputDir: `${process.env.WEB_DIR ?? 'build/web'}-results`,
   timeout: 120000,
   expect: { timeout: 15000 },
-  workers: Math.min(availableParallelism(), 4),
+  workers: 4,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
