@@ -55,11 +55,13 @@ export const OVER_TABS = {
   Browser: () => require('./library/BrowserScreen.jsx').default,
 };
 
+export const SCREEN_LOADERS = [OVER_TABS, ...Object.values(TABS).map((tab) => tab.screens)].flatMap(Object.values);
+
 const LOAD_AFTER_MS = 200;
 
 /** Loads the other screens and their styles one at a time, so that no tap has to. Gives the function that stops. */
 export const loadScreensSoon = (theme) => {
-  const waiting = [OVER_TABS, ...Object.values(TABS).map((tab) => tab.screens)].flatMap(Object.values);
+  const waiting = [...SCREEN_LOADERS];
   let timer;
   const loadNext = () => {
     waiting.shift()();

@@ -40,6 +40,8 @@ let prepareCatalogue;
 export const loadApp = () => {
   // Required here, so that a test file's own mocks are in place first.
   App = require('../../../App.js').default;
+  require('../../../RootTabs.jsx');
+  require('../../../components/screens.js').SCREEN_LOADERS.forEach((load) => load());
   prepareCatalogue = jest.spyOn(require('../../../viewmodel/meal/foods.js'), 'prepareCatalogue');
 };
 

@@ -11,8 +11,8 @@ export const phone = {
 /** As the real `once`, but forgets its result when the process ends. */
 export const oncePerProcess = (once) => (run) => {
   const byProcess = new Map();
-  return () => {
+  return (...args) => {
     if (!byProcess.has(phone.process)) byProcess.set(phone.process, once(run));
-    return byProcess.get(phone.process)();
+    return byProcess.get(phone.process)(...args);
   };
 };
