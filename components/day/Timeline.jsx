@@ -8,8 +8,11 @@ import WaterCard from './WaterCard.jsx';
 const ROWS_IN_SIGHT = 6;
 
 const cardsInSight = (cards) => {
-  let rows = 0;
-  return cards.findIndex(({ entry }) => (rows += 1 + (entry?.items?.length ?? 0)) >= ROWS_IN_SIGHT) + 1 || cards.length;
+  let count = 0;
+  for (let rows = 0; rows < ROWS_IN_SIGHT && count < cards.length; count++) {
+    rows += 1 + (cards[count].entry?.items?.length ?? 0);
+  }
+  return count;
 };
 
 /** `onPlaced` gets the layout of the entry with `watchedId`. */
